@@ -1,0 +1,15 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/{src,dev,test,__tests__}/**/*.test.ts?(x)'],
+  // With a cold cache, the first render transforms React Native's lazily
+  // required modules.
+  testTimeout: 60_000,
+  resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|lucide-react-native|standard-navigation|d3-|internmap|nanoevents|uuid))',
+  ],
+};
