@@ -1,0 +1,90 @@
+// The query and the response of the fleet and community heat endpoints.
+import { z } from 'zod';
+
+import type { BoundingBox } from '../boundingBox';
+import { DAYLIGHT_PERIODS } from '../daylightPeriod';
+import type { HeatResult } from '../heatCells';
+import { GEOHASH_ZOOM_LEVEL } from '../heatGrid';
+import { METRICS } from '../metrics';
+import { NETWORK_TYPES } from '../signalTypes';
+import { createTextSchema } from './text';
+
+export const geohash7Schema = z
+  .string()
+  .regex(/^[0-9b-hjkmnp-z]{7}$/, 'Expected a geohash of 7 characters.');
+
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
+
+export const boundingBoxSchema = z.object({
+  west: longitudeSchema,
+  south: latitudeSchema,
+  east: longitudeSchema,
+  north: latitudeSchema,
+});
+
+const bboxParameterSchema = z
+  .string()
+  .regex(/^[^,\s]+(,[^,\s]+){3}$/, 'Expected west,south,east,north.')
+  .transform(text => {
+    const [west, south, east, north] = text.split(',').map(Number);
+    return { west, south, east, north };
+  })
+  .pipe(
+    boundingBoxSchema.refine(
+      ({ south, north }) => south <= north,
+      'south must not exceed north.'
+    )
+  );
+
+export function formatBboxParameter(bounds: BoundingBox): string {
+  return [bounds.west, bounds.south, bounds.east, bounds.north].join(',');
+}
+
+export const heatRequestSchema = z.object({
+  bbox: bboxParameterSchema,
+  metric: z.enum(METRICS),
+  maxZoomLevel: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(GEOHASH_ZOOM_LEVEL)
+    .default(GEOHASH_ZOOM_LEVEL),
+  /** A name from the response's `carriers`. */
+  carrier: createTextSchema(100).optional(),
+  networkType: z.enum(NETWORK_TYPES).optional(),
+  /** Applies to the `light` metric. The periods are never combined. */
+  daylightPeriod: z.enum(DAYLIGHT_PERIODS).default('daylight'),
+});
+
+const heatTotalsShape = {
+  sum: z.number(),
+  count: z.number(),
+  sampleCount: z.number(),
+};
+
+export const heatResponseSchema: z.ZodType<HeatResult> = z.object({
+  zoomLevel: z.number(),
+  heatCells: z.array(
+    z.object({
+      ...heatTotalsShape,
+      row: z.number(),
+      column: z.number(),
+      min: z.number().nullable(),
+      max: z.number().nullable(),
+      noServiceCount: z.number(),
+      lastMeasuredAt: z.number().nullable(),
+      breakdown: z.array(
+        z.object({
+          ...heatTotalsShape,
+          carrier: z.string().nullable(),
+          networkType: z.enum(NETWORK_TYPES).nullable(),
+        })
+      ),
+    })
+  ),
+  carriers: z.array(z.string()),
+  networkTypes: z.array(z.enum(NETWORK_TYPES)),
+});
+
+export type HeatRequest = z.infer<typeof heatRequestSchema>;

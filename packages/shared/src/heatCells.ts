@@ -1,0 +1,116 @@
+// Combines stored aggregates into the cells that a heatmap shows.
+import { getGridCellKey, type GridCell } from './heatGrid';
+import { isLegacyNetworkType, type NetworkType } from './signalTypes';
+
+/** One carrier and network type in a cell. Both are null unless cellular. */
+export interface HeatBreakdownEntry {
+  carrier: string | null;
+  networkType: NetworkType | null;
+  /** Sum of the metric's values. */
+  sum: number;
+  /** Number of values in `sum`. */
+  count: number;
+  /** Number of samples, including stale ones and those without the metric. */
+  sampleCount: number;
+}
+
+/** All three are null when unknown, as on the community layer. */
+interface HeatExtremes {
+  min: number | null;
+  max: number | null;
+  /** Epoch milliseconds of the newest sample that was not stale. */
+  lastMeasuredAt: number | null;
+}
+
+export type HeatAggregate = GridCell & HeatBreakdownEntry & HeatExtremes;
+
+export interface HeatCell extends GridCell, HeatExtremes {
+  sum: number;
+  count: number;
+  sampleCount: number;
+  noServiceCount: number;
+  breakdown: HeatBreakdownEntry[];
+}
+
+/** The cells of one viewport, and the filter values that the layer holds. */
+export interface HeatResult {
+  zoomLevel: number;
+  heatCells: HeatCell[];
+  carriers: string[];
+  networkTypes: NetworkType[];
+}
+
+/** `legacyOnly`: only 2G or 3G was seen, and neither reports the metric. */
+export type HeatCellKind = 'measured' | 'noService' | 'legacyOnly' | 'empty';
+
+export function classifyHeatCell(heatCell: HeatCell): HeatCellKind {
+  const { count, sampleCount, noServiceCount, breakdown } = heatCell;
+  if (noServiceCount > 0 && noServiceCount * 2 >= sampleCount) {
+    return 'noService';
+  }
+  if (count > 0) {
+    return 'measured';
+  }
+  const hasOnlyLegacyService = breakdown.every(
+    ({ networkType }) =>
+      networkType === 'none' || isLegacyNetworkType(networkType)
+  );
+  return hasOnlyLegacyService && heatCell.lastMeasuredAt !== null
+    ? 'legacyOnly'
+    : 'empty';
+}
+
+function combineNullable(
+  combine: (first: number, second: number) => number,
+  first: number | null,
+  second: number | null
+): number | null {
+  return first === null || second === null
+    ? (first ?? second)
+    : combine(first, second);
+}
+
+function createEmptyHeatCell({ row, column }: GridCell): HeatCell {
+  return {
+    row,
+    column,
+    sum: 0,
+    count: 0,
+    min: null,
+    max: null,
+    sampleCount: 0,
+    noServiceCount: 0,
+    lastMeasuredAt: null,
+    breakdown: [],
+  };
+}
+
+function addAggregate(heatCell: HeatCell, aggregate: HeatAggregate): void {
+  const { carrier, networkType, sum, count, sampleCount } = aggregate;
+  heatCell.sum += sum;
+  heatCell.count += count;
+  heatCell.sampleCount += sampleCount;
+  heatCell.noServiceCount += networkType === 'none' ? sampleCount : 0;
+  heatCell.min = combineNullable(Math.min, heatCell.min, aggregate.min);
+  heatCell.max = combineNullable(Math.max, heatCell.max, aggregate.max);
+  heatCell.lastMeasuredAt = combineNullable(
+    Math.max,
+    heatCell.lastMeasuredAt,
+    aggregate.lastMeasuredAt
+  );
+  heatCell.breakdown.push({ carrier, networkType, sum, count, sampleCount });
+}
+
+/** Groups `aggregates` by grid cell and omits cells with nothing to draw. */
+export function buildHeatCells(aggregates: HeatAggregate[]): HeatCell[] {
+  const heatCellsByKey = new Map<string, HeatCell>();
+  for (const aggregate of aggregates) {
+    const key = getGridCellKey(aggregate);
+    const heatCell = heatCellsByKey.get(key) ?? createEmptyHeatCell(aggregate);
+    addAggregate(heatCell, aggregate);
+    heatCellsByKey.set(key, heatCell);
+  }
+  return [...heatCellsByKey.values()].filter(
+    heatCell => classifyHeatCell(heatCell) !== 'empty'
+  );
+}
