@@ -1,0 +1,26 @@
+// What a heatmap layer is asked for.
+import type {
+  BoundingBox,
+  DaylightPeriod,
+  Metric,
+  NetworkType,
+} from '@wavetrail/shared';
+
+export type RemoteHeatLayer = 'fleet' | 'community';
+export type HeatLayer = 'personal' | RemoteHeatLayer;
+
+/** A null filter matches everything. */
+export interface HeatFilter {
+  metric: Metric;
+  carrier: string | null;
+  networkType: NetworkType | null;
+  /** Set for the `light` metric only. */
+  daylightPeriod: DaylightPeriod | null;
+  /** Epoch milliseconds of the oldest reading. Personal layer only. */
+  startTimeMs: number | null;
+}
+
+export interface HeatQuery extends HeatFilter {
+  bounds: BoundingBox;
+  maxZoomLevel: number;
+}

@@ -1,0 +1,129 @@
+// Measurements, and the readings that they become once they have a position.
+import {
+  getPrimaryMetric,
+  type Coordinate,
+  type Metric,
+  type NetworkType,
+} from '@wavetrail/shared';
+
+/** Fixes that are less accurate than this are dropped. */
+export const MAX_ACCURACY_M = 50;
+
+export const READING_STATUSES = [
+  'fresh',
+  'stale',
+  'occluded',
+  'saturated',
+] as const;
+
+export type ReadingStatus = (typeof READING_STATUSES)[number];
+
+/** Only values with these statuses enter heat cells, statistics and uploads. */
+export const USABLE_READING_STATUSES: readonly ReadingStatus[] = [
+  'fresh',
+  'saturated',
+];
+
+export interface Position extends Coordinate {
+  accuracyM: number;
+  speedMps: number | null;
+}
+
+export interface CellDetail {
+  /** Empty when unknown, as are `mcc`, `mnc` and `cellId`. */
+  carrier: string;
+  mcc: string;
+  mnc: string;
+  networkType: NetworkType;
+  cellId: string;
+  tac: number | null;
+  pci: number | null;
+  arfcn: number | null;
+  rsrp: number | null;
+  rsrq: number | null;
+  rssi: number | null;
+  sinr: number | null;
+  /** The NR leg on 5G NSA, where the other fields describe the LTE anchor. */
+  nrRsrp: number | null;
+  nrRsrq: number | null;
+  nrSinr: number | null;
+}
+
+/** One WiFi access point or BLE device in a scan. */
+export interface RadioDetail {
+  /** The BSSID, or the BLE address or identifier. */
+  transmitterId: string;
+  name: string | null;
+  rssi: number;
+  frequencyMHz: number | null;
+}
+
+interface MeasurementBase {
+  /** When the value was measured, in epoch milliseconds. */
+  t: number;
+  readingStatus: ReadingStatus;
+}
+
+export interface CellularMeasurement extends MeasurementBase {
+  type: 'cellular';
+  /** The serving strength, or null without service. */
+  value: number | null;
+  unit: 'dBm';
+  cellDetail: CellDetail;
+}
+
+export interface ScanMeasurement extends MeasurementBase {
+  type: 'wifi' | 'ble';
+  /** The strongest RSSI, or null when nothing was found. */
+  value: number | null;
+  unit: 'dBm';
+  radioDetails: RadioDetail[];
+}
+
+export interface SoundMeasurement extends MeasurementBase {
+  type: 'sound';
+  value: number;
+  /** The app records `dB`. An imported file can hold `dBA`. */
+  unit: 'dB' | 'dBA';
+}
+
+export interface LightMeasurement extends MeasurementBase {
+  type: 'light';
+  value: number;
+  unit: 'lux';
+}
+
+export type Measurement =
+  CellularMeasurement | ScanMeasurement | SoundMeasurement | LightMeasurement;
+
+export type Reading = Measurement & Position & { id: string };
+
+export function isUsable({ readingStatus }: MeasurementBase): boolean {
+  return USABLE_READING_STATUSES.includes(readingStatus);
+}
+
+export function isScan<T extends Measurement>(
+  measurement: T
+): measurement is T & ScanMeasurement {
+  return measurement.type === 'wifi' || measurement.type === 'ble';
+}
+
+/** Returns the value of `metric`, whatever the measurement's status. */
+export function getMetricValue(
+  measurement: Measurement,
+  metric: Metric
+): number | null {
+  switch (metric) {
+    case 'rsrp':
+    case 'rsrq':
+    case 'rssi':
+    case 'sinr':
+      return measurement.type === 'cellular'
+        ? measurement.cellDetail[metric]
+        : null;
+    default:
+      return metric === getPrimaryMetric(measurement.type)
+        ? measurement.value
+        : null;
+  }
+}

@@ -1,0 +1,2 @@
+/** Removes a listener and releases what it held. */
+export type Unsubscribe = () => void;
