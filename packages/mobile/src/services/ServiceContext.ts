@@ -1,0 +1,36 @@
+// The dependencies that every service shares.
+import { createNanoEvents, type Emitter } from 'nanoevents';
+
+import type { Reading } from '../models/reading';
+import type { Platform } from '../platform/Platform';
+import {
+  createSettingsStore,
+  type SettingsStore,
+} from '../stores/settingsStore';
+import { Database } from './database/Database';
+
+/** Each event is emitted after its change has been committed. */
+export interface DataEvents {
+  /** A survey or background logging added `reading` to the heatmap. */
+  readingSaved(reading: Reading): void;
+  /** A survey or one of its point measurements was added, edited or deleted. */
+  surveysChanged(): void;
+  /** Any cell of any layer may have changed, as after an import or upload. */
+  heatChanged(): void;
+}
+
+export interface ServiceContext {
+  platform: Platform;
+  database: Database;
+  events: Emitter<DataEvents>;
+  settingsStore: SettingsStore;
+}
+
+export function createServiceContext(platform: Platform): ServiceContext {
+  return {
+    platform,
+    database: new Database(platform.openDatabase),
+    events: createNanoEvents<DataEvents>(),
+    settingsStore: createSettingsStore(platform.keyValueStore),
+  };
+}

@@ -1,0 +1,107 @@
+// The saved surveys: listing, editing and deleting them.
+import type { PointMeasurement, Survey } from '../../models/survey';
+import {
+  deletePointMeasurement,
+  listPointMeasurements,
+  upsertPointMeasurements,
+} from '../database/pointMeasurements';
+import { unlinkReadings } from '../database/readingWrites';
+import {
+  deleteEmptySurvey,
+  findSurvey,
+  listSurveys,
+  updateSurvey,
+} from '../database/surveys';
+import type { Transaction } from '../database/transaction';
+import type { ServiceContext } from '../ServiceContext';
+
+/** Keeps each transaction short, so that a running survey is not held up. */
+const DELETE_BATCH_SIZE = 2000;
+
+export class SurveyArchive {
+  constructor(private readonly context: ServiceContext) {}
+
+  /** Returns the surveys that Archive shows, newest first. */
+  listSurveys(): Promise<Survey[]> {
+    return listSurveys(this.context.database, ['saved', 'imported']);
+  }
+
+  findSurvey(surveyId: string): Promise<Survey | null> {
+    return findSurvey(this.context.database, surveyId);
+  }
+
+  renameSurvey(surveyId: string, name: string): Promise<void> {
+    return this.commitChange(transaction =>
+      updateSurvey(transaction, surveyId, { name })
+    );
+  }
+
+  listPointMeasurements(surveyId: string): Promise<PointMeasurement[]> {
+    return listPointMeasurements(this.context.database, surveyId);
+  }
+
+  /** Adds a point measurement, or updates its label and room. */
+  savePointMeasurement(
+    surveyId: string,
+    pointMeasurement: PointMeasurement
+  ): Promise<void> {
+    return this.commitChange(transaction =>
+      upsertPointMeasurements(transaction, surveyId, [pointMeasurement])
+    );
+  }
+
+  deletePointMeasurement(
+    surveyId: string,
+    pointMeasurementId: string
+  ): Promise<void> {
+    return this.commitChange(transaction =>
+      deletePointMeasurement(transaction, surveyId, pointMeasurementId)
+    );
+  }
+
+  /** Hides the surveys at once, then removes their readings in batches. */
+  async deleteSurveys(surveyIds: string[]): Promise<void> {
+    await this.commitChange(async transaction => {
+      for (const surveyId of surveyIds) {
+        await updateSurvey(transaction, surveyId, { status: 'deleting' });
+      }
+    });
+    try {
+      for (const surveyId of surveyIds) {
+        await this.purgeSurvey(surveyId);
+      }
+    } finally {
+      this.context.events.emit('heatChanged');
+    }
+  }
+
+  /** Deletes what a killed import or delete left behind. Call it at launch. */
+  async deleteHiddenSurveys(): Promise<void> {
+    const surveys = await listSurveys(this.context.database, [
+      'importing',
+      'deleting',
+    ]);
+    if (surveys.length > 0) {
+      await this.deleteSurveys(surveys.map(survey => survey.id));
+    }
+  }
+
+  private async purgeSurvey(surveyId: string): Promise<void> {
+    let unlinkedCount: number;
+    do {
+      unlinkedCount = await this.context.database.runTransaction(transaction =>
+        unlinkReadings(transaction, surveyId, DELETE_BATCH_SIZE)
+      );
+    } while (unlinkedCount === DELETE_BATCH_SIZE);
+    await this.context.database.runTransaction(transaction =>
+      deleteEmptySurvey(transaction, surveyId)
+    );
+  }
+
+  private async commitChange(
+    operation: (transaction: Transaction) => Promise<void>
+  ): Promise<void> {
+    await this.context.database.runTransaction(operation);
+    this.context.events.emit('surveysChanged');
+  }
+}

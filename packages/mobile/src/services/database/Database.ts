@@ -1,0 +1,50 @@
+// The app's one SQLite connection. Statements and transactions run one at a
+// time, so a read never joins an open transaction.
+import { createSerialQueue } from '../../helpers/serialQueue';
+import type { SqlConnection, SqlValue } from '../../platform/Storage';
+import { migrateDatabase } from './migrateDatabase';
+import { executeTransaction, type Transaction } from './transaction';
+
+const CONNECTION_PRAGMAS = [
+  'PRAGMA busy_timeout = 5000',
+  'PRAGMA journal_mode = WAL',
+  'PRAGMA foreign_keys = ON',
+  // Android gives SQLite no directory for temporary files.
+  'PRAGMA temp_store = MEMORY',
+];
+
+export class Database implements SqlConnection {
+  private readonly enqueueTask = createSerialQueue();
+  private connection: SqlConnection | null = null;
+  private isMigrated = false;
+
+  constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
+
+  /** Calling this inside runTransaction deadlocks: use the transaction. */
+  execute<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
+    return this.enqueueTask(async () =>
+      (await this.getConnection()).execute<Row>(sql, parameters)
+    );
+  }
+
+  runTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>
+  ): Promise<Result> {
+    return this.enqueueTask(async () =>
+      executeTransaction(await this.getConnection(), operation)
+    );
+  }
+
+  /** Opens and migrates on first use, and tries again after a failure. */
+  private async getConnection(): Promise<SqlConnection> {
+    this.connection ??= await this.openConnection();
+    if (!this.isMigrated) {
+      for (const pragma of CONNECTION_PRAGMAS) {
+        await this.connection.execute(pragma);
+      }
+      await migrateDatabase(this.connection);
+      this.isMigrated = true;
+    }
+    return this.connection;
+  }
+}

@@ -1,0 +1,147 @@
+import { classifyHeatCell } from '@wavetrail/shared';
+
+import {
+  createCellularReading,
+  createLightReading,
+  createNoServiceReading,
+  ORIGIN,
+  START_TIME_MS,
+} from '../../../../test/factories';
+import {
+  createHeatQuery,
+  createTestContext,
+  listHeatCells,
+  storeSurvey,
+} from '../../../../test/storage';
+import { offsetCoordinate } from '../../../helpers/geometry';
+import { queryPersonalHeat } from '../heatQueries';
+
+async function createDatabase(readings) {
+  const { database } = createTestContext();
+  await storeSurvey(database, readings);
+  return database;
+}
+
+const create3gReading = () =>
+  createCellularReading({
+    value: -70,
+    cellDetail: { networkType: '3G', rsrp: null },
+  });
+
+test('a cell holds the sum, count and extremes of its readings', async () => {
+  const database = await createDatabase([
+    createCellularReading({ value: -90 }),
+    createCellularReading({ value: -100 }),
+  ]);
+
+  expect(await listHeatCells(database)).toMatchObject([
+    { sum: -190, count: 2, min: -100, max: -90 },
+  ]);
+});
+
+test('a stale reading is a sample without a value', async () => {
+  const database = await createDatabase([
+    createCellularReading({ value: -90 }),
+    createCellularReading({ value: -50, readingStatus: 'stale' }),
+  ]);
+
+  expect(await listHeatCells(database)).toMatchObject([
+    { sum: -90, count: 1, max: -90, sampleCount: 2 },
+  ]);
+});
+
+test('3G strength stays out of the RSRP mean', async () => {
+  const database = await createDatabase([
+    createCellularReading({ value: -110 }),
+    create3gReading(),
+  ]);
+
+  expect(await listHeatCells(database)).toMatchObject([
+    { sum: -110, count: 1 },
+  ]);
+});
+
+test.each([
+  ['legacyOnly', [create3gReading()]],
+  ['noService', [createNoServiceReading(), createCellularReading()]],
+])('a cell can be of kind %s', async (expectedKind, readings) => {
+  const heatCells = await listHeatCells(await createDatabase(readings));
+
+  expect(heatCells.map(classifyHeatCell)).toEqual([expectedKind]);
+});
+
+test('the carrier filter excludes other carriers', async () => {
+  const database = await createDatabase([
+    createCellularReading({ value: -90 }),
+    createCellularReading({ value: -120, cellDetail: { carrier: "O'Tel" } }),
+  ]);
+
+  expect(await listHeatCells(database, { carrier: "O'Tel" })).toMatchObject([
+    { sum: -120, count: 1 },
+  ]);
+});
+
+test('a period excludes older readings', async () => {
+  const database = await createDatabase([
+    createCellularReading({ value: -120, t: START_TIME_MS - 1 }),
+    createCellularReading({ value: -90, t: START_TIME_MS }),
+  ]);
+
+  expect(
+    await listHeatCells(database, { startTimeMs: START_TIME_MS })
+  ).toMatchObject([{ sum: -90, count: 1 }]);
+});
+
+test('daylight readings stay out of the after-dark view', async () => {
+  const database = await createDatabase([
+    createLightReading({ value: 40_000, t: Date.parse('2026-01-15T12:00Z') }),
+    createLightReading({ value: 2, t: Date.parse('2026-01-15T22:00Z') }),
+  ]);
+
+  expect(
+    await listHeatCells(database, {
+      metric: 'light',
+      daylightPeriod: 'afterDark',
+    })
+  ).toMatchObject([{ sum: 2, count: 1 }]);
+});
+
+test('a view across the antimeridian holds the cells on both sides', async () => {
+  const database = await createDatabase([
+    createCellularReading({ lat: -16.8, lon: 179.999 }),
+    createCellularReading({ lat: -16.8, lon: -179.999 }),
+  ]);
+  const bounds = { west: 179.99, south: -16.81, east: -179.99, north: -16.79 };
+
+  expect(await listHeatCells(database, { bounds })).toHaveLength(2);
+});
+
+test('more than 500 cells in view are drawn one level coarser', async () => {
+  const database = await createDatabase(
+    Array.from({ length: 600 }, (_, index) =>
+      createCellularReading(
+        offsetCoordinate(
+          ORIGIN,
+          (index % 25) * 100,
+          Math.floor(index / 25) * 160
+        )
+      )
+    )
+  );
+
+  const { zoomLevel } = await queryPersonalHeat(database, createHeatQuery());
+
+  expect(zoomLevel).toBe(16);
+});
+
+test('the filter values are those that the data holds', async () => {
+  const database = await createDatabase([
+    createCellularReading({ cellDetail: { carrier: 'Aurora' } }),
+    create3gReading(),
+  ]);
+
+  expect(await queryPersonalHeat(database, createHeatQuery())).toMatchObject({
+    carriers: ['Aurora', 'Northlink'],
+    networkTypes: ['LTE', '3G'],
+  });
+});

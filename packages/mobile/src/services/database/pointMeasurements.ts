@@ -1,0 +1,57 @@
+// Reads and writes the pointMeasurements table.
+import type { PointMeasurement } from '../../models/survey';
+import type { SqlConnection } from '../../platform/Storage';
+import { insertRows } from './sql';
+import type { Transaction } from './transaction';
+
+type PointMeasurementRow = Omit<PointMeasurement, 'position' | 'measurement'> &
+  Record<'position' | 'measurement', string>;
+
+/** Inserts point measurements, or updates the label and room of stored ones. */
+export function upsertPointMeasurements(
+  transaction: Transaction,
+  surveyId: string,
+  pointMeasurements: PointMeasurement[]
+): Promise<void> {
+  return insertRows(
+    transaction,
+    'pointMeasurements',
+    ['surveyId', 'id', 'label', 'roomName', 'position', 'measurement'],
+    pointMeasurements.map(pointMeasurement => ({
+      ...pointMeasurement,
+      surveyId,
+      position: JSON.stringify(pointMeasurement.position),
+      measurement: JSON.stringify(pointMeasurement.measurement),
+    })),
+    `ON CONFLICT DO UPDATE
+     SET label = excluded.label, roomName = excluded.roomName`
+  );
+}
+
+export async function deletePointMeasurement(
+  transaction: Transaction,
+  surveyId: string,
+  pointMeasurementId: string
+): Promise<void> {
+  await transaction.execute(
+    'DELETE FROM pointMeasurements WHERE surveyId = ? AND id = ?',
+    [surveyId, pointMeasurementId]
+  );
+}
+
+/** Returns a survey's point measurements, oldest first. */
+export async function listPointMeasurements(
+  connection: SqlConnection,
+  surveyId: string
+): Promise<PointMeasurement[]> {
+  const rows = await connection.execute<PointMeasurementRow>(
+    `SELECT id, label, roomName, position, measurement FROM pointMeasurements
+     WHERE surveyId = ? ORDER BY measurement ->> 't', rowid`,
+    [surveyId]
+  );
+  return rows.map(row => ({
+    ...row,
+    position: JSON.parse(row.position),
+    measurement: JSON.parse(row.measurement),
+  }));
+}

@@ -1,0 +1,131 @@
+// Adds readings to surveys and removes them, keeping each survey's reading
+// count and the heat aggregates in step.
+import type { GridCell } from '@wavetrail/shared';
+
+import { isScan, type RadioDetail, type Reading } from '../../models/reading';
+import { addToHeatAggregates, rebuildHeatAggregates } from './heatAggregates';
+import {
+  createReadingRow,
+  RADIO_DETAIL_COLUMNS,
+  READING_COLUMNS,
+} from './readingRows';
+import { insertRows, JSON_LIST } from './sql';
+import { SURVEY_KEY } from './surveys';
+import type { Transaction } from './transaction';
+
+/** Applies the row count of the preceding statement to the reading count. */
+async function updateReadingCount(
+  transaction: Transaction,
+  surveyId: string,
+  operator: '+' | '-'
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE surveys SET readingCount = readingCount ${operator} changes()
+     WHERE id = ?`,
+    [surveyId]
+  );
+}
+
+/** Of two rows for one transmitter in a reading, the stronger RSSI is kept. */
+export function insertRadioDetails(
+  transaction: Transaction,
+  rows: (RadioDetail & { readingKey: number })[]
+): Promise<void> {
+  return insertRows(
+    transaction,
+    'radioDetails',
+    ['readingKey', ...RADIO_DETAIL_COLUMNS],
+    rows,
+    'ON CONFLICT DO UPDATE SET rssi = max(rssi, excluded.rssi)'
+  );
+}
+
+/** Links stored readings to a survey, except those that it already holds. */
+export async function linkReadings(
+  transaction: Transaction,
+  surveyId: string,
+  readingKeys: number[]
+): Promise<void> {
+  await transaction.execute(
+    `INSERT INTO surveyReadings (surveyKey, t, readingKey)
+     SELECT ${SURVEY_KEY}, t, readingKey FROM readings
+     WHERE readingKey IN ${JSON_LIST}
+     ON CONFLICT DO NOTHING`,
+    [surveyId, JSON.stringify(readingKeys)]
+  );
+  await updateReadingCount(transaction, surveyId, '+');
+}
+
+/** Stores new readings in a survey and returns their keys, in order. */
+export async function insertReadings(
+  transaction: Transaction,
+  surveyId: string,
+  readings: Reading[]
+): Promise<number[]> {
+  const [{ firstKey }] = await transaction.execute<{ firstKey: number }>(
+    'SELECT coalesce(max(readingKey), 0) + 1 AS firstKey FROM readings'
+  );
+  const readingKeys = readings.map((_, index) => firstKey + index);
+  await insertRows(
+    transaction,
+    'readings',
+    READING_COLUMNS,
+    readings.map((reading, index) =>
+      createReadingRow(reading, readingKeys[index])
+    )
+  );
+  await insertRadioDetails(
+    transaction,
+    readings.flatMap((reading, index) =>
+      (isScan(reading) ? reading.radioDetails : []).map(radioDetail => ({
+        readingKey: readingKeys[index],
+        ...radioDetail,
+      }))
+    )
+  );
+  await linkReadings(transaction, surveyId, readingKeys);
+  await addToHeatAggregates(transaction, firstKey);
+  return readingKeys;
+}
+
+export async function copyReadingLinks(
+  transaction: Transaction,
+  sourceSurveyId: string,
+  targetSurveyId: string
+): Promise<void> {
+  await transaction.execute(
+    `INSERT INTO surveyReadings (surveyKey, t, readingKey)
+     SELECT ${SURVEY_KEY}, t, readingKey FROM surveyReadings
+     WHERE surveyKey = ${SURVEY_KEY}`,
+    [targetSurveyId, sourceSurveyId]
+  );
+  await updateReadingCount(transaction, targetSurveyId, '+');
+}
+
+/**
+ * Unlinks up to `maxReadingCount` readings from a survey, deletes those that
+ * no other survey holds, and returns the number that it unlinked.
+ */
+export async function unlinkReadings(
+  transaction: Transaction,
+  surveyId: string,
+  maxReadingCount: number
+): Promise<number> {
+  const links = await transaction.execute<{ readingKey: number }>(
+    `DELETE FROM surveyReadings WHERE (surveyKey, t, readingKey) IN (
+       SELECT surveyKey, t, readingKey FROM surveyReadings
+       WHERE surveyKey = ${SURVEY_KEY} LIMIT ?
+     ) RETURNING readingKey`,
+    [surveyId, maxReadingCount]
+  );
+  await updateReadingCount(transaction, surveyId, '-');
+  const gridCells = await transaction.execute<GridCell>(
+    `DELETE FROM readings WHERE readingKey IN ${JSON_LIST} AND NOT EXISTS (
+       SELECT 1 FROM surveyReadings
+       WHERE surveyReadings.readingKey = readings.readingKey
+     ) RETURNING gridRow AS "row", gridColumn AS "column"`,
+    [JSON.stringify(links.map(link => link.readingKey))]
+  );
+  await rebuildHeatAggregates(transaction, gridCells);
+  return links.length;
+}

@@ -1,0 +1,56 @@
+// Files and a share sheet in memory.
+import type { FileStorage, ShareSheet } from '../src/platform/FileStorage';
+
+export class MemoryFileStorage implements FileStorage, ShareSheet {
+  files = new Map<string, Buffer>();
+  sharedFiles = [];
+  sharedTexts = [];
+  private nextPickedFile = null;
+
+  /** Sets the file that the picker returns next. */
+  setPickedFile(name: string, content: string | Uint8Array) {
+    this.nextPickedFile = { name, content: Buffer.from(content) };
+  }
+
+  async pickFile() {
+    if (!this.nextPickedFile) {
+      return null;
+    }
+    const { name, content } = this.nextPickedFile;
+    this.files.set(`/picked/${name}`, content);
+    return { name, path: `/picked/${name}`, sizeBytes: content.length };
+  }
+
+  async readChunk(path, offset, length) {
+    const content = this.files.get(path);
+    if (offset + length > content.length) {
+      throw new Error(`offset + length exceeds the size of ${path}.`);
+    }
+    return new Uint8Array(content.subarray(offset, offset + length));
+  }
+
+  async createTemporaryFile(name) {
+    this.files.set(`/temporary/${name}`, Buffer.alloc(0));
+    return `/temporary/${name}`;
+  }
+
+  async appendChunk(path, chunk) {
+    this.files.set(path, Buffer.concat([this.files.get(path), chunk]));
+  }
+
+  async deleteFile(path) {
+    this.files.delete(path);
+  }
+
+  async deleteTemporaryFiles() {
+    this.files.clear();
+  }
+
+  async shareFile(path, mimeType) {
+    this.sharedFiles.push({ path, mimeType, content: this.files.get(path) });
+  }
+
+  async shareText(text) {
+    this.sharedTexts.push(text);
+  }
+}
