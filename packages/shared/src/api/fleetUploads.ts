@@ -2,9 +2,15 @@
 import { z } from 'zod';
 
 import { DAYLIGHT_PERIODS } from '../daylightPeriod';
-import { METRICS } from '../metrics';
-import { NETWORK_TYPES, SIGNAL_TYPES } from '../signalTypes';
+import {
+  isInRange,
+  METRIC_DEFINITIONS,
+  METRICS,
+  type Metric,
+} from '../metrics';
+import { NETWORK_TYPES, SIGNAL_TYPES, type SignalType } from '../signalTypes';
 import { boundingBoxSchema, geohash7Schema } from './heat';
+import { createListSchema, timestampSchema } from './limits';
 import { createTextSchema } from './text';
 
 /** One request holds a 24 h survey at 1 s (86,400 readings). */
@@ -21,13 +27,13 @@ const uploadedSurveySchema = z.object({
   id: z.guid(),
   name: surveyNameSchema,
   signalType: z.enum([...SIGNAL_TYPES, 'background']),
-  startedAt: z.iso.datetime({ offset: true }),
+  startedAt: timestampSchema,
 });
 
 const uploadedReadingSchema = z.object({
   id: z.guid(),
   geohash7: geohash7Schema,
-  t: z.iso.datetime({ offset: true }),
+  t: timestampSchema,
   carrier: createTextSchema(MAX_CARRIER_LENGTH).nullish(),
   networkType: z.enum(NETWORK_TYPES).nullish(),
   /** Light only. The server derives it from `t` and `geohash7` if absent. */
@@ -36,9 +42,57 @@ const uploadedReadingSchema = z.object({
   values: z.partialRecord(z.enum(METRICS), z.number()),
 });
 
-export const uploadRequestSchema = z.object({
-  survey: uploadedSurveySchema,
-  readings: z.array(uploadedReadingSchema).max(MAX_UPLOAD_READING_COUNT),
+/** A background survey holds cellular readings. */
+export function getUploadSignalType(
+  survey: z.infer<typeof uploadedSurveySchema>
+): SignalType {
+  return survey.signalType === 'background' ? 'cellular' : survey.signalType;
+}
+
+function getValueRejectionReason(
+  metric: Metric,
+  value: number | undefined,
+  surveySignalType: SignalType
+): string | null {
+  if (value === undefined) {
+    return null;
+  }
+  const { signalType, range } = METRIC_DEFINITIONS[metric];
+  if (signalType !== surveySignalType) {
+    return `Not a metric of a ${surveySignalType} survey.`;
+  }
+  return isInRange(value, range)
+    ? null
+    : `Expected a value from ${range.min} to ${range.max}.`;
+}
+
+export const uploadRequestSchema = z
+  .object({
+    survey: uploadedSurveySchema,
+    readings: createListSchema(uploadedReadingSchema, MAX_UPLOAD_READING_COUNT),
+  })
+  .superRefine(({ survey, readings }, context) => {
+    const signalType = getUploadSignalType(survey);
+    for (const [index, { values }] of readings.entries()) {
+      for (const metric of METRICS) {
+        const message = getValueRejectionReason(
+          metric,
+          values[metric],
+          signalType
+        );
+        if (message !== null) {
+          const path = ['readings', index, 'values', metric];
+          context.addIssue({ code: 'custom', path, message });
+          return;
+        }
+      }
+    }
+  });
+
+/** The query of DELETE /fleets/{id}/surveys/{surveyId}. */
+export const withdrawalRequestSchema = z.object({
+  /** Selects one upload when several members uploaded the same survey id. */
+  uploadedBy: z.guid().toLowerCase().optional(),
 });
 
 export const uploadResponseSchema = z.object({

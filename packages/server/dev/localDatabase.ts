@@ -1,0 +1,86 @@
+// Locates the developer's PostgreSQL server, and creates and drops databases.
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+
+import pg from 'pg';
+
+import { loadSettings, type Settings } from '../src/config/settings';
+import { ENV_FILE_PATH } from '../src/paths';
+import { CONNECTION_TIMEOUT_MS } from '../src/services/database/pool';
+
+/** Debian asks for a password over TCP, but accepts the OS user's socket. */
+const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
+
+/** Fills in a missing user and host as psql does; pg relies on $USER and TCP. */
+function completeDatabaseUrl(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  const { searchParams } = url;
+  if (!url.username && !searchParams.has('user')) {
+    searchParams.set('user', process.env.PGUSER ?? userInfo().username);
+  }
+  const hasHost = url.host || searchParams.has('host') || process.env.PGHOST;
+  if (!hasHost && existsSync(DEBIAN_SOCKET_DIRECTORY)) {
+    searchParams.set('host', DEBIAN_SOCKET_DIRECTORY);
+  }
+  return url.href;
+}
+
+export function loadDevelopmentSettings(): Settings {
+  const settings = loadSettings([ENV_FILE_PATH, `${ENV_FILE_PATH}.example`]);
+  return {
+    ...settings,
+    databaseUrl: completeDatabaseUrl(settings.databaseUrl),
+  };
+}
+
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+async function queryMaintenanceDatabase(
+  databaseUrl: string,
+  sql: string,
+  parameters?: string[]
+): Promise<pg.QueryResult> {
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    return await client.query(sql, parameters);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(
+  databaseUrl: string
+): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  const { rowCount } = await queryMaintenanceDatabase(
+    databaseUrl,
+    'SELECT FROM pg_database WHERE datname = $1',
+    [name]
+  );
+  if (rowCount === 0) {
+    await queryMaintenanceDatabase(
+      databaseUrl,
+      `CREATE DATABASE ${pg.escapeIdentifier(name)}`
+    );
+  }
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await queryMaintenanceDatabase(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`
+  );
+}

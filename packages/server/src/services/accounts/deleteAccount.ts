@@ -1,0 +1,30 @@
+// Deletes an account with its sessions, membership, uploads and owned fleet.
+import type { Pool } from 'pg';
+
+import { runInTransaction } from '../database/transaction';
+import { findRole } from '../fleets/access';
+import { deleteFleetRows } from '../fleets/fleets';
+import { deleteUserUploads } from '../fleets/withdrawals';
+import { lockUser } from './users';
+
+export function deleteAccount(pool: Pool, userId: string): Promise<void> {
+  return runInTransaction(pool, async transaction => {
+    await lockUser(transaction, userId);
+    // Uploads stay in the fleets that their author has left.
+    const { rows: fleets } = await transaction.query<{ id: string }>(
+      `SELECT id FROM fleets WHERE id IN (
+         SELECT fleet_id FROM fleet_members WHERE user_id = $1
+         UNION SELECT fleet_id FROM fleet_uploads WHERE user_id = $1
+       ) ORDER BY id FOR UPDATE`,
+      [userId]
+    );
+    for (const { id: fleetId } of fleets) {
+      if ((await findRole(transaction, { fleetId, userId })) === 'owner') {
+        await deleteFleetRows(transaction, fleetId);
+      } else {
+        await deleteUserUploads(transaction, { fleetId, userId });
+      }
+    }
+    await transaction.query('DELETE FROM users WHERE id = $1', [userId]);
+  });
+}

@@ -1,0 +1,64 @@
+// Generates and replaces a fleet's token and PIN.
+import { randomInt } from 'node:crypto';
+
+import {
+  FLEET_TOKEN_LENGTH,
+  PIN_LENGTH,
+  type PinResponse,
+} from '@wavetrail/shared';
+import type { Pool } from 'pg';
+
+import { runInTransaction, type Transaction } from '../database/transaction';
+import { hashLookupKey, hashSecret } from '../hashing';
+import { lockFleet, requireOwner, type FleetUser } from './access';
+
+/** RFC 4648. */
+const BASE32_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';
+const DECIMAL_ALPHABET = '0123456789';
+
+function generateCode(alphabet: string, length: number): string {
+  return Array.from(
+    { length },
+    () => alphabet[randomInt(alphabet.length)]
+  ).join('');
+}
+
+export function generateFleetToken(): string {
+  return generateCode(BASE32_ALPHABET, FLEET_TOKEN_LENGTH);
+}
+
+export function generatePin(): string {
+  return generateCode(DECIMAL_ALPHABET, PIN_LENGTH);
+}
+
+export async function replacePin(
+  transaction: Transaction,
+  fleetId: string
+): Promise<string> {
+  const pin = generatePin();
+  await transaction.query('UPDATE fleets SET pin_hash = $2 WHERE id = $1', [
+    fleetId,
+    await hashSecret(pin),
+  ]);
+  return pin;
+}
+
+export function regenerateInvitation(
+  pool: Pool,
+  caller: FleetUser,
+  { regenerateFleetToken }: { regenerateFleetToken?: boolean }
+): Promise<PinResponse> {
+  return runInTransaction(pool, async transaction => {
+    requireOwner(await lockFleet(transaction, caller));
+    const pin = await replacePin(transaction, caller.fleetId);
+    if (!regenerateFleetToken) {
+      return { pin };
+    }
+    const fleetToken = generateFleetToken();
+    await transaction.query('UPDATE fleets SET token_hash = $2 WHERE id = $1', [
+      caller.fleetId,
+      hashLookupKey(fleetToken),
+    ]);
+    return { pin, fleetToken };
+  });
+}

@@ -1,0 +1,89 @@
+// Adds, lists and removes the members of a fleet.
+import type { FleetMember, PinResponse } from '@wavetrail/shared';
+import type { Pool } from 'pg';
+
+import { ApiError } from '../ApiError';
+import type { Queryable } from '../database/pool';
+import { runInTransaction, type Transaction } from '../database/transaction';
+import {
+  lockFleet,
+  requireOwner,
+  type FleetRole,
+  type FleetUser,
+  requireMember,
+} from './access';
+import { replacePin } from './invitations';
+
+type MemberRow = Omit<FleetMember, 'joinedAt'> & { joinedAt: Date };
+
+export async function insertMember(
+  transaction: Transaction,
+  { fleetId, userId }: FleetUser,
+  role: FleetRole
+): Promise<void> {
+  const { rowCount } = await transaction.query(
+    `INSERT INTO fleet_members (fleet_id, user_id, role)
+     VALUES ($1, $2, $3) ON CONFLICT (user_id) DO NOTHING`,
+    [fleetId, userId, role]
+  );
+  if (rowCount === 0) {
+    throw new ApiError(
+      'alreadyInFleet',
+      'You are already in a fleet. Leave it first.'
+    );
+  }
+}
+
+export async function listMembers(
+  database: Queryable,
+  caller: FleetUser
+): Promise<FleetMember[]> {
+  requireOwner(await requireMember(database, caller));
+  const { rows } = await database.query<MemberRow>(
+    `SELECT id AS uid, display_name AS "displayName",
+       joined_at AS "joinedAt", role
+     FROM fleet_members JOIN users ON id = user_id
+     WHERE fleet_id = $1 ORDER BY joined_at, id`,
+    [caller.fleetId]
+  );
+  return rows.map(row => ({ ...row, joinedAt: row.joinedAt.toISOString() }));
+}
+
+async function deleteMember(
+  transaction: Transaction,
+  { fleetId, userId }: FleetUser
+): Promise<void> {
+  const { rowCount } = await transaction.query(
+    'DELETE FROM fleet_members WHERE fleet_id = $1 AND user_id = $2',
+    [fleetId, userId]
+  );
+  if (rowCount === 0) {
+    throw new ApiError('notFound', 'This person is no longer in the fleet.');
+  }
+}
+
+export function leaveFleet(pool: Pool, caller: FleetUser): Promise<void> {
+  return runInTransaction(pool, async transaction => {
+    if ((await lockFleet(transaction, caller)) === 'owner') {
+      throw new ApiError(
+        'ownerCannotLeave',
+        'The owner cannot leave. Delete the fleet instead.'
+      );
+    }
+    await deleteMember(transaction, caller);
+  });
+}
+
+/** Also replaces the PIN, so that the removed member cannot join again. */
+export function removeMember(
+  pool: Pool,
+  caller: FleetUser,
+  memberId: string
+): Promise<PinResponse> {
+  const { fleetId } = caller;
+  return runInTransaction(pool, async transaction => {
+    requireOwner(await lockFleet(transaction, caller));
+    await deleteMember(transaction, { fleetId, userId: memberId });
+    return { pin: await replacePin(transaction, fleetId) };
+  });
+}

@@ -1,0 +1,119 @@
+// Stores each reading once in a fleet, linked to the uploads that hold it.
+import {
+  decodeGeohash7,
+  GEOHASH_ZOOM_LEVEL,
+  getDaylightPeriod,
+  getGridCell,
+  getPrimaryMetric,
+  getUploadSignalType,
+  type GridCell,
+  type SignalType,
+  type UploadedReading,
+  type UploadRequest,
+} from '@wavetrail/shared';
+
+import type { Transaction } from '../database/transaction';
+import {
+  buildAggregateIncrement,
+  rebuildAggregates,
+} from '../heat/fleetAggregates';
+
+const READING_COLUMNS = `id, t, grid_row, grid_column, value, rsrp, rsrq, rssi,
+  sinr, signal_type, carrier, network_type, daylight_period`;
+
+function createReadingRow(
+  reading: UploadedReading,
+  signalType: SignalType
+): object {
+  const { id, geohash7, carrier, networkType, daylightPeriod, values } =
+    reading;
+  const time = new Date(reading.t);
+  const coordinate = decodeGeohash7(geohash7);
+  const { row, column } = getGridCell(coordinate, GEOHASH_ZOOM_LEVEL);
+  const isCellular = signalType === 'cellular';
+  return {
+    id,
+    t: time.toISOString(),
+    grid_row: row,
+    grid_column: column,
+    value: values[getPrimaryMetric(signalType)],
+    rsrp: values.rsrp,
+    rsrq: values.rsrq,
+    rssi: values.rssi,
+    sinr: values.sinr,
+    signal_type: signalType,
+    carrier: isCellular ? (carrier ?? '') : '',
+    network_type: isCellular ? (networkType ?? '') : '',
+    daylight_period:
+      signalType === 'light'
+        ? (daylightPeriod ?? getDaylightPeriod(time.getTime(), coordinate))
+        : '',
+  };
+}
+
+/** Stores and aggregates the readings that the fleet lacks; returns their count. */
+export async function insertReadings(
+  transaction: Transaction,
+  fleetId: string,
+  { survey, readings }: UploadRequest
+): Promise<number> {
+  const signalType = getUploadSignalType(survey);
+  const readingRows = readings.map(reading =>
+    createReadingRow(reading, signalType)
+  );
+  const { rows } = await transaction.query<{ count: number }>(
+    `WITH
+       inserted AS (
+         INSERT INTO fleet_readings (fleet_id, ${READING_COLUMNS})
+         SELECT $1, ${READING_COLUMNS}
+         FROM json_populate_recordset(NULL::fleet_readings, $2)
+         ON CONFLICT (id, fleet_id) DO NOTHING RETURNING *
+       ),
+       aggregated AS (${buildAggregateIncrement('inserted')})
+     SELECT count(*)::integer FROM inserted`,
+    [fleetId, JSON.stringify(readingRows)]
+  );
+  return rows[0].count;
+}
+
+export async function linkReadings(
+  transaction: Transaction,
+  fleetId: string,
+  uploadId: string,
+  readings: UploadedReading[]
+): Promise<void> {
+  await transaction.query(
+    `INSERT INTO fleet_upload_readings (upload_id, reading_key)
+     SELECT $2, reading_key FROM fleet_readings
+     WHERE fleet_id = $1 AND id = ANY($3) ORDER BY reading_key
+     ON CONFLICT DO NOTHING`,
+    [fleetId, uploadId, readings.map(({ id }) => id)]
+  );
+}
+
+/** Also deletes the readings that no other upload holds, from the heat too. */
+export async function unlinkReadings(
+  transaction: Transaction,
+  fleetId: string,
+  uploadIds: string[]
+): Promise<void> {
+  const { rows: gridCells } = await transaction.query<GridCell>(
+    `WITH deleted AS (
+       DELETE FROM fleet_readings WHERE reading_key = ANY(ARRAY(
+         SELECT reading_key FROM fleet_upload_readings AS link
+         WHERE upload_id = ANY($1) AND (
+           SELECT bool_and(upload_id = ANY($1)) FROM fleet_upload_readings
+           WHERE reading_key = link.reading_key
+         )
+       ))
+       RETURNING grid_row, grid_column
+     )
+     SELECT DISTINCT grid_row AS "row", grid_column AS "column" FROM deleted`,
+    [uploadIds]
+  );
+  await transaction.query(
+    'DELETE FROM fleet_upload_readings WHERE upload_id = ANY($1)',
+    [uploadIds]
+  );
+  await rebuildAggregates(transaction, fleetId, gridCells);
+}

@@ -1,0 +1,97 @@
+// Receives and lists uploads. An upload is one member's copy of one survey.
+import type { FleetSurvey, GridCell, UploadRequest } from '@wavetrail/shared';
+import type { Pool } from 'pg';
+
+import { ApiError } from '../ApiError';
+import type { Queryable } from '../database/pool';
+import { runInTransaction, type Transaction } from '../database/transaction';
+import { lockFleet, type FleetUser } from './access';
+import { insertReadings, linkReadings } from './readings';
+import { getEnclosingBounds } from './uploadBounds';
+
+interface UploadRow extends Omit<FleetSurvey, 'startedAt' | 'uploadedAt'> {
+  startedAt: Date;
+  uploadedAt: Date;
+}
+
+async function upsertUpload(
+  transaction: Transaction,
+  { fleetId, userId }: FleetUser,
+  { id, name, signalType, startedAt }: UploadRequest['survey']
+): Promise<string> {
+  const { rows } = await transaction.query<{ id: string }>(
+    `INSERT INTO fleet_uploads
+       (fleet_id, user_id, survey_id, name, signal_type, started_at)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (fleet_id, survey_id, user_id) DO UPDATE
+       SET name = excluded.name, uploaded_at = now()
+       WHERE fleet_uploads.signal_type = excluded.signal_type
+     RETURNING id`,
+    [fleetId, userId, id, name, signalType, new Date(startedAt).toISOString()]
+  );
+  if (rows.length === 0) {
+    throw new ApiError(
+      'invalidRequest',
+      'survey.signalType: Differs from the earlier upload of this survey.'
+    );
+  }
+  return rows[0].id;
+}
+
+async function updateUploadSummary(
+  transaction: Transaction,
+  uploadId: string
+): Promise<void> {
+  const { rows } = await transaction.query<GridCell & { count: number }>(
+    `SELECT grid_row AS "row", grid_column AS "column", count(*)::integer
+     FROM fleet_readings WHERE reading_key = ANY(ARRAY(
+       SELECT reading_key FROM fleet_upload_readings WHERE upload_id = $1
+     ))
+     GROUP BY grid_row, grid_column`,
+    [uploadId]
+  );
+  const readingCount = rows.reduce((total, { count }) => total + count, 0);
+  await transaction.query(
+    'UPDATE fleet_uploads SET reading_count = $2, bounds = $3 WHERE id = $1',
+    [uploadId, readingCount, getEnclosingBounds(rows)]
+  );
+}
+
+/** Adds to the caller's upload, and returns how many readings the fleet lacked. */
+export function uploadSurvey(
+  pool: Pool,
+  caller: FleetUser,
+  upload: UploadRequest
+): Promise<number> {
+  const { fleetId } = caller;
+  return runInTransaction(pool, async transaction => {
+    await lockFleet(transaction, caller);
+    const uploadId = await upsertUpload(transaction, caller, upload.survey);
+    const addedCount = await insertReadings(transaction, fleetId, upload);
+    await linkReadings(transaction, fleetId, uploadId, upload.readings);
+    await updateUploadSummary(transaction, uploadId);
+    return addedCount;
+  });
+}
+
+/** Newest first. */
+export async function listUploads(
+  database: Queryable,
+  fleetId: string
+): Promise<FleetSurvey[]> {
+  const { rows } = await database.query<UploadRow>(
+    `SELECT survey_id AS id, name, signal_type AS "signalType",
+       started_at AS "startedAt", uploaded_at AS "uploadedAt",
+       reading_count AS "readingCount", bounds,
+       json_build_object('uid', user_id, 'displayName', display_name)
+         AS "uploadedBy"
+     FROM fleet_uploads JOIN users ON users.id = user_id
+     WHERE fleet_id = $1 ORDER BY uploaded_at DESC, fleet_uploads.id DESC`,
+    [fleetId]
+  );
+  return rows.map(row => ({
+    ...row,
+    startedAt: row.startedAt.toISOString(),
+    uploadedAt: row.uploadedAt.toISOString(),
+  }));
+}

@@ -1,0 +1,51 @@
+// The community heat layer.
+import type { HeatRequest, HeatResult } from '@wavetrail/shared';
+import type { Pool } from 'pg';
+
+import { getCarrierName } from '../community/carrierNames';
+import { runInSnapshot } from '../database/transaction';
+import { queryHeat } from './queryHeat';
+
+/**
+ * $8 is the metric and $9 maps carrier codes to names. As on the phone, the
+ * count of signalStrength includes the samples that lack the metric.
+ */
+const LAYER_QUERY = `
+  SELECT zoom_level, grid_row, grid_column, network_type,
+    $9::jsonb ->> carrier_code AS carrier,
+    coalesce(sum(value_sum) FILTER (WHERE metric = $8), 0) AS sum,
+    coalesce(
+      sum(sample_count) FILTER (WHERE metric = $8 AND network_type <> 'none'), 0
+    ) AS count,
+    NULL::float8 AS min, NULL::float8 AS max,
+    max(sample_count) AS sample_count, NULL::timestamptz AS last_measured_at
+  FROM community_heat_aggregates WHERE metric IN ($8, 'signalStrength')
+  GROUP BY zoom_level, grid_row, grid_column, carrier_code, network_type`;
+
+export function queryCommunityHeat(
+  pool: Pool,
+  request: HeatRequest
+): Promise<HeatResult> {
+  return runInSnapshot(pool, async transaction => {
+    const { rows } = await transaction.query<{
+      code: string;
+      networkType: string;
+    }>(
+      `SELECT DISTINCT carrier_code AS code, network_type AS "networkType"
+       FROM community_heat_aggregates WHERE zoom_level = 0`
+    );
+    const filterValues = rows.map(row => ({
+      ...row,
+      carrier: getCarrierName(row.code),
+    }));
+    const namesByCode = Object.fromEntries(
+      filterValues.map(({ code, carrier }) => [code, carrier])
+    );
+    const parameters = [request.metric, namesByCode];
+    return queryHeat(
+      transaction,
+      { sql: LAYER_QUERY, parameters, filterValues },
+      request
+    );
+  });
+}

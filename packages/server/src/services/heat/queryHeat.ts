@@ -1,0 +1,107 @@
+// Answers a heat request from the stored aggregates of one layer.
+import {
+  buildHeatCells,
+  getGridRanges,
+  MAX_HEAT_CELL_COUNT,
+  NETWORK_TYPES,
+  selectZoomLevel,
+  type HeatAggregate,
+  type HeatRequest,
+  type HeatResult,
+} from '@wavetrail/shared';
+import type { QueryResultRow } from 'pg';
+
+import type { Transaction } from '../database/transaction';
+
+export interface FilterValue {
+  carrier: string;
+  networkType: string;
+}
+
+interface HeatLayer {
+  /**
+   * A SELECT with the columns zoom_level, grid_row, grid_column, carrier,
+   * network_type, sum, count, min, max, sample_count and last_measured_at.
+   */
+  sql: string;
+  /** The values of $8 and above in `sql`. */
+  parameters: unknown[];
+  /** Every cellular carrier and network type in the layer, in view or not. */
+  filterValues: FilterValue[];
+}
+
+/** Counts the cells in view, but not much beyond MAX_HEAT_CELL_COUNT. */
+const CELL_COUNT_QUERY = `
+  SELECT count(*)::integer FROM (
+    SELECT DISTINCT grid_row, grid_column FROM viewport
+    LIMIT ${MAX_HEAT_CELL_COUNT + 1}
+  ) AS cells`;
+
+const AGGREGATE_QUERY = `
+  SELECT grid_row AS "row", grid_column AS "column",
+    nullif(carrier, '') AS carrier, nullif(network_type, '') AS "networkType",
+    sum(sum) AS sum, sum(count)::float8 AS count,
+    min(min) AS min, max(max) AS max,
+    sum(sample_count)::float8 AS "sampleCount",
+    (extract(epoch FROM max(last_measured_at)) * 1000)::float8
+      AS "lastMeasuredAt"
+  FROM viewport
+  GROUP BY grid_row, grid_column, viewport.carrier, network_type
+  ORDER BY grid_row, grid_column, viewport.carrier, network_type`;
+
+export async function queryHeat(
+  transaction: Transaction,
+  { sql, parameters, filterValues }: HeatLayer,
+  { bbox, maxZoomLevel, carrier, networkType }: HeatRequest
+): Promise<HeatResult> {
+  async function queryViewport<Row extends QueryResultRow>(
+    query: string,
+    zoomLevel: number
+  ): Promise<Row[]> {
+    let rows: Row[] = [];
+    for (const range of getGridRanges(bbox, zoomLevel)) {
+      const result = await transaction.query<Row>(
+        `WITH viewport AS (
+           SELECT * FROM (${sql}) AS layer
+           WHERE zoom_level = $1
+             AND grid_row BETWEEN $2 AND $3 AND grid_column BETWEEN $4 AND $5
+             AND ($6::text IS NULL OR carrier = $6)
+             AND ($7::text IS NULL OR network_type = $7)
+         ) ${query}`,
+        [
+          zoomLevel,
+          range.minRow,
+          range.maxRow,
+          range.minColumn,
+          range.maxColumn,
+          carrier,
+          networkType,
+          ...parameters,
+        ]
+      );
+      rows = rows.concat(result.rows);
+    }
+    return rows;
+  }
+
+  const zoomLevel = await selectZoomLevel(bbox, maxZoomLevel, async level => {
+    const rows = await queryViewport<{ count: number }>(
+      CELL_COUNT_QUERY,
+      level
+    );
+    return rows.reduce((total, { count }) => total + count, 0);
+  });
+  const aggregates = await queryViewport<HeatAggregate>(
+    AGGREGATE_QUERY,
+    zoomLevel
+  );
+  const carriers = new Set(filterValues.map(value => value.carrier));
+  return {
+    zoomLevel,
+    heatCells: buildHeatCells(aggregates),
+    carriers: [...carriers].filter(name => name !== '').sort(),
+    networkTypes: NETWORK_TYPES.filter(type =>
+      filterValues.some(value => value.networkType === type)
+    ),
+  };
+}

@@ -1,0 +1,29 @@
+// Throwaway databases on the PostgreSQL server that DATABASE_URL names.
+import { randomBytes } from 'node:crypto';
+
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  loadDevelopmentSettings,
+  replaceDatabaseName,
+} from '../dev/localDatabase';
+import { createLogger } from '../src/config/logger';
+import { migrateDatabase } from '../src/services/database/migrateDatabase';
+
+interface TestDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+export async function createEmptyDatabase(): Promise<TestDatabase> {
+  const name = `wavetrail_test_${randomBytes(8).toString('hex')}`;
+  const url = replaceDatabaseName(loadDevelopmentSettings().databaseUrl, name);
+  await createDatabaseIfMissing(url);
+  return { url, drop: () => dropDatabase(url) };
+}
+
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const database = await createEmptyDatabase();
+  await migrateDatabase(database.url, createLogger('silent'));
+  return database;
+}
