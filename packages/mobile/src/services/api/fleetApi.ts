@@ -1,0 +1,97 @@
+// Calls for fleets, their invitations and their members.
+import {
+  createFleetResponseSchema,
+  fleetListResponseSchema,
+  fleetResponseSchema,
+  memberListResponseSchema,
+  pinResponseSchema,
+  type CreateFleetRequest,
+  type CreateFleetResponse,
+  type Fleet,
+  type FleetMember,
+  type JoinFleetRequest,
+  type PinResponse,
+} from '@wavetrail/shared';
+
+import type { HttpClient } from './HttpClient';
+
+/** An account is in at most one fleet. */
+export async function findFleet(client: HttpClient): Promise<Fleet | null> {
+  const { fleets } = await client.fetchJson(
+    { method: 'GET', path: '/fleets' },
+    fleetListResponseSchema
+  );
+  return fleets[0] ?? null;
+}
+
+export function createFleet(
+  client: HttpClient,
+  body: CreateFleetRequest
+): Promise<CreateFleetResponse> {
+  return client.fetchJson(
+    { method: 'POST', path: '/fleets', body },
+    createFleetResponseSchema
+  );
+}
+
+export async function joinFleet(
+  client: HttpClient,
+  body: JoinFleetRequest
+): Promise<Fleet> {
+  const { fleet } = await client.fetchJson(
+    { method: 'POST', path: '/fleets/join', body },
+    fleetResponseSchema
+  );
+  return fleet;
+}
+
+export function leaveFleet(
+  client: HttpClient,
+  fleetId: string,
+  userId: string
+): Promise<void> {
+  return client.sendRequest({
+    method: 'DELETE',
+    path: `/fleets/${fleetId}/members/${userId}`,
+  });
+}
+
+export function deleteFleet(
+  client: HttpClient,
+  fleetId: string
+): Promise<void> {
+  return client.sendRequest({ method: 'DELETE', path: `/fleets/${fleetId}` });
+}
+
+export function regeneratePin(
+  client: HttpClient,
+  fleetId: string,
+  body: { regenerateFleetToken: boolean }
+): Promise<PinResponse> {
+  return client.fetchJson(
+    { method: 'POST', path: `/fleets/${fleetId}/pin`, body },
+    pinResponseSchema
+  );
+}
+
+export async function listMembers(
+  client: HttpClient,
+  fleetId: string
+): Promise<FleetMember[]> {
+  const { members } = await client.fetchJson(
+    { method: 'GET', path: `/fleets/${fleetId}/members` },
+    memberListResponseSchema
+  );
+  return members;
+}
+
+export function removeMember(
+  client: HttpClient,
+  fleetId: string,
+  userId: string
+): Promise<PinResponse> {
+  return client.fetchJson(
+    { method: 'DELETE', path: `/fleets/${fleetId}/members/${userId}` },
+    pinResponseSchema
+  );
+}

@@ -1,0 +1,121 @@
+// The fleet and community heat layers: from the server, or else from the cache.
+import { GEOHASH_ZOOM_LEVEL, type HeatResult } from '@wavetrail/shared';
+
+import type { HeatQuery, RemoteHeatLayer } from '../../models/heatQuery';
+import type { SessionManager } from '../account/SessionManager';
+import { isTransientError } from '../api/ApiError';
+import { runInBackground } from '../api/backgroundTask';
+import { fetchCommunityHeat, fetchFleetHeat } from '../api/heatApi';
+import {
+  createEmptyHeatResult,
+  queryCachedHeat,
+} from '../database/remoteHeatQueries';
+import {
+  cacheRemoteHeat,
+  deleteRemoteHeatExcept,
+} from '../database/remoteHeatWrites';
+import type { FleetMembership } from '../fleet/FleetMembership';
+import type { ServiceContext } from '../ServiceContext';
+
+export type RemoteHeatResult = HeatResult & { isOffline: boolean };
+
+export class RemoteHeatSource {
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly sessionManager: SessionManager,
+    private readonly membership: FleetMembership
+  ) {}
+
+  /**
+   * Returns no cells for a layer that the user has no account or fleet for.
+   * Rejects if `signal` aborts the request or the server refuses it.
+   */
+  async queryHeat(
+    layer: RemoteHeatLayer,
+    query: HeatQuery,
+    signal: AbortSignal
+  ): Promise<RemoteHeatResult> {
+    const maxZoomLevel = Math.min(query.maxZoomLevel, GEOHASH_ZOOM_LEVEL);
+    const cappedQuery = { ...query, maxZoomLevel };
+    const layerId = this.getLayerId(layer);
+    if (layerId !== null) {
+      const result = await this.loadHeat(layer, layerId, cappedQuery, signal);
+      // A result that outlived its fleet or account is neither cached nor shown.
+      if (layerId === this.getLayerId(layer)) {
+        runInBackground(this.cacheResult(layerId, cappedQuery, result));
+        return result;
+      }
+    }
+    return { ...createEmptyHeatResult(cappedQuery), isOffline: false };
+  }
+
+  /** Deletes the cached cells that the user may no longer see. */
+  evictInaccessibleLayers(): Promise<void> {
+    const layerIds = [this.getLayerId('fleet'), this.getLayerId('community')];
+    return this.evictLayersExcept(layerIds.filter(layerId => layerId !== null));
+  }
+
+  clearCache(): Promise<void> {
+    return this.evictLayersExcept([]);
+  }
+
+  /** Returns the cache's id for `layer`, or null if the user has no access. */
+  private getLayerId(layer: RemoteHeatLayer): string | null {
+    if (this.sessionManager.getUserId() === null) {
+      return null;
+    }
+    return layer === 'fleet' ? this.membership.getFleetId() : layer;
+  }
+
+  private async loadHeat(
+    layer: RemoteHeatLayer,
+    layerId: string,
+    query: HeatQuery,
+    signal: AbortSignal
+  ): Promise<RemoteHeatResult> {
+    try {
+      const result = await this.fetchHeat(layer, query, signal);
+      return { ...result, isOffline: false };
+    } catch (error) {
+      if (!isTransientError(error)) {
+        throw error;
+      }
+      const { database } = this.context;
+      const result = await queryCachedHeat(database, layerId, query);
+      return { ...result, isOffline: true };
+    }
+  }
+
+  private async fetchHeat(
+    layer: RemoteHeatLayer,
+    query: HeatQuery,
+    signal: AbortSignal
+  ): Promise<HeatResult> {
+    if (layer === 'fleet') {
+      return this.membership.runInFleet(({ client, fleetId }) =>
+        fetchFleetHeat(client, fleetId, query, signal)
+      );
+    }
+    const { client } = await this.sessionManager.requireSession();
+    return fetchCommunityHeat(client, query, signal);
+  }
+
+  private async cacheResult(
+    layerId: string,
+    query: HeatQuery,
+    { isOffline, ...result }: RemoteHeatResult
+  ): Promise<void> {
+    if (!isOffline) {
+      await this.context.database.runTransaction(transaction =>
+        cacheRemoteHeat(transaction, layerId, query, result)
+      );
+    }
+  }
+
+  private async evictLayersExcept(retainedLayerIds: string[]): Promise<void> {
+    await this.context.database.runTransaction(transaction =>
+      deleteRemoteHeatExcept(transaction, retainedLayerIds)
+    );
+    this.context.events.emit('heatChanged');
+  }
+}

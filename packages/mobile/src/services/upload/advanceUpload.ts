@@ -1,0 +1,95 @@
+// Sends the next request of a queued upload and stores its progress.
+import { getErrorMessage } from '../../helpers/errors';
+import { isPermanentError } from '../api/ApiError';
+import { uploadReadings } from '../api/fleetUploadApi';
+import type { HttpClient } from '../api/HttpClient';
+import { listExclusionZones } from '../database/exclusionZones';
+import { updateSurvey } from '../database/surveys';
+import {
+  deleteUpload,
+  readUploadPage,
+  updateUpload,
+  type QueuedUpload,
+} from '../database/uploadQueue';
+import type { ServiceContext } from '../ServiceContext';
+import { buildUploadRequest } from './uploadRequest';
+
+/**
+ * About 55 kB of JSON: 7 s at 64 kbit/s, within the request timeout. The body
+ * is not compressed here, because React Native gzips a body itself when
+ * Content-Encoding says so (iOS), or drops that header for bytes (Android).
+ */
+export const UPLOAD_PAGE_SIZE = 250;
+
+export function failUpload(
+  { database }: ServiceContext,
+  { uploadKey }: QueuedUpload,
+  failureMessage: string
+): Promise<void> {
+  return database.runTransaction(transaction =>
+    updateUpload(transaction, uploadKey, { failureMessage })
+  );
+}
+
+async function completeUpload(
+  context: ServiceContext,
+  upload: QueuedUpload
+): Promise<void> {
+  if (upload.sentReadingCount === 0) {
+    return failUpload(
+      context,
+      upload,
+      'Nothing was uploaded: this survey has no usable readings outside your private areas.'
+    );
+  }
+  const fleetUploadedAt = context.platform.clock.getTimeMs();
+  await context.database.runTransaction(async transaction => {
+    await deleteUpload(transaction, upload.surveyId);
+    await updateSurvey(transaction, upload.surveyId, { fleetUploadedAt });
+  });
+  context.events.emit('surveysChanged');
+  context.events.emit('heatChanged');
+}
+
+/** The cursor moves only after the server's answer, so a kill loses nothing. */
+export async function advanceUpload(
+  context: ServiceContext,
+  client: HttpClient,
+  upload: QueuedUpload
+): Promise<void> {
+  const { database } = context;
+  const page = await readUploadPage(database, upload, UPLOAD_PAGE_SIZE);
+  if (page === null) {
+    return completeUpload(context, upload);
+  }
+  const zones = await listExclusionZones(database);
+  const request = buildUploadRequest(upload, page.readings, zones);
+  if (request.readings.length > 0) {
+    await uploadReadings(client, upload.fleetId, request);
+  }
+  await database.runTransaction(transaction =>
+    updateUpload(transaction, upload.uploadKey, {
+      ...page.cursor,
+      processedReadingCount:
+        upload.processedReadingCount + page.readings.length,
+      sentReadingCount: upload.sentReadingCount + request.readings.length,
+    })
+  );
+}
+
+/** Stops `upload` after a permanent refusal, and rethrows any other error. */
+export async function handleUploadError(
+  context: ServiceContext,
+  upload: QueuedUpload,
+  error: unknown
+): Promise<void> {
+  if (isPermanentError(error)) {
+    return failUpload(context, upload, getErrorMessage(error));
+  }
+  await context.database.runTransaction(transaction =>
+    updateUpload(transaction, upload.uploadKey, {
+      retryCount: upload.retryCount + 1,
+    })
+  );
+  throw error;
+}

@@ -1,0 +1,72 @@
+// Decides exactly what the community receives: daily totals per geohash-7 cell.
+import {
+  CELLULAR_METRICS,
+  encodeGeohash7,
+  type CellularMetric,
+  type CommunityCell,
+} from '@wavetrail/shared';
+import { groups, sum } from 'd3-array';
+import { formatISO } from 'date-fns';
+
+import { getMetricValue, isUsable } from '../../models/reading';
+import type { CellularReading } from '../database/communityBatches';
+
+/** With 5 metrics each, about 50 kB of JSON: 7 s at 64 kbit/s. */
+const MAX_BATCH_GROUP_COUNT = 80;
+
+const MCC_MNC_PATTERN = /^\d{5,6}$/;
+
+type GroupFields = Omit<CommunityCell, 'metric' | 'sum' | 'count'>;
+
+function getGroupFields(reading: CellularReading): GroupFields {
+  const { mcc, mnc, networkType } = reading.cellDetail;
+  return {
+    geohash7: encodeGeohash7(reading),
+    carrier: `${mcc}${mnc}`,
+    networkType,
+    // The local day. UTC would split it in two and so reveal a time of day.
+    day: formatISO(reading.t, { representation: 'date' }),
+  };
+}
+
+/** Sorted by key, because the order of recording would reveal the route. */
+function groupReadings(readings: CellularReading[]): CellularReading[][] {
+  return groups(readings, reading => JSON.stringify(getGroupFields(reading)))
+    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
+    .map(([, group]) => group);
+}
+
+function getContributedValue(
+  reading: CellularReading,
+  metric: CellularMetric
+): number | null {
+  if (reading.cellDetail.networkType === 'none') {
+    return metric === 'signalStrength' ? 0 : null;
+  }
+  return isUsable(reading) ? getMetricValue(reading, metric) : null;
+}
+
+/** Returns as many of `readings` as fit in one request. */
+export function selectBatchReadings(
+  readings: CellularReading[]
+): CellularReading[] {
+  return groupReadings(readings).slice(0, MAX_BATCH_GROUP_COUNT).flat();
+}
+
+/** Leaves out readings whose MCC or MNC is unknown. */
+export function buildCommunityCells(
+  readings: CellularReading[]
+): CommunityCell[] {
+  return groupReadings(readings).flatMap(group => {
+    const fields = getGroupFields(group[0]);
+    if (!MCC_MNC_PATTERN.test(fields.carrier)) {
+      return [];
+    }
+    return CELLULAR_METRICS.map(metric => {
+      const values = group.flatMap(
+        reading => getContributedValue(reading, metric) ?? []
+      );
+      return { ...fields, metric, sum: sum(values), count: values.length };
+    }).filter(cell => cell.count > 0);
+  });
+}
