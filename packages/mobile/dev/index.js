@@ -1,0 +1,14 @@
+// The Metro entry point for emulators: the phone's platform, with the simulated
+// town in place of its location and sensors.
+import { createNativePlatform } from '../src/platform/native/createNativePlatform';
+import { registerApplication } from '../src/registerApplication';
+import { SimulatedEnvironment } from './simulation/SimulatedEnvironment';
+
+const platform = createNativePlatform();
+const environment = new SimulatedEnvironment(
+  platform.clock,
+  platform.keyValueStore
+);
+environment.startSimulation();
+
+registerApplication({ ...platform, ...environment.getSources() });

@@ -1,0 +1,80 @@
+// The choices that the dev panel offers, with their labels.
+import type { DaylightPeriod } from '@wavetrail/shared';
+
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../../../src/platform/Permissions';
+import type {
+  Fault,
+  Movement,
+  SimulationSettings,
+} from '../../simulation/simulationStore';
+import { CARRIERS } from '../../simulation/town/cellular';
+import type { Option } from './SegmentedControl';
+
+export const MOVEMENTS: Option<Movement>[] = [
+  ['still', 'Still'],
+  ['walk', 'Walk'],
+  ['cycle', 'Cycle'],
+  ['drive', 'Drive'],
+];
+
+export const TIME_RATES = [1, 5, 20, 60].map((rate): Option<number> => [
+  rate,
+  `${rate}×`,
+]);
+
+export const DAYLIGHT_PERIODS: Option<DaylightPeriod | null>[] = [
+  [null, 'Automatic'],
+  ['daylight', 'Day'],
+  ['afterDark', 'Night'],
+];
+
+export const OPERATING_SYSTEMS: Option<
+  SimulationSettings['operatingSystem']
+>[] = [
+  ['android', 'Android'],
+  ['ios', 'iOS'],
+];
+
+export const SIM_CARRIERS = CARRIERS.map(({ name }, index): Option<number> => [
+  index,
+  name,
+]);
+
+export const PERMISSIONS: Option<PermissionName>[] = [
+  ['location', 'Location'],
+  ['backgroundLocation', 'Background'],
+  ['bluetooth', 'Bluetooth'],
+  ['microphone', 'Microphone'],
+  ['notifications', 'Notifications'],
+];
+
+export const PERMISSION_STATUSES: Option<PermissionStatus>[] = [
+  ['granted', 'Granted'],
+  ['denied', 'Denied'],
+  ['undetermined', 'Not asked'],
+];
+
+export const LOCATION_STATUSES: Option<PermissionStatus>[] = [
+  ...PERMISSION_STATUSES,
+  ['approximate', 'Approx.'],
+];
+
+export const FAULTS: Option<Fault>[] = [
+  ['noGpsFix', 'No GPS fix'],
+  ['poorAccuracy', 'Poor accuracy'],
+  ['locationOff', 'Location off'],
+  ['airplaneMode', 'Airplane mode'],
+  ['frozenModem', 'Frozen modem'],
+  ['radiosOff', 'WiFi and BLE off'],
+  ['screenOff', 'Screen off'],
+  ['lowBattery', 'Low battery'],
+  ['diskFull', 'Disk full'],
+  ['coveredSensor', 'Covered sensor'],
+  ['tilt', 'Tilted phone'],
+  ['mutedMicrophone', 'Muted microphone'],
+  ['offline', 'Offline'],
+  ['manyBleDevices', '300 BLE devices'],
+];

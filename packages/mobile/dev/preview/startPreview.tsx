@@ -1,0 +1,30 @@
+// Starts the app on the preview's platform, and the dev panel if it has a slot.
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../App';
+import { createServices } from '../../src/services/createServices';
+import { createPreviewPlatform } from './createPreviewPlatform';
+import { DevPanel } from './panel/DevPanel';
+import { startSimulator } from './simulator';
+import { SystemBars } from './SystemBars';
+
+export function startPreview(root: HTMLElement): void {
+  const simulator = startSimulator();
+  const services = createServices(createPreviewPlatform(simulator));
+  services.startServices();
+
+  createRoot(root).render(
+    <>
+      <App services={services} />
+      <SystemBars clock={simulator.clock} />
+    </>
+  );
+
+  const panelSlot = window.parent.document.getElementById('panel');
+  if (panelSlot) {
+    // A reload of the iframe alone leaves the previous panel in the slot.
+    const container = panelSlot.ownerDocument.createElement('div');
+    panelSlot.replaceChildren(container);
+    createRoot(container).render(<DevPanel simulator={simulator} />);
+  }
+}

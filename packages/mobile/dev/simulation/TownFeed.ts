@@ -1,0 +1,86 @@
+// Moves the phone along the town's route and emits what it measures there.
+import { getDaylightPeriod } from '@wavetrail/shared';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Clock } from '../../src/platform/Clock';
+import type { KeyValueStore } from '../../src/platform/Storage';
+import { createPersistedStore } from '../../src/stores/createPersistedStore';
+import type { SimulatedHardware } from './SimulatedHardware';
+import {
+  hasFault,
+  type Movement,
+  type SimulationStore,
+} from './simulationStore';
+import { getIlluminanceLux, getSoundLevelDb } from './town/ambient';
+import { CARRIERS, getModemReport } from './town/cellular';
+import { toCoordinate, TOWN_CENTER, type Point } from './town/plane';
+import { getRoutePoint } from './town/route';
+import {
+  listAccessPoints,
+  listAdvertisements,
+  listCrowdAdvertisements,
+} from './town/transmitters';
+
+const SPEEDS_MPS: Record<Movement, number> = {
+  still: 0,
+  walk: 1.4,
+  cycle: 5,
+  drive: 13,
+};
+const FIX_INTERVAL_MS = 1000;
+const CROWD_DEVICE_COUNT = 300;
+
+export class TownFeed {
+  private readonly routeStore: StoreApi<{ distanceM: number }>;
+  private answeredScanCount = 0;
+  private lastFixUptimeMs = -Infinity;
+
+  constructor(
+    private readonly hardware: SimulatedHardware,
+    private readonly clock: Clock,
+    private readonly store: SimulationStore,
+    storage: KeyValueStore
+  ) {
+    this.routeStore = createPersistedStore(storage, 'simulatedRoute', {
+      distanceM: 0,
+    });
+  }
+
+  runStep(durationMs: number): void {
+    const speedMps = SPEEDS_MPS[this.store.getState().movement];
+    const distanceM =
+      this.routeStore.getState().distanceM + (speedMps * durationMs) / 1000;
+    this.routeStore.setState({ distanceM });
+    const point = getRoutePoint(distanceM);
+
+    if (this.clock.getUptimeMs() - this.lastFixUptimeMs >= FIX_INTERVAL_MS) {
+      this.lastFixUptimeMs = this.clock.getUptimeMs();
+      this.hardware.emitFix({ ...toCoordinate(point), accuracyM: 5, speedMps });
+    }
+    this.emitRadioSignals(point);
+    this.emitAmbientLevels(point);
+  }
+
+  private emitRadioSignals(point: Point): void {
+    const { hardware, store } = this;
+    const uptimeMs = this.clock.getUptimeMs();
+    const carrier = CARRIERS[store.getState().carrierIndex];
+    hardware.setModemReport(getModemReport(point, carrier, uptimeMs));
+    hardware.emitAdvertisements(
+      hasFault(store, 'manyBleDevices')
+        ? listCrowdAdvertisements(point, CROWD_DEVICE_COUNT)
+        : listAdvertisements(point)
+    );
+    if (hardware.wifiSource.scanRequestCount > this.answeredScanCount) {
+      this.answeredScanCount = hardware.wifiSource.scanRequestCount;
+      hardware.emitWifiScan(listAccessPoints(point, uptimeMs));
+    }
+  }
+
+  private emitAmbientLevels(point: Point): void {
+    const timeMs = this.clock.getTimeMs();
+    const period = getDaylightPeriod(timeMs, TOWN_CENTER);
+    this.hardware.lightSensor.emitIlluminance(getIlluminanceLux(point, period));
+    this.hardware.emitSoundLevel(getSoundLevelDb(point, timeMs));
+  }
+}
