@@ -1,0 +1,86 @@
+// Keeps the availability store current, and requests permissions.
+import type { SignalType } from '@wavetrail/shared';
+
+import type { BlockReason } from '../../../helpers/blockReasons';
+import { createSerialQueue } from '../../../helpers/serialQueue';
+import type { PermissionName } from '../../../platform/Permissions';
+import type { Platform } from '../../../platform/Platform';
+import { createAvailabilityStore } from '../../../stores/availabilityStore';
+import { readAvailability } from './readAvailability';
+
+const SIGNAL_PERMISSIONS: Partial<Record<SignalType, PermissionName>> = {
+  ble: 'bluetooth',
+  sound: 'microphone',
+};
+
+/** Each request resolves to what still blocks access, or to null. */
+export class AvailabilityMonitor {
+  readonly store = createAvailabilityStore();
+  private readonly enqueueRefresh = createSerialQueue();
+
+  constructor(private readonly platform: Platform) {}
+
+  startMonitoring(): void {
+    this.platform.device.addForegroundListener(() =>
+      this.refreshAvailability()
+    );
+  }
+
+  /** Never rejects: if the platform fails to answer, the last state stays. */
+  refreshAvailability(): Promise<void> {
+    return this.enqueueRefresh(async () => {
+      this.store.setState(await readAvailability(this.platform));
+    }).catch(error => console.warn('refreshAvailability failed.', error));
+  }
+
+  async requestLocationAccess(): Promise<BlockReason | null> {
+    await this.requestUndeterminedPermission('location');
+    await this.refreshAvailability();
+    return this.store.getState().locationBlockReason;
+  }
+
+  async requestSignalAccess(
+    signalType: SignalType
+  ): Promise<BlockReason | null> {
+    const permissionName = SIGNAL_PERMISSIONS[signalType];
+    if (permissionName) {
+      await this.requestUndeterminedPermission(permissionName);
+    }
+    await this.refreshAvailability();
+    return this.store.getState().signalBlockReasons[signalType];
+  }
+
+  /** Requests all that recording needs, and stops at the first refusal. */
+  async requestRecordingAccess(
+    signalType: SignalType
+  ): Promise<BlockReason | null> {
+    const blockReason =
+      (await this.requestSignalAccess(signalType)) ??
+      (await this.requestLocationAccess());
+    if (!blockReason) {
+      // A refusal only hides the notification.
+      await this.requestUndeterminedPermission('notifications');
+    }
+    return blockReason;
+  }
+
+  async requestBackgroundAccess(): Promise<BlockReason | null> {
+    const blockReason = await this.requestRecordingAccess('cellular');
+    if (blockReason) {
+      return blockReason;
+    }
+    const permission =
+      await this.platform.permissions.requestPermission('backgroundLocation');
+    await this.refreshAvailability();
+    return permission === 'granted' ? null : 'backgroundLocationDenied';
+  }
+
+  private async requestUndeterminedPermission(
+    name: PermissionName
+  ): Promise<void> {
+    const { permissions } = this.platform;
+    if ((await permissions.checkPermission(name)) === 'undetermined') {
+      await permissions.requestPermission(name);
+    }
+  }
+}

@@ -1,0 +1,101 @@
+// The shared light sensor. It reports only changes, so its state is retained.
+import type { Clock } from '../../../platform/Clock';
+import type { GravityVector, LightSource } from '../../../platform/LightSource';
+import type { Unsubscribe } from '../../../platform/Unsubscribe';
+import { SharedSensor } from '../sampling/SharedSensor';
+
+const DISPLAY_INTERVAL_MS = 100;
+
+export interface LightSensorState {
+  /** Uncalibrated. Null until the first event. */
+  lux: number | null;
+  isSaturated: boolean;
+  isCovered: boolean;
+  gravity: GravityVector | null;
+  /**
+   * Whether silence means steady light. False from when the display goes off,
+   * which can stop the sensor, until the first value after it comes back on.
+   */
+  isCurrent: boolean;
+}
+
+/** The state that held until now. It is emitted as the sensor leaves it. */
+export interface LightPeriod {
+  state: LightSensorState;
+  /** Whether the sensor is known to have been running during the period. */
+  isConfirmed: boolean;
+}
+
+const INITIAL_STATE: LightSensorState = {
+  lux: null,
+  isSaturated: false,
+  isCovered: false,
+  gravity: null,
+  isCurrent: false,
+};
+
+export class LightSensor {
+  state = INITIAL_STATE;
+  private readonly sensor = new SharedSensor<LightPeriod>(() =>
+    this.startSensors()
+  );
+
+  /** `onDisplayState` gets the changed state at most ten times a second. */
+  constructor(
+    private readonly lightSource: LightSource,
+    private readonly clock: Clock,
+    private readonly onDisplayState: (state: LightSensorState) => void
+  ) {}
+
+  addListener(listener: (period: LightPeriod) => void): Unsubscribe {
+    return this.sensor.addListener(listener);
+  }
+
+  private startSensors(): Unsubscribe {
+    let isScreenOn = true;
+    const stopSensors = this.lightSource.startSensors({
+      onIlluminance: lux => {
+        const isSaturated = lux >= this.lightSource.maximumLux;
+        // A value with the display off shows that the sensor kept running.
+        const isConfirmed = this.state.isCurrent || !isScreenOn;
+        this.updateState(
+          { lux, isSaturated, isCurrent: isScreenOn },
+          isConfirmed
+        );
+      },
+      onProximity: isCovered => this.updateState({ isCovered }),
+      onGravity: gravity => {
+        this.state = { ...this.state, gravity };
+      },
+      onScreenChange: isOn => {
+        isScreenOn = isOn;
+        this.updateState({ isCurrent: this.state.isCurrent && isOn });
+      },
+    });
+    const stopDisplayUpdates = this.startDisplayUpdates();
+    return () => {
+      stopSensors();
+      stopDisplayUpdates();
+      this.state = INITIAL_STATE;
+      this.onDisplayState(INITIAL_STATE);
+    };
+  }
+
+  private startDisplayUpdates(): Unsubscribe {
+    let displayedState = INITIAL_STATE;
+    return this.clock.startTicker(DISPLAY_INTERVAL_MS, () => {
+      if (displayedState !== this.state) {
+        displayedState = this.state;
+        this.onDisplayState(displayedState);
+      }
+    });
+  }
+
+  private updateState(
+    changes: Partial<LightSensorState>,
+    isConfirmed: boolean = this.state.isCurrent
+  ): void {
+    this.sensor.emitEvent({ state: this.state, isConfirmed });
+    this.state = { ...this.state, ...changes };
+  }
+}

@@ -1,0 +1,85 @@
+// Measures and saves one point measurement at a time.
+import { max } from 'd3-array';
+import { v4 as createUuid } from 'uuid';
+
+import type { Measurement } from '../../../models/reading';
+import type { PointMeasurement } from '../../../models/survey';
+import type { RecordingContext } from '../RecordingContext';
+import type { SurveySession } from '../survey/SurveySession';
+import { samplePoint } from './samplePoint';
+
+/** Skips past the highest number in use, so a deletion causes no duplicate. */
+function getDefaultLabel(existing: PointMeasurement[]): string {
+  const highestNumber = max(existing, ({ label }) =>
+    Number(/^Spot (\d+)$/.exec(label)?.[1])
+  );
+  return `Spot ${Math.max(existing.length, highestNumber ?? 0) + 1}`;
+}
+
+interface PendingMeasurement {
+  controller: AbortController;
+  result: Promise<PointMeasurement | null>;
+}
+
+export class PointMeasurer {
+  private pending: PendingMeasurement | null = null;
+
+  constructor(private readonly context: RecordingContext) {}
+
+  /** A call during a measurement shares that measurement's result. */
+  measurePoint(session: SurveySession): Promise<PointMeasurement | null> {
+    if (!this.pending) {
+      const controller = new AbortController();
+      const result = this.runMeasurement(session, controller.signal).finally(
+        () => {
+          this.pending = null;
+        }
+      );
+      this.pending = { controller, result };
+    }
+    return this.pending.result;
+  }
+
+  /** Resolves once nothing more will be written. */
+  async cancelMeasurement(): Promise<void> {
+    this.pending?.controller.abort();
+    // The caller of measurePoint receives any rejection.
+    await this.pending?.result.catch(() => undefined);
+  }
+
+  private async runMeasurement(
+    session: SurveySession,
+    signal: AbortSignal
+  ): Promise<PointMeasurement | null> {
+    const { liveSurveyStore, locationTracker } = this.context;
+    const releaseWatch = locationTracker.acquireWatch();
+    liveSurveyStore.setState({ isMeasuringPoint: true });
+    try {
+      const measurement = await samplePoint(this.context, session, signal);
+      return measurement && (await this.saveMeasurement(session, measurement));
+    } finally {
+      releaseWatch();
+      liveSurveyStore.setState({ isMeasuringPoint: false });
+    }
+  }
+
+  private async saveMeasurement(
+    { survey, timeBase }: SurveySession,
+    measurement: Measurement
+  ): Promise<PointMeasurement> {
+    const { surveyArchive, locationTracker } = this.context;
+    const existing = await surveyArchive.listPointMeasurements(survey.id);
+    const { position = null } = locationTracker.findPosition(
+      timeBase.convertToUptimeMs(measurement.t)
+    );
+    const pointMeasurement: PointMeasurement = {
+      id: createUuid(),
+      label: getDefaultLabel(existing),
+      roomName: existing.at(-1)?.roomName ?? null,
+      position,
+      measurement,
+    };
+    await surveyArchive.savePointMeasurement(survey.id, pointMeasurement);
+    return pointMeasurement;
+  }
+}

@@ -1,0 +1,46 @@
+// Combines the samples taken for one point measurement.
+import { mean } from 'd3-array';
+
+import { isHandover } from '../../../helpers/handover';
+import { roundToDecimals } from '../../../helpers/rounding';
+import type { CellularMeasurement, Measurement } from '../../../models/reading';
+
+const SIGNAL_FIELDS = [
+  'rsrp',
+  'rsrq',
+  'rssi',
+  'sinr',
+  'nrRsrp',
+  'nrRsrq',
+  'nrSinr',
+] as const;
+
+function averageValues(values: (number | null)[]): number | null {
+  const average = mean(values);
+  return average === undefined ? null : roundToDecimals(average, 1);
+}
+
+/**
+ * Averages the cellular samples from the last serving cell. A sample of any
+ * other type covers its whole period, so the last one is the result.
+ */
+export function averageMeasurements(measurements: Measurement[]): Measurement {
+  const last = measurements[measurements.length - 1];
+  if (last.type !== 'cellular') {
+    return last;
+  }
+  const samples = measurements.filter(
+    (sample): sample is CellularMeasurement =>
+      sample.type === 'cellular' &&
+      sample.cellDetail.networkType === last.cellDetail.networkType &&
+      !isHandover(sample.cellDetail, last.cellDetail)
+  );
+  const cellDetail = { ...last.cellDetail };
+  for (const field of SIGNAL_FIELDS) {
+    cellDetail[field] = averageValues(
+      samples.map(sample => sample.cellDetail[field])
+    );
+  }
+  const value = averageValues(samples.map(sample => sample.value));
+  return { ...last, value, cellDetail };
+}

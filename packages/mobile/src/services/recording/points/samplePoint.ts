@@ -1,0 +1,91 @@
+// Takes the three-second measurement behind "Mark spot".
+import type { SignalType } from '@wavetrail/shared';
+
+import { describeBlockReason } from '../../../helpers/blockReasons';
+import { UserFacingError } from '../../../helpers/errors';
+import { isUsable, type Measurement } from '../../../models/reading';
+import type { Clock } from '../../../platform/Clock';
+import type { RecordingContext } from '../RecordingContext';
+import type { SampleResult } from '../sampling/SignalSampler';
+import type { SurveySession } from '../survey/SurveySession';
+import { averageMeasurements } from './averageMeasurements';
+
+const AVERAGING_PERIOD_MS = 3000;
+/** These report single moments. The other samplers average by themselves. */
+const POLLED_SIGNAL_TYPES: SignalType[] = ['cellular', 'wifi'];
+const POLL_INTERVAL_MS = 1000;
+/** Long enough for two throttled WiFi scans, in case one is refused. */
+const TIMEOUT_MS = 75_000;
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+function waitForDelay(
+  clock: Clock,
+  delayMs: number,
+  signal: AbortSignal
+): Promise<void> {
+  return new Promise(resolve => {
+    const endWait = (): void => {
+      stopTicker();
+      signal.removeEventListener('abort', endWait);
+      resolve();
+    };
+    const stopTicker = clock.startTicker(delayMs, endWait);
+    signal.addEventListener('abort', endWait);
+  });
+}
+
+/** Throws if `sample` shows that waiting longer would not give a value. */
+function assertValuePending({ measurement, blockReason }: SampleResult): void {
+  if (blockReason && blockReason !== 'waitingForScan') {
+    throw new UserFacingError(describeBlockReason(blockReason));
+  }
+  if (measurement?.readingStatus === 'occluded') {
+    throw new UserFacingError(
+      'The light sensor was covered. Keep the top of the phone clear and try again.'
+    );
+  }
+}
+
+/** Waits past three seconds if no value is fresh. Null if `signal` aborts. */
+export async function samplePoint(
+  { platform, startSampler, liveSurveyStore }: RecordingContext,
+  { survey, signalType, timeBase }: SurveySession,
+  signal: AbortSignal
+): Promise<Measurement | null> {
+  const intervalMs = POLLED_SIGNAL_TYPES.includes(signalType)
+    ? POLL_INTERVAL_MS
+    : AVERAGING_PERIOD_MS;
+  const sampler = startSampler(signalType, timeBase, survey);
+  const measurements: Measurement[] = [];
+  try {
+    for (
+      let elapsedMs = intervalMs;
+      elapsedMs <= TIMEOUT_MS;
+      elapsedMs += intervalMs
+    ) {
+      await waitForDelay(platform.clock, intervalMs, signal);
+      const sample = signal.aborted ? null : await sampler.takeSample();
+      if (!sample || signal.aborted) {
+        return null;
+      }
+      if (liveSurveyStore.getState().status === 'paused') {
+        // No sampling loop is running to count down to the next scan.
+        liveSurveyStore.setState({ ...sampler.getScanStatus?.() });
+      }
+      if (sample.measurement && isUsable(sample.measurement)) {
+        measurements.push(sample.measurement);
+      }
+      if (elapsedMs >= AVERAGING_PERIOD_MS) {
+        if (measurements.length > 0) {
+          return averageMeasurements(measurements);
+        }
+        assertValuePending(sample);
+      }
+    }
+  } finally {
+    sampler.stopSampling();
+  }
+  throw new UserFacingError(
+    'The phone gave no new value for this spot. Keep the screen on and try again.'
+  );
+}

@@ -1,0 +1,24 @@
+// What the recorder needs from each signal type.
+import type { BlockReason } from '../../../helpers/blockReasons';
+import type { Measurement } from '../../../models/reading';
+import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
+
+export type SampleResult =
+  | { measurement: Measurement; blockReason?: undefined }
+  | { measurement?: undefined; blockReason: BlockReason };
+
+export type ScanStatus = Partial<
+  Pick<LiveSurveyState, 'scanAgeSec' | 'nextScanDelaySec' | 'recentDevices'>
+>;
+
+/**
+ * A sampler listens from its construction until stopSampling. Several of one
+ * type can run at once, each with its own interval, on one shared sensor.
+ */
+export interface SignalSampler {
+  /** Measures the time since the previous call. Never rejects. */
+  takeSample(): Promise<SampleResult>;
+  /** What the screen shows between samples. */
+  getScanStatus?(): ScanStatus;
+  stopSampling(): void;
+}

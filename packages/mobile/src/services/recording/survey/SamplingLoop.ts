@@ -1,0 +1,144 @@
+// Samples, positions and saves a survey's readings, from a start or resume
+// until the next pause or stop.
+import type { BlockReason } from '../../../helpers/blockReasons';
+import type { Measurement } from '../../../models/reading';
+import type { Unsubscribe } from '../../../platform/Unsubscribe';
+import { getSurveyBlockReason } from '../../../stores/availabilityStore';
+import type { RecordingContext } from '../RecordingContext';
+import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
+import { saveReading } from '../saveReading';
+import type { SurveySession } from './SurveySession';
+
+/** The first tick samples, so a long interval does not start with a blank. */
+const TICK_INTERVAL_MS = 1000;
+/** Quick settings switch a radio without the app leaving the foreground. */
+const AVAILABILITY_POLL_TICK_COUNT = 3;
+/** A sample that is this late means that the process was suspended. */
+const MAX_SAMPLE_DELAY_MS = 10_000;
+
+interface SamplingLoopOwner {
+  /** Runs `write` after the user's pending actions, and before later ones. */
+  enqueueWrite(write: () => Promise<void>): Promise<void>;
+  onWriteFailure(): Promise<void>;
+}
+
+export class SamplingLoop {
+  private readonly sampler: SignalSampler;
+  private readonly releaseWatch: Unsubscribe;
+  private readonly stopTicker: Unsubscribe;
+  private readonly startTimeMs: number;
+  private nextSampleTimeMs: number;
+  private tickCount = 0;
+  private isSampling = false;
+  private isStopped = false;
+
+  constructor(
+    private readonly context: RecordingContext,
+    private readonly session: SurveySession,
+    private readonly owner: SamplingLoopOwner
+  ) {
+    const { signalType, timeBase, survey } = session;
+    this.startTimeMs = timeBase.getTimeMs();
+    this.nextSampleTimeMs = this.startTimeMs;
+    this.sampler = context.startSampler(signalType, timeBase, survey);
+    this.releaseWatch = context.locationTracker.acquireWatch();
+    this.stopTicker = context.platform.clock.startTicker(TICK_INTERVAL_MS, () =>
+      this.handleTick()
+    );
+  }
+
+  stopLoop(): void {
+    this.isStopped = true;
+    this.session.recordedMs = this.getElapsedMs();
+    this.stopTicker();
+    this.releaseWatch();
+    this.sampler.stopSampling();
+  }
+
+  private getElapsedMs(): number {
+    const { recordedMs, timeBase } = this.session;
+    return recordedMs + timeBase.getTimeMs() - this.startTimeMs;
+  }
+
+  private handleTick(): void {
+    const { liveSurveyStore, availabilityMonitor } = this.context;
+    liveSurveyStore.setState({
+      elapsedSec: Math.round(this.getElapsedMs() / 1000),
+      ...this.sampler.getScanStatus?.(),
+    });
+    this.tickCount += 1;
+    if (
+      liveSurveyStore.getState().blockReason &&
+      this.tickCount % AVAILABILITY_POLL_TICK_COUNT === 0
+    ) {
+      availabilityMonitor.refreshAvailability();
+    }
+    this.takeSampleIfDue();
+  }
+
+  private async takeSampleIfDue(): Promise<void> {
+    const { survey, timeBase, trace } = this.session;
+    const delayMs = timeBase.getTimeMs() - this.nextSampleTimeMs;
+    if (this.isSampling || delayMs < -TICK_INTERVAL_MS / 2) {
+      return;
+    }
+    if (delayMs > MAX_SAMPLE_DELAY_MS) {
+      trace.addUnsavedSample(null);
+    }
+    this.nextSampleTimeMs = timeBase.getTimeMs() + survey.intervalSec * 1000;
+    this.isSampling = true;
+    try {
+      const sample = await this.sampler.takeSample();
+      await this.owner.enqueueWrite(async () => {
+        if (!this.isStopped) {
+          await this.saveSample(sample).catch(this.owner.onWriteFailure);
+        }
+      });
+    } finally {
+      this.isSampling = false;
+    }
+  }
+
+  private async saveSample(sample: SampleResult): Promise<void> {
+    const { availabilityMonitor, locationTracker } = this.context;
+    const { survey, signalType, timeBase, trace } = this.session;
+    const accessBlockReason = getSurveyBlockReason(
+      availabilityMonitor.store.getState(),
+      signalType
+    );
+    if (accessBlockReason) {
+      return this.rejectSample(accessBlockReason, sample.measurement ?? null);
+    }
+    if (sample.blockReason) {
+      return this.rejectSample(sample.blockReason, null);
+    }
+    const { measurement } = sample;
+    const { position, blockReason } = locationTracker.findPosition(
+      timeBase.convertToUptimeMs(measurement.t)
+    );
+    if (blockReason) {
+      return this.rejectSample(blockReason, measurement);
+    }
+    trace.addReading(
+      await saveReading(this.context, measurement, position, () => survey.id)
+    );
+    this.context.liveSurveyStore.setState({
+      ...trace.getState(),
+      blockReason: null,
+      unsavedSampleCount: 0,
+    });
+  }
+
+  private rejectSample(
+    blockReason: BlockReason,
+    measurement: Measurement | null
+  ): void {
+    const { trace } = this.session;
+    trace.addUnsavedSample(measurement);
+    this.context.liveSurveyStore.setState(state => ({
+      ...trace.getState(),
+      blockReason,
+      unsavedSampleCount: state.unsavedSampleCount + 1,
+    }));
+  }
+}

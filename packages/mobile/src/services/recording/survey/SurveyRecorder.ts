@@ -1,0 +1,228 @@
+// Records one survey at a time, of any signal type. Actions and writes run one
+// after another, and repeating an action has no further effect.
+import type { SignalType } from '@wavetrail/shared';
+
+import type { BlockReason } from '../../../helpers/blockReasons';
+import { UserFacingError } from '../../../helpers/errors';
+import { createSerialQueue } from '../../../helpers/serialQueue';
+import type { PointMeasurement } from '../../../models/survey';
+import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
+import { queryScanValues } from '../../database/recordingQueries';
+import { updateSurvey } from '../../database/surveys';
+import { PointMeasurer } from '../points/PointMeasurer';
+import type { RecordingContext } from '../RecordingContext';
+import { SamplingLoop } from './SamplingLoop';
+import {
+  findLastMeasurementTime,
+  insertSnapshot,
+  markSurveySaved,
+} from './surveyCompletion';
+import { openSession, type SurveySession } from './SurveySession';
+
+/** A second snapshot within this time is a double tap. */
+const SNAPSHOT_DEBOUNCE_MS = 1000;
+
+export class SurveyRecorder {
+  private readonly enqueueTask = createSerialQueue();
+  private readonly pointMeasurer: PointMeasurer;
+  private session: SurveySession | null = null;
+  /** Null unless the survey is recording. */
+  private samplingLoop: SamplingLoop | null = null;
+  private lastSavedSurveyId: string | null = null;
+
+  constructor(private readonly context: RecordingContext) {
+    this.pointMeasurer = new PointMeasurer(context);
+  }
+
+  /** Requests permissions. Resolves to why it cannot start, or to null. */
+  startSurvey(
+    signalType: SignalType,
+    intervalSec: number
+  ): Promise<BlockReason | null> {
+    return this.enqueueTask(async () => {
+      if (this.session) {
+        const isRepeatedCall =
+          this.samplingLoop !== null &&
+          this.session.signalType === signalType &&
+          this.session.survey.intervalSec === intervalSec;
+        return isRepeatedCall ? null : 'surveyInProgress';
+      }
+      const blockReason =
+        await this.context.availabilityMonitor.requestRecordingAccess(
+          signalType
+        );
+      if (!blockReason) {
+        const session = await openSession(
+          this.context,
+          signalType,
+          intervalSec
+        );
+        this.startSampling(session);
+        this.session = session;
+        this.lastSavedSurveyId = null;
+      }
+      return blockReason;
+    });
+  }
+
+  pauseSurvey(): Promise<void> {
+    return this.enqueueTask(() => this.pauseSampling(null));
+  }
+
+  resumeSurvey(): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (this.session && !this.samplingLoop) {
+        this.startSampling(this.session);
+        await this.storeStatus(this.session, 'recording');
+      }
+    });
+  }
+
+  /** Resolves to the id of a saved copy. The survey itself carries on. */
+  saveSnapshot(): Promise<string> {
+    return this.enqueueTask(async () => {
+      const { session } = this;
+      if (!session || (await this.isEmpty(session))) {
+        throw new UserFacingError(
+          'There’s nothing to save yet. Wait for a reading or mark a spot.'
+        );
+      }
+      const { survey, timeBase, lastSnapshot } = session;
+      const timeMs = timeBase.getTimeMs();
+      if (
+        lastSnapshot &&
+        timeMs - lastSnapshot.savedAt < SNAPSHOT_DEBOUNCE_MS
+      ) {
+        return lastSnapshot.surveyId;
+      }
+      const surveyId = await insertSnapshot(this.context, survey, timeMs);
+      session.lastSnapshot = { surveyId, savedAt: timeBase.getTimeMs() };
+      return surveyId;
+    });
+  }
+
+  /**
+   * Resolves to the survey's id, or to null if it held no data and was dropped.
+   * If the write fails, it rejects and the survey stays paused.
+   */
+  stopAndSaveSurvey(): Promise<string | null> {
+    return this.enqueueTask(async () => {
+      const { session, context } = this;
+      if (session) {
+        await this.stopMeasuring();
+        const { survey, timeBase } = session;
+        if (await this.isEmpty(session)) {
+          await context.surveyArchive.deleteSurveys([survey.id]);
+        } else {
+          await markSurveySaved(context, survey.id, timeBase.getTimeMs());
+          this.lastSavedSurveyId = survey.id;
+        }
+        this.closeSession();
+      }
+      return this.lastSavedSurveyId;
+    });
+  }
+
+  /** The survey ends even if deleting fails: the next launch deals with it. */
+  discardSurvey(): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (this.session) {
+        const surveyId = this.session.survey.id;
+        await this.stopMeasuring();
+        this.closeSession();
+        await this.context.surveyArchive.deleteSurveys([surveyId]);
+      }
+    });
+  }
+
+  /**
+   * "Mark spot", also while paused. Resolves to the saved point measurement, or
+   * to null if cancelled. Rejects with a UserFacingError if it has no value.
+   */
+  measurePoint(): Promise<PointMeasurement | null> {
+    // The queue only starts it, so that readings are saved in the meantime.
+    return new Promise(resolve => {
+      this.enqueueTask(async () =>
+        resolve(this.session && this.pointMeasurer.measurePoint(this.session))
+      );
+    });
+  }
+
+  cancelPointMeasurement(): Promise<void> {
+    return this.enqueueTask(() => this.pointMeasurer.cancelMeasurement());
+  }
+
+  /** Null returns to the strongest transmitter of each scan. */
+  followTransmitter(
+    transmitter: LiveSurveyState['followedTransmitter']
+  ): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (this.session) {
+        const { survey, trace } = this.session;
+        const values = await queryScanValues(
+          this.context.database,
+          survey.id,
+          transmitter?.transmitterId ?? null
+        );
+        trace.followTransmitter(transmitter, values);
+        this.context.liveSurveyStore.setState(trace.getState());
+      }
+    });
+  }
+
+  private closeSession(): void {
+    const { liveSurveyStore } = this.context;
+    this.session = null;
+    liveSurveyStore.setState(liveSurveyStore.getInitialState());
+  }
+
+  private startSampling(session: SurveySession): void {
+    this.samplingLoop = new SamplingLoop(this.context, session, {
+      enqueueWrite: this.enqueueTask,
+      onWriteFailure: () => this.pauseSampling('writeFailed'),
+    });
+    this.context.liveSurveyStore.setState({
+      status: 'recording',
+      survey: session.survey,
+      blockReason: null,
+      unsavedSampleCount: 0,
+    });
+  }
+
+  private async pauseSampling(blockReason: BlockReason | null): Promise<void> {
+    if (!this.session || !this.samplingLoop) {
+      return;
+    }
+    this.samplingLoop.stopLoop();
+    this.samplingLoop = null;
+    this.session.trace.addPause();
+    this.context.liveSurveyStore.setState({
+      ...this.session.trace.getState(),
+      status: 'paused',
+      blockReason,
+    });
+    await this.storeStatus(this.session, 'paused');
+  }
+
+  private async stopMeasuring(): Promise<void> {
+    await this.pointMeasurer.cancelMeasurement();
+    await this.pauseSampling(null);
+  }
+
+  /** A failure loses nothing, because recovery treats both statuses alike. */
+  private storeStatus(
+    { survey }: SurveySession,
+    status: 'recording' | 'paused'
+  ): Promise<void> {
+    return this.context.database
+      .runTransaction(transaction =>
+        updateSurvey(transaction, survey.id, { status })
+      )
+      .catch(() => undefined);
+  }
+
+  private async isEmpty({ survey }: SurveySession): Promise<boolean> {
+    const { database } = this.context;
+    return (await findLastMeasurementTime(database, survey.id)) === null;
+  }
+}

@@ -1,0 +1,57 @@
+// What the recorder holds for the survey in progress.
+import { isInRange, type SignalType } from '@wavetrail/shared';
+
+import { UserFacingError } from '../../../helpers/errors';
+import type { Survey } from '../../../models/survey';
+import { SURVEY_INTERVAL_RANGE_SEC } from '../../../stores/settingsStore';
+import { insertSurvey } from '../../database/surveys';
+import type { ServiceContext } from '../../ServiceContext';
+import { createLocalSurvey } from '../createLocalSurvey';
+import { TimeBase } from '../TimeBase';
+import { SurveyTrace } from './SurveyTrace';
+
+export interface SurveySession {
+  readonly survey: Survey;
+  readonly signalType: SignalType;
+  readonly timeBase: TimeBase;
+  readonly trace: SurveyTrace;
+  /** The time recorded up to the last pause. */
+  recordedMs: number;
+  lastSnapshot: { surveyId: string; savedAt: number } | null;
+}
+
+function validateInterval(intervalSec: number): void {
+  const range = SURVEY_INTERVAL_RANGE_SEC;
+  if (!Number.isInteger(intervalSec) || !isInRange(intervalSec, range)) {
+    throw new UserFacingError(
+      `Choose an interval from ${range.min} to ${range.max} seconds.`
+    );
+  }
+}
+
+/** Stores a new survey, and keeps its interval as the next one's default. */
+export async function openSession(
+  context: ServiceContext,
+  signalType: SignalType,
+  intervalSec: number
+): Promise<SurveySession> {
+  validateInterval(intervalSec);
+  context.settingsStore.setState({ surveyIntervalSec: intervalSec });
+  const timeBase = new TimeBase(context.platform.clock);
+  const survey = createLocalSurvey(context, {
+    signalType,
+    intervalSec,
+    startedAt: timeBase.getTimeMs(),
+  });
+  await context.database.runTransaction(transaction =>
+    insertSurvey(transaction, survey)
+  );
+  return {
+    survey,
+    signalType,
+    timeBase,
+    trace: new SurveyTrace(),
+    recordedMs: 0,
+    lastSnapshot: null,
+  };
+}

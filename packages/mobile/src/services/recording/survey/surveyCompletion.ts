@@ -1,0 +1,65 @@
+// The ways in which an unfinished survey's data reaches the archive.
+import { format } from 'date-fns';
+import { v4 as createUuid } from 'uuid';
+
+import type { Survey } from '../../../models/survey';
+import type { SqlConnection } from '../../../platform/Storage';
+import {
+  listPointMeasurements,
+  upsertPointMeasurements,
+} from '../../database/pointMeasurements';
+import { findLastReadingTime } from '../../database/readingQueries';
+import { copyReadingLinks } from '../../database/readingWrites';
+import { insertSurvey, updateSurvey } from '../../database/surveys';
+import type { ServiceContext } from '../../ServiceContext';
+
+/** Covers readings and point measurements. Null if the survey has neither. */
+export async function findLastMeasurementTime(
+  connection: SqlConnection,
+  surveyId: string
+): Promise<number | null> {
+  const pointMeasurements = await listPointMeasurements(connection, surveyId);
+  const timesMs = [
+    await findLastReadingTime(connection, surveyId),
+    ...pointMeasurements.map(({ measurement }) => measurement.t),
+  ].filter(timeMs => timeMs !== null);
+  return timesMs.length > 0 ? Math.max(...timesMs) : null;
+}
+
+export async function markSurveySaved(
+  { database, events }: ServiceContext,
+  surveyId: string,
+  endedAt: number
+): Promise<void> {
+  await database.runTransaction(transaction =>
+    updateSurvey(transaction, surveyId, { status: 'saved', endedAt })
+  );
+  events.emit('surveysChanged');
+}
+
+/** Saves what `survey` holds now as a new survey, and returns its id. */
+export async function insertSnapshot(
+  { database, events }: ServiceContext,
+  survey: Survey,
+  endedAt: number
+): Promise<string> {
+  const snapshot: Survey = {
+    ...survey,
+    id: createUuid(),
+    name: `${survey.name} (snapshot ${format(endedAt, 'HH:mm')})`,
+    status: 'saved',
+    endedAt,
+    readingCount: 0,
+  };
+  await database.runTransaction(async transaction => {
+    await insertSurvey(transaction, snapshot);
+    await copyReadingLinks(transaction, survey.id, snapshot.id);
+    await upsertPointMeasurements(
+      transaction,
+      snapshot.id,
+      await listPointMeasurements(transaction, survey.id)
+    );
+  });
+  events.emit('surveysChanged');
+  return snapshot.id;
+}

@@ -1,0 +1,103 @@
+// The survey in progress, as Live Survey and the notification show it.
+import type { Coordinate } from '@wavetrail/shared';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { BlockReason } from '../helpers/blockReasons';
+import type {
+  Measurement,
+  RadioDetail,
+  ReadingStatus,
+} from '../models/reading';
+import type { Survey } from '../models/survey';
+
+export interface LiveValue {
+  t: number;
+  /**
+   * The measurement's value, or the followed transmitter's RSSI. Null without
+   * service, for an empty scan, and when that transmitter was not heard.
+   */
+  value: number | null;
+  readingStatus: ReadingStatus;
+}
+
+export interface LiveChartPoint extends LiveValue {
+  isHandover: boolean;
+}
+
+export interface LivePathPoint extends LiveValue, Coordinate {
+  readingId: string;
+}
+
+/**
+ * An immutable run of joined points. It starts on the last point of the segment
+ * before it, unless there is a gap between them.
+ */
+export interface LivePathSegment {
+  /** Unique in a survey, and unchanged when the segment closes. */
+  index: number;
+  points: LivePathPoint[];
+}
+
+export interface RunningStatistics {
+  min: number;
+  mean: number;
+  max: number;
+  count: number;
+}
+
+export interface LiveSurveyState {
+  status: 'idle' | 'recording' | 'paused';
+  /** The survey as it was when it started. Null while idle. */
+  survey: Survey | null;
+  /** The latest measurement, saved or not. Null if the source gave none. */
+  measurement: Measurement | null;
+  /** The value of `measurement`, as LiveValue defines it. */
+  currentValue: number | null;
+  followedTransmitter: Pick<RadioDetail, 'transmitterId' | 'name'> | null;
+  /** Why the latest sample was not saved, or why the survey paused itself. */
+  blockReason: BlockReason | null;
+  /** The number of consecutive samples that were not saved. */
+  unsavedSampleCount: number;
+  /** The last 120 measurements, saved or not, oldest first. */
+  chartPoints: LiveChartPoint[];
+  closedPathSegments: LivePathSegment[];
+  /** The only segment that a new reading changes. It can be empty. */
+  openPathSegment: LivePathSegment;
+  /** Excludes pauses, as does `distanceM`. */
+  elapsedSec: number;
+  distanceM: number;
+  readingCount: number;
+  /** Of the saved readings' usable values. Null until there is one. */
+  statistics: RunningStatistics | null;
+  isMeasuringPoint: boolean;
+  /** WiFi only. The age is null until the first scan. */
+  scanAgeSec: number | null;
+  nextScanDelaySec: number | null;
+  /** BLE only: the devices heard in the last 30 s, strongest first. */
+  recentDevices: RadioDetail[];
+}
+
+export type LiveSurveyStore = StoreApi<LiveSurveyState>;
+
+export function createLiveSurveyStore(): LiveSurveyStore {
+  return createStore<LiveSurveyState>(() => ({
+    status: 'idle',
+    survey: null,
+    measurement: null,
+    currentValue: null,
+    followedTransmitter: null,
+    blockReason: null,
+    unsavedSampleCount: 0,
+    chartPoints: [],
+    closedPathSegments: [],
+    openPathSegment: { index: 0, points: [] },
+    elapsedSec: 0,
+    distanceM: 0,
+    readingCount: 0,
+    statistics: null,
+    isMeasuringPoint: false,
+    scanAgeSec: null,
+    nextScanDelaySec: null,
+    recentDevices: [],
+  }));
+}
