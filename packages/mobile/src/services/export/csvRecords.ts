@@ -1,0 +1,143 @@
+// Converts surveys, readings and point measurements to CSV records.
+import Papa from 'papaparse';
+
+import {
+  isScan,
+  type CellDetail,
+  type Measurement,
+  type Position,
+  type Reading,
+} from '../../models/reading';
+import type { PointMeasurement, Survey } from '../../models/survey';
+import {
+  CSV_COLUMNS,
+  PLMN_SEPARATOR,
+  type CsvColumn,
+} from '../surveyFile/columns';
+import { FORMAT_VERSION } from '../surveyFile/manifest';
+import { escapeText } from '../surveyFile/textEscaping';
+
+export type CsvRecord = Partial<Record<CsvColumn, string | number | null>>;
+
+const LINE_ENDING = '\r\n';
+
+/** Without the byte order mark, Excel reads UTF-8 as a legacy code page. */
+export const CSV_HEADER =
+  Papa.BYTE_ORDER_MARK + CSV_COLUMNS.join(',') + LINE_ENDING;
+
+const UNPARSE_CONFIG: Papa.UnparseConfig = {
+  columns: [...CSV_COLUMNS],
+  header: false,
+  newline: LINE_ENDING,
+  // A spreadsheet can be set to split at semicolons and tabs as well.
+  quotes: field => typeof field === 'string' && /[;\t]/.test(field),
+};
+
+export function formatCsvRecords(records: CsvRecord[]): string {
+  return Papa.unparse(records, UNPARSE_CONFIG) + LINE_ENDING;
+}
+
+export function formatIsoTime(timeMs: number | null): string | null {
+  return timeMs === null ? null : new Date(timeMs).toISOString();
+}
+
+function formatText(text: string | null): string | null {
+  return text === null ? null : escapeText(text);
+}
+
+/** Digits stay bare, so that other programs can join on them. */
+function formatIdentifier(identifier: string): string {
+  return /^\d*$/.test(identifier) ? identifier : escapeText(identifier);
+}
+
+function createCellFields(cellDetail: CellDetail): CsvRecord {
+  const { carrier, mcc, mnc } = cellDetail;
+  return {
+    carrier: formatText(carrier || null),
+    network_type: cellDetail.networkType,
+    cell_id: formatIdentifier(cellDetail.cellId),
+    rsrp: cellDetail.rsrp,
+    rsrq: cellDetail.rsrq,
+    rssi: cellDetail.rssi,
+    mcc: formatIdentifier(mcc),
+    mnc: formatIdentifier(mnc),
+    plmn: mnc && formatIdentifier(mcc) + PLMN_SEPARATOR + mnc,
+    tac: cellDetail.tac,
+    pci: cellDetail.pci,
+    arfcn: cellDetail.arfcn,
+    sinr: cellDetail.sinr,
+    nr_rsrp: cellDetail.nrRsrp,
+    nr_rsrq: cellDetail.nrRsrq,
+    nr_sinr: cellDetail.nrSinr,
+  };
+}
+
+/** Returns one record, or for a scan one per transmitter. */
+function createMeasurementRecords(
+  id: string,
+  measurement: Measurement,
+  position: Position | null
+): CsvRecord[] {
+  const record: CsvRecord = {
+    t: formatIsoTime(measurement.t),
+    lat: position?.lat,
+    lon: position?.lon,
+    accuracy_m: position?.accuracyM,
+    type: measurement.type,
+    value: measurement.value,
+    unit: measurement.unit,
+    reading_id: formatIdentifier(id),
+    reading_status: measurement.readingStatus,
+    speed_mps: position?.speedMps,
+  };
+  if (measurement.type === 'cellular') {
+    return [Object.assign(record, createCellFields(measurement.cellDetail))];
+  }
+  if (!isScan(measurement) || measurement.radioDetails.length === 0) {
+    return [record];
+  }
+  return measurement.radioDetails.map(radioDetail => ({
+    ...record,
+    rssi: radioDetail.rssi,
+    ap_id: formatText(radioDetail.transmitterId),
+    ap_name: formatText(radioDetail.name),
+    frequency_mhz: radioDetail.frequencyMHz,
+  }));
+}
+
+export function createReadingRecords(reading: Reading): CsvRecord[] {
+  return createMeasurementRecords(reading.id, reading, reading);
+}
+
+export function createPointMeasurementRecords({
+  id,
+  label,
+  roomName,
+  measurement,
+  position,
+}: PointMeasurement): CsvRecord[] {
+  return createMeasurementRecords(id, measurement, position).map(record => ({
+    ...record,
+    spot_label: formatText(label),
+    spot_room: formatText(roomName),
+  }));
+}
+
+/** The fields that every row of `survey` has. */
+export function createSurveyFields(survey: Survey): CsvRecord {
+  return { survey_id: survey.id, survey_name: formatText(survey.name) };
+}
+
+/** The fields that the first row of `survey` has. */
+export function createSurveyDetailFields(survey: Survey): CsvRecord {
+  return {
+    survey_type: survey.signalType,
+    survey_started_at: formatIsoTime(survey.startedAt),
+    survey_ended_at: formatIsoTime(survey.endedAt),
+    interval_sec: survey.intervalSec,
+    device_model: formatText(survey.deviceModel),
+    light_calibration_factor: survey.lightCalibrationFactor,
+    sound_calibration_offset_db: survey.soundCalibrationOffsetDb,
+    format_version: FORMAT_VERSION,
+  };
+}

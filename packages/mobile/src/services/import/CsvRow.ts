@@ -1,0 +1,120 @@
+// One row of a CSV file, with typed access to its fields by column name.
+import { UserFacingError } from '../../helpers/errors';
+import type { CsvColumn } from '../surveyFile/columns';
+import {
+  MISSING_VALUE_PATTERN,
+  unescapeText,
+} from '../surveyFile/textEscaping';
+import { normalizeColumnName, type CsvHeader } from './csvHeader';
+import { parseNumber, type DecimalSeparator } from './numberParsing';
+import { InvalidRowError } from './SkippedRows';
+import { parseTimeCandidates } from './timeParsing';
+
+function isBlank(field: string): boolean {
+  return field.trim() === '';
+}
+
+export class CsvRow {
+  /** Null if neither the position nor the delimiter tells. */
+  private readonly decimalSeparator: DecimalSeparator | null;
+
+  constructor(
+    private readonly header: CsvHeader,
+    private readonly fields: string[],
+    readonly lineNumber: number,
+    private readonly hasLineEnding: boolean
+  ) {
+    this.decimalSeparator = this.detectDecimalSeparator();
+  }
+
+  get fileName(): string {
+    return this.header.fileName;
+  }
+
+  /** False for an empty row, and for the second header of two joined files. */
+  hasData(): boolean {
+    const isHeader =
+      this.getToken('t').length === 1 &&
+      normalizeColumnName(this.getToken('survey_id')) === 'surveyid';
+    return !isHeader && !this.fields.every(isBlank);
+  }
+
+  /** Spreadsheets omit empty fields at the end of a row, so a short row is valid. */
+  assertFieldCount(): void {
+    const { columnCount } = this.header;
+    if (!this.fields.slice(columnCount).every(isBlank)) {
+      throw new InvalidRowError('The row has more columns than the header');
+    }
+    if (this.fields.length < columnCount && !this.hasLineEnding) {
+      throw new InvalidRowError('The file ends in the middle of the row');
+    }
+  }
+
+  /** Returns a keyword, id or number as trimmed text, or '' if it is missing. */
+  getToken(column: CsvColumn): string {
+    return this.getField(column).trim();
+  }
+
+  /** Returns a name exactly as it was before export, or null if it is missing. */
+  getText(column: CsvColumn): string | null {
+    const field = this.getField(column);
+    return isBlank(field) ? null : unescapeText(field);
+  }
+
+  /** Returns null if the field is missing, and NaN if it is not a number. */
+  getNumberOrNaN(column: CsvColumn): number | null {
+    const token = this.getToken(column);
+    if (token === '') {
+      return null;
+    }
+    const value = parseNumber(token, this.decimalSeparator ?? '.');
+    if (this.decimalSeparator !== null) {
+      return value;
+    }
+    const alternative = parseNumber(token, ',');
+    if (Math.abs(value - alternative) > 0) {
+      throw new InvalidRowError(
+        `The ${column} column has a number like 1.234, which could be thousands or decimals`
+      );
+    }
+    return Number.isNaN(value) ? alternative : value;
+  }
+
+  /** Returns null if the field is missing. */
+  getNumber(column: CsvColumn): number | null {
+    const value = this.getNumberOrNaN(column);
+    if (value !== null && !Number.isFinite(value)) {
+      throw new InvalidRowError(`The ${column} column is not a number`);
+    }
+    return value;
+  }
+
+  /** Returns epoch milliseconds, or null if the field is not a time. */
+  getTime(column: CsvColumn): number | null {
+    const token = this.getToken(column);
+    const timesMs = parseTimeCandidates(token);
+    if (timesMs.length > 1) {
+      throw new UserFacingError(
+        `The date “${token}” on line ${this.lineNumber} of ${this.fileName} could have the day or the month first. Write the dates year first, as in 2026-06-15 10:00:00, and import the file again.`
+      );
+    }
+    return timesMs[0] ?? null;
+  }
+
+  private getField(column: CsvColumn): string {
+    const index = this.header.columnIndexes.get(column);
+    const field = index === undefined ? '' : this.fields[index];
+    return !field || MISSING_VALUE_PATTERN.test(field) ? '' : field;
+  }
+
+  /** A coordinate has no thousands, so any separator in it is the decimal one. */
+  private detectDecimalSeparator(): DecimalSeparator | null {
+    const coordinates = this.getField('lat') + this.getField('lon');
+    if (coordinates.includes(',')) {
+      return ',';
+    }
+    return coordinates.includes('.') || this.header.delimiter === ','
+      ? '.'
+      : null;
+  }
+}

@@ -1,0 +1,21 @@
+// What an import added, and which rows it skipped.
+import type { Survey } from '../../models/survey';
+
+/** The rows of one file that were skipped for one reason. */
+export interface SkippedRowGroup {
+  /** Written for the user. */
+  reason: string;
+  rowCount: number;
+  /** Counted from 1, as a text editor does. */
+  firstLineNumbers: number[];
+  fileName: string;
+}
+
+export interface ImportResult {
+  surveys: Survey[];
+  readingCount: number;
+  pointMeasurementCount: number;
+  skippedRowCount: number;
+  /** The largest group is first. */
+  skippedRowGroups: SkippedRowGroup[];
+}

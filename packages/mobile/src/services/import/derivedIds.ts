@@ -1,0 +1,39 @@
+// Ids for files that lack them. Every phone derives the same ones, so a fleet
+// counts a reading once when two members import and upload the same file.
+import { v5 as createNameBasedUuid } from 'uuid';
+
+import type { Reading } from '../../models/reading';
+
+/** Chosen at random. Changing it changes every derived id. */
+const ID_NAMESPACE = '3f0b7c52-9d41-4e6a-8b1f-5a27c4e9d063';
+
+/** The last group of a UUID, which has room for epoch milliseconds. */
+const TIME_DIGIT_COUNT = 12;
+
+export function deriveId(...parts: (string | number | null)[]): string {
+  return createNameBasedUuid(JSON.stringify(parts), ID_NAMESPACE);
+}
+
+export function getCarrier(reading: Reading): string | null {
+  return reading.type === 'cellular' ? reading.cellDetail.carrier : null;
+}
+
+/**
+ * Returns a function that derives an id from a reading's type, carrier and
+ * time. SHA-1 for every row is slow under Hermes, so the time is appended to a
+ * cached hash. The position is left out, because the id is uploaded.
+ */
+export function createReadingIdDeriver(
+  surveyId: string
+): (reading: Reading) => string {
+  const prefixes = new Map<string, string>();
+  return reading => {
+    const key = `${reading.type}/${getCarrier(reading)}`;
+    const prefix =
+      prefixes.get(key) ?? deriveId(surveyId, key).slice(0, -TIME_DIGIT_COUNT);
+    prefixes.set(key, prefix);
+    return (
+      prefix + Math.abs(reading.t).toString(16).padStart(TIME_DIGIT_COUNT, '0')
+    );
+  };
+}

@@ -1,0 +1,37 @@
+// The limits of one import. Each check throws the message that the user sees.
+import { UserFacingError } from '../../helpers/errors';
+import { FORMAT_VERSION } from '../surveyFile/manifest';
+
+export const IMPORT_LIMITS = {
+  rowCount: { max: 2_000_000, description: 'rows' },
+  unpackedSizeMb: { max: 500, description: 'MB of data' },
+  // One background survey a day for over ten years.
+  surveyCount: { max: 5000, description: 'surveys' },
+  // Point measurements stay in memory until the import ends.
+  pointMeasurementRowCount: { max: 50_000, description: 'rows of spots' },
+  // Each row is compared with every reading that has the same time.
+  simultaneousReadingCount: {
+    max: 500,
+    description: 'readings with the same time',
+  },
+};
+
+export function assertWithinLimit(
+  limitName: keyof typeof IMPORT_LIMITS,
+  amount: number
+): void {
+  const { max, description } = IMPORT_LIMITS[limitName];
+  if (amount > max) {
+    throw new UserFacingError(
+      `This file holds more than ${max.toLocaleString('en-GB')} ${description}, which is the most that Wavetrail can import. Choose a smaller file.`
+    );
+  }
+}
+
+export function assertSupportedVersion(formatVersion: number): void {
+  if (formatVersion > FORMAT_VERSION) {
+    throw new UserFacingError(
+      'This file was exported by a newer version of Wavetrail. Update the app to import it.'
+    );
+  }
+}

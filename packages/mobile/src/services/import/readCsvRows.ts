@@ -1,0 +1,95 @@
+// Splits streamed CSV text into rows that know their line numbers.
+import Papa from 'papaparse';
+
+import { UserFacingError } from '../../helpers/errors';
+import { findCsvHeader, type CsvHeader } from './csvHeader';
+import { CsvRow } from './CsvRow';
+import { stripByteOrderMark, type TextReader } from './textDecoding';
+
+/** A row of an export has about 250 characters. */
+const MAX_ROW_LENGTH = 64_000;
+
+interface RawRow {
+  fields: string[];
+  /** The row as it stands in the file, with its line ending. */
+  text: string;
+  hasQuoteError: boolean;
+}
+
+function splitRows(text: string, { delimiter, newline }: CsvHeader): RawRow[] {
+  const rawRows: RawRow[] = [];
+  let startIndex = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline,
+    step: ({ data: fields, errors, meta }) => {
+      const rowText = text.slice(startIndex, meta.cursor);
+      if (rowText.endsWith('\r\n') && !rowText.endsWith('"\r\n')) {
+        fields[fields.length - 1] = fields[fields.length - 1].replace(
+          /\r\r?$/,
+          ''
+        );
+      }
+      rawRows.push({ fields, text: rowText, hasQuoteError: errors.length > 0 });
+      startIndex = meta.cursor;
+    },
+  });
+  return rawRows;
+}
+
+/** A stray quotation mark swallows the rows after it, so it refuses the file. */
+function assertRowBoundary(
+  rawRow: RawRow,
+  { fileName }: CsvHeader,
+  lineNumber: number
+): void {
+  if (rawRow.hasQuoteError) {
+    throw new UserFacingError(
+      `Line ${lineNumber} of ${fileName} has a quotation mark (") that is not closed properly. Correct that line and import the file again.`
+    );
+  }
+  if (rawRow.text.length > MAX_ROW_LENGTH) {
+    throw new UserFacingError(
+      `Line ${lineNumber} of ${fileName} is too long to be a reading. Remove that line and import the file again.`
+    );
+  }
+}
+
+/** Passes the rows below the header to `onRows`, one chunk of text at a time. */
+export async function readCsvRows(
+  fileName: string,
+  readText: TextReader,
+  onRows: (rows: CsvRow[]) => Promise<void>
+): Promise<void> {
+  const firstText = (await readText()) ?? '';
+  const header = findCsvHeader(fileName, firstText);
+  let lineNumber = header.lineNumber + 1;
+
+  function createRow(rawRow: RawRow): CsvRow {
+    assertRowBoundary(rawRow, header, lineNumber);
+    const hasLineEnding = rawRow.text.endsWith(header.newline);
+    const row = new CsvRow(header, rawRow.fields, lineNumber, hasLineEnding);
+    lineNumber += rawRow.text.split(header.newline).length - 1;
+    return row;
+  }
+
+  // The last row of a chunk may be incomplete, so it is parsed again with the next.
+  let lastRow: RawRow | undefined;
+  let text: string | null = firstText.slice(header.endIndex);
+  while (text !== null) {
+    // Papa Parse would drop a byte order mark without counting it in `cursor`.
+    const rawRows = splitRows(
+      stripByteOrderMark((lastRow?.text ?? '') + text),
+      header
+    );
+    lastRow = rawRows.pop();
+    await onRows(rawRows.map(createRow));
+    if (lastRow && lastRow.text.length > MAX_ROW_LENGTH) {
+      assertRowBoundary(lastRow, header, lineNumber);
+    }
+    text = await readText();
+  }
+  if (lastRow?.text) {
+    await onRows([createRow(lastRow)]);
+  }
+}

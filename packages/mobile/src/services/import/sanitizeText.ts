@@ -1,0 +1,10 @@
+// Makes imported text acceptable to the app's forms and to the fleet API.
+
+/** Truncates `text` and replaces what createTextSchema would refuse. */
+export function sanitizeText(text: string | null, maxLength: number): string {
+  return (text ?? '')
+    .trim()
+    .slice(0, maxLength)
+    .replace(/[\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim();
+}

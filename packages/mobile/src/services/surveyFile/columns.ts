@@ -1,0 +1,59 @@
+// The columns of a survey CSV file. docs/file-format.md describes each one.
+
+/** An export starts with these, and an import needs no others. */
+export const REQUIRED_COLUMNS = [
+  'survey_id',
+  't',
+  'lat',
+  'lon',
+  'accuracy_m',
+  'type',
+  'value',
+  'unit',
+  'carrier',
+  'network_type',
+  'cell_id',
+  'rsrp',
+  'rsrq',
+  'rssi',
+  'ap_id',
+  'ap_name',
+] as const;
+
+export const CSV_COLUMNS = [
+  ...REQUIRED_COLUMNS,
+  'reading_id',
+  'reading_status',
+  'speed_mps',
+  'mcc',
+  'mnc',
+  'plmn',
+  'tac',
+  'pci',
+  'arfcn',
+  'sinr',
+  'nr_rsrp',
+  'nr_rsrq',
+  'nr_sinr',
+  'frequency_mhz',
+  'spot_label',
+  'spot_room',
+  'survey_name',
+  // The remaining columns are filled in the first row of each survey only.
+  'survey_type',
+  'survey_started_at',
+  'survey_ended_at',
+  'interval_sec',
+  'device_model',
+  'light_calibration_factor',
+  'sound_calibration_offset_db',
+  'format_version',
+] as const;
+
+export type CsvColumn = (typeof CSV_COLUMNS)[number];
+
+/**
+ * Joins MCC and MNC in the `plmn` column. A spreadsheet strips the leading
+ * zeros of `mcc` and `mnc`, but reads `001_01` as neither number nor date.
+ */
+export const PLMN_SEPARATOR = '_';

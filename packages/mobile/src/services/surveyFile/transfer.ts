@@ -1,0 +1,40 @@
+// Progress and cancellation, which import and export have in common.
+import { yieldToEventLoop } from '../../helpers/eventLoop';
+
+export interface TransferOptions {
+  signal: AbortSignal;
+  /** `fraction` rises from 0 to 1. */
+  onProgress(fraction: number): void;
+}
+
+/** Reaches the caller after the transfer has removed what it had written. */
+export class TransferCancelledError extends Error {
+  constructor() {
+    super('The transfer was cancelled through its AbortSignal.');
+  }
+}
+
+/** Lets other work run, then throws if that work has aborted `signal`. */
+export async function yieldOrCancel(signal: AbortSignal): Promise<void> {
+  await yieldToEventLoop();
+  if (signal.aborted) {
+    throw new TransferCancelledError();
+  }
+}
+
+/**
+ * Wraps `onProgress` so that it is called once per whole percent, up to 99%.
+ * Each call renders a screen, and a large transfer has thousands of chunks.
+ */
+export function throttleProgress(
+  onProgress: TransferOptions['onProgress']
+): TransferOptions['onProgress'] {
+  let reportedPercent = -1;
+  return fraction => {
+    const percent = Math.min(Math.floor(fraction * 100), 99);
+    if (percent > reportedPercent) {
+      reportedPercent = percent;
+      onProgress(percent / 100);
+    }
+  };
+}
