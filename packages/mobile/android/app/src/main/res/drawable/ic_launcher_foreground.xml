@@ -1,0 +1,20 @@
+<!-- The logo inside the adaptive icon's safe zone. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <group
+        android:pivotX="54.5"
+        android:pivotY="54"
+        android:scaleX="0.88"
+        android:scaleY="0.88"
+        android:translateX="-0.5">
+        <path
+            android:pathData="@string/logo_trail_path"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="4.2" />
+        <path android:fillColor="#FFFFFF" android:pathData="@string/logo_dot_path" />
+    </group>
+</vector>

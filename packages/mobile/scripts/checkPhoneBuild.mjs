@@ -1,0 +1,19 @@
+// Checks the phone build as far as is possible without the Android SDK or
+// Xcode: autolinking, codegen and the release bundles.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { checkAutolinking } from './checkAutolinking.mjs';
+import { checkCodegen } from './checkCodegen.mjs';
+import { checkReleaseBundle } from './checkReleaseBundle.mjs';
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'wavetrail-build-'));
+try {
+  checkAutolinking();
+  checkCodegen(outputDirectory);
+  checkReleaseBundle('android', outputDirectory);
+  checkReleaseBundle('ios', outputDirectory);
+} finally {
+  rmSync(outputDirectory, { recursive: true });
+}

@@ -1,0 +1,114 @@
+// Draws polygons, circles, polylines and markers. Each is memoised, so only an
+// overlay whose object changed is rendered again.
+import { memo, type ReactElement } from 'react';
+import { Circle, Polygon, Polyline } from 'react-native-maps';
+
+import type {
+  MapCircle,
+  MapOverlays,
+  MapPolygon,
+  MapPolyline,
+} from '../../MapCanvas';
+import { convertToLatLng } from './mapRegions';
+import { MarkerOverlay } from './MarkerOverlay';
+
+const Z_INDEX = {
+  polygon: 0,
+  raisedPolygon: 1,
+  circle: 2,
+  polyline: 3,
+  raisedPolyline: 4,
+};
+
+const PolygonOverlay = memo(function PolygonOverlay({
+  polygon,
+}: {
+  polygon: MapPolygon;
+}) {
+  const coordinates = polygon.coordinates.map(convertToLatLng);
+  return (
+    <>
+      <Polygon
+        coordinates={coordinates}
+        fillColor={polygon.fillColor}
+        strokeColor={polygon.strokeColor}
+        strokeWidth={polygon.strokeWidth}
+        tappable={false}
+        zIndex={polygon.isRaised ? Z_INDEX.raisedPolygon : Z_INDEX.polygon}
+      />
+      {/* Android ignores a polygon's zIndex, so a line raises its outline. */}
+      {polygon.isRaised && (
+        <Polyline
+          coordinates={[...coordinates, coordinates[0]]}
+          strokeColor={polygon.strokeColor}
+          strokeWidth={polygon.strokeWidth}
+          tappable={false}
+          zIndex={Z_INDEX.raisedPolygon}
+        />
+      )}
+    </>
+  );
+});
+
+const CircleOverlay = memo(function CircleOverlay({
+  circle,
+}: {
+  circle: MapCircle;
+}) {
+  return (
+    <Circle
+      center={convertToLatLng(circle.center)}
+      radius={circle.radiusM}
+      fillColor={circle.fillColor}
+      strokeColor={circle.strokeColor}
+      strokeWidth={circle.strokeWidth}
+      zIndex={Z_INDEX.circle}
+    />
+  );
+});
+
+const PolylineOverlay = memo(function PolylineOverlay({
+  polyline,
+}: {
+  polyline: MapPolyline;
+}) {
+  return (
+    <Polyline
+      coordinates={polyline.coordinates.map(convertToLatLng)}
+      strokeColor={polyline.color}
+      strokeWidth={polyline.width}
+      lineCap="round"
+      lineJoin="round"
+      tappable={false}
+      zIndex={polyline.isRaised ? Z_INDEX.raisedPolyline : Z_INDEX.polyline}
+    />
+  );
+});
+
+export const OverlayLayers = memo(function OverlayLayers({
+  polygons,
+  circles,
+  polylines,
+  markers,
+}: MapOverlays): ReactElement {
+  return (
+    <>
+      {polygons?.map(polygon => (
+        <PolygonOverlay key={polygon.id} polygon={polygon} />
+      ))}
+      {circles?.map(circle => (
+        <CircleOverlay key={circle.id} circle={circle} />
+      ))}
+      {polylines?.map(polyline => (
+        <PolylineOverlay key={polyline.id} polyline={polyline} />
+      ))}
+      {/* A marker is a bitmap of its view, so a new look needs a new marker. */}
+      {markers?.map(marker => (
+        <MarkerOverlay
+          key={`${marker.id}/${marker.color}/${marker.label}`}
+          marker={marker}
+        />
+      ))}
+    </>
+  );
+});

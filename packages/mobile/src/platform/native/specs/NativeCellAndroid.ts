@@ -1,0 +1,16 @@
+// Implemented by CellModule.kt. Null on iOS.
+import {
+  TurboModuleRegistry,
+  type CodegenTypes,
+  type TurboModule,
+} from 'react-native';
+
+export interface Spec extends TurboModule {
+  hasModem(): boolean;
+  /** Resolves to RawCell objects. Some modems never answer. */
+  requestCells(): Promise<CodegenTypes.UnsafeObject[]>;
+  /** Resolves to a ModemReport without `cells`. */
+  getSubscriptionState(): Promise<CodegenTypes.UnsafeObject>;
+}
+
+export default TurboModuleRegistry.get<Spec>('WavetrailCellAndroid');
