@@ -66,15 +66,15 @@ function verifyInvitation(context: RouteContext): StoredFleet {
   const fleet = context.state.fleets.find(
     other => other.fleetToken === fleetToken && other.pin === pin
   );
-  account.joinFailureCount = fleet ? 0 : account.joinFailureCount + 1;
+  if (fleet) {
+    return fleet;
+  }
+  account.joinFailureCount += 1;
   if (account.joinFailureCount === MAX_JOIN_FAILURE_COUNT) {
     account.joinFailureCount = 0;
     account.joinLockedUntil = Date.now() + JOIN_LOCK_DURATION_SEC * 1000;
   }
-  if (!fleet) {
-    throw new RouteError('invalidInvitation', 'Wrong token or PIN.');
-  }
-  return fleet;
+  throw new RouteError('invalidInvitation', 'Wrong token or PIN.');
 }
 
 export const fleetRoutes: Routes = {
@@ -98,7 +98,13 @@ export const fleetRoutes: Routes = {
   },
 
   'POST /fleets/join': context => {
-    const fleet = addMember(context, verifyInvitation(context), 'member');
+    const storedFleet = verifyInvitation(context);
+    const membership = findMembership(context);
+    // A repeated join succeeds, so that it can be retried after a timeout.
+    const fleet =
+      membership?.fleet === storedFleet
+        ? describeFleet(storedFleet, membership.member.role)
+        : addMember(context, storedFleet, 'member');
     return { status: 200, body: { fleet } };
   },
 

@@ -8,6 +8,7 @@ import {
   heatRequestSchema,
   METRIC_DEFINITIONS,
   uploadRequestSchema,
+  withdrawalRequestSchema,
   type BoundingBox,
   type HeatRequest,
   type Metric,
@@ -115,8 +116,11 @@ export const uploadRoutes: Routes = {
 
   'DELETE /fleets/:fleetId/surveys/:surveyId': context => {
     const { fleet, member } = requireMember(context);
+    const query = parseInput(withdrawalRequestSchema, context.query);
     const uploads = fleet.uploads.filter(
-      ({ survey }) => survey.id === context.parameters.surveyId
+      ({ survey, uploadedBy }) =>
+        survey.id === context.parameters.surveyId &&
+        (!query.uploadedBy || uploadedBy.uid === query.uploadedBy)
     );
     if (uploads.length === 0) {
       throw new RouteError('notFound', 'This survey is not in the fleet.');

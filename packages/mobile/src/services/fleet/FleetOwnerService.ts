@@ -5,7 +5,8 @@ import { UserFacingError } from '../../helpers/errors';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { Platform } from '../../platform/Platform';
 import type { FleetStore } from '../../stores/fleetStore';
-import { isTransientError } from '../api/ApiError';
+import { ApiError } from '../api/ApiError';
+import { runInBackground } from '../api/backgroundTask';
 import * as fleetApi from '../api/fleetApi';
 import type { FleetMembership, FleetSession } from './FleetMembership';
 import {
@@ -13,6 +14,21 @@ import {
   saveInvitation,
   type FleetInvitation,
 } from './invitationStorage';
+
+type PinChangeRequest = (
+  session: FleetSession,
+  invitation: FleetInvitation | null
+) => Promise<PinResponse>;
+
+/** Only a 4xx proves that the server changed nothing. */
+function isRefusal(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.status !== null &&
+    error.status >= 400 &&
+    error.status < 500
+  );
+}
 
 export class FleetOwnerService {
   /** Overlapping PIN changes could store the older of the two PINs. */
@@ -51,7 +67,7 @@ export class FleetOwnerService {
 
   /** Regenerates the token too if this phone does not hold it. */
   regeneratePin(): Promise<void> {
-    return this.replacePin(({ client, fleetId }, invitation) =>
+    return this.enqueuePinChange(({ client, fleetId }, invitation) =>
       fleetApi.regeneratePin(client, fleetId, {
         regenerateFleetToken: invitation === null,
       })
@@ -64,42 +80,43 @@ export class FleetOwnerService {
     );
   }
 
-  /** The server also regenerates the PIN, so the old invitation stops working. */
-  removeMember(userId: string): Promise<void> {
-    return this.replacePin(({ client, fleetId }) =>
+  /** The server also replaces the PIN, so the old invitation stops working. */
+  async removeMember(userId: string): Promise<void> {
+    await this.enqueuePinChange(({ client, fleetId }) =>
       fleetApi.removeMember(client, fleetId, userId)
+    );
+    runInBackground(this.membership.refreshFleet());
+  }
+
+  private enqueuePinChange(sendRequest: PinChangeRequest): Promise<void> {
+    return this.enqueueTask(() =>
+      this.membership.runInFleet(session =>
+        this.changePin(session, sendRequest)
+      )
     );
   }
 
-  private replacePin(
-    sendRequest: (
-      session: FleetSession,
-      invitation: FleetInvitation | null
-    ) => Promise<PinResponse>
+  private async changePin(
+    session: FleetSession,
+    sendRequest: PinChangeRequest
   ): Promise<void> {
     const { secureStore } = this.platform;
-    const updateInvitation = async (session: FleetSession): Promise<void> => {
-      const { fleetId } = session;
-      const previous = await loadInvitation(secureStore, fleetId);
-      try {
-        const { pin, fleetToken = previous?.fleetToken } = await sendRequest(
-          session,
-          previous
-        );
-        if (fleetToken) {
-          const invitation = { fleetId, fleetToken, pin, mayBeOutdated: false };
-          await saveInvitation(secureStore, invitation);
-        }
-      } catch (error) {
-        if (previous && isTransientError(error)) {
-          await saveInvitation(secureStore, {
-            ...previous,
-            mayBeOutdated: true,
-          });
-        }
-        throw error;
+    const { fleetId } = session;
+    const previous = await loadInvitation(secureStore, fleetId);
+    if (previous) {
+      // Stays set if the response is lost or the process is killed.
+      await saveInvitation(secureStore, { ...previous, mayBeOutdated: true });
+    }
+    const response = await sendRequest(session, previous).catch(async error => {
+      if (previous && isRefusal(error)) {
+        await saveInvitation(secureStore, previous);
       }
-    };
-    return this.enqueueTask(() => this.membership.runInFleet(updateInvitation));
+      throw error;
+    });
+    const { pin, fleetToken = previous?.fleetToken } = response;
+    if (fleetToken) {
+      const invitation = { fleetId, fleetToken, pin, mayBeOutdated: false };
+      await saveInvitation(secureStore, invitation);
+    }
   }
 }

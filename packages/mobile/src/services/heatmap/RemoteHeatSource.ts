@@ -1,5 +1,9 @@
 // The fleet and community heat layers: from the server, or else from the cache.
-import { GEOHASH_ZOOM_LEVEL, type HeatResult } from '@wavetrail/shared';
+import {
+  GEOHASH_ZOOM_LEVEL,
+  METRIC_DEFINITIONS,
+  type HeatResult,
+} from '@wavetrail/shared';
 
 import type { HeatQuery, RemoteHeatLayer } from '../../models/heatQuery';
 import type { SessionManager } from '../account/SessionManager';
@@ -95,6 +99,9 @@ export class RemoteHeatSource {
       return this.membership.runInFleet(({ client, fleetId }) =>
         fetchFleetHeat(client, fleetId, query, signal)
       );
+    }
+    if (METRIC_DEFINITIONS[query.metric].signalType !== 'cellular') {
+      return createEmptyHeatResult(query);
     }
     const { client } = await this.sessionManager.requireSession();
     return fetchCommunityHeat(client, query, signal);

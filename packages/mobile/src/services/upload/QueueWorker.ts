@@ -35,20 +35,25 @@ export class QueueWorker {
     private readonly onRetryScheduled?: () => void
   ) {}
 
-  /** Starts draining at once, even during a backoff delay. */
+  /** Starts draining at once, and resets the backoff. */
   drainNow(): void {
-    clearTimeout(this.retryTimer);
-    this.scheduledRetry = null;
-    this.isStepRequested = true;
-    if (!this.isDraining) {
-      this.drainQueue();
-    }
+    this.failureCount = 0;
+    this.requestStep();
   }
 
   /** Starts draining unless a retry is scheduled already. */
   drainWhenDue(): void {
     if (this.scheduledRetry === null) {
-      this.drainNow();
+      this.requestStep();
+    }
+  }
+
+  private requestStep(): void {
+    clearTimeout(this.retryTimer);
+    this.scheduledRetry = null;
+    this.isStepRequested = true;
+    if (!this.isDraining) {
+      this.drainQueue();
     }
   }
 
@@ -80,7 +85,7 @@ export class QueueWorker {
   private scheduleRetry(error: unknown): void {
     this.failureCount += 1;
     const delayMs = getRetryDelayMs(this.failureCount, error);
-    this.retryTimer = setTimeout(() => this.drainNow(), delayMs);
+    this.retryTimer = setTimeout(() => this.requestStep(), delayMs);
     this.scheduledRetry = {
       errorMessage: getErrorMessage(error),
       nextAttemptAt: this.clock.getTimeMs() + delayMs,
