@@ -19,7 +19,8 @@ const DAYLIGHT_SEARCH_STEP_MS = 3_600_000;
 
 interface Ticker {
   intervalMs: number;
-  dueUptimeMs: number;
+  /** The time until the next tick. */
+  delayMs: number;
   onTick(): void;
 }
 
@@ -49,33 +50,32 @@ export class SimulatedClock implements Clock {
   }
 
   startTicker(intervalMs: number, onTick: () => void): Unsubscribe {
-    const dueUptimeMs = this.uptimeMs + intervalMs;
-    const ticker = { intervalMs, dueUptimeMs, onTick };
+    const ticker = { intervalMs, delayMs: intervalMs, onTick };
     this.tickers.add(ticker);
     return () => this.tickers.delete(ticker);
   }
 
-  /** Runs every tick that falls within `durationMs`, in order. */
+  /** Runs every tick that falls within `durationMs`, oldest ticker first. */
   advanceTime(durationMs: number): Promise<void> {
     return this.enqueueTask(async () => {
-      const endUptimeMs = this.uptimeMs + durationMs;
+      let remainingMs = durationMs;
       while (true) {
         await this.waitUntilIdle();
-        const ticker = least(this.tickers, ({ dueUptimeMs }) => dueUptimeMs);
-        if (!ticker || ticker.dueUptimeMs > endUptimeMs) {
-          break;
+        const ticker = least(this.tickers, ({ delayMs }) => delayMs);
+        if (!ticker || ticker.delayMs > remainingMs) {
+          return this.elapseTime(remainingMs);
         }
-        this.setUptime(ticker.dueUptimeMs);
-        ticker.dueUptimeMs += ticker.intervalMs;
+        remainingMs -= ticker.delayMs;
+        this.elapseTime(ticker.delayMs);
+        ticker.delayMs = ticker.intervalMs;
         ticker.onTick();
       }
-      this.setUptime(endUptimeMs);
     });
   }
 
   /**
-   * Sets the time forward, if needed, so that `period` holds at `coordinate`
-   * for the next `durationMs`. As on a phone, the uptime is unaffected.
+   * Skips forward, if needed, so that `period` holds at `coordinate` for the
+   * next `durationMs`. No ticks run, as if the phone had been suspended.
    */
   skipToDaylightPeriod(
     period: DaylightPeriod,
@@ -89,12 +89,18 @@ export class SimulatedClock implements Clock {
     ) {
       timeMs += DAYLIGHT_SEARCH_STEP_MS;
     }
-    this.timeStore.setState({ timeMs });
+    this.addTime(timeMs - this.getTimeMs());
   }
 
-  private setUptime(uptimeMs: number): void {
-    const timeMs = this.getTimeMs() + uptimeMs - this.uptimeMs;
-    this.uptimeMs = uptimeMs;
-    this.timeStore.setState({ timeMs });
+  private elapseTime(durationMs: number): void {
+    this.addTime(durationMs);
+    for (const ticker of this.tickers) {
+      ticker.delayMs -= durationMs;
+    }
+  }
+
+  private addTime(durationMs: number): void {
+    this.uptimeMs += durationMs;
+    this.timeStore.setState({ timeMs: this.getTimeMs() + durationMs });
   }
 }

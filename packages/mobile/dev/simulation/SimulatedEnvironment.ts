@@ -16,10 +16,10 @@ type Sources = Pick<Platform, Extract<keyof Platform, `${string}Source`>>;
 export class SimulatedEnvironment {
   readonly store: SimulationStore;
   readonly hardware: SimulatedHardware;
+  readonly townFeed: TownFeed;
   /** Null while the town is the feed. */
   recordingFeed: RecordingFeed | null = null;
   isSurveyRecording = false;
-  private readonly townFeed: TownFeed;
   private stopTicker: Unsubscribe | null = null;
 
   constructor(
@@ -46,10 +46,10 @@ export class SimulatedEnvironment {
   }
 
   startSimulation(): void {
-    this.loadRecording();
+    this.rewindRecording();
     this.store.subscribe(({ recording }, previous) => {
       if (recording !== previous.recording) {
-        this.loadRecording();
+        this.rewindRecording();
       }
     });
     this.restartTicker();
@@ -57,14 +57,19 @@ export class SimulatedEnvironment {
 
   /** Starts or pauses the replay of a loaded recording. */
   setSurveyRecording(isSurveyRecording: boolean): void {
-    if (isSurveyRecording && !this.isSurveyRecording) {
-      // Aligns the steps with the survey's ticks.
-      this.restartTicker();
+    if (isSurveyRecording === this.isSurveyRecording) {
+      return;
     }
     this.isSurveyRecording = isSurveyRecording;
+    if (isSurveyRecording) {
+      // Makes a step follow each of the survey's ticks, at the same instant.
+      this.restartTicker();
+    } else {
+      this.recordingFeed?.pauseReplay();
+    }
   }
 
-  private loadRecording(): void {
+  rewindRecording(): void {
     const { recording } = this.store.getState();
     this.recordingFeed =
       recording && new RecordingFeed(this.hardware, this.clock, recording.csv);

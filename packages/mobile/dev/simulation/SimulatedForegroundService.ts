@@ -15,6 +15,7 @@ export class SimulatedForegroundService extends FakeForegroundService {
 
   override stopService(): Promise<void> {
     this.environment.setSurveyRecording(false);
+    this.environment.rewindRecording();
     return super.stopService();
   }
 }

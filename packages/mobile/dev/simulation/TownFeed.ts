@@ -27,7 +27,6 @@ const SPEEDS_MPS: Record<Movement, number> = {
   cycle: 5,
   drive: 13,
 };
-const FIX_INTERVAL_MS = 1000;
 const CROWD_DEVICE_COUNT = 300;
 
 export class TownFeed {
@@ -46,6 +45,10 @@ export class TownFeed {
     });
   }
 
+  restartRoute(): void {
+    this.routeStore.setState({ distanceM: 0 });
+  }
+
   runStep(durationMs: number): void {
     const speedMps = SPEEDS_MPS[this.store.getState().movement];
     const distanceM =
@@ -53,12 +56,18 @@ export class TownFeed {
     this.routeStore.setState({ distanceM });
     const point = getRoutePoint(distanceM);
 
-    if (this.clock.getUptimeMs() - this.lastFixUptimeMs >= FIX_INTERVAL_MS) {
-      this.lastFixUptimeMs = this.clock.getUptimeMs();
-      this.hardware.emitFix({ ...toCoordinate(point), accuracyM: 5, speedMps });
-    }
+    this.emitFixIfDue(point, speedMps);
     this.emitRadioSignals(point);
     this.emitAmbientLevels(point);
+  }
+
+  private emitFixIfDue(point: Point, speedMps: number): void {
+    const { watch } = this.hardware.locationSource;
+    const uptimeMs = this.clock.getUptimeMs();
+    if (watch && uptimeMs - this.lastFixUptimeMs >= watch.options.intervalMs) {
+      this.lastFixUptimeMs = uptimeMs;
+      this.hardware.emitFix({ ...toCoordinate(point), accuracyM: 5, speedMps });
+    }
   }
 
   private emitRadioSignals(point: Point): void {

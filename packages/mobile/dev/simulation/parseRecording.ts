@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 const optionalNumberSchema = z
   .string()
+  .default('')
   .transform(text => (text === '' ? null : Number(text)))
   .pipe(z.number().nullable());
 
@@ -25,6 +26,13 @@ const rowSchema = z.object({
   rssi: optionalNumberSchema,
   ap_id: z.string(),
   ap_name: z.string(),
+  mcc: z.string().default(''),
+  mnc: z.string().default(''),
+  tac: optionalNumberSchema,
+  pci: optionalNumberSchema,
+  arfcn: optionalNumberSchema,
+  sinr: optionalNumberSchema,
+  frequency_mhz: optionalNumberSchema,
 });
 
 export type RecordingRow = z.infer<typeof rowSchema>;

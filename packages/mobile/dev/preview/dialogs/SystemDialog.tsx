@@ -46,7 +46,10 @@ export function SystemDialog({
           onConfirm(new FormData(event.currentTarget));
         }}
       >
-        <h2 id={titleId}>{title}</h2>
+        {/* Takes the initial focus, so that no button looks selected. */}
+        <h2 id={titleId} tabIndex={-1}>
+          {title}
+        </h2>
         {children}
         <footer>
           <button type="button" onClick={onCancel}>

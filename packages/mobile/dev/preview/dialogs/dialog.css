@@ -14,6 +14,7 @@
   }
   h2 {
     margin: 20px 16px 6px;
+    outline: none;
     font-size: 17px;
     font-weight: 600;
   }

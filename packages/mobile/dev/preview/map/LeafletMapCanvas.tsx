@@ -101,7 +101,7 @@ export function LeafletMapCanvas(props: MapCanvasProps): ReactNode {
     <div
       ref={containerRef}
       className="map-canvas"
-      inert={!isActive}
+      data-active={isActive}
       style={{ background: palette.ground }}
     />
   );

@@ -7,6 +7,11 @@
   font-family: inherit;
 }
 
+/* The phone unmounts an inactive map. */
+.map-canvas[data-active='false'] {
+  visibility: hidden;
+}
+
 /* Hides the seams between tiles at a fractional zoom. */
 .map-canvas canvas {
   mix-blend-mode: plus-lighter;

@@ -73,7 +73,7 @@ export function createMarkerLayer(marker: MapMarker): OverlayLayer {
   const content = document.createElement('span');
   content.textContent = marker.label ?? '';
   content.style.background = marker.color;
-  const sizePx = marker.label ? 28 : 20;
+  const sizePx = marker.label ? 30 : 20;
   return Leaflet.marker(toLatLng(marker.coordinate), {
     icon: Leaflet.divIcon({
       html: content,

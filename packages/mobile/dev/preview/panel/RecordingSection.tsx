@@ -61,9 +61,13 @@ export function RecordingSection({
           {recording?.name ?? 'Simulated town'}
           <small>{status}</small>
         </p>
-        {recording && (
+        {recording ? (
           <button onClick={() => store.setState({ recording: null })}>
             Unload
+          </button>
+        ) : (
+          <button onClick={() => environment.townFeed.restartRoute()}>
+            Restart route
           </button>
         )}
         <button onClick={() => inputRef.current?.click()}>

@@ -1,0 +1,60 @@
+import { range } from 'd3-array';
+
+import { getIlluminanceLux, UNLIT_SEGMENT } from '../town/ambient';
+import { CARRIERS, getModemReport } from '../town/cellular';
+import { getRoutePoint, ROUTE_LENGTH_M } from '../town/route';
+import { startSimulatedSurvey } from './simulatedApp';
+
+const DISTANCES_M = range(0, ROUTE_LENGTH_M, 10);
+
+test('the route passes through 5G NSA, LTE, 3G and a dead zone', () => {
+  const networkTypes = DISTANCES_M.map(distanceM => {
+    const report = getModemReport(getRoutePoint(distanceM), CARRIERS[0]);
+    return report.nrSignal ? 'NSA' : (report.cells[0]?.networkType ?? 'none');
+  });
+
+  expect(new Set(networkTypes)).toEqual(new Set(['NSA', 'LTE', '3G', 'none']));
+});
+
+test('after dark, only the unlit segment is below 1 lx', () => {
+  const darkDistancesM = DISTANCES_M.filter(
+    distanceM => getIlluminanceLux(getRoutePoint(distanceM), 'afterDark') < 1
+  );
+
+  expect(darkDistancesM[0]).toBeGreaterThan(UNLIT_SEGMENT.startM);
+  expect(darkDistancesM.at(-1)).toBeLessThan(UNLIT_SEGMENT.endM);
+});
+
+test.each([
+  ['noGpsFix', 'cellular', 'waitingForFix'],
+  ['poorAccuracy', 'cellular', 'fixInaccurate'],
+  ['locationOff', 'cellular', 'locationOff'],
+  ['airplaneMode', 'cellular', 'airplaneMode'],
+  ['radiosOff', 'wifi', 'wifiOff'],
+  ['radiosOff', 'ble', 'bluetoothOff'],
+  ['screenOff', 'ble', 'scanSuspended'],
+  ['mutedMicrophone', 'sound', 'microphoneSilent'],
+])('%s blocks a %s survey with %s', async (fault, signalType, blockReason) => {
+  const app = await startSimulatedSurvey(signalType);
+
+  app.simulationStore.setState({ faults: [fault] });
+  await app.clock.advanceTime(3000);
+
+  expect(app.liveSurveyStore.getState().blockReason).toBe(blockReason);
+});
+
+test.each([
+  ['frozenModem', 'cellular', 'stale'],
+  ['screenOff', 'light', 'stale'],
+  ['coveredSensor', 'light', 'occluded'],
+])('%s makes %s readings %s', async (fault, signalType, readingStatus) => {
+  const app = await startSimulatedSurvey(signalType);
+  await app.clock.advanceTime(1000);
+
+  app.simulationStore.setState({ faults: [fault] });
+  await app.clock.advanceTime(3000);
+
+  expect((await app.listSavedReadings()).at(-1)).toMatchObject({
+    readingStatus,
+  });
+});
