@@ -1,0 +1,187 @@
+import { gzipSync } from 'node:zlib';
+
+import { encodeGeohash7 } from '@wavetrail/shared';
+import fc from 'fast-check';
+import { expect } from 'vitest';
+
+import {
+  createReading,
+  createReadings,
+  createUpload,
+} from '../../../test/factories';
+import { test } from '../../../test/fixtures';
+
+test('one request holds a 24 h survey at 1 s', async ({ api }) => {
+  const { owner, path } = await api.createFleet();
+  const values = {
+    signalStrength: -100,
+    rsrp: -100,
+    rsrq: -12,
+    rssi: -100,
+    sinr: -10,
+  };
+  const readings = createReadings(86_400).map(reading => ({
+    ...reading,
+    values,
+  }));
+  const { body } = await owner.post(
+    `${path}/readings`,
+    gzipSync(JSON.stringify(createUpload(readings)))
+  );
+  expect(body).toEqual({ addedReadingCount: 86_400 });
+});
+
+test('more than 100,000 readings are refused by their count', async ({
+  api,
+}) => {
+  const { owner, path } = await api.createFleet();
+  const { body } = await owner.post(
+    `${path}/readings`,
+    createUpload(Array(100_001).fill(null))
+  );
+  expect(body.error.message).toBe(
+    'readings: Expected an array of at most 100000 items.'
+  );
+});
+
+test('a reading repeated within a request counts once', async ({ api }) => {
+  const { owner, path } = await api.createFleet();
+  const reading = createReading();
+  await owner.post(
+    `${path}/readings`,
+    createUpload([reading, { ...reading, id: reading.id.toUpperCase() }])
+  );
+  expect((await owner.getHeat(path)).heatCells).toMatchObject([{ count: 1 }]);
+});
+
+test('a cellular reading without a network type is a sample', async ({
+  api,
+}) => {
+  const { owner, path } = await api.createFleet();
+  await owner.post(
+    `${path}/readings`,
+    createUpload([
+      createReading(),
+      createReading({ networkType: null, values: {} }),
+    ])
+  );
+  expect((await owner.getHeat(path)).heatCells).toMatchObject([
+    { sampleCount: 2 },
+  ]);
+});
+
+test("a later upload cannot alter a reading's values", async ({ api }) => {
+  const { owner, path, addMember } = await api.createFleet();
+  const member = await addMember();
+  const reading = createReading({ values: { rsrp: -95 } });
+  await owner.post(`${path}/readings`, createUpload([reading]));
+  await member.post(
+    `${path}/readings`,
+    createUpload([{ ...reading, values: { rsrp: -50 } }])
+  );
+  expect((await owner.getHeat(path)).heatCells).toMatchObject([{ sum: -95 }]);
+});
+
+test('a survey keeps its signal type', async ({ api }) => {
+  const { owner, path } = await api.createFleet();
+  const upload = createUpload([]);
+  await owner.post(`${path}/readings`, upload);
+  const { body } = await owner.post(
+    `${path}/readings`,
+    createUpload([], { id: upload.survey.id, signalType: 'wifi' })
+  );
+  expect(body.error.message).toMatch(/^survey.signalType: /);
+});
+
+test('uploadedBy selects one of two uploads of a survey', async ({ api }) => {
+  const { owner, path, addMember } = await api.createFleet();
+  const member = await addMember();
+  const upload = createUpload(createReadings(1));
+  await owner.post(`${path}/readings`, upload);
+  await member.post(`${path}/readings`, upload);
+  const surveyPath = `${path}/surveys/${upload.survey.id}`;
+  expect(
+    (await member.delete(`${surveyPath}?uploadedBy=${owner.user.id}`)).status
+  ).toBe(403);
+  await owner.delete(`${surveyPath}?uploadedBy=${member.user.id}`);
+  expect(await owner.listSurveys(path)).toMatchObject([
+    { uploadedBy: { uid: owner.user.id } },
+  ]);
+});
+
+test("an upload's bounds cross the antimeridian where that is narrower", async ({
+  api,
+}) => {
+  const { owner, path } = await api.createFleet();
+  const readings = [179.9, -179.9].map(lon =>
+    createReading({ geohash7: encodeGeohash7({ lat: -16.8, lon }) })
+  );
+  await owner.post(`${path}/readings`, createUpload(readings));
+  const [{ bounds }] = await owner.listSurveys(path);
+  expect(bounds).toMatchObject({
+    west: expect.closeTo(179.9),
+    east: expect.closeTo(-179.9),
+  });
+});
+
+// Around 0°, 0°, where the cells of every zoom level meet.
+const degreesArbitrary = fc
+  .integer({ min: -3, max: 3 })
+  .map(step => step / 1000);
+const readingArbitrary = fc
+  .record({
+    geohash7: fc
+      .record({ lat: degreesArbitrary, lon: degreesArbitrary })
+      .map(encodeGeohash7),
+    t: fc.nat().map(timeMs => new Date(timeMs).toISOString()),
+    networkType: fc.constantFrom('LTE', 'NR'),
+    values: fc.record(
+      {
+        rsrp: fc.integer({ min: -140, max: -44 }),
+        sinr: fc.integer({ min: -23, max: 40 }),
+      },
+      { requiredKeys: [] }
+    ),
+  })
+  .map(createReading);
+
+const overlappingListsArbitrary = fc
+  .array(readingArbitrary, { minLength: 40, maxLength: 80 })
+  .chain(readings => fc.tuple(fc.subarray(readings), fc.subarray(readings)));
+
+async function listAggregates({ pool }, { fleet }) {
+  const { rows } = await pool.query(
+    `SELECT to_jsonb(aggregates) - 'fleet_id' AS aggregate
+     FROM fleet_heat_aggregates AS aggregates WHERE fleet_id = $1 ORDER BY 1`,
+    [fleet.id]
+  );
+  return rows;
+}
+
+test('after a withdrawal every aggregate is as if never uploaded', async ({
+  api,
+  server,
+}) => {
+  await fc.assert(
+    fc.asyncProperty(overlappingListsArbitrary, async readingLists => {
+      const [retained, withdrawn] = readingLists.map(readings =>
+        createUpload(readings)
+      );
+      const [actual, expected] = [
+        await api.createFleet(),
+        await api.createFleet(),
+      ];
+      await expected.owner.post(`${expected.path}/readings`, retained);
+      await actual.owner.post(`${actual.path}/readings`, withdrawn);
+      await actual.owner.post(`${actual.path}/readings`, retained);
+      const { status } = await actual.owner.delete(
+        `${actual.path}/surveys/${withdrawn.survey.id}`
+      );
+      expect(status).toBe(204);
+      expect(await listAggregates(server, actual)).toEqual(
+        await listAggregates(server, expected)
+      );
+    }),
+    { seed: 1, numRuns: 15 }
+  );
+});

@@ -1,0 +1,162 @@
+import {
+  classifyHeatCell,
+  encodeGeohash7,
+  getGridCell,
+} from '@wavetrail/shared';
+import { describe, expect } from 'vitest';
+
+import { createReading, createUpload, NOON, POSITION } from '../../factories';
+import { IMPLEMENTATIONS } from './implementations';
+
+/** Uploads `readings` to a new fleet, and returns a function that queries it. */
+async function createLayer(api, readings, signalType = 'cellular') {
+  const { owner, path } = await api.createFleet();
+  await owner.post(
+    `${path}/readings`,
+    createUpload(readings.map(createReading), { signalType })
+  );
+  return (query = {}) => owner.getHeat(path, query);
+}
+
+describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
+  test("a cell combines all members' readings", async ({ api }) => {
+    const { owner, path, addMember } = await api.createFleet();
+    const member = await addMember();
+    await owner.post(`${path}/readings`, createUpload([createReading()]));
+    await member.post(
+      `${path}/readings`,
+      createUpload([createReading({ values: { rsrp: -105 } })])
+    );
+    const totals = { sum: -200, count: 2, sampleCount: 2 };
+    expect(await member.getHeat(path)).toEqual({
+      zoomLevel: 17,
+      carriers: ['Northlink'],
+      networkTypes: ['LTE'],
+      heatCells: [
+        {
+          ...getGridCell(POSITION, 17),
+          ...totals,
+          min: -105,
+          max: -95,
+          noServiceCount: 0,
+          lastMeasuredAt: Date.parse(NOON),
+          breakdown: [{ carrier: 'Northlink', networkType: 'LTE', ...totals }],
+        },
+      ],
+    });
+  });
+
+  test("another fleet's readings are not included", async ({ api }) => {
+    await createLayer(api, [{}]);
+    const getHeat = await createLayer(api, []);
+    expect(await getHeat()).toMatchObject({ heatCells: [], carriers: [] });
+  });
+
+  test('stale and no-service readings are samples without a value', async ({
+    api,
+  }) => {
+    const getHeat = await createLayer(
+      api,
+      [{}, { values: {} }, { networkType: 'none', values: {} }],
+      'background'
+    );
+    expect((await getHeat()).heatCells).toMatchObject([
+      { count: 1, sampleCount: 3, noServiceCount: 1 },
+    ]);
+  });
+
+  test('a cell with only stale readings is omitted', async ({ api }) => {
+    const getHeat = await createLayer(api, [{ networkType: '3G', values: {} }]);
+    expect((await getHeat()).heatCells).toEqual([]);
+  });
+
+  test('a 3G-only cell has its own class on RSRP', async ({ api }) => {
+    const getHeat = await createLayer(api, [
+      { networkType: '3G', values: { signalStrength: -80 } },
+    ]);
+    expect((await getHeat()).heatCells.map(classifyHeatCell)).toEqual([
+      'legacyOnly',
+    ]);
+  });
+
+  test('each metric returns its own values', async ({ api }) => {
+    const values = {
+      signalStrength: -90,
+      rsrp: -91,
+      rsrq: -12,
+      rssi: -60,
+      sinr: 7,
+    };
+    const getHeat = await createLayer(api, [{ values }]);
+    for (const [metric, sum] of Object.entries(values)) {
+      expect((await getHeat({ metric })).heatCells).toMatchObject([{ sum }]);
+    }
+  });
+
+  test.for([{ carrier: "O'Tel; --" }, { networkType: 'NR' }])(
+    'the filter %o applies',
+    async (filter, { api }) => {
+      const getHeat = await createLayer(api, [
+        {},
+        { ...filter, values: { rsrp: -70 } },
+      ]);
+      expect((await getHeat(filter)).heatCells).toMatchObject([{ sum: -70 }]);
+    }
+  );
+
+  test('daylight periods are derived and never combined', async ({ api }) => {
+    const getHeat = await createLayer(
+      api,
+      [
+        { values: { light: 20_000 } },
+        { values: { light: 12.5 }, t: '2026-03-20T23:00:00Z' },
+      ],
+      'light'
+    );
+    expect((await getHeat({ metric: 'light' })).heatCells).toMatchObject([
+      { sum: 20_000 },
+    ]);
+    expect(
+      (await getHeat({ metric: 'light', daylightPeriod: 'afterDark' }))
+        .heatCells
+    ).toMatchObject([{ sum: 12.5 }]);
+  });
+
+  test('a viewport may cross the antimeridian', async ({ api }) => {
+    const getHeat = await createLayer(
+      api,
+      [179.99, -179.99, 0].map(lon => ({
+        geohash7: encodeGeohash7({ lat: -16.8, lon }),
+      }))
+    );
+    expect(
+      (await getHeat({ bbox: '179,-17,-179,-16' })).heatCells
+    ).toHaveLength(2);
+  });
+
+  test('more than 500 cells in view are merged without loss', async ({
+    api,
+  }) => {
+    const getHeat = await createLayer(
+      api,
+      Array.from({ length: 600 }, (_, index) => ({
+        geohash7: encodeGeohash7({ lat: 10, lon: index * 0.0014 }),
+      }))
+    );
+    const { zoomLevel, heatCells } = await getHeat({ bbox: '-180,-90,180,90' });
+    expect(zoomLevel).toBe(16);
+    expect(heatCells.reduce((total, { count }) => total + count, 0)).toBe(600);
+  });
+
+  test.for(['', '1,2,3', 'a,b,c,d', '0,10,1,5', '0,0,181,1'])(
+    'bbox=%s is refused',
+    async (bbox, { api }) => {
+      const { owner, path } = await api.createFleet();
+      const { body } = await owner.get(`${path}/heat?metric=rsrp&bbox=${bbox}`);
+      expect(body.error).toEqual({
+        code: 'invalidRequest',
+        message: expect.stringMatching(/^bbox/),
+      });
+    }
+  );
+});

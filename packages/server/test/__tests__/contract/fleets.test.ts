@@ -1,0 +1,203 @@
+import { memberListResponseSchema } from '@wavetrail/shared';
+import { describe, expect } from 'vitest';
+
+import { countStatuses, runConcurrently } from '../../concurrency';
+import { createWrongInvitation } from '../../factories';
+import { IMPLEMENTATIONS } from './implementations';
+
+describe.each(IMPLEMENTATIONS)('fleets on the $name', ({ test }) => {
+  test('a new fleet has a base32 token and a 6-digit PIN', async ({ api }) => {
+    const owner = await api.signUp();
+    const { status, body } = await owner.post('/fleets', { name: 'Crew' });
+    expect(status).toBe(201);
+    expect(body).toEqual({
+      fleet: {
+        id: expect.any(String),
+        name: 'Crew',
+        memberCount: 1,
+        role: 'owner',
+      },
+      fleetToken: expect.stringMatching(/^[A-Z2-7]{10}$/),
+      pin: expect.stringMatching(/^\d{6}$/),
+    });
+  });
+
+  test('joining raises the member count to 2', async ({ api }) => {
+    const { fleet, invitation } = await api.createFleet();
+    const client = await api.signUp();
+    const { body } = await client.post('/fleets/join', invitation);
+    expect(body.fleet).toEqual({ ...fleet, memberCount: 2, role: 'member' });
+  });
+
+  test('the token ignores case, spaces and dashes', async ({ api }) => {
+    const { invitation } = await api.createFleet();
+    const fleetToken = invitation.fleetToken
+      .toLowerCase()
+      .replace(/^.{5}/, ' $&-');
+    const client = await api.signUp();
+    expect(
+      (await client.post('/fleets/join', { ...invitation, fleetToken })).status
+    ).toBe(200);
+  });
+
+  test('a wrong token and a wrong PIN get the same 403', async ({ api }) => {
+    const { invitation } = await api.createFleet();
+    const client = await api.signUp();
+    const wrongPin = await client.post(
+      '/fleets/join',
+      createWrongInvitation(invitation)
+    );
+    const wrongToken = await client.post('/fleets/join', {
+      ...invitation,
+      fleetToken: 'AAAAAAAAAA',
+    });
+    expect(wrongPin).toMatchObject({
+      status: 403,
+      errorCode: 'invalidInvitation',
+    });
+    expect(wrongToken.body).toEqual(wrongPin.body);
+  });
+
+  test('5 failures lock joining for 15 minutes', async ({ api }) => {
+    const { invitation } = await api.createFleet();
+    const client = await api.signUp();
+    const failures = await runConcurrently(5, () =>
+      client.post('/fleets/join', createWrongInvitation(invitation))
+    );
+    const response = await client.post('/fleets/join', invitation);
+    expect(countStatuses(failures)).toEqual({ 403: 5 });
+    expect(response).toMatchObject({ status: 429, errorCode: 'joinLocked' });
+    expect(Math.ceil(Number(response.headers.get('Retry-After')) / 60)).toBe(
+      15
+    );
+  });
+
+  test('the 51st member is refused', async ({ api }) => {
+    const { invitation, addMember } = await api.createFleet();
+    await runConcurrently(49, addMember);
+    const client = await api.signUp();
+    const { status, body } = await client.post('/fleets/join', invitation);
+    expect(status).toBe(409);
+    expect(body.error).toEqual({
+      code: 'fleetFull',
+      message: 'Fleet full (50)',
+    });
+  });
+
+  test('an account is in one fleet at a time', async ({ api }) => {
+    const { owner } = await api.createFleet();
+    const { invitation } = await api.createFleet();
+    expect((await owner.post('/fleets/join', invitation)).errorCode).toBe(
+      'alreadyInFleet'
+    );
+    expect((await owner.post('/fleets', { name: 'Second' })).errorCode).toBe(
+      'alreadyInFleet'
+    );
+  });
+
+  test('the owner lists members in joining order', async ({ api }) => {
+    const { owner, path, addMember } = await api.createFleet();
+    const member = await addMember();
+    const { body } = await owner.get(`${path}/members`);
+    expect(memberListResponseSchema.parse(body).members).toMatchObject([
+      { uid: owner.user.id, role: 'owner' },
+      { uid: member.user.id, role: 'member' },
+    ]);
+  });
+
+  test.for([
+    ['GET', '/members'],
+    ['GET', '/surveys'],
+    ['GET', '/heat'],
+    ['POST', '/readings'],
+    ['POST', '/pin'],
+    ['DELETE', ''],
+  ])(
+    '%s /fleets/{id}%s refuses a non-member',
+    async ([method, suffix], { api }) => {
+      const { path } = await api.createFleet();
+      const { owner: otherOwner } = await api.createFleet();
+      expect(await otherOwner.sendRequest(method, path + suffix)).toMatchObject(
+        { status: 403, errorCode: 'notFleetMember' }
+      );
+    }
+  );
+
+  test.for([
+    ['GET', '/members'],
+    ['POST', '/pin'],
+    ['DELETE', ''],
+    ['DELETE', '/members/{uid}'],
+  ])(
+    '%s /fleets/{id}%s is for the owner only',
+    async ([method, suffix], { api }) => {
+      const { owner, path, addMember } = await api.createFleet();
+      const member = await addMember();
+      const response = await member.sendRequest(
+        method,
+        path + suffix.replace('{uid}', owner.user.id)
+      );
+      expect(response).toMatchObject({
+        status: 403,
+        errorCode: 'notFleetOwner',
+      });
+    }
+  );
+
+  test('a regenerated PIN replaces the old one and keeps members', async ({
+    api,
+  }) => {
+    const { owner, path, invitation, addMember } = await api.createFleet();
+    await addMember();
+    const { pin } = (await owner.post(`${path}/pin`)).body;
+    const client = await api.signUp();
+    expect((await client.post('/fleets/join', invitation)).status).toBe(403);
+    const { body } = await client.post('/fleets/join', { ...invitation, pin });
+    expect(body.fleet.memberCount).toBe(3);
+  });
+
+  test('a regenerated token replaces the old one', async ({ api }) => {
+    const { owner, path, invitation } = await api.createFleet();
+    const { body } = await owner.post(`${path}/pin`, {
+      regenerateFleetToken: true,
+    });
+    const client = await api.signUp();
+    expect(
+      (await client.post('/fleets/join', { ...invitation, pin: body.pin }))
+        .status
+    ).toBe(403);
+    expect((await client.post('/fleets/join', body)).status).toBe(200);
+  });
+
+  test('a removed member can neither read nor rejoin', async ({ api }) => {
+    const { owner, path, invitation, addMember } = await api.createFleet();
+    const member = await addMember();
+    const { body } = await owner.delete(`${path}/members/${member.user.id}`);
+    expect(body).toEqual({ pin: expect.stringMatching(/^\d{6}$/) });
+    expect((await member.get(`${path}/surveys`)).status).toBe(403);
+    expect((await member.post('/fleets/join', invitation)).status).toBe(403);
+  });
+
+  test('a member can leave', async ({ api }) => {
+    const { path, addMember } = await api.createFleet();
+    const member = await addMember();
+    expect(
+      (await member.delete(`${path}/members/${member.user.id}`)).status
+    ).toBe(204);
+    expect((await member.get('/fleets')).body.fleets).toEqual([]);
+  });
+
+  test('the owner cannot leave', async ({ api }) => {
+    const { owner, path } = await api.createFleet();
+    expect(
+      await owner.delete(`${path}/members/${owner.user.id}`)
+    ).toMatchObject({ status: 409, errorCode: 'ownerCannotLeave' });
+  });
+
+  test('deleting a fleet releases its members', async ({ api }) => {
+    const { owner, path, addMember } = await api.createFleet();
+    const member = await addMember();
+    expect((await owner.delete(path)).status).toBe(204);
+    expect((await member.get('/fleets')).body.fleets).toEqual([]);
+  });
+});
