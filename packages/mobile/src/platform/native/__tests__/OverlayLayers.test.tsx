@@ -1,0 +1,66 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { OverlayLayers } from '../map/OverlayLayers';
+
+jest.mock('react-native-maps', () => jest.requireActual('./mockMaps'));
+jest.useFakeTimers();
+
+const COORDINATES = [
+  { lat: 1, lon: 2 },
+  { lat: 1, lon: 3 },
+  { lat: 2, lon: 3 },
+];
+const POLYGON = { id: 'a', coordinates: COORDINATES, fillColor: 'red' };
+const MARKER = {
+  id: 'a',
+  coordinate: COORDINATES[0],
+  color: 'red',
+  label: '1',
+};
+
+function getProps(type) {
+  return screen.UNSAFE_getAllByType(type).map(element => element.props);
+}
+
+test('renders only the polygon whose object changed', () => {
+  render(<OverlayLayers polygons={[POLYGON, { ...POLYGON, id: 'b' }]} />);
+  const [unchangedProps] = getProps('Polygon');
+  screen.rerender(
+    <OverlayLayers
+      polygons={[POLYGON, { ...POLYGON, id: 'b', fillColor: 'blue' }]}
+    />
+  );
+  expect(getProps('Polygon')[0]).toBe(unchangedProps);
+  expect(getProps('Polygon')[1].fillColor).toBe('blue');
+});
+
+test('outlines a raised polygon with a closed line', () => {
+  render(<OverlayLayers polygons={[{ ...POLYGON, isRaised: true }]} />);
+  const [{ coordinates }] = getProps('Polyline');
+  expect(coordinates).toHaveLength(4);
+  expect(coordinates[3]).toEqual({ latitude: 1, longitude: 2 });
+});
+
+test('draws polylines above circles, and raised polylines above both', () => {
+  const polyline = { id: 'a', coordinates: COORDINATES };
+  render(
+    <OverlayLayers
+      circles={[{ id: 'a', center: COORDINATES[0], radiusM: 200 }]}
+      polylines={[{ ...polyline, id: 'b', isRaised: true }, polyline]}
+    />
+  );
+  const [raisedLine, line] = getProps('Polyline');
+  expect(line.zIndex).toBeGreaterThan(getProps('Circle')[0].zIndex);
+  expect(raisedLine.zIndex).toBeGreaterThan(line.zIndex);
+});
+
+test.each([
+  [{ coordinate: COORDINATES[1] }, false],
+  [{ color: 'blue' }, true],
+  [{ label: '2' }, true],
+])('the marker change %j redraws its bitmap: %s', (change, expected) => {
+  render(<OverlayLayers markers={[MARKER]} />);
+  act(() => jest.runAllTimers());
+  screen.rerender(<OverlayLayers markers={[{ ...MARKER, ...change }]} />);
+  expect(getProps('Marker')[0].tracksViewChanges).toBe(expected);
+});

@@ -1,0 +1,108 @@
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { basename } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+
+import { fileStorage } from '../fileStorage';
+
+jest.mock('@dr.pogodin/react-native-fs', () => {
+  const fs = jest.requireActual('node:fs');
+  const { tmpdir } = jest.requireActual('node:os');
+  return {
+    // The space makes file URLs differ from paths.
+    CachesDirectoryPath: fs.mkdtempSync(`${tmpdir()}/wavetrail cache-`),
+    appendFile: fs.promises.appendFile,
+    exists: async path => fs.existsSync(path),
+    mkdir: path => fs.promises.mkdir(path, { recursive: true }),
+    moveFile: fs.promises.rename,
+    read: async (path, length, position, encoding) =>
+      fs.readFileSync(path).toString(encoding, position, position + length),
+    stat: fs.promises.stat,
+    unlink: path => fs.promises.rm(path, { recursive: true }),
+    writeFile: fs.promises.writeFile,
+  };
+});
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: error => 'code' in error,
+  types: { allFiles: '*/*' },
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+}));
+
+function mockPickedFile(content) {
+  const copyPath = `${CachesDirectoryPath}/picker/copy`;
+  mkdirSync(`${CachesDirectoryPath}/picker`, { recursive: true });
+  writeFileSync(copyPath, content);
+  pick.mockResolvedValue([{ uri: 'content://1', name: 'Walk.csv' }]);
+  keepLocalCopy.mockResolvedValue([
+    { status: 'success', localUri: pathToFileURL(copyPath).href },
+  ]);
+}
+
+function mockCopyError(size, copyError) {
+  pick.mockResolvedValue([{ uri: 'content://1', name: 'Walk.csv', size }]);
+  keepLocalCopy.mockResolvedValue([{ status: 'error', copyError }]);
+}
+
+afterEach(() => rmSync(CachesDirectoryPath, { recursive: true, force: true }));
+
+test('reads back appended bytes that are not valid UTF-8', async () => {
+  const path = await fileStorage.createTemporaryFile('Walk.zip');
+  await fileStorage.appendChunk(path, Uint8Array.of(0, 255, 208));
+  await fileStorage.appendChunk(path, Uint8Array.of(9, 128, 7).subarray(1));
+  expect(await fileStorage.readChunk(path, 1, 3)).toEqual(
+    Uint8Array.of(255, 208, 128)
+  );
+});
+
+test('keeps two temporary files of the same name apart', async () => {
+  const firstPath = await fileStorage.createTemporaryFile('Walk.csv');
+  const secondPath = await fileStorage.createTemporaryFile('Walk.csv');
+  expect(secondPath).not.toBe(firstPath);
+  expect(basename(secondPath)).toBe('Walk.csv');
+});
+
+test('returns a copy of the picked file', async () => {
+  mockPickedFile('survey_id');
+  const file = await fileStorage.pickFile();
+  expect(file).toMatchObject({ name: 'Walk.csv', sizeBytes: 9 });
+  expect(readFileSync(file.path, 'utf8')).toBe('survey_id');
+});
+
+test('returns null when the picker is cancelled', async () => {
+  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  expect(await fileStorage.pickFile()).toBeNull();
+});
+
+test('rejects when the copy fails', async () => {
+  mockCopyError(100, 'ENOSPC');
+  await expect(fileStorage.pickFile()).rejects.toThrow('ENOSPC');
+});
+
+test('returns an empty file although the picker cannot copy it', async () => {
+  mockCopyError(0, 'No data was copied');
+  expect(await fileStorage.pickFile()).toMatchObject({ sizeBytes: 0 });
+});
+
+test('deletes exports and picked copies together', async () => {
+  mockPickedFile('survey_id');
+  await fileStorage.pickFile();
+  await fileStorage.createTemporaryFile('Walk.zip');
+  await fileStorage.deleteTemporaryFiles();
+  expect(readdirSync(CachesDirectoryPath)).toEqual([]);
+});
+
+test('deleting a missing file succeeds', async () => {
+  await expect(
+    fileStorage.deleteFile(`${CachesDirectoryPath}/missing`)
+  ).resolves.toBeUndefined();
+});

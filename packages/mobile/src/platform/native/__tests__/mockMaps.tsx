@@ -1,0 +1,24 @@
+// Replaces react-native-maps with host components and recorded commands.
+import { Component, createElement } from 'react';
+
+export const PROVIDER_GOOGLE = 'google';
+export const Circle = 'Circle';
+export const Marker = 'Marker';
+export const Polygon = 'Polygon';
+export const Polyline = 'Polyline';
+
+export const mapCommands = {
+  animateToRegion: jest.fn(),
+  animateCamera: jest.fn(),
+  getMapBoundaries: jest.fn(),
+};
+
+export default class MapView extends Component {
+  animateToRegion = mapCommands.animateToRegion;
+  animateCamera = mapCommands.animateCamera;
+  getMapBoundaries = mapCommands.getMapBoundaries;
+
+  render() {
+    return createElement('MapView', { ...this.props, testID: 'map-view' });
+  }
+}
