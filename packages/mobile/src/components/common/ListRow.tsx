@@ -1,0 +1,98 @@
+// One row of a list: an icon or mark, a title with a subtitle, and a value.
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TouchTarget } from './TouchTarget';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A control of its own, outside the row's touch target. */
+  accessory?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  accessory,
+  hasChevron,
+  isDestructive,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && (
+        <Icon
+          glyph={icon}
+          color={isDestructive ? 'errorText' : 'primaryText'}
+        />
+      )}
+      {leading}
+      <View style={styles.text}>
+        <AppText
+          variant="list"
+          color={isDestructive ? 'errorText' : 'text'}
+          numberOfLines={3}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color="secondaryText">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="secondaryText" isNumeric style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasChevron && <Icon glyph={ChevronRight} color="control" size={18} />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <TouchTarget onPress={onPress} style={styles.content}>
+          {content}
+        </TouchTarget>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.m,
+    minHeight: 50,
+    paddingVertical: SPACING.s,
+  },
+  text: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+});

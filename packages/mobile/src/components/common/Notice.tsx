@@ -1,0 +1,93 @@
+// A tinted message, with an optional action that resolves it.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDesignTokens } from '../../context/DesignTokensContext';
+import { RADII, SPACING } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TouchTarget } from './TouchTarget';
+
+const TONES = {
+  info: { icon: Info, fill: 'primaryTint', text: 'primaryText' },
+  success: { icon: CircleCheck, fill: 'successTint', text: 'successText' },
+  warning: { icon: TriangleAlert, fill: 'warningTint', text: 'warningText' },
+  error: { icon: CircleAlert, fill: 'errorTint', text: 'errorText' },
+} as const;
+
+export interface LabelledAction {
+  label: string;
+  onPress(): void;
+}
+
+interface NoticeProps {
+  tone: keyof typeof TONES;
+  title?: string;
+  message: string;
+  action?: LabelledAction;
+  onDismiss?(): void;
+}
+
+export function Notice({
+  tone,
+  title,
+  message,
+  action,
+  onDismiss,
+}: NoticeProps): ReactElement {
+  const { colors } = useDesignTokens();
+  const { icon, fill, text } = TONES[tone];
+  const actions = [
+    onDismiss && { label: 'Dismiss', onPress: onDismiss },
+    action,
+  ].filter(entry => entry !== undefined);
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      <View accessible aria-live="polite" style={styles.message}>
+        <Icon glyph={icon} color={text} />
+        <View style={styles.text}>
+          {title !== undefined && <AppText variant="body">{title}</AppText>}
+          <AppText variant="secondary">{message}</AppText>
+        </View>
+      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <TouchTarget key={label} onPress={onPress}>
+              <AppText variant="secondary" color={text} style={styles.action}>
+                {label}
+              </AppText>
+            </TouchTarget>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.m,
+    paddingHorizontal: SPACING.m,
+    borderRadius: RADII.m,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.m,
+    paddingVertical: SPACING.m,
+  },
+  text: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.l },
+  action: { fontWeight: '700', textAlign: 'right' },
+});
