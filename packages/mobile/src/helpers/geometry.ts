@@ -62,12 +62,14 @@ export function getBoundsAround(
   });
 }
 
-const BOUNDS_MARGIN_RATIO = 0.15;
 /** About 90 m, so that a single point still gives a street-level view. */
 const MIN_BOUNDS_MARGIN_DEGREES = 0.0008;
 
 /** Returns a box around `coordinates` with a margin, or null if empty. */
-export function getPaddedBounds(coordinates: Coordinate[]): BoundingBox | null {
+export function getPaddedBounds(
+  coordinates: Coordinate[],
+  marginRatio: number = 0.15
+): BoundingBox | null {
   if (coordinates.length === 0) {
     return null;
   }
@@ -83,11 +85,26 @@ export function getPaddedBounds(coordinates: Coordinate[]): BoundingBox | null {
     north = Math.max(north, lat);
   }
   const getMargin = (span: number): number =>
-    Math.max(span * BOUNDS_MARGIN_RATIO, MIN_BOUNDS_MARGIN_DEGREES);
+    Math.max(span * marginRatio, MIN_BOUNDS_MARGIN_DEGREES);
   return normalizeBounds({
     west: west - getMargin(east - west),
     south: south - getMargin(north - south),
     east: east + getMargin(east - west),
     north: north + getMargin(north - south),
   });
+}
+
+export const WORLD_BOUNDS: BoundingBox = {
+  west: -180,
+  south: -90,
+  east: 180,
+  north: 90,
+};
+
+/** Returns the south-west and north-east corners. */
+export function getCorners(bounds: BoundingBox): Coordinate[] {
+  return [
+    { lat: bounds.south, lon: bounds.west },
+    { lat: bounds.north, lon: bounds.east },
+  ];
 }

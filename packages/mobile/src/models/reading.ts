@@ -58,6 +58,8 @@ export interface RadioDetail {
   frequencyMHz: number | null;
 }
 
+export type TransmitterIdentity = Pick<RadioDetail, 'transmitterId' | 'name'>;
+
 interface MeasurementBase {
   /** When the value was measured, in epoch milliseconds. */
   t: number;
@@ -126,4 +128,18 @@ export function getMetricValue(
         ? measurement.value
         : null;
   }
+}
+
+/** Returns the RSSI of `transmitterId` if one is followed, or else the value. */
+export function getFollowedValue(
+  measurement: Measurement,
+  transmitterId: string | undefined
+): number | null {
+  if (transmitterId === undefined || !isScan(measurement)) {
+    return measurement.value;
+  }
+  const radioDetail = measurement.radioDetails.find(
+    detail => detail.transmitterId === transmitterId
+  );
+  return radioDetail?.rssi ?? null;
 }

@@ -43,3 +43,7 @@ export interface PointMeasurement {
 export function getRecordedSignalType(surveyType: SurveyType): SignalType {
   return surveyType === 'background' ? 'cellular' : surveyType;
 }
+
+export function getSurveyDurationMs({ startedAt, endedAt }: Survey): number {
+  return (endedAt ?? startedAt) - startedAt;
+}

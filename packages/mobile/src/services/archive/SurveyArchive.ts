@@ -7,6 +7,7 @@ import {
 } from '../database/pointMeasurements';
 import { unlinkReadings } from '../database/readingWrites';
 import {
+  deleteAllSurveyData,
   deleteEmptySurvey,
   findSurvey,
   listSurveys,
@@ -73,6 +74,15 @@ export class SurveyArchive {
     } finally {
       this.context.events.emit('heatChanged');
     }
+  }
+
+  /** Faster than deleteSurveys, since no aggregate has to be recomputed. */
+  async deleteAllSurveys(): Promise<void> {
+    await this.commitChange(deleteAllSurveyData);
+    this.context.events.emit('heatChanged');
+    // Returns the space to the system, and leaves no deleted row in the files.
+    await this.context.database.execute('VACUUM');
+    await this.context.database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 
   /** Deletes what a killed import or delete left behind. Call it at launch. */

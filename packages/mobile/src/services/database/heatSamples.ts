@@ -9,6 +9,17 @@ import { USABLE_READING_STATUSES } from '../../models/reading';
 
 const IS_USABLE = `readingStatus IN ('${USABLE_READING_STATUSES.join("','")}')`;
 
+/** Returns SQL for a reading's value of the metric that `metricSql` names. */
+export function buildMetricValue(metricSql: string): string {
+  return `CASE ${metricSql}
+    WHEN 'rsrp' THEN rsrp
+    WHEN 'rsrq' THEN rsrq
+    WHEN 'rssi' THEN rssi
+    WHEN 'sinr' THEN sinr
+    ELSE value
+  END`;
+}
+
 /**
  * Returns a SELECT with the columns of heatAggregates, computed at `zoomLevel`
  * from the readings that match `condition`.
@@ -37,14 +48,8 @@ export function buildReadingAggregation(
           coalesce(networkType, '') AS networkType,
           coalesce(daylightPeriod, '') AS daylightPeriod,
           metric,
-          CASE
-            WHEN NOT ${IS_USABLE} THEN NULL
-            WHEN metric = 'rsrp' THEN rsrp
-            WHEN metric = 'rsrq' THEN rsrq
-            WHEN metric = 'rssi' THEN rssi
-            WHEN metric = 'sinr' THEN sinr
-            ELSE value
-          END AS metricValue,
+          CASE WHEN ${IS_USABLE} THEN ${buildMetricValue('metric')} END
+            AS metricValue,
           CASE WHEN ${IS_USABLE} THEN t END AS measuredAt
         FROM readings CROSS JOIN metrics ON signalType = type
         WHERE ${condition}

@@ -1,0 +1,44 @@
+// The share of a set of items that falls in each class.
+import { NETWORK_TYPES, type NetworkType } from '@wavetrail/shared';
+
+import { NETWORK_TYPE_CLASSES, type ValueClass } from './valueClasses';
+
+export interface ClassShare {
+  valueClass: ValueClass;
+  /** 0 to 1. */
+  share: number;
+}
+
+/** Returns the classes that occur, in the order of `classes`. */
+export function getClassShares<Item>(
+  classes: ValueClass[],
+  items: Item[],
+  getClass: (item: Item) => ValueClass,
+  getWeight: (item: Item) => number = () => 1
+): ClassShare[] {
+  const weights = new Map<ValueClass, number>();
+  let totalWeight = 0;
+  for (const item of items) {
+    const valueClass = getClass(item);
+    const weight = getWeight(item);
+    weights.set(valueClass, (weights.get(valueClass) ?? 0) + weight);
+    totalWeight += weight;
+  }
+  return classes
+    .map(valueClass => ({
+      valueClass,
+      share: (weights.get(valueClass) ?? 0) / totalWeight,
+    }))
+    .filter(({ share }) => share > 0);
+}
+
+export function getNetworkTypeShares<
+  Item extends { networkType: NetworkType | null },
+>(items: Item[], getWeight?: (item: Item) => number): ClassShare[] {
+  return getClassShares(
+    NETWORK_TYPES.map(networkType => NETWORK_TYPE_CLASSES[networkType]),
+    items,
+    item => NETWORK_TYPE_CLASSES[item.networkType ?? 'unknown'],
+    getWeight
+  );
+}

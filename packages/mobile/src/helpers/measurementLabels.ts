@@ -1,0 +1,82 @@
+// Describes a measurement and its transmitters in the user's words.
+import type { NetworkType } from '@wavetrail/shared';
+
+import {
+  isScan,
+  type Measurement,
+  type RadioDetail,
+  type ReadingStatus,
+} from '../models/reading';
+import { formatCount, joinDetails } from './formatNumber';
+import { getCarrierLabel, getNetworkLabel, METRIC_LABELS } from './labels';
+import { findNearestReference } from './referenceLevels';
+import { getWifiChannel } from './wifiChannels';
+
+export type ScanType = 'wifi' | 'ble';
+
+export const TRANSMITTER_NOUNS: Record<ScanType, string> = {
+  wifi: 'access point',
+  ble: 'device',
+};
+
+/** What the serving strength is on each network type. */
+export const STRENGTH_LABELS: Record<NetworkType, string> = {
+  NR: `${METRIC_LABELS.signalStrength} (RSRP)`,
+  LTE: `${METRIC_LABELS.signalStrength} (RSRP)`,
+  '3G': `${METRIC_LABELS.signalStrength} (RSCP)`,
+  '2G': `${METRIC_LABELS.signalStrength} (RSSI)`,
+  unknown: METRIC_LABELS.signalStrength,
+  none: METRIC_LABELS.signalStrength,
+};
+
+const STATUS_LABELS: Record<ReadingStatus, string | null> = {
+  fresh: null,
+  stale: 'Stale',
+  occluded: 'Sensor covered',
+  saturated: 'At the sensor’s limit',
+};
+
+export function getTransmitterName(
+  scanType: ScanType,
+  name: string | null
+): string {
+  return name || (scanType === 'wifi' ? 'Hidden network' : 'Unnamed device');
+}
+
+export function describeTransmitter({
+  transmitterId,
+  frequencyMHz,
+}: Pick<RadioDetail, 'transmitterId' | 'frequencyMHz'>): string {
+  const wifiChannel = getWifiChannel(frequencyMHz);
+  return joinDetails(
+    transmitterId,
+    wifiChannel && `${wifiChannel.band} ch ${wifiChannel.channel}`
+  );
+}
+
+function describeSource(measurement: Measurement): string {
+  if (measurement.type === 'cellular') {
+    const { cellDetail } = measurement;
+    return joinDetails(
+      getCarrierLabel(cellDetail.carrier),
+      getNetworkLabel(cellDetail),
+      cellDetail.cellId && `Cell ID ${cellDetail.cellId}`
+    );
+  }
+  if (isScan(measurement)) {
+    const { type, radioDetails } = measurement;
+    return joinDetails(
+      formatCount(radioDetails.length, TRANSMITTER_NOUNS[type]),
+      radioDetails.length > 0 &&
+        `Strongest: ${getTransmitterName(type, radioDetails[0].name)}`
+    );
+  }
+  return `Closest to: ${findNearestReference(measurement.type, measurement.value).label.toLowerCase()}`;
+}
+
+export function describeMeasurement(measurement: Measurement): string {
+  return joinDetails(
+    describeSource(measurement),
+    STATUS_LABELS[measurement.readingStatus]
+  );
+}

@@ -1,0 +1,176 @@
+// Sorts values into named, coloured classes, for the map, paths and ratings.
+import type { DaylightPeriod, Metric, NetworkType } from '@wavetrail/shared';
+import { bisectRight } from 'd3-array';
+import { interpolatePlasma, interpolateRdYlBu } from 'd3-scale-chromatic';
+
+import { NETWORK_TYPE_LABELS } from './labels';
+
+export type ClassShape = 'square' | 'cross' | 'diamond';
+
+export interface ValueClass {
+  label: string;
+  /** In the form `rgb(r, g, b)`. */
+  color: string;
+  shape: ClassShape;
+}
+
+/** `classes[i]` holds the values from `breaks[i - 1]` up to `breaks[i]`. */
+export interface ValueScale {
+  breaks: number[];
+  classes: ValueClass[];
+  /** True if a lower value is worse, as it is for everything but sound. */
+  isLowWorse: boolean;
+}
+
+function createScale(
+  breaks: number[],
+  labels: string[],
+  colors: string[],
+  isLowWorse: boolean = true
+): ValueScale {
+  const classes = labels.map((label, index): ValueClass => ({
+    label,
+    color: colors[index],
+    shape: 'square',
+  }));
+  return { breaks, classes, isLowWorse };
+}
+
+// These stops skip the ramp's pale centre, which a light map would hide.
+const SIX_COLORS = [0.07, 0.21, 0.34, 0.72, 0.85, 0.96].map(interpolateRdYlBu);
+const FIVE_COLORS = [0.07, 0.21, 0.34, 0.76, 0.94].map(interpolateRdYlBu);
+const LIGHT_COLORS = [0.06, 0.26, 0.43, 0.59, 0.73, 0.86, 0.97].map(
+  interpolatePlasma
+);
+
+function createStrengthScale(breaks: number[]): ValueScale {
+  const labels = [
+    'Very poor',
+    'Poor',
+    'Fair',
+    'Good',
+    'Very good',
+    'Excellent',
+  ];
+  return createScale(breaks, labels, SIX_COLORS);
+}
+
+function createQualityScale(breaks: number[]): ValueScale {
+  const labels = ['Very poor', 'Poor', 'Fair', 'Good', 'Excellent'];
+  return createScale(breaks, labels, FIVE_COLORS);
+}
+
+const RSRP_SCALE = createStrengthScale([-115, -105, -95, -85, -75]);
+const SCAN_SCALE = createStrengthScale([-90, -80, -70, -60, -50]);
+
+const SCALES: Record<Exclude<Metric, 'light'>, ValueScale> = {
+  signalStrength: RSRP_SCALE,
+  rsrp: RSRP_SCALE,
+  rsrq: createQualityScale([-17, -14, -11, -8]),
+  rssi: createStrengthScale([-105, -95, -85, -75, -65]),
+  sinr: createQualityScale([-1, 4, 12, 19]),
+  wifi: SCAN_SCALE,
+  ble: SCAN_SCALE,
+  sound: createScale(
+    [45, 55, 65, 75, 85],
+    ['Very quiet', 'Quiet', 'Moderate', 'Loud', 'Very loud', 'Extremely loud'],
+    [...SIX_COLORS].reverse(),
+    false
+  ),
+};
+
+// Half a decade a class. Each period has the whole ramp, so that 1, 3, 10 and
+// 30 lx differ as clearly after dark as 1,000 and 30,000 lx do in daylight.
+const LIGHT_SCALES: Record<DaylightPeriod, ValueScale> = {
+  afterDark: createScale(
+    [1, 3, 10, 30, 100, 300],
+    [
+      'Unlit',
+      'Dimly lit',
+      'Side street',
+      'Main road',
+      'Floodlit',
+      'Living room',
+      'Bright indoors',
+    ],
+    LIGHT_COLORS
+  ),
+  daylight: createScale(
+    [100, 300, 1000, 3000, 10_000, 30_000],
+    [
+      'Dim',
+      'Living room',
+      'Office',
+      'Overcast',
+      'Shade',
+      'Bright daylight',
+      'Full sun',
+    ],
+    LIGHT_COLORS
+  ),
+};
+
+export const NO_SERVICE_CLASS: ValueClass = {
+  label: NETWORK_TYPE_LABELS.none,
+  color: 'rgb(17, 17, 20)',
+  shape: 'cross',
+};
+
+export const LEGACY_ONLY_CLASS: ValueClass = {
+  label: '2G/3G only',
+  color: 'rgb(142, 112, 196)',
+  shape: 'diamond',
+};
+
+/** For a reading that is stale or covered, or that lacks the metric. */
+export const NO_VALUE_CLASS: ValueClass = {
+  label: 'No value',
+  color: 'rgb(152, 152, 158)',
+  shape: 'square',
+};
+
+function createNetworkClass(
+  networkType: NetworkType,
+  color: string
+): ValueClass {
+  return { label: NETWORK_TYPE_LABELS[networkType], color, shape: 'square' };
+}
+
+/** The colours are from the colour-blind-safe Okabe-Ito palette. */
+export const NETWORK_TYPE_CLASSES: Record<NetworkType, ValueClass> = {
+  NR: createNetworkClass('NR', 'rgb(0, 158, 115)'),
+  LTE: createNetworkClass('LTE', 'rgb(0, 114, 178)'),
+  '3G': createNetworkClass('3G', 'rgb(230, 159, 0)'),
+  '2G': createNetworkClass('2G', 'rgb(204, 121, 167)'),
+  unknown: createNetworkClass('unknown', NO_VALUE_CLASS.color),
+  none: NO_SERVICE_CLASS,
+};
+
+export function getValueScale(
+  metric: Metric,
+  daylightPeriod: DaylightPeriod | null = null
+): ValueScale {
+  return metric === 'light'
+    ? LIGHT_SCALES[daylightPeriod ?? 'daylight']
+    : SCALES[metric];
+}
+
+export function getValueClass(scale: ValueScale, value: number): ValueClass {
+  return scale.classes[bisectRight(scale.breaks, value)];
+}
+
+/** `isNoService` says what a null `value` means. */
+export function getRating(
+  scale: ValueScale,
+  value: number | null,
+  isNoService: boolean
+): ValueClass {
+  if (value === null) {
+    return isNoService ? NO_SERVICE_CLASS : NO_VALUE_CLASS;
+  }
+  return getValueClass(scale, value);
+}
+
+export function applyOpacity(valueClass: ValueClass, opacity: number): string {
+  return valueClass.color.replace('rgb', 'rgba').replace(')', `, ${opacity})`);
+}

@@ -1,0 +1,55 @@
+// One value per reading over time: what charts, paths and statistics work on.
+import type { Coordinate, NetworkType } from '@wavetrail/shared';
+
+import { isUsable, type Position, type ReadingStatus } from './reading';
+
+export interface SeriesPoint {
+  t: number;
+  /** Null without service, or when the reading lacks the chosen quantity. */
+  value: number | null;
+  readingStatus: ReadingStatus;
+  isNoService: boolean;
+  /** True after a pause or lost fixes. */
+  isAfterGap: boolean;
+}
+
+export type ChartPoint = SeriesPoint & { isHandover: boolean };
+export type PathPoint = SeriesPoint & Coordinate;
+
+/** A point of a saved survey. The cell fields are empty unless cellular. */
+export interface SurveyPoint extends ChartPoint, Position {
+  readingKey: number;
+  /** This point's part of the distance travelled. */
+  distanceM: number;
+  carrier: string;
+  networkType: NetworkType;
+  cellId: string;
+  pci: number | null;
+}
+
+/** A WiFi access point or BLE device over a whole survey. */
+export interface TransmitterSummary {
+  transmitterId: string;
+  name: string | null;
+  frequencyMHz: number | null;
+  bestRssi: number;
+  meanRssi: number;
+  /** When it was strongest, in epoch milliseconds. */
+  strongestAt: number;
+}
+
+export function hasUsableValue<
+  Point extends Pick<SeriesPoint, 't' | 'value' | 'readingStatus'>,
+>(point: Point): point is Point & { value: number } {
+  return point.value !== null && isUsable(point);
+}
+
+const GAP_INTERVAL_COUNT = 3;
+/** With the screen off a modem reports every 10 s, whatever the interval. */
+const MIN_GAP_MS = 12_000;
+
+export function isTimeGap(elapsedMs: number, intervalSec: number): boolean {
+  return (
+    elapsedMs > Math.max(GAP_INTERVAL_COUNT * intervalSec * 1000, MIN_GAP_MS)
+  );
+}

@@ -1,0 +1,139 @@
+// Loads stored readings for the screens that show them.
+import type { Metric, SignalType } from '@wavetrail/shared';
+
+import { yieldToEventLoop } from '../../helpers/eventLoop';
+import { getDistanceM } from '../../helpers/geometry';
+import { isHandover } from '../../helpers/handover';
+import { Odometer } from '../../helpers/odometer';
+import { MAX_ACCURACY_M, type Reading } from '../../models/reading';
+import {
+  hasUsableValue,
+  isTimeGap,
+  type SurveyPoint,
+  type TransmitterSummary,
+} from '../../models/series';
+import { getRecordedSignalType, type Survey } from '../../models/survey';
+import type { Database } from '../database/Database';
+import { findLatestReading } from '../database/readingQueries';
+import {
+  findReading,
+  listTransmitters,
+  querySeriesPage,
+  type SeriesRow,
+  type SeriesSelection,
+} from '../database/surveySeries';
+import { analyzeSurvey, type SurveyAnalysis } from './analyzeSurvey';
+
+const PAGE_SIZE = 3000;
+/** Faster than any train. A longer jump between readings was not travelled. */
+const MAX_SPEED_MPS = 150;
+
+function isGap(
+  previous: SeriesRow,
+  row: SeriesRow,
+  intervalSec: number
+): boolean {
+  const elapsedMs = row.t - previous.t;
+  const maxDistanceM = (MAX_SPEED_MPS * elapsedMs) / 1000 + 2 * MAX_ACCURACY_M;
+  return (
+    isTimeGap(elapsedMs, intervalSec) ||
+    getDistanceM(previous, row) > maxDistanceM
+  );
+}
+
+/** Turns rows in time order into points with gaps, handovers and distances. */
+class SeriesBuilder {
+  readonly points: SurveyPoint[] = [];
+  private readonly odometer = new Odometer();
+  private firstUnweightedIndex = 0;
+
+  constructor(private readonly intervalSec: number) {}
+
+  addRow(row: SeriesRow): void {
+    const previous = this.points.at(-1);
+    const point = Object.assign(row, {
+      isNoService: row.networkType === 'none',
+      isAfterGap:
+        previous !== undefined && isGap(previous, row, this.intervalSec),
+      isHandover: previous !== undefined && isHandover(previous, row),
+      distanceM: 0,
+    });
+    if (point.isAfterGap) {
+      this.odometer.skipToNextPosition();
+      this.firstUnweightedIndex = this.points.length;
+    }
+    this.points.push(point);
+    const previousDistanceM = this.odometer.distanceM;
+    this.odometer.addPosition(point);
+    this.distributeDistance(this.odometer.distanceM - previousDistanceM);
+  }
+
+  /** The points since the last movement share it, so a stop adds no weight. */
+  private distributeDistance(distanceM: number): void {
+    if (distanceM > 0) {
+      const points = this.points.slice(this.firstUnweightedIndex);
+      for (const point of points) {
+        point.distanceM = distanceM / points.length;
+      }
+      this.firstUnweightedIndex = this.points.length;
+    }
+  }
+}
+
+export class SurveyReader {
+  constructor(private readonly database: Database) {}
+
+  /** A null `metric` is the survey's default: for cellular, RSRP if it has any. */
+  async loadAnalysis(
+    survey: Survey,
+    metric: Metric | null,
+    transmitterId: string | null
+  ): Promise<SurveyAnalysis> {
+    const signalType = getRecordedSignalType(survey.signalType);
+    const selection = {
+      metric: metric ?? (signalType === 'cellular' ? 'rsrp' : signalType),
+      transmitterId,
+    };
+    const points = await this.loadSeries(survey, selection);
+    if (
+      metric === null &&
+      signalType === 'cellular' &&
+      !points.some(hasUsableValue)
+    ) {
+      return this.loadAnalysis(survey, 'signalStrength', null);
+    }
+    return analyzeSurvey(points, selection.metric);
+  }
+
+  private async loadSeries(
+    survey: Survey,
+    selection: SeriesSelection
+  ): Promise<SurveyPoint[]> {
+    const builder = new SeriesBuilder(survey.intervalSec);
+    let rows: SeriesRow[] = [];
+    do {
+      rows = await querySeriesPage(
+        this.database,
+        survey.id,
+        selection,
+        rows.at(-1),
+        PAGE_SIZE
+      );
+      rows.forEach(row => builder.addRow(row));
+      await yieldToEventLoop();
+    } while (rows.length === PAGE_SIZE);
+    return builder.points;
+  }
+
+  findReading(readingKey: number): Promise<Reading | null> {
+    return findReading(this.database, readingKey);
+  }
+
+  findLatestReading(signalType: SignalType): Promise<Reading | null> {
+    return findLatestReading(this.database, signalType);
+  }
+
+  listTransmitters(surveyId: string): Promise<TransmitterSummary[]> {
+    return listTransmitters(this.database, surveyId);
+  }
+}

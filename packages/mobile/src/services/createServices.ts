@@ -1,0 +1,94 @@
+// Creates the app's services and stores on a platform, once per process.
+import { createHeatmapStore, type HeatmapStore } from '../stores/heatmapStore';
+import {
+  createLightTargetStore,
+  type LightTargetStore,
+} from '../stores/lightTargetStore';
+import {
+  createMapSelectionStore,
+  type MapSelectionStore,
+} from '../stores/mapSelectionStore';
+import type { Platform } from '../platform/Platform';
+import { SurveyArchive } from './archive/SurveyArchive';
+import { SurveyReader } from './archive/SurveyReader';
+import {
+  createSharingServices,
+  type SharingServices,
+} from './createSharingServices';
+import { SurveyExporter } from './export/SurveyExporter';
+import { HeatmapService } from './heatmap/HeatmapService';
+import { SurveyImporter } from './import/SurveyImporter';
+import {
+  createRecordingServices,
+  type RecordingServices,
+} from './recording/createRecordingServices';
+import { createServiceContext, type ServiceContext } from './ServiceContext';
+import { runInBackground } from './api/backgroundTask';
+
+export interface Services
+  extends ServiceContext, RecordingServices, SharingServices {
+  surveyArchive: SurveyArchive;
+  surveyReader: SurveyReader;
+  surveyImporter: SurveyImporter;
+  surveyExporter: SurveyExporter;
+  heatmapService: HeatmapService;
+  heatmapStore: HeatmapStore;
+  mapSelectionStore: MapSelectionStore;
+  lightTargetStore: LightTargetStore;
+  /**
+   * Migrates, cleans up and resumes. Every call shares the first one's result,
+   * unless that failed.
+   */
+  startServices(): Promise<void>;
+  /** Deletes every survey, queue and cache. Settings and the account stay. */
+  clearLocalData(): Promise<void>;
+}
+
+export function createServices(platform: Platform): Services {
+  const context = createServiceContext(platform);
+  const surveyArchive = new SurveyArchive(context);
+  const recording = createRecordingServices(context, surveyArchive);
+  const sharing = createSharingServices(context);
+  const heatmapStore = createHeatmapStore();
+  const lightTargetStore = createLightTargetStore(platform.keyValueStore);
+  let startup: Promise<void> | null = null;
+
+  async function runStartup(): Promise<void> {
+    // Clean-up can be long, or fail on a full disk. The app starts regardless.
+    runInBackground(surveyArchive.deleteHiddenSurveys());
+    runInBackground(platform.fileStorage.deleteTemporaryFiles());
+    await recording.startRecordingServices();
+    await sharing.startSharingServices();
+  }
+
+  return {
+    ...context,
+    ...recording,
+    ...sharing,
+    surveyArchive,
+    surveyReader: new SurveyReader(context.database),
+    surveyImporter: new SurveyImporter(context, surveyArchive),
+    surveyExporter: new SurveyExporter(context),
+    heatmapService: new HeatmapService(
+      context,
+      heatmapStore,
+      sharing.remoteHeatSource
+    ),
+    heatmapStore,
+    mapSelectionStore: createMapSelectionStore(platform.keyValueStore),
+    lightTargetStore,
+    startServices() {
+      startup ??= runStartup().catch(error => {
+        startup = null;
+        throw error;
+      });
+      return startup;
+    },
+    async clearLocalData() {
+      await recording.surveyRecorder.discardSurvey();
+      await sharing.clearSharingData();
+      await surveyArchive.deleteAllSurveys();
+      lightTargetStore.setState({ routeTarget: null, roomTargets: [] });
+    },
+  };
+}
