@@ -1,0 +1,117 @@
+// The chips that filter the archive by signal type and date range.
+import { SIGNAL_TYPES } from '@wavetrail/shared';
+import Calendar from 'lucide-react-native/icons/calendar';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+
+import { useDesignTokens } from '../../context/DesignTokensContext';
+import { useServices } from '../../context/ServicesContext';
+import {
+  EMPTY_ARCHIVE_FILTER,
+  type ArchiveFilter,
+} from '../../helpers/archiveFilter';
+import { formatDate } from '../../helpers/formatTime';
+import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
+import type { SurveyType } from '../../models/survey';
+import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipRow';
+import { OptionChip } from '../common/OptionChip';
+import type { Option } from '../common/OptionPicker';
+
+const TYPE_OPTIONS: Option<SurveyType | null>[] = [
+  { value: null, label: 'All types' },
+  ...[...SIGNAL_TYPES, 'background' as const].map(value => ({
+    value,
+    label: SURVEY_TYPE_LABELS[value],
+  })),
+];
+
+interface DateChipProps {
+  label: string;
+  date: Date | null;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onChange(date: Date): void;
+}
+
+function DateChip({
+  label,
+  date,
+  onChange,
+  ...limits
+}: DateChipProps): ReactElement {
+  const { DatePicker, clock } = useServices().platform;
+  const { colorScheme } = useDesignTokens();
+  const [initialDate, setInitialDate] = useState<Date | null>(null);
+  return (
+    <>
+      <Chip
+        label={date ? `${label} ${formatDate(date.getTime())}` : label}
+        icon={Calendar}
+        isActive={date !== null}
+        onPress={() =>
+          setInitialDate(
+            date ??
+              limits.minimumDate ??
+              limits.maximumDate ??
+              new Date(clock.getTimeMs())
+          )
+        }
+      />
+      {initialDate && (
+        <DatePicker
+          {...limits}
+          title={label}
+          initialDate={initialDate}
+          colorScheme={colorScheme}
+          onDismiss={() => setInitialDate(null)}
+          onSelect={selectedDate => {
+            setInitialDate(null);
+            onChange(selectedDate);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+interface ArchiveFilterChipsProps {
+  filter: ArchiveFilter;
+  onChange(filter: ArchiveFilter): void;
+}
+
+export function ArchiveFilterChips({
+  filter,
+  onChange,
+}: ArchiveFilterChipsProps): ReactElement {
+  const { surveyType, firstDate, lastDate } = filter;
+  return (
+    <ChipRow>
+      {(surveyType ?? firstDate ?? lastDate) !== null && (
+        <Chip
+          label="Clear"
+          icon={X}
+          onPress={() => onChange(EMPTY_ARCHIVE_FILTER)}
+        />
+      )}
+      <OptionChip
+        title="Signal type"
+        options={TYPE_OPTIONS}
+        value={surveyType}
+        onChange={value => onChange({ ...filter, surveyType: value })}
+      />
+      <DateChip
+        label="From"
+        date={firstDate}
+        maximumDate={lastDate ?? undefined}
+        onChange={date => onChange({ ...filter, firstDate: date })}
+      />
+      <DateChip
+        label="To"
+        date={lastDate}
+        minimumDate={firstDate ?? undefined}
+        onChange={date => onChange({ ...filter, lastDate: date })}
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,86 @@
+// One survey in the archive list.
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount, joinDetails } from '../../helpers/formatNumber';
+import { formatDuration, formatTime } from '../../helpers/formatTime';
+import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
+import { getSurveyDurationMs, type Survey } from '../../models/survey';
+import { SPACING } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { TouchTarget } from '../common/TouchTarget';
+import { SURVEY_TYPE_ICONS } from '../signal/surveyTypeIcons';
+
+interface SurveyRowProps {
+  survey: Survey;
+  /** Undefined unless the list is in selection mode. */
+  isSelected: boolean | undefined;
+  onPress(surveyId: string): void;
+  onLongPress(surveyId: string): void;
+}
+
+export const SurveyRow = memo(function SurveyRow({
+  survey,
+  isSelected,
+  onPress,
+  onLongPress,
+}: SurveyRowProps): ReactElement {
+  const isImported = survey.source === 'import';
+  const isUploaded = survey.fleetUploadedAt !== null;
+  return (
+    <TouchTarget
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={() => onPress(survey.id)}
+      onLongPress={() => onLongPress(survey.id)}
+      style={styles.row}
+    >
+      <IconTile icon={SURVEY_TYPE_ICONS[survey.signalType]} size={44} />
+      <View style={styles.text}>
+        <AppText variant="body" numberOfLines={2}>
+          {survey.name}
+        </AppText>
+        <AppText variant="secondary" color="secondaryText">
+          {joinDetails(
+            formatTime(survey.startedAt),
+            SURVEY_TYPE_LABELS[survey.signalType],
+            formatDuration(getSurveyDurationMs(survey)),
+            formatCount(survey.readingCount, 'reading')
+          )}
+        </AppText>
+        {(isImported || isUploaded) && (
+          <View style={styles.badges}>
+            {isImported && <Badge tone="neutral" label="Imported" />}
+            {isUploaded && <Badge tone="success" label="Uploaded" />}
+          </View>
+        )}
+      </View>
+      {isSelected === undefined ? (
+        <Icon glyph={ChevronRight} color="control" size={18} />
+      ) : (
+        <Icon
+          glyph={isSelected ? CircleCheck : Circle}
+          color={isSelected ? 'primaryText' : 'secondaryText'}
+          size={24}
+        />
+      )}
+    </TouchTarget>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.m,
+    paddingVertical: SPACING.m,
+  },
+  text: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', gap: SPACING.xs, marginTop: 2 },
+});

@@ -1,0 +1,96 @@
+// The cellular part of Survey Detail: network types and serving cells.
+import { sum } from 'd3-array';
+import type { ReactElement } from 'react';
+
+import {
+  formatCount,
+  formatNumber,
+  formatShare,
+  joinDetails,
+} from '../../helpers/formatNumber';
+import { getMean } from '../../helpers/heatClassifier';
+import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../helpers/labels';
+import { findPointIndex } from '../../helpers/replay';
+import type { ServingCellSummary } from '../../helpers/servingCells';
+import {
+  NETWORK_TYPE_CLASSES,
+  NO_SERVICE_CLASS,
+} from '../../helpers/valueClasses';
+import { useFormatter } from '../../hooks/useFormatter';
+import { ClassSwatch } from '../chart/ClassSwatch';
+import { ShareBar } from '../chart/ShareBar';
+import { ListRow } from '../common/ListRow';
+import { PagedList } from '../common/PagedList';
+import { Section } from '../common/Section';
+import { StatisticTiles } from '../common/StatisticTiles';
+import type { SurveySectionsProps } from '../detail/SurveySections';
+
+function getCellTitle({ cellId, pci }: ServingCellSummary): string {
+  if (cellId !== '') {
+    return `Cell ${cellId}`;
+  }
+  return pci === null ? 'Unidentified cell' : `Cell with PCI ${pci}`;
+}
+
+export function CellularSections({
+  analysis,
+  onShowPoints,
+}: SurveySectionsProps): ReactElement {
+  const { formatQuantity } = useFormatter();
+  const { points, metric, networkTypeShares, servingCells } = analysis;
+  const noServiceShare =
+    networkTypeShares.find(({ valueClass }) => valueClass === NO_SERVICE_CLASS)
+      ?.share ?? 0;
+  return (
+    <>
+      <Section title="Network">
+        <StatisticTiles
+          statistics={[
+            { label: 'No service', value: formatShare(noServiceShare) },
+            {
+              label: 'Serving cells',
+              value: formatNumber(servingCells.length),
+            },
+            {
+              label: 'Handovers',
+              value: formatNumber(
+                sum(servingCells, cell => cell.handoverCount)
+              ),
+            },
+          ]}
+        />
+        <ShareBar shares={networkTypeShares} />
+      </Section>
+      {servingCells.length > 0 && (
+        <Section title="Serving cells">
+          <PagedList
+            items={servingCells}
+            renderRow={servingCell => (
+              <ListRow
+                key={servingCell.key}
+                leading={
+                  <ClassSwatch
+                    valueClass={NETWORK_TYPE_CLASSES[servingCell.networkType]}
+                  />
+                }
+                title={getCellTitle(servingCell)}
+                subtitle={`${getCarrierLabel(servingCell.carrier)} ${NETWORK_TYPE_LABELS[servingCell.networkType]}\n${joinDetails(
+                  formatCount(servingCell.readingCount, 'reading'),
+                  servingCell.handoverCount > 0 &&
+                    formatCount(servingCell.handoverCount, 'handover')
+                )}`}
+                value={formatQuantity(metric, getMean(servingCell))}
+                hasChevron
+                onPress={() =>
+                  onShowPoints?.([
+                    points[findPointIndex(points, servingCell.firstServedAt)],
+                  ])
+                }
+              />
+            )}
+          />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+// A chart's time axis, with a key to the marks that the chart holds.
+import type { Metric } from '@wavetrail/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChartGeometry } from '../../helpers/chartGeometry';
+import { formatTime } from '../../helpers/formatTime';
+import type { ColorName } from '../../theme/colors';
+import { SPACING } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+
+interface ChartFooterProps {
+  geometry: ChartGeometry;
+  metric: Metric;
+  startTimeMs: number;
+  endTimeMs: number;
+}
+
+function renderCaption(
+  text: string,
+  color: ColorName = 'headlineSecondaryText'
+): ReactElement {
+  return (
+    <AppText variant="caption" color={color} maxFontSizeMultiplier={1.4}>
+      {text}
+    </AppText>
+  );
+}
+
+export function ChartFooter({
+  geometry,
+  metric,
+  startTimeMs,
+  endTimeMs,
+}: ChartFooterProps): ReactElement {
+  return (
+    <View style={styles.footer}>
+      {renderCaption(formatTime(startTimeMs))}
+      <View style={styles.key}>
+        {geometry.handoverPath !== '' &&
+          renderCaption('▾ Handover', 'headlineWarning')}
+        {geometry.noServicePath !== '' &&
+          renderCaption('▮ No service', 'headlineError')}
+        {geometry.unusablePath !== '' &&
+          renderCaption(metric === 'light' ? '• Not counted' : '• Stale')}
+      </View>
+      {renderCaption(formatTime(endTimeMs))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
+  key: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.s,
+  },
+});

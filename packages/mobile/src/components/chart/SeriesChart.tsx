@@ -1,0 +1,137 @@
+// A line chart of one metric over time, drawn on the headline card.
+import type { Metric } from '@wavetrail/shared';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+
+import { useDesignTokens } from '../../context/DesignTokensContext';
+import { buildChartGeometry } from '../../helpers/chartGeometry';
+import { formatCount } from '../../helpers/formatNumber';
+import { METRIC_LABELS } from '../../helpers/labels';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { ChartPoint } from '../../models/series';
+import { AppText } from '../common/AppText';
+import { ChartFooter } from './ChartFooter';
+
+interface SeriesChartProps {
+  points: ChartPoint[];
+  metric: Metric;
+  startTimeMs: number;
+  endTimeMs: number;
+  /** The moment to highlight, with its value if it has one. */
+  cursor: { t: number; value: number | null } | null;
+}
+
+const HEIGHT_PT = 96;
+const PLOT_MARGINS = { left: 36, top: 8, bottom: HEIGHT_PT - 6 };
+const RIGHT_MARGIN_PT = 5;
+
+export function SeriesChart({
+  points,
+  metric,
+  startTimeMs,
+  endTimeMs,
+  cursor,
+}: SeriesChartProps): ReactElement {
+  const { colors } = useDesignTokens();
+  const { formatTick } = useFormatter();
+  const { width, onLayout } = useLayoutSize();
+  const { left, top, bottom } = PLOT_MARGINS;
+  const right = width - RIGHT_MARGIN_PT;
+  const geometry = useMemo(
+    () =>
+      buildChartGeometry(points, metric, [startTimeMs, endTimeMs], {
+        ...PLOT_MARGINS,
+        right,
+      }),
+    [points, metric, startTimeMs, endTimeMs, right]
+  );
+  const { getX, getY, valueTicks } = geometry;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Chart of ${METRIC_LABELS[metric]} with ${formatCount(points.length, 'point')}`}
+      onLayout={onLayout}
+    >
+      <Svg width={width} height={HEIGHT_PT} fill="none">
+        {valueTicks.map(tick => (
+          <Line
+            key={tick}
+            x1={left}
+            x2={right}
+            y1={getY(tick)}
+            y2={getY(tick)}
+            stroke={colors.headlineBorder}
+          />
+        ))}
+        <Path
+          d={geometry.areaPath}
+          fill={colors.headlineAccent}
+          fillOpacity={0.16}
+        />
+        <Path d={geometry.handoverPath} fill={colors.headlineWarning} />
+        <Path
+          d={geometry.noServicePath}
+          stroke={colors.headlineError}
+          strokeWidth={2}
+        />
+        <Path
+          d={geometry.unusablePath}
+          stroke={colors.headlineSecondaryText}
+          strokeOpacity={0.6}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
+        <Path
+          d={geometry.linePath}
+          stroke={colors.headlineAccent}
+          strokeWidth={points.length > 200 ? 1.3 : 2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        {cursor && (
+          <Line
+            x1={getX(cursor.t)}
+            x2={getX(cursor.t)}
+            y1={top}
+            y2={bottom}
+            stroke={colors.headlineText}
+            strokeOpacity={0.6}
+          />
+        )}
+        {cursor && cursor.value !== null && (
+          <Circle
+            cx={getX(cursor.t)}
+            cy={getY(cursor.value)}
+            r={4}
+            fill={colors.headlineText}
+          />
+        )}
+      </Svg>
+      {valueTicks.map(tick => (
+        <AppText
+          key={tick}
+          variant="caption"
+          color="headlineSecondaryText"
+          allowFontScaling={false}
+          style={[styles.tick, { top: getY(tick) - 7 }]}
+        >
+          {formatTick(metric, tick)}
+        </AppText>
+      ))}
+      <ChartFooter
+        geometry={geometry}
+        metric={metric}
+        startTimeMs={startTimeMs}
+        endTimeMs={endTimeMs}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: { position: 'absolute', left: 0, lineHeight: 14 },
+});

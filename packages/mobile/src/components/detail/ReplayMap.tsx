@@ -1,0 +1,44 @@
+// A survey's path coloured by value, with its spots and the replay marker.
+import { useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useDesignTokens } from '../../context/DesignTokensContext';
+import { createPathPolylines } from '../../helpers/pathSections';
+import { getReplayCoordinate } from '../../helpers/replay';
+import type { ReplayStore } from '../../hooks/useReplay';
+import type { MapCamera, MapMarker } from '../../platform/MapCanvas';
+import type { SurveyAnalysis } from '../../services/archive/analyzeSurvey';
+import { BaseMap } from '../map/BaseMap';
+
+interface ReplayMapProps {
+  analysis: SurveyAnalysis;
+  replayStore: ReplayStore;
+  camera: MapCamera;
+  markers: MapMarker[];
+  bottomInsetPt: number;
+}
+
+export function ReplayMap({
+  analysis: { points, pathSections },
+  replayStore,
+  markers,
+  ...mapProps
+}: ReplayMapProps): ReactElement {
+  const { colors } = useDesignTokens();
+  const timeMs = useStore(replayStore, state => state.timeMs);
+  const polylines = useMemo(
+    () => createPathPolylines(pathSections, 'path'),
+    [pathSections]
+  );
+  const coordinate = getReplayCoordinate(points, timeMs);
+  return (
+    <BaseMap
+      {...mapProps}
+      polylines={polylines}
+      markers={[
+        ...markers,
+        { id: 'replay', coordinate, color: colors.primary },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+// When, how and with what a survey was recorded.
+import type { ReactElement } from 'react';
+
+import { describeCalibration } from '../../helpers/calibrationLabel';
+import { formatDateTime } from '../../helpers/formatTime';
+import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
+import type { Survey } from '../../models/survey';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Section } from '../common/Section';
+
+interface SurveyFactsSectionProps {
+  survey: Survey;
+}
+
+export function SurveyFactsSection({
+  survey,
+}: SurveyFactsSectionProps): ReactElement {
+  const { signalType, deviceModel, fleetUploadedAt } = survey;
+  return (
+    <Section title="About this survey">
+      <ListGroup>
+        <ListRow title="Type" value={SURVEY_TYPE_LABELS[signalType]} />
+        <ListRow title="Started" value={formatDateTime(survey.startedAt)} />
+        <ListRow title="Interval" value={`${survey.intervalSec} s`} />
+        {(signalType === 'light' || signalType === 'sound') && (
+          <ListRow
+            title="Calibration"
+            value={describeCalibration(signalType, survey)}
+          />
+        )}
+        <ListRow
+          title="Source"
+          value={survey.source === 'import' ? 'Imported' : 'This phone'}
+        />
+        {deviceModel !== null && <ListRow title="Device" value={deviceModel} />}
+        {fleetUploadedAt !== null && (
+          <ListRow title="Uploaded" value={formatDateTime(fleetUploadedAt)} />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}

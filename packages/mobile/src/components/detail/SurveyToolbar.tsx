@@ -1,0 +1,70 @@
+// The actions on one saved survey.
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { describeUploadStatus } from '../../helpers/uploadStatus';
+import { useFleetUpload } from '../../hooks/useFleetUpload';
+import { useSurveyActions } from '../../hooks/useSurveyActions';
+import type { Survey } from '../../models/survey';
+import { TransferSheet } from '../archive/TransferSheet';
+import { BottomBar } from '../common/BottomBar';
+import { Notice } from '../common/Notice';
+import { Toolbar } from '../common/Toolbar';
+import { RenameSheet } from './RenameSheet';
+
+interface SurveyToolbarProps {
+  survey: Survey;
+}
+
+export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
+  const { fleetStore, uploadQueueStore } = useServices();
+  const navigation = useNavigation();
+  const fleet = useStore(fleetStore, state => state.fleet);
+  const queuedUpload = useStore(uploadQueueStore, state =>
+    state.items.find(item => item.surveyId === survey.id)
+  );
+  const upload = useFleetUpload(survey);
+  const { exportActions, deleteAction, transfer } = useSurveyActions(
+    [survey.id],
+    navigation.goBack
+  );
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  return (
+    <BottomBar>
+      {queuedUpload && (
+        <Notice
+          tone={queuedUpload.errorMessage ? 'warning' : 'info'}
+          message={describeUploadStatus(queuedUpload)}
+        />
+      )}
+      <Toolbar
+        actions={[
+          { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
+          ...exportActions,
+          ...(fleet
+            ? [
+                {
+                  label: 'Upload to fleet',
+                  icon: CloudUpload,
+                  isPending: upload.isPending,
+                  onPress: () => upload.run(fleet.name),
+                },
+              ]
+            : []),
+          deleteAction,
+        ]}
+      />
+      {isRenaming && (
+        <RenameSheet survey={survey} onClose={() => setIsRenaming(false)} />
+      )}
+      {transfer.fraction !== null && (
+        <TransferSheet title="Exporting" transfer={transfer} />
+      )}
+    </BottomBar>
+  );
+}

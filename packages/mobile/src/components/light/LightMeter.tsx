@@ -1,0 +1,40 @@
+// The live light value, its gauge and the level, following the sensor itself.
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import type { ReadingStatus } from '../../models/reading';
+import type { LightMeterState } from '../../stores/lightMeterStore';
+import { HeadlineValue } from '../signal/HeadlineValue';
+import { ReferenceGauge } from '../signal/ReferenceGauge';
+import { TiltIndicator } from './TiltIndicator';
+
+function getMeterStatus({
+  isCovered,
+  isSaturated,
+}: LightMeterState): ReadingStatus {
+  if (isCovered) {
+    return 'occluded';
+  }
+  return isSaturated ? 'saturated' : 'fresh';
+}
+
+export function LightMeter(): ReactElement {
+  const meter = useStore(useServices().lightMeterStore);
+  const { lux, gravity, tiltDegrees } = meter;
+  return (
+    <>
+      <HeadlineValue
+        metric="light"
+        title={meter.isCovered ? 'Sensor covered: not counted' : undefined}
+        value={lux}
+        readingStatus={getMeterStatus(meter)}
+      >
+        {gravity && tiltDegrees !== null && (
+          <TiltIndicator gravity={gravity} tiltDegrees={tiltDegrees} />
+        )}
+      </HeadlineValue>
+      <ReferenceGauge ambientType="light" value={lux} />
+    </>
+  );
+}

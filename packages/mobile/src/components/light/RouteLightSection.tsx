@@ -1,0 +1,109 @@
+// The light along a survey's route, and the stretches that fall short.
+import { sum } from 'd3-array';
+import { useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { formatCount, joinDetails } from '../../helpers/formatNumber';
+import { formatTimeWithSeconds } from '../../helpers/formatTime';
+import {
+  findDarkSegments,
+  type IlluminanceSummary,
+} from '../../helpers/illuminance';
+import {
+  assessTarget,
+  DEFAULT_ROUTE_TARGET,
+  INDOOR_TARGETS,
+  STREET_TARGETS,
+} from '../../helpers/lightTargets';
+import { getValueClass } from '../../helpers/valueClasses';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { SurveyPoint } from '../../models/series';
+import type { SurveyAnalysis } from '../../services/archive/analyzeSurvey';
+import { ClassSwatch } from '../chart/ClassSwatch';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { PagedList } from '../common/PagedList';
+import { Section } from '../common/Section';
+import { IlluminanceStatistics } from './IlluminanceStatistics';
+import { TargetComparison } from './TargetComparison';
+
+interface RouteLightSectionProps {
+  analysis: SurveyAnalysis;
+  summary: IlluminanceSummary;
+  onShowPoints?(points: SurveyPoint[]): void;
+}
+
+export function RouteLightSection({
+  analysis,
+  summary,
+  onShowPoints,
+}: RouteLightSectionProps): ReactElement {
+  const { lightTargetStore } = useServices();
+  const { formatQuantity, formatDistance } = useFormatter();
+  const { points, scale, distanceM } = analysis;
+  const target =
+    useStore(lightTargetStore, state => state.routeTarget) ??
+    DEFAULT_ROUTE_TARGET;
+  const assessment = assessTarget(summary, target);
+  const { shortfallLux } = assessment;
+  const segments = useMemo(
+    () => findDarkSegments(points, shortfallLux),
+    [points, shortfallLux]
+  );
+
+  return (
+    <>
+      <Section
+        title={
+          distanceM > 0
+            ? 'Route, weighted by distance'
+            : 'Readings at one position'
+        }
+      >
+        <IlluminanceStatistics summary={summary} scale={scale} />
+      </Section>
+      <Section title="Route target">
+        {analysis.daylightPeriod === 'daylight' && (
+          <Notice
+            tone="info"
+            message="This route was recorded in daylight. Walk it after dark to judge its street lighting."
+          />
+        )}
+        <TargetComparison
+          target={target}
+          assessment={assessment}
+          presets={[...STREET_TARGETS, ...INDOOR_TARGETS]}
+          onChange={routeTarget => lightTargetStore.setState({ routeTarget })}
+        />
+      </Section>
+      {segments.length > 0 && (
+        <Section
+          title={`${formatCount(segments.length, 'stretch falls', 'stretches fall')} short`}
+          note={`${formatDistance(sum(segments, segment => segment.lengthM))} of ${formatDistance(distanceM)} is below ${formatQuantity('light', shortfallLux)}.`}
+        >
+          <PagedList
+            items={segments}
+            renderRow={segment => (
+              <ListRow
+                key={segment.points[0].readingKey}
+                leading={
+                  <ClassSwatch
+                    valueClass={getValueClass(scale, segment.minLux)}
+                  />
+                }
+                title={`${formatDistance(segment.lengthM)} stretch`}
+                subtitle={joinDetails(
+                  `Down to ${formatQuantity('light', segment.minLux)}`,
+                  `From ${formatTimeWithSeconds(segment.points[0].t)}`
+                )}
+                hasChevron
+                onPress={() => onShowPoints?.(segment.points)}
+              />
+            )}
+          />
+        </Section>
+      )}
+    </>
+  );
+}

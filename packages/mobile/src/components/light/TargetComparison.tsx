@@ -1,0 +1,95 @@
+// The chosen lighting target, and how the measured light compares with it.
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactElement } from 'react';
+
+import { formatRatio, MISSING_VALUE } from '../../helpers/formatNumber';
+import type {
+  LightTarget,
+  TargetAssessment,
+  TargetCheck,
+} from '../../helpers/lightTargets';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Badge } from '../common/Badge';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { TargetPicker } from './TargetPicker';
+
+interface TargetComparisonProps {
+  target: LightTarget;
+  assessment: TargetAssessment;
+  presets: LightTarget[];
+  onChange(target: LightTarget): void;
+}
+
+const VERDICT_BADGES = {
+  met: { tone: 'success', label: 'Met' },
+  missed: { tone: 'error', label: 'Falls short' },
+  undetermined: { tone: 'neutral', label: 'Unknown' },
+} as const;
+
+const VERDICT_SUMMARIES = {
+  met: 'Target met',
+  missed: 'Target not met',
+  undetermined: 'Not enough data to judge',
+};
+
+const QUANTITY_LABELS = {
+  mean: 'Mean',
+  minimum: 'Minimum',
+  uniformity: 'Uniformity',
+};
+
+export function TargetComparison({
+  target,
+  assessment,
+  presets,
+  onChange,
+}: TargetComparisonProps): ReactElement {
+  const { formatQuantity } = useFormatter();
+  const [isPicking, setIsPicking] = useState(false);
+
+  function formatCheckValue(
+    { quantity }: TargetCheck,
+    value: number | null
+  ): string {
+    if (value === null) {
+      return MISSING_VALUE;
+    }
+    return quantity === 'uniformity'
+      ? formatRatio(value)
+      : formatQuantity('light', value);
+  }
+
+  return (
+    <>
+      <ListGroup isInset>
+        <ListRow
+          icon={Target}
+          title={target.label}
+          subtitle={VERDICT_SUMMARIES[assessment.verdict]}
+          hasChevron
+          onPress={() => setIsPicking(true)}
+        />
+        {assessment.checks.map(check => (
+          <ListRow
+            key={check.quantity}
+            title={`${QUANTITY_LABELS[check.quantity]} ${formatCheckValue(check, check.actual)}`}
+            subtitle={`At least ${formatCheckValue(check, check.required)}`}
+            trailing={<Badge {...VERDICT_BADGES[check.verdict]} />}
+          />
+        ))}
+      </ListGroup>
+      {isPicking && (
+        <TargetPicker
+          target={target}
+          presets={presets}
+          onClose={() => setIsPicking(false)}
+          onChange={selectedTarget => {
+            setIsPicking(false);
+            onChange(selectedTarget);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+// What the expanded Live Survey sheet adds: statistics, spots and the radio.
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePointMeasurements } from '../../hooks/usePointMeasurements';
+import { CellDetailSection } from '../cellular/CellDetailSection';
+import { Section } from '../common/Section';
+import { StatisticTiles } from '../common/StatisticTiles';
+import { LiveTransmitterSection } from '../scan/LiveTransmitterSection';
+import { MetricGlossary } from '../signal/MetricGlossary';
+import { PointMeasurementList } from '../survey/PointMeasurementList';
+import type { LiveView } from './LiveView';
+
+export function LiveDetails({
+  survey,
+  signalType,
+  metric,
+  scale,
+}: LiveView): ReactElement {
+  const { formatValue } = useFormatter();
+  const { statistics, measurement, followedTransmitter } = useStore(
+    useServices().liveSurveyStore
+  );
+  const { pointMeasurements = [] } = usePointMeasurements(survey.id);
+  return (
+    <>
+      <StatisticTiles
+        statistics={[
+          { label: 'Min', value: formatValue(metric, statistics?.min ?? null) },
+          {
+            label: 'Mean',
+            value: formatValue(metric, statistics?.mean ?? null),
+          },
+          { label: 'Max', value: formatValue(metric, statistics?.max ?? null) },
+        ]}
+      />
+      {pointMeasurements.length > 0 && (
+        <Section title="Spots">
+          <PointMeasurementList
+            surveyId={survey.id}
+            pointMeasurements={[...pointMeasurements].reverse()}
+            scale={scale}
+            followedTransmitterId={followedTransmitter?.transmitterId}
+          />
+        </Section>
+      )}
+      {measurement?.type === 'cellular' && (
+        <CellDetailSection cellDetail={measurement.cellDetail} />
+      )}
+      {(signalType === 'wifi' || signalType === 'ble') && (
+        <LiveTransmitterSection scanType={signalType} />
+      )}
+      <MetricGlossary signalType={signalType} />
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+// The path of the survey in progress, with heat cells growing under it.
+import type { DaylightPeriod } from '@wavetrail/shared';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { buildLivePolylines } from '../../helpers/liveSeries';
+import { useFollowCamera } from '../../hooks/useFollowCamera';
+import { useHeatmap } from '../../hooks/useHeatmap';
+import { usePointMeasurements } from '../../hooks/usePointMeasurements';
+import type { HeatFilter } from '../../models/heatQuery';
+import type { MapViewport } from '../../platform/MapCanvas';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
+import { RoundButton } from '../common/RoundButton';
+import { HeatMapView } from '../map/HeatMapView';
+import { MapButtons } from '../map/MapButtons';
+import { BlockReasonNotice } from '../survey/BlockReasonNotice';
+import type { LiveView } from './LiveView';
+
+interface LiveMapProps extends LiveView {
+  daylightPeriod: DaylightPeriod;
+  bottomInsetPt: number;
+}
+
+/** Fainter than on Map, so that the path stands out. */
+const CELL_OPACITY = 0.38;
+
+export function LiveMap({
+  survey,
+  signalType,
+  scale,
+  daylightPeriod,
+  bottomInsetPt,
+}: LiveMapProps): ReactElement {
+  const { liveSurveyStore, foregroundServiceStore } = useServices();
+  const { closedPathSegments, openPathSegment, blockReason } =
+    useStore(liveSurveyStore);
+  const isServiceRefused = useStore(
+    foregroundServiceStore,
+    state => state.isRefused
+  );
+  const { markers } = usePointMeasurements(survey.id);
+  const followCamera = useFollowCamera(true);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+
+  const filter = useMemo(
+    (): HeatFilter => ({
+      metric: signalType === 'cellular' ? 'rsrp' : signalType,
+      daylightPeriod: signalType === 'light' ? daylightPeriod : null,
+      carrier: null,
+      networkType: null,
+      startTimeMs: null,
+    }),
+    [signalType, daylightPeriod]
+  );
+  const { heatmap, classifier } = useHeatmap(
+    'personal',
+    filter,
+    filter.metric,
+    viewport
+  );
+
+  const closedPolylines = useMemo(
+    () => buildLivePolylines(closedPathSegments, survey, scale, 'closed'),
+    [closedPathSegments, survey, scale]
+  );
+  const polylines = useMemo(
+    () => [
+      ...closedPolylines,
+      ...buildLivePolylines([openPathSegment], survey, scale, 'open'),
+    ],
+    [closedPolylines, openPathSegment, survey, scale]
+  );
+
+  return (
+    <>
+      <HeatMapView
+        heatResult={heatmap}
+        classifier={classifier}
+        cellOpacity={CELL_OPACITY}
+        followCamera={followCamera}
+        polylines={polylines}
+        markers={markers}
+        bottomInsetPt={bottomInsetPt}
+        onViewportChange={setViewport}
+      />
+      {!followCamera.isFollowing && (
+        <MapButtons bottomInsetPt={bottomInsetPt}>
+          <RoundButton
+            icon={LocateFixed}
+            label="Follow my position"
+            isFloating
+            onPress={followCamera.startFollowing}
+          />
+        </MapButtons>
+      )}
+      <View style={styles.notice}>
+        <BlockReasonNotice
+          blockReason={
+            blockReason ??
+            (isServiceRefused ? 'foregroundServiceRefused' : null)
+          }
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    position: 'absolute',
+    top: SPACING.s,
+    left: SPACING.l,
+    right: SPACING.l,
+    borderRadius: RADII.m,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

@@ -1,0 +1,63 @@
+// The live value with its chart, and the survey's running totals.
+import { useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { formatNumber } from '../../helpers/formatNumber';
+import { formatTimer } from '../../helpers/formatTime';
+import { getLiveChartPoints } from '../../helpers/liveSeries';
+import { useFormatter } from '../../hooks/useFormatter';
+import { SeriesChart } from '../chart/SeriesChart';
+import { HeadlineCard } from '../common/HeadlineCard';
+import { StatisticTiles } from '../common/StatisticTiles';
+import { LightMeter } from '../light/LightMeter';
+import { LiveValue } from './LiveValue';
+import type { LiveView } from './LiveView';
+
+/** The chart starts this many intervals wide, so that it fills from the left. */
+const MIN_CHART_INTERVAL_COUNT = 30;
+
+export function LiveSummary(view: LiveView): ReactElement {
+  const { survey, signalType, metric } = view;
+  const { formatDistance } = useFormatter();
+  const { status, chartPoints, elapsedSec, distanceM, readingCount } = useStore(
+    useServices().liveSurveyStore
+  );
+  const points = useMemo(
+    () => getLiveChartPoints(chartPoints, survey),
+    [chartPoints, survey]
+  );
+  const startTimeMs = points[0]?.t ?? survey.startedAt;
+  const minEndTimeMs =
+    startTimeMs + MIN_CHART_INTERVAL_COUNT * survey.intervalSec * 1000;
+  const lastPoint = points.at(-1) ?? null;
+
+  return (
+    <>
+      <HeadlineCard>
+        {signalType === 'light' && status === 'recording' ? (
+          <LightMeter />
+        ) : (
+          <LiveValue {...view} />
+        )}
+        <SeriesChart
+          points={points}
+          metric={metric}
+          startTimeMs={startTimeMs}
+          endTimeMs={Math.max(minEndTimeMs, lastPoint?.t ?? 0)}
+          cursor={lastPoint}
+        />
+      </HeadlineCard>
+      <StatisticTiles
+        statistics={[
+          {
+            label: status === 'paused' ? 'Paused' : 'Elapsed',
+            value: formatTimer(elapsedSec * 1000),
+          },
+          { label: 'Distance', value: formatDistance(distanceM) },
+          { label: 'Readings', value: formatNumber(readingCount) },
+        ]}
+      />
+    </>
+  );
+}

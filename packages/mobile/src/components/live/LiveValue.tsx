@@ -1,0 +1,71 @@
+// The latest measurement: its value, its rating and where it came from.
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import {
+  describeMeasurement,
+  getTransmitterName,
+  STRENGTH_LABELS,
+} from '../../helpers/measurementLabels';
+import { isScan } from '../../models/reading';
+import type { LiveSurveyState } from '../../stores/liveSurveyStore';
+import { AppText } from '../common/AppText';
+import { HeadlineValue } from '../signal/HeadlineValue';
+import { RatingPill } from '../signal/RatingPill';
+import { ReferenceGauge } from '../signal/ReferenceGauge';
+import type { LiveView } from './LiveView';
+
+function getTitle({
+  status,
+  measurement,
+  followedTransmitter,
+}: LiveSurveyState): string | undefined {
+  if (status === 'paused') {
+    return 'Paused: last value';
+  }
+  if (measurement && isScan(measurement) && followedTransmitter) {
+    return `Following ${getTransmitterName(measurement.type, followedTransmitter.name)}`;
+  }
+  return measurement?.type === 'cellular'
+    ? STRENGTH_LABELS[measurement.cellDetail.networkType]
+    : undefined;
+}
+
+export function LiveValue({
+  signalType,
+  metric,
+  scale,
+}: LiveView): ReactElement {
+  const state = useStore(useServices().liveSurveyStore);
+  const { measurement, currentValue } = state;
+  return (
+    <>
+      <HeadlineValue
+        metric={metric}
+        title={getTitle(state)}
+        value={currentValue}
+        readingStatus={
+          state.status === 'paused' ? 'stale' : measurement?.readingStatus
+        }
+      >
+        {measurement && (
+          <RatingPill
+            scale={scale}
+            value={currentValue}
+            isNoService={signalType === 'cellular'}
+          />
+        )}
+      </HeadlineValue>
+      {signalType === 'sound' || signalType === 'light' ? (
+        <ReferenceGauge ambientType={signalType} value={currentValue} />
+      ) : (
+        <AppText variant="secondary" color="headlineText">
+          {measurement
+            ? describeMeasurement(measurement)
+            : 'Waiting for a reading…'}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+// The one most important thing to say about the map, if there is any.
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
+import { Notice } from '../common/Notice';
+import type { CoverageOverlayProps } from './CoverageOverlay';
+
+export function CoverageNotice({
+  selection: { layer, latestReading },
+  camera,
+  heatmap,
+  errorMessage,
+}: CoverageOverlayProps): ReactElement | null {
+  const { platform, heatmapService, accountStore } = useServices();
+  const isSessionExpired = useStore(
+    accountStore,
+    state => state.status === 'sessionExpired'
+  );
+  const retryAction = {
+    label: 'Try again',
+    onPress: () => heatmapService.refreshHeatmap(),
+  };
+
+  if (layer !== 'personal' && isSessionExpired) {
+    return <SessionExpiredNotice />;
+  }
+  if (errorMessage !== null) {
+    return <Notice tone="error" message={errorMessage} action={retryAction} />;
+  }
+  if (layer === 'personal' && latestReading === null) {
+    return (
+      <Notice
+        tone="info"
+        message={
+          platform.cellSource
+            ? 'No readings yet — start a survey or enable background logging.'
+            : 'No readings yet — this phone can survey Bluetooth and sound, and show any survey that you import.'
+        }
+      />
+    );
+  }
+  if (!heatmap) {
+    return layer === 'personal' ? null : (
+      <Notice tone="info" message="Loading the map…" />
+    );
+  }
+  if (heatmap.isOffline) {
+    return (
+      <Notice
+        tone="warning"
+        message="You’re offline. These are the cells that were loaded last."
+        action={retryAction}
+      />
+    );
+  }
+  if (heatmap.heatCells.length === 0) {
+    return (
+      <Notice
+        tone="info"
+        message="No readings in this view."
+        action={{ label: 'Show all', onPress: camera.showAllCells }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,91 @@
+// What floats over the Map: the layer switcher, notices and the round buttons.
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Scan from 'lucide-react-native/icons/scan';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import type { CoverageCamera } from '../../hooks/useCoverageCamera';
+import type { HeatSelection } from '../../hooks/useHeatSelection';
+import type { HeatLayer } from '../../models/heatQuery';
+import type { Heatmap } from '../../stores/heatmapStore';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
+import { RoundButton } from '../common/RoundButton';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { CoverageNotice } from './CoverageNotice';
+import { MapButtons } from './MapButtons';
+
+export interface CoverageOverlayProps {
+  selection: HeatSelection;
+  camera: CoverageCamera;
+  heatmap: Heatmap | null;
+  errorMessage: string | null;
+  bottomInsetPt: number;
+}
+
+const LAYER_LABELS: Record<HeatLayer, string> = {
+  personal: 'Personal',
+  fleet: 'Fleet',
+  community: 'Community',
+};
+
+export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
+  const { selection, camera, bottomInsetPt } = props;
+  const insets = useSafeAreaInsets();
+  const hasPosition = useStore(
+    useServices().positionStore,
+    state => state.position !== null
+  );
+  return (
+    <>
+      <View style={[styles.top, { top: insets.top + SPACING.s }]}>
+        {selection.availableLayers.length > 1 && (
+          <SegmentedControl
+            title="Layer"
+            isFloating
+            options={selection.availableLayers.map(value => ({
+              value,
+              label: LAYER_LABELS[value],
+            }))}
+            value={selection.layer}
+            // Each layer has its own list of carriers.
+            onChange={layer =>
+              selection.updateSelection({ layer, carrier: null })
+            }
+          />
+        )}
+        <View style={styles.notice}>
+          <CoverageNotice {...props} />
+        </View>
+      </View>
+      <MapButtons bottomInsetPt={bottomInsetPt}>
+        <RoundButton
+          icon={Scan}
+          label="Show all readings"
+          isFloating
+          onPress={camera.showAllCells}
+        />
+        <RoundButton
+          icon={LocateFixed}
+          label="Follow my position"
+          isFloating
+          isHighlighted={camera.isFollowing && hasPosition}
+          onPress={camera.locateUser}
+        />
+      </MapButtons>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    position: 'absolute',
+    left: SPACING.l,
+    right: SPACING.l,
+    gap: SPACING.s,
+    pointerEvents: 'box-none',
+  },
+  notice: { borderRadius: RADII.m, boxShadow: FLOATING_SHADOW },
+});

@@ -1,0 +1,77 @@
+// Explains the colours and symbols of the heatmap.
+import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HeatClassifier } from '../../helpers/heatClassifier';
+import {
+  LEGACY_ONLY_CLASS,
+  NO_SERVICE_CLASS,
+  type ValueClass,
+} from '../../helpers/valueClasses';
+import { RADII, SPACING } from '../../theme/layout';
+import { ClassKey } from '../chart/ClassKey';
+import { ScaleBreaks } from '../chart/ScaleBreaks';
+import { AppText } from '../common/AppText';
+
+interface HeatLegendProps {
+  metric: Metric;
+  classifier: HeatClassifier;
+}
+
+function getSymbolClasses(metric: Metric): ValueClass[] {
+  if (METRIC_DEFINITIONS[metric].signalType !== 'cellular') {
+    return [];
+  }
+  return metric === 'signalStrength'
+    ? [NO_SERVICE_CLASS]
+    : [NO_SERVICE_CLASS, LEGACY_ONLY_CLASS];
+}
+
+export function HeatLegend({
+  metric,
+  classifier: { scale, classes },
+}: HeatLegendProps): ReactElement {
+  if (!scale) {
+    return (
+      <View aria-label="Legend" style={styles.legend}>
+        <ClassKey entries={classes.map(valueClass => ({ valueClass }))} />
+      </View>
+    );
+  }
+  return (
+    <View aria-label="Legend" style={styles.legend}>
+      <View style={styles.names}>
+        <AppText variant="caption">{scale.classes[0].label}</AppText>
+        <ClassKey
+          variant="caption"
+          entries={getSymbolClasses(metric).map(valueClass => ({ valueClass }))}
+        />
+        <AppText variant="caption">{scale.classes.at(-1)?.label}</AppText>
+      </View>
+      <View style={styles.ramp}>
+        {scale.classes.map(({ label, color }) => (
+          <View key={label} style={[styles.step, { backgroundColor: color }]} />
+        ))}
+      </View>
+      <ScaleBreaks metric={metric} breaks={scale.breaks} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { minHeight: 46, justifyContent: 'center', gap: SPACING.xs },
+  names: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.s,
+  },
+  ramp: {
+    flexDirection: 'row',
+    gap: 2,
+    height: 10,
+    borderRadius: RADII.s,
+    overflow: 'hidden',
+  },
+  step: { flex: 1 },
+});

@@ -1,0 +1,141 @@
+// A full-bleed map under a draggable sheet. At rest the sheet shows `summary`;
+// dragged up, it also shows its children.
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDesignTokens } from '../../context/DesignTokensContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
+import { SHEET_HANDLE_HEIGHT_PT, SheetHandle } from './SheetHandle';
+
+export interface MapSheetControls {
+  /** Returns the sheet to rest, so that the map can be seen. */
+  collapseSheet(): void;
+}
+
+interface MapSheetLayoutProps extends PropsWithChildren {
+  ref?: Ref<MapSheetControls>;
+  /** Renders the map and its floating controls. */
+  renderMap(bottomInsetPt: number): ReactNode;
+  summary: ReactNode;
+  /** The height at the top that the expanded sheet leaves uncovered. */
+  topInsetPt?: number;
+}
+
+const RESTING_INDEX = 1;
+const EXPANDED_INDEX = 2;
+const LOWERED_HEIGHT_PT = 80;
+const MAX_RESTING_SHARE = 0.68;
+
+export function MapSheetLayout({
+  ref,
+  renderMap,
+  summary,
+  topInsetPt = 0,
+  children,
+}: MapSheetLayoutProps): ReactElement {
+  const { colors } = useDesignTokens();
+  const container = useLayoutSize();
+  const summarySize = useLayoutSize();
+  const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
+
+  const restingHeightPt = Math.max(
+    LOWERED_HEIGHT_PT + 1,
+    Math.min(
+      SHEET_HANDLE_HEIGHT_PT + summarySize.height,
+      container.height * MAX_RESTING_SHARE
+    )
+  );
+  const snapPoints = useMemo(
+    () => [LOWERED_HEIGHT_PT, restingHeightPt, '100%'],
+    [restingHeightPt]
+  );
+
+  const collapseSheet = useCallback(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    sheetRef.current?.snapToIndex(RESTING_INDEX);
+  }, []);
+  useImperativeHandle(ref, () => ({ collapseSheet }), [collapseSheet]);
+
+  const isExpanded = snapIndex === EXPANDED_INDEX;
+  const renderHandle = useCallback(
+    () => (
+      <SheetHandle
+        isExpanded={isExpanded}
+        onPress={isExpanded ? collapseSheet : () => sheetRef.current?.expand()}
+      />
+    ),
+    [isExpanded, collapseSheet]
+  );
+
+  return (
+    <View style={styles.container} onLayout={container.onLayout}>
+      {summarySize.height > 0 &&
+        renderMap(
+          snapIndex < RESTING_INDEX ? LOWERED_HEIGHT_PT : restingHeightPt
+        )}
+      <BottomSheet
+        ref={sheetRef}
+        index={RESTING_INDEX}
+        snapPoints={snapPoints}
+        topInset={topInsetPt + SPACING.s}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        // A sideways drag belongs to a slider or a row of chips.
+        activeOffsetY={[-8, 8]}
+        failOffsetX={[-12, 12]}
+        // Otherwise a screen reader treats the whole sheet as one element.
+        accessible={false}
+        onChange={setSnapIndex}
+        handleComponent={renderHandle}
+        backgroundStyle={[styles.sheet, { backgroundColor: colors.background }]}
+      >
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View style={styles.summary} onLayout={summarySize.onLayout}>
+            {summary}
+          </View>
+          <View style={styles.details}>{children}</View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  sheet: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.xl,
+    borderTopRightRadius: RADII.xl,
+    boxShadow: FLOATING_SHADOW,
+  },
+  summary: {
+    gap: SPACING.s,
+    paddingHorizontal: SPACING.l,
+    paddingBottom: SPACING.m,
+  },
+  details: {
+    gap: SPACING.m,
+    paddingHorizontal: SPACING.l,
+    paddingBottom: SPACING.xl,
+  },
+});

@@ -1,0 +1,93 @@
+// The map in words: class shares, carriers compared and the worst cells.
+import {
+  getGridCellCenter,
+  getGridCellKey,
+  type Coordinate,
+  type HeatResult,
+  type Metric,
+} from '@wavetrail/shared';
+import type { ReactElement } from 'react';
+
+import { getClassShares } from '../../helpers/classShares';
+import { formatCoordinate, formatCount } from '../../helpers/formatNumber';
+import { getMean, type HeatClassifier } from '../../helpers/heatClassifier';
+import { compareCarriers, findWorstCells } from '../../helpers/heatSummary';
+import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../helpers/labels';
+import { useFormatter } from '../../hooks/useFormatter';
+import { ClassSwatch } from '../chart/ClassSwatch';
+import { ShareBar } from '../chart/ShareBar';
+import { ValueBars } from '../chart/ValueBars';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Section } from '../common/Section';
+
+interface ViewSummaryProps {
+  heatResult: HeatResult;
+  metric: Metric;
+  classifier: HeatClassifier;
+  onCellPress(center: Coordinate): void;
+}
+
+const WORST_CELL_COUNT = 5;
+
+const WORST_CELL_TITLES: Partial<Record<Metric, string>> = {
+  light: 'Darkest spots',
+  sound: 'Loudest spots',
+};
+
+export function ViewSummary({
+  heatResult: { heatCells, zoomLevel },
+  metric,
+  classifier: { scale, classes, getClass },
+  onCellPress,
+}: ViewSummaryProps): ReactElement {
+  const { formatQuantity } = useFormatter();
+  const isLowWorse = scale?.isLowWorse ?? true;
+  return (
+    <>
+      <Section title={`${formatCount(heatCells.length, 'cell')} in view`}>
+        <ShareBar shares={getClassShares(classes, heatCells, getClass)} />
+      </Section>
+      {compareCarriers(heatCells).map(comparison => (
+        <Section
+          key={comparison.networkType}
+          title={`Carriers on ${NETWORK_TYPE_LABELS[comparison.networkType]}`}
+          note={`Compared on the ${formatCount(comparison.commonCellCount, 'cell')} they have in common.`}
+        >
+          <ValueBars
+            metric={metric}
+            bars={comparison.carrierMeans.map(({ carrier, mean }) => ({
+              label: getCarrierLabel(carrier),
+              value: mean,
+            }))}
+          />
+        </Section>
+      ))}
+      <Section title={WORST_CELL_TITLES[metric] ?? 'Weakest spots'}>
+        <ListGroup>
+          {findWorstCells(heatCells, isLowWorse, WORST_CELL_COUNT).map(
+            heatCell => {
+              const valueClass = getClass(heatCell);
+              const center = getGridCellCenter(heatCell, zoomLevel);
+              return (
+                <ListRow
+                  key={getGridCellKey(heatCell)}
+                  leading={<ClassSwatch valueClass={valueClass} />}
+                  title={valueClass.label}
+                  subtitle={formatCoordinate(center)}
+                  value={
+                    valueClass.shape === 'square'
+                      ? formatQuantity(metric, getMean(heatCell))
+                      : undefined
+                  }
+                  hasChevron
+                  onPress={() => onCellPress(center)}
+                />
+              );
+            }
+          )}
+        </ListGroup>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+// The WiFi or Bluetooth part of Survey Detail: every transmitter that was seen.
+import { useQuery } from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { formatCount } from '../../helpers/formatNumber';
+import {
+  getTransmitterName,
+  TRANSMITTER_NOUNS,
+  type ScanType,
+} from '../../helpers/measurementLabels';
+import { findPointIndex } from '../../helpers/replay';
+import { useFormatter } from '../../hooks/useFormatter';
+import { PagedList } from '../common/PagedList';
+import { QueryFallback } from '../common/QueryFallback';
+import { RoundButton } from '../common/RoundButton';
+import { Section } from '../common/Section';
+import type { SurveySectionsProps } from '../detail/SurveySections';
+import { ChannelSections } from './ChannelSections';
+import { FollowNotice } from './FollowNotice';
+import { TransmitterRow } from './TransmitterRow';
+
+interface ScanSectionsProps extends SurveySectionsProps {
+  scanType: ScanType;
+}
+
+export function ScanSections({
+  scanType,
+  survey,
+  analysis: { points },
+  followedTransmitter,
+  onFollow,
+  onShowPoints,
+}: ScanSectionsProps): ReactElement {
+  const { surveyReader } = useServices();
+  const { formatQuantity } = useFormatter();
+  const query = useQuery({
+    queryKey: ['transmitters', survey.id],
+    queryFn: () => surveyReader.listTransmitters(survey.id),
+  });
+  if (!query.data) {
+    return <QueryFallback query={query} errorTitle="The list didn’t load" />;
+  }
+  const followProps = { scanType, followedTransmitter, onFollow };
+  return (
+    <>
+      <Section
+        title={`${formatCount(query.data.length, TRANSMITTER_NOUNS[scanType])} seen, by best RSSI`}
+      >
+        {query.data.length > 0 && <FollowNotice {...followProps} />}
+        <PagedList
+          items={query.data}
+          renderRow={transmitter => (
+            <TransmitterRow
+              key={transmitter.transmitterId}
+              {...followProps}
+              radioDetail={{ ...transmitter, rssi: transmitter.bestRssi }}
+              note={`Mean ${formatQuantity(scanType, transmitter.meanRssi)}`}
+              accessory={
+                <RoundButton
+                  icon={MapPin}
+                  label={`Show where ${getTransmitterName(scanType, transmitter.name)} was strongest`}
+                  onPress={() =>
+                    onShowPoints?.([
+                      points[findPointIndex(points, transmitter.strongestAt)],
+                    ])
+                  }
+                />
+              }
+            />
+          )}
+        />
+      </Section>
+      <ChannelSections accessPoints={query.data} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+// One access point or device. A tap follows it, and another tap stops.
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  describeTransmitter,
+  getTransmitterName,
+  type ScanType,
+} from '../../helpers/measurementLabels';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { RadioDetail, TransmitterIdentity } from '../../models/reading';
+import { SPACING } from '../../theme/layout';
+import { StrengthBar } from '../chart/StrengthBar';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+
+interface TransmitterRowProps {
+  scanType: ScanType;
+  radioDetail: RadioDetail;
+  note?: string;
+  accessory?: ReactNode;
+  followedTransmitter: TransmitterIdentity | null;
+  onFollow(transmitter: TransmitterIdentity | null): void;
+}
+
+export function TransmitterRow({
+  scanType,
+  radioDetail,
+  note,
+  accessory,
+  followedTransmitter,
+  onFollow,
+}: TransmitterRowProps): ReactElement {
+  const { formatQuantity } = useFormatter();
+  const { transmitterId, name, rssi } = radioDetail;
+  const isFollowed = transmitterId === followedTransmitter?.transmitterId;
+  return (
+    <ListRow
+      icon={isFollowed ? Eye : undefined}
+      title={getTransmitterName(scanType, name)}
+      subtitle={[
+        describeTransmitter(radioDetail),
+        note,
+        isFollowed && 'Following',
+      ]
+        .filter(Boolean)
+        .join('\n')}
+      trailing={
+        <View style={styles.level}>
+          <AppText variant="secondary" isNumeric style={styles.value}>
+            {formatQuantity(scanType, rssi)}
+          </AppText>
+          <StrengthBar metric={scanType} value={rssi} />
+        </View>
+      }
+      accessory={accessory}
+      onPress={() => onFollow(isFollowed ? null : { transmitterId, name })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  level: { minWidth: 64, gap: SPACING.xs },
+  value: { textAlign: 'right' },
+});

@@ -1,0 +1,76 @@
+// The large figure on the headline card, with its metric and plain rating.
+import type { Metric } from '@wavetrail/shared';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { METRIC_LABELS } from '../../helpers/labels';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { ReadingStatus } from '../../models/reading';
+import { SPACING } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+
+interface HeadlineValueProps extends PropsWithChildren {
+  metric: Metric;
+  /** Defaults to the metric's name. */
+  title?: string;
+  value: number | null;
+  readingStatus?: ReadingStatus;
+}
+
+/** `children` are placed at the right of the figure. */
+export function HeadlineValue({
+  metric,
+  title = METRIC_LABELS[metric],
+  value,
+  readingStatus = 'fresh',
+  children,
+}: HeadlineValueProps): ReactElement {
+  const { formatValue, formatQuantity, getUnitSymbol } = useFormatter();
+  const prefix = readingStatus === 'saturated' ? 'at least ' : '';
+  const isMuted = readingStatus === 'stale' || readingStatus === 'occluded';
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        aria-label={`${title}: ${prefix}${formatQuantity(metric, value)}`}
+        style={styles.figure}
+      >
+        <AppText
+          variant="secondary"
+          color="headlineSecondaryText"
+          numberOfLines={1}
+        >
+          {title}
+        </AppText>
+        <AppText
+          variant="headline"
+          color={isMuted ? 'headlineSecondaryText' : 'headlineText'}
+          isNumeric
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          <AppText
+            variant="body"
+            color="headlineSecondaryText"
+            style={styles.affix}
+          >
+            {prefix}
+          </AppText>
+          {formatValue(metric, value)}
+          <AppText
+            variant="body"
+            color="headlineSecondaryText"
+            style={styles.affix}
+          >{` ${getUnitSymbol(metric)}`}</AppText>
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
+  figure: { flex: 1 },
+  affix: { letterSpacing: 0 },
+});

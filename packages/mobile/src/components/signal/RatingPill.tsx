@@ -1,0 +1,47 @@
+// A value's class in plain words, on the headline card.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDesignTokens } from '../../context/DesignTokensContext';
+import { getRating, type ValueScale } from '../../helpers/valueClasses';
+import type { SeriesPoint } from '../../models/series';
+import { RADII, SPACING } from '../../theme/layout';
+import { ClassSwatch } from '../chart/ClassSwatch';
+import { AppText } from '../common/AppText';
+
+interface RatingPillProps extends Pick<SeriesPoint, 'value' | 'isNoService'> {
+  scale: ValueScale;
+}
+
+export function RatingPill({
+  scale,
+  value,
+  isNoService,
+}: RatingPillProps): ReactElement {
+  const { colors } = useDesignTokens();
+  const rating = getRating(scale, value, isNoService);
+  return (
+    <View style={[styles.pill, { backgroundColor: colors.headlineFill }]}>
+      <ClassSwatch valueClass={rating} isOnHeadline />
+      <AppText
+        variant="secondary"
+        color="headlineText"
+        maxFontSizeMultiplier={1.3}
+      >
+        {rating.label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '40%',
+    paddingVertical: 6,
+    paddingHorizontal: SPACING.m,
+    borderRadius: RADII.l,
+  },
+});

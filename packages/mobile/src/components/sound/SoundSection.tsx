@@ -1,0 +1,41 @@
+// The sound part of Survey Detail: the levels that an acoustician reports.
+import { useMemo, type ReactElement } from 'react';
+
+import { getEquivalentLevelDb } from '../../helpers/soundLevel';
+import { getPercentile, type Distribution } from '../../helpers/statistics';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Section } from '../common/Section';
+import { StatisticTiles } from '../common/StatisticTiles';
+
+interface SoundSectionProps {
+  distribution: Distribution;
+}
+
+export function SoundSection({
+  distribution,
+}: SoundSectionProps): ReactElement {
+  const { formatValue } = useFormatter();
+  const equivalentLevelDb = useMemo(
+    () => getEquivalentLevelDb(distribution.values),
+    [distribution]
+  );
+  return (
+    <Section
+      title="Noise levels"
+      note="Leq is the steady level with the same energy. L10, L50 and L90 are the levels exceeded 10%, 50% and 90% of the time: the peaks, the typical level and the background."
+    >
+      <StatisticTiles
+        statistics={[
+          { label: 'Leq', value: formatValue('sound', equivalentLevelDb) },
+          ...[10, 50, 90].map(percent => ({
+            label: `L${percent}`,
+            value: formatValue(
+              'sound',
+              getPercentile(distribution, 100 - percent)
+            ),
+          })),
+        ]}
+      />
+    </Section>
+  );
+}

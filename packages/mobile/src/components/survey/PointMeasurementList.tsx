@@ -1,0 +1,81 @@
+// A survey's spots. A tap opens one for renaming or deleting.
+import { getPrimaryMetric } from '@wavetrail/shared';
+import { useState, type ReactElement } from 'react';
+
+import { joinDetails } from '../../helpers/formatNumber';
+import { formatTime } from '../../helpers/formatTime';
+import { getNetworkLabel } from '../../helpers/labels';
+import { getRating, type ValueScale } from '../../helpers/valueClasses';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { NumberedPointMeasurement } from '../../hooks/usePointMeasurements';
+import { getFollowedValue } from '../../models/reading';
+import type { PointMeasurement } from '../../models/survey';
+import { ClassSwatch } from '../chart/ClassSwatch';
+import { Badge } from '../common/Badge';
+import { ListRow } from '../common/ListRow';
+import { PagedList } from '../common/PagedList';
+import { PointMeasurementEditor } from './PointMeasurementEditor';
+
+export interface PointMeasurementListProps {
+  surveyId: string;
+  pointMeasurements: NumberedPointMeasurement[];
+  scale: ValueScale;
+  followedTransmitterId?: string;
+  /** A spot below this value is marked as falling short. */
+  shortfallValue?: number;
+}
+
+export function PointMeasurementList({
+  surveyId,
+  pointMeasurements,
+  scale,
+  followedTransmitterId,
+  shortfallValue = -Infinity,
+}: PointMeasurementListProps): ReactElement {
+  const { formatQuantity } = useFormatter();
+  const [edited, setEdited] = useState<PointMeasurement | null>(null);
+
+  function renderRow(pointMeasurement: NumberedPointMeasurement): ReactElement {
+    const { id, label, roomName, position, measurement, markerNumber } =
+      pointMeasurement;
+    const value = getFollowedValue(measurement, followedTransmitterId);
+    const isCellular = measurement.type === 'cellular';
+    const isSaturated = measurement.readingStatus === 'saturated';
+    const isShort = value !== null && value < shortfallValue && !isSaturated;
+    return (
+      <ListRow
+        key={id}
+        leading={
+          <ClassSwatch valueClass={getRating(scale, value, isCellular)} />
+        }
+        title={label}
+        subtitle={joinDetails(
+          roomName,
+          formatTime(measurement.t),
+          isCellular && getNetworkLabel(measurement.cellDetail),
+          position ? `Marker ${markerNumber}` : 'No GPS'
+        )}
+        value={
+          (isSaturated ? '≥' : '') +
+          formatQuantity(getPrimaryMetric(measurement.type), value)
+        }
+        trailing={isShort && <Badge tone="error" label="Falls short" />}
+        hasChevron
+        onPress={() => setEdited(pointMeasurement)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PagedList items={pointMeasurements} renderRow={renderRow} />
+      {edited && (
+        <PointMeasurementEditor
+          surveyId={surveyId}
+          pointMeasurement={edited}
+          onClose={() => setEdited(null)}
+        />
+      )}
+    </>
+  );
+}

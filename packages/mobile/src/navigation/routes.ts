@@ -1,0 +1,43 @@
+// The app's routes and their parameters.
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  BoundingBox,
+  DaylightPeriod,
+  SignalType,
+} from '@wavetrail/shared';
+
+import type { ExclusionZone } from '../models/exclusionZone';
+
+export type TabParamList = {
+  Map: { area: BoundingBox; daylightPeriod: DaylightPeriod } | undefined;
+  Archive: undefined;
+  Fleet: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  Onboarding: undefined;
+  SignIn: { isNewAccount: boolean };
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  StartSurvey: { signalType: SignalType };
+  LiveSurvey: undefined;
+  SurveyDetail: { surveyId: string };
+  FleetMembers: undefined;
+  Calibration: { signalType: 'light' | 'sound' };
+  ExclusionZones: undefined;
+  ExclusionZoneEditor: { exclusionZone: ExclusionZone | null };
+  ChangePassword: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  // React Navigation reads this interface to type useNavigation.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParamList {}
+  }
+}

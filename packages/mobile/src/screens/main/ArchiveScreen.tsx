@@ -1,0 +1,154 @@
+// Archive: the saved surveys, with filters, import and multi-select actions.
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import FileDown from 'lucide-react-native/icons/file-down';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ArchiveFilterChips } from '../../components/archive/ArchiveFilterChips';
+import { ImportSheet } from '../../components/archive/ImportSheet';
+import { SelectionToolbar } from '../../components/archive/SelectionToolbar';
+import { SurveyList } from '../../components/archive/SurveyList';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { RoundButton } from '../../components/common/RoundButton';
+import { TabScreenHeader } from '../../components/common/TabScreenHeader';
+import { useServices } from '../../context/ServicesContext';
+import {
+  EMPTY_ARCHIVE_FILTER,
+  filterSurveys,
+} from '../../helpers/archiveFilter';
+import { formatNumber } from '../../helpers/formatNumber';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useDataQuery } from '../../hooks/useDataQuery';
+import { useSurveyImport } from '../../hooks/useSurveyImport';
+import { SPACING } from '../../theme/layout';
+
+export function ArchiveScreen(): ReactElement {
+  const { surveyArchive } = useServices();
+  const navigation = useNavigation();
+  const surveyImport = useSurveyImport();
+  const query = useDataQuery(
+    ['surveys'],
+    () => surveyArchive.listSurveys(),
+    'surveysChanged'
+  );
+  const [filter, setFilter] = useState(EMPTY_ARCHIVE_FILTER);
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const surveys = useMemo(
+    () => filterSurveys(query.data ?? [], filter),
+    [query.data, filter]
+  );
+  const hasSurveys = Boolean(query.data?.length);
+
+  // Background logging grows today's survey without a surveysChanged event.
+  const { refetch } = query;
+  useFocusEffect(
+    useCallback(() => void refetch({ cancelRefetch: false }), [refetch])
+  );
+
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+  useBackButton(selectedIds !== null, endSelection);
+
+  const toggleSelection = useCallback((surveyId: string) => {
+    setSelectedIds(ids =>
+      ids?.includes(surveyId)
+        ? ids.filter(id => id !== surveyId)
+        : [...(ids ?? []), surveyId]
+    );
+  }, []);
+  const openSurvey = useCallback(
+    (surveyId: string) => navigation.navigate('SurveyDetail', { surveyId }),
+    [navigation]
+  );
+
+  function renderContent(): ReactElement {
+    if (!query.data) {
+      return (
+        <QueryFallback query={query} errorTitle="The archive didn’t open" />
+      );
+    }
+    if (!hasSurveys) {
+      return (
+        <EmptyState
+          icon={Archive}
+          title="No surveys saved."
+          message="Start a survey from the map, or import one from a teammate or another phone."
+          action={{ label: 'Import file', onPress: surveyImport.startImport }}
+        />
+      );
+    }
+    if (surveys.length === 0) {
+      return (
+        <EmptyState
+          icon={SearchX}
+          title="No surveys match"
+          message="Try another signal type or a wider range of dates."
+          action={{
+            label: 'Clear filters',
+            onPress: () => setFilter(EMPTY_ARCHIVE_FILTER),
+          }}
+        />
+      );
+    }
+    return (
+      <SurveyList
+        surveys={surveys}
+        selectedIds={selectedIds}
+        onPress={selectedIds ? toggleSelection : openSurvey}
+        onLongPress={toggleSelection}
+      />
+    );
+  }
+
+  return (
+    <>
+      {selectedIds ? (
+        <TabScreenHeader title={`${formatNumber(selectedIds.length)} selected`}>
+          <Button
+            label="All"
+            accessibilityLabel="Select all"
+            variant="plain"
+            onPress={() => setSelectedIds(surveys.map(survey => survey.id))}
+          />
+          <Button label="Done" variant="plain" onPress={endSelection} />
+        </TabScreenHeader>
+      ) : (
+        <TabScreenHeader title="Archive">
+          {surveys.length > 0 && (
+            <RoundButton
+              icon={ListChecks}
+              label="Select surveys"
+              onPress={() => setSelectedIds([])}
+            />
+          )}
+          {hasSurveys && (
+            <RoundButton
+              icon={FileDown}
+              label="Import file"
+              onPress={surveyImport.startImport}
+            />
+          )}
+        </TabScreenHeader>
+      )}
+      {hasSurveys && !selectedIds && (
+        <View style={styles.filters}>
+          <ArchiveFilterChips filter={filter} onChange={setFilter} />
+        </View>
+      )}
+      <View style={styles.content}>{renderContent()}</View>
+      {selectedIds && (
+        <SelectionToolbar surveyIds={selectedIds} onDelete={endSelection} />
+      )}
+      <ImportSheet surveyImport={surveyImport} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: SPACING.l },
+  content: { flex: 1 },
+});

@@ -1,0 +1,121 @@
+// Map: the heatmap, under a sheet that chooses, explains and summarises it.
+import { getGridCell, type Coordinate, type HeatCell } from '@wavetrail/shared';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CoverageControls } from '../../components/map/CoverageControls';
+import { CoverageDetails } from '../../components/map/CoverageDetails';
+import { CoverageOverlay } from '../../components/map/CoverageOverlay';
+import { HeatCellDetails } from '../../components/map/HeatCellDetails';
+import { HeatMapView } from '../../components/map/HeatMapView';
+import {
+  MapSheetLayout,
+  type MapSheetControls,
+} from '../../components/map/MapSheetLayout';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useCoverageCamera } from '../../hooks/useCoverageCamera';
+import { useHeatmap } from '../../hooks/useHeatmap';
+import { useHeatSelection } from '../../hooks/useHeatSelection';
+import type { MapViewport } from '../../platform/MapCanvas';
+import type { Heatmap } from '../../stores/heatmapStore';
+
+const CELL_OPACITY = 0.72;
+
+function findCellAt(
+  heatmap: Heatmap | null,
+  coordinate: Coordinate | null
+): HeatCell | undefined {
+  if (!heatmap || !coordinate) {
+    return undefined;
+  }
+  const { row, column } = getGridCell(coordinate, heatmap.zoomLevel);
+  return heatmap.heatCells.find(
+    heatCell => heatCell.row === row && heatCell.column === column
+  );
+}
+
+export function CoverageMapScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<MapSheetControls>(null);
+  const selection = useHeatSelection();
+  const camera = useCoverageCamera(selection);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const { heatmap, classifier, errorMessage } = useHeatmap(
+    selection.layer,
+    selection.filter,
+    selection.view,
+    viewport
+  );
+
+  const [selectedCoordinate, setSelectedCoordinate] =
+    useState<Coordinate | null>(null);
+  const selectedCell = findCellAt(heatmap, selectedCoordinate);
+  const clearSelectedCell = useCallback(() => setSelectedCoordinate(null), []);
+  useBackButton(selectedCell !== undefined, clearSelectedCell);
+
+  function showCell(center: Coordinate): void {
+    setSelectedCoordinate(center);
+    camera.moveCamera({ center });
+    sheetRef.current?.collapseSheet();
+  }
+
+  function renderMap(bottomInsetPt: number): ReactElement {
+    return (
+      <>
+        <HeatMapView
+          heatResult={heatmap}
+          classifier={classifier}
+          cellOpacity={CELL_OPACITY}
+          followCamera={camera}
+          selectedCell={selectedCell}
+          bottomInsetPt={bottomInsetPt}
+          onViewportChange={setViewport}
+          onPress={coordinate =>
+            setSelectedCoordinate(
+              findCellAt(heatmap, coordinate) ? coordinate : null
+            )
+          }
+        />
+        <CoverageOverlay
+          selection={selection}
+          camera={camera}
+          heatmap={heatmap}
+          errorMessage={errorMessage}
+          bottomInsetPt={bottomInsetPt}
+        />
+      </>
+    );
+  }
+
+  return (
+    <MapSheetLayout
+      ref={sheetRef}
+      topInsetPt={insets.top}
+      renderMap={renderMap}
+      summary={
+        heatmap && selectedCell ? (
+          <HeatCellDetails
+            heatCell={selectedCell}
+            zoomLevel={heatmap.zoomLevel}
+            metric={selection.filter.metric}
+            classifier={classifier}
+            onClose={clearSelectedCell}
+          />
+        ) : (
+          <CoverageControls
+            selection={selection}
+            heatResult={heatmap}
+            classifier={classifier}
+          />
+        )
+      }
+    >
+      <CoverageDetails
+        selection={selection}
+        heatResult={heatmap}
+        classifier={classifier}
+        onCellPress={showCell}
+      />
+    </MapSheetLayout>
+  );
+}

@@ -1,0 +1,71 @@
+// Live Survey: the survey in progress. Leaving the screen does not stop it.
+import { getDaylightPeriod, getPrimaryMetric } from '@wavetrail/shared';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LiveControls } from '../../components/live/LiveControls';
+import { LiveDetails } from '../../components/live/LiveDetails';
+import { LiveMap } from '../../components/live/LiveMap';
+import { LiveSummary } from '../../components/live/LiveSummary';
+import { MapSheetLayout } from '../../components/map/MapSheetLayout';
+import { useServices } from '../../context/ServicesContext';
+import { getValueScale } from '../../helpers/valueClasses';
+import { getRecordedSignalType } from '../../models/survey';
+
+export function LiveSurveyScreen(): ReactElement {
+  const { platform, liveSurveyStore, positionStore } = useServices();
+  const { device, clock } = platform;
+  const survey = useStore(liveSurveyStore, state => state.survey);
+  const daylightPeriod = useStore(positionStore, ({ position }) =>
+    position ? getDaylightPeriod(clock.getTimeMs(), position) : 'daylight'
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      device.setKeepScreenOn(true);
+      return () => device.setKeepScreenOn(false);
+    }, [device])
+  );
+
+  function renderSurvey(): ReactElement {
+    // Between the end of a survey and the next screen there is nothing to show.
+    if (!survey) {
+      return <View style={styles.placeholder} />;
+    }
+    const signalType = getRecordedSignalType(survey.signalType);
+    const metric = getPrimaryMetric(signalType);
+    const view = {
+      survey,
+      signalType,
+      metric,
+      scale: getValueScale(metric, daylightPeriod),
+    };
+    return (
+      <MapSheetLayout
+        renderMap={bottomInsetPt => (
+          <LiveMap
+            {...view}
+            daylightPeriod={daylightPeriod}
+            bottomInsetPt={bottomInsetPt}
+          />
+        )}
+        summary={<LiveSummary {...view} />}
+      >
+        <LiveDetails {...view} />
+      </MapSheetLayout>
+    );
+  }
+
+  return (
+    <>
+      {renderSurvey()}
+      <LiveControls />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1 },
+});

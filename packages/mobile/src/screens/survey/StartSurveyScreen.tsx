@@ -1,0 +1,137 @@
+// Start Survey: the choice of signal type and interval.
+import { SIGNAL_TYPES, type SignalType } from '@wavetrail/shared';
+import Play from 'lucide-react-native/icons/play';
+import Timer from 'lucide-react-native/icons/timer';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { BottomBar } from '../../components/common/BottomBar';
+import { Button } from '../../components/common/Button';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ScrollScreen } from '../../components/common/ScrollScreen';
+import { Section } from '../../components/common/Section';
+import { SelectableCard } from '../../components/common/SelectableCard';
+import { SliderRow } from '../../components/common/SliderRow';
+import { SURVEY_TYPE_ICONS } from '../../components/signal/surveyTypeIcons';
+import { BlockReasonNotice } from '../../components/survey/BlockReasonNotice';
+import { useServices } from '../../context/ServicesContext';
+import { BLOCK_REASON_DESCRIPTIONS } from '../../helpers/blockReasons';
+import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
+import { useAction } from '../../hooks/useAction';
+import { useSetting } from '../../hooks/useSetting';
+import { useSystemSettings } from '../../hooks/useSystemSettings';
+import type { StackScreenProps } from '../../navigation/routes';
+import { SURVEY_INTERVAL_RANGE_SEC } from '../../stores/settingsStore';
+
+const DESCRIPTIONS: Record<SignalType, string> = {
+  cellular: 'Strength, quality and serving cell',
+  wifi: 'Access points, levels and channels',
+  ble: 'Nearby devices and their strength',
+  sound: 'Ambient noise level',
+  light: 'Street and room lighting',
+};
+
+/** Quick settings switch a radio without the app leaving the foreground. */
+const AVAILABILITY_POLL_MS = 2000;
+
+export function StartSurveyScreen({
+  navigation,
+  route,
+}: StackScreenProps<'StartSurvey'>): ReactElement {
+  const {
+    surveyRecorder,
+    availabilityMonitor,
+    availabilityStore,
+    mapSelectionStore,
+  } = useServices();
+  const { signalBlockReasons, locationBlockReason } =
+    useStore(availabilityStore);
+  const { openSettings, explainBlockReason } = useSystemSettings();
+  const [intervalSec, setIntervalSec] = useSetting('surveyIntervalSec');
+  const [preferredType, setPreferredType] = useState(route.params.signalType);
+  const selectedType = [preferredType, ...SIGNAL_TYPES].find(
+    type => !signalBlockReasons[type]
+  );
+
+  useEffect(() => {
+    const timer = setInterval(
+      () => availabilityMonitor.refreshAvailability(),
+      AVAILABILITY_POLL_MS
+    );
+    return () => clearInterval(timer);
+  }, [availabilityMonitor]);
+
+  const start = useAction(async (signalType: SignalType) => {
+    const blockReason = await surveyRecorder.startSurvey(
+      signalType,
+      intervalSec
+    );
+    if (blockReason) {
+      await explainBlockReason(blockReason);
+    } else {
+      mapSelectionStore.setState({ signalType });
+      navigation.replace('LiveSurvey');
+    }
+  });
+
+  function renderOption(signalType: SignalType): ReactElement {
+    const blockReason = signalBlockReasons[signalType];
+    const block = blockReason && BLOCK_REASON_DESCRIPTIONS[blockReason];
+    const settingsPage = block?.settingsPage;
+    return (
+      <SelectableCard
+        key={signalType}
+        icon={SURVEY_TYPE_ICONS[signalType]}
+        title={SURVEY_TYPE_LABELS[signalType]}
+        description={block?.title ?? DESCRIPTIONS[signalType]}
+        isSelected={signalType === selectedType}
+        isDisabled={block !== null}
+        accessory={
+          settingsPage && (
+            <Button
+              label="Settings"
+              accessibilityLabel={`Open system settings for ${SURVEY_TYPE_LABELS[signalType]}`}
+              variant="plain"
+              onPress={() => openSettings(settingsPage)}
+            />
+          )
+        }
+        onPress={() => setPreferredType(signalType)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ScrollScreen>
+        <BlockReasonNotice blockReason={locationBlockReason} />
+        <Section title="Signal type">{SIGNAL_TYPES.map(renderOption)}</Section>
+        <Section
+          title="Time between readings"
+          note="2 s suits walking and 1 s suits driving."
+        >
+          <ListGroup isInset>
+            <SliderRow
+              icon={Timer}
+              title="Interval"
+              range={SURVEY_INTERVAL_RANGE_SEC}
+              step={1}
+              value={intervalSec}
+              formatValue={value => `${value} s`}
+              onChange={setIntervalSec}
+            />
+          </ListGroup>
+        </Section>
+      </ScrollScreen>
+      <BottomBar>
+        <Button
+          label="Start"
+          icon={Play}
+          isDisabled={!selectedType}
+          isPending={start.isPending}
+          onPress={() => selectedType && start.run(selectedType)}
+        />
+      </BottomBar>
+    </>
+  );
+}

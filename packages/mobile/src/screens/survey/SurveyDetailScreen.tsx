@@ -1,0 +1,85 @@
+// Survey Detail: a saved survey's path, replay, statistics and actions.
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { getPrimaryMetric, type Metric } from '@wavetrail/shared';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { PointMeasurementLayout } from '../../components/detail/PointMeasurementLayout';
+import { SurveyReplayLayout } from '../../components/detail/SurveyReplayLayout';
+import { SurveyToolbar } from '../../components/detail/SurveyToolbar';
+import { useServices } from '../../context/ServicesContext';
+import { useDataQuery } from '../../hooks/useDataQuery';
+import { usePointMeasurements } from '../../hooks/usePointMeasurements';
+import type { TransmitterIdentity } from '../../models/reading';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function SurveyDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SurveyDetail'>): ReactElement {
+  const { surveyId } = route.params;
+  const { surveyArchive, surveyReader } = useServices();
+  const [metric, setMetric] = useState<Metric | null>(null);
+  const [followedTransmitter, setFollowedTransmitter] =
+    useState<TransmitterIdentity | null>(null);
+  const transmitterId = followedTransmitter?.transmitterId ?? null;
+
+  const surveyQuery = useDataQuery(
+    ['survey', surveyId],
+    () => surveyArchive.findSurvey(surveyId),
+    'surveysChanged'
+  );
+  const survey = surveyQuery.data;
+  const { pointMeasurements = [], markers } = usePointMeasurements(surveyId);
+  const analysisQuery = useQuery({
+    queryKey: ['surveyAnalysis', surveyId, metric, transmitterId],
+    queryFn: survey
+      ? () => surveyReader.loadAnalysis(survey, metric, transmitterId)
+      : skipToken,
+    placeholderData: keepPreviousData,
+    // Comparing tens of thousands of points costs more than it saves.
+    structuralSharing: false,
+  });
+  const analysis = analysisQuery.data;
+
+  useEffect(() => {
+    if (survey) {
+      navigation.setOptions({ title: survey.name });
+    }
+  }, [navigation, survey]);
+
+  function renderContent(): ReactElement {
+    if (!survey || !analysis) {
+      return (
+        <QueryFallback
+          query={survey ? analysisQuery : surveyQuery}
+          errorTitle="The survey didn’t open"
+        />
+      );
+    }
+    const layoutProps = {
+      survey,
+      analysis,
+      pointMeasurements,
+      markers,
+      followedTransmitter,
+      onFollow: setFollowedTransmitter,
+    };
+    return analysis.bounds ? (
+      <SurveyReplayLayout
+        {...layoutProps}
+        bounds={analysis.bounds}
+        onMetricChange={setMetric}
+      />
+    ) : (
+      <PointMeasurementLayout {...layoutProps} />
+    );
+  }
+
+  return (
+    <>
+      {renderContent()}
+      {survey && <SurveyToolbar survey={survey} />}
+    </>
+  );
+}
