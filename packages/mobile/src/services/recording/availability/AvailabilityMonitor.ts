@@ -34,7 +34,7 @@ export class AvailabilityMonitor {
   }
 
   async requestLocationAccess(): Promise<BlockReason | null> {
-    await this.requestUndeterminedPermission('location');
+    await this.requestMissingPermission('location');
     await this.refreshAvailability();
     return this.store.getState().locationBlockReason;
   }
@@ -44,7 +44,7 @@ export class AvailabilityMonitor {
   ): Promise<BlockReason | null> {
     const permissionName = SIGNAL_PERMISSIONS[signalType];
     if (permissionName) {
-      await this.requestUndeterminedPermission(permissionName);
+      await this.requestMissingPermission(permissionName);
     }
     await this.refreshAvailability();
     return this.store.getState().signalBlockReasons[signalType];
@@ -58,8 +58,7 @@ export class AvailabilityMonitor {
       (await this.requestSignalAccess(signalType)) ??
       (await this.requestLocationAccess());
     if (!blockReason) {
-      // A refusal only hides the notification.
-      await this.requestUndeterminedPermission('notifications');
+      await this.requestNotificationsOnce();
     }
     return blockReason;
   }
@@ -69,18 +68,27 @@ export class AvailabilityMonitor {
     if (blockReason) {
       return blockReason;
     }
-    const permission =
-      await this.platform.permissions.requestPermission('backgroundLocation');
+    await this.requestMissingPermission('backgroundLocation');
     await this.refreshAvailability();
-    return permission === 'granted' ? null : 'backgroundLocationDenied';
+    return this.store.getState().backgroundLocationPermission === 'granted'
+      ? null
+      : 'backgroundLocationDenied';
   }
 
-  private async requestUndeterminedPermission(
-    name: PermissionName
-  ): Promise<void> {
+  /** Android prompts again after a first refusal or a dismissed prompt. */
+  private async requestMissingPermission(name: PermissionName): Promise<void> {
     const { permissions } = this.platform;
-    if ((await permissions.checkPermission(name)) === 'undetermined') {
+    if ((await permissions.checkPermission(name)) !== 'granted') {
       await permissions.requestPermission(name);
+    }
+  }
+
+  /** A refusal only hides the notification, so it is not requested again. */
+  private async requestNotificationsOnce(): Promise<void> {
+    const { permissions } = this.platform;
+    const status = await permissions.checkPermission('notifications');
+    if (status === 'undetermined') {
+      await permissions.requestPermission('notifications');
     }
   }
 }

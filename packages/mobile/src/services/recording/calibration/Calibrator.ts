@@ -6,6 +6,7 @@ import {
   parseReferenceValue,
 } from '../../../helpers/calibration';
 import { UserFacingError } from '../../../helpers/errors';
+import { LIGHT_UNITS } from '../../../helpers/unitFormatter';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { createCalibrationStore } from '../../../stores/calibrationStore';
 import type { RecordingContext } from '../RecordingContext';
@@ -13,7 +14,6 @@ import { TimeBase } from '../TimeBase';
 
 /** The "slow" response of a sound level meter. */
 const LIVE_VALUE_INTERVAL_MS = 1000;
-const LUX_PER_FOOT_CANDLE = 10.7639;
 
 export type CalibratedSignalType = 'light' | 'sound';
 
@@ -62,8 +62,8 @@ export class Calibrator {
     const reference = parseReferenceValue(referenceText);
     const value = this.getUncalibratedValue(signalType);
     if (signalType === 'light') {
-      const isLux = settingsStore.getState().lightUnit === 'lux';
-      const referenceLux = isLux ? reference : reference * LUX_PER_FOOT_CANDLE;
+      const { sizeLux } = LIGHT_UNITS[settingsStore.getState().lightUnit];
+      const referenceLux = reference * sizeLux;
       settingsStore.setState({
         lightCalibrationFactor: calculateLightFactor(referenceLux, value),
       });

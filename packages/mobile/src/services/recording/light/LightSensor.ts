@@ -4,7 +4,9 @@ import type { GravityVector, LightSource } from '../../../platform/LightSource';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { SharedSensor } from '../sampling/SharedSensor';
 
-const DISPLAY_INTERVAL_MS = 100;
+const DISPLAY_THROTTLE_MS = 100;
+/** Shows a throttled change that no further event follows. */
+const DISPLAY_FLUSH_INTERVAL_MS = 500;
 
 export interface LightSensorState {
   /** Uncalibrated. Null until the first event. */
@@ -36,6 +38,8 @@ const INITIAL_STATE: LightSensorState = {
 
 export class LightSensor {
   state = INITIAL_STATE;
+  private displayedState = INITIAL_STATE;
+  private lastDisplayUptimeMs = -Infinity;
   private readonly sensor = new SharedSensor<LightPeriod>(() =>
     this.startSensors()
   );
@@ -66,29 +70,34 @@ export class LightSensor {
       onProximity: isCovered => this.updateState({ isCovered }),
       onGravity: gravity => {
         this.state = { ...this.state, gravity };
+        this.updateDisplay();
       },
       onScreenChange: isOn => {
         isScreenOn = isOn;
         this.updateState({ isCurrent: this.state.isCurrent && isOn });
       },
     });
-    const stopDisplayUpdates = this.startDisplayUpdates();
+    const stopTicker = this.clock.startTicker(DISPLAY_FLUSH_INTERVAL_MS, () =>
+      this.updateDisplay()
+    );
     return () => {
       stopSensors();
-      stopDisplayUpdates();
+      stopTicker();
       this.state = INITIAL_STATE;
       this.onDisplayState(INITIAL_STATE);
     };
   }
 
-  private startDisplayUpdates(): Unsubscribe {
-    let displayedState = INITIAL_STATE;
-    return this.clock.startTicker(DISPLAY_INTERVAL_MS, () => {
-      if (displayedState !== this.state) {
-        displayedState = this.state;
-        this.onDisplayState(displayedState);
-      }
-    });
+  private updateDisplay(): void {
+    const uptimeMs = this.clock.getUptimeMs();
+    if (
+      this.displayedState !== this.state &&
+      uptimeMs - this.lastDisplayUptimeMs >= DISPLAY_THROTTLE_MS
+    ) {
+      this.displayedState = this.state;
+      this.lastDisplayUptimeMs = uptimeMs;
+      this.onDisplayState(this.state);
+    }
   }
 
   private updateState(
@@ -97,5 +106,6 @@ export class LightSensor {
   ): void {
     this.sensor.emitEvent({ state: this.state, isConfirmed });
     this.state = { ...this.state, ...changes };
+    this.updateDisplay();
   }
 }

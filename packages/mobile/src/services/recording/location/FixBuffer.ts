@@ -5,7 +5,6 @@ import { least } from 'd3-array';
 import type { BlockReason } from '../../../helpers/blockReasons';
 import { MAX_ACCURACY_M, type Position } from '../../../models/reading';
 import type { Clock } from '../../../platform/Clock';
-import type { LocationFix } from '../../../platform/LocationSource';
 
 /** At one fix a second, twice the longest survey interval. */
 const MAX_FIX_COUNT = 120;
@@ -46,7 +45,7 @@ export class FixBuffer {
 
   constructor(private readonly clock: Clock) {}
 
-  addFix(position: Position, fixTimeMs: LocationFix['t']): void {
+  addFix(position: Position, fixTimeMs: number): void {
     if (fixTimeMs === this.lastArrival?.fixTimeMs) {
       return;
     }

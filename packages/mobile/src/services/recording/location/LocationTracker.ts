@@ -17,6 +17,9 @@ const CONTINUOUS_WATCH_OPTIONS: LocationWatchOptions = {
   isHighAccuracy: true,
 };
 
+/** Failures are also reported while a working watch seeks its first fix. */
+const WATCH_RETRY_DELAY_MS = 60_000;
+
 interface WatchRequest {
   options: LocationWatchOptions;
   onPosition?: (position: Position) => void;
@@ -33,6 +36,8 @@ export class LocationTracker {
   private readonly requests = new Set<WatchRequest>();
   private activeOptions: LocationWatchOptions | null = null;
   private stopWatch: Unsubscribe | null = null;
+  /** When the watch first failed. Null if a fix has arrived since. */
+  private failureUptimeMs: number | null = null;
 
   constructor(
     private readonly platform: Platform,
@@ -84,18 +89,32 @@ export class LocationTracker {
 
   private updateWatch(): void {
     const options = this.getRequiredOptions();
-    if (shallow(options, this.activeOptions)) {
+    if (shallow(options, this.activeOptions) && !this.isRetryDue()) {
       return;
     }
     this.stopWatch?.();
     this.activeOptions = options;
+    this.failureUptimeMs = null;
     this.stopWatch =
       options &&
       this.platform.locationSource.watchPosition(
         options,
         fix => this.handleFix(fix),
-        () => this.availabilityMonitor.refreshAvailability()
+        () => this.handleFailure()
       );
+  }
+
+  private isRetryDue(): boolean {
+    return (
+      this.failureUptimeMs !== null &&
+      this.platform.clock.getUptimeMs() - this.failureUptimeMs >=
+        WATCH_RETRY_DELAY_MS
+    );
+  }
+
+  private handleFailure(): void {
+    this.failureUptimeMs ??= this.platform.clock.getUptimeMs();
+    this.availabilityMonitor.refreshAvailability();
   }
 
   private handleFix({ t, lat, lon, accuracyM, speedMps }: LocationFix): void {
@@ -103,6 +122,7 @@ export class LocationTracker {
     if (!isValidPosition(position)) {
       return;
     }
+    this.failureUptimeMs = null;
     this.fixBuffer.addFix(position, t);
     this.store.setState({ position });
     // A copy, because a listener can replace its request.

@@ -52,15 +52,17 @@ export class BleSampler implements SignalSampler {
     const radioDetails = listRadioDetails(this.intervalDevices);
     this.intervalDevices.clear();
 
-    const blockReasonAtStart = this.lastBlockReason;
-    this.lastBlockReason = await this.findBlockReason().catch(
+    const wasScanning = this.lastBlockReason === null;
+    const blockReason = await this.findBlockReason().catch(
       (): BlockReason => 'sensorFailed'
     );
-    if (this.lastBlockReason) {
-      return { blockReason: this.lastBlockReason };
+    this.lastBlockReason = blockReason;
+    // A scheduled restart does not invalidate what was heard before it.
+    if (blockReason && blockReason !== 'waitingForScan') {
+      return { blockReason };
     }
     // Silence means "nothing in range" only if the scan ran all the interval.
-    if (blockReasonAtStart && radioDetails.length === 0) {
+    if (radioDetails.length === 0 && (blockReason || !wasScanning)) {
       return { blockReason: 'waitingForScan' };
     }
     return { measurement: createScanMeasurement('ble', t, radioDetails) };

@@ -4,6 +4,7 @@ import type { BlockReason } from '../../../helpers/blockReasons';
 import type { Measurement } from '../../../models/reading';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { getSurveyBlockReason } from '../../../stores/availabilityStore';
+import type { PositionResult } from '../location/FixBuffer';
 import type { RecordingContext } from '../RecordingContext';
 import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
 import { saveReading } from '../saveReading';
@@ -28,6 +29,8 @@ export class SamplingLoop {
   private readonly stopTicker: Unsubscribe;
   private readonly startTimeMs: number;
   private nextSampleTimeMs: number;
+  /** Held for one tick: on a fast train only the next fix may be near enough. */
+  private deferredSample: SampleResult | null = null;
   private tickCount = 0;
   private isSampling = false;
   private isStopped = false;
@@ -73,6 +76,10 @@ export class SamplingLoop {
     ) {
       availabilityMonitor.refreshAvailability();
     }
+    if (this.deferredSample) {
+      this.enqueueSample(this.deferredSample);
+      this.deferredSample = null;
+    }
     this.takeSampleIfDue();
   }
 
@@ -89,19 +96,34 @@ export class SamplingLoop {
     this.isSampling = true;
     try {
       const sample = await this.sampler.takeSample();
-      await this.owner.enqueueWrite(async () => {
-        if (!this.isStopped) {
-          await this.saveSample(sample).catch(this.owner.onWriteFailure);
-        }
-      });
+      const result =
+        sample.measurement && this.findPosition(sample.measurement);
+      if (result?.blockReason === 'fixTooDistant') {
+        this.deferredSample = sample;
+      } else {
+        await this.enqueueSample(sample);
+      }
     } finally {
       this.isSampling = false;
     }
   }
 
+  private findPosition({ t }: Measurement): PositionResult {
+    const uptimeMs = this.session.timeBase.convertToUptimeMs(t);
+    return this.context.locationTracker.findPosition(uptimeMs);
+  }
+
+  private enqueueSample(sample: SampleResult): Promise<void> {
+    return this.owner.enqueueWrite(async () => {
+      if (!this.isStopped) {
+        await this.saveSample(sample).catch(this.owner.onWriteFailure);
+      }
+    });
+  }
+
   private async saveSample(sample: SampleResult): Promise<void> {
-    const { availabilityMonitor, locationTracker } = this.context;
-    const { survey, signalType, timeBase, trace } = this.session;
+    const { availabilityMonitor } = this.context;
+    const { survey, signalType, trace } = this.session;
     const accessBlockReason = getSurveyBlockReason(
       availabilityMonitor.store.getState(),
       signalType
@@ -113,9 +135,7 @@ export class SamplingLoop {
       return this.rejectSample(sample.blockReason, null);
     }
     const { measurement } = sample;
-    const { position, blockReason } = locationTracker.findPosition(
-      timeBase.convertToUptimeMs(measurement.t)
-    );
+    const { position, blockReason } = this.findPosition(measurement);
     if (blockReason) {
       return this.rejectSample(blockReason, measurement);
     }

@@ -1,0 +1,88 @@
+import { advanceSeconds, simulateTravel } from '../../../../../test/movement';
+import {
+  installFakeTimers,
+  launchRecording,
+  launchSurvey,
+} from '../../../../../test/recording';
+import { getEquivalentLevelDb } from '../../../../helpers/soundLevel';
+
+installFakeTimers();
+
+async function recordInterval(app, ...levelsDb) {
+  levelsDb.forEach(levelDb => app.platform.soundSource.emitLevel(levelDb));
+  await simulateTravel(app.platform, 2);
+}
+
+it('gives readings of 40 and 80 dB a mean of 60 dB and an Leq of 77 dB', async () => {
+  const app = await launchSurvey('sound');
+  await recordInterval(app, 40);
+  await recordInterval(app, 80);
+
+  const levelsDb = (await app.listReadings()).map(reading => reading.value);
+  expect(app.getLiveState().statistics.mean).toBe(60);
+  expect(getEquivalentLevelDb(levelsDb)).toBeCloseTo(77, 1);
+});
+
+it('averages energy within an interval', async () => {
+  const app = await launchSurvey('sound');
+  await recordInterval(app, 40, 80);
+
+  expect(app.getLiveState().currentValue).toBe(77);
+});
+
+it('takes no reading from an RMS of 0', async () => {
+  const app = await launchSurvey('sound');
+  await recordInterval(app, -Infinity);
+
+  expect(app.getLiveState()).toMatchObject({
+    currentValue: null,
+    readingCount: 0,
+    blockReason: 'microphoneSilent',
+  });
+});
+
+it('leaves the muted part of an interval out of its level', async () => {
+  const app = await launchSurvey('sound');
+  await recordInterval(app, 60, -Infinity);
+
+  expect(app.getLiveState().currentValue).toBe(60);
+});
+
+it('drops a level below 0 dB', async () => {
+  const app = await launchSurvey('sound');
+  await recordInterval(app, -5);
+
+  expect(app.getLiveState()).toMatchObject({
+    readingCount: 0,
+    blockReason: 'soundOutOfRange',
+  });
+});
+
+it('releases the microphone on pause', async () => {
+  const app = await launchSurvey('sound');
+  await app.surveyRecorder.pauseSurvey();
+  await advanceSeconds(0);
+
+  expect(app.platform.soundSource.onSamples).toBeNull();
+});
+
+it('restarts a capture that has stopped delivering samples', async () => {
+  const app = await launchSurvey('sound');
+  app.platform.soundSource.onSamples = null;
+  await advanceSeconds(6);
+  await recordInterval(app, 60);
+
+  expect(app.getLiveState().readingCount).toBe(1);
+});
+
+it('retries a capture that failed to start', async () => {
+  const app = await launchRecording();
+  jest
+    .spyOn(app.platform.soundSource, 'startCapture')
+    .mockRejectedValueOnce(new Error('The input is busy.'));
+  await app.surveyRecorder.startSurvey('sound', 2);
+  await advanceSeconds(2);
+  await recordInterval(app, 60);
+
+  expect(app.getLiveState().readingCount).toBe(1);
+});

@@ -1,0 +1,97 @@
+import {
+  createCellularReading,
+  createNoServiceReading,
+} from '../../../../../test/factories';
+import { SurveyTrace } from '../SurveyTrace';
+
+function createTrace(readingCount) {
+  const trace = new SurveyTrace();
+  for (let t = 0; t < readingCount; t += 1) {
+    trace.addReading(createCellularReading({ id: String(t), t }));
+  }
+  return trace;
+}
+
+function listSegmentTimes(trace) {
+  const { closedPathSegments, openPathSegment } = trace.getState();
+  return [...closedPathSegments, openPathSegment].map(({ points }) =>
+    points.map(({ t }) => t)
+  );
+}
+
+it('charts the last 120 measurements', () => {
+  const { chartPoints } = createTrace(150).getState();
+
+  expect(chartPoints).toHaveLength(120);
+  expect(chartPoints[0].t).toBe(30);
+});
+
+it('splits a long path into bounded segments that share their end points', () => {
+  const ranges = listSegmentTimes(createTrace(250)).map(times => [
+    times[0],
+    times.at(-1),
+  ]);
+
+  expect(ranges).toEqual([
+    [0, 99],
+    [99, 198],
+    [198, 249],
+  ]);
+});
+
+it('replaces only the open segment for a new reading', () => {
+  const trace = createTrace(150);
+  const before = trace.getState();
+  trace.addReading(createCellularReading({ t: 150 }));
+  const after = trace.getState();
+
+  expect(after.closedPathSegments).toBe(before.closedPathSegments);
+  expect(after.openPathSegment.points).toHaveLength(
+    before.openPathSegment.points.length + 1
+  );
+});
+
+it('leaves one gap in the path for a run of unsaved samples', () => {
+  const trace = createTrace(2);
+  trace.addUnsavedSample(null);
+  trace.addUnsavedSample(null);
+  trace.addReading(createCellularReading({ t: 4 }));
+
+  expect(listSegmentTimes(trace)).toEqual([[0, 1], [4]]);
+});
+
+it('puts a late reading in time order', () => {
+  const trace = createTrace(1);
+  trace.addReading(createCellularReading({ t: 10, readingStatus: 'stale' }));
+  trace.addReading(createCellularReading({ t: 8 }));
+
+  expect(listSegmentTimes(trace)).toEqual([[0, 8, 10]]);
+});
+
+it('keeps stale, unsaved and no-service values out of the statistics', () => {
+  const trace = new SurveyTrace();
+  trace.addReading(createCellularReading({ value: -80 }));
+  trace.addReading(createCellularReading({ value: -100 }));
+  trace.addReading(
+    createCellularReading({ value: -130, readingStatus: 'stale' })
+  );
+  trace.addUnsavedSample(createCellularReading({ value: -50 }));
+  trace.addReading(createNoServiceReading());
+
+  expect(trace.getState().statistics).toEqual({
+    min: -100,
+    mean: -90,
+    max: -80,
+    count: 2,
+  });
+});
+
+it('counts a point that two segments share once when following', () => {
+  const trace = createTrace(250);
+  const values = new Map(
+    Array.from({ length: 250 }, (_, index) => [String(index), -70])
+  );
+  trace.followTransmitter({ transmitterId: 'A', name: null }, values);
+
+  expect(trace.getState().statistics.count).toBe(250);
+});
