@@ -1,6 +1,7 @@
 // Derives a phone's calibration from the value on a reference meter.
 import { getValidValue, isInRange, type ValueRange } from '@wavetrail/shared';
 
+import { parseDecimalInput } from './decimalInput';
 import { UserFacingError } from './errors';
 import { roundToDecimals } from './rounding';
 
@@ -11,15 +12,14 @@ const MAX_SOUND_CORRECTION_DB = 40;
 /** Many sensors count in whole lux, so a lower value gives no usable ratio. */
 const MIN_UNCALIBRATED_LUX = 1;
 
-/** Accepts a comma as the decimal mark: some keypads offer no point. */
 export function parseReferenceValue(text: string): number {
-  const normalizedText = text.trim().replace(',', '.');
-  if (!/^(\d+\.?\d*|\.\d+)$/.test(normalizedText)) {
+  const value = parseDecimalInput(text);
+  if (Number.isNaN(value)) {
     throw new UserFacingError(
       'Enter the meter’s value as a number, such as 62.5.'
     );
   }
-  return Number(normalizedText);
+  return value;
 }
 
 export function calculateLightFactor(

@@ -5,7 +5,7 @@ import { sort } from 'd3-array';
 import { isHandover } from '../../../helpers/handover';
 import { Odometer } from '../../../helpers/odometer';
 import {
-  isScan,
+  getFollowedValue,
   isUsable,
   type Measurement,
   type Reading,
@@ -162,14 +162,12 @@ export class SurveyTrace {
   }
 
   private getLiveValue(measurement: Measurement): LiveValue {
-    const { t, value, readingStatus } = measurement;
+    const { t, readingStatus } = measurement;
     const followedId = this.followedTransmitter?.transmitterId;
-    if (followedId === undefined || !isScan(measurement)) {
-      return { t, value, readingStatus };
-    }
-    const radioDetail = measurement.radioDetails.find(
-      ({ transmitterId }) => transmitterId === followedId
-    );
-    return { t, value: radioDetail?.rssi ?? null, readingStatus };
+    return {
+      t,
+      readingStatus,
+      value: getFollowedValue(measurement, followedId),
+    };
   }
 }
