@@ -51,10 +51,10 @@ function createReadingRow(
   };
 }
 
-/** Stores and aggregates the readings that the fleet lacks; returns their count. */
-export async function insertReadings(
+async function insertMissingReadings(
   transaction: Transaction,
   fleetId: string,
+  uploadId: string,
   { survey, readings }: UploadRequest
 ): Promise<number> {
   const signalType = getUploadSignalType(survey);
@@ -69,14 +69,18 @@ export async function insertReadings(
          FROM json_populate_recordset(NULL::fleet_readings, $2)
          ON CONFLICT (id, fleet_id) DO NOTHING RETURNING *
        ),
+       linked AS (
+         INSERT INTO fleet_upload_readings (upload_id, reading_key)
+         SELECT $3, reading_key FROM inserted
+       ),
        aggregated AS (${buildAggregateIncrement('inserted')})
      SELECT count(*)::integer FROM inserted`,
-    [fleetId, JSON.stringify(readingRows)]
+    [fleetId, JSON.stringify(readingRows), uploadId]
   );
   return rows[0].count;
 }
 
-export async function linkReadings(
+async function linkStoredReadings(
   transaction: Transaction,
   fleetId: string,
   uploadId: string,
@@ -89,6 +93,25 @@ export async function linkReadings(
      ON CONFLICT DO NOTHING`,
     [fleetId, uploadId, readings.map(({ id }) => id)]
   );
+}
+
+/** Adds the readings to an upload, and returns how many the fleet lacked. */
+export async function addReadings(
+  transaction: Transaction,
+  fleetId: string,
+  uploadId: string,
+  upload: UploadRequest
+): Promise<number> {
+  const addedCount = await insertMissingReadings(
+    transaction,
+    fleetId,
+    uploadId,
+    upload
+  );
+  if (addedCount < upload.readings.length) {
+    await linkStoredReadings(transaction, fleetId, uploadId, upload.readings);
+  }
+  return addedCount;
 }
 
 /** Also deletes the readings that no other upload holds, from the heat too. */

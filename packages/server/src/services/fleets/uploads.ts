@@ -6,7 +6,7 @@ import { ApiError } from '../ApiError';
 import type { Queryable } from '../database/pool';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import { lockFleet, type FleetUser } from './access';
-import { insertReadings, linkReadings } from './readings';
+import { addReadings } from './readings';
 import { getEnclosingBounds } from './uploadBounds';
 
 interface UploadRow extends Omit<FleetSurvey, 'startedAt' | 'uploadedAt'> {
@@ -67,8 +67,12 @@ export function uploadSurvey(
   return runInTransaction(pool, async transaction => {
     await lockFleet(transaction, caller);
     const uploadId = await upsertUpload(transaction, caller, upload.survey);
-    const addedCount = await insertReadings(transaction, fleetId, upload);
-    await linkReadings(transaction, fleetId, uploadId, upload.readings);
+    const addedCount = await addReadings(
+      transaction,
+      fleetId,
+      uploadId,
+      upload
+    );
     await updateUploadSummary(transaction, uploadId);
     return addedCount;
   });

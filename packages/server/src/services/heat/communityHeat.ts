@@ -7,20 +7,27 @@ import { runInSnapshot } from '../database/transaction';
 import { queryHeat } from './queryHeat';
 
 /**
- * $8 is the metric and $9 maps carrier codes to names. As on the phone, the
- * count of signalStrength includes the samples that lack the metric.
+ * $8 is the metric. As on the phone, the count of signalStrength includes the
+ * samples that lack the metric.
  */
-const LAYER_QUERY = `
-  SELECT zoom_level, grid_row, grid_column, network_type,
-    $9::jsonb ->> carrier_code AS carrier,
-    coalesce(sum(value_sum) FILTER (WHERE metric = $8), 0) AS sum,
-    coalesce(
-      sum(sample_count) FILTER (WHERE metric = $8 AND network_type <> 'none'), 0
-    ) AS count,
-    NULL::float8 AS min, NULL::float8 AS max,
-    max(sample_count) AS sample_count, NULL::timestamptz AS last_measured_at
+const TOTALS_BY_CARRIER_CODE = `
+  SELECT zoom_level, grid_row, grid_column, carrier_code, network_type,
+    sum(value_sum) FILTER (WHERE metric = $8) AS sum,
+    sum(sample_count) FILTER (WHERE metric = $8 AND network_type <> 'none')
+      AS count,
+    max(sample_count) AS sample_count
   FROM community_heat_aggregates WHERE metric IN ($8, 'signalStrength')
   GROUP BY zoom_level, grid_row, grid_column, carrier_code, network_type`;
+
+/** $9 maps carrier codes to names. Codes that share a name are summed. */
+const LAYER_QUERY = `
+  SELECT zoom_level, grid_row, grid_column,
+    $9::jsonb ->> carrier_code AS carrier, network_type,
+    coalesce(sum(sum), 0) AS sum, coalesce(sum(count), 0) AS count,
+    NULL::float8 AS min, NULL::float8 AS max,
+    sum(sample_count) AS sample_count, NULL::timestamptz AS last_measured_at
+  FROM (${TOTALS_BY_CARRIER_CODE}) AS totals
+  GROUP BY zoom_level, grid_row, grid_column, carrier, network_type`;
 
 export function queryCommunityHeat(
   pool: Pool,

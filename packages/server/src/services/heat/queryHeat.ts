@@ -22,6 +22,7 @@ interface HeatLayer {
   /**
    * A SELECT with the columns zoom_level, grid_row, grid_column, carrier,
    * network_type, sum, count, min, max, sample_count and last_measured_at.
+   * The first five identify a row.
    */
   sql: string;
   /** The values of $8 and above in `sql`. */
@@ -40,14 +41,9 @@ const CELL_COUNT_QUERY = `
 const AGGREGATE_QUERY = `
   SELECT grid_row AS "row", grid_column AS "column",
     nullif(carrier, '') AS carrier, nullif(network_type, '') AS "networkType",
-    sum(sum) AS sum, sum(count)::float8 AS count,
-    min(min) AS min, max(max) AS max,
-    sum(sample_count)::float8 AS "sampleCount",
-    (extract(epoch FROM max(last_measured_at)) * 1000)::float8
-      AS "lastMeasuredAt"
-  FROM viewport
-  GROUP BY grid_row, grid_column, viewport.carrier, network_type
-  ORDER BY grid_row, grid_column, viewport.carrier, network_type`;
+    sum, count::float8, min, max, sample_count::float8 AS "sampleCount",
+    round(date_part('epoch', last_measured_at) * 1000) AS "lastMeasuredAt"
+  FROM viewport ORDER BY grid_row, grid_column, viewport.carrier, network_type`;
 
 export async function queryHeat(
   transaction: Transaction,
