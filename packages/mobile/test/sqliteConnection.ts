@@ -14,10 +14,20 @@ export async function openMemoryConnection(): Promise<SqlConnection> {
   return {
     async execute(sql, parameters = []) {
       try {
-        const bind = parameters.length > 0 ? parameters : undefined;
-        return Array.from(database.selectObjects(sql, bind), row => ({
-          ...row,
-        }));
+        const columnNames = [];
+        // Array rows are faster: object rows decode the names for every row.
+        const rows = database.exec({
+          sql,
+          bind: parameters.length > 0 ? parameters : undefined,
+          columnNames,
+          rowMode: 'array',
+          returnValue: 'resultRows',
+        });
+        return Array.from(rows, values =>
+          Object.fromEntries(
+            columnNames.map((name, index) => [name, values[index]])
+          )
+        );
       } catch (error) {
         // Under Jest, SQLite's errors and rows come from another realm.
         throw new Error(error.message);

@@ -53,15 +53,21 @@ export class SurveyExporter {
             clock.getTimeMs()
           );
     const writeSurvey = this.createSurveyWriter(surveys, onProgress);
-    const exportPath = await this.writeFile(`${baseName}.${format}`, path => {
-      const writeChunk: ChunkWriter = async chunk => {
-        await fileStorage.appendChunk(path, chunk);
+    const exportPath = await this.writeFile(
+      `${baseName}.${format}`,
+      async path => {
+        const writeChunk: ChunkWriter = async chunk => {
+          await fileStorage.appendChunk(path, chunk);
+          await yieldOrCancel(signal);
+        };
+        if (format === 'csv') {
+          await this.writeCsv(surveys, writeSurvey, writeChunk);
+        } else {
+          await this.writeZip(surveys, writeSurvey, writeChunk);
+        }
         await yieldOrCancel(signal);
-      };
-      return format === 'csv'
-        ? this.writeCsv(surveys, writeSurvey, writeChunk)
-        : this.writeZip(surveys, writeSurvey, writeChunk);
-    });
+      }
+    );
     onProgress(1);
     await this.shareFile(exportPath, MIME_TYPES[format]);
   }

@@ -1,10 +1,14 @@
 // Streams text files into a ZIP archive.
+import { sum } from 'd3-array';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
+import { yieldToEventLoop } from '../../helpers/eventLoop';
 import type { TextWriter } from './writeSurveyRows';
 
 /** Under Hermes, level 1 takes a third of the default level's time. */
 const COMPRESSION_LEVEL = 1;
+/** What one task compresses. */
+const DEFLATE_STEP_BYTES = 16 * 1024;
 
 export class ZipWriter {
   private readonly pendingChunks: Uint8Array[] = [];
@@ -25,9 +29,13 @@ export class ZipWriter {
   ): Promise<void> {
     const entry = new ZipDeflate(fileName, { level: COMPRESSION_LEVEL });
     this.zip.add(entry);
-    await writeContent(text => {
-      entry.push(strToU8(text));
-      return this.flushChunks();
+    await writeContent(async text => {
+      const bytes = strToU8(text);
+      for (let start = 0; start < bytes.length; start += DEFLATE_STEP_BYTES) {
+        await yieldToEventLoop();
+        entry.push(bytes.subarray(start, start + DEFLATE_STEP_BYTES));
+      }
+      await this.flushChunks();
     });
     entry.push(new Uint8Array(0), true);
     await this.flushChunks();
@@ -39,8 +47,13 @@ export class ZipWriter {
   }
 
   private async flushChunks(): Promise<void> {
-    for (const chunk of this.pendingChunks.splice(0)) {
-      await this.writeChunk(chunk);
+    const chunks = this.pendingChunks.splice(0);
+    const bytes = new Uint8Array(sum(chunks, chunk => chunk.length));
+    let offset = 0;
+    for (const chunk of chunks) {
+      bytes.set(chunk, offset);
+      offset += chunk.length;
     }
+    await this.writeChunk(bytes);
   }
 }

@@ -1,4 +1,5 @@
 // Streams one survey from the database as CSV text.
+import { yieldToEventLoop } from '../../helpers/eventLoop';
 import type { Survey } from '../../models/survey';
 import type { SqlConnection } from '../../platform/Storage';
 import { listPointMeasurements } from '../database/pointMeasurements';
@@ -12,8 +13,8 @@ import {
   type CsvRecord,
 } from './csvRecords';
 
-/** About 50 kB of text, which one task can format and compress. */
-const RECORDS_PER_WRITE = 250;
+/** About 30 kB of text, which one task can format. */
+const RECORDS_PER_WRITE = 125;
 
 export type TextWriter = (text: string) => Promise<void>;
 
@@ -28,6 +29,8 @@ export async function writeSurveyRows(
   let hasWrittenDetails = false;
 
   async function writeRecords(records: CsvRecord[]): Promise<void> {
+    // Creating a page of records has taken this task's share of time.
+    await yieldToEventLoop();
     for (let start = 0; start < records.length; start += RECORDS_PER_WRITE) {
       const batch = records.slice(start, start + RECORDS_PER_WRITE);
       batch.forEach(record => Object.assign(record, surveyFields));

@@ -58,7 +58,10 @@ export class CsvRow {
   /** Returns a name exactly as it was before export, or null if it is missing. */
   getText(column: CsvColumn): string | null {
     const field = this.getField(column);
-    return isBlank(field) ? null : unescapeText(field);
+    if (isBlank(field)) {
+      return null;
+    }
+    return unescapeText(this.hasPadding() ? field.trim() : field);
   }
 
   /** Returns null if the field is missing, and NaN if it is not a number. */
@@ -105,6 +108,11 @@ export class CsvRow {
     const index = this.header.columnIndexes.get(column);
     const field = index === undefined ? '' : this.fields[index];
     return !field || MISSING_VALUE_PATTERN.test(field) ? '' : field;
+  }
+
+  /** Spaces around a name are part of it, unless the keywords have them too. */
+  private hasPadding(): boolean {
+    return (this.getField('type') + this.getField('unit')).includes(' ');
   }
 
   /** A coordinate has no thousands, so any separator in it is the decimal one. */

@@ -73,7 +73,7 @@ export function findCsvHeader(fileName: string, text: string): CsvHeader {
   if (text.trim() === '') {
     throw new UserFacingError(`${fileName} is empty. Choose another file.`);
   }
-  const lines = text.match(/[^\r\n]*(\r*\n|\r|$)/g) ?? [];
+  const lines = text.match(/[^\r\n]*(\r{0,2}\n|\r|$)/g) ?? [];
   let fewestMissingColumns: readonly CsvColumn[] = REQUIRED_COLUMNS;
   let endIndex = 0;
   for (const [index, line] of lines

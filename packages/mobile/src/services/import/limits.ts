@@ -1,5 +1,6 @@
 // The limits of one import. Each check throws the message that the user sees.
 import { UserFacingError } from '../../helpers/errors';
+import { formatNumber } from '../../helpers/formatNumber';
 import { FORMAT_VERSION } from '../surveyFile/manifest';
 
 export const IMPORT_LIMITS = {
@@ -23,7 +24,7 @@ export function assertWithinLimit(
   const { max, description } = IMPORT_LIMITS[limitName];
   if (amount > max) {
     throw new UserFacingError(
-      `This file holds more than ${max.toLocaleString('en-GB')} ${description}, which is the most that Wavetrail can import. Choose a smaller file.`
+      `This file holds more than ${formatNumber(max)} ${description}, which is the most that Wavetrail can import. Choose a smaller file.`
     );
   }
 }

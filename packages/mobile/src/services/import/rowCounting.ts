@@ -4,6 +4,8 @@ import type { ByteSource } from './ByteSource';
 import { assertWithinLimit, IMPORT_LIMITS } from './limits';
 
 const LINE_FEED = 0x0a;
+/** The header makes the first chunk's lines longer than the rest. */
+const ESTIMATE_MARGIN = 1.25;
 
 function countLineFeeds(chunk: Uint8Array): number {
   let count = 0;
@@ -22,7 +24,7 @@ async function estimateRowCount(source: ByteSource): Promise<number> {
   return chunk ? (countLineFeeds(chunk) * source.sizeBytes) / chunk.length : 0;
 }
 
-/** Reads `sources` in full only if their estimated row count is too high. */
+/** Reads `sources` in full only if their estimated row count nears the limit. */
 export async function assertRowCount(
   sources: ByteSource[],
   signal: AbortSignal
@@ -32,7 +34,7 @@ export async function assertRowCount(
     estimatedRowCount += await estimateRowCount(source);
     await yieldOrCancel(signal);
   }
-  if (estimatedRowCount <= IMPORT_LIMITS.rowCount.max) {
+  if (estimatedRowCount * ESTIMATE_MARGIN <= IMPORT_LIMITS.rowCount.max) {
     return;
   }
   let lineCount = 0;

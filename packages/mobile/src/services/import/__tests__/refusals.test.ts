@@ -1,0 +1,178 @@
+import { range } from 'd3-array';
+import { zipSync } from 'fflate';
+
+import { UserFacingError } from '../../../helpers/errors';
+import {
+  createCellularRecord,
+  createCellularRecords,
+  createPhone,
+  createTransferOptions,
+  formatCsv,
+} from '../../surveyFile/__tests__/transferFixture';
+
+const CSV = formatCsv(createCellularRecords(1200));
+const [HEADER] = CSV.split('\n');
+
+/** Offsets in a central directory header. */
+const FLAGS_OFFSET = 8;
+const SIZE_OFFSET = 24;
+
+function createZip(files, level = 6) {
+  const entries = Object.entries(files).map(([name, text]) => [
+    name,
+    Buffer.from(text),
+  ]);
+  return Buffer.from(zipSync(Object.fromEntries(entries), { level }));
+}
+
+function createZipWithDirectoryField(offset, value) {
+  const zip = createZip({ 'a.csv': CSV });
+  zip.writeUInt32LE(value, zip.lastIndexOf('PK\x01\x02') + offset);
+  return zip;
+}
+
+function createZipWithChangedDigit() {
+  const zip = createZip({ 'a.csv': CSV }, 0);
+  zip.write('-96', zip.lastIndexOf('-95'));
+  return zip;
+}
+
+test.each([
+  [
+    'a wrong header',
+    CSV.replace('lat,lon', 'y,x'),
+    'missing the columns lat, lon.',
+  ],
+  [
+    'a repeated column',
+    CSV.replace('ap_name', 'ap_name,Value'),
+    'two columns named value',
+  ],
+  ['an empty file', '', 'is empty'],
+  ['a header without rows', HEADER, 'no readings'],
+  [
+    'only invalid rows',
+    formatCsv(createCellularRecords(2, { value: 5 })),
+    'outside the valid range (line 2 of drive.csv)',
+  ],
+  [
+    'an ambiguous date',
+    CSV + formatCsv([createCellularRecord({ t: '01/02/2026 10:00:00' })]),
+    '“01/02/2026 10:00:00” on line 1203 of drive.csv could have the day or the month first',
+  ],
+  [
+    'Windows-1252 text',
+    Buffer.from(CSV.replace('Northlink', 'Télécom'), 'latin1'),
+    'not UTF-8',
+  ],
+  ['UTF-16 text', Buffer.from(`\ufeff${CSV}`, 'utf16le'), 'not UTF-8'],
+  [
+    'an unclosed quote',
+    CSV.replace('Northlink', '"Northlink'),
+    'Line 2 of drive.csv has a quotation mark',
+  ],
+  [
+    'an unclosed quote at the end',
+    `${CSV}"abc\n`,
+    'Line 1202 of drive.csv has a quotation mark',
+  ],
+  [
+    'an endless line',
+    CSV + 'x'.repeat(200_000),
+    'Line 1202 of drive.csv is too long',
+  ],
+  [
+    'too many readings at one time',
+    formatCsv(
+      range(1500).map(index => createCellularRecord({ lat: 52 + index / 1e4 }))
+    ),
+    'with the same time',
+  ],
+  [
+    'a newer CSV',
+    formatCsv([
+      createCellularRecord({ survey_type: 'cellular', format_version: 2 }),
+    ]),
+    'newer version',
+  ],
+  [
+    'a newer ZIP',
+    createZip({ 'a.csv': CSV, 'manifest.json': '{"formatVersion":2}' }),
+    'newer version',
+  ],
+  [
+    'a damaged manifest',
+    createZip({ 'a.csv': CSV, 'manifest.json': '{"form' }),
+    'manifest.json in this ZIP file is damaged',
+  ],
+  [
+    'a workbook',
+    createZip({ 'xl/workbook.xml': '<workbook/>' }),
+    'holds no CSV files',
+  ],
+  [
+    'a ZIP whose second file has a wrong header',
+    createZip({ 'a.csv': CSV, 'b.csv': 'a,b\n' }),
+    'b.csv is missing the columns',
+  ],
+  [
+    'a truncated ZIP',
+    createZip({ 'a.csv': CSV }).subarray(0, -30),
+    'damaged or incomplete',
+  ],
+  [
+    'a ZIP with a wrong checksum',
+    createZipWithChangedDigit(),
+    'damaged or incomplete',
+  ],
+  [
+    'a ZIP with invalid compressed data',
+    createZip({ 'a.csv': CSV }).fill(0xff, 35, 60),
+    'damaged or incomplete',
+  ],
+  [
+    'a ZIP that understates its size',
+    createZipWithDirectoryField(SIZE_OFFSET, 1000),
+    'damaged or incomplete',
+  ],
+  [
+    'a ZIP that unpacks to over 500 MB',
+    createZipWithDirectoryField(SIZE_OFFSET, 500_000_001),
+    'more than 500 MB',
+  ],
+  [
+    'an encrypted ZIP',
+    createZipWithDirectoryField(FLAGS_OFFSET, 1),
+    'has a password',
+  ],
+])('refuses %s and creates nothing', async (_, content, expectedMessage) => {
+  const phone = createPhone();
+
+  const error = await phone.importContent(content).catch(reason => reason);
+
+  expect(error).toBeInstanceOf(UserFacingError);
+  expect(error.message).toContain(expectedMessage);
+  expect((await phone.dumpTables()).flat()).toEqual([]);
+});
+
+test('refuses over 2,000,000 rows before it parses any', async () => {
+  const onProgress = jest.fn();
+
+  await expect(
+    createPhone().importContent(`${HEADER}\n${'\n'.repeat(2_000_001)}`, {
+      onProgress,
+    })
+  ).rejects.toThrow(/more than 2\D000\D000 rows/);
+
+  expect(onProgress).not.toHaveBeenCalled();
+});
+
+test('refuses a CSV of over 500 MB by its size', async () => {
+  const { fileStorage, importer } = createPhone();
+  fileStorage.setPickedFile('large.csv', CSV);
+  const file = { ...(await fileStorage.pickFile()), sizeBytes: 500_000_001 };
+
+  await expect(
+    importer.importFile(file, createTransferOptions())
+  ).rejects.toThrow('more than 500 MB');
+});

@@ -1,0 +1,143 @@
+import { range } from 'd3-array';
+
+import {
+  createCellularRecord,
+  createCellularRecords,
+  createPhone,
+  createWifiRecord,
+  formatCsv,
+  importReadings,
+} from '../../surveyFile/__tests__/transferFixture';
+import { REQUIRED_COLUMNS } from '../../surveyFile/columns';
+import { CHUNK_SIZE_BYTES } from '../ByteSource';
+import { parseTimeCandidates } from '../timeParsing';
+
+const RECORDS = [
+  createWifiRecord(),
+  createWifiRecord({ t: '2026-06-15T10:00:02.000Z', ap_name: 'Café, 1' }),
+];
+const CLEAN_CSV = formatCsv(RECORDS);
+
+function createLightRecord(overrides) {
+  return createCellularRecord({ type: 'light', unit: 'lux', ...overrides });
+}
+
+test.each([
+  ['a byte order mark', `\ufeff${CLEAN_CSV}`],
+  [
+    'a byte order mark and quoted fields',
+    `\ufeff${formatCsv(RECORDS, { quotes: true })}`,
+  ],
+  ['CRLF', CLEAN_CSV.replaceAll('\n', '\r\n')],
+  ['CR', CLEAN_CSV.replaceAll('\n', '\r')],
+  ['mixed line endings', CLEAN_CSV.replace('Office\n', 'Office\r\n')],
+  ['no final line ending', CLEAN_CSV.trimEnd()],
+  ['tabs', formatCsv(RECORDS, { delimiter: '\t' })],
+  [
+    'semicolons and decimal commas',
+    formatCsv(RECORDS, { delimiter: ';' }).replaceAll('.', ','),
+  ],
+  ['a Unicode minus sign', CLEAN_CSV.replaceAll(',-', ',\u2212')],
+  [
+    'an upper-case header',
+    CLEAN_CSV.replace(/.*/, header => header.toUpperCase()),
+  ],
+  [
+    'reordered columns',
+    formatCsv(RECORDS, { columns: [...REQUIRED_COLUMNS].reverse() }),
+  ],
+  [
+    'an extra column',
+    formatCsv(RECORDS.map(record => ({ ...record, label: 'checked' }))),
+  ],
+  ['empty rows', CLEAN_CSV.replaceAll('\n', '\n\n,,,\n')],
+  ['a title row', `Site survey; June\n\n${CLEAN_CSV}`],
+  [
+    'a second header',
+    RECORDS.map(record => `\ufeff${formatCsv([record])}`).join(''),
+  ],
+])('a file with %s reads like a clean one', async (_, content) => {
+  const phone = createPhone();
+
+  const result = await phone.importContent(content);
+
+  expect(result).toMatchObject({ readingCount: 2, skippedRowCount: 0 });
+  expect(await phone.listReadings(result.surveys[0])).toEqual(
+    await importReadings(CLEAN_CSV)
+  );
+});
+
+test('a space after each separator is not part of a name', async () => {
+  const content = formatCsv([createWifiRecord()], { delimiter: ', ' });
+
+  expect(await importReadings(content)).toMatchObject([
+    { radioDetails: [{ name: 'Office' }] },
+  ]);
+});
+
+test('an SSID is exact wherever a chunk boundary splits it', async () => {
+  const name = 'Сеть 📶, "a"\r\nb';
+  const csv = formatCsv([createWifiRecord({ ap_name: name })]).replace(
+    /\n$/,
+    '\r\n'
+  );
+  const nameOffset = csv.indexOf('"');
+
+  for (const splitOffset of range(nameOffset, Buffer.byteLength(csv))) {
+    const title = `${'x'.repeat(CHUNK_SIZE_BYTES - splitOffset - 1)}\n`;
+    expect(await importReadings(title + csv)).toMatchObject([
+      { radioDetails: [{ name }] },
+    ]);
+  }
+});
+
+test.each([
+  ['52.37', '6,598.5', 6598.5],
+  ['52.37', '1,234', 1234],
+  ['52.37', '1.234', 1.234],
+  ['52,37', '6.598,5', 6598.5],
+  ['52,37', '6\u00a0598,5', 6598.5],
+  ['52,37', '1.234', 1234],
+  ['52,37', '1,234', 1.234],
+])(
+  'beside the latitude %s, the value %s is %d',
+  async (lat, value, expected) => {
+    const content = formatCsv([createLightRecord({ lat, lon: 4, value })], {
+      delimiter: ';',
+    });
+
+    expect(await importReadings(content)).toMatchObject([{ value: expected }]);
+  }
+);
+
+test('skips a number whose separator nothing in its row explains', async () => {
+  const spot = createLightRecord({
+    lat: '',
+    lon: '',
+    value: '1.234',
+    spot_label: 'Desk',
+  });
+
+  const result = await createPhone().importContent(
+    formatCsv([spot, ...createCellularRecords(1)], { delimiter: ';' })
+  );
+
+  expect(result.skippedRowGroups).toMatchObject([
+    { reason: expect.stringContaining('thousands or decimals') },
+  ]);
+});
+
+test.each([
+  '2026-06-15T14:05:09Z',
+  '2026-06-15T16:05:09.000+02:00',
+  '2026-06-15 08:35:09-0530',
+  '2026-06-15 14:05:09',
+  '2026/06/15 14:05:09 UTC',
+  '15.06.2026 14:05:09',
+  '15/06/2026 14:05:09',
+  '6/15/26 2:05:09 PM',
+  '15-Jun-2026 14:05:09',
+  'June 15, 2026 14:05:09',
+])('reads the time %s', text => {
+  expect(parseTimeCandidates(text)).toEqual([Date.UTC(2026, 5, 15, 14, 5, 9)]);
+});

@@ -1,0 +1,172 @@
+import { range } from 'd3-array';
+import fc from 'fast-check';
+
+import {
+  createCellularReading,
+  createLightReading,
+  createNoServiceReading,
+  createRadioDetail,
+  createScanReading,
+  START_TIME_MS,
+} from '../../../../test/factories';
+import { createSurveyArbitrary, SURVEY_TYPES } from './surveyArbitraries';
+import {
+  createPhone,
+  formatCsv,
+  importReadings,
+  parseCsv,
+} from './transferFixture';
+
+async function exportReadings(readings, surveyOverrides = {}) {
+  const phone = createPhone();
+  return phone.exportContent([
+    await phone.storeSurvey(readings, surveyOverrides),
+  ]);
+}
+
+function createNamedScan(name) {
+  return createScanReading({ radioDetails: [createRadioDetail({ name })] });
+}
+
+describe.each(['csv', 'zip'])('%s', format => {
+  test.each(SURVEY_TYPES)(
+    'preserves every field of a %s survey',
+    async surveyType => {
+      await fc.assert(
+        fc.asyncProperty(
+          createSurveyArbitrary(surveyType),
+          async ({ details, readings, pointMeasurements }) => {
+            const [source, target] = [createPhone(), createPhone()];
+            const survey = await source.storeSurvey(readings, details);
+            for (const pointMeasurement of pointMeasurements) {
+              await source.archive.savePointMeasurement(
+                survey.id,
+                pointMeasurement
+              );
+            }
+
+            const result = await target.importContent(
+              await source.exportContent([survey], format)
+            );
+
+            expect(result.skippedRowGroups).toEqual([]);
+            expect(result.surveys).toEqual([
+              { ...survey, status: 'imported', source: 'import' },
+            ]);
+            expect(await target.listReadings(survey)).toEqual(
+              [...readings].sort((first, second) => first.t - second.t)
+            );
+            expect(
+              await target.archive.listPointMeasurements(survey.id)
+            ).toEqual(await source.archive.listPointMeasurements(survey.id));
+            expect(result.pointMeasurementCount).toBe(pointMeasurements.length);
+          }
+        ),
+        { seed: 5, numRuns: 10 }
+      );
+    }
+  );
+
+  test('keeps a snapshot and its survey sharing their readings', async () => {
+    const [source, target] = [createPhone(), createPhone()];
+    const survey = await source.storeSurvey([createCellularReading()]);
+    const {
+      surveys: [copy],
+    } = await source.importContent(await source.exportContent([survey]));
+
+    const result = await target.importContent(
+      await source.exportContent([survey, copy], format)
+    );
+
+    expect(result.surveys.map(({ readingCount }) => readingCount)).toEqual([
+      1, 1,
+    ]);
+    expect(
+      await target.context.database.execute('SELECT id FROM readings')
+    ).toHaveLength(1);
+  });
+
+  test('preserves a survey that spans many chunks', async () => {
+    const readings = range(1500).map(index =>
+      createLightReading({ t: START_TIME_MS + index * 1000, value: index / 7 })
+    );
+    const source = createPhone();
+    const content = await source.exportContent(
+      [await source.storeSurvey(readings)],
+      format
+    );
+
+    expect(await importReadings(content)).toEqual(readings);
+  });
+});
+
+test('a CSV imported on a second device has the same readings, with source import', async () => {
+  const readings = [
+    createCellularReading({ value: -101 }),
+    createNoServiceReading({ t: START_TIME_MS + 2000 }),
+  ];
+  const phone = createPhone();
+
+  await phone.importContent(await exportReadings(readings));
+
+  const [survey] = await phone.archive.listSurveys();
+  expect(survey).toMatchObject({ readingCount: 2, source: 'import' });
+  expect(await phone.listReadings(survey)).toEqual(readings);
+});
+
+test('an SSID =1+1 is text in the file and comes back, while -95 stays a number', async () => {
+  const scan = createScanReading({
+    radioDetails: [createRadioDetail({ name: '=1+1', rssi: -95 })],
+  });
+  const content = await exportReadings([scan]);
+
+  expect(parseCsv(content)).toMatchObject([
+    { ap_name: "'=1+1", value: '-95', rssi: '-95' },
+  ]);
+  expect(await importReadings(content)).toEqual([scan]);
+});
+
+test('a NUL in a name is not in the file and comes back', async () => {
+  const scan = createNamedScan('Tag\0\0');
+  const content = await exportReadings([scan]);
+
+  expect(content.includes(0)).toBe(false);
+  expect(await importReadings(content)).toEqual([scan]);
+});
+
+describe.each(['00', '01', '001', '010'])('MNC %s', mnc => {
+  const reading = createCellularReading({
+    cellDetail: { mnc, networkType: 'NR', cellId: '68719476734' },
+  });
+
+  test('is unchanged, as is a 36-bit cell id', async () => {
+    expect(await importReadings(await exportReadings([reading]))).toEqual([
+      reading,
+    ]);
+  });
+
+  test('is restored after a spreadsheet has stripped its zeros', async () => {
+    const [record] = parseCsv(await exportReadings([reading]));
+    const content = formatCsv([
+      { ...record, mcc: Number(record.mcc), mnc: Number(record.mnc) },
+    ]);
+
+    expect(await importReadings(content)).toEqual([reading]);
+  });
+});
+
+test('survey details survive when sorting moves their row to the end', async () => {
+  const details = {
+    name: 'Tuesday',
+    signalType: 'background',
+    intervalSec: 30,
+  };
+  const readings = range(600).map(index =>
+    createCellularReading({ t: START_TIME_MS + index * 1000 })
+  );
+  const records = parseCsv(await exportReadings(readings, details)).reverse();
+
+  const { surveys } = await createPhone().importContent(formatCsv(records));
+
+  expect(surveys).toMatchObject([details]);
+});

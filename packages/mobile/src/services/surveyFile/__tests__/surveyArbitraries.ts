@@ -1,0 +1,168 @@
+// Generates surveys of every type, with every field varied.
+import {
+  getSignalStrengthRange,
+  METRIC_DEFINITIONS,
+  NETWORK_TYPES,
+  SIGNAL_TYPES,
+  surveyNameSchema,
+} from '@wavetrail/shared';
+import fc from 'fast-check';
+
+import { READING_STATUSES } from '../../../models/reading';
+import { getRecordedSignalType } from '../../../models/survey';
+
+const SPECIAL_FRAGMENTS = [
+  ...'\'"=+-@,; \t\r\n\0\ufeff0',
+  '_x0000_',
+  '_x005F',
+  'NA',
+  '1e5',
+  '📶',
+];
+
+export const anyText = fc.string({
+  unit: fc.oneof(
+    fc.constantFrom(...SPECIAL_FRAGMENTS),
+    fc.string({ unit: 'binary', minLength: 1, maxLength: 1 })
+  ),
+  maxLength: 8,
+});
+
+const name = anyText
+  .map(text => text.trim())
+  .filter(text => surveyNameSchema.safeParse(text).success);
+const time = fc.integer({ min: Date.UTC(2015, 0), max: Date.UTC(2040, 0) });
+const radioStatus = fc.constantFrom('fresh', 'stale');
+
+function createRecord(fields) {
+  return fc.record(fields, { noNullPrototype: true });
+}
+
+/** Adding 0 turns -0 into 0, as SQLite does. */
+function createDouble(range) {
+  return fc.double({ ...range, noNaN: true }).map(value => value + 0);
+}
+
+function createCellularFields(networkType) {
+  const hasService = networkType !== 'none';
+  const createMetric = metric =>
+    hasService
+      ? fc.option(fc.integer(METRIC_DEFINITIONS[metric].range))
+      : fc.constant(null);
+  return createRecord({
+    readingStatus: radioStatus,
+    value: hasService
+      ? fc.integer(getSignalStrengthRange(networkType))
+      : fc.constant(null),
+    unit: fc.constant('dBm'),
+    cellDetail: createRecord({
+      carrier: fc.oneof(name, fc.constant('')),
+      mcc: fc.stringMatching(/^(\d{3})?$/),
+      mnc: fc.stringMatching(/^(\d{2,3})?$/),
+      networkType: fc.constant(networkType),
+      cellId: fc.stringMatching(/^\d{0,11}$/),
+      tac: fc.option(fc.nat(16_777_214)),
+      pci: fc.option(fc.nat(1007)),
+      arfcn: fc.option(fc.nat(3_279_165)),
+      rsrp: createMetric('rsrp'),
+      rsrq: createMetric('rsrq'),
+      rssi: createMetric('rssi'),
+      sinr: createMetric('sinr'),
+      nrRsrp: createMetric('rsrp'),
+      nrRsrq: createMetric('rsrq'),
+      nrSinr: createMetric('sinr'),
+    }),
+  });
+}
+
+const radioDetails = fc
+  .uniqueArray(
+    createRecord({
+      transmitterId: fc.oneof(
+        fc.uuid(),
+        fc.stringMatching(/^[0-9A-F]{2}(:[0-9A-F]{2}){5}$/)
+      ),
+      name: fc.option(anyText),
+      rssi: fc.integer(METRIC_DEFINITIONS.wifi.range),
+      frequencyMHz: fc.option(fc.integer({ min: 2400, max: 7125 })),
+    }),
+    {
+      maxLength: 5,
+      comparator: (first, second) =>
+        first.rssi === second.rssi ||
+        first.transmitterId === second.transmitterId,
+    }
+  )
+  .map(details => details.sort((first, second) => second.rssi - first.rssi));
+
+const scanFields = createRecord({
+  readingStatus: radioStatus,
+  unit: fc.constant('dBm'),
+  radioDetails,
+}).map(scan => ({ ...scan, value: scan.radioDetails[0]?.rssi ?? null }));
+
+const MEASUREMENT_FIELDS = {
+  cellular: fc.constantFrom(...NETWORK_TYPES).chain(createCellularFields),
+  wifi: scanFields,
+  ble: scanFields,
+  sound: createRecord({
+    readingStatus: fc.constant('fresh'),
+    value: createDouble(METRIC_DEFINITIONS.sound.range),
+    unit: fc.constantFrom('dB', 'dBA'),
+  }),
+  light: createRecord({
+    readingStatus: fc.constantFrom(...READING_STATUSES),
+    value: createDouble(METRIC_DEFINITIONS.light.range),
+    unit: fc.constant('lux'),
+  }),
+};
+
+const position = createRecord({
+  lat: createDouble({ min: -90, max: 90 }),
+  lon: createDouble({ min: -180, max: 180 }),
+  accuracyM: createDouble({ min: 0, max: 50 }),
+  speedMps: fc.option(createDouble({ min: 0, max: 100 })),
+}).filter(({ lat, lon }) => lat !== 0 || lon !== 0);
+
+export const SURVEY_TYPES = [...SIGNAL_TYPES, 'background'];
+
+export function createSurveyArbitrary(surveyType) {
+  const type = getRecordedSignalType(surveyType);
+  const measurement = fc
+    .tuple(time, MEASUREMENT_FIELDS[type])
+    .map(([t, fields]) => ({ type, t, ...fields }));
+  const reading = fc
+    .tuple(fc.uuid(), measurement, position)
+    .map(([id, measured, located]) => ({ id, ...measured, ...located }));
+  return createRecord({
+    details: createRecord({
+      name,
+      signalType: fc.constant(surveyType),
+      startedAt: time,
+      intervalSec: fc.integer({ min: 1, max: 300 }),
+      deviceModel: fc.option(name),
+      lightCalibrationFactor: fc.option(createDouble({ min: 0.1, max: 10 })),
+      soundCalibrationOffsetDb: fc.option(createDouble({ min: 0, max: 130 })),
+    }).chain(details =>
+      fc.nat(86_400_000).map(durationMs => ({
+        ...details,
+        endedAt: details.startedAt + durationMs,
+      }))
+    ),
+    readings: fc.uniqueArray(reading, {
+      maxLength: 8,
+      comparator: (first, second) =>
+        first.t === second.t || first.id === second.id,
+    }),
+    pointMeasurements: fc.uniqueArray(
+      createRecord({
+        id: fc.uuid(),
+        label: name,
+        roomName: fc.option(name),
+        position: fc.option(position),
+        measurement,
+      }),
+      { maxLength: 3, selector: ({ id }) => id }
+    ),
+  });
+}
