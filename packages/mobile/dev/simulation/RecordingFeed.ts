@@ -6,6 +6,8 @@ import { parseRecording, type RecordingRow } from './parseRecording';
 import { POOR_ACCURACY_M, type SimulatedHardware } from './SimulatedHardware';
 
 const SURVEY_INTERVAL_MS = 1000;
+/** Shortens the pauses in a recording. */
+const MAX_READING_DURATION_MS = 15_000;
 
 export interface ReplayProgress {
   emittedCount: number;
@@ -22,7 +24,7 @@ function getReadingDurationMs(row: RecordingRow, next?: RecordingRow): number {
     (row.type === 'cellular' || row.type === 'wifi') && row.value !== null;
   const gapMs = next && hasHardwareTimestamp ? next.t - row.t : 0;
   const intervalCount = Math.max(1, Math.round(gapMs / SURVEY_INTERVAL_MS));
-  return intervalCount * SURVEY_INTERVAL_MS;
+  return Math.min(intervalCount * SURVEY_INTERVAL_MS, MAX_READING_DURATION_MS);
 }
 
 export class RecordingFeed {
