@@ -35,12 +35,6 @@ test('the carrier filter merges the codes that share a name', async ({
   ]);
 });
 
-test('only cellular metrics can be queried', async ({ api }) => {
-  const client = await api.signUp();
-  const { body } = await client.get('/community/heat?bbox=0,0,1,1&metric=wifi');
-  expect(body.error.message).toMatch(/^metric: /);
-});
-
 test('a contribution changes no table outside the community layer', async ({
   api,
   server,

@@ -93,22 +93,6 @@ test('a survey keeps its signal type', async ({ api }) => {
   expect(body.error.message).toMatch(/^survey.signalType: /);
 });
 
-test('uploadedBy selects one of two uploads of a survey', async ({ api }) => {
-  const { owner, path, addMember } = await api.createFleet();
-  const member = await addMember();
-  const upload = createUpload(createReadings(1));
-  await owner.post(`${path}/readings`, upload);
-  await member.post(`${path}/readings`, upload);
-  const surveyPath = `${path}/surveys/${upload.survey.id}`;
-  expect(
-    (await member.delete(`${surveyPath}?uploadedBy=${owner.user.id}`)).status
-  ).toBe(403);
-  await owner.delete(`${surveyPath}?uploadedBy=${member.user.id}`);
-  expect(await owner.listSurveys(path)).toMatchObject([
-    { uploadedBy: { uid: owner.user.id } },
-  ]);
-});
-
 test("an upload's bounds cross the antimeridian where that is narrower", async ({
   api,
 }) => {

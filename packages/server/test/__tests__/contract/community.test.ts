@@ -47,6 +47,14 @@ describe.each(IMPLEMENTATIONS)('community on the $name', ({ test }) => {
     ]);
   });
 
+  test('only cellular metrics can be queried', async ({ api }) => {
+    const client = await api.signUp();
+    const { body } = await client.get(
+      '/community/heat?bbox=0,0,1,1&metric=wifi'
+    );
+    expect(body.error.message).toMatch(/^metric: /);
+  });
+
   test('a repeated batch changes nothing', async ({ api }) => {
     const batch = createBatch({ count: 5 });
     const getHeat = await contributeBatches(api, batch, batch);

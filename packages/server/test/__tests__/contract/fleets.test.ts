@@ -29,6 +29,13 @@ describe.each(IMPLEMENTATIONS)('fleets on the $name', ({ test }) => {
     expect(body.fleet).toEqual({ ...fleet, memberCount: 2, role: 'member' });
   });
 
+  test('a retried join succeeds without adding a member', async ({ api }) => {
+    const { invitation, addMember } = await api.createFleet();
+    const member = await addMember();
+    const { body } = await member.post('/fleets/join', invitation);
+    expect(body.fleet.memberCount).toBe(2);
+  });
+
   test('the token ignores case, spaces and dashes', async ({ api }) => {
     const { invitation } = await api.createFleet();
     const fleetToken = invitation.fleetToken

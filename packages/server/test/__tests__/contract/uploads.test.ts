@@ -129,6 +129,22 @@ describe.each(IMPLEMENTATIONS)('uploads on the $name', ({ test }) => {
     expect((await owner.delete(surveyPath)).status).toBe(204);
   });
 
+  test('uploadedBy selects one of two uploads of a survey', async ({ api }) => {
+    const { owner, path, addMember } = await api.createFleet();
+    const member = await addMember();
+    const upload = createUpload(createReadings(1));
+    await owner.post(`${path}/readings`, upload);
+    await member.post(`${path}/readings`, upload);
+    const surveyPath = `${path}/surveys/${upload.survey.id}`;
+    expect(
+      (await member.delete(`${surveyPath}?uploadedBy=${owner.user.id}`)).status
+    ).toBe(403);
+    await owner.delete(`${surveyPath}?uploadedBy=${member.user.id}`);
+    expect(await owner.listSurveys(path)).toMatchObject([
+      { uploadedBy: { uid: owner.user.id } },
+    ]);
+  });
+
   test('withdrawing an unknown survey answers 404', async ({ api }) => {
     const { owner, path } = await api.createFleet();
     expect(
