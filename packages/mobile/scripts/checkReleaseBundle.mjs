@@ -38,6 +38,7 @@ export function checkReleaseBundle(platform, outputDirectory) {
     '--dev=false',
     '--minify=false',
     '--entry-file=index.js',
+    `--assets-dest=${outputDirectory}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`
   );

@@ -6,6 +6,14 @@ import NativeCell, { type Spec } from './specs/NativeCellAndroid';
 const MODEM_TIMEOUT_MS = 5000;
 
 type SubscriptionState = Omit<ModemReport, 'cells'>;
+type ServiceState = ModemReport['serviceState'];
+
+interface RawSubscriptionState extends Omit<SubscriptionState, 'serviceState'> {
+  isAirplaneModeOn: boolean;
+  voiceServiceState: ServiceState;
+  /** For voice or data. Null if unknown. */
+  isCellularRegistered: boolean | null;
+}
 
 function requestCells(modem: Spec): Promise<RawCell[]> {
   return new Promise((resolve, reject) => {
@@ -23,8 +31,32 @@ function requestCells(modem: Spec): Promise<RawCell[]> {
   });
 }
 
-function getSubscriptionState(modem: Spec): Promise<SubscriptionState> {
-  return modem.getSubscriptionState() as Promise<SubscriptionState>;
+/**
+ * The voice state alone misreports coverage: it is in service over WiFi calling,
+ * and can be out of service on a data-only SIM.
+ */
+function resolveServiceState(
+  voiceState: ServiceState,
+  isCellularRegistered: boolean | null
+): ServiceState {
+  if (voiceState === 'powerOff' || isCellularRegistered === null) {
+    return voiceState;
+  }
+  return isCellularRegistered ? 'inService' : 'outOfService';
+}
+
+async function getSubscriptionState(modem: Spec): Promise<SubscriptionState> {
+  const {
+    voiceServiceState,
+    isCellularRegistered,
+    isAirplaneModeOn,
+    ...state
+  } = (await modem.getSubscriptionState()) as RawSubscriptionState;
+  // WiFi calling stays in service in airplane mode too.
+  const serviceState = isAirplaneModeOn
+    ? 'powerOff'
+    : resolveServiceState(voiceServiceState, isCellularRegistered);
+  return { ...state, serviceState };
 }
 
 function canHaveService({

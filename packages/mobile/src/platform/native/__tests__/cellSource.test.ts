@@ -8,11 +8,19 @@ jest.mock('../specs/NativeCellAndroid', () => ({
 }));
 jest.useFakeTimers();
 
-const IN_SERVICE = { isSimReady: true, serviceState: 'inService' };
+function mockSubscriptionState(changes = {}) {
+  NativeCell.getSubscriptionState.mockResolvedValue({
+    isSimReady: true,
+    isAirplaneModeOn: false,
+    voiceServiceState: 'inService',
+    isCellularRegistered: null,
+    ...changes,
+  });
+}
 
 beforeEach(() => {
   NativeCell.hasModem.mockReturnValue(true);
-  NativeCell.getSubscriptionState.mockResolvedValue(IN_SERVICE);
+  mockSubscriptionState();
 });
 
 test('is null on a device without a modem', () => {
@@ -24,7 +32,8 @@ test('combines the cells with the subscription state', async () => {
   const cells = [{ networkType: 'LTE', rsrp: -95 }];
   NativeCell.requestCells.mockResolvedValue(cells);
   expect(await createCellSource().readModemReport()).toEqual({
-    ...IN_SERVICE,
+    isSimReady: true,
+    serviceState: 'inService',
     cells,
   });
 });
@@ -37,16 +46,37 @@ test('rejects on a modem error while in service', async () => {
 });
 
 test.each([
-  { isSimReady: true, serviceState: 'powerOff' },
-  { isSimReady: true, serviceState: 'outOfService' },
-  { isSimReady: false, serviceState: 'unknown' },
-])('reports %j despite a modem error', async state => {
+  { voiceServiceState: 'powerOff' },
+  { voiceServiceState: 'outOfService' },
+  { isSimReady: false },
+])('a modem error with %j gives a report without cells', async state => {
   NativeCell.requestCells.mockRejectedValue(new Error('errorCode 2'));
-  NativeCell.getSubscriptionState.mockResolvedValue(state);
-  expect(await createCellSource().readModemReport()).toEqual({
-    ...state,
-    cells: [],
-  });
+  mockSubscriptionState(state);
+  const report = await createCellSource().readModemReport();
+  expect(report.cells).toEqual([]);
+});
+
+test.each([
+  [
+    'a data-only SIM',
+    'inService',
+    { voiceServiceState: 'outOfService', isCellularRegistered: true },
+  ],
+  [
+    'WiFi calling without coverage',
+    'outOfService',
+    { isCellularRegistered: false },
+  ],
+  [
+    'WiFi calling in airplane mode',
+    'powerOff',
+    { isCellularRegistered: false, isAirplaneModeOn: true },
+  ],
+])('the service state of %s is %s', async (_name, expected, state) => {
+  NativeCell.requestCells.mockResolvedValue([]);
+  mockSubscriptionState(state);
+  const report = await createCellSource().readModemReport();
+  expect(report.serviceState).toBe(expected);
 });
 
 test('rejects when the modem never answers', async () => {

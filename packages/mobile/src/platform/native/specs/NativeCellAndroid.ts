@@ -9,7 +9,7 @@ export interface Spec extends TurboModule {
   hasModem(): boolean;
   /** Resolves to RawCell objects. Some modems never answer. */
   requestCells(): Promise<CodegenTypes.UnsafeObject[]>;
-  /** Resolves to a ModemReport without `cells`. */
+  /** Resolves to a RawSubscriptionState, declared in cellSource.ts. */
   getSubscriptionState(): Promise<CodegenTypes.UnsafeObject>;
 }
 

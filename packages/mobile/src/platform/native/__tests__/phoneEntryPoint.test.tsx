@@ -1,0 +1,144 @@
+// Runs index.js and the whole app with only native code mocked.
+import './mockNativeLibraries';
+
+import Geolocation from '@react-native-community/geolocation';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+
+import { createSettingsStore } from '../../../stores/settingsStore';
+import { registerApplication } from '../../../registerApplication';
+import { createNativePlatform } from '../createNativePlatform';
+import { createKeyValueStore } from '../keyValueStore';
+import NativeService from '../specs/NativeRecordingServiceAndroid';
+import { mapCommands } from './mockMaps';
+
+jest.mock('../specs/NativeCellAndroid', () => {
+  const { createModemReport, createRawCell } = jest.requireActual(
+    '../../../../dev/fakes/FakeCellSource'
+  );
+  return {
+    hasModem: () => true,
+    requestCells: async () => [createRawCell({ uptimeMs: performance.now() })],
+    getSubscriptionState: async () => ({
+      ...createModemReport(),
+      voiceServiceState: 'inService',
+      isCellularRegistered: true,
+    }),
+  };
+});
+jest.mock('../specs/NativeRecordingServiceAndroid', () => ({
+  updateService: jest.fn(),
+  stopService: jest.fn(),
+  acquireWakeLock: jest.fn(),
+  releaseWakeLock: jest.fn(),
+  onStopRequest: jest.fn(),
+}));
+jest.useFakeTimers();
+
+const registerComponent = jest
+  .spyOn(AppRegistry, 'registerComponent')
+  .mockImplementation();
+const registerHeadlessTask = jest
+  .spyOn(AppRegistry, 'registerHeadlessTask')
+  .mockImplementation();
+
+/** Emits one fix a second while moving north at 22 m/s. */
+async function emitPositions(durationSec) {
+  for (let second = 0; second < durationSec; second++) {
+    await jest.advanceTimersByTimeAsync(1000);
+    const [emitPosition] = Geolocation.watchPosition.mock.lastCall;
+    emitPosition({
+      timestamp: Date.now(),
+      coords: {
+        latitude: 45.4 + second * 0.0002,
+        longitude: -75.7,
+        accuracy: 5,
+        speed: 22,
+      },
+    });
+  }
+}
+
+function emitMapReady() {
+  mapCommands.getMapBoundaries.mockResolvedValue({
+    southWest: { latitude: 45.39, longitude: -75.71 },
+    northEast: { latitude: 45.41, longitude: -75.69 },
+  });
+  fireEvent(screen.getByTestId('map-canvas'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 800 } },
+  });
+  fireEvent(screen.getByTestId('map-view'), 'mapReady');
+}
+
+function startHeadlessTask() {
+  const [, getTask] = registerHeadlessTask.mock.lastCall;
+  return getTask()();
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.clearAllTimers();
+  createMMKV().clearAll();
+});
+
+test('a survey draws its heat cells on the map view', async () => {
+  createSettingsStore(createKeyValueStore()).setState({
+    hasCompletedOnboarding: true,
+  });
+  jest.requireActual('../../../../index');
+  const [, getRoot] = registerComponent.mock.lastCall;
+  const Root = getRoot();
+  render(<Root />);
+
+  fireEvent.press(
+    await screen.findByRole(
+      'button',
+      { name: 'Start Survey' },
+      { timeout: 30_000 }
+    )
+  );
+  fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
+  await screen.findByRole('button', { name: 'Stop & Save' });
+  await act(() => emitPositions(10));
+  emitMapReady();
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getAllByType('Polygon').length).toBeGreaterThan(1)
+  );
+});
+
+test('the headless task logs readings with no component mounted', async () => {
+  const platform = createNativePlatform();
+  const connection = await platform.openDatabase();
+  // SQLite loads in real time, which fake timers do not advance.
+  await connection.execute('SELECT 1');
+  createSettingsStore(platform.keyValueStore).setState({
+    isBackgroundLoggingEnabled: true,
+  });
+  registerApplication({ ...platform, openDatabase: async () => connection });
+  const onTaskFinish = jest.fn();
+  startHeadlessTask().then(onTaskFinish);
+
+  await emitPositions(100);
+
+  expect(
+    (await connection.execute('SELECT 1 FROM readings')).length
+  ).toBeGreaterThan(2);
+  expect(onTaskFinish).not.toHaveBeenCalled();
+});
+
+test('the headless task stops the service if start-up fails', async () => {
+  registerApplication({
+    ...createNativePlatform(),
+    openDatabase: () => Promise.reject(new Error('ENOSPC')),
+  });
+  await startHeadlessTask();
+  expect(NativeService.stopService).toHaveBeenCalled();
+});
