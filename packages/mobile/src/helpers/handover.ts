@@ -1,8 +1,13 @@
 // Detects a change of serving cell between two cellular readings.
 import type { CellDetail } from '../models/reading';
 
+type CellIdentity = Pick<CellDetail, 'networkType' | 'cellId' | 'pci'>;
+
 /** Losing or regaining service is not a handover. */
-export function isHandover(previous: CellDetail, current: CellDetail): boolean {
+export function isHandover(
+  previous: CellIdentity,
+  current: CellIdentity
+): boolean {
   const networkTypes = [previous.networkType, current.networkType];
   if (networkTypes.includes('none')) {
     return false;

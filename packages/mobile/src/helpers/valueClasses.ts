@@ -1,7 +1,7 @@
 // Sorts values into named, coloured classes, for the map, paths and ratings.
 import type { DaylightPeriod, Metric, NetworkType } from '@wavetrail/shared';
 import { bisectRight } from 'd3-array';
-import { interpolatePlasma, interpolateRdYlBu } from 'd3-scale-chromatic';
+import { interpolatePlasma } from 'd3-scale-chromatic';
 
 import { NETWORK_TYPE_LABELS } from './labels';
 
@@ -9,7 +9,7 @@ export type ClassShape = 'square' | 'cross' | 'diamond';
 
 export interface ValueClass {
   label: string;
-  /** In the form `rgb(r, g, b)`. */
+  /** In the form `#RRGGBB`. */
   color: string;
   shape: ClassShape;
 }
@@ -36,10 +36,18 @@ function createScale(
   return { breaks, classes, isLowWorse };
 }
 
-// These stops skip the ramp's pale centre, which a light map would hide.
-const SIX_COLORS = [0.07, 0.21, 0.34, 0.72, 0.85, 0.96].map(interpolateRdYlBu);
-const FIVE_COLORS = [0.07, 0.21, 0.34, 0.76, 0.94].map(interpolateRdYlBu);
-const LIGHT_COLORS = [0.06, 0.26, 0.43, 0.59, 0.73, 0.86, 0.97].map(
+// From ColorBrewer's colour-blind-safe red-yellow-blue ramp, without its pale
+// centre, which a light map would hide.
+const SIX_COLORS = [
+  '#C82227',
+  '#F57748',
+  '#FDC476',
+  '#A0D0E4',
+  '#5D91C3',
+  '#3D58AE',
+];
+const FIVE_COLORS = [...SIX_COLORS.slice(0, 3), ...SIX_COLORS.slice(4)];
+const LIGHT_COLORS = [0.1, 0.29, 0.45, 0.6, 0.73, 0.86, 0.97].map(
   interpolatePlasma
 );
 
@@ -112,20 +120,20 @@ const LIGHT_SCALES: Record<DaylightPeriod, ValueScale> = {
 
 export const NO_SERVICE_CLASS: ValueClass = {
   label: NETWORK_TYPE_LABELS.none,
-  color: 'rgb(17, 17, 20)',
+  color: '#111114',
   shape: 'cross',
 };
 
 export const LEGACY_ONLY_CLASS: ValueClass = {
   label: '2G/3G only',
-  color: 'rgb(142, 112, 196)',
+  color: '#8E70C4',
   shape: 'diamond',
 };
 
 /** For a reading that is stale or covered, or that lacks the metric. */
 export const NO_VALUE_CLASS: ValueClass = {
   label: 'No value',
-  color: 'rgb(152, 152, 158)',
+  color: '#98989E',
   shape: 'square',
 };
 
@@ -138,10 +146,10 @@ function createNetworkClass(
 
 /** The colours are from the colour-blind-safe Okabe-Ito palette. */
 export const NETWORK_TYPE_CLASSES: Record<NetworkType, ValueClass> = {
-  NR: createNetworkClass('NR', 'rgb(0, 158, 115)'),
-  LTE: createNetworkClass('LTE', 'rgb(0, 114, 178)'),
-  '3G': createNetworkClass('3G', 'rgb(230, 159, 0)'),
-  '2G': createNetworkClass('2G', 'rgb(204, 121, 167)'),
+  NR: createNetworkClass('NR', '#009E73'),
+  LTE: createNetworkClass('LTE', '#0072B2'),
+  '3G': createNetworkClass('3G', '#E69F00'),
+  '2G': createNetworkClass('2G', '#CC79A7'),
   unknown: createNetworkClass('unknown', NO_VALUE_CLASS.color),
   none: NO_SERVICE_CLASS,
 };
@@ -172,5 +180,6 @@ export function getRating(
 }
 
 export function applyOpacity(valueClass: ValueClass, opacity: number): string {
-  return valueClass.color.replace('rgb', 'rgba').replace(')', `, ${opacity})`);
+  const alpha = Math.round(opacity * 255).toString(16);
+  return valueClass.color + alpha.padStart(2, '0');
 }

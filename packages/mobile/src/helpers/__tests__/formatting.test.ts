@@ -1,0 +1,51 @@
+import { formatNumber, formatShare } from '../formatNumber';
+import { formatDuration, formatTimer } from '../formatTime';
+import { createUnitFormatter } from '../unitFormatter';
+
+const metric = createUnitFormatter({
+  lightUnit: 'lux',
+  distanceUnit: 'metric',
+});
+const imperial = createUnitFormatter({
+  lightUnit: 'footCandle',
+  distanceUnit: 'imperial',
+});
+
+test('a value that rounds to zero has no minus sign', () => {
+  expect(formatNumber(-0.04, 1)).toBe('0');
+});
+
+test.each([
+  [0, '0%'],
+  [0.001, '<1%'],
+  [0.999, '>99%'],
+  [1, '100%'],
+])('a share of %d is written %s', (share, expected) => {
+  expect(formatShare(share)).toBe(expected);
+});
+
+test('a timer shows hours only when it has them', () => {
+  expect([65_000, 3_725_000].map(formatTimer)).toEqual(['1:05', '1:02:05']);
+});
+
+test('a duration uses its largest units', () => {
+  expect([45_000, 720_000, 3_840_000].map(formatDuration)).toEqual([
+    '45 s',
+    '12 min',
+    '1 h 4 min',
+  ]);
+});
+
+test('light is shown in foot-candles if chosen', () => {
+  expect(imperial.formatQuantity('light', 1076.39)).toBe('100 fc');
+});
+
+test('the light unit does not affect other metrics', () => {
+  expect(imperial.formatQuantity('rsrp', -95)).toBe('−95 dBm');
+});
+
+test('a distance is shown in the chosen unit', () => {
+  expect(
+    [metric, imperial].map(formatter => formatter.formatDistance(160_934))
+  ).toEqual(['161 km', '100 mi']);
+});

@@ -1,0 +1,160 @@
+import {
+  createCellularReading,
+  createLightReading,
+  createNoServiceReading,
+  createRadioDetail,
+  createScanReading,
+  ORIGIN,
+  START_TIME_MS,
+} from '../../../../test/factories';
+import { createTestContext, storeSurvey } from '../../../../test/storage';
+import { offsetCoordinate } from '../../../helpers/geometry';
+import { NO_SERVICE_CLASS } from '../../../helpers/valueClasses';
+import { SurveyReader } from '../SurveyReader';
+
+function getFields(elapsedSec, eastM = 0) {
+  return {
+    t: START_TIME_MS + elapsedSec * 1000,
+    ...offsetCoordinate(ORIGIN, eastM, 0),
+  };
+}
+
+async function openSurvey(readings) {
+  const { database } = createTestContext();
+  return {
+    survey: await storeSurvey(database, readings),
+    reader: new SurveyReader(database),
+  };
+}
+
+async function analyzeReadings(readings, metric = null, transmitterId = null) {
+  const { survey, reader } = await openSurvey(readings);
+  return reader.loadAnalysis(survey, metric, transmitterId);
+}
+
+test('a stale value stays out of the statistics', async () => {
+  const { distribution } = await analyzeReadings([
+    createCellularReading({ ...getFields(0), value: -90 }),
+    createCellularReading({
+      ...getFields(2),
+      value: -50,
+      readingStatus: 'stale',
+    }),
+    createCellularReading({ ...getFields(4), value: -100 }),
+  ]);
+
+  expect(distribution).toMatchObject({ mean: -95, min: -100, max: -90 });
+});
+
+test('a pause is a gap whose distance does not count', async () => {
+  const { distanceM } = await analyzeReadings(
+    [
+      getFields(0, 0),
+      getFields(2, 30),
+      getFields(600, 5000),
+      getFields(602, 5030),
+    ].map(createCellularReading)
+  );
+
+  expect(distanceM).toBeCloseTo(60, 0);
+});
+
+test('a survey without RSRP opens on signal strength', async () => {
+  const reading = createCellularReading({
+    cellDetail: { networkType: '3G', rsrp: null },
+  });
+
+  expect((await analyzeReadings([reading])).metric).toBe('signalStrength');
+});
+
+test('the no-service share counts every sample', async () => {
+  const { networkTypeShares } = await analyzeReadings([
+    createNoServiceReading(getFields(0)),
+    ...[2, 4, 6].map(elapsedSec =>
+      createCellularReading({
+        ...getFields(elapsedSec),
+        readingStatus: 'stale',
+      })
+    ),
+  ]);
+
+  expect(networkTypeShares).toContainEqual({
+    valueClass: NO_SERVICE_CLASS,
+    share: 0.25,
+  });
+});
+
+test('each serving cell counts the handovers into it', async () => {
+  const { servingCells } = await analyzeReadings(
+    ['A', 'A', 'B', 'A', 'B'].map((cellId, index) =>
+      createCellularReading({ ...getFields(index), cellDetail: { cellId } })
+    )
+  );
+
+  expect(servingCells).toMatchObject([
+    { cellId: 'A', readingCount: 3, handoverCount: 1 },
+    { cellId: 'B', readingCount: 2, handoverCount: 2 },
+  ]);
+});
+
+test('standing under a lamp does not raise the mean of a light route', async () => {
+  const walking = Array.from({ length: 50 }, (_, index) =>
+    createLightReading({ ...getFields(index, index * 12), value: 2 })
+  );
+  const standing = Array.from({ length: 500 }, (_, index) =>
+    createLightReading({ ...getFields(50 + index, 600), value: 40 })
+  );
+
+  const { routeIlluminance } = await analyzeReadings([...walking, ...standing]);
+
+  expect(routeIlluminance.meanLux).toBeCloseTo((588 * 2 + 12 * 40) / 600);
+});
+
+test('a survey longer than one page has every point once', async () => {
+  const readings = Array.from({ length: 6100 }, (_, index) =>
+    createLightReading({ ...getFields(index), value: index })
+  );
+
+  const { points } = await analyzeReadings(readings);
+
+  expect(points.map(point => point.value)).toEqual(
+    readings.map(reading => reading.value)
+  );
+});
+
+describe('scans', () => {
+  const createScans = () => [
+    createScanReading({
+      ...getFields(0),
+      radioDetails: [
+        createRadioDetail({ transmitterId: 'neighbour', rssi: -40 }),
+        createRadioDetail({ transmitterId: 'own', rssi: -70 }),
+      ],
+    }),
+    createScanReading({
+      ...getFields(2),
+      radioDetails: [
+        createRadioDetail({ transmitterId: 'neighbour', rssi: -30 }),
+      ],
+    }),
+  ];
+
+  test('following a transmitter shows its RSSI, and nothing where it was not heard', async () => {
+    const { points } = await analyzeReadings(createScans(), null, 'own');
+
+    expect(points.map(point => point.value)).toEqual([-70, null]);
+  });
+
+  test('a transmitter has its best and mean RSSI and the time of the best', async () => {
+    const { survey, reader } = await openSurvey(createScans());
+
+    const [strongest] = await reader.listTransmitters(survey.id);
+
+    expect(strongest).toMatchObject({
+      transmitterId: 'neighbour',
+      bestRssi: -30,
+      meanRssi: -35,
+      strongestAt: START_TIME_MS + 2000,
+    });
+  });
+});

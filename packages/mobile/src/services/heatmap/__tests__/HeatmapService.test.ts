@@ -1,0 +1,163 @@
+import { createCellularReading, ORIGIN } from '../../../../test/factories';
+import {
+  createHeatQuery,
+  createTestContext,
+  storeSurvey,
+} from '../../../../test/storage';
+import { UserFacingError } from '../../../helpers/errors';
+import { yieldToEventLoop } from '../../../helpers/eventLoop';
+import { offsetCoordinate, WORLD_BOUNDS } from '../../../helpers/geometry';
+import { createHeatmapStore } from '../../../stores/heatmapStore';
+import { HeatmapService } from '../HeatmapService';
+
+const EMPTY_RESULT = {
+  zoomLevel: 17,
+  heatCells: [],
+  carriers: [],
+  networkTypes: [],
+  isOffline: false,
+};
+
+function createHeatmap(queryHeat = async () => EMPTY_RESULT) {
+  const context = createTestContext();
+  const store = createHeatmapStore();
+  const service = new HeatmapService(context, store, { queryHeat });
+  return {
+    service,
+    store,
+    getCells: () => store.getState().heatmap.heatCells,
+    async watchLayer(layer = 'personal') {
+      const stopWatching = service.watchHeatmap({
+        layer,
+        query: createHeatQuery(),
+      });
+      await yieldToEventLoop();
+      return stopWatching;
+    },
+    async saveReadings(readings) {
+      await storeSurvey(context.database, readings);
+      context.events.emit('readingSaved', readings.at(-1));
+      await yieldToEventLoop();
+    },
+  };
+}
+
+test('a new reading replaces only its own cell', async () => {
+  const { watchLayer, saveReadings, getCells } = createHeatmap();
+  await saveReadings([
+    createCellularReading(),
+    createCellularReading(offsetCoordinate(ORIGIN, 0, 900)),
+  ]);
+  await watchLayer();
+  const previousCells = getCells();
+
+  await saveReadings([createCellularReading()]);
+
+  expect(
+    getCells().map((cell, index) => [cell.count, cell === previousCells[index]])
+  ).toEqual([
+    [2, false],
+    [1, true],
+  ]);
+});
+
+test('the 501st cell makes the map go one level coarser', async () => {
+  const { watchLayer, saveReadings, store } = createHeatmap();
+  const readings = Array.from({ length: 501 }, (_, index) =>
+    createCellularReading(
+      offsetCoordinate(ORIGIN, (index % 25) * 100, Math.floor(index / 25) * 160)
+    )
+  );
+  await saveReadings(readings.slice(0, 500));
+  await watchLayer();
+
+  await saveReadings(readings.slice(500));
+
+  expect(store.getState().heatmap.zoomLevel).toBe(16);
+});
+
+test('readings do not update a map that is no longer watched', async () => {
+  const { watchLayer, saveReadings, getCells } = createHeatmap();
+  const stopWatching = await watchLayer();
+
+  stopWatching();
+  await saveReadings([createCellularReading()]);
+
+  expect(getCells()).toEqual([]);
+});
+
+describe('with a slow refresh running', () => {
+  async function startSlowRefresh() {
+    const calls = [];
+    const heatmap = createHeatmap(
+      (_layer, _query, signal) =>
+        new Promise(resolve =>
+          calls.push({ signal, finishQuery: () => resolve(EMPTY_RESULT) })
+        )
+    );
+    await heatmap.watchLayer('fleet');
+    return { ...heatmap, calls };
+  }
+
+  test('a new refresh cancels it', async () => {
+    const { watchLayer, calls } = await startSlowRefresh();
+
+    await watchLayer('community');
+
+    expect(calls[0].signal.aborted).toBe(true);
+  });
+
+  test('a new refresh waits for it to end', async () => {
+    const { watchLayer, calls } = await startSlowRefresh();
+
+    await watchLayer('community');
+
+    expect(calls).toHaveLength(1);
+  });
+
+  test('its result is dropped once it is cancelled', async () => {
+    const { watchLayer, calls, store } = await startSlowRefresh();
+    await watchLayer('community');
+
+    calls[0].finishQuery();
+    await yieldToEventLoop();
+
+    expect(store.getState().heatmap).toBeNull();
+  });
+
+  test('a reading does not cancel it', async () => {
+    const { saveReadings, calls } = await startSlowRefresh();
+
+    await saveReadings([createCellularReading()]);
+
+    expect(calls[0].signal.aborted).toBe(false);
+  });
+});
+
+test('a failed refresh reports its message', async () => {
+  const { watchLayer, store } = createHeatmap(() =>
+    Promise.reject(new UserFacingError('Not a member.'))
+  );
+
+  await watchLayer('fleet');
+
+  expect(store.getState().errorMessage).toBe('Not a member.');
+});
+
+test('findDataBounds narrows the world down to the street of one reading', async () => {
+  const { service, saveReadings } = createHeatmap();
+  await saveReadings([createCellularReading()]);
+
+  const bounds = await service.findDataBounds(
+    'personal',
+    createHeatQuery(),
+    WORLD_BOUNDS
+  );
+
+  expect(bounds).toEqual({
+    west: expect.closeTo(ORIGIN.lon, 2),
+    east: expect.closeTo(ORIGIN.lon, 2),
+    south: expect.closeTo(ORIGIN.lat, 2),
+    north: expect.closeTo(ORIGIN.lat, 2),
+  });
+});
