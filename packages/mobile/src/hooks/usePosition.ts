@@ -1,20 +1,17 @@
-// The phone's position, watched while the screen is visible.
-import type { Position } from '../models/reading';
-import { useEffect, useState } from 'react';
+// The phone's position. It is watched, and not null, only on a visible screen.
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '../context/ServicesContext';
+import type { Position } from '../models/reading';
 import { useIsVisible } from './useIsVisible';
 
 export function usePosition(): Position | null {
   const { locationTracker, positionStore } = useServices();
   const isVisible = useIsVisible();
-  const [position, setPosition] = useState(positionStore.getState().position);
   useEffect(
-    () =>
-      isVisible
-        ? locationTracker.acquireWatch(undefined, setPosition)
-        : undefined,
+    () => (isVisible ? locationTracker.acquireWatch() : undefined),
     [locationTracker, isVisible]
   );
-  return position;
+  return useStore(positionStore, state => (isVisible ? state.position : null));
 }

@@ -79,7 +79,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="LiveSurvey"
               component={LiveSurveyScreen}
-              options={{ title: 'Live Survey' }}
+              options={{ headerShown: false, title: 'Live Survey' }}
             />
             <Stack.Screen
               name="SurveyDetail"

@@ -57,8 +57,8 @@ export function createServices(platform: Platform): Services {
     // Clean-up can be long, or fail on a full disk. The app starts regardless.
     runInBackground(surveyArchive.deleteHiddenSurveys());
     runInBackground(platform.fileStorage.deleteTemporaryFiles());
-    await recording.startRecordingServices();
     await sharing.startSharingServices();
+    await recording.startRecordingServices();
   }
 
   return {
@@ -88,6 +88,7 @@ export function createServices(platform: Platform): Services {
       await recording.surveyRecorder.discardSurvey();
       await sharing.clearSharingData();
       await surveyArchive.deleteAllSurveys();
+      recording.recoveryStore.setState({ interruptedSurveys: [] });
       lightTargetStore.setState({ routeTarget: null, roomTargets: [] });
     },
   };

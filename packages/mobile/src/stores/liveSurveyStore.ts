@@ -7,6 +7,7 @@ import type {
   Measurement,
   RadioDetail,
   ReadingStatus,
+  TransmitterIdentity,
 } from '../models/reading';
 import type { Survey } from '../models/survey';
 
@@ -53,7 +54,7 @@ export interface LiveSurveyState {
   measurement: Measurement | null;
   /** The value of `measurement`, as LiveValue defines it. */
   currentValue: number | null;
-  followedTransmitter: Pick<RadioDetail, 'transmitterId' | 'name'> | null;
+  followedTransmitter: TransmitterIdentity | null;
   /** Why the latest sample was not saved, or why the survey paused itself. */
   blockReason: BlockReason | null;
   /** The number of consecutive samples that were not saved. */

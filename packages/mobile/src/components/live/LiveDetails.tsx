@@ -1,13 +1,11 @@
-// What the expanded Live Survey sheet adds: statistics, spots and the radio.
+// What the expanded Live Survey sheet adds: spots and radio details.
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { useFormatter } from '../../hooks/useFormatter';
 import { usePointMeasurements } from '../../hooks/usePointMeasurements';
 import { CellDetailSection } from '../cellular/CellDetailSection';
 import { Section } from '../common/Section';
-import { StatisticTiles } from '../common/StatisticTiles';
 import { LiveTransmitterSection } from '../scan/LiveTransmitterSection';
 import { MetricGlossary } from '../signal/MetricGlossary';
 import { PointMeasurementList } from '../survey/PointMeasurementList';
@@ -16,26 +14,14 @@ import type { LiveView } from './LiveView';
 export function LiveDetails({
   survey,
   signalType,
-  metric,
   scale,
 }: LiveView): ReactElement {
-  const { formatValue } = useFormatter();
-  const { statistics, measurement, followedTransmitter } = useStore(
+  const { measurement, followedTransmitter } = useStore(
     useServices().liveSurveyStore
   );
   const { pointMeasurements = [] } = usePointMeasurements(survey.id);
   return (
     <>
-      <StatisticTiles
-        statistics={[
-          { label: 'Min', value: formatValue(metric, statistics?.min ?? null) },
-          {
-            label: 'Mean',
-            value: formatValue(metric, statistics?.mean ?? null),
-          },
-          { label: 'Max', value: formatValue(metric, statistics?.max ?? null) },
-        ]}
-      />
       {pointMeasurements.length > 0 && (
         <Section title="Spots">
           <PointMeasurementList

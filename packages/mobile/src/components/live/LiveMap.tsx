@@ -2,7 +2,6 @@
 import type { DaylightPeriod } from '@wavetrail/shared';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
@@ -12,11 +11,10 @@ import { useHeatmap } from '../../hooks/useHeatmap';
 import { usePointMeasurements } from '../../hooks/usePointMeasurements';
 import type { HeatFilter } from '../../models/heatQuery';
 import type { MapViewport } from '../../platform/MapCanvas';
-import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
 import { RoundButton } from '../common/RoundButton';
 import { HeatMapView } from '../map/HeatMapView';
 import { MapButtons } from '../map/MapButtons';
-import { BlockReasonNotice } from '../survey/BlockReasonNotice';
+import { LiveHeader } from './LiveHeader';
 import type { LiveView } from './LiveView';
 
 interface LiveMapProps extends LiveView {
@@ -34,13 +32,8 @@ export function LiveMap({
   daylightPeriod,
   bottomInsetPt,
 }: LiveMapProps): ReactElement {
-  const { liveSurveyStore, foregroundServiceStore } = useServices();
-  const { closedPathSegments, openPathSegment, blockReason } =
-    useStore(liveSurveyStore);
-  const isServiceRefused = useStore(
-    foregroundServiceStore,
-    state => state.isRefused
-  );
+  const { liveSurveyStore } = useServices();
+  const { closedPathSegments, openPathSegment } = useStore(liveSurveyStore);
   const { markers } = usePointMeasurements(survey.id);
   const followCamera = useFollowCamera(true);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -96,25 +89,7 @@ export function LiveMap({
           />
         </MapButtons>
       )}
-      <View style={styles.notice}>
-        <BlockReasonNotice
-          blockReason={
-            blockReason ??
-            (isServiceRefused ? 'foregroundServiceRefused' : null)
-          }
-        />
-      </View>
+      <LiveHeader />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: {
-    position: 'absolute',
-    top: SPACING.s,
-    left: SPACING.l,
-    right: SPACING.l,
-    borderRadius: RADII.m,
-    boxShadow: FLOATING_SHADOW,
-  },
-});

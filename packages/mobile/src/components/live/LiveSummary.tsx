@@ -1,10 +1,8 @@
-// The live value with its chart, and the survey's running totals.
+// The live value with its chart, and the survey's running statistics.
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { formatNumber } from '../../helpers/formatNumber';
-import { formatTimer } from '../../helpers/formatTime';
 import { getLiveChartPoints } from '../../helpers/liveSeries';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SeriesChart } from '../chart/SeriesChart';
@@ -19,8 +17,8 @@ const MIN_CHART_INTERVAL_COUNT = 30;
 
 export function LiveSummary(view: LiveView): ReactElement {
   const { survey, signalType, metric } = view;
-  const { formatDistance } = useFormatter();
-  const { status, chartPoints, elapsedSec, distanceM, readingCount } = useStore(
+  const { formatValue } = useFormatter();
+  const { status, chartPoints, statistics } = useStore(
     useServices().liveSurveyStore
   );
   const points = useMemo(
@@ -50,12 +48,12 @@ export function LiveSummary(view: LiveView): ReactElement {
       </HeadlineCard>
       <StatisticTiles
         statistics={[
+          { label: 'Min', value: formatValue(metric, statistics?.min ?? null) },
           {
-            label: status === 'paused' ? 'Paused' : 'Elapsed',
-            value: formatTimer(elapsedSec * 1000),
+            label: 'Mean',
+            value: formatValue(metric, statistics?.mean ?? null),
           },
-          { label: 'Distance', value: formatDistance(distanceM) },
-          { label: 'Readings', value: formatNumber(readingCount) },
+          { label: 'Max', value: formatValue(metric, statistics?.max ?? null) },
         ]}
       />
     </>

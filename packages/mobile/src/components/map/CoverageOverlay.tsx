@@ -2,8 +2,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
@@ -11,11 +9,11 @@ import type { CoverageCamera } from '../../hooks/useCoverageCamera';
 import type { HeatSelection } from '../../hooks/useHeatSelection';
 import type { HeatLayer } from '../../models/heatQuery';
 import type { Heatmap } from '../../stores/heatmapStore';
-import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
 import { RoundButton } from '../common/RoundButton';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { CoverageNotice } from './CoverageNotice';
 import { MapButtons } from './MapButtons';
+import { MapTopBar } from './MapTopBar';
 
 export interface CoverageOverlayProps {
   selection: HeatSelection;
@@ -33,14 +31,13 @@ const LAYER_LABELS: Record<HeatLayer, string> = {
 
 export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
   const { selection, camera, bottomInsetPt } = props;
-  const insets = useSafeAreaInsets();
   const hasPosition = useStore(
     useServices().positionStore,
     state => state.position !== null
   );
   return (
     <>
-      <View style={[styles.top, { top: insets.top + SPACING.s }]}>
+      <MapTopBar notice={<CoverageNotice {...props} />}>
         {selection.availableLayers.length > 1 && (
           <SegmentedControl
             title="Layer"
@@ -56,10 +53,7 @@ export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
             }
           />
         )}
-        <View style={styles.notice}>
-          <CoverageNotice {...props} />
-        </View>
-      </View>
+      </MapTopBar>
       <MapButtons bottomInsetPt={bottomInsetPt}>
         <RoundButton
           icon={Scan}
@@ -78,14 +72,3 @@ export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  top: {
-    position: 'absolute',
-    left: SPACING.l,
-    right: SPACING.l,
-    gap: SPACING.s,
-    pointerEvents: 'box-none',
-  },
-  notice: { borderRadius: RADII.m, boxShadow: FLOATING_SHADOW },
-});

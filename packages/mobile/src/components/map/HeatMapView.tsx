@@ -26,7 +26,7 @@ interface HeatMapViewProps extends Omit<
   selectedCell?: GridCell;
 }
 
-const FOLLOW_RADIUS_M = 350;
+const FOLLOW_RADIUS_M = 300;
 
 /** Following starts at street level, and then keeps the user's own zoom. */
 function useMapCamera(
@@ -50,7 +50,8 @@ function useMapCamera(
           : { bounds: getBoundsAround(position, FOLLOW_RADIUS_M) }
       );
     }
-    hasZoomedRef.current = isFollowing && position !== null;
+    hasZoomedRef.current =
+      isFollowing && (hasZoomedRef.current || position !== null);
   }, [isFollowing, position]);
   return camera;
 }
@@ -73,7 +74,7 @@ export function HeatMapView({
   );
 
   const polygons: MapPolygon[] = heatResult ? buildPolygons(heatResult) : [];
-  if (heatResult && position) {
+  if (heatResult && position && heatResult.heatCells.length > 0) {
     const currentCell = getGridCell(position, heatResult.zoomLevel);
     polygons.push(
       createCellOutline(

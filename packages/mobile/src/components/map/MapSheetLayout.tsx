@@ -4,8 +4,10 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -49,11 +51,14 @@ export function MapSheetLayout({
   children,
 }: MapSheetLayoutProps): ReactElement {
   const { colors } = useDesignTokens();
+  const isFocused = useIsFocused();
   const container = useLayoutSize();
   const summarySize = useLayoutSize();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
+
+  useEffect(() => setSnapIndex(RESTING_INDEX), [isFocused]);
 
   const restingHeightPt = Math.max(
     LOWERED_HEIGHT_PT + 1,
@@ -91,6 +96,9 @@ export function MapSheetLayout({
           snapIndex < RESTING_INDEX ? LOWERED_HEIGHT_PT : restingHeightPt
         )}
       <BottomSheet
+        // A hidden screen can lose its layout, so the sheet returns at rest.
+        key={String(isFocused)}
+        animateOnMount={false}
         ref={sheetRef}
         index={RESTING_INDEX}
         snapPoints={snapPoints}
@@ -104,7 +112,10 @@ export function MapSheetLayout({
         accessible={false}
         onChange={setSnapIndex}
         handleComponent={renderHandle}
-        backgroundStyle={[styles.sheet, { backgroundColor: colors.background }]}
+        backgroundStyle={[
+          styles.sheet,
+          { backgroundColor: colors.background, borderColor: colors.border },
+        ]}
       >
         <BottomSheetScrollView
           ref={scrollRef}
@@ -123,6 +134,7 @@ export function MapSheetLayout({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   sheet: {
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: 0,
     borderTopLeftRadius: RADII.xl,
     borderTopRightRadius: RADII.xl,

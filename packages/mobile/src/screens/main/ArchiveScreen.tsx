@@ -1,5 +1,5 @@
 // Archive: the saved surveys, with filters, import and multi-select actions.
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import FileDown from 'lucide-react-native/icons/file-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -43,12 +43,6 @@ export function ArchiveScreen(): ReactElement {
     [query.data, filter]
   );
   const hasSurveys = Boolean(query.data?.length);
-
-  // Background logging grows today's survey without a surveysChanged event.
-  const { refetch } = query;
-  useFocusEffect(
-    useCallback(() => void refetch({ cancelRefetch: false }), [refetch])
-  );
 
   const endSelection = useCallback(() => setSelectedIds(null), []);
   useBackButton(selectedIds !== null, endSelection);

@@ -3,10 +3,12 @@ import { getDaylightPeriod, getPrimaryMetric } from '@wavetrail/shared';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { LiveControls } from '../../components/live/LiveControls';
 import { LiveDetails } from '../../components/live/LiveDetails';
+import { LIVE_HEADER_HEIGHT_PT } from '../../components/live/LiveHeader';
 import { LiveMap } from '../../components/live/LiveMap';
 import { LiveSummary } from '../../components/live/LiveSummary';
 import { MapSheetLayout } from '../../components/map/MapSheetLayout';
@@ -17,6 +19,7 @@ import { getRecordedSignalType } from '../../models/survey';
 export function LiveSurveyScreen(): ReactElement {
   const { platform, liveSurveyStore, positionStore } = useServices();
   const { device, clock } = platform;
+  const insets = useSafeAreaInsets();
   const survey = useStore(liveSurveyStore, state => state.survey);
   const daylightPeriod = useStore(positionStore, ({ position }) =>
     position ? getDaylightPeriod(clock.getTimeMs(), position) : 'daylight'
@@ -44,6 +47,7 @@ export function LiveSurveyScreen(): ReactElement {
     };
     return (
       <MapSheetLayout
+        topInsetPt={insets.top + LIVE_HEADER_HEIGHT_PT}
         renderMap={bottomInsetPt => (
           <LiveMap
             {...view}

@@ -44,10 +44,7 @@ export interface RecordingServices {
   calibrationStore: CalibrationStore;
   foregroundServiceStore: ForegroundServiceStore;
 
-  /**
-   * Await it before using the services. It shows no prompt. Further calls share
-   * the first one's result, unless that failed.
-   */
+  /** Call it once at launch, or again after a failure. It shows no prompt. */
   startRecordingServices(): Promise<void>;
 }
 
@@ -79,7 +76,7 @@ export function createRecordingServices(
     backgroundLogger
   );
 
-  async function runStartup(): Promise<void> {
+  async function startRecordingServices(): Promise<void> {
     // The only step that can reject is first, so a retry adds no listener twice.
     await surveyRecovery.findInterruptedSurveys();
     availabilityMonitor.startMonitoring();
@@ -87,7 +84,6 @@ export function createRecordingServices(
     await backgroundLogger.restoreLogging();
     await coordinator.startCoordinating();
   }
-  let startup: Promise<void> | null = null;
 
   return {
     surveyRecorder: new SurveyRecorder(context),
@@ -104,12 +100,6 @@ export function createRecordingServices(
     positionStore: locationTracker.store,
     calibrationStore: calibrator.store,
     foregroundServiceStore: coordinator.store,
-    startRecordingServices() {
-      startup ??= runStartup().catch(error => {
-        startup = null;
-        throw error;
-      });
-      return startup;
-    },
+    startRecordingServices,
   };
 }

@@ -78,6 +78,21 @@ export class Calibrator {
     }
   }
 
+  /** Returns what a new survey would record for `uncalibratedValue`. */
+  getCalibratedValue(
+    signalType: CalibratedSignalType,
+    uncalibratedValue: number
+  ): number {
+    const { settingsStore, platform } = this.context;
+    const settings = settingsStore.getState();
+    if (signalType === 'light') {
+      return uncalibratedValue * (settings.lightCalibrationFactor ?? 1);
+    }
+    const defaultOffsetDb = platform.soundSource?.defaultOffsetDb ?? 0;
+    const offsetDb = settings.soundCalibrationOffsetDb ?? defaultOffsetDb;
+    return uncalibratedValue - defaultOffsetDb + offsetDb;
+  }
+
   resetCalibration(signalType: CalibratedSignalType): void {
     this.context.settingsStore.setState(
       signalType === 'light'
