@@ -66,14 +66,24 @@ async function emitPositions(durationSec) {
   }
 }
 
+function emitLayouts() {
+  const layout = { x: 0, y: 0, width: 390, height: 800 };
+  const views = screen.root.findAll(
+    view => view.type === 'View' && view.props.onLayout
+  );
+  act(() =>
+    views.forEach(view => view.props.onLayout({ nativeEvent: { layout } }))
+  );
+}
+
 function emitMapReady() {
   mapCommands.getMapBoundaries.mockResolvedValue({
     southWest: { latitude: 45.39, longitude: -75.71 },
     northEast: { latitude: 45.41, longitude: -75.69 },
   });
-  fireEvent(screen.getByTestId('map-canvas'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 800 } },
-  });
+  // The first layout mounts the map, and the second gives it a size.
+  emitLayouts();
+  emitLayouts();
   fireEvent(screen.getByTestId('map-view'), 'mapReady');
 }
 
