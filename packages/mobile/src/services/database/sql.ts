@@ -8,6 +8,20 @@ const MAX_PARAMETER_COUNT = 32_766;
 /** Follows IN. Its one parameter is a JSON array of integers or strings. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+/** Uses loops, because flatMap is slow for an import's thousands of values. */
+function listParameters<Column extends string>(
+  columns: readonly Column[],
+  rows: Partial<Record<Column, SqlValue>>[]
+): SqlValue[] {
+  const parameters: SqlValue[] = [];
+  for (const row of rows) {
+    for (const column of columns) {
+      parameters.push(row[column] ?? null);
+    }
+  }
+  return parameters;
+}
+
 /** Inserts `columns` of each of `rows`, in as few statements as possible. */
 export async function insertRows<Column extends string>(
   transaction: Transaction,
@@ -23,7 +37,7 @@ export async function insertRows<Column extends string>(
     await transaction.execute(
       `INSERT INTO ${table} (${columns.join(',')})
        VALUES ${batch.map(() => rowPlaceholders).join(',')} ${conflictClause}`,
-      batch.flatMap(row => columns.map(column => row[column] ?? null))
+      listParameters(columns, batch)
     );
   }
 }

@@ -1,12 +1,11 @@
 // Streams text files into a ZIP archive.
 import { sum } from 'd3-array';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip } from 'fflate';
 
 import { yieldToEventLoop } from '../../helpers/eventLoop';
+import { DeflatedEntry } from './DeflatedEntry';
 import type { TextWriter } from './writeSurveyRows';
 
-/** Under Hermes, level 1 takes a third of the default level's time. */
-const COMPRESSION_LEVEL = 1;
 /** What one task compresses. */
 const DEFLATE_STEP_BYTES = 16 * 1024;
 
@@ -27,7 +26,7 @@ export class ZipWriter {
     fileName: string,
     writeContent: (writeText: TextWriter) => Promise<void>
   ): Promise<void> {
-    const entry = new ZipDeflate(fileName, { level: COMPRESSION_LEVEL });
+    const entry = new DeflatedEntry(fileName);
     this.zip.add(entry);
     await writeContent(async text => {
       const bytes = strToU8(text);

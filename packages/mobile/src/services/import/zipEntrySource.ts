@@ -2,6 +2,7 @@
 import { Inflate, ZipPassThrough } from 'fflate';
 
 import type { FileStorage, PickedFile } from '../../platform/FileStorage';
+import { DEFLATE_METHOD, STORED_METHOD } from '../surveyFile/zipMethods';
 import {
   CHUNK_SIZE_BYTES,
   createRangeReader,
@@ -16,11 +17,10 @@ import {
   type ZipEntry,
 } from './zipDirectory';
 
-const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
-
 /** DEFLATE expands up to 1,032 times, so one step yields about 1 MB at most. */
 const INFLATE_STEP_BYTES = 1024;
+/** Inflating and verifying a chunk takes about as long as parsing it. */
+const INFLATED_CHUNK_SIZE_BYTES = CHUNK_SIZE_BYTES / 2;
 
 function inflateChunks(readCompressedChunk: ChunkReader): ChunkReader {
   const readInput = resizeChunks(readCompressedChunk, INFLATE_STEP_BYTES);
@@ -39,7 +39,7 @@ function inflateChunks(readCompressedChunk: ChunkReader): ChunkReader {
       }
     }
     return outputChunks.shift() ?? null;
-  }, CHUNK_SIZE_BYTES);
+  }, INFLATED_CHUNK_SIZE_BYTES);
 }
 
 function verifyChunks(readChunk: ChunkReader, entry: ZipEntry): ChunkReader {
