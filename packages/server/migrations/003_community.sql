@@ -13,6 +13,8 @@ CREATE TABLE community_cells (
   network_type text NOT NULL,
   metric text NOT NULL,
   value_sum double precision NOT NULL,
+  value_count bigint NOT NULL,
+  -- value_count plus the samples without a value, such as stale ones.
   sample_count bigint NOT NULL,
   last_measured_on date NOT NULL,
   PRIMARY KEY (grid_row, grid_column, carrier_code, network_type, metric)
@@ -28,6 +30,7 @@ CREATE TABLE community_heat_aggregates (
   network_type text NOT NULL,
   metric text NOT NULL,
   value_sum double precision NOT NULL,
+  value_count bigint NOT NULL,
   sample_count bigint NOT NULL,
   PRIMARY KEY (
     zoom_level, grid_row, grid_column, carrier_code, network_type, metric

@@ -55,9 +55,7 @@ export function classifyHeatCell(heatCell: HeatCell): HeatCellKind {
     ({ networkType }) =>
       networkType === 'none' || isLegacyNetworkType(networkType)
   );
-  return hasOnlyLegacyService && heatCell.lastMeasuredAt !== null
-    ? 'legacyOnly'
-    : 'empty';
+  return hasOnlyLegacyService ? 'legacyOnly' : 'empty';
 }
 
 function combineNullable(
@@ -101,8 +99,8 @@ function addAggregate(heatCell: HeatCell, aggregate: HeatAggregate): void {
   heatCell.breakdown.push({ carrier, networkType, sum, count, sampleCount });
 }
 
-/** Groups `aggregates` by grid cell and omits cells with nothing to draw. */
-export function buildHeatCells(aggregates: HeatAggregate[]): HeatCell[] {
+/** Groups `aggregates` by grid cell and omits cells of the kind `empty`. */
+export function combineAggregates(aggregates: HeatAggregate[]): HeatCell[] {
   const heatCellsByKey = new Map<string, HeatCell>();
   for (const aggregate of aggregates) {
     const key = getGridCellKey(aggregate);
@@ -112,5 +110,15 @@ export function buildHeatCells(aggregates: HeatAggregate[]): HeatCell[] {
   }
   return [...heatCellsByKey.values()].filter(
     heatCell => classifyHeatCell(heatCell) !== 'empty'
+  );
+}
+
+/**
+ * Also omits cells whose samples were all stale. It is for aggregates of
+ * readings: the community layer has neither such cells nor `lastMeasuredAt`.
+ */
+export function buildHeatCells(aggregates: HeatAggregate[]): HeatCell[] {
+  return combineAggregates(aggregates).filter(
+    heatCell => heatCell.lastMeasuredAt !== null
   );
 }

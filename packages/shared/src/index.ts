@@ -5,6 +5,7 @@ export * from './heatCells';
 export * from './heatGrid';
 export * from './metrics';
 export * from './signalTypes';
+export * from './uploadBounds';
 export * from './zoomLevel';
 export * from './api/accounts';
 export * from './api/community';

@@ -1,6 +1,7 @@
 // The fake API's /community routes. A carrier is shown as its MCC and MNC,
 // because the fake has no list of names.
 import {
+  combineAggregates,
   communityBatchSchema,
   communityHeatRequestSchema,
   MIN_COMMUNITY_SAMPLE_COUNT,
@@ -16,25 +17,29 @@ import { parseInput, requireAccount, type Routes } from './routing';
 function getVisibleTotals(
   cells: CommunityCell[],
   metric: Metric
-): { sum: number; count: number } {
+): Pick<HeatSample, 'sum' | 'count' | 'sampleCount'> {
   const matches = cells.filter(cell => cell.metric === metric);
-  const count = sum(matches, cell => cell.count);
-  return count >= MIN_COMMUNITY_SAMPLE_COUNT
-    ? { sum: sum(matches, cell => cell.sum), count }
-    : { sum: 0, count: 0 };
+  const isVisible =
+    sum(matches, cell => cell.count) >= MIN_COMMUNITY_SAMPLE_COUNT;
+  const visibleCells = isVisible ? matches : [];
+  return {
+    sum: sum(visibleCells, cell => cell.sum),
+    count: sum(visibleCells, cell => cell.count),
+    sampleCount: sum(visibleCells, cell => cell.sampleCount ?? cell.count),
+  };
 }
 
 /** All of `cells` have the same geohash, carrier and network type. */
 function createSample(cells: CommunityCell[], metric: Metric): HeatSample {
   const [{ geohash7, carrier, networkType }] = cells;
   const totals = getVisibleTotals(networkType === 'none' ? [] : cells, metric);
-  const strengthCount = getVisibleTotals(cells, 'signalStrength').count;
+  const strengthTotals = getVisibleTotals(cells, 'signalStrength');
   return {
     geohash7,
     carrier,
     networkType,
     ...totals,
-    sampleCount: Math.max(totals.count, strengthCount),
+    sampleCount: Math.max(totals.sampleCount, strengthTotals.sampleCount),
     min: null,
     max: null,
     lastMeasuredAt: null,
@@ -61,6 +66,7 @@ export const communityRoutes: Routes = {
     )
       .map(([, cells]) => createSample(cells, request.metric))
       .filter(sample => sample.sampleCount > 0);
-    return { status: 200, body: await buildHeatResult(samples, request) };
+    const body = await buildHeatResult(samples, request, combineAggregates);
+    return { status: 200, body };
   },
 };

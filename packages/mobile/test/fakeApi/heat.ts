@@ -1,6 +1,5 @@
 // Answers a heat request from samples, by the shared heat rules.
 import {
-  buildHeatCells,
   decodeGeohash7,
   getGridCell,
   getGridCellKey,
@@ -9,6 +8,7 @@ import {
   selectZoomLevel,
   type BoundingBox,
   type HeatAggregate,
+  type HeatCell,
   type HeatRequest,
   type HeatResult,
 } from '@wavetrail/shared';
@@ -53,7 +53,8 @@ function aggregateSamples(
 
 export async function buildHeatResult(
   samples: HeatSample[],
-  { bbox, maxZoomLevel, carrier, networkType }: HeatRequest
+  { bbox, maxZoomLevel, carrier, networkType }: HeatRequest,
+  buildCells: (aggregates: HeatAggregate[]) => HeatCell[]
 ): Promise<HeatResult> {
   const matches = samples.filter(
     sample =>
@@ -69,7 +70,7 @@ export async function buildHeatResult(
   const carriers = new Set(samples.flatMap(sample => sample.carrier ?? []));
   return {
     zoomLevel,
-    heatCells: buildHeatCells(aggregateSamples(matches, bbox, zoomLevel)),
+    heatCells: buildCells(aggregateSamples(matches, bbox, zoomLevel)),
     carriers: [...carriers].sort(),
     networkTypes: NETWORK_TYPES.filter(type =>
       samples.some(sample => sample.networkType === type)

@@ -60,7 +60,7 @@ export function requireAccount(context: RouteContext): StoredAccount {
   return session.account;
 }
 
-interface Membership {
+export interface Membership {
   fleet: StoredFleet;
   member: FleetMember;
 }

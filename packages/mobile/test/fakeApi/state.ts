@@ -1,7 +1,9 @@
 // The data that the fake API holds in memory.
 import type {
+  BoundingBox,
   CommunityCell,
   FleetMember,
+  SignalType,
   UploadedReading,
   UploadRequest,
   User,
@@ -14,11 +16,14 @@ export interface StoredAccount {
   joinLockedUntil: number;
 }
 
-export interface StoredUpload {
+export type StoredReading = UploadedReading & { signalType: SignalType };
+
+interface StoredUpload {
   survey: UploadRequest['survey'];
   uploadedBy: { uid: string; displayName: string };
   uploadedAt: string;
-  readingsById: Map<string, UploadedReading>;
+  bounds: BoundingBox | null;
+  readingsById: Map<string, StoredReading>;
 }
 
 export interface StoredFleet {
@@ -39,7 +44,7 @@ export class FakeApiState {
 }
 
 /** Returns each reading once, however many uploads hold it. */
-export function listFleetReadings(fleet: StoredFleet): UploadedReading[] {
+export function listFleetReadings(fleet: StoredFleet): StoredReading[] {
   const entries = fleet.uploads.flatMap(upload => [...upload.readingsById]);
   return [...new Map(entries).values()];
 }

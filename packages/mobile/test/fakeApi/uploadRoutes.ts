@@ -1,19 +1,20 @@
 // The fake API's routes for a fleet's uploads and heatmap.
 import {
+  buildHeatCells,
   decodeGeohash7,
-  GEOHASH_ZOOM_LEVEL,
+  extendUploadBounds,
   getDaylightPeriod,
-  getGridCell,
-  getGridCellBounds,
+  getUploadSignalType,
   heatRequestSchema,
   METRIC_DEFINITIONS,
   uploadRequestSchema,
   withdrawalRequestSchema,
-  type BoundingBox,
   type HeatRequest,
   type Metric,
   type UploadedReading,
+  type UploadRequest,
 } from '@wavetrail/shared';
+import { index } from 'd3-array';
 
 import { buildHeatResult, type HeatSample } from './heat';
 import {
@@ -21,32 +22,18 @@ import {
   requireMember,
   requireOwner,
   RouteError,
+  type Membership,
   type Routes,
 } from './routing';
-import { listFleetReadings } from './state';
+import { listFleetReadings, type StoredReading } from './state';
 
-function getReadingBounds(readings: UploadedReading[]): BoundingBox | null {
-  if (readings.length === 0) {
-    return null;
-  }
-  return readings
-    .map(({ geohash7 }) =>
-      getGridCell(decodeGeohash7(geohash7), GEOHASH_ZOOM_LEVEL)
-    )
-    .map(gridCell => getGridCellBounds(gridCell, GEOHASH_ZOOM_LEVEL))
-    .reduce((first, second) => ({
-      west: Math.min(first.west, second.west),
-      south: Math.min(first.south, second.south),
-      east: Math.max(first.east, second.east),
-      north: Math.max(first.north, second.north),
-    }));
-}
-
-function isSampleOf(reading: UploadedReading, request: HeatRequest): boolean {
+function isSampleOf(reading: StoredReading, request: HeatRequest): boolean {
   const { metric, daylightPeriod } = request;
+  if (reading.signalType !== METRIC_DEFINITIONS[metric].signalType) {
+    return false;
+  }
   if (reading.values[metric] === undefined) {
-    const isCellular = METRIC_DEFINITIONS[metric].signalType === 'cellular';
-    return isCellular && Boolean(reading.networkType);
+    return reading.signalType === 'cellular';
   }
   return metric !== 'light' || getReadingPeriod(reading) === daylightPeriod;
 }
@@ -75,28 +62,48 @@ function createSample(reading: UploadedReading, metric: Metric): HeatSample {
   };
 }
 
+/** A reading keeps the values that first arrived under its id. */
+function storeUpload(
+  { fleet, member }: Membership,
+  { survey, readings }: UploadRequest
+): void {
+  const previousUpload = fleet.uploads.find(
+    upload =>
+      upload.survey.id === survey.id && upload.uploadedBy.uid === member.uid
+  );
+  if (
+    previousUpload &&
+    previousUpload.survey.signalType !== survey.signalType
+  ) {
+    throw new RouteError(
+      'invalidRequest',
+      'survey.signalType: Differs from the earlier upload.'
+    );
+  }
+  const signalType = getUploadSignalType(survey);
+  const fleetReadingsById = index(listFleetReadings(fleet), ({ id }) => id);
+  const readingsById = new Map(previousUpload?.readingsById);
+  for (const reading of readings) {
+    const id = reading.id.toLowerCase();
+    const storedReading = fleetReadingsById.get(id) ?? readingsById.get(id);
+    readingsById.set(id, storedReading ?? { ...reading, id, signalType });
+  }
+  fleet.uploads = fleet.uploads.filter(upload => upload !== previousUpload);
+  fleet.uploads.unshift({
+    survey: { ...survey, startedAt: new Date(survey.startedAt).toISOString() },
+    uploadedBy: { uid: member.uid, displayName: member.displayName },
+    uploadedAt: new Date().toISOString(),
+    bounds: extendUploadBounds(previousUpload?.bounds ?? null, readings),
+    readingsById,
+  });
+}
+
 export const uploadRoutes: Routes = {
   'POST /fleets/:fleetId/readings': context => {
-    const { fleet, member } = requireMember(context);
-    const { survey, readings } = parseInput(uploadRequestSchema, context.body);
+    const membership = requireMember(context);
+    const { fleet } = membership;
     const previousCount = listFleetReadings(fleet).length;
-    const previousUpload = fleet.uploads.find(
-      upload =>
-        upload.survey.id === survey.id && upload.uploadedBy.uid === member.uid
-    );
-    fleet.uploads = fleet.uploads.filter(upload => upload !== previousUpload);
-    fleet.uploads.unshift({
-      survey: {
-        ...survey,
-        startedAt: new Date(survey.startedAt).toISOString(),
-      },
-      uploadedBy: { uid: member.uid, displayName: member.displayName },
-      uploadedAt: new Date().toISOString(),
-      readingsById: new Map([
-        ...readings.map(reading => [reading.id, reading] as const),
-        ...(previousUpload?.readingsById ?? []),
-      ]),
-    });
+    storeUpload(membership, parseInput(uploadRequestSchema, context.body));
     const addedReadingCount = listFleetReadings(fleet).length - previousCount;
     return { status: 200, body: { addedReadingCount } };
   },
@@ -108,7 +115,6 @@ export const uploadRoutes: Routes = {
         ...survey,
         ...upload,
         readingCount: readingsById.size,
-        bounds: getReadingBounds([...readingsById.values()]),
       })
     );
     return { status: 200, body: { surveys } };
@@ -144,6 +150,7 @@ export const uploadRoutes: Routes = {
     const samples = listFleetReadings(fleet)
       .filter(reading => isSampleOf(reading, request))
       .map(reading => createSample(reading, request.metric));
-    return { status: 200, body: await buildHeatResult(samples, request) };
+    const body = await buildHeatResult(samples, request, buildHeatCells);
+    return { status: 200, body };
   },
 };

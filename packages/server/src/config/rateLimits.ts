@@ -14,6 +14,8 @@ export const RATE_LIMITS = {
   loginPerEmail: { maxCount: 100, durationSec: 15 * 60 },
   passwordChangePerAccount: { maxCount: 10, durationSec: 15 * 60 },
   fleetWritePerAccount: { maxCount: 300, durationSec: 60 },
+  // The app sends a 24 h survey at 1 s in 173 requests, and may queue several.
+  uploadPerAccount: { maxCount: 1200, durationSec: 60 },
   joinFailurePerAccount: {
     maxCount: MAX_JOIN_FAILURE_COUNT,
     durationSec: JOIN_LOCK_DURATION_SEC,

@@ -22,7 +22,7 @@ export function createFleetDataRouter(pool: Pool): Router {
 
   router.post(
     '/fleets/:fleetId/readings',
-    limitByAccount(pool, 'fleetWritePerAccount'),
+    limitByAccount(pool, 'uploadPerAccount'),
     readUploadBody,
     async (request, response) => {
       const { caller } = response.locals;

@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { buildHeatCells, classifyHeatCell } from '../heatCells';
+import {
+  buildHeatCells,
+  classifyHeatCell,
+  combineAggregates,
+} from '../heatCells';
 
 function createAggregate(overrides) {
   return {
@@ -27,7 +31,7 @@ const lte = createAggregate({
 });
 
 function classifyAggregates(aggregates) {
-  return buildHeatCells(aggregates).map(classifyHeatCell);
+  return combineAggregates(aggregates).map(classifyHeatCell);
 }
 
 describe('buildHeatCells', () => {
@@ -74,6 +78,12 @@ describe('classifyHeatCell', () => {
 
   test('returns legacyOnly when only 3G was seen', () => {
     const legacy = createAggregate({ networkType: '3G' });
+
+    expect(classifyAggregates([legacy])).toEqual(['legacyOnly']);
+  });
+
+  test('returns legacyOnly on a layer without lastMeasuredAt', () => {
+    const legacy = createAggregate({ networkType: '2G', lastMeasuredAt: null });
 
     expect(classifyAggregates([legacy])).toEqual(['legacyOnly']);
   });

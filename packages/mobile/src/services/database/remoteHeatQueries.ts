@@ -1,6 +1,6 @@
 // Answers any viewport from the cache of fleet and community heat cells.
 import {
-  buildHeatCells,
+  combineAggregates,
   getGridCell,
   getGridRanges,
   getLongitudeSpan,
@@ -135,7 +135,7 @@ export async function queryCachedHeat(
     }
   );
   const source = buildCachedAggregation(layerId, query, cachedLevel, zoomLevel);
-  const heatCells = buildHeatCells(
+  const heatCells = combineAggregates(
     await connection.execute<HeatAggregate>(source.sql, source.parameters)
   );
   return { zoomLevel, heatCells, ...JSON.parse(viewports[0].filterValues) };

@@ -2,6 +2,7 @@
 import {
   CELLULAR_METRICS,
   encodeGeohash7,
+  MCC_MNC_PATTERN,
   type CellularMetric,
   type CommunityCell,
 } from '@wavetrail/shared';
@@ -11,10 +12,8 @@ import { formatISO } from 'date-fns';
 import { getMetricValue, isUsable } from '../../models/reading';
 import type { CellularReading } from '../database/communityBatches';
 
-/** With 5 metrics each, about 50 kB of JSON: 7 s at 64 kbit/s. */
+/** With 5 metrics each, about 50 kB of JSON before compression. */
 const MAX_BATCH_GROUP_COUNT = 80;
-
-const MCC_MNC_PATTERN = /^\d{5,6}$/;
 
 type GroupFields = Omit<CommunityCell, 'metric' | 'sum' | 'count'>;
 
@@ -53,20 +52,33 @@ export function selectBatchReadings(
   return groupReadings(readings).slice(0, MAX_BATCH_GROUP_COUNT).flat();
 }
 
+/** All of `group` have the same GroupFields. */
+function buildGroupCells(group: CellularReading[]): CommunityCell[] {
+  const fields = getGroupFields(group[0]);
+  return CELLULAR_METRICS.flatMap(metric => {
+    const values = group.flatMap(
+      reading => getContributedValue(reading, metric) ?? []
+    );
+    const heatCell = {
+      ...fields,
+      metric,
+      sum: sum(values),
+      count: values.length,
+    };
+    // Every reading is a sample of signalStrength, so a stale one counts as
+    // having service in the no-service share.
+    if (metric === 'signalStrength') {
+      return [{ ...heatCell, sampleCount: group.length }];
+    }
+    return values.length > 0 ? [heatCell] : [];
+  });
+}
+
 /** Leaves out readings whose MCC or MNC is unknown. */
 export function buildCommunityCells(
   readings: CellularReading[]
 ): CommunityCell[] {
-  return groupReadings(readings).flatMap(group => {
-    const fields = getGroupFields(group[0]);
-    if (!MCC_MNC_PATTERN.test(fields.carrier)) {
-      return [];
-    }
-    return CELLULAR_METRICS.map(metric => {
-      const values = group.flatMap(
-        reading => getContributedValue(reading, metric) ?? []
-      );
-      return { ...fields, metric, sum: sum(values), count: values.length };
-    }).filter(cell => cell.count > 0);
-  });
+  return groupReadings(readings)
+    .flatMap(buildGroupCells)
+    .filter(heatCell => MCC_MNC_PATTERN.test(heatCell.carrier));
 }

@@ -13,27 +13,30 @@ import { runInTransaction } from '../database/transaction';
 
 const DIMENSIONS = 'carrier_code, network_type, metric';
 const CELL_KEY = `grid_row, grid_column, ${DIMENSIONS}`;
+const TOTALS = 'value_sum, value_count, sample_count';
+const SUMMED_TOTALS = `sum(value_sum) AS value_sum,
+  sum(value_count) AS value_count, sum(sample_count) AS sample_count`;
 const TOTAL_ASSIGNMENTS = `
   value_sum = stored.value_sum + excluded.value_sum,
+  value_count = stored.value_count + excluded.value_count,
   sample_count = stored.sample_count + excluded.sample_count`;
 
 /**
- * A total below the threshold ($2) is added to no zoom level, so no difference
- * between levels or filters reveals it. It is published whole on reaching the
- * threshold, and by increments after that.
+ * A total whose value_count is below the threshold ($2) is added to no zoom
+ * level, so no difference between levels or filters reveals it. It is published
+ * whole on reaching the threshold, and by increments after that.
  */
 const CONTRIBUTION_STATEMENT = `
   WITH
     increments AS (
-      SELECT ${CELL_KEY}, sum(value_sum) AS value_sum,
-        sum(sample_count) AS sample_count,
+      SELECT ${CELL_KEY}, ${SUMMED_TOTALS},
         max(last_measured_on) AS last_measured_on
       FROM json_populate_recordset(NULL::community_cells, $1)
       GROUP BY ${CELL_KEY}
     ),
     totals AS (
       INSERT INTO community_cells AS stored
-        (${CELL_KEY}, value_sum, sample_count, last_measured_on)
+        (${CELL_KEY}, ${TOTALS}, last_measured_on)
       SELECT * FROM increments
       ON CONFLICT (${CELL_KEY}) DO UPDATE SET ${TOTAL_ASSIGNMENTS},
         last_measured_on =
@@ -41,20 +44,21 @@ const CONTRIBUTION_STATEMENT = `
       RETURNING *
     ),
     published AS (
-      SELECT ${CELL_KEY},
-        CASE WHEN totals.sample_count - increments.sample_count >= $2
-          THEN increments.value_sum ELSE totals.value_sum
-        END AS value_sum,
-        CASE WHEN totals.sample_count - increments.sample_count >= $2
-          THEN increments.sample_count ELSE totals.sample_count
-        END AS sample_count
-      FROM totals JOIN increments USING (${CELL_KEY})
-      WHERE totals.sample_count >= $2
+      SELECT ${CELL_KEY}, additions.*
+      FROM totals JOIN increments USING (${CELL_KEY}), LATERAL (
+        SELECT totals.value_sum, totals.value_count, totals.sample_count
+        WHERE totals.value_count - increments.value_count < $2
+        UNION ALL
+        SELECT
+          increments.value_sum, increments.value_count, increments.sample_count
+        WHERE totals.value_count - increments.value_count >= $2
+      ) AS additions
+      WHERE totals.value_count >= $2
     )
   INSERT INTO community_heat_aggregates AS stored
-    (zoom_level, ${CELL_KEY}, value_sum, sample_count)
+    (zoom_level, ${CELL_KEY}, ${TOTALS})
   SELECT ${GEOHASH_ZOOM_LEVEL} - shift, grid_row >> shift, grid_column >> shift,
-    ${DIMENSIONS}, sum(value_sum), sum(sample_count)
+    ${DIMENSIONS}, ${SUMMED_TOTALS}
   FROM published, generate_series(0, ${GEOHASH_ZOOM_LEVEL}) AS shift
   GROUP BY shift, grid_row >> shift, grid_column >> shift, ${DIMENSIONS}
   ON CONFLICT (zoom_level, ${CELL_KEY}) DO UPDATE SET ${TOTAL_ASSIGNMENTS}`;
@@ -69,7 +73,8 @@ function createCellRow(heatCell: CommunityCell): object {
     network_type: heatCell.networkType,
     metric: heatCell.metric,
     value_sum: heatCell.sum,
-    sample_count: heatCell.count,
+    value_count: heatCell.count,
+    sample_count: heatCell.sampleCount ?? heatCell.count,
     last_measured_on: heatCell.day,
   };
 }

@@ -85,33 +85,40 @@ async function linkStoredReadings(
   fleetId: string,
   uploadId: string,
   readings: UploadedReading[]
-): Promise<void> {
-  await transaction.query(
+): Promise<number> {
+  const { rowCount } = await transaction.query(
     `INSERT INTO fleet_upload_readings (upload_id, reading_key)
      SELECT $2, reading_key FROM fleet_readings
      WHERE fleet_id = $1 AND id = ANY($3) ORDER BY reading_key
      ON CONFLICT DO NOTHING`,
     [fleetId, uploadId, readings.map(({ id }) => id)]
   );
+  return rowCount ?? 0;
 }
 
-/** Adds the readings to an upload, and returns how many the fleet lacked. */
+/** `addedCount` readings were new to the fleet, `linkedCount` to the upload. */
 export async function addReadings(
   transaction: Transaction,
   fleetId: string,
   uploadId: string,
   upload: UploadRequest
-): Promise<number> {
+): Promise<{ addedCount: number; linkedCount: number }> {
   const addedCount = await insertMissingReadings(
     transaction,
     fleetId,
     uploadId,
     upload
   );
+  let linkedCount = addedCount;
   if (addedCount < upload.readings.length) {
-    await linkStoredReadings(transaction, fleetId, uploadId, upload.readings);
+    linkedCount += await linkStoredReadings(
+      transaction,
+      fleetId,
+      uploadId,
+      upload.readings
+    );
   }
-  return addedCount;
+  return { addedCount, linkedCount };
 }
 
 /** Also deletes the readings that no other upload holds, from the heat too. */

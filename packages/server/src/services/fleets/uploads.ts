@@ -1,5 +1,10 @@
 // Receives and lists uploads. An upload is one member's copy of one survey.
-import type { FleetSurvey, GridCell, UploadRequest } from '@wavetrail/shared';
+import {
+  extendUploadBounds,
+  type BoundingBox,
+  type FleetSurvey,
+  type UploadRequest,
+} from '@wavetrail/shared';
 import type { Pool } from 'pg';
 
 import { ApiError } from '../ApiError';
@@ -7,26 +12,30 @@ import type { Queryable } from '../database/pool';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import { lockFleet, type FleetUser } from './access';
 import { addReadings } from './readings';
-import { getEnclosingBounds } from './uploadBounds';
 
 interface UploadRow extends Omit<FleetSurvey, 'startedAt' | 'uploadedAt'> {
   startedAt: Date;
   uploadedAt: Date;
 }
 
+interface StoredUpload {
+  id: string;
+  bounds: BoundingBox | null;
+}
+
 async function upsertUpload(
   transaction: Transaction,
   { fleetId, userId }: FleetUser,
   { id, name, signalType, startedAt }: UploadRequest['survey']
-): Promise<string> {
-  const { rows } = await transaction.query<{ id: string }>(
+): Promise<StoredUpload> {
+  const { rows } = await transaction.query<StoredUpload>(
     `INSERT INTO fleet_uploads
        (fleet_id, user_id, survey_id, name, signal_type, started_at)
      VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT (fleet_id, survey_id, user_id) DO UPDATE
        SET name = excluded.name, uploaded_at = now()
        WHERE fleet_uploads.signal_type = excluded.signal_type
-     RETURNING id`,
+     RETURNING id, bounds`,
     [fleetId, userId, id, name, signalType, new Date(startedAt).toISOString()]
   );
   if (rows.length === 0) {
@@ -35,26 +44,7 @@ async function upsertUpload(
       'survey.signalType: Differs from the earlier upload of this survey.'
     );
   }
-  return rows[0].id;
-}
-
-async function updateUploadSummary(
-  transaction: Transaction,
-  uploadId: string
-): Promise<void> {
-  const { rows } = await transaction.query<GridCell & { count: number }>(
-    `SELECT grid_row AS "row", grid_column AS "column", count(*)::integer
-     FROM fleet_readings WHERE reading_key = ANY(ARRAY(
-       SELECT reading_key FROM fleet_upload_readings WHERE upload_id = $1
-     ))
-     GROUP BY grid_row, grid_column`,
-    [uploadId]
-  );
-  const readingCount = rows.reduce((total, { count }) => total + count, 0);
-  await transaction.query(
-    'UPDATE fleet_uploads SET reading_count = $2, bounds = $3 WHERE id = $1',
-    [uploadId, readingCount, getEnclosingBounds(rows)]
-  );
+  return rows[0];
 }
 
 /** Adds to the caller's upload, and returns how many readings the fleet lacked. */
@@ -66,14 +56,22 @@ export function uploadSurvey(
   const { fleetId } = caller;
   return runInTransaction(pool, async transaction => {
     await lockFleet(transaction, caller);
-    const uploadId = await upsertUpload(transaction, caller, upload.survey);
-    const addedCount = await addReadings(
+    const { id, bounds } = await upsertUpload(
+      transaction,
+      caller,
+      upload.survey
+    );
+    const { addedCount, linkedCount } = await addReadings(
       transaction,
       fleetId,
-      uploadId,
+      id,
       upload
     );
-    await updateUploadSummary(transaction, uploadId);
+    await transaction.query(
+      `UPDATE fleet_uploads SET reading_count = reading_count + $2, bounds = $3
+       WHERE id = $1`,
+      [id, linkedCount, extendUploadBounds(bounds, upload.readings)]
+    );
     return addedCount;
   });
 }

@@ -1,5 +1,9 @@
 // The community heat layer.
-import type { HeatRequest, HeatResult } from '@wavetrail/shared';
+import {
+  combineAggregates,
+  type HeatRequest,
+  type HeatResult,
+} from '@wavetrail/shared';
 import type { Pool } from 'pg';
 
 import { getCarrierName } from '../community/carrierNames';
@@ -7,13 +11,13 @@ import { runInSnapshot } from '../database/transaction';
 import { queryHeat } from './queryHeat';
 
 /**
- * $8 is the metric. As on the phone, the count of signalStrength includes the
- * samples that lack the metric.
+ * $8 is the metric. As on the phone, the sample_count of signalStrength includes
+ * the samples that were stale or lack the metric.
  */
 const TOTALS_BY_CARRIER_CODE = `
   SELECT zoom_level, grid_row, grid_column, carrier_code, network_type,
     sum(value_sum) FILTER (WHERE metric = $8) AS sum,
-    sum(sample_count) FILTER (WHERE metric = $8 AND network_type <> 'none')
+    sum(value_count) FILTER (WHERE metric = $8 AND network_type <> 'none')
       AS count,
     max(sample_count) AS sample_count
   FROM community_heat_aggregates WHERE metric IN ($8, 'signalStrength')
@@ -51,7 +55,12 @@ export function queryCommunityHeat(
     const parameters = [request.metric, namesByCode];
     return queryHeat(
       transaction,
-      { sql: LAYER_QUERY, parameters, filterValues },
+      {
+        sql: LAYER_QUERY,
+        parameters,
+        filterValues,
+        buildCells: combineAggregates,
+      },
       request
     );
   });

@@ -1,5 +1,6 @@
 // The heat layer of one fleet.
 import {
+  buildHeatCells,
   METRIC_DEFINITIONS,
   type HeatRequest,
   type HeatResult,
@@ -33,6 +34,10 @@ export function queryFleetHeat(
        WHERE fleet_id = $1 AND zoom_level = 0 AND signal_type = 'cellular'`,
       [fleetId]
     );
-    return queryHeat(transaction, { sql, parameters, filterValues }, request);
+    return queryHeat(
+      transaction,
+      { sql, parameters, filterValues, buildCells: buildHeatCells },
+      request
+    );
   });
 }

@@ -1,11 +1,11 @@
 // Answers a heat request from the stored aggregates of one layer.
 import {
-  buildHeatCells,
   getGridRanges,
   MAX_HEAT_CELL_COUNT,
   NETWORK_TYPES,
   selectZoomLevel,
   type HeatAggregate,
+  type HeatCell,
   type HeatRequest,
   type HeatResult,
 } from '@wavetrail/shared';
@@ -29,6 +29,7 @@ interface HeatLayer {
   parameters: unknown[];
   /** Every cellular carrier and network type in the layer, in view or not. */
   filterValues: FilterValue[];
+  buildCells(aggregates: HeatAggregate[]): HeatCell[];
 }
 
 /** Counts the cells in view, but not much beyond MAX_HEAT_CELL_COUNT. */
@@ -38,23 +39,53 @@ const CELL_COUNT_QUERY = `
     LIMIT ${MAX_HEAT_CELL_COUNT + 1}
   ) AS cells`;
 
+/**
+ * Returns one JSON array for each field. pg decodes a result field by field,
+ * which for thousands of rows costs several times as much as JSON.parse.
+ */
 const AGGREGATE_QUERY = `
-  SELECT grid_row AS "row", grid_column AS "column",
-    nullif(carrier, '') AS carrier, nullif(network_type, '') AS "networkType",
-    sum, count::float8, min, max, sample_count::float8 AS "sampleCount",
-    round(date_part('epoch', last_measured_at) * 1000) AS "lastMeasuredAt"
-  FROM viewport ORDER BY grid_row, grid_column, viewport.carrier, network_type`;
+  SELECT json_agg(grid_row) AS "row", json_agg(grid_column) AS "column",
+    json_agg(nullif(carrier, '')) AS carrier,
+    json_agg(nullif(network_type, '')) AS "networkType",
+    json_agg(sum) AS sum, json_agg(count) AS count,
+    json_agg(min) AS min, json_agg(max) AS max,
+    json_agg(sample_count) AS "sampleCount",
+    json_agg((date_part('epoch', last_measured_at) * 1000)::bigint)
+      AS "lastMeasuredAt"
+  FROM (
+    SELECT * FROM viewport ORDER BY grid_row, grid_column, carrier, network_type
+  ) AS aggregates
+  HAVING count(*) > 0`;
+
+type AggregateArrays = {
+  [Field in keyof HeatAggregate]: HeatAggregate[Field][];
+};
+
+function transposeArrays(arrays: AggregateArrays): HeatAggregate[] {
+  return arrays.row.map((row, index) => ({
+    row,
+    column: arrays.column[index],
+    carrier: arrays.carrier[index],
+    networkType: arrays.networkType[index],
+    sum: arrays.sum[index],
+    count: arrays.count[index],
+    min: arrays.min[index],
+    max: arrays.max[index],
+    sampleCount: arrays.sampleCount[index],
+    lastMeasuredAt: arrays.lastMeasuredAt[index],
+  }));
+}
 
 export async function queryHeat(
   transaction: Transaction,
-  { sql, parameters, filterValues }: HeatLayer,
+  { sql, parameters, filterValues, buildCells }: HeatLayer,
   { bbox, maxZoomLevel, carrier, networkType }: HeatRequest
 ): Promise<HeatResult> {
   async function queryViewport<Row extends QueryResultRow>(
     query: string,
     zoomLevel: number
   ): Promise<Row[]> {
-    let rows: Row[] = [];
+    const rows: Row[] = [];
     for (const range of getGridRanges(bbox, zoomLevel)) {
       const result = await transaction.query<Row>(
         `WITH viewport AS (
@@ -75,7 +106,7 @@ export async function queryHeat(
           ...parameters,
         ]
       );
-      rows = rows.concat(result.rows);
+      rows.push(...result.rows);
     }
     return rows;
   }
@@ -87,14 +118,14 @@ export async function queryHeat(
     );
     return rows.reduce((total, { count }) => total + count, 0);
   });
-  const aggregates = await queryViewport<HeatAggregate>(
+  const aggregateArrays = await queryViewport<AggregateArrays>(
     AGGREGATE_QUERY,
     zoomLevel
   );
   const carriers = new Set(filterValues.map(value => value.carrier));
   return {
     zoomLevel,
-    heatCells: buildHeatCells(aggregates),
+    heatCells: buildCells(aggregateArrays.flatMap(transposeArrays)),
     carriers: [...carriers].filter(name => name !== '').sort(),
     networkTypes: NETWORK_TYPES.filter(type =>
       filterValues.some(value => value.networkType === type)

@@ -1,3 +1,4 @@
+import { classifyHeatCell } from '@wavetrail/shared';
 import { describe, expect } from 'vitest';
 
 import { createBatch, NEARBY_GEOHASH } from '../../factories';
@@ -95,10 +96,74 @@ describe.each(IMPLEMENTATIONS)('community on the $name', ({ test }) => {
     }
   );
 
+  test.for(['2G', '3G'])(
+    'a %s-only cell has its own class on RSRP, without extremes or times',
+    async (networkType, { api }) => {
+      const getHeat = await contributeBatches(
+        api,
+        createBatch({ metric: 'signalStrength', networkType })
+      );
+      const [heatCell] = (await getHeat()).heatCells;
+      expect(heatCell).toMatchObject({
+        min: null,
+        max: null,
+        lastMeasuredAt: null,
+      });
+      expect(classifyHeatCell(heatCell)).toBe('legacyOnly');
+    }
+  );
+
+  test.for(['rsrp', 'signalStrength'])(
+    'stale samples count as having service on %s',
+    async (metric, { api }) => {
+      const getHeat = await contributeBatches(
+        api,
+        createBatch(
+          { metric: 'rsrp' },
+          { metric: 'signalStrength', sampleCount: 20 },
+          { metric: 'signalStrength', networkType: 'none', sum: 0, count: 6 }
+        )
+      );
+      expect((await getHeat({ metric })).heatCells).toMatchObject([
+        { sum: -500, count: 5, sampleCount: 26, noServiceCount: 6 },
+      ]);
+    }
+  );
+
+  test('stale samples do not count towards the threshold', async ({ api }) => {
+    const getHeat = await contributeBatches(
+      api,
+      createBatch(
+        { count: 5 },
+        { count: 4, sampleCount: 50, geohash7: NEARBY_GEOHASH }
+      )
+    );
+    expect((await getHeat({ maxZoomLevel: 0 })).heatCells).toMatchObject([
+      { count: 5, sampleCount: 5 },
+    ]);
+  });
+
+  test('batches of only stale samples count before and after the threshold', async ({
+    api,
+  }) => {
+    const getHeat = await contributeBatches(
+      api,
+      createBatch({ count: 0, sampleCount: 10 }),
+      createBatch({ count: 5 }),
+      createBatch({ count: 0, sampleCount: 2 })
+    );
+    expect((await getHeat()).heatCells).toMatchObject([
+      { sum: -500, count: 5, sampleCount: 17 },
+    ]);
+  });
+
   test.for([
     ['sum', { sum: -1 }],
     ['sum', { networkType: 'none' }],
+    ['sum', { count: 0, sampleCount: 1, sum: -100 }],
     ['count', { count: 0 }],
+    ['count', { count: 5, sampleCount: 4 }],
+    ['sampleCount', { sampleCount: 5.5 }],
     ['day', { day: '2026-03-20T12:00:00Z' }],
     ['day', { day: '0000-01-01' }],
     ['metric', { metric: 'wifi' }],

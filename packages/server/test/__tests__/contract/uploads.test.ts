@@ -1,6 +1,10 @@
 import { gzipSync } from 'node:zlib';
 
-import { getGridCell, getGridCellBounds } from '@wavetrail/shared';
+import {
+  encodeGeohash7,
+  getGridCell,
+  getGridCellBounds,
+} from '@wavetrail/shared';
 import { describe, expect } from 'vitest';
 
 import {
@@ -64,6 +68,111 @@ describe.each(IMPLEMENTATIONS)('uploads on the $name', ({ test }) => {
       readings: createReadings(5),
     });
     expect(await owner.listSurveys(path)).toMatchObject([{ readingCount: 15 }]);
+  });
+
+  test('a reading repeated within a request counts once', async ({ api }) => {
+    const { owner, path } = await api.createFleet();
+    const reading = createReading();
+    await owner.post(
+      `${path}/readings`,
+      createUpload([reading, { ...reading, id: reading.id.toUpperCase() }])
+    );
+    expect((await owner.getHeat(path)).heatCells).toMatchObject([{ count: 1 }]);
+  });
+
+  test('a cellular reading without a network type is a sample', async ({
+    api,
+  }) => {
+    const { owner, path } = await api.createFleet();
+    await owner.post(
+      `${path}/readings`,
+      createUpload([
+        createReading(),
+        createReading({ networkType: null, values: {} }),
+      ])
+    );
+    expect((await owner.getHeat(path)).heatCells).toMatchObject([
+      { sampleCount: 2 },
+    ]);
+  });
+
+  test("a later upload cannot alter a reading's values", async ({ api }) => {
+    const { owner, path, addMember } = await api.createFleet();
+    const member = await addMember();
+    const reading = createReading({ values: { rsrp: -95 } });
+    await owner.post(`${path}/readings`, createUpload([reading]));
+    await member.post(
+      `${path}/readings`,
+      createUpload([{ ...reading, values: { rsrp: -50 } }])
+    );
+    expect((await owner.getHeat(path)).heatCells).toMatchObject([{ sum: -95 }]);
+  });
+
+  test('a survey keeps its signal type', async ({ api }) => {
+    const { owner, path } = await api.createFleet();
+    const upload = createUpload([]);
+    await owner.post(`${path}/readings`, upload);
+    const { body } = await owner.post(
+      `${path}/readings`,
+      createUpload([], { id: upload.survey.id, signalType: 'wifi' })
+    );
+    expect(body.error.message).toMatch(/^survey.signalType: /);
+  });
+
+  test("an upload's bounds cross the antimeridian where that is narrower", async ({
+    api,
+  }) => {
+    const { owner, path } = await api.createFleet();
+    const readings = [179.9, -179.9].map(lon =>
+      createReading({ geohash7: encodeGeohash7({ lat: -16.8, lon }) })
+    );
+    await owner.post(`${path}/readings`, createUpload(readings));
+    const [{ bounds }] = await owner.listSurveys(path);
+    expect(bounds).toMatchObject({
+      west: expect.closeTo(179.9),
+      east: expect.closeTo(-179.9),
+    });
+  });
+
+  test('an upload counts the readings of overlapping requests once', async ({
+    api,
+  }) => {
+    const { owner, path } = await api.createFleet();
+    const upload = createUpload(createReadings(10));
+    await owner.post(`${path}/readings`, {
+      ...upload,
+      readings: upload.readings.slice(0, 4),
+    });
+    await owner.post(`${path}/readings`, upload);
+    expect(await owner.listSurveys(path)).toMatchObject([{ readingCount: 10 }]);
+  });
+
+  test('an upload counts the readings that the fleet already held', async ({
+    api,
+  }) => {
+    const { owner, path } = await api.createFleet();
+    const readings = createReadings(10);
+    await owner.post(`${path}/readings`, createUpload(readings.slice(0, 4)));
+    await owner.post(`${path}/readings`, createUpload(readings));
+    expect(await owner.listSurveys(path)).toMatchObject([
+      { readingCount: 10 },
+      { readingCount: 4 },
+    ]);
+  });
+
+  test("an upload's bounds cover all of its requests", async ({ api }) => {
+    const { owner, path } = await api.createFleet();
+    const upload = createUpload([]);
+    for (const lon of [10, 11]) {
+      const geohash7 = encodeGeohash7({ lat: 50, lon });
+      await owner.post(`${path}/readings`, {
+        ...upload,
+        readings: [createReading({ geohash7 })],
+      });
+    }
+    expect(await owner.listSurveys(path)).toMatchObject([
+      { bounds: { west: expect.closeTo(10), east: expect.closeTo(11) } },
+    ]);
   });
 
   test('a reading counts once before and after its snapshot is withdrawn', async ({

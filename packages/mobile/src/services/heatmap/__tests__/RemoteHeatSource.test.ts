@@ -141,18 +141,24 @@ describe('offline', () => {
     await expectCacheToMatchServer();
   });
 
-  test('shows the last community cells', async () => {
-    api.state.communityCells.push({
-      geohash7: 'u173zms',
-      carrier: '00101',
-      networkType: 'LTE',
-      metric: 'rsrp',
-      sum: -450,
-      count: 5,
-    });
-    await queryHeat({}, 'community');
-    await expectCacheToMatchServer({}, 'community');
-  });
+  test.each([
+    ['LTE', 'rsrp'],
+    ['3G', 'signalStrength'],
+  ])(
+    'shows the last community cells with only %s',
+    async (networkType, metric) => {
+      api.state.communityCells.push({
+        geohash7: 'u173zms',
+        carrier: '00101',
+        networkType,
+        metric,
+        sum: -450,
+        count: 5,
+      });
+      await queryHeat({}, 'community');
+      await expectCacheToMatchServer({}, 'community');
+    }
+  );
 
   test('shows the cells in view after a pan', async () => {
     await queryHeat();

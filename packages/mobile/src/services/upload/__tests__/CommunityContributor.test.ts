@@ -114,8 +114,15 @@ describe('with contribution on', () => {
     };
     expect(listBatches()[0].heatCells).toEqual([
       { ...fields, metric: 'rsrp', sum: -190, count: 2 },
-      { ...fields, sum: -190, count: 2 },
-      { ...fields, networkType: 'none', sum: 0, count: 1 },
+      { ...fields, sum: -190, count: 2, sampleCount: 3 },
+      { ...fields, networkType: 'none', sum: 0, count: 1, sampleCount: 1 },
+    ]);
+  });
+
+  test('sends the sample count of a cell whose readings were all stale', async () => {
+    await runSurvey(createCellularReadings(3, { readingStatus: 'stale' }));
+    expect(api.state.communityCells).toMatchObject([
+      { metric: 'signalStrength', sum: 0, count: 0, sampleCount: 3 },
     ]);
   });
 
