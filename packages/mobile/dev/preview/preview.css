@@ -68,3 +68,8 @@ body,
   border-radius: 3px;
   background: currentColor;
 }
+
+/* A phone draws no focus ring. The field's own border shows the focus. */
+input:focus {
+  outline: none;
+}

@@ -6,13 +6,12 @@ import {
   type Measurement,
   type RadioDetail,
   type ReadingStatus,
+  type ScanType,
 } from '../models/reading';
 import { formatCount, joinDetails } from './formatNumber';
 import { getCarrierLabel, getNetworkLabel, METRIC_LABELS } from './labels';
 import { findNearestReference } from './referenceLevels';
 import { getWifiChannel } from './wifiChannels';
-
-export type ScanType = 'wifi' | 'ble';
 
 export const TRANSMITTER_NOUNS: Record<ScanType, string> = {
   wifi: 'access point',

@@ -4,6 +4,7 @@ import {
   type Coordinate,
   type Metric,
   type NetworkType,
+  type SignalType,
 } from '@wavetrail/shared';
 
 /** Fixes that are less accurate than this are dropped. */
@@ -74,8 +75,10 @@ export interface CellularMeasurement extends MeasurementBase {
   cellDetail: CellDetail;
 }
 
+export type ScanType = 'wifi' | 'ble';
+
 export interface ScanMeasurement extends MeasurementBase {
-  type: 'wifi' | 'ble';
+  type: ScanType;
   /** The strongest RSSI, or null when nothing was found. */
   value: number | null;
   unit: 'dBm';
@@ -104,10 +107,14 @@ export function isUsable({ readingStatus }: MeasurementBase): boolean {
   return USABLE_READING_STATUSES.includes(readingStatus);
 }
 
+export function isScanType(signalType: SignalType): signalType is ScanType {
+  return signalType === 'wifi' || signalType === 'ble';
+}
+
 export function isScan<T extends Measurement>(
   measurement: T
 ): measurement is T & ScanMeasurement {
-  return measurement.type === 'wifi' || measurement.type === 'ble';
+  return isScanType(measurement.type);
 }
 
 /** Returns the value of `metric`, whatever the measurement's status. */

@@ -5,7 +5,7 @@ import { formatNumber } from '../../helpers/formatNumber';
 import { formatTimer } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { NumberedPointMeasurement } from '../../hooks/usePointMeasurements';
-import type { TransmitterIdentity } from '../../models/reading';
+import { isScanType, type TransmitterIdentity } from '../../models/reading';
 import type { SurveyPoint } from '../../models/series';
 import {
   getRecordedSignalType,
@@ -76,7 +76,7 @@ export function SurveySections(props: SurveySectionsProps): ReactElement {
       {hasPoints && signalType === 'cellular' && (
         <CellularSections {...props} />
       )}
-      {hasPoints && (signalType === 'wifi' || signalType === 'ble') && (
+      {hasPoints && isScanType(signalType) && (
         <ScanSections {...props} scanType={signalType} />
       )}
       <SurveyFactsSection survey={survey} />

@@ -1,11 +1,14 @@
-// What the expanded Live Survey sheet adds: spots and radio details.
+// Under the live value: transmitters, statistics, spots and radio details.
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import { useFormatter } from '../../hooks/useFormatter';
 import { usePointMeasurements } from '../../hooks/usePointMeasurements';
+import { isScanType } from '../../models/reading';
 import { CellDetailSection } from '../cellular/CellDetailSection';
 import { Section } from '../common/Section';
+import { StatisticTiles } from '../common/StatisticTiles';
 import { LiveTransmitterSection } from '../scan/LiveTransmitterSection';
 import { MetricGlossary } from '../signal/MetricGlossary';
 import { PointMeasurementList } from '../survey/PointMeasurementList';
@@ -14,14 +17,29 @@ import type { LiveView } from './LiveView';
 export function LiveDetails({
   survey,
   signalType,
+  metric,
   scale,
 }: LiveView): ReactElement {
-  const { measurement, followedTransmitter } = useStore(
+  const { formatValue } = useFormatter();
+  const { statistics, measurement, followedTransmitter } = useStore(
     useServices().liveSurveyStore
   );
   const { pointMeasurements = [] } = usePointMeasurements(survey.id);
   return (
     <>
+      {isScanType(signalType) && (
+        <LiveTransmitterSection scanType={signalType} />
+      )}
+      <StatisticTiles
+        statistics={[
+          { label: 'Min', value: formatValue(metric, statistics?.min ?? null) },
+          {
+            label: 'Mean',
+            value: formatValue(metric, statistics?.mean ?? null),
+          },
+          { label: 'Max', value: formatValue(metric, statistics?.max ?? null) },
+        ]}
+      />
       {pointMeasurements.length > 0 && (
         <Section title="Spots">
           <PointMeasurementList
@@ -34,9 +52,6 @@ export function LiveDetails({
       )}
       {measurement?.type === 'cellular' && (
         <CellDetailSection cellDetail={measurement.cellDetail} />
-      )}
-      {(signalType === 'wifi' || signalType === 'ble') && (
-        <LiveTransmitterSection scanType={signalType} />
       )}
       <MetricGlossary signalType={signalType} />
     </>

@@ -1,13 +1,11 @@
-// The live value with its chart, and the survey's running statistics.
+// The headline card of Live Survey: the live value and its chart.
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { getLiveChartPoints } from '../../helpers/liveSeries';
-import { useFormatter } from '../../hooks/useFormatter';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
-import { StatisticTiles } from '../common/StatisticTiles';
 import { LightMeter } from '../light/LightMeter';
 import { LiveValue } from './LiveValue';
 import type { LiveView } from './LiveView';
@@ -17,10 +15,7 @@ const MIN_CHART_INTERVAL_COUNT = 30;
 
 export function LiveSummary(view: LiveView): ReactElement {
   const { survey, signalType, metric } = view;
-  const { formatValue } = useFormatter();
-  const { status, chartPoints, statistics } = useStore(
-    useServices().liveSurveyStore
-  );
+  const { status, chartPoints } = useStore(useServices().liveSurveyStore);
   const points = useMemo(
     () => getLiveChartPoints(chartPoints, survey),
     [chartPoints, survey]
@@ -31,31 +26,19 @@ export function LiveSummary(view: LiveView): ReactElement {
   const lastPoint = points.at(-1) ?? null;
 
   return (
-    <>
-      <HeadlineCard>
-        {signalType === 'light' && status === 'recording' ? (
-          <LightMeter />
-        ) : (
-          <LiveValue {...view} />
-        )}
-        <SeriesChart
-          points={points}
-          metric={metric}
-          startTimeMs={startTimeMs}
-          endTimeMs={Math.max(minEndTimeMs, lastPoint?.t ?? 0)}
-          cursor={lastPoint}
-        />
-      </HeadlineCard>
-      <StatisticTiles
-        statistics={[
-          { label: 'Min', value: formatValue(metric, statistics?.min ?? null) },
-          {
-            label: 'Mean',
-            value: formatValue(metric, statistics?.mean ?? null),
-          },
-          { label: 'Max', value: formatValue(metric, statistics?.max ?? null) },
-        ]}
+    <HeadlineCard>
+      {signalType === 'light' && status === 'recording' ? (
+        <LightMeter />
+      ) : (
+        <LiveValue {...view} />
+      )}
+      <SeriesChart
+        points={points}
+        metric={metric}
+        startTimeMs={startTimeMs}
+        endTimeMs={Math.max(minEndTimeMs, lastPoint?.t ?? 0)}
+        cursor={lastPoint}
       />
-    </>
+    </HeadlineCard>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import { joinDetails } from '../../helpers/formatNumber';
 import {
   describeMeasurement,
   getTransmitterName,
@@ -38,7 +39,7 @@ export function LiveValue({
   scale,
 }: LiveView): ReactElement {
   const state = useStore(useServices().liveSurveyStore);
-  const { measurement, currentValue } = state;
+  const { measurement, currentValue, scanAgeSec, nextScanDelaySec } = state;
   return (
     <>
       <HeadlineValue
@@ -60,10 +61,22 @@ export function LiveValue({
       {signalType === 'sound' || signalType === 'light' ? (
         <ReferenceGauge ambientType={signalType} value={currentValue} />
       ) : (
-        <AppText variant="secondary" color="headlineText">
+        <AppText
+          variant="secondary"
+          color="headlineText"
+          numberOfLines={signalType === 'cellular' ? 2 : 1}
+        >
           {measurement
             ? describeMeasurement(measurement)
             : 'Waiting for a reading…'}
+        </AppText>
+      )}
+      {scanAgeSec !== null && (
+        <AppText variant="secondary" color="headlineSecondaryText" isNumeric>
+          {joinDetails(
+            `Scanned ${scanAgeSec} s ago`,
+            nextScanDelaySec !== null && `Next scan in ${nextScanDelaySec} s`
+          )}
         </AppText>
       )}
     </>

@@ -34,6 +34,8 @@ interface MapSheetLayoutProps extends PropsWithChildren {
   /** Renders the map and its floating controls. */
   renderMap(bottomInsetPt: number): ReactNode;
   summary: ReactNode;
+  /** How much of the children the sheet shows at rest. */
+  childPreviewPt?: number;
   /** The height at the top that the expanded sheet leaves uncovered. */
   topInsetPt?: number;
 }
@@ -47,6 +49,7 @@ export function MapSheetLayout({
   ref,
   renderMap,
   summary,
+  childPreviewPt = 0,
   topInsetPt = 0,
   children,
 }: MapSheetLayoutProps): ReactElement {
@@ -63,7 +66,7 @@ export function MapSheetLayout({
   const restingHeightPt = Math.max(
     LOWERED_HEIGHT_PT + 1,
     Math.min(
-      SHEET_HANDLE_HEIGHT_PT + summarySize.height,
+      SHEET_HANDLE_HEIGHT_PT + summarySize.height + childPreviewPt,
       container.height * MAX_RESTING_SHARE
     )
   );

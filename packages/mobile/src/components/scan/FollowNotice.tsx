@@ -1,11 +1,8 @@
 // Says which transmitter is followed, or how to follow one.
 import type { ReactElement } from 'react';
 
-import {
-  getTransmitterName,
-  type ScanType,
-} from '../../helpers/measurementLabels';
-import type { TransmitterIdentity } from '../../models/reading';
+import { getTransmitterName } from '../../helpers/measurementLabels';
+import type { ScanType, TransmitterIdentity } from '../../models/reading';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 

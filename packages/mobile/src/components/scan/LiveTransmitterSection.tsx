@@ -3,14 +3,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { formatCount, joinDetails } from '../../helpers/formatNumber';
-import {
-  TRANSMITTER_NOUNS,
-  type ScanType,
-} from '../../helpers/measurementLabels';
+import { formatCount } from '../../helpers/formatNumber';
+import { TRANSMITTER_NOUNS } from '../../helpers/measurementLabels';
 import { useAction } from '../../hooks/useAction';
-import type { TransmitterIdentity } from '../../models/reading';
-import { AppText } from '../common/AppText';
+import type { ScanType, TransmitterIdentity } from '../../models/reading';
 import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
 import { FollowNotice } from './FollowNotice';
@@ -24,13 +20,8 @@ export function LiveTransmitterSection({
   scanType,
 }: LiveTransmitterSectionProps): ReactElement {
   const { liveSurveyStore, surveyRecorder } = useServices();
-  const {
-    measurement,
-    recentDevices,
-    followedTransmitter,
-    scanAgeSec,
-    nextScanDelaySec,
-  } = useStore(liveSurveyStore);
+  const { measurement, recentDevices, followedTransmitter } =
+    useStore(liveSurveyStore);
   const following = useAction((transmitter: TransmitterIdentity | null) =>
     surveyRecorder.followTransmitter(transmitter)
   );
@@ -45,14 +36,6 @@ export function LiveTransmitterSection({
     <Section
       title={`${formatCount(radioDetails.length, TRANSMITTER_NOUNS[scanType])} in range`}
     >
-      {scanAgeSec !== null && (
-        <AppText variant="secondary" isNumeric>
-          {joinDetails(
-            `Scanned ${scanAgeSec} s ago`,
-            nextScanDelaySec !== null && `Next scan in ${nextScanDelaySec} s`
-          )}
-        </AppText>
-      )}
       {(radioDetails.length > 0 || followedTransmitter) && (
         <FollowNotice {...followProps} />
       )}

@@ -8,10 +8,10 @@ import { formatCount } from '../../helpers/formatNumber';
 import {
   getTransmitterName,
   TRANSMITTER_NOUNS,
-  type ScanType,
 } from '../../helpers/measurementLabels';
 import { findPointIndex } from '../../helpers/replay';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { ScanType } from '../../models/reading';
 import { PagedList } from '../common/PagedList';
 import { QueryFallback } from '../common/QueryFallback';
 import { RoundButton } from '../common/RoundButton';

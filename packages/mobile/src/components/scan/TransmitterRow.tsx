@@ -6,10 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   describeTransmitter,
   getTransmitterName,
-  type ScanType,
 } from '../../helpers/measurementLabels';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { RadioDetail, TransmitterIdentity } from '../../models/reading';
+import type {
+  RadioDetail,
+  ScanType,
+  TransmitterIdentity,
+} from '../../models/reading';
 import { SPACING } from '../../theme/layout';
 import { StrengthBar } from '../chart/StrengthBar';
 import { AppText } from '../common/AppText';

@@ -14,7 +14,12 @@ import { LiveSummary } from '../../components/live/LiveSummary';
 import { MapSheetLayout } from '../../components/map/MapSheetLayout';
 import { useServices } from '../../context/ServicesContext';
 import { getValueScale } from '../../helpers/valueClasses';
+import { isScanType } from '../../models/reading';
 import { getRecordedSignalType } from '../../models/survey';
+
+/** At rest, the sheet also shows the first transmitter or the statistics. */
+const TRANSMITTER_PREVIEW_PT = 120;
+const STATISTICS_PREVIEW_PT = 76;
 
 export function LiveSurveyScreen(): ReactElement {
   const { platform, liveSurveyStore, positionStore } = useServices();
@@ -47,6 +52,11 @@ export function LiveSurveyScreen(): ReactElement {
     };
     return (
       <MapSheetLayout
+        childPreviewPt={
+          isScanType(signalType)
+            ? TRANSMITTER_PREVIEW_PT
+            : STATISTICS_PREVIEW_PT
+        }
         topInsetPt={insets.top + LIVE_HEADER_HEIGHT_PT}
         renderMap={bottomInsetPt => (
           <LiveMap
