@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { createScanReading, createSoundReading } from '../../../test/factories';
+import { installFakeTimers } from '../../../test/recording';
+import {
+  createTestServices,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
+import { storeSurvey } from '../../../test/storage';
+
+installFakeTimers();
+
+async function openArchive(platformOverrides = {}) {
+  const services = createTestServices(platformOverrides);
+  await storeSurvey(services.database, [createScanReading()], {
+    name: 'Office WiFi',
+  });
+  await storeSurvey(services.database, [createSoundReading()], {
+    name: 'Street noise',
+  });
+  await renderApp(services);
+  await pressControl(/Archive/);
+  return services;
+}
+
+function listSurveyNames() {
+  return screen
+    .queryAllByText(/Office WiFi|Street noise/)
+    .map(element => element.props.children);
+}
+
+test('filtering by sound lists only the sound survey', async () => {
+  await openArchive();
+
+  await pressControl(/^Signal type/);
+  await pressControl('Sound', 'radio');
+
+  expect(listSurveyNames()).toEqual(['Street noise']);
+});
+
+test.each([
+  ['confirmed', true, ['Street noise']],
+  ['cancelled', false, ['Street noise', 'Office WiFi']],
+])(
+  'a %s deletion of the selection',
+  async (_name, isConfirmed, expectedNames) => {
+    await openArchive({ showConfirmation: async () => isConfirmed });
+    await pressControl('Select surveys');
+    await pressControl(/Office WiFi/, 'checkbox');
+
+    await pressControl('Delete');
+
+    expect(listSurveyNames()).toEqual(expectedNames);
+  }
+);
+
+test('a file with a wrong header gets an error that names the missing columns', async () => {
+  const { platform } = await openArchive();
+  platform.fileStorage.setPickedFile('other.csv', 'time,level\n1,2\n');
+
+  await pressControl('Import file');
+
+  expect(screen.getByText(/survey_id/)).toBeOnTheScreen();
+});

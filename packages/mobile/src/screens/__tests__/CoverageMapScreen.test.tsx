@@ -1,0 +1,103 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createCellularReading,
+  createLightReading,
+  ORIGIN,
+} from '../../../test/factories';
+import { emitFix } from '../../../test/movement';
+import { installFakeTimers } from '../../../test/recording';
+import {
+  createTestServices,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
+import { storeSurvey } from '../../../test/storage';
+import { offsetCoordinate } from '../../helpers/geometry';
+
+installFakeTimers();
+
+async function openMap(readings) {
+  const services = createTestServices();
+  await storeSurvey(services.database, readings);
+  return renderApp(services);
+}
+
+const getMapProps = () => screen.getByTestId('map').props;
+
+test('tapping a cell shows its mean, extremes, count and top carrier', async () => {
+  await openMap([
+    createCellularReading({ value: -80 }),
+    createCellularReading({ value: -90 }),
+    createCellularReading({ value: -115, cellDetail: { carrier: 'Aurora' } }),
+  ]);
+
+  act(() => getMapProps().onPress(ORIGIN));
+
+  expect(
+    screen
+      .getAllByLabelText(/^(Mean|Min|Max|Samples): /)
+      .map(tile => tile.props['aria-label'])
+  ).toEqual(['Mean: −95', 'Min: −115', 'Max: −80', 'Samples: 3']);
+  expect(screen.getByText(/Top carrier Northlink/)).toBeOnTheScreen();
+});
+
+test('the carrier filter hides the cells of other carriers', async () => {
+  await openMap([
+    createCellularReading(),
+    createCellularReading({
+      ...offsetCoordinate(ORIGIN, 500, 0),
+      cellDetail: { carrier: 'Aurora' },
+    }),
+  ]);
+
+  await pressControl(/^Carrier/);
+  await pressControl('Aurora', 'radio');
+
+  expect(getMapProps().polygons).toHaveLength(1);
+});
+
+test.each([
+  ['2026-01-15T12:00Z', 'Daylight'],
+  ['2026-01-15T22:00Z', 'After dark'],
+])(
+  'with the latest light reading at %s, the map opens on %s',
+  async (time, expectedPeriod) => {
+    await openMap([createLightReading({ t: Date.parse(time) })]);
+
+    await pressControl('Light', 'tab');
+
+    expect(screen.getByRole('radio', { name: expectedPeriod })).toBeChecked();
+  }
+);
+
+test('a pan ends follow mode', async () => {
+  const { platform } = await openMap([]);
+  act(() => emitFix(platform));
+  const { camera } = getMapProps();
+
+  act(() => getMapProps().onUserPan());
+  act(() => emitFix(platform, offsetCoordinate(ORIGIN, 300, 0)));
+
+  expect(getMapProps().camera).toBe(camera);
+});
+
+test('leaving the map releases its location watch', async () => {
+  const { platform } = await openMap([]);
+
+  await pressControl(/Archive/);
+
+  expect(platform.locationSource.watch).toBeNull();
+});
+
+test('denied background location leaves the toggle off and says why', async () => {
+  const { platform } = await openMap([]);
+  platform.permissions.statuses.backgroundLocation = 'denied';
+
+  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await flushUpdates();
+
+  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(screen.getByText('Background location is off')).toBeOnTheScreen();
+});

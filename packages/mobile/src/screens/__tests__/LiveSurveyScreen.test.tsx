@@ -1,0 +1,93 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { advanceSeconds, simulateTravel } from '../../../test/movement';
+import { installFakeTimers } from '../../../test/recording';
+import {
+  createTestServices,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
+
+installFakeTimers();
+
+async function startSurvey(services = createTestServices()) {
+  await renderApp(services);
+  await pressControl('Start Survey');
+  await pressControl('Start');
+  return services;
+}
+
+test('with location denied, Start leads to the system settings', async () => {
+  const services = createTestServices();
+  services.platform.permissions.statuses.location = 'denied';
+
+  await startSurvey(services);
+
+  expect(services.platform.permissions.openedPages).toEqual(['application']);
+});
+
+test('without a fix the screen says what it waits for', async () => {
+  await startSurvey();
+
+  await act(() => advanceSeconds(16));
+
+  expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
+});
+
+test('the display stays on only while the screen is open', async () => {
+  const { device } = (await startSurvey()).platform;
+  const wasKeptOn = device.isScreenKeptOn;
+
+  await pressControl('Back to the map');
+
+  expect([wasKeptOn, device.isScreenKeptOn]).toEqual([true, false]);
+});
+
+test('a failed write pauses the survey and says so', async () => {
+  const { platform, database } = await startSurvey();
+  await database.execute('PRAGMA query_only = true');
+
+  await act(() => simulateTravel(platform, 4));
+
+  expect(screen.getByText('Readings can’t be saved')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
+test('Discard returns to an empty map', async () => {
+  const { platform } = await startSurvey();
+  await act(() => simulateTravel(platform, 6));
+
+  await pressControl('Discard');
+
+  expect(screen.getByText(/^No readings yet/)).toBeOnTheScreen();
+});
+
+test('a recreated activity leads back to the survey, with no recovery prompt', async () => {
+  const services = await startSurvey();
+  await act(() => simulateTravel(services.platform, 4));
+
+  screen.unmount();
+  await simulateTravel(services.platform, 5);
+  await renderApp(services);
+  await pressControl('Back to survey');
+
+  expect(screen.getByLabelText('Readings: 4')).toBeOnTheScreen();
+  expect(screen.queryByText('Recover')).toBeNull();
+});
+
+test('a render error shows the recovery screen and does not stop the recorder', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const services = createTestServices({
+    MapCanvas() {
+      throw new Error('render failed');
+    },
+  });
+  await services.startServices();
+  await services.surveyRecorder.startSurvey('cellular', 2);
+
+  await renderApp(services);
+  await act(() => simulateTravel(services.platform, 5));
+
+  expect(screen.getByText('This screen hit a problem')).toBeOnTheScreen();
+  expect(services.liveSurveyStore.getState().readingCount).toBe(2);
+});

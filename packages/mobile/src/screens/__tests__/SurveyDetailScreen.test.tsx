@@ -1,0 +1,119 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createCellularReading,
+  createPointMeasurement,
+  ORIGIN,
+  START_TIME_MS,
+} from '../../../test/factories';
+import { advanceSeconds } from '../../../test/movement';
+import { installFakeTimers } from '../../../test/recording';
+import {
+  createTestServices,
+  flushUpdates,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../../test/renderApp';
+import { storeSurvey } from '../../../test/storage';
+import { getDistanceM, offsetCoordinate } from '../../helpers/geometry';
+
+installFakeTimers();
+
+/** 40 s at 10 m/s, with RSRP falling by 1 dB a second from -70. */
+const READINGS = Array.from({ length: 41 }, (_, index) =>
+  createCellularReading({
+    t: START_TIME_MS + index * 1000,
+    ...offsetCoordinate(ORIGIN, index * 10, 0),
+    value: -70 - index,
+    cellDetail: { sinr: 7 },
+  })
+);
+
+async function openOnlySurvey(services) {
+  await renderApp(services);
+  await pressControl(/Archive/);
+  await pressControl(/Harbour walk/);
+}
+
+describe('a cellular survey', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    await storeSurvey(services.database, READINGS);
+    await openOnlySurvey(services);
+  });
+
+  function getMarkerDistanceM() {
+    return getDistanceM(
+      ORIGIN,
+      screen.getByTestId('map').props.markers[0].coordinate
+    );
+  }
+
+  test('replay at 4× covers 4 s of the path in 1 s', async () => {
+    await pressControl('4×', 'radio');
+    await pressControl('Play replay');
+    const startDistanceM = getMarkerDistanceM();
+
+    await act(() => advanceSeconds(1));
+
+    expect(getMarkerDistanceM() - startDistanceM).toBeCloseTo(40, 0);
+  });
+
+  test('the scrubber moves the marker and the value together', async () => {
+    fireEvent(screen.getByLabelText('Replay position'), 'valueChange', 0.5);
+    await flushUpdates();
+
+    expect(getMarkerDistanceM()).toBeCloseTo(200, 0);
+    expect(screen.getByLabelText(/RSRP: −90 dBm$/)).toBeOnTheScreen();
+  });
+
+  test('the metric switch changes the statistics', async () => {
+    await pressControl(/^Metric/);
+    await pressControl(/^SINR/, 'radio');
+
+    expect(screen.getByLabelText('Mean (dB): 7')).toBeOnTheScreen();
+  });
+
+  test('an empty name is refused', async () => {
+    await pressControl('Rename');
+    await typeText('Name', '  ');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  });
+});
+
+describe('a light survey with spots of 200, 210 and 220 lx', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    const survey = await storeSurvey(services.database, [], {
+      signalType: 'light',
+    });
+    for (const value of [200, 210, 220]) {
+      await services.surveyArchive.savePointMeasurement(
+        survey.id,
+        createPointMeasurement({ value, label: `Desk ${value}` })
+      );
+    }
+    await openOnlySurvey(services);
+  });
+
+  test('meets the canteen target once it is chosen', async () => {
+    await pressControl(/Target not met/);
+    await pressControl(/^Canteen/, 'radio');
+
+    expect(screen.getByText('Target met')).toBeOnTheScreen();
+  });
+
+  test('gives a spot that is moved to a room its own group', async () => {
+    await pressControl(/^Desk 220/);
+    await typeText('Room', 'Kitchen');
+    await pressControl('Save');
+
+    expect(
+      screen.getAllByText(/\d spots?$/).map(heading => heading.props.children)
+    ).toEqual(['2 spots', 'Kitchen · 1 spot']);
+  });
+});
