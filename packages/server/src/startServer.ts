@@ -18,7 +18,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   pool: Pool;
   /** Finishes the requests in progress, then closes the pool. */

@@ -110,10 +110,12 @@ export const fleetRoutes: Routes = {
 
   'POST /fleets/:fleetId/pin': context => {
     const { fleet } = requireOwner(context);
-    const request = parseInput(regeneratePinRequestSchema, context.body);
-    const changes = request.regenerateFleetToken
-      ? { pin: generatePin(), fleetToken: generateFleetToken() }
-      : { pin: generatePin() };
+    const { regenerateFleetToken, knownFleetToken = fleet.fleetToken } =
+      parseInput(regeneratePinRequestSchema, context.body);
+    const changes =
+      regenerateFleetToken || knownFleetToken !== fleet.fleetToken
+        ? { pin: generatePin(), fleetToken: generateFleetToken() }
+        : { pin: generatePin() };
     Object.assign(fleet, changes);
     return { status: 200, body: changes };
   },

@@ -1,14 +1,22 @@
 // Reads and validates the body, query and path parameters of a request.
-import express, { type Request } from 'express';
+import express, { type Request, type RequestHandler } from 'express';
 import { z } from 'zod';
 
 import { ApiError } from '../services/ApiError';
 
-// Each limit applies after inflation. The larger two fit the longest lists that
-// the schemas accept, at 400 bytes a reading and 200 bytes a cell.
-export const readJsonBody = express.json({ limit: '16kb' });
-export const readUploadBody = express.json({ limit: '40mb' });
-export const readCommunityBody = express.json({ limit: '4mb' });
+/**
+ * `limit` applies after inflation. Every Content-Type is parsed as JSON, since
+ * a skipped body would pass as `{}` where all fields are optional.
+ */
+function createBodyReader(limit: string): RequestHandler {
+  return express.json({ limit, type: () => true });
+}
+
+export const readJsonBody = createBodyReader('16kb');
+// These fit the longest lists that the schemas accept, at 400 bytes a reading
+// and 200 bytes a cell.
+export const readUploadBody = createBodyReader('40mb');
+export const readCommunityBody = createBodyReader('4mb');
 
 /** Throws an error that names the first invalid field. No body counts as `{}`. */
 export function parseInput<Output>(

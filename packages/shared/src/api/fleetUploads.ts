@@ -9,14 +9,13 @@ import {
   type Metric,
 } from '../metrics';
 import { NETWORK_TYPES, SIGNAL_TYPES, type SignalType } from '../signalTypes';
-import { boundingBoxSchema, geohash7Schema } from './heat';
+import { boundingBoxSchema, geohash7Schema, MAX_CARRIER_LENGTH } from './heat';
 import { createListSchema, timestampSchema } from './limits';
 import { createTextSchema } from './text';
 
 /** One request holds a 24 h survey at 1 s (86,400 readings). */
 export const MAX_UPLOAD_READING_COUNT = 100_000;
 export const MAX_SURVEY_NAME_LENGTH = 120;
-export const MAX_CARRIER_LENGTH = 100;
 
 export const surveyNameSchema = createTextSchema(
   MAX_SURVEY_NAME_LENGTH,
@@ -50,12 +49,16 @@ export function getUploadSignalType(
 }
 
 function getValueRejectionReason(
+  { values, networkType }: UploadedReading,
   metric: Metric,
-  value: number | undefined,
   surveySignalType: SignalType
 ): string | null {
+  const value = values[metric];
   if (value === undefined) {
     return null;
+  }
+  if (networkType === 'none') {
+    return 'Expected no value for networkType none.';
   }
   const { signalType, range } = METRIC_DEFINITIONS[metric];
   if (signalType !== surveySignalType) {
@@ -73,13 +76,9 @@ export const uploadRequestSchema = z
   })
   .superRefine(({ survey, readings }, context) => {
     const signalType = getUploadSignalType(survey);
-    for (const [index, { values }] of readings.entries()) {
+    for (const [index, reading] of readings.entries()) {
       for (const metric of METRICS) {
-        const message = getValueRejectionReason(
-          metric,
-          values[metric],
-          signalType
-        );
+        const message = getValueRejectionReason(reading, metric, signalType);
         if (message !== null) {
           const path = ['readings', index, 'values', metric];
           context.addIssue({ code: 'custom', path, message });

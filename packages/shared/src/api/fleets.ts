@@ -41,6 +41,8 @@ export const joinFleetRequestSchema = z.object({
 
 export const regeneratePinRequestSchema = z.object({
   regenerateFleetToken: z.boolean().optional(),
+  /** The caller's copy of the token. If outdated, the token is regenerated. */
+  knownFleetToken: fleetTokenSchema.optional(),
 });
 
 export const fleetSchema = z.object({
@@ -82,6 +84,7 @@ export const memberListResponseSchema = z.object({
 export type CreateFleetRequest = z.infer<typeof createFleetRequestSchema>;
 export type CreateFleetResponse = z.infer<typeof createFleetResponseSchema>;
 export type JoinFleetRequest = z.infer<typeof joinFleetRequestSchema>;
+export type RegeneratePinRequest = z.infer<typeof regeneratePinRequestSchema>;
 export type PinResponse = z.infer<typeof pinResponseSchema>;
 export type Fleet = z.infer<typeof fleetSchema>;
 export type FleetMember = z.infer<typeof fleetMemberSchema>;

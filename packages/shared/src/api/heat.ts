@@ -9,9 +9,14 @@ import { METRICS } from '../metrics';
 import { NETWORK_TYPES } from '../signalTypes';
 import { createTextSchema } from './text';
 
+export const MAX_CARRIER_LENGTH = 100;
+
 export const geohash7Schema = z
   .string()
-  .regex(/^[0-9b-hjkmnp-z]{7}$/, 'Expected a geohash of 7 characters.');
+  .regex(
+    /^[0-9b-hjkmnp-z]{7}$/,
+    'Expected a lowercase geohash of 7 characters.'
+  );
 
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
@@ -44,14 +49,14 @@ export function formatBboxParameter(bounds: BoundingBox): string {
 export const heatRequestSchema = z.object({
   bbox: bboxParameterSchema,
   metric: z.enum(METRICS),
-  maxZoomLevel: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(GEOHASH_ZOOM_LEVEL)
+  maxZoomLevel: z
+    .string()
+    .regex(/^\d+$/, `Expected an integer from 0 to ${GEOHASH_ZOOM_LEVEL}.`)
+    .transform(Number)
+    .pipe(z.number().max(GEOHASH_ZOOM_LEVEL))
     .default(GEOHASH_ZOOM_LEVEL),
   /** A name from the response's `carriers`. */
-  carrier: createTextSchema(100).optional(),
+  carrier: createTextSchema(MAX_CARRIER_LENGTH).optional(),
   networkType: z.enum(NETWORK_TYPES).optional(),
   /** Applies to the `light` metric. The periods are never combined. */
   daylightPeriod: z.enum(DAYLIGHT_PERIODS).default('daylight'),

@@ -17,6 +17,11 @@ interface ApiRequest {
   signal?: AbortSignal;
 }
 
+interface ParsedResponse {
+  response: Response;
+  body: unknown;
+}
+
 interface Credentials {
   sessionToken: string;
   onSessionRejected?(): void;
@@ -44,29 +49,34 @@ export class HttpClient {
     this.closeController.abort();
   }
 
+  /** Requires a 204, so that a proxy's 200 page does not pass as success. */
   async sendRequest(request: ApiRequest): Promise<void> {
-    await this.fetchSuccessBody(request);
+    const { response } = await this.fetchSuccessResponse(request);
+    if (response.status !== 204) {
+      throw createClientError('unexpectedResponse');
+    }
   }
 
   async fetchJson<Result>(
     request: ApiRequest,
     responseSchema: z.ZodType<Result>
   ): Promise<Result> {
-    const result = responseSchema.safeParse(
-      await this.fetchSuccessBody(request)
-    );
+    const { body } = await this.fetchSuccessResponse(request);
+    const result = responseSchema.safeParse(body);
     if (!result.success) {
       throw createClientError('unexpectedResponse');
     }
     return result.data;
   }
 
-  private async fetchSuccessBody(request: ApiRequest): Promise<unknown> {
+  private async fetchSuccessResponse(
+    request: ApiRequest
+  ): Promise<ParsedResponse> {
     this.assertNotAborted(request);
     const { response, body } = await this.fetchWithTimeout(request);
     this.assertNotAborted(request);
     if (response.ok) {
-      return body;
+      return { response, body };
     }
     const error = createResponseError(response, body);
     if (isSessionError(error)) {
@@ -75,9 +85,7 @@ export class HttpClient {
     throw error;
   }
 
-  private async fetchWithTimeout(
-    request: ApiRequest
-  ): Promise<{ response: Response; body: unknown }> {
+  private async fetchWithTimeout(request: ApiRequest): Promise<ParsedResponse> {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const signals = [this.closeController.signal, request.signal];

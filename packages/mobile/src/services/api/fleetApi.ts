@@ -11,6 +11,7 @@ import {
   type FleetMember,
   type JoinFleetRequest,
   type PinResponse,
+  type RegeneratePinRequest,
 } from '@wavetrail/shared';
 
 import type { HttpClient } from './HttpClient';
@@ -66,7 +67,7 @@ export function deleteFleet(
 export function regeneratePin(
   client: HttpClient,
   fleetId: string,
-  body: { regenerateFleetToken: boolean }
+  body: RegeneratePinRequest
 ): Promise<PinResponse> {
   return client.fetchJson(
     { method: 'POST', path: `/fleets/${fleetId}/pin`, body },

@@ -65,11 +65,12 @@ export class FleetOwnerService {
     );
   }
 
-  /** Regenerates the token too if this phone does not hold it. */
+  /** Regenerates the token too if this phone lacks the current one. */
   regeneratePin(): Promise<void> {
     return this.enqueuePinChange(({ client, fleetId }, invitation) =>
       fleetApi.regeneratePin(client, fleetId, {
         regenerateFleetToken: invitation === null,
+        knownFleetToken: invitation?.fleetToken,
       })
     );
   }

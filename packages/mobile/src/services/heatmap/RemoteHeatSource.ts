@@ -21,7 +21,7 @@ import {
 import type { FleetMembership } from '../fleet/FleetMembership';
 import type { ServiceContext } from '../ServiceContext';
 
-export type RemoteHeatResult = HeatResult & { isOffline: boolean };
+type RemoteHeatResult = HeatResult & { isOffline: boolean };
 
 export class RemoteHeatSource {
   constructor(

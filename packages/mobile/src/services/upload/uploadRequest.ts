@@ -15,13 +15,7 @@ import {
 } from '../../models/exclusionZone';
 import { getMetricValue, isUsable, type Reading } from '../../models/reading';
 import type { QueuedUpload } from '../database/uploadQueue';
-
-/** The API refuses these, which a modem or an imported file can supply. */
-const UNSTORABLE_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
-
-function sanitizeText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(UNSTORABLE_CHARACTERS, ' ').trim();
-}
+import { sanitizeText } from '../import/sanitizeText';
 
 /** Every cellular reading is a sample of the no-service share, so all go. */
 export function isUploadable(reading: Reading): boolean {

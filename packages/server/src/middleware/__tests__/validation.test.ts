@@ -26,6 +26,18 @@ test.for([
   expect(response.body.error.message).toMatch(/^body: /);
 });
 
+test("a JSON body is read under curl's default Content-Type", async ({
+  api,
+}) => {
+  const { owner, path } = await api.createFleet();
+  const response = await request(api.url)
+    .post(`${path}/pin`)
+    .auth(owner.session.sessionToken, { type: 'bearer' })
+    .type('form')
+    .send('{"regenerateFleetToken":true}');
+  expect(response.body).toHaveProperty('fleetToken');
+});
+
 test('the body limit applies after inflation', async ({ api }) => {
   const { owner, path } = await api.createFleet();
   const body = gzipSync(Buffer.alloc(41 * 2 ** 20, ' '));

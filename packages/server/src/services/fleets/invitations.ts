@@ -5,6 +5,7 @@ import {
   FLEET_TOKEN_LENGTH,
   PIN_LENGTH,
   type PinResponse,
+  type RegeneratePinRequest,
 } from '@wavetrail/shared';
 import type { Pool } from 'pg';
 
@@ -43,15 +44,30 @@ export async function replacePin(
   return pin;
 }
 
+async function needsNewToken(
+  transaction: Transaction,
+  fleetId: string,
+  { regenerateFleetToken = false, knownFleetToken }: RegeneratePinRequest
+): Promise<boolean> {
+  if (regenerateFleetToken || knownFleetToken === undefined) {
+    return regenerateFleetToken;
+  }
+  const { rowCount } = await transaction.query(
+    'SELECT FROM fleets WHERE id = $1 AND token_hash = $2',
+    [fleetId, hashLookupKey(knownFleetToken)]
+  );
+  return rowCount === 0;
+}
+
 export function regenerateInvitation(
   pool: Pool,
   caller: FleetUser,
-  { regenerateFleetToken }: { regenerateFleetToken?: boolean }
+  request: RegeneratePinRequest
 ): Promise<PinResponse> {
   return runInTransaction(pool, async transaction => {
     requireOwner(await lockFleet(transaction, caller));
     const pin = await replacePin(transaction, caller.fleetId);
-    if (!regenerateFleetToken) {
+    if (!(await needsNewToken(transaction, caller.fleetId, request))) {
       return { pin };
     }
     const fleetToken = generateFleetToken();

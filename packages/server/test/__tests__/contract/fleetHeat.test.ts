@@ -148,6 +148,17 @@ describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
     expect(heatCells.reduce((total, { count }) => total + count, 0)).toBe(600);
   });
 
+  test.for(['', '-1', '1.5', '18'])(
+    'maxZoomLevel=%s is refused',
+    async (maxZoomLevel, { api }) => {
+      const { owner, path } = await api.createFleet();
+      const { body } = await owner.get(
+        `${path}/heat?metric=rsrp&bbox=0,0,1,1&maxZoomLevel=${maxZoomLevel}`
+      );
+      expect(body.error.message).toMatch(/^maxZoomLevel: /);
+    }
+  );
+
   test.for(['', '1,2,3', 'a,b,c,d', '0,10,1,5', '0,0,181,1'])(
     'bbox=%s is refused',
     async (bbox, { api }) => {

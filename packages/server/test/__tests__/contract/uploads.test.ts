@@ -271,6 +271,7 @@ describe.each(IMPLEMENTATIONS)('uploads on the $name', ({ test }) => {
 
   test.for([
     ['values.rsrp', { values: { rsrp: -141 } }],
+    ['values.sinr', { networkType: 'none', values: { sinr: 3 } }],
     ['values.light', { values: { light: 300 } }],
     ['geohash7', { geohash7: 'gcpuvr2x' }],
     ['t', { t: '0000-01-01T00:00:00Z' }],

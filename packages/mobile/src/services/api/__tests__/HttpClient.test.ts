@@ -67,6 +67,16 @@ test('rejects a success body that does not match the schema', async () => {
   ).rejects.toMatchObject({ code: 'unexpectedResponse' });
 });
 
+test('rejects a 200 page from a proxy where the API answers 204', async () => {
+  const client = new HttpClient({
+    apiBaseUrl: 'https://api.wavetrail.test',
+    fetch: async () => new Response('<html>Back soon</html>'),
+  });
+  await expect(
+    client.sendRequest({ method: 'DELETE', path: '/account' })
+  ).rejects.toMatchObject({ code: 'unexpectedResponse' });
+});
+
 test('treats a 401 page from a proxy as transient and keeps the session', async () => {
   const onSessionRejected = jest.fn();
   const error = await fetchCount(

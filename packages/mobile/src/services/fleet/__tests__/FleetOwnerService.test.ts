@@ -53,6 +53,15 @@ test('another phone has no invitation until it regenerates both', async () => {
   await expectCurrentInvitation(phone);
 });
 
+test('regenerating the PIN replaces a token that another phone made outdated', async () => {
+  const phone = await launchPhone(api);
+  await signIn(phone, 'Owner');
+  await phone.fleetOwnerService.regeneratePin();
+
+  await owner.fleetOwnerService.regeneratePin();
+  await expectCurrentInvitation(owner);
+});
+
 test('does not share a PIN whose replacement was never answered', async () => {
   api.failNextRequest('timeoutAfterCommit');
   owner.fleetOwnerService.regeneratePin();
