@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 import { OverlayLayers } from '../map/OverlayLayers';
 
@@ -22,6 +23,8 @@ function getProps(type) {
   return screen.UNSAFE_getAllByType(type).map(element => element.props);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('renders only the polygon whose object changed', () => {
   render(<OverlayLayers polygons={[POLYGON, { ...POLYGON, id: 'b' }]} />);
   const [unchangedProps] = getProps('Polygon');
@@ -32,6 +35,25 @@ test('renders only the polygon whose object changed', () => {
   );
   expect(getProps('Polygon')[0]).toBe(unchangedProps);
   expect(getProps('Polygon')[1].fillColor).toBe('blue');
+});
+
+test('keeps the order of polygons when their array is reordered', () => {
+  const bluePolygon = { ...POLYGON, id: 'b', fillColor: 'blue' };
+  render(<OverlayLayers polygons={[bluePolygon, POLYGON]} />);
+  const initialProps = getProps('Polygon');
+  screen.rerender(<OverlayLayers polygons={[POLYGON, bluePolygon]} />);
+  expect(getProps('Polygon')).toEqual(initialProps);
+});
+
+test.each([
+  ['ios', 2],
+  ['android', 6],
+])('a 2 pt circle outline at 3x on %s has strokeWidth %d', (os, expected) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+  const circle = { id: 'a', center: COORDINATES[0], strokeWidth: 2 };
+  render(<OverlayLayers circles={[circle]} />);
+  expect(getProps('Circle')[0].strokeWidth).toBe(expected);
 });
 
 test('outlines a raised polygon with a closed line', () => {

@@ -33,6 +33,8 @@ export const MarkerOverlay = memo(function MarkerOverlay({
       tracksViewChanges={isTrackingView}
     >
       <View
+        // View flattening would make the label a second child of the marker.
+        collapsable={false}
         style={[
           styles.marker,
           hasLabel && styles.labelledMarker,

@@ -1,6 +1,8 @@
 // Draws polygons, circles, polylines and markers. Each is memoised, so only an
 // overlay whose object changed is rendered again.
+import { sort } from 'd3-array';
 import { memo, type ReactElement } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 
 import type {
@@ -55,13 +57,15 @@ const CircleOverlay = memo(function CircleOverlay({
 }: {
   circle: MapCircle;
 }) {
+  // On Android, only a circle takes its strokeWidth in pixels.
+  const strokeScale = Platform.OS === 'android' ? PixelRatio.get() : 1;
   return (
     <Circle
       center={convertToLatLng(circle.center)}
       radius={circle.radiusM}
       fillColor={circle.fillColor}
       strokeColor={circle.strokeColor}
-      strokeWidth={circle.strokeWidth}
+      strokeWidth={circle.strokeWidth * strokeScale}
       zIndex={Z_INDEX.circle}
     />
   );
@@ -86,14 +90,17 @@ const PolylineOverlay = memo(function PolylineOverlay({
 });
 
 export const OverlayLayers = memo(function OverlayLayers({
-  polygons,
+  polygons = [],
   circles,
   polylines,
   markers,
 }: MapOverlays): ReactElement {
+  // React Native reorders views by removing and inserting them. A polygon then
+  // loses its path on iOS, and returns to its initial colour on Android.
+  const sortedPolygons = sort(polygons, polygon => polygon.id);
   return (
     <>
-      {polygons?.map(polygon => (
+      {sortedPolygons.map(polygon => (
         <PolygonOverlay key={polygon.id} polygon={polygon} />
       ))}
       {circles?.map(circle => (
