@@ -1,18 +1,37 @@
 // Creates the services once, and registers the two ways in which the system
 // runs the app: the root component and the recording service's headless task.
 import type { ReactElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { Appearance, AppRegistry } from 'react-native';
 
 import { App } from '../App';
 import { name as applicationName } from '../app.json';
 import type { Platform } from './platform/Platform';
 import { createServices } from './services/createServices';
+import type { SettingsStore, ThemePreference } from './stores/settingsStore';
 
 /** Equal to TASK_KEY in HeadlessTask.kt. */
 const HEADLESS_TASK_KEY = 'WavetrailRecording';
 
+/** It needs no activity: Android keeps the night mode for the next one. */
+function setNativeColorScheme(preference: ThemePreference): void {
+  Appearance.setColorScheme(
+    preference === 'system' ? 'unspecified' : preference
+  );
+}
+
+/** Makes native dialogs and controls follow `themePreference`. */
+function synchronizeNativeTheme(settingsStore: SettingsStore): void {
+  setNativeColorScheme(settingsStore.getState().themePreference);
+  settingsStore.subscribe(({ themePreference }, previousSettings) => {
+    if (themePreference !== previousSettings.themePreference) {
+      setNativeColorScheme(themePreference);
+    }
+  });
+}
+
 export function registerApplication(platform: Platform): void {
   const services = createServices(platform);
+  synchronizeNativeTheme(services.settingsStore);
   // App awaits startServices too, and shows a failure.
   services.startServices().catch(() => undefined);
 

@@ -9,7 +9,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { Appearance, AppRegistry } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import { createSettingsStore } from '../../../stores/settingsStore';
@@ -48,6 +48,9 @@ const registerComponent = jest
 const registerHeadlessTask = jest
   .spyOn(AppRegistry, 'registerHeadlessTask')
   .mockImplementation();
+const setColorScheme = jest
+  .spyOn(Appearance, 'setColorScheme')
+  .mockImplementation();
 
 /** Emits one fix a second while moving north at 22 m/s. */
 async function emitPositions(durationSec) {
@@ -85,6 +88,11 @@ function emitMapReady() {
   emitLayouts();
   emitLayouts();
   fireEvent(screen.getByTestId('map-view'), 'mapReady');
+}
+
+function getRegisteredSettingsStore() {
+  const [, getRoot] = registerComponent.mock.lastCall;
+  return getRoot()().props.services.settingsStore;
 }
 
 function startHeadlessTask() {
@@ -151,4 +159,28 @@ test('the headless task stops the service if start-up fails', async () => {
   });
   await startHeadlessTask();
   expect(NativeService.stopService).toHaveBeenCalled();
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])(
+  'the stored %s theme sets the native scheme to %s',
+  (themePreference, expected) => {
+    createSettingsStore(createKeyValueStore()).setState({ themePreference });
+    registerApplication(createNativePlatform());
+    expect(setColorScheme.mock.calls).toEqual([[expected]]);
+  }
+);
+
+test('a theme change sets the native scheme', () => {
+  registerApplication(createNativePlatform());
+  getRegisteredSettingsStore().setState({ themePreference: 'light' });
+  expect(setColorScheme).toHaveBeenLastCalledWith('light');
+});
+
+test('a change of another setting does not set the native scheme again', () => {
+  registerApplication(createNativePlatform());
+  getRegisteredSettingsStore().setState({ distanceUnit: 'imperial' });
+  expect(setColorScheme).toHaveBeenCalledTimes(1);
 });
