@@ -3,12 +3,11 @@
 import {
   FINEST_ZOOM_LEVEL,
   getGridCellKey,
-  METRICS,
   SIGNAL_TYPES,
   type GridCell,
 } from '@wavetrail/shared';
 
-import { buildReadingAggregation } from './heatSamples';
+import { buildReadingAggregation, VALUE_COLUMNS } from './heatSamples';
 import type { Transaction } from './transaction';
 
 /** Lets SQLite use the primary key, whose first column is signalType. */
@@ -49,7 +48,7 @@ export async function addToHeatAggregates(
   );
   await transaction.execute(
     `INSERT INTO heatIncrements
-     ${buildReadingAggregation(FINEST_ZOOM_LEVEL, METRICS, 'readingKey >= ?')}`,
+     ${buildReadingAggregation(FINEST_ZOOM_LEVEL, VALUE_COLUMNS, 'readingKey >= ?')}`,
     [firstReadingKey]
   );
   for (let zoomLevel = FINEST_ZOOM_LEVEL - 1; zoomLevel >= 0; zoomLevel -= 1) {
@@ -117,7 +116,7 @@ export async function rebuildHeatAggregates(
   await deleteAggregates(transaction, FINEST_ZOOM_LEVEL, finestCells);
   await transaction.execute(
     `INSERT INTO heatAggregates
-     ${buildReadingAggregation(FINEST_ZOOM_LEVEL, METRICS, IN_GRID_CELLS)}`,
+     ${buildReadingAggregation(FINEST_ZOOM_LEVEL, VALUE_COLUMNS, IN_GRID_CELLS)}`,
     [JSON.stringify(finestCells)]
   );
   const childCondition = `${ANY_SIGNAL_TYPE} AND ${IN_GRID_CELLS}`;

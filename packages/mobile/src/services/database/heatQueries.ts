@@ -13,73 +13,64 @@ import {
   type HeatAggregate,
   type HeatCell,
   type HeatResult,
+  type NetworkType,
 } from '@wavetrail/shared';
 import { range as createSequence } from 'd3-array';
 
 import type { HeatFilter, HeatQuery } from '../../models/heatQuery';
 import type { SqlConnection, SqlValue } from '../../platform/Storage';
-import { buildReadingAggregation } from './heatSamples';
+import { buildReadingAggregation, getValueColumn } from './heatSamples';
 import { JSON_LIST } from './sql';
+
+const FILTER_COLUMNS = ['carrier', 'networkType', 'daylightPeriod'] as const;
 
 interface SqlFragment {
   sql: string;
   parameters: SqlValue[];
 }
 
-/** Returns the FROM and WHERE clauses for the aggregates in `gridRange`. */
-function buildRangeSource(
+/** Returns a condition on heatAggregates, or for a period on readings. */
+function buildRangeCondition(
   { metric, startTimeMs }: HeatFilter,
   zoomLevel: number,
   { minRow, maxRow, minColumn, maxColumn }: GridRange
 ): SqlFragment {
   const { signalType } = METRIC_DEFINITIONS[metric];
-  const primaryMetric = getPrimaryMetric(signalType);
   if (startTimeMs === null) {
     // A list of rows makes SQLite seek the column range in each one.
     const rowList = JSON.stringify(createSequence(minRow, maxRow + 1));
+    const metrics = [metric, getPrimaryMetric(signalType)];
     return {
-      sql: `FROM heatAggregates
-        WHERE signalType = ? AND zoomLevel = ? AND gridRow IN ${JSON_LIST}
-          AND gridColumn BETWEEN ? AND ? AND metric IN (?, ?)`,
+      sql: `signalType = ? AND zoomLevel = ? AND gridRow IN ${JSON_LIST}
+        AND gridColumn BETWEEN ? AND ? AND metric IN (?, ?)`,
       parameters: [
         signalType,
         zoomLevel,
         rowList,
         minColumn,
         maxColumn,
-        metric,
-        primaryMetric,
+        ...metrics,
       ],
     };
   }
   const shift = FINEST_ZOOM_LEVEL - zoomLevel;
-  const aggregation = buildReadingAggregation(
-    zoomLevel,
-    [...new Set([metric, primaryMetric])],
-    `type = ? AND t >= ? AND gridRow >> ${shift} BETWEEN ? AND ?
-      AND gridColumn >> ${shift} BETWEEN ? AND ?`
-  );
   return {
-    sql: `FROM (${aggregation}) WHERE TRUE`,
+    sql: `type = ? AND t >= ? AND gridRow >> ${shift} BETWEEN ? AND ?
+      AND gridColumn >> ${shift} BETWEEN ? AND ?`,
     parameters: [signalType, startTimeMs, minRow, maxRow, minColumn, maxColumn],
   };
 }
 
-function buildFilteredSource(
+function buildCondition(
   filter: HeatFilter,
   zoomLevel: number,
   gridRange: GridRange
 ): SqlFragment {
-  const source = buildRangeSource(filter, zoomLevel, gridRange);
-  const columns = (
-    ['carrier', 'networkType', 'daylightPeriod'] as const
-  ).filter(column => filter[column] !== null);
+  const { sql, parameters } = buildRangeCondition(filter, zoomLevel, gridRange);
+  const columns = FILTER_COLUMNS.filter(column => filter[column] !== null);
   return {
-    sql: [source.sql, ...columns.map(column => `${column} = ?`)].join(' AND '),
-    parameters: [
-      ...source.parameters,
-      ...columns.map(column => filter[column]),
-    ],
+    sql: [sql, ...columns.map(column => `${column} = ?`)].join(' AND '),
+    parameters: [...parameters, ...columns.map(column => filter[column])],
   };
 }
 
@@ -89,18 +80,52 @@ async function countStoredCells(
   query: HeatQuery,
   zoomLevel: number
 ): Promise<number> {
+  const shift = FINEST_ZOOM_LEVEL - zoomLevel;
+  const gridCells =
+    query.startTimeMs === null
+      ? 'gridRow, gridColumn FROM heatAggregates'
+      : `gridRow >> ${shift}, gridColumn >> ${shift} FROM readings`;
   let total = 0;
   for (const gridRange of getGridRanges(query.bounds, zoomLevel)) {
-    const source = buildFilteredSource(query, zoomLevel, gridRange);
+    const condition = buildCondition(query, zoomLevel, gridRange);
     const [{ cellCount }] = await connection.execute<{ cellCount: number }>(
       `SELECT count(*) AS cellCount FROM (
-         SELECT DISTINCT gridRow, gridColumn ${source.sql} LIMIT ?
+         SELECT DISTINCT ${gridCells} WHERE ${condition.sql} LIMIT ?
        )`,
-      [...source.parameters, MAX_HEAT_CELL_COUNT + 1]
+      [...condition.parameters, MAX_HEAT_CELL_COUNT + 1]
     );
     total += cellCount;
   }
   return total;
+}
+
+/** The json_array of queryHeatCells. A key that does not apply is ''. */
+type AggregateValues = [
+  row: number,
+  column: number,
+  carrier: string,
+  networkType: NetworkType | '',
+  sum: number | null,
+  count: number | null,
+  min: number | null,
+  max: number | null,
+  sampleCount: number,
+  lastMeasuredAt: number | null,
+];
+
+function parseAggregate(values: AggregateValues): HeatAggregate {
+  return {
+    row: values[0],
+    column: values[1],
+    carrier: values[2] || null,
+    networkType: values[3] || null,
+    sum: values[4] ?? 0,
+    count: values[5] ?? 0,
+    min: values[6],
+    max: values[7],
+    sampleCount: values[8],
+    lastMeasuredAt: values[9],
+  };
 }
 
 export async function queryHeatCells(
@@ -109,33 +134,35 @@ export async function queryHeatCells(
   zoomLevel: number,
   gridRange: GridRange
 ): Promise<HeatCell[]> {
-  const source = buildFilteredSource(filter, zoomLevel, gridRange);
+  const condition = buildCondition(filter, zoomLevel, gridRange);
+  const valueColumns = new Set([
+    getValueColumn(filter.metric),
+    'value',
+  ] as const);
+  const source =
+    filter.startTimeMs === null
+      ? `heatAggregates WHERE ${condition.sql}`
+      : `(${buildReadingAggregation(zoomLevel, [...valueColumns], condition.sql)})`;
   // One JSON value crosses the native boundary faster than thousands of rows.
   const [{ aggregatesJson }] = await connection.execute<{
     aggregatesJson: string;
   }>(
-    `SELECT json_group_array(json_object(
-       'row', gridRow, 'column', gridColumn,
-       'carrier', nullif(carrier, ''), 'networkType', nullif(networkType, ''),
-       'sum', valueSum, 'count', coalesce(valueCount, 0),
-       'min', minValue, 'max', maxValue,
-       'sampleCount', sampleCount, 'lastMeasuredAt', lastMeasuredAt
-     )) AS aggregatesJson
+    `SELECT '[' || coalesce(group_concat(aggregate), '') || ']' AS aggregatesJson
      FROM (
-       SELECT gridRow, gridColumn, carrier, networkType,
-         total(valueSum) FILTER (WHERE metric = ?1) AS valueSum,
-         sum(valueCount) FILTER (WHERE metric = ?1) AS valueCount,
-         min(minValue) FILTER (WHERE metric = ?1) AS minValue,
-         max(maxValue) FILTER (WHERE metric = ?1) AS maxValue,
-         max(sampleCount) AS sampleCount,
-         max(lastMeasuredAt) AS lastMeasuredAt
-       ${source.sql}
+       SELECT json_array(
+         gridRow, gridColumn, carrier, networkType,
+         sum(valueSum) FILTER (WHERE metric = ?1),
+         sum(valueCount) FILTER (WHERE metric = ?1),
+         min(minValue) FILTER (WHERE metric = ?1),
+         max(maxValue) FILTER (WHERE metric = ?1),
+         max(sampleCount), max(lastMeasuredAt)
+       ) AS aggregate
+       FROM ${source}
        GROUP BY gridRow, gridColumn, carrier, networkType
      )`,
-    [filter.metric, ...source.parameters]
+    [filter.metric, ...condition.parameters]
   );
-  const aggregates: HeatAggregate[] = JSON.parse(aggregatesJson);
-  return buildHeatCells(aggregates);
+  return buildHeatCells(JSON.parse(aggregatesJson).map(parseAggregate));
 }
 
 async function queryFilterValues(

@@ -1,69 +1,75 @@
 // The one definition of what readings contribute to the heatmap.
-import {
-  FINEST_ZOOM_LEVEL,
-  METRIC_DEFINITIONS,
-  type Metric,
-} from '@wavetrail/shared';
+import { FINEST_ZOOM_LEVEL, type Metric } from '@wavetrail/shared';
 
 import { USABLE_READING_STATUSES } from '../../models/reading';
 
 const IS_USABLE = `readingStatus IN ('${USABLE_READING_STATUSES.join("','")}')`;
 
-/** Returns SQL for a reading's value of the metric that `metricSql` names. */
-export function buildMetricValue(metricSql: string): string {
-  return `CASE ${metricSql}
-    WHEN 'rsrp' THEN rsrp
-    WHEN 'rsrq' THEN rsrq
-    WHEN 'rssi' THEN rssi
-    WHEN 'sinr' THEN sinr
-    ELSE value
-  END`;
+/** `value` holds the primary metric of the reading's signal type. */
+export const VALUE_COLUMNS = ['value', 'rsrp', 'rsrq', 'rssi', 'sinr'] as const;
+
+type ValueColumn = (typeof VALUE_COLUMNS)[number];
+
+/** Returns the column of the readings table that holds `metric`. */
+export function getValueColumn(metric: Metric): ValueColumn {
+  return VALUE_COLUMNS.find(column => column === metric) ?? 'value';
+}
+
+function buildColumnTotals(column: ValueColumn): string {
+  return `total(${column}) AS ${column}Sum, count(${column}) AS ${column}Count,
+    min(${column}) AS ${column}Min, max(${column}) AS ${column}Max,
+    max(t) FILTER (WHERE ${column} IS NOT NULL) AS ${column}MeasuredAt`;
+}
+
+/**
+ * Every cellular reading is a sample of `signalStrength`, even when it is stale
+ * or had no service, so that metric's sampleCount is the base of all shares.
+ */
+function buildMetricRows(column: ValueColumn, zoomLevel: number): string {
+  const isSignalStrength = column === 'value' ? "type = 'cellular'" : 'FALSE';
+  const otherMetric = column === 'value' ? 'type' : `'${column}'`;
+  return `
+    SELECT
+      type AS signalType, ${zoomLevel} AS zoomLevel, gridRow, gridColumn,
+      coalesce(carrier, '') AS carrier,
+      coalesce(networkType, '') AS networkType,
+      coalesce(daylightPeriod, '') AS daylightPeriod,
+      iif(${isSignalStrength}, 'signalStrength', ${otherMetric}) AS metric,
+      ${column}Sum AS valueSum, ${column}Count AS valueCount,
+      ${column}Min AS minValue, ${column}Max AS maxValue,
+      iif(${isSignalStrength}, readingCount, ${column}Count) AS sampleCount,
+      iif(${isSignalStrength}, measuredAt, ${column}MeasuredAt) AS lastMeasuredAt
+    FROM totals WHERE ${column}Count > 0 OR ${isSignalStrength}`;
 }
 
 /**
  * Returns a SELECT with the columns of heatAggregates, computed at `zoomLevel`
- * from the readings that match `condition`.
- *
- * Every cellular reading is a sample of `signalStrength`, even when it is stale
- * or had no service, so that metric's sampleCount is the base of all shares.
+ * from `columns` of the readings that match `condition`.
  */
 export function buildReadingAggregation(
   zoomLevel: number,
-  metrics: readonly Metric[],
+  columns: readonly ValueColumn[],
   condition: string
 ): string {
   const shift = FINEST_ZOOM_LEVEL - zoomLevel;
-  const metricRows = metrics.map(
-    metric => `('${metric}', '${METRIC_DEFINITIONS[metric].signalType}')`
+  const usableValues = columns.map(
+    column => `iif(${IS_USABLE}, ${column}, NULL) AS ${column}`
   );
   return `
     WITH
-      metrics (metric, signalType) AS (VALUES ${metricRows.join(',')}),
       samples AS (
         SELECT
-          signalType,
-          gridRow >> ${shift} AS gridRow,
-          gridColumn >> ${shift} AS gridColumn,
-          coalesce(carrier, '') AS carrier,
-          coalesce(networkType, '') AS networkType,
-          coalesce(daylightPeriod, '') AS daylightPeriod,
-          metric,
-          CASE WHEN ${IS_USABLE} THEN ${buildMetricValue('metric')} END
-            AS metricValue,
-          CASE WHEN ${IS_USABLE} THEN t END AS measuredAt
-        FROM readings CROSS JOIN metrics ON signalType = type
-        WHERE ${condition}
+          gridRow >> ${shift} AS gridRow, gridColumn >> ${shift} AS gridColumn,
+          type, carrier, networkType, daylightPeriod,
+          iif(${IS_USABLE}, t, NULL) AS t, ${usableValues.join(',')}
+        FROM readings WHERE ${condition}
+      ),
+      totals AS (
+        SELECT gridRow, gridColumn, type, carrier, networkType, daylightPeriod,
+          count(*) AS readingCount, max(t) AS measuredAt,
+          ${columns.map(buildColumnTotals).join(',')}
+        FROM samples
+        GROUP BY gridRow, gridColumn, type, carrier, networkType, daylightPeriod
       )
-    SELECT
-      signalType, ${zoomLevel} AS zoomLevel, gridRow, gridColumn,
-      carrier, networkType, daylightPeriod, metric,
-      total(metricValue) AS valueSum,
-      count(metricValue) AS valueCount,
-      min(metricValue) AS minValue,
-      max(metricValue) AS maxValue,
-      count(*) AS sampleCount,
-      max(measuredAt) AS lastMeasuredAt
-    FROM samples
-    WHERE metricValue IS NOT NULL OR metric = 'signalStrength'
-    GROUP BY gridRow, gridColumn, carrier, networkType, daylightPeriod, metric`;
+    ${columns.map(column => buildMetricRows(column, zoomLevel)).join(' UNION ALL ')}`;
 }

@@ -4,7 +4,7 @@ import type { Metric } from '@wavetrail/shared';
 import type { Reading } from '../../models/reading';
 import type { SurveyPoint, TransmitterSummary } from '../../models/series';
 import type { SqlConnection } from '../../platform/Storage';
-import { buildMetricValue } from './heatSamples';
+import { getValueColumn } from './heatSamples';
 import {
   parseSelectedReading,
   READING_SELECTION,
@@ -43,7 +43,7 @@ export async function querySeriesPage(
            SELECT radioDetails.rssi FROM radioDetails
            WHERE radioDetails.readingKey = page.readingKey AND transmitterId = ?1
          )
-         ELSE ${buildMetricValue('?2')}
+         ELSE ${getValueColumn(metric)}
        END
      ) ORDER BY t, readingKey) AS pageJson
      FROM (
@@ -54,7 +54,6 @@ export async function querySeriesPage(
      ) AS page`,
     [
       transmitterId,
-      metric,
       surveyId,
       previous?.t ?? Number.MIN_SAFE_INTEGER,
       previous?.readingKey ?? 0,

@@ -86,7 +86,8 @@ export const SURVEY_SCHEMA: string[] = [
   )`,
 
   // The key keeps one cell's rows adjacent. A key column that does not apply
-  // to the signal type is ''.
+  // to the signal type is ''. NUMERIC keeps whole values as integers, which
+  // SQLite writes to JSON much faster than floats.
   `CREATE TABLE heatAggregates (
     signalType TEXT NOT NULL,
     zoomLevel INTEGER NOT NULL,
@@ -96,10 +97,10 @@ export const SURVEY_SCHEMA: string[] = [
     networkType TEXT NOT NULL,
     daylightPeriod TEXT NOT NULL,
     metric TEXT NOT NULL,
-    valueSum REAL NOT NULL,
+    valueSum NUMERIC NOT NULL,
     valueCount INTEGER NOT NULL,
-    minValue REAL,
-    maxValue REAL,
+    minValue NUMERIC,
+    maxValue NUMERIC,
     sampleCount INTEGER NOT NULL,
     lastMeasuredAt INTEGER,
     PRIMARY KEY (
