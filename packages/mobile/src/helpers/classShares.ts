@@ -1,7 +1,12 @@
 // The share of a set of items that falls in each class.
 import { NETWORK_TYPES, type NetworkType } from '@wavetrail/shared';
+import { bisectLeft } from 'd3-array';
 
-import { NETWORK_TYPE_CLASSES, type ValueClass } from './valueClasses';
+import {
+  NETWORK_TYPE_CLASSES,
+  type ValueClass,
+  type ValueScale,
+} from './valueClasses';
 
 export interface ClassShare {
   valueClass: ValueClass;
@@ -30,6 +35,23 @@ export function getClassShares<Item>(
       share: (weights.get(valueClass) ?? 0) / totalWeight,
     }))
     .filter(({ share }) => share > 0);
+}
+
+/** Returns the shares of `sortedValues`, with the highest class first. */
+export function getValueShares(
+  { breaks, classes }: ValueScale,
+  sortedValues: number[]
+): ClassShare[] {
+  const indexes = [-Infinity, ...breaks, Infinity].map(limit =>
+    bisectLeft(sortedValues, limit)
+  );
+  return classes
+    .map((valueClass, index) => ({
+      valueClass,
+      share: (indexes[index + 1] - indexes[index]) / sortedValues.length,
+    }))
+    .filter(({ share }) => share > 0)
+    .reverse();
 }
 
 export function getNetworkTypeShares<

@@ -1,20 +1,23 @@
 // Statistics of light along a route or over a room's spots.
 import { bisectRight, extent, sort, sum, ticks } from 'd3-array';
 
-import { hasUsableValue, type SurveyPoint } from '../models/series';
-import type { PointMeasurement } from '../models/survey';
 import {
-  getWeightedMean,
-  getWeightedMedian,
-  type WeightedValue,
-} from './statistics';
+  hasUsableValue,
+  type SeriesPoint,
+  type SurveyPoint,
+} from '../models/series';
+import type { PointMeasurement } from '../models/survey';
+import { getWeightedMedian, type WeightedValue } from './statistics';
 
 const MIN_UNIFORMITY_SAMPLE_COUNT = 3;
 const LOGARITHMIC_BREAKS_LUX = [
   1, 3, 10, 30, 100, 300, 1000, 3000, 10_000, 30_000,
 ];
 
-interface LightSample extends WeightedValue {
+/** Usable light values, with the total weight of each distinct one. */
+interface LightSamples {
+  weightsByLux: Map<number, number>;
+  sampleCount: number;
   isSaturated: boolean;
 }
 
@@ -50,78 +53,89 @@ function findWithheldReason(
 }
 
 /** Logarithmic bins for a wide range, such as a street; linear for a room. */
-function buildHistogram(
-  samples: LightSample[],
-  minLux: number,
-  maxLux: number
-): IlluminanceSummary['histogram'] {
-  const logarithmicBreaks = LOGARITHMIC_BREAKS_LUX.filter(
+function getHistogramBreaks(minLux: number, maxLux: number): number[] {
+  const breaks = LOGARITHMIC_BREAKS_LUX.filter(
     lux => lux > minLux && lux <= maxLux
   );
-  const breaks =
-    logarithmicBreaks.length >= 3
-      ? logarithmicBreaks
-      : ticks(0, Math.max(maxLux, 1), 6).slice(1);
-  const totalWeight = sum(samples, sample => sample.weight);
-  const shares = new Array<number>(breaks.length + 1).fill(0);
-  for (const { value, weight } of samples) {
-    shares[bisectRight(breaks, value)] += weight / totalWeight;
-  }
-  return { breaks, shares };
+  return breaks.length >= 3
+    ? breaks
+    : ticks(0, Math.max(maxLux, 1), 6).slice(1);
 }
 
-function summarizeSamples(samples: LightSample[]): IlluminanceSummary | null {
-  const [minLux, maxLux] = extent(samples, sample => sample.value);
-  if (minLux === undefined) {
+function collectSamples<
+  Point extends Pick<SeriesPoint, 't' | 'value' | 'readingStatus'>,
+>(points: Point[], getWeight: (point: Point) => number): LightSamples {
+  const samples: LightSamples = {
+    weightsByLux: new Map(),
+    sampleCount: 0,
+    isSaturated: false,
+  };
+  for (const point of points) {
+    if (hasUsableValue(point)) {
+      const weight = samples.weightsByLux.get(point.value) ?? 0;
+      samples.weightsByLux.set(point.value, weight + getWeight(point));
+      samples.sampleCount += 1;
+      samples.isSaturated ||= point.readingStatus === 'saturated';
+    }
+  }
+  return samples;
+}
+
+/** Weights by distance, or equally if the phone never moved. */
+export function collectRouteSamples(points: SurveyPoint[]): LightSamples {
+  const hasMoved = points.some(
+    point => point.distanceM > 0 && hasUsableValue(point)
+  );
+  return collectSamples(points, point => (hasMoved ? point.distanceM : 1));
+}
+
+export function collectPointSamples(
+  pointMeasurements: PointMeasurement[]
+): LightSamples {
+  return collectSamples(
+    pointMeasurements.map(({ measurement }) => measurement),
+    () => 1
+  );
+}
+
+export function summarizeIlluminance({
+  weightsByLux,
+  sampleCount,
+  isSaturated,
+}: LightSamples): IlluminanceSummary | null {
+  if (sampleCount === 0) {
     return null;
   }
-  const meanLux = getWeightedMean(samples);
-  const isSaturated = samples.some(sample => sample.isSaturated);
-  const withheldReason = findWithheldReason(
-    samples.length,
-    meanLux,
-    isSaturated
-  );
+  const levels = Float64Array.from(weightsByLux.keys()).sort();
+  const [minLux, maxLux] = [levels[0], levels[levels.length - 1]];
+  const breaks = getHistogramBreaks(minLux, maxLux);
+  const binWeights = new Array<number>(breaks.length + 1).fill(0);
+  const weightedLevels: WeightedValue[] = [];
+  let weightedSum = 0;
+  for (const value of levels) {
+    const weight = weightsByLux.get(value) ?? 0;
+    if (weight > 0) {
+      weightedLevels.push({ value, weight });
+      binWeights[bisectRight(breaks, value)] += weight;
+      weightedSum += value * weight;
+    }
+  }
+  const totalWeight = sum(binWeights);
+  const meanLux = weightedSum / totalWeight;
+  const withheldReason = findWithheldReason(sampleCount, meanLux, isSaturated);
   return {
     meanLux,
-    medianLux: getWeightedMedian(samples),
+    medianLux: getWeightedMedian(weightedLevels),
     minLux,
     maxLux,
     isSaturated,
     uniformity: withheldReason ? null : minLux / meanLux,
     withheldReason,
-    histogram: buildHistogram(samples, minLux, maxLux),
+    histogram: {
+      breaks,
+      shares: binWeights.map(weight => weight / totalWeight),
+    },
   };
-}
-
-/** Weights by distance, or equally if the phone never moved. */
-export function summarizeRoute(
-  points: SurveyPoint[]
-): IlluminanceSummary | null {
-  const usablePoints = points.filter(hasUsableValue);
-  const hasMoved = usablePoints.some(point => point.distanceM > 0);
-  return summarizeSamples(
-    usablePoints.map(({ value, distanceM, readingStatus }) => ({
-      value,
-      weight: hasMoved ? distanceM : 1,
-      isSaturated: readingStatus === 'saturated',
-    }))
-  );
-}
-
-export function summarizePointMeasurements(
-  pointMeasurements: PointMeasurement[]
-): IlluminanceSummary | null {
-  return summarizeSamples(
-    pointMeasurements
-      .map(({ measurement }) => measurement)
-      .filter(hasUsableValue)
-      .map(({ value, readingStatus }) => ({
-        value,
-        weight: 1,
-        isSaturated: readingStatus === 'saturated',
-      }))
-  );
 }
 
 /** A continuous part of a route, shown as a "stretch". */

@@ -36,29 +36,18 @@ export interface WeightedValue {
   weight: number;
 }
 
-/** The total weight of `samples` must be positive. */
-export function getWeightedMean(samples: WeightedValue[]): number {
-  return (
-    sum(samples, ({ value, weight }) => value * weight) /
-    sum(samples, ({ weight }) => weight)
-  );
-}
-
-/** Equals the ordinary median when all weights are equal. */
-export function getWeightedMedian(samples: WeightedValue[]): number {
-  const weightsByValue = new Map<number, number>();
-  for (const { value, weight } of samples) {
-    if (weight > 0) {
-      weightsByValue.set(value, (weightsByValue.get(value) ?? 0) + weight);
-    }
-  }
-  const values = Float64Array.from(weightsByValue.keys()).sort();
-  let remainingWeight = sum(weightsByValue.values()) / 2;
-  const index = values.findIndex(value => {
-    remainingWeight -= weightsByValue.get(value) ?? 0;
+/**
+ * `sortedSamples` ascend by value and have positive weights. The result equals
+ * the ordinary median when all weights are equal.
+ */
+export function getWeightedMedian(sortedSamples: WeightedValue[]): number {
+  let remainingWeight = sum(sortedSamples, sample => sample.weight) / 2;
+  const index = sortedSamples.findIndex(({ weight }) => {
+    remainingWeight -= weight;
     return remainingWeight <= 0;
   });
+  const { value } = sortedSamples[index];
   return remainingWeight === 0
-    ? (values[index] + values[index + 1]) / 2
-    : values[index];
+    ? (value + sortedSamples[index + 1].value) / 2
+    : value;
 }

@@ -4,7 +4,10 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
-import { summarizePointMeasurements } from '../../helpers/illuminance';
+import {
+  collectPointSamples,
+  summarizeIlluminance,
+} from '../../helpers/illuminance';
 import {
   assessTarget,
   DEFAULT_ROOM_TARGET,
@@ -34,7 +37,7 @@ export function RoomLightSection({
     roomTargets.find(entry => entry.roomName === roomName)?.target ??
     DEFAULT_ROOM_TARGET;
   const { pointMeasurements, scale } = listProps;
-  const summary = summarizePointMeasurements(pointMeasurements);
+  const summary = summarizeIlluminance(collectPointSamples(pointMeasurements));
   const assessment = summary && assessTarget(summary, target);
 
   function saveTarget(selectedTarget: LightTarget): void {

@@ -2,16 +2,23 @@ import { createPointMeasurement } from '../../../test/factories';
 import { createPoints } from '../../../test/seriesFactories';
 import {
   findDarkSegments,
-  summarizePointMeasurements,
-  summarizeRoute,
+  collectPointSamples,
+  collectRouteSamples,
+  summarizeIlluminance,
 } from '../illuminance';
+
+function summarizeRoute(points) {
+  return summarizeIlluminance(collectRouteSamples(points));
+}
 
 test('spots of 400, 500 and 600 lx have mean 500 and U0 0.8', () => {
   const pointMeasurements = [400, 500, 600].map(value =>
     createPointMeasurement({ value })
   );
 
-  expect(summarizePointMeasurements(pointMeasurements)).toMatchObject({
+  expect(
+    summarizeIlluminance(collectPointSamples(pointMeasurements))
+  ).toMatchObject({
     meanLux: 500,
     medianLux: 500,
     minLux: 400,

@@ -1,6 +1,6 @@
 import { createPoints } from '../../../test/seriesFactories';
 import { createCustomTargetSchema } from '../customLightTarget';
-import { summarizeRoute } from '../illuminance';
+import { collectRouteSamples, summarizeIlluminance } from '../illuminance';
 import {
   assessTarget,
   DEFAULT_ROOM_TARGET,
@@ -8,7 +8,8 @@ import {
 } from '../lightTargets';
 
 function assessLevels(entries, target = DEFAULT_ROOM_TARGET) {
-  return assessTarget(summarizeRoute(createPoints(entries)), target);
+  const samples = collectRouteSamples(createPoints(entries));
+  return assessTarget(summarizeIlluminance(samples), target);
 }
 
 test.each([

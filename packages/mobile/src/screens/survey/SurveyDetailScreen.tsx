@@ -1,6 +1,6 @@
 // Survey Detail: a saved survey's path, replay, statistics and actions.
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { getPrimaryMetric, type Metric } from '@wavetrail/shared';
+import type { Metric } from '@wavetrail/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { QueryFallback } from '../../components/common/QueryFallback';

@@ -24,7 +24,7 @@ import {
 } from '../database/surveySeries';
 import { analyzeSurvey, type SurveyAnalysis } from './analyzeSurvey';
 
-const PAGE_SIZE = 3000;
+const PAGE_SIZE = 2000;
 /** Faster than any train. A longer jump between readings was not travelled. */
 const MAX_SPEED_MPS = 150;
 

@@ -10,7 +10,7 @@ import {
 import { sum } from 'd3-array';
 
 import {
-  getClassShares,
+  getValueShares,
   getNetworkTypeShares,
   type ClassShare,
 } from '../../helpers/classShares';
@@ -30,11 +30,7 @@ import {
   type PathSection,
 } from '../../helpers/pathSections';
 import { getDistribution, type Distribution } from '../../helpers/statistics';
-import {
-  getValueClass,
-  getValueScale,
-  type ValueScale,
-} from '../../helpers/valueClasses';
+import { getValueScale, type ValueScale } from '../../helpers/valueClasses';
 import {
   hasUsableValue,
   type ChartPoint,
@@ -61,6 +57,11 @@ export interface SurveyAnalysis {
   routeIlluminance: IlluminanceSummary | null;
 }
 
+async function runStep<Result>(step: () => Result): Promise<Result> {
+  await yieldToEventLoop();
+  return step();
+}
+
 export async function analyzeSurvey(
   points: SurveyPoint[],
   metric: Metric
@@ -70,42 +71,45 @@ export async function analyzeSurvey(
     ? getDaylightPeriod(middlePoint.t, middlePoint)
     : null;
   const scale = getValueScale(metric, daylightPeriod);
-  const bounds = getPaddedBounds(points);
   const distanceM = sum(points, point => point.distanceM);
-  await yieldToEventLoop();
-
-  const chartPoints = downsampleChartPoints(points);
-  await yieldToEventLoop();
-
-  const pathSections = buildPathSections(points, scale);
-  await yieldToEventLoop();
-
-  const values = points.filter(hasUsableValue).map(point => point.value);
-  const distribution = getDistribution(values);
-  await yieldToEventLoop();
-
-  const classShares = getClassShares(
-    [...scale.classes].reverse(),
-    values,
-    value => getValueClass(scale, value)
+  const chartPoints = await runStep(() => downsampleChartPoints(points));
+  const pathSections = await runStep(() => buildPathSections(points, scale));
+  const values = await runStep(() =>
+    points.filter(hasUsableValue).map(point => point.value)
   );
-  await yieldToEventLoop();
+  const distribution = await runStep(() => getDistribution(values));
 
-  const cellularPoints =
-    METRIC_DEFINITIONS[metric].signalType === 'cellular' ? points : [];
-  return {
+  const isCellular = METRIC_DEFINITIONS[metric].signalType === 'cellular';
+  const cellularPoints = isCellular ? points : [];
+  const networkTypeShares = await runStep(() =>
+    getNetworkTypeShares(cellularPoints)
+  );
+  const servingCells = await runStep(() =>
+    summarizeServingCells(cellularPoints)
+  );
+
+  const lightSamples = await runStep(() =>
+    collectRouteSamples(metric === 'light' ? points : [])
+  );
+  const routeIlluminance = await runStep(() =>
+    summarizeIlluminance(lightSamples)
+  );
+
+  return runStep(() => ({
     metric,
     points,
     daylightPeriod,
     scale,
-    bounds,
     distanceM,
     chartPoints,
     pathSections,
     distribution,
-    classShares,
-    networkTypeShares: getNetworkTypeShares(cellularPoints),
-    servingCells: summarizeServingCells(cellularPoints),
-    routeIlluminance: metric === 'light' ? summarizeRoute(points) : null,
-  };
+    networkTypeShares,
+    servingCells,
+    routeIlluminance,
+    bounds: getPaddedBounds(
+      pathSections.flat().flatMap(run => run.coordinates)
+    ),
+    classShares: getValueShares(scale, distribution?.values ?? []),
+  }));
 }

@@ -46,6 +46,19 @@ test('a stale value stays out of the statistics', async () => {
   expect(distribution).toMatchObject({ mean: -95, min: -100, max: -90 });
 });
 
+test('a value on a break counts in the class above it', async () => {
+  const { classShares } = await analyzeReadings(
+    [-96, -95, -90, -86].map((value, index) =>
+      createCellularReading({ ...getFields(index), value })
+    )
+  );
+
+  expect(classShares).toMatchObject([
+    { valueClass: { label: 'Good' }, share: 0.75 },
+    { valueClass: { label: 'Fair' }, share: 0.25 },
+  ]);
+});
+
 test('a pause is a gap whose distance does not count', async () => {
   const { distanceM } = await analyzeReadings(
     [
