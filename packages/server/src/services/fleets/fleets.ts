@@ -51,13 +51,15 @@ export async function deleteFleetRows(
   fleetId: string
 ): Promise<void> {
   const statements = [
+    // An array is scanned in key order. IN visits the readings in hash order,
+    // which for a large fleet takes longer than the app's request timeout.
     `WITH links AS (
        DELETE FROM fleet_upload_readings
        WHERE upload_id IN (SELECT id FROM fleet_uploads WHERE fleet_id = $1)
        RETURNING reading_key
      )
      DELETE FROM fleet_readings
-     WHERE reading_key IN (SELECT reading_key FROM links)`,
+     WHERE reading_key = ANY(ARRAY(SELECT reading_key FROM links))`,
     'DELETE FROM fleet_heat_aggregates WHERE fleet_id = $1',
     'DELETE FROM fleet_uploads WHERE fleet_id = $1',
     'DELETE FROM fleets WHERE id = $1',
