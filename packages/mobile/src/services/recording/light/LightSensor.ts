@@ -57,11 +57,14 @@ export class LightSensor {
 
   private startSensors(): Unsubscribe {
     let isScreenOn = true;
+    let hasReportedWithScreenOff = false;
     const stopSensors = this.lightSource.startSensors({
       onIlluminance: lux => {
         const isSaturated = lux >= this.lightSource.maximumLux;
-        // A value with the display off shows that the sensor kept running.
-        const isConfirmed = this.state.isCurrent || !isScreenOn;
+        // With the display off, the sensor is known to run only between two
+        // values: a stopped one restarts before the screen-on event arrives.
+        const isConfirmed = this.state.isCurrent || hasReportedWithScreenOff;
+        hasReportedWithScreenOff = !isScreenOn;
         this.updateState(
           { lux, isSaturated, isCurrent: isScreenOn },
           isConfirmed
@@ -74,6 +77,7 @@ export class LightSensor {
       },
       onScreenChange: isOn => {
         isScreenOn = isOn;
+        hasReportedWithScreenOff = false;
         this.updateState({ isCurrent: this.state.isCurrent && isOn });
       },
     });

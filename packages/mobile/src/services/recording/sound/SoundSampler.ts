@@ -19,11 +19,8 @@ export class SoundSampler implements SignalSampler {
     private readonly offsetDb: number
   ) {
     this.stopSampling = stream.addListener(({ squareSum, sampleCount }) => {
-      // A call or a muted input delivers zeros, which would lower the level.
-      if (squareSum > 0) {
-        this.energy.squareSum += squareSum;
-        this.energy.sampleCount += sampleCount;
-      }
+      this.energy.squareSum += squareSum;
+      this.energy.sampleCount += sampleCount;
     });
   }
 

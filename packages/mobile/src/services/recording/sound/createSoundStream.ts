@@ -11,12 +11,24 @@ export interface SoundEnergy {
   sampleCount: number;
 }
 
+/**
+ * A call or a muted input delivers zeros, which would lower the level. They can
+ * start or end inside a chunk, so those at either end are not counted.
+ */
 function measureEnergy(samples: Float32Array): SoundEnergy {
+  let startIndex = 0;
+  let endIndex = samples.length;
+  while (startIndex < endIndex && samples[startIndex] === 0) {
+    startIndex += 1;
+  }
+  while (startIndex < endIndex && samples[endIndex - 1] === 0) {
+    endIndex -= 1;
+  }
   let squareSum = 0;
-  for (let index = 0; index < samples.length; index += 1) {
+  for (let index = startIndex; index < endIndex; index += 1) {
     squareSum += samples[index] * samples[index];
   }
-  return { squareSum, sampleCount: samples.length };
+  return { squareSum, sampleCount: endIndex - startIndex };
 }
 
 export function createSoundStream(

@@ -1,11 +1,17 @@
 import { advanceSeconds, simulateTravel } from '../../../../../test/movement';
-import { installFakeTimers, launchSurvey } from '../../../../../test/recording';
+import {
+  installFakeTimers,
+  launchRecording,
+  launchSurvey,
+} from '../../../../../test/recording';
 
 installFakeTimers();
 
 /** Returns just after the first sample, at the start of a 4 s interval. */
-async function launchLightSurvey(lux) {
-  const app = await launchSurvey('light', 4);
+async function launchLightSurvey(lux, lightCalibrationFactor = null) {
+  const app = await launchRecording();
+  app.settingsStore.setState({ lightCalibrationFactor });
+  await app.surveyRecorder.startSurvey('light', 4);
   const sensor = app.platform.lightSource.listener;
   sensor.onIlluminance(lux);
   await simulateTravel(app.platform, 1);
@@ -55,11 +61,18 @@ describe('readings', () => {
     });
   });
 
-  it('are saturated at the sensor’s maximum', async () => {
-    const { app } = await launchLightSurvey(50_000);
+  it.each([
+    [50_000, null, [50_000, 'saturated']],
+    [50_000, 0.8, [40_000, 'saturated']],
+    [40_000, 1.5, [60_000, 'fresh']],
+  ])(
+    'are saturated only at the sensor’s own maximum: %d lx, factor %s',
+    async (lux, calibrationFactor, expectedSample) => {
+      const { app } = await launchLightSurvey(lux, calibrationFactor);
 
-    expect(getLastSample(app)).toEqual([50_000, 'saturated']);
-  });
+      expect(getLastSample(app)).toEqual(expectedSample);
+    }
+  );
 
   it('are occluded if the sensor was covered for part of the interval', async () => {
     const { app, sensor } = await launchLightSurvey(100);
@@ -98,6 +111,18 @@ describe('with the display off', () => {
     const { app, sensor } = await launchLightSurvey(100);
     sensor.onScreenChange(false);
     await advanceSeconds(3);
+    sensor.onScreenChange(true);
+    sensor.onIlluminance(8);
+    await advanceSeconds(1);
+
+    expect(getLastSample(app)).toEqual([8, 'fresh']);
+  });
+
+  it('a value just before the screen-on event does not confirm the old one', async () => {
+    const { app, sensor } = await launchLightSurvey(100);
+    sensor.onScreenChange(false);
+    await advanceSeconds(3);
+    sensor.onIlluminance(8);
     sensor.onScreenChange(true);
     sensor.onIlluminance(8);
     await advanceSeconds(1);

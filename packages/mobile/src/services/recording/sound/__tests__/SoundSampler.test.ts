@@ -48,6 +48,15 @@ it('leaves the muted part of an interval out of its level', async () => {
   expect(app.getLiveState().currentValue).toBe(60);
 });
 
+it('leaves the muted end of a chunk out of its level', async () => {
+  const app = await launchSurvey('sound');
+  // An amplitude of 0.01 is −40 dBFS.
+  app.platform.soundSource.onSamples(Float32Array.of(0.01, -0.01, 0, 0, 0, 0));
+  await recordInterval(app);
+
+  expect(app.getLiveState().currentValue).toBe(72);
+});
+
 it('drops a level below 0 dB', async () => {
   const app = await launchSurvey('sound');
   await recordInterval(app, -5);
