@@ -3,6 +3,7 @@ import { offsetCoordinate } from '../src/helpers/geometry';
 import { ORIGIN } from './factories';
 
 const eastOffsetsM = new WeakMap();
+const nextFixUptimesMs = new WeakMap();
 
 /** The phone starts at ORIGIN. */
 export function getCurrentCoordinate(platform) {
@@ -19,6 +20,10 @@ export function emitFix(platform, overrides = {}) {
   });
 }
 
+function moveEast(platform, distanceM) {
+  eastOffsetsM.set(platform, (eastOffsetsM.get(platform) ?? 0) + distanceM);
+}
+
 /**
  * Travels east from where the last call ended. Each second it moves the phone,
  * emits a fix and calls `onStep(stepIndex)`, all 1 ms before the second ends.
@@ -31,11 +36,35 @@ export async function simulateTravel(
 ) {
   for (let stepIndex = 0; stepIndex < durationSec; stepIndex += 1) {
     await jest.advanceTimersByTimeAsync(999);
-    eastOffsetsM.set(platform, (eastOffsetsM.get(platform) ?? 0) + speedMps);
+    moveEast(platform, speedMps);
     const t = Date.now() - clockErrorMs;
     emitFix(platform, { speedMps, t, ...fixOverrides });
     onStep?.(stepIndex);
     await jest.advanceTimersByTimeAsync(1);
+  }
+}
+
+/**
+ * Travels east with fixes as Android delivers them: one a second after a watch
+ * starts, then one in each of its intervals. A low-power watch gets fixes with
+ * `lowPowerAccuracyM`, or no fixes if that is null.
+ */
+export async function simulateWatchedTravel(
+  platform,
+  durationSec,
+  { speedMps, reportedSpeedMps = speedMps, lowPowerAccuracyM = 20 }
+) {
+  for (let stepIndex = 0; stepIndex < durationSec; stepIndex += 1) {
+    const { watch } = platform.locationSource;
+    await advanceSeconds(1);
+    moveEast(platform, speedMps);
+    const accuracyM = watch.options.isHighAccuracy ? 5 : lowPowerAccuracyM;
+    const isFixDue = performance.now() >= (nextFixUptimesMs.get(watch) ?? 0);
+    if (watch === platform.locationSource.watch && isFixDue && accuracyM) {
+      nextFixUptimesMs.set(watch, performance.now() + watch.options.intervalMs);
+      emitFix(platform, { accuracyM, speedMps: reportedSpeedMps });
+      await advanceSeconds(0);
+    }
   }
 }
 

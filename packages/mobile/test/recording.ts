@@ -14,6 +14,22 @@ export function installFakeTimers() {
   afterEach(() => jest.useRealTimers());
 }
 
+export function callTwice(action) {
+  return Promise.all([action(), action()]);
+}
+
+/** Awaits work that yields through timers, as paging, import and export do. */
+export async function advanceUntilSettled(promise) {
+  let isSettled = false;
+  Promise.allSettled([promise]).then(() => {
+    isSettled = true;
+  });
+  while (!isSettled) {
+    await jest.advanceTimersByTimeAsync(1);
+  }
+  return promise;
+}
+
 /** Returns the services, their context and shortcuts for common steps. */
 export async function launchRecording(platformOverrides = {}) {
   const platform = createTestPlatform(platformOverrides);
@@ -37,17 +53,8 @@ export async function launchRecording(platformOverrides = {}) {
     getLiveState,
 
     /** Defaults to the survey in progress. */
-    async listReadings(surveyId = getLiveState().survey.id) {
-      let isSettled = false;
-      const readings = listReadings(context.database, surveyId).finally(() => {
-        isSettled = true;
-      });
-      // Paging yields through a timer.
-      while (!isSettled) {
-        await jest.advanceTimersByTimeAsync(1);
-      }
-      return readings;
-    },
+    listReadings: (surveyId = getLiveState().survey.id) =>
+      advanceUntilSettled(listReadings(context.database, surveyId)),
 
     /** The modem reports this cell, with a new timestamp unless one is given. */
     setServingCell(overrides) {

@@ -35,7 +35,7 @@ export type BlockReason =
   | 'batteryLow'
   | 'cellularSurveyRecording';
 
-export interface BlockReasonDescription {
+interface BlockReasonDescription {
   title: string;
   message: string;
   /** The system settings page on which the user can remove the cause. */

@@ -11,6 +11,7 @@ import {
   type BackgroundLoggingState,
   type BackgroundLoggingStore,
 } from '../../../stores/backgroundLoggingStore';
+import { runInBackground } from '../../api/backgroundTask';
 import type { RecordingContext } from '../RecordingContext';
 import { BackgroundSamplingLoop } from './BackgroundSamplingLoop';
 import { countTodayReadings } from './dailySurvey';
@@ -73,7 +74,14 @@ export class BackgroundLogger {
 
   /** `blockReason` is shown to the user, if this was not their choice. */
   disableLogging(blockReason: BlockReason | null = null): Promise<void> {
-    return this.enqueueTask(async () => this.turnOff(blockReason));
+    return this.enqueueTask(async () => {
+      if (this.isEnabled()) {
+        this.updateStore({ status: 'off', blockReason, interruptedAt: null });
+        this.context.settingsStore.setState({
+          isBackgroundLoggingEnabled: false,
+        });
+      }
+    });
   }
 
   /** Clears the notes on an interruption and on why logging turned off. */
@@ -86,15 +94,6 @@ export class BackgroundLogger {
 
   private isEnabled(): boolean {
     return this.context.settingsStore.getState().isBackgroundLoggingEnabled;
-  }
-
-  private turnOff(blockReason: BlockReason | null): void {
-    if (this.isEnabled()) {
-      this.context.settingsStore.setState({
-        isBackgroundLoggingEnabled: false,
-      });
-      this.updateStore({ blockReason, interruptedAt: null });
-    }
   }
 
   private updateLogging(): void {
@@ -111,15 +110,13 @@ export class BackgroundLogger {
     const availability = availabilityMonitor.store.getState();
     const disableReason = findDisableReason(availability);
     if (disableReason) {
-      this.turnOff(disableReason);
+      runInBackground(this.disableLogging(disableReason));
       return;
     }
-    if (!this.stopHeartbeat) {
-      this.stopHeartbeat = platform.clock.startTicker(
-        HEARTBEAT_INTERVAL_MS,
-        () => this.handleHeartbeat()
-      );
-    }
+    this.stopHeartbeat ??= platform.clock.startTicker(
+      HEARTBEAT_INTERVAL_MS,
+      () => this.handleHeartbeat()
+    );
     const pauseReason = findPauseReason(
       availability,
       liveSurveyStore.getState(),
@@ -155,6 +152,7 @@ export class BackgroundLogger {
 
   /** Notices what sends no event: midnight, the location switch, lost fixes. */
   private handleHeartbeat(): void {
+    this.samplingLoop?.probeForMovement();
     this.updateLogging();
     this.refreshTodayCount();
     this.context.availabilityMonitor.refreshAvailability();
@@ -196,8 +194,15 @@ export class BackgroundLogger {
   /** Skips an update that changes nothing, because each one is persisted. */
   private updateStore(changes: Partial<BackgroundLoggingState>): void {
     const state = this.store.getState();
-    if (!shallow(state, { ...state, ...changes })) {
+    if (shallow(state, { ...state, ...changes })) {
+      return;
+    }
+    try {
       this.store.setState(changes);
+    } catch (error) {
+      // On a full disk the state changes in memory, and then MMKV throws. In a
+      // native event's listener, that would end the process.
+      console.warn('Persisting the background logging state failed.', error);
     }
   }
 }

@@ -11,12 +11,13 @@ import type { RecordingContext } from '../RecordingContext';
 import type { SignalSampler } from '../sampling/SignalSampler';
 import { saveReading } from '../saveReading';
 import { TimeBase } from '../TimeBase';
-import type { LoggingStatus } from './loggingConditions';
 import { upsertDailySurvey } from './dailySurvey';
+import type { LoggingStatus } from './loggingConditions';
 import { MotionDetector } from './MotionDetector';
+import { takePositionedSample } from './takePositionedSample';
 
-/** Covers the modem's timeout and the write. */
-const WAKE_LOCK_TIMEOUT_MS = 15_000;
+/** Covers the modem's timeouts, the retries and the write. */
+const WAKE_LOCK_TIMEOUT_MS = 30_000;
 /** The system delivers fixes only roughly at the requested interval. */
 const EARLY_FIX_TOLERANCE_RATIO = 0.2;
 
@@ -24,14 +25,15 @@ export class BackgroundSamplingLoop {
   private readonly timeBase: TimeBase;
   private readonly sampler: SignalSampler;
   private readonly motionDetector = new MotionDetector();
+  private readonly stopController = new AbortController();
+  private isHighAccuracy = true;
   private releaseWatch: Unsubscribe;
   private lastSavedPosition: Position | null = null;
   private nextSampleUptimeMs = -Infinity;
-  /** When a reading was last saved, or skipped by the distance filter. */
+  /** When a reading was last saved, or skipped for lack of movement. */
   private lastSuccessUptimeMs: number;
   private lastBlockReason: BlockReason | null = null;
   private isSampling = false;
-  private isStopped = false;
 
   constructor(
     private readonly context: RecordingContext,
@@ -45,7 +47,7 @@ export class BackgroundSamplingLoop {
   }
 
   stopLoop(): void {
-    this.isStopped = true;
+    this.stopController.abort();
     this.releaseWatch();
     this.sampler.stopSampling();
   }
@@ -66,28 +68,38 @@ export class BackgroundSamplingLoop {
     };
   }
 
+  /** Call it periodically: a low-power watch may deliver no fix at all. */
+  probeForMovement(): void {
+    this.motionDetector.updateProbe(this.context.platform.clock.getUptimeMs());
+    this.updateWatchAccuracy();
+  }
+
   private acquireWatch(): Unsubscribe {
+    const { intervalMs, isHighAccuracy } = this;
     return this.context.locationTracker.acquireWatch(
-      {
-        intervalMs: this.intervalMs,
-        isHighAccuracy: !this.motionDetector.isStationary,
-      },
-      position => {
-        this.updateMotion(position);
-        this.takeSampleIfDue();
-      }
+      { intervalMs, isHighAccuracy },
+      position => this.handlePosition(position)
     );
   }
 
-  private updateMotion(position: Position): void {
-    const { motionDetector, context } = this;
-    const wasStationary = motionDetector.isStationary;
-    motionDetector.addPosition(position, context.platform.clock.getUptimeMs());
-    if (motionDetector.isStationary !== wasStationary) {
+  private updateWatchAccuracy(): void {
+    const isHighAccuracy = this.motionDetector.needsHighAccuracy();
+    if (isHighAccuracy !== this.isHighAccuracy) {
+      this.isHighAccuracy = isHighAccuracy;
       this.releaseWatch();
       this.releaseWatch = this.acquireWatch();
-      this.onStatusChange();
     }
+  }
+
+  private handlePosition(position: Position): void {
+    const uptimeMs = this.context.platform.clock.getUptimeMs();
+    if (this.motionDetector.isStationary) {
+      this.lastSuccessUptimeMs = uptimeMs;
+    }
+    this.motionDetector.addPosition(position, uptimeMs);
+    this.updateWatchAccuracy();
+    this.takeSampleIfDue();
+    this.onStatusChange();
   }
 
   private async takeSampleIfDue(): Promise<void> {
@@ -98,7 +110,7 @@ export class BackgroundSamplingLoop {
       return;
     }
     const { position, blockReason = null } =
-      this.context.locationTracker.findPosition(uptimeMs);
+      this.context.locationTracker.findCurrentPosition();
     if (!position || !this.passesDistanceFilter(position)) {
       this.recordOutcome(blockReason);
       return;
@@ -127,19 +139,21 @@ export class BackgroundSamplingLoop {
 
   /** Resolves to why nothing was saved, or to null. */
   private async saveSample(): Promise<BlockReason | null> {
-    const { context, timeBase } = this;
+    const { context, sampler, timeBase } = this;
+    const { signal } = this.stopController;
     // Logging runs for weeks, so unlike a survey it follows clock corrections.
     timeBase.adoptSystemTime();
-    const sample = await this.sampler.takeSample();
+    const sample = await takePositionedSample(
+      context,
+      sampler,
+      timeBase,
+      signal
+    );
     if (sample.blockReason) {
       return sample.blockReason;
     }
-    const { measurement } = sample;
-    const { position, blockReason = null } =
-      context.locationTracker.findPosition(
-        timeBase.convertToUptimeMs(measurement.t)
-      );
-    if (position && !this.isStopped) {
+    if (!signal.aborted) {
+      const { measurement, position } = sample;
       await saveReading(context, measurement, position, transaction =>
         upsertDailySurvey(context, transaction, measurement.t)
       );
@@ -147,7 +161,7 @@ export class BackgroundSamplingLoop {
       // The day's survey is in Archive, and its count and duration changed.
       context.events.emit('surveysChanged');
     }
-    return blockReason;
+    return null;
   }
 
   private recordOutcome(blockReason: BlockReason | null): void {

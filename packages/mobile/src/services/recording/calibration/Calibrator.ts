@@ -15,7 +15,7 @@ import { TimeBase } from '../TimeBase';
 /** The "slow" response of a sound level meter. */
 const LIVE_VALUE_INTERVAL_MS = 1000;
 
-export type CalibratedSignalType = 'light' | 'sound';
+type CalibratedSignalType = 'light' | 'sound';
 
 export class Calibrator {
   readonly store = createCalibrationStore();

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createSerialQueue } from '../../../helpers/serialQueue';
 import type { ForegroundServiceState } from '../../../platform/ForegroundService';
 import { createForegroundServiceStore } from '../../../stores/foregroundServiceStore';
+import { runInBackground } from '../../api/backgroundTask';
 import type { BackgroundLogger } from '../background/BackgroundLogger';
 import type { RecordingContext } from '../RecordingContext';
 import { deriveServiceState } from './deriveServiceState';
@@ -30,7 +31,7 @@ export class ForegroundServiceCoordinator {
     liveSurveyStore.subscribe(requestChangedState);
     this.backgroundLogger.store.subscribe(requestChangedState);
     platform.foregroundService.addStopListener(() =>
-      this.backgroundLogger.disableLogging()
+      runInBackground(this.backgroundLogger.disableLogging())
     );
     platform.device.addForegroundListener(() => {
       if (this.store.getState().isRefused) {
@@ -67,7 +68,9 @@ export class ForegroundServiceCoordinator {
       this.store.setState({ isRefused: state !== null });
       // A refused update leaves a running service, and logging, as they were.
       if (state?.isBackgroundLoggingEnabled && !this.isRunning) {
-        await this.backgroundLogger.disableLogging('foregroundServiceRefused');
+        runInBackground(
+          this.backgroundLogger.disableLogging('foregroundServiceRefused')
+        );
       }
     }
   }

@@ -3,6 +3,8 @@
 import { least } from 'd3-array';
 
 import type { BlockReason } from '../../../helpers/blockReasons';
+import { getDistanceM } from '../../../helpers/geometry';
+import { hasMoved } from '../../../helpers/odometer';
 import { MAX_ACCURACY_M, type Position } from '../../../models/reading';
 import type { Clock } from '../../../platform/Clock';
 
@@ -14,6 +16,8 @@ const MAX_TRAVEL_DISTANCE_M = 50;
 /** A new fix reaches the app within this time. */
 const MAX_DELIVERY_DELAY_MS = 1000;
 const MAX_DELIVERY_JITTER_MS = 2000;
+/** Over a shorter time, one jump in position would look like a high speed. */
+const MIN_SPEED_ESTIMATE_SEC = 5;
 
 interface BufferedFix {
   position: Position;
@@ -37,6 +41,18 @@ function isRealTimeDelivery(previous: FixArrival, next: FixArrival): boolean {
     Math.abs(fixSpacingMs - arrivalSpacingMs) <
     Math.min(fixSpacingMs / 2, MAX_DELIVERY_JITTER_MS)
   );
+}
+
+/** Android reports an unknown speed as 0, as it does for network fixes. */
+function estimateSpeedMps(fix: BufferedFix, previous?: BufferedFix): number {
+  if (fix.position.speedMps || !previous) {
+    return fix.position.speedMps ?? 0;
+  }
+  const elapsedSec = (fix.uptimeMs - previous.uptimeMs) / 1000;
+  return elapsedSec >= MIN_SPEED_ESTIMATE_SEC &&
+    hasMoved(previous.position, fix.position)
+    ? getDistanceM(previous.position, fix.position) / elapsedSec
+    : 0;
 }
 
 export class FixBuffer {
@@ -70,7 +86,9 @@ export class FixBuffer {
     if (position.accuracyM > MAX_ACCURACY_M) {
       return { blockReason: 'fixInaccurate' };
     }
-    const travelDistanceM = ((position.speedMps ?? 0) * getAgeMs(fix)) / 1000;
+    const previousFix = this.fixes[this.fixes.indexOf(fix) - 1];
+    const speedMps = estimateSpeedMps(fix, previousFix);
+    const travelDistanceM = (speedMps * getAgeMs(fix)) / 1000;
     return travelDistanceM > MAX_TRAVEL_DISTANCE_M
       ? { blockReason: 'fixTooDistant' }
       : { position };

@@ -1,7 +1,7 @@
 // The app's one location watch, shared by surveys, background logging and maps.
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Position } from '../../../models/reading';
+import type { Measurement, Position } from '../../../models/reading';
 import type {
   LocationFix,
   LocationWatchOptions,
@@ -10,6 +10,7 @@ import type { Platform } from '../../../platform/Platform';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { createPositionStore } from '../../../stores/positionStore';
 import type { AvailabilityMonitor } from '../availability/AvailabilityMonitor';
+import type { TimeBase } from '../TimeBase';
 import { FixBuffer, type PositionResult } from './FixBuffer';
 
 const CONTINUOUS_WATCH_OPTIONS: LocationWatchOptions = {
@@ -64,8 +65,13 @@ export class LocationTracker {
     };
   }
 
-  findPosition(uptimeMs: number): PositionResult {
-    return this.fixBuffer.findPosition(uptimeMs);
+  findCurrentPosition(): PositionResult {
+    return this.fixBuffer.findPosition(this.platform.clock.getUptimeMs());
+  }
+
+  /** `timeBase` is the one that gave the measurement its time. */
+  locateMeasurement({ t }: Measurement, timeBase: TimeBase): PositionResult {
+    return this.fixBuffer.findPosition(timeBase.convertToUptimeMs(t));
   }
 
   /** Returns options that satisfy every request, or null for no watch. */

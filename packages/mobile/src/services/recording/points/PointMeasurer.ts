@@ -69,8 +69,9 @@ export class PointMeasurer {
   ): Promise<PointMeasurement> {
     const { surveyArchive, locationTracker } = this.context;
     const existing = await surveyArchive.listPointMeasurements(survey.id);
-    const { position = null } = locationTracker.findPosition(
-      timeBase.convertToUptimeMs(measurement.t)
+    const { position = null } = locationTracker.locateMeasurement(
+      measurement,
+      timeBase
     );
     const pointMeasurement: PointMeasurement = {
       id: createUuid(),

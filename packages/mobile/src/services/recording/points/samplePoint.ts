@@ -4,9 +4,9 @@ import type { SignalType } from '@wavetrail/shared';
 import { describeBlockReason } from '../../../helpers/blockReasons';
 import { UserFacingError } from '../../../helpers/errors';
 import { isUsable, type Measurement } from '../../../models/reading';
-import type { Clock } from '../../../platform/Clock';
 import type { RecordingContext } from '../RecordingContext';
 import type { SampleResult } from '../sampling/SignalSampler';
+import { waitForDelay } from '../sampling/waitForDelay';
 import type { SurveySession } from '../survey/SurveySession';
 import { averageMeasurements } from './averageMeasurements';
 
@@ -16,23 +16,6 @@ const POLLED_SIGNAL_TYPES: SignalType[] = ['cellular', 'wifi'];
 const POLL_INTERVAL_MS = 1000;
 /** Long enough for two throttled WiFi scans, in case one is refused. */
 const TIMEOUT_MS = 75_000;
-
-/** Resolves after `delayMs`, or as soon as `signal` aborts. */
-function waitForDelay(
-  clock: Clock,
-  delayMs: number,
-  signal: AbortSignal
-): Promise<void> {
-  return new Promise(resolve => {
-    const endWait = (): void => {
-      stopTicker();
-      signal.removeEventListener('abort', endWait);
-      resolve();
-    };
-    const stopTicker = clock.startTicker(delayMs, endWait);
-    signal.addEventListener('abort', endWait);
-  });
-}
 
 /** Throws if `sample` shows that waiting longer would not give a value. */
 function assertValuePending({ measurement, blockReason }: SampleResult): void {

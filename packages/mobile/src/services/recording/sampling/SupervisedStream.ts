@@ -7,13 +7,13 @@ import { SharedSensor } from './SharedSensor';
 
 const SUPERVISION_INTERVAL_MS = 1000;
 
-export interface StreamActivity {
+interface StreamActivity {
   runningMs: number;
   /** The time since the last event, or since the start if there was none. */
   idleMs: number;
 }
 
-export interface StreamDriver<Event> {
+interface StreamDriver<Event> {
   /** Resolves to false if the stream may not start yet. */
   startStream(onEvent: (event: Event) => void): Promise<boolean>;
   stopStream(): Promise<void>;

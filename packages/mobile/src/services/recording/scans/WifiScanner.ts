@@ -65,7 +65,7 @@ export class WifiScanner {
         ? THROTTLED_SCAN_INTERVAL_MS
         : UNTHROTTLED_SCAN_INTERVAL_MS;
       if (state.isScanAvailable && this.getNextScanDelayMs() === 0) {
-        // A refused request also waits its turn: the last result is reused.
+        // A refused request counts too, and the last result is reused.
         this.lastRequestUptimeMs = this.clock.getUptimeMs();
         await this.wifiSource.requestScan();
       }

@@ -16,6 +16,8 @@ const TICK_INTERVAL_MS = 1000;
 const AVAILABILITY_POLL_TICK_COUNT = 3;
 /** A sample that is this late means that the process was suspended. */
 const MAX_SAMPLE_DELAY_MS = 10_000;
+/** A late first fix or scan would otherwise cost a whole long interval. */
+const RETRY_DELAY_MS = 5000;
 
 interface SamplingLoopOwner {
   /** Runs `write` after the user's pending actions, and before later ones. */
@@ -108,9 +110,12 @@ export class SamplingLoop {
     }
   }
 
-  private findPosition({ t }: Measurement): PositionResult {
-    const uptimeMs = this.session.timeBase.convertToUptimeMs(t);
-    return this.context.locationTracker.findPosition(uptimeMs);
+  private findPosition(measurement: Measurement): PositionResult {
+    const { timeBase } = this.session;
+    return this.context.locationTracker.locateMeasurement(
+      measurement,
+      timeBase
+    );
   }
 
   private enqueueSample(sample: SampleResult): Promise<void> {
@@ -153,7 +158,11 @@ export class SamplingLoop {
     blockReason: BlockReason,
     measurement: Measurement | null
   ): void {
-    const { trace } = this.session;
+    const { timeBase, trace } = this.session;
+    this.nextSampleTimeMs = Math.min(
+      this.nextSampleTimeMs,
+      timeBase.getTimeMs() + RETRY_DELAY_MS
+    );
     trace.addUnsavedSample(measurement);
     this.context.liveSurveyStore.setState(state => ({
       ...trace.getState(),

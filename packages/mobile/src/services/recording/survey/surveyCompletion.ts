@@ -1,4 +1,5 @@
 // The ways in which an unfinished survey's data reaches the archive.
+import { max } from 'd3-array';
 import { format } from 'date-fns';
 import { v4 as createUuid } from 'uuid';
 
@@ -23,7 +24,7 @@ export async function findLastMeasurementTime(
     await findLastReadingTime(connection, surveyId),
     ...pointMeasurements.map(({ measurement }) => measurement.t),
   ].filter(timeMs => timeMs !== null);
-  return timesMs.length > 0 ? Math.max(...timesMs) : null;
+  return max(timesMs) ?? null;
 }
 
 export async function markSurveySaved(

@@ -110,11 +110,16 @@ describe('after the system kills it', () => {
     return app.relaunchProcess();
   }
 
-  it('says when it stopped, until dismissed', async () => {
+  it('says when it stopped', async () => {
     const app = await relaunchAfterDowntime(3600);
-    expect(getInterruptedAt(app)).toBe(LAUNCH_TIME_MS + 300_000);
 
+    expect(getInterruptedAt(app)).toBe(LAUNCH_TIME_MS + 300_000);
+  });
+
+  it('lets the notice be dismissed', async () => {
+    const app = await relaunchAfterDowntime(3600);
     app.backgroundLogger.dismissNotice();
+
     expect(getInterruptedAt(app)).toBeNull();
   });
 

@@ -26,6 +26,28 @@ it('leaves the heatmap unchanged while the modem repeats its timestamp for 1 km'
   ]);
 });
 
+it.each([
+  [2, [0.3, 2.3, 4.3, 6.3, 8.3, 10.3]],
+  [10, [0.3, 10.3]],
+])(
+  'counts each report once in a 1 s survey when the modem updates every %d s',
+  async (updateIntervalSec, expectedTimesSec) => {
+    const app = await launchSurvey('cellular', 1);
+    await simulateTravel(app.platform, 12, {
+      onStep: stepIndex => {
+        const updateSec = stepIndex - (stepIndex % updateIntervalSec);
+        app.setServingCell({ uptimeMs: updateSec * 1000 + 300 });
+      },
+    });
+
+    const { startedAt } = app.getLiveState().survey;
+    const freshTimesSec = (await app.listReadings())
+      .filter(reading => reading.readingStatus === 'fresh')
+      .map(({ t }) => (t - startedAt) / 1000);
+    expect(freshTimesSec).toEqual(expectedTimesSec);
+  }
+);
+
 it('does not count a report again after a pause', async () => {
   const app = await launchSurvey();
   app.setServingCell({ uptimeMs: performance.now() + 500 });
@@ -89,17 +111,29 @@ it.each(['00', '01', '001'])(
   }
 );
 
-it('reports a modem error and carries on', async () => {
-  const app = await launchSurvey();
-  jest
-    .spyOn(app.platform.cellSource, 'readModemReport')
-    .mockRejectedValueOnce(new Error('Timed out.'));
-  await simulateTravel(app.platform, 2);
-  expect(app.getLiveState().blockReason).toBe('sensorFailed');
+describe('a modem error', () => {
+  async function launchWithModemError() {
+    const app = await launchSurvey();
+    jest
+      .spyOn(app.platform.cellSource, 'readModemReport')
+      .mockRejectedValueOnce(new Error('Timed out.'));
+    await simulateTravel(app.platform, 2);
+    return app;
+  }
 
-  await simulateTravel(app.platform, 2);
-  expect(app.getLiveState()).toMatchObject({
-    blockReason: null,
-    readingCount: 1,
+  it('is reported', async () => {
+    const app = await launchWithModemError();
+
+    expect(app.getLiveState().blockReason).toBe('sensorFailed');
+  });
+
+  it('does not stop the survey', async () => {
+    const app = await launchWithModemError();
+    await simulateTravel(app.platform, 2);
+
+    expect(app.getLiveState()).toMatchObject({
+      blockReason: null,
+      readingCount: 1,
+    });
   });
 });

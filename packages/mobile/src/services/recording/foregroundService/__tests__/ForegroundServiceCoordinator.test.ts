@@ -77,15 +77,27 @@ it.each([
   }
 );
 
-it('reports a refused service and tries again in the foreground', async () => {
-  const app = await launchRecording();
-  jest
-    .spyOn(app.platform.foregroundService, 'updateService')
-    .mockRejectedValueOnce(new Error('Not allowed.'));
-  await app.surveyRecorder.startSurvey('cellular', 2);
-  await advanceSeconds(0);
-  expect(app.foregroundServiceStore.getState().isRefused).toBe(true);
+describe('a refused service', () => {
+  async function launchWithRefusal() {
+    const app = await launchRecording();
+    jest
+      .spyOn(app.platform.foregroundService, 'updateService')
+      .mockRejectedValueOnce(new Error('Not allowed.'));
+    await app.surveyRecorder.startSurvey('cellular', 2);
+    await advanceSeconds(0);
+    return app;
+  }
 
-  await app.returnToForeground();
-  expect(getServiceState(app).isSurveyRecording).toBe(true);
+  it('is reported', async () => {
+    const app = await launchWithRefusal();
+
+    expect(app.foregroundServiceStore.getState().isRefused).toBe(true);
+  });
+
+  it('is requested again in the foreground', async () => {
+    const app = await launchWithRefusal();
+    await app.returnToForeground();
+
+    expect(getServiceState(app).isSurveyRecording).toBe(true);
+  });
 });

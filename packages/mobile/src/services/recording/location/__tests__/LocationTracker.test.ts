@@ -204,15 +204,21 @@ describe('the shared watch', () => {
     expect(watchPosition).toHaveBeenCalledTimes(1);
   });
 
-  it('follows the location switch during a survey, with no foreground event', async () => {
+  it('notices location switched off in a survey, with no foreground event', async () => {
     const app = await launchSurvey();
-    const { locationSource } = app.platform;
-    locationSource.isSwitchedOn = false;
+    app.platform.locationSource.isSwitchedOn = false;
     await advanceSeconds(6);
-    expect(app.getLiveState().blockReason).toBe('locationOff');
 
-    locationSource.isSwitchedOn = true;
+    expect(app.getLiveState().blockReason).toBe('locationOff');
+  });
+
+  it('restarts when location is switched on again', async () => {
+    const app = await launchSurvey();
+    app.platform.locationSource.isSwitchedOn = false;
+    await advanceSeconds(6);
+    app.platform.locationSource.isSwitchedOn = true;
     await simulateTravel(app.platform, 6);
+
     expect(app.getLiveState()).toMatchObject({
       blockReason: null,
       readingCount: 1,

@@ -96,18 +96,25 @@ it('stays under five scan starts in 30 s', async () => {
   expect(startScan).toHaveBeenCalledTimes(3);
 });
 
+it('saves no empty scans while Bluetooth is off', async () => {
+  const app = await launchSurvey('ble');
+  app.platform.bleSource.isSwitchedOn = false;
+  await simulateTravel(app.platform, 6);
+
+  expect(app.getLiveState()).toMatchObject({
+    readingCount: 0,
+    blockReason: 'bluetoothOff',
+  });
+});
+
 it('scans again after Bluetooth is switched off and on', async () => {
   const app = await launchSurvey('ble');
   const startScan = jest.spyOn(app.platform.bleSource, 'startScan');
   app.platform.bleSource.isSwitchedOn = false;
   await simulateTravel(app.platform, 6);
-  expect(app.getLiveState()).toMatchObject({
-    readingCount: 0,
-    blockReason: 'bluetoothOff',
-  });
-
   app.platform.bleSource.isSwitchedOn = true;
   await simulateTravel(app.platform, 6);
+
   expect(startScan).toHaveBeenCalledTimes(1);
   expect(app.getLiveState().blockReason).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { advanceSeconds, simulateTravel } from '../../../../../test/movement';
 import {
+  callTwice,
   installFakeTimers,
   LAUNCH_TIME_MS,
   launchRecording,
@@ -8,10 +9,6 @@ import {
 import { listHeatCells } from '../../../../../test/storage';
 
 installFakeTimers();
-
-function callTwice(action) {
-  return Promise.all([action(), action()]);
-}
 
 function listStoredSurveys(app) {
   return app.database.execute('SELECT id FROM surveys');
@@ -39,6 +36,15 @@ describe('recording', () => {
 
     const readings = await app.listReadings();
     expect(readings.map(({ t }) => t - LAUNCH_TIME_MS)).toEqual([1000, 61_000]);
+  });
+
+  it('does not wait a whole long interval after a late first fix', async () => {
+    const app = await launchSurvey('cellular', 60);
+    await advanceSeconds(3);
+    await simulateTravel(app.platform, 63);
+
+    const readings = await app.listReadings();
+    expect(readings.map(({ t }) => t - LAUNCH_TIME_MS)).toEqual([6000, 66_000]);
   });
 
   it('emits each reading as it was stored', async () => {
