@@ -12,19 +12,11 @@ const MAX_SOUND_CORRECTION_DB = 40;
 /** Many sensors count in whole lux, so a lower value gives no usable ratio. */
 const MIN_UNCALIBRATED_LUX = 1;
 
-/** In `1,250` and `1.250`, the mark may be decimal or group the thousands. */
-const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
-
 export function parseReferenceValue(text: string): number {
-  if (AMBIGUOUS_NUMBER_PATTERN.test(text.trim())) {
-    throw new UserFacingError(
-      'Enter the value with no thousands separator and at most two decimals, such as 1250 or 1.25.'
-    );
-  }
   const value = parseDecimalInput(text);
   if (Number.isNaN(value)) {
     throw new UserFacingError(
-      'Enter the meter’s value as a number, such as 62.5.'
+      'Enter the meter’s value as a number with no thousands separator and at most two decimals, such as 1250 or 62.5.'
     );
   }
   return value;

@@ -36,7 +36,7 @@ export interface ChartGeometry {
 
 /** Keeps a steady signal from filling the chart with its noise. */
 const VALUE_MARGIN_DB = 2;
-const MAX_LOG_TICK_COUNT = 4;
+const MAX_LOG_TICK_COUNT = 3;
 
 /** The scale is logarithmic above 1 lx and linear below, so it can show 0. */
 function createLightAxis(minLux: number, maxLux: number): [Scale, number[]] {

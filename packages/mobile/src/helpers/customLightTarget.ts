@@ -32,7 +32,8 @@ function createLimitSchema(
 export function createCustomTargetSchema(
   lightUnit: LightUnit
 ): z.ZodType<LightTarget, CustomTargetFields> {
-  const levelMessage = 'Enter a light level above 0, such as 7.5.';
+  const levelMessage =
+    'Enter a level above 0 with no thousands separator, such as 7.5 or 1000.';
   const levelSchema = createLimitSchema(
     LIGHT_UNITS[lightUnit].sizeLux,
     METRIC_DEFINITIONS.light.range.max,

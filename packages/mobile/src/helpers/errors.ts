@@ -3,8 +3,9 @@
 /** An error whose message is written for the user and is shown as it is. */
 export class UserFacingError extends Error {}
 
-/** SQLITE_FULL and ENOSPC, as op-sqlite and the file system report them. */
-const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left/i;
+/** As SQLite, the file systems of Android and iOS, and MMKV report it. */
+const STORAGE_FULL_PATTERN =
+  /disk is full|ENOSPC|no space left|out of space|Failed to set value for key/i;
 
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UserFacingError) {

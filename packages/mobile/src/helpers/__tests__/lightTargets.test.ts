@@ -58,6 +58,7 @@ describe('a custom target', () => {
 
   test.each([
     ['meanLevel', ''],
+    ['meanLevel', '1,000'],
     ['minLevel', 'bright'],
     ['minUniformity', '1.5'],
   ])('rejects %s "%s"', (name, text) => {

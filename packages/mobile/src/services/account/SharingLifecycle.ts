@@ -36,7 +36,7 @@ export class SharingLifecycle {
       // Finishes a clean-up that a kill interrupted or a reinstall skipped.
       if (sessionManager.getUserId() === null) {
         runInBackground(sessionManager.deleteOrphanedToken());
-        this.resetAccountState();
+        runInBackground(this.resetAccountState());
       }
       this.deleteInaccessibleData();
       this.addListeners();
@@ -59,7 +59,7 @@ export class SharingLifecycle {
     });
     accountStore.subscribe(({ user }, previous) => {
       if (previous.user && previous.user.id !== user?.id) {
-        this.resetAccountState();
+        runInBackground(this.resetAccountState());
         this.deleteInaccessibleData();
       }
       this.synchronizeWithServer();
@@ -89,10 +89,10 @@ export class SharingLifecycle {
   }
 
   /** A fleet and the consent to contribute belong to one account. */
-  private resetAccountState(): void {
+  private async resetAccountState(): Promise<void> {
     const { membership, communityContributor } = this.dependencies;
-    membership.setFleet(null);
     runInBackground(communityContributor.setContributionEnabled(false));
+    membership.setFleet(null);
   }
 
   private deleteInaccessibleData(): void {

@@ -18,7 +18,8 @@ import { downsampleChartPoints } from '../../helpers/downsampling';
 import { yieldToEventLoop } from '../../helpers/eventLoop';
 import { getPaddedBounds } from '../../helpers/geometry';
 import {
-  summarizeRoute,
+  collectRouteSamples,
+  summarizeIlluminance,
   type IlluminanceSummary,
 } from '../../helpers/illuminance';
 import {
