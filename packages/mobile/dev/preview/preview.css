@@ -73,3 +73,9 @@ body,
 input:focus {
   outline: none;
 }
+
+/* On a phone, a screen under another keeps its layout. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

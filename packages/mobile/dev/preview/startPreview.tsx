@@ -8,7 +8,18 @@ import { DevPanel } from './panel/DevPanel';
 import { startSimulator } from './simulator';
 import { SystemBars } from './SystemBars';
 
+/** A browser scrolls a clipped view to reveal the focus. A phone never does. */
+function resetClippedScroll({ target }: Event): void {
+  if (
+    target instanceof HTMLDivElement &&
+    getComputedStyle(target).overflow === 'hidden'
+  ) {
+    target.scrollTo(0, 0);
+  }
+}
+
 export function startPreview(root: HTMLElement): void {
+  root.addEventListener('scroll', resetClippedScroll, { capture: true });
   const simulator = startSimulator();
   const services = createServices(createPreviewPlatform(simulator));
   services.startServices();

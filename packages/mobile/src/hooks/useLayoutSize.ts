@@ -13,11 +13,7 @@ export function useLayoutSize(): LayoutSize {
   const [size, setSize] = useState({ width: 0, height: 0 });
   return {
     ...size,
-    onLayout: ({ nativeEvent: { layout } }) => {
-      // A hidden screen reports an empty layout; its last size still applies.
-      if (layout.width > 0) {
-        setSize({ width: layout.width, height: layout.height });
-      }
-    },
+    onLayout: ({ nativeEvent: { layout } }) =>
+      setSize({ width: layout.width, height: layout.height }),
   };
 }

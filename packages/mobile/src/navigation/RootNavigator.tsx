@@ -60,6 +60,8 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme}>
       <Stack.Navigator
         screenOptions={{
+          // On iOS, a drag on a map or a slider would otherwise go back.
+          fullScreenGestureEnabled: false,
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
         }}

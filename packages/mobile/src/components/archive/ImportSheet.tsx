@@ -1,40 +1,54 @@
 // Shows a running import, and then its result or the reason for its refusal.
 import type { ReactElement } from 'react';
 
+import { formatShare } from '../../helpers/formatNumber';
 import type { SurveyImport } from '../../hooks/useSurveyImport';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ModalSheet } from '../common/ModalSheet';
 import { Notice } from '../common/Notice';
+import { ProgressBar } from '../common/ProgressBar';
 import { ImportSummary } from './ImportSummary';
-import { TransferSheet } from './TransferSheet';
 
 interface ImportSheetProps {
   surveyImport: SurveyImport;
 }
 
-const OUTCOME_TITLES = {
-  imported: 'Import finished',
-  failed: 'Nothing was imported',
-};
-
 export function ImportSheet({
   surveyImport: { transfer, outcome, dismissOutcome },
 }: ImportSheetProps): ReactElement | null {
-  if (transfer.fraction === null && !outcome) {
+  if (outcome) {
+    const isImported = outcome.status === 'imported';
+    return (
+      <ModalSheet
+        title={isImported ? 'Import finished' : 'Nothing was imported'}
+        onClose={dismissOutcome}
+      >
+        {isImported ? (
+          <ImportSummary result={outcome.result} />
+        ) : (
+          <Notice tone="error" message={outcome.message} />
+        )}
+        <Button label="Done" onPress={dismissOutcome} />
+      </ModalSheet>
+    );
+  }
+  if (transfer.fraction === null) {
     return null;
   }
   return (
-    <TransferSheet
-      title={outcome ? OUTCOME_TITLES[outcome.status] : 'Importing'}
-      transfer={transfer}
-      onClose={dismissOutcome}
-    >
-      {outcome?.status === 'imported' && (
-        <ImportSummary result={outcome.result} />
-      )}
-      {outcome?.status === 'failed' && (
-        <Notice tone="error" message={outcome.message} />
-      )}
-      <Button label="Done" onPress={dismissOutcome} />
-    </TransferSheet>
+    <ModalSheet title="Importing">
+      <ProgressBar fraction={transfer.fraction} />
+      <AppText
+        role="progressbar"
+        color="secondaryText"
+        isNumeric
+      >{`${formatShare(transfer.fraction)} done`}</AppText>
+      <Button
+        label="Cancel"
+        variant="secondary"
+        onPress={transfer.cancelTransfer}
+      />
+    </ModalSheet>
   );
 }

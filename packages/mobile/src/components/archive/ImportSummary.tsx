@@ -5,6 +5,7 @@ import { formatCount, formatNumber } from '../../helpers/formatNumber';
 import type { ImportResult } from '../../services/import/ImportResult';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
 
@@ -26,6 +27,9 @@ export function ImportSummary({ result }: ImportSummaryProps): ReactElement {
           { label: 'Skipped', value: formatNumber(result.skippedRowCount) },
         ]}
       />
+      {result.notes.map(note => (
+        <Notice key={note} tone="warning" message={note} />
+      ))}
       {skippedRowGroups.length > 0 && (
         <Section title="Skipped rows">
           <ListGroup>

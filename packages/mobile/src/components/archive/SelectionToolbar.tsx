@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useSurveyActions } from '../../hooks/useSurveyActions';
 import { BottomBar } from '../common/BottomBar';
-import { Toolbar } from '../common/Toolbar';
-import { TransferSheet } from './TransferSheet';
+import { ExportToolbar } from './ExportToolbar';
 
 interface SelectionToolbarProps {
   surveyIds: string[];
@@ -21,15 +20,13 @@ export function SelectionToolbar({
   );
   return (
     <BottomBar isAboveTabBar>
-      <Toolbar
+      <ExportToolbar
+        transfer={transfer}
         actions={[...exportActions, deleteAction].map(action => ({
           ...action,
           isDisabled: surveyIds.length === 0,
         }))}
       />
-      {transfer.fraction !== null && (
-        <TransferSheet title="Exporting" transfer={transfer} />
-      )}
     </BottomBar>
   );
 }

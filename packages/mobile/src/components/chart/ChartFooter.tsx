@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChartGeometry } from '../../helpers/chartGeometry';
-import { formatTime } from '../../helpers/formatTime';
+import { formatTime, formatTimeWithSeconds } from '../../helpers/formatTime';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -15,6 +15,8 @@ interface ChartFooterProps {
   startTimeMs: number;
   endTimeMs: number;
 }
+
+const MAX_SECONDS_AXIS_MS = 10 * 60_000;
 
 function renderCaption(
   text: string,
@@ -33,9 +35,13 @@ export function ChartFooter({
   startTimeMs,
   endTimeMs,
 }: ChartFooterProps): ReactElement {
+  const formatTick =
+    endTimeMs - startTimeMs < MAX_SECONDS_AXIS_MS
+      ? formatTimeWithSeconds
+      : formatTime;
   return (
     <View style={styles.footer}>
-      {renderCaption(formatTime(startTimeMs))}
+      {renderCaption(formatTick(startTimeMs))}
       <View style={styles.key}>
         {geometry.handoverPath !== '' &&
           renderCaption('▾ Handover', 'headlineWarning')}
@@ -44,7 +50,7 @@ export function ChartFooter({
         {geometry.unusablePath !== '' &&
           renderCaption(metric === 'light' ? '• Not counted' : '• Stale')}
       </View>
-      {renderCaption(formatTime(endTimeMs))}
+      {renderCaption(formatTick(endTimeMs))}
     </View>
   );
 }

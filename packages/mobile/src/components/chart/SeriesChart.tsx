@@ -1,7 +1,7 @@
 // A line chart of one metric over time, drawn on the headline card.
 import type { Metric } from '@wavetrail/shared';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
@@ -23,9 +23,9 @@ interface SeriesChartProps {
   cursor: { t: number; value: number | null } | null;
 }
 
-const HEIGHT_PT = 96;
-const PLOT_MARGINS = { left: 36, top: 8, bottom: HEIGHT_PT - 6 };
-const RIGHT_MARGIN_PT = 5;
+const MARGINS_PT = { left: 36, right: 5, top: 8, bottom: 6 };
+/** In a lower window the chart is lower too, to leave room for the map. */
+const MIN_TALL_WINDOW_PT = 740;
 
 export function SeriesChart({
   points,
@@ -37,15 +37,19 @@ export function SeriesChart({
   const { colors } = useDesignTokens();
   const { formatTick } = useFormatter();
   const { width, onLayout } = useLayoutSize();
-  const { left, top, bottom } = PLOT_MARGINS;
-  const right = width - RIGHT_MARGIN_PT;
+  const height = useWindowDimensions().height < MIN_TALL_WINDOW_PT ? 68 : 96;
+  const { left, top } = MARGINS_PT;
+  const right = width - MARGINS_PT.right;
+  const bottom = height - MARGINS_PT.bottom;
   const geometry = useMemo(
     () =>
       buildChartGeometry(points, metric, [startTimeMs, endTimeMs], {
-        ...PLOT_MARGINS,
+        left,
         right,
+        top,
+        bottom,
       }),
-    [points, metric, startTimeMs, endTimeMs, right]
+    [points, metric, startTimeMs, endTimeMs, left, right, top, bottom]
   );
   const { getX, getY, valueTicks } = geometry;
 
@@ -56,7 +60,7 @@ export function SeriesChart({
       aria-label={`Chart of ${METRIC_LABELS[metric]} with ${formatCount(points.length, 'point')}`}
       onLayout={onLayout}
     >
-      <Svg width={width} height={HEIGHT_PT} fill="none">
+      <Svg width={width} height={height} fill="none">
         {valueTicks.map(tick => (
           <Line
             key={tick}

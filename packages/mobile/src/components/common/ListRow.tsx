@@ -2,7 +2,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
@@ -23,6 +23,9 @@ interface ListRowProps {
   onPress?(): void;
 }
 
+/** With larger text, the value moves under the title. */
+const MAX_INLINE_FONT_SCALE = 1.4;
+
 export function ListRow({
   title,
   subtitle,
@@ -35,6 +38,17 @@ export function ListRow({
   isDestructive,
   onPress,
 }: ListRowProps): ReactElement {
+  const isValueStacked =
+    useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const valueText = value !== undefined && (
+    <AppText
+      color="secondaryText"
+      isNumeric
+      style={!isValueStacked && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon && (
@@ -57,12 +71,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isValueStacked && valueText}
       </View>
-      {value !== undefined && (
-        <AppText color="secondaryText" isNumeric style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isValueStacked && valueText}
       {trailing}
       {hasChevron && <Icon glyph={ChevronRight} color="control" size={18} />}
     </>

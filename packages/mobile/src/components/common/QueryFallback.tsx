@@ -31,7 +31,7 @@ export function QueryFallback({
   }
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       color={colors.primaryText}
       style={styles.indicator}
     />

@@ -38,7 +38,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isFloating && styles.stretched]}
           >
             <View
               style={[
@@ -53,7 +53,7 @@ export function SegmentedControl<Value>({
                 variant="secondary"
                 color={isSelected ? 'onPrimary' : 'text'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
               >
                 {option.label}
               </AppText>
@@ -68,7 +68,8 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderRadius: RADII.xl },
   floating: { boxShadow: FLOATING_SHADOW },
-  target: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  stretched: { flexGrow: 1 },
+  target: { flexShrink: 1, padding: SPACING.xs },
   segment: {
     minHeight: 36,
     alignItems: 'center',

@@ -29,7 +29,7 @@ export function SwitchRow({
         // On iOS a switch aligns itself to the start of its parent.
         <View>
           <Switch
-            aria-label={rowProps.title}
+            accessibilityLabel={rowProps.title}
             value={isOn}
             disabled={isDisabled}
             onValueChange={onChange}

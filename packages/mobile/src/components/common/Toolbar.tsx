@@ -57,7 +57,11 @@ export function Toolbar({ actions }: ToolbarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', marginHorizontal: -SPACING.s },
+  toolbar: {
+    flexDirection: 'row',
+    gap: SPACING.s,
+    marginHorizontal: -SPACING.s,
+  },
   action: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   disabled: { opacity: 0.4 },
 });

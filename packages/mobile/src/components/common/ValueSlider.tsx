@@ -1,7 +1,7 @@
 // The platform's slider in the theme's colours.
 import Slider, { type SliderProps } from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { TOUCH_TARGET_PT } from '../../theme/layout';
@@ -26,5 +26,11 @@ export function ValueSlider({
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH_TARGET_PT, flexGrow: 0, flexBasis: 'auto' },
+  // On Android, a row makes the native view fill this height.
+  slider: {
+    ...Platform.select({ android: { flexDirection: 'row' } }),
+    height: TOUCH_TARGET_PT,
+    flexGrow: 0,
+    flexBasis: 'auto',
+  },
 });

@@ -1,12 +1,11 @@
 // Survey Detail for a survey that has only spots: no path and no replay.
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getPaddedBounds } from '../../helpers/geometry';
 import type { MapMarker } from '../../platform/MapCanvas';
-import { RADII } from '../../theme/layout';
 import { ScrollScreen } from '../common/ScrollScreen';
 import { BaseMap } from '../map/BaseMap';
+import { MapFrame } from '../map/MapFrame';
 import { SurveySections, type SurveySectionsProps } from './SurveySections';
 
 interface PointMeasurementLayoutProps extends Omit<
@@ -27,15 +26,11 @@ export function PointMeasurementLayout({
   return (
     <ScrollScreen>
       {camera && (
-        <View style={styles.map}>
+        <MapFrame>
           <BaseMap camera={camera} markers={markers} bottomInsetPt={0} />
-        </View>
+        </MapFrame>
       )}
       <SurveySections {...sectionProps} />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 220, borderRadius: RADII.xl, overflow: 'hidden' },
-});

@@ -10,10 +10,9 @@ import { describeUploadStatus } from '../../helpers/uploadStatus';
 import { useFleetUpload } from '../../hooks/useFleetUpload';
 import { useSurveyActions } from '../../hooks/useSurveyActions';
 import type { Survey } from '../../models/survey';
-import { TransferSheet } from '../archive/TransferSheet';
+import { ExportToolbar } from '../archive/ExportToolbar';
 import { BottomBar } from '../common/BottomBar';
 import { Notice } from '../common/Notice';
-import { Toolbar } from '../common/Toolbar';
 import { RenameSheet } from './RenameSheet';
 
 interface SurveyToolbarProps {
@@ -42,7 +41,8 @@ export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
           message={describeUploadStatus(queuedUpload)}
         />
       )}
-      <Toolbar
+      <ExportToolbar
+        transfer={transfer}
         actions={[
           { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
           ...exportActions,
@@ -61,9 +61,6 @@ export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
       />
       {isRenaming && (
         <RenameSheet survey={survey} onClose={() => setIsRenaming(false)} />
-      )}
-      {transfer.fraction !== null && (
-        <TransferSheet title="Exporting" transfer={transfer} />
       )}
     </BottomBar>
   );

@@ -56,7 +56,7 @@ export function FormField<Input extends FieldValues, Output>({
       />
       {note !== undefined && (
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="secondary"
           color={errorMessage ? 'errorText' : 'secondaryText'}
         >

@@ -19,6 +19,7 @@ import type { LiveView } from './LiveView';
 
 interface LiveMapProps extends LiveView {
   daylightPeriod: DaylightPeriod;
+  topInsetPt: number;
   bottomInsetPt: number;
 }
 
@@ -30,6 +31,7 @@ export function LiveMap({
   signalType,
   scale,
   daylightPeriod,
+  topInsetPt,
   bottomInsetPt,
 }: LiveMapProps): ReactElement {
   const { liveSurveyStore } = useServices();
@@ -74,6 +76,8 @@ export function LiveMap({
         classifier={classifier}
         cellOpacity={CELL_OPACITY}
         followCamera={followCamera}
+        viewport={viewport}
+        topInsetPt={topInsetPt}
         polylines={polylines}
         markers={markers}
         bottomInsetPt={bottomInsetPt}

@@ -4,12 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useServices } from '../../context/ServicesContext';
-import type { MapCamera, MapCanvasProps } from '../../platform/MapCanvas';
-
-/** For a map that has neither data nor a position to show. */
-export const OVERVIEW_CAMERA: MapCamera = {
-  bounds: { west: -25, south: 20, east: 45, north: 62 },
-};
+import type { MapCanvasProps } from '../../platform/MapCanvas';
 
 export type BaseMapProps = Omit<MapCanvasProps, 'colorScheme' | 'isActive'>;
 

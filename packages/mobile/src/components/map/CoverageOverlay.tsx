@@ -37,6 +37,21 @@ export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
   );
   return (
     <>
+      <MapButtons bottomInsetPt={bottomInsetPt}>
+        <RoundButton
+          icon={Scan}
+          label="Show all readings"
+          isFloating
+          onPress={camera.showAllCells}
+        />
+        <RoundButton
+          icon={LocateFixed}
+          label="Follow my position"
+          isFloating
+          isHighlighted={camera.isFollowing && hasPosition}
+          onPress={camera.locateUser}
+        />
+      </MapButtons>
       <MapTopBar notice={<CoverageNotice {...props} />}>
         {selection.availableLayers.length > 1 && (
           <SegmentedControl
@@ -54,21 +69,6 @@ export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
           />
         )}
       </MapTopBar>
-      <MapButtons bottomInsetPt={bottomInsetPt}>
-        <RoundButton
-          icon={Scan}
-          label="Show all readings"
-          isFloating
-          onPress={camera.showAllCells}
-        />
-        <RoundButton
-          icon={LocateFixed}
-          label="Follow my position"
-          isFloating
-          isHighlighted={camera.isFollowing && hasPosition}
-          onPress={camera.locateUser}
-        />
-      </MapButtons>
     </>
   );
 }

@@ -1,19 +1,18 @@
 // A map with heat cells, the phone's position and an outline on its cell.
 import { getGridCell, type GridCell, type HeatResult } from '@wavetrail/shared';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { getBoundsAround } from '../../helpers/geometry';
 import type { HeatClassifier } from '../../helpers/heatClassifier';
 import {
   createCellOutline,
   createPolygonBuilder,
 } from '../../helpers/heatPolygons';
 import type { FollowCamera } from '../../hooks/useFollowCamera';
+import { useMapCamera } from '../../hooks/useMapCamera';
 import { usePosition } from '../../hooks/usePosition';
-import type { Position } from '../../models/reading';
-import type { MapCamera, MapPolygon } from '../../platform/MapCanvas';
-import { BaseMap, OVERVIEW_CAMERA, type BaseMapProps } from './BaseMap';
+import type { MapPolygon, MapViewport } from '../../platform/MapCanvas';
+import { BaseMap, type BaseMapProps } from './BaseMap';
 
 interface HeatMapViewProps extends Omit<
   BaseMapProps,
@@ -23,37 +22,10 @@ interface HeatMapViewProps extends Omit<
   classifier: HeatClassifier;
   cellOpacity: number;
   followCamera: FollowCamera;
+  viewport: MapViewport | null;
+  /** The height at the top that floating controls cover. */
+  topInsetPt: number;
   selectedCell?: GridCell;
-}
-
-const FOLLOW_RADIUS_M = 300;
-
-/** Following starts at street level, and then keeps the user's own zoom. */
-function useMapCamera(
-  { isFollowing, requestedCamera }: FollowCamera,
-  position: Position | null
-): MapCamera {
-  const [camera, setCamera] = useState<MapCamera>(
-    requestedCamera ?? OVERVIEW_CAMERA
-  );
-  const hasZoomedRef = useRef(false);
-  useEffect(() => {
-    if (requestedCamera) {
-      setCamera(requestedCamera);
-    }
-  }, [requestedCamera]);
-  useEffect(() => {
-    if (isFollowing && position) {
-      setCamera(
-        hasZoomedRef.current
-          ? { center: position }
-          : { bounds: getBoundsAround(position, FOLLOW_RADIUS_M) }
-      );
-    }
-    hasZoomedRef.current =
-      isFollowing && (hasZoomedRef.current || position !== null);
-  }, [isFollowing, position]);
-  return camera;
 }
 
 export function HeatMapView({
@@ -61,13 +33,15 @@ export function HeatMapView({
   classifier,
   cellOpacity,
   followCamera,
+  viewport,
+  topInsetPt,
   selectedCell,
   markers = [],
   ...mapProps
 }: HeatMapViewProps): ReactElement {
   const { colors } = useDesignTokens();
   const position = usePosition();
-  const camera = useMapCamera(followCamera, position);
+  const camera = useMapCamera(followCamera, position, viewport, topInsetPt);
   const buildPolygons = useMemo(
     () => createPolygonBuilder(classifier, cellOpacity),
     [classifier, cellOpacity]

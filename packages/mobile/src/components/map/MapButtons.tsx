@@ -20,5 +20,10 @@ export function MapButtons({
 }
 
 const styles = StyleSheet.create({
-  buttons: { position: 'absolute', right: SPACING.l, gap: SPACING.m },
+  buttons: {
+    position: 'absolute',
+    right: SPACING.l,
+    flexDirection: 'row',
+    gap: SPACING.m,
+  },
 });

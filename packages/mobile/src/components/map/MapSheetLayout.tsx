@@ -2,12 +2,11 @@
 // dragged up, it also shows its children.
 import BottomSheet, {
   BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useCallback,
-  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -43,7 +42,13 @@ interface MapSheetLayoutProps extends PropsWithChildren {
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 const LOWERED_HEIGHT_PT = 80;
-const MAX_RESTING_SHARE = 0.68;
+/** The height of map that stays visible at rest on a small screen. */
+const MIN_MAP_HEIGHT_PT = 124;
+
+/** The library's own background is a screen reader stop that does nothing. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} />;
+}
 
 export function MapSheetLayout({
   ref,
@@ -54,20 +59,17 @@ export function MapSheetLayout({
   children,
 }: MapSheetLayoutProps): ReactElement {
   const { colors } = useDesignTokens();
-  const isFocused = useIsFocused();
   const container = useLayoutSize();
   const summarySize = useLayoutSize();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
 
-  useEffect(() => setSnapIndex(RESTING_INDEX), [isFocused]);
-
   const restingHeightPt = Math.max(
     LOWERED_HEIGHT_PT + 1,
     Math.min(
       SHEET_HANDLE_HEIGHT_PT + summarySize.height + childPreviewPt,
-      container.height * MAX_RESTING_SHARE
+      container.height - topInsetPt - MIN_MAP_HEIGHT_PT
     )
   );
   const snapPoints = useMemo(
@@ -99,8 +101,6 @@ export function MapSheetLayout({
           snapIndex < RESTING_INDEX ? LOWERED_HEIGHT_PT : restingHeightPt
         )}
       <BottomSheet
-        // A hidden screen can lose its layout, so the sheet returns at rest.
-        key={String(isFocused)}
         animateOnMount={false}
         ref={sheetRef}
         index={RESTING_INDEX}
@@ -114,6 +114,7 @@ export function MapSheetLayout({
         // Otherwise a screen reader treats the whole sheet as one element.
         accessible={false}
         onChange={setSnapIndex}
+        backgroundComponent={SheetBackground}
         handleComponent={renderHandle}
         backgroundStyle={[
           styles.sheet,
@@ -138,7 +139,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   sheet: {
     borderWidth: StyleSheet.hairlineWidth,
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: RADII.xl,
     borderTopRightRadius: RADII.xl,
     boxShadow: FLOATING_SHADOW,

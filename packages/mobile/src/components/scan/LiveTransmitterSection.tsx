@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
 import { TRANSMITTER_NOUNS } from '../../helpers/measurementLabels';
 import { useAction } from '../../hooks/useAction';
+import { useStableOrder } from '../../hooks/useStableOrder';
 import type { ScanType, TransmitterIdentity } from '../../models/reading';
 import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
@@ -16,17 +17,26 @@ interface LiveTransmitterSectionProps {
   scanType: ScanType;
 }
 
+/** Bluetooth levels change with every sample, and rows that move cannot be read. */
+const REORDER_INTERVAL_SEC = 10;
+
 export function LiveTransmitterSection({
   scanType,
 }: LiveTransmitterSectionProps): ReactElement {
   const { liveSurveyStore, surveyRecorder } = useServices();
-  const { measurement, recentDevices, followedTransmitter } =
+  const { measurement, recentDevices, followedTransmitter, elapsedSec } =
     useStore(liveSurveyStore);
   const following = useAction((transmitter: TransmitterIdentity | null) =>
     surveyRecorder.followTransmitter(transmitter)
   );
   const radioDetails =
     measurement?.type === 'wifi' ? measurement.radioDetails : recentDevices;
+  const orderedDetails = useStableOrder(
+    radioDetails,
+    scanType === 'ble'
+      ? Math.floor(elapsedSec / REORDER_INTERVAL_SEC)
+      : radioDetails
+  );
   const followProps = {
     scanType,
     followedTransmitter,
@@ -40,7 +50,7 @@ export function LiveTransmitterSection({
         <FollowNotice {...followProps} />
       )}
       <PagedList
-        items={radioDetails}
+        items={orderedDetails}
         renderRow={radioDetail => (
           <TransmitterRow
             key={radioDetail.transmitterId}

@@ -67,6 +67,8 @@ export function CoverageMapScreen(): ReactElement {
           classifier={classifier}
           cellOpacity={CELL_OPACITY}
           followCamera={camera}
+          viewport={viewport}
+          topInsetPt={insets.top}
           selectedCell={selectedCell}
           bottomInsetPt={bottomInsetPt}
           onViewportChange={setViewport}

@@ -2,7 +2,6 @@
 import type { Coordinate } from '@wavetrail/shared';
 import Radius from 'lucide-react-native/icons/radius';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { AppText } from '../../components/common/AppText';
@@ -11,13 +10,15 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { SliderRow } from '../../components/common/SliderRow';
 import { FormField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { BaseMap, OVERVIEW_CAMERA } from '../../components/map/BaseMap';
+import { BaseMap } from '../../components/map/BaseMap';
+import { MapFrame } from '../../components/map/MapFrame';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useServices } from '../../context/ServicesContext';
 import { UserFacingError } from '../../helpers/errors';
 import { getBoundsAround } from '../../helpers/geometry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
+import { OVERVIEW_CAMERA } from '../../hooks/useMapCamera';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import {
   EXCLUSION_ZONE_RADIUS_RANGE_M,
@@ -82,8 +83,8 @@ export function ExclusionZoneEditorScreen({
   }, [isSaved, navigation]);
 
   return (
-    <>
-      <View style={styles.map}>
+    <ScrollScreen>
+      <MapFrame>
         <BaseMap
           camera={camera}
           bottomInsetPt={0}
@@ -108,34 +109,28 @@ export function ExclusionZoneEditorScreen({
           }
           onPress={coordinate => setCircle({ center: coordinate, radiusM })}
         />
-      </View>
-      <ScrollScreen>
-        <AppText variant="secondary" color="secondaryText">
-          Tap the map to move the centre of the area.
-        </AppText>
-        <FormField
-          control={form.control}
-          name="name"
-          label="Name"
-          placeholder="Home"
+      </MapFrame>
+      <AppText variant="secondary" color="secondaryText">
+        Tap the map to move the centre of the area.
+      </AppText>
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Home"
+      />
+      <ListGroup isInset>
+        <SliderRow
+          icon={Radius}
+          title="Radius"
+          range={EXCLUSION_ZONE_RADIUS_RANGE_M}
+          step={50}
+          value={radiusM}
+          formatValue={formatDistance}
+          onChange={value => setCircle({ center, radiusM: value })}
         />
-        <ListGroup isInset>
-          <SliderRow
-            icon={Radius}
-            title="Radius"
-            range={EXCLUSION_ZONE_RADIUS_RANGE_M}
-            step={50}
-            value={radiusM}
-            formatValue={formatDistance}
-            onChange={value => setCircle({ center, radiusM: value })}
-          />
-        </ListGroup>
-        <SubmitButton form={form} label="Save" />
-      </ScrollScreen>
-    </>
+      </ListGroup>
+      <SubmitButton form={form} label="Save" />
+    </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 0.75 },
-});

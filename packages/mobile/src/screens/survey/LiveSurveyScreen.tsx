@@ -24,7 +24,7 @@ const STATISTICS_PREVIEW_PT = 76;
 export function LiveSurveyScreen(): ReactElement {
   const { platform, liveSurveyStore, positionStore } = useServices();
   const { device, clock } = platform;
-  const insets = useSafeAreaInsets();
+  const topInsetPt = useSafeAreaInsets().top + LIVE_HEADER_HEIGHT_PT;
   const survey = useStore(liveSurveyStore, state => state.survey);
   const daylightPeriod = useStore(positionStore, ({ position }) =>
     position ? getDaylightPeriod(clock.getTimeMs(), position) : 'daylight'
@@ -57,11 +57,12 @@ export function LiveSurveyScreen(): ReactElement {
             ? TRANSMITTER_PREVIEW_PT
             : STATISTICS_PREVIEW_PT
         }
-        topInsetPt={insets.top + LIVE_HEADER_HEIGHT_PT}
+        topInsetPt={topInsetPt}
         renderMap={bottomInsetPt => (
           <LiveMap
             {...view}
             daylightPeriod={daylightPeriod}
+            topInsetPt={topInsetPt}
             bottomInsetPt={bottomInsetPt}
           />
         )}
