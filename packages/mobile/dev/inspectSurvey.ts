@@ -96,6 +96,7 @@ async function inspectSurvey(fileArgument: string | undefined): Promise<void> {
         `${group.fileName}: ${group.reason} (${group.rowCount} skipped; first lines: ${group.firstLineNumbers.join(', ')})`
       );
     }
+    result.notes.forEach(note => console.error(note));
     const report = {
       readingCount: result.readingCount,
       skippedRowCount: result.skippedRowCount,

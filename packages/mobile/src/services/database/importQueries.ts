@@ -3,7 +3,7 @@ import type { SignalType } from '@wavetrail/shared';
 
 import type { RadioDetail, Reading } from '../../models/reading';
 import type { SqlConnection } from '../../platform/Storage';
-import { RADIO_DETAIL_COLUMNS } from './readingRows';
+import { KEEP_STRONGER_RSSI, RADIO_DETAIL_ROW_COLUMNS } from './readingRows';
 import { insertRows, JSON_LIST } from './sql';
 import { SURVEY_KEY } from './surveys';
 import type { Transaction } from './transaction';
@@ -80,7 +80,7 @@ export async function addRadioDetails(
   await insertRows(
     transaction,
     'stagedRadioDetails',
-    ['readingKey', ...RADIO_DETAIL_COLUMNS],
+    RADIO_DETAIL_ROW_COLUMNS,
     rows
   );
   await transaction.execute(
@@ -88,7 +88,7 @@ export async function addRadioDetails(
      WHERE staged.rowid > ? AND NOT EXISTS (
        SELECT 1 FROM surveyReadings JOIN surveys USING (surveyKey)
        WHERE readingKey = staged.readingKey AND status <> 'importing'
-     ) ON CONFLICT DO UPDATE SET rssi = max(rssi, excluded.rssi)`,
+     ) ${KEEP_STRONGER_RSSI}`,
     [lastRowId]
   );
   await transaction.execute(

@@ -1,7 +1,6 @@
 // Reads stored readings.
 import type { SignalType } from '@wavetrail/shared';
 
-import { yieldToEventLoop } from '../../helpers/eventLoop';
 import { isScan, type Reading } from '../../models/reading';
 import type { SqlConnection } from '../../platform/Storage';
 import {
@@ -9,12 +8,24 @@ import {
   READING_SELECTION,
   type SelectedReading,
 } from './readingRows';
+import type { TimeRange } from './recordingQueries';
 import { SURVEY_KEY } from './surveys';
 
 /** Readings plus transmitters per page: about 20 ms of work under Hermes. */
 const TARGET_PAGE_ROW_COUNT = 1000;
 /** The first page is small, because one scan can hold 300 transmitters. */
 const FIRST_PAGE_SIZE = 10;
+
+export const UNBOUNDED_TIME_RANGE: TimeRange = [
+  Number.MIN_SAFE_INTEGER,
+  Number.MAX_SAFE_INTEGER,
+];
+
+interface CountedRows {
+  rowCount: number;
+  /** The time of the last counted row. */
+  lastMs: number;
+}
 
 function getNextPageSize(page: Reading[]): number {
   const rowCount = page.reduce(
@@ -26,23 +37,25 @@ function getNextPageSize(page: Reading[]): number {
 }
 
 /**
- * Passes a survey's readings to `onPage` in time order, one page at a time,
- * and lets other work run between pages. `onPage` cancels by throwing.
+ * Passes a survey's readings to `onPage` in time order, one page at a time.
+ * Other work runs while a page is being queried. `onPage` cancels by throwing.
  */
 export async function readSurveyPages(
   connection: SqlConnection,
   surveyId: string,
-  onPage: (readings: Reading[]) => void | Promise<void>
+  onPage: (readings: Reading[]) => void | Promise<void>,
+  [startMs, endMs]: TimeRange = UNBOUNDED_TIME_RANGE
 ): Promise<void> {
-  let cursor = { t: Number.MIN_SAFE_INTEGER, readingKey: 0 };
+  let cursor = { t: startMs, readingKey: 0 };
   let pageSize = FIRST_PAGE_SIZE;
   while (true) {
     const rows = await connection.execute<SelectedReading & typeof cursor>(
       `SELECT readingKey, ${READING_SELECTION}
        FROM surveyReadings AS links JOIN readings USING (readingKey)
-       WHERE surveyKey = ${SURVEY_KEY} AND (links.t, links.readingKey) > (?, ?)
+       WHERE surveyKey = ${SURVEY_KEY}
+         AND (links.t, links.readingKey) > (?, ?) AND links.t <= ?
        ORDER BY links.t, links.readingKey LIMIT ?`,
-      [surveyId, cursor.t, cursor.readingKey, pageSize]
+      [surveyId, cursor.t, cursor.readingKey, endMs, pageSize]
     );
     if (rows.length === 0) {
       return;
@@ -51,8 +64,27 @@ export async function readSurveyPages(
     cursor = rows[rows.length - 1];
     pageSize = getNextPageSize(page);
     await onPage(page);
-    await yieldToEventLoop();
   }
+}
+
+/**
+ * Counts up to `maxRowCount` of a survey's CSV rows from `startMs` on: one per
+ * reading, or for a scan one per transmitter.
+ */
+export async function countReadingRows(
+  connection: SqlConnection,
+  surveyId: string,
+  startMs: number,
+  maxRowCount: number
+): Promise<CountedRows> {
+  const [countedRows] = await connection.execute<CountedRows>(
+    `SELECT count(*) AS rowCount, coalesce(max(t), ?) AS lastMs FROM (
+       SELECT t FROM surveyReadings LEFT JOIN radioDetails USING (readingKey)
+       WHERE surveyKey = ${SURVEY_KEY} AND t >= ? ORDER BY t LIMIT ?
+     )`,
+    [startMs, surveyId, startMs, maxRowCount]
+  );
+  return countedRows;
 }
 
 export async function findLatestReading(

@@ -5,18 +5,26 @@ import {
   getGridCell,
 } from '@wavetrail/shared';
 
-import type { CellDetail, RadioDetail, Reading } from '../../models/reading';
+import {
+  isScan,
+  type CellDetail,
+  type RadioDetail,
+  type Reading,
+} from '../../models/reading';
 import type { SqlValue } from '../../platform/Storage';
 
-const BASE_COLUMNS = [
-  'id',
-  'type',
+const NUMBER_COLUMNS = [
   't',
   'lat',
   'lon',
   'accuracyM',
   'speedMps',
   'value',
+] as const satisfies (keyof Reading)[];
+
+const TEXT_COLUMNS = [
+  'id',
+  'type',
   'unit',
   'readingStatus',
 ] as const satisfies (keyof Reading)[];
@@ -39,19 +47,29 @@ const CELL_DETAIL_COLUMNS = [
   'nrSinr',
 ] as const satisfies (keyof CellDetail)[];
 
-export const RADIO_DETAIL_COLUMNS = [
+const RADIO_DETAIL_COLUMNS = [
   'transmitterId',
   'name',
   'rssi',
   'frequencyMHz',
 ] as const satisfies (keyof RadioDetail)[];
 
+export const RADIO_DETAIL_ROW_COLUMNS = [
+  'readingKey',
+  ...RADIO_DETAIL_COLUMNS,
+] as const;
+
+/** Resolves two rows for one transmitter in one reading. */
+export const KEEP_STRONGER_RSSI =
+  'ON CONFLICT DO UPDATE SET rssi = max(rssi, excluded.rssi)';
+
 export const READING_COLUMNS = [
   'readingKey',
   'gridRow',
   'gridColumn',
   'daylightPeriod',
-  ...BASE_COLUMNS,
+  ...NUMBER_COLUMNS,
+  ...TEXT_COLUMNS,
   ...CELL_DETAIL_COLUMNS,
 ] as const;
 
@@ -73,35 +91,50 @@ export function createReadingRow(
   };
 }
 
-function buildJsonObject(table: string, columns: readonly string[]): string {
-  const pairs = columns.map(column => `'${column}', ${table}.${column}`);
-  return `json_object(${pairs.join(',')})`;
+export function createRadioDetailRows(
+  reading: Reading,
+  readingKey: number
+): (RadioDetail & { readingKey: number })[] {
+  return isScan(reading)
+    ? reading.radioDetails.map(radioDetail => ({ readingKey, ...radioDetail }))
+    : [];
 }
 
-/** The result columns that parseSelectedReading expects. */
+/** Returns the arguments of json_object for `columns` of `table`. */
+function buildJsonMembers(table: string, columns: readonly string[]): string {
+  return columns.map(column => `'${column}', ${table}.${column}`).join(',');
+}
+
+const TEXT_MEMBERS = buildJsonMembers('readings', TEXT_COLUMNS);
+
+/**
+ * The result columns that parseSelectedReading expects. Most fields travel in
+ * one JSON value, but not NUMBER_COLUMNS, which it may round to 15 digits.
+ */
 export const READING_SELECTION = `
-  ${BASE_COLUMNS.map(column => `readings.${column} AS ${column}`).join(',')},
+  ${NUMBER_COLUMNS.map(column => `readings.${column} AS ${column}`).join(',')},
   CASE
     WHEN readings.type = 'cellular' THEN json_object(
-      'cellDetail', ${buildJsonObject('readings', CELL_DETAIL_COLUMNS)}
+      ${TEXT_MEMBERS}, 'cellDetail',
+      json_object(${buildJsonMembers('readings', CELL_DETAIL_COLUMNS)})
     )
     WHEN readings.type IN ('wifi', 'ble') THEN (
-      SELECT json_object('radioDetails', json_group_array(
-        ${buildJsonObject('radioDetails', RADIO_DETAIL_COLUMNS)}
+      SELECT json_object(${TEXT_MEMBERS}, 'radioDetails', json_group_array(
+        json_object(${buildJsonMembers('radioDetails', RADIO_DETAIL_COLUMNS)})
         ORDER BY radioDetails.rssi DESC, radioDetails.transmitterId
       ))
       FROM radioDetails WHERE radioDetails.readingKey = readings.readingKey
     )
-    ELSE '{}'
-  END AS detailJson`;
+    ELSE json_object(${TEXT_MEMBERS})
+  END AS partialJson`;
 
-export type SelectedReading = Pick<Reading, (typeof BASE_COLUMNS)[number]> & {
-  detailJson: string;
+export type SelectedReading = Pick<Reading, (typeof NUMBER_COLUMNS)[number]> & {
+  partialJson: string;
 };
 
 export function parseSelectedReading(row: SelectedReading): Reading {
-  const reading = JSON.parse(row.detailJson);
-  for (const column of BASE_COLUMNS) {
+  const reading = JSON.parse(row.partialJson);
+  for (const column of NUMBER_COLUMNS) {
     reading[column] = row[column];
   }
   return reading;

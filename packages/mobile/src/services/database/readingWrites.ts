@@ -2,11 +2,13 @@
 // count and the heat aggregates in step.
 import type { GridCell } from '@wavetrail/shared';
 
-import { isScan, type RadioDetail, type Reading } from '../../models/reading';
+import type { Reading } from '../../models/reading';
 import { addToHeatAggregates, rebuildHeatAggregates } from './heatAggregates';
 import {
+  createRadioDetailRows,
   createReadingRow,
-  RADIO_DETAIL_COLUMNS,
+  KEEP_STRONGER_RSSI,
+  RADIO_DETAIL_ROW_COLUMNS,
   READING_COLUMNS,
 } from './readingRows';
 import { insertRows, JSON_LIST } from './sql';
@@ -23,20 +25,6 @@ async function updateReadingCount(
     `UPDATE surveys SET readingCount = readingCount ${operator} changes()
      WHERE id = ?`,
     [surveyId]
-  );
-}
-
-/** Of two rows for one transmitter in a reading, the stronger RSSI is kept. */
-export function insertRadioDetails(
-  transaction: Transaction,
-  rows: (RadioDetail & { readingKey: number })[]
-): Promise<void> {
-  return insertRows(
-    transaction,
-    'radioDetails',
-    ['readingKey', ...RADIO_DETAIL_COLUMNS],
-    rows,
-    'ON CONFLICT DO UPDATE SET rssi = max(rssi, excluded.rssi)'
   );
 }
 
@@ -74,14 +62,14 @@ export async function insertReadings(
       createReadingRow(reading, readingKeys[index])
     )
   );
-  await insertRadioDetails(
+  await insertRows(
     transaction,
+    'radioDetails',
+    RADIO_DETAIL_ROW_COLUMNS,
     readings.flatMap((reading, index) =>
-      (isScan(reading) ? reading.radioDetails : []).map(radioDetail => ({
-        readingKey: readingKeys[index],
-        ...radioDetail,
-      }))
-    )
+      createRadioDetailRows(reading, readingKeys[index])
+    ),
+    KEEP_STRONGER_RSSI
   );
   await linkReadings(transaction, surveyId, readingKeys);
   await addToHeatAggregates(transaction, firstKey);

@@ -8,10 +8,12 @@ const MAX_PARAMETER_COUNT = 32_766;
 /** Follows IN. Its one parameter is a JSON array of integers or strings. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+type Row<Column extends string> = Partial<Record<Column, SqlValue>>;
+
 /** Uses loops, because flatMap is slow for an import's thousands of values. */
 function listParameters<Column extends string>(
   columns: readonly Column[],
-  rows: Partial<Record<Column, SqlValue>>[]
+  rows: Row<Column>[]
 ): SqlValue[] {
   const parameters: SqlValue[] = [];
   for (const row of rows) {
@@ -22,22 +24,48 @@ function listParameters<Column extends string>(
   return parameters;
 }
 
+/**
+ * Binds a column once if every row has the same value in it, as consecutive
+ * readings do in over half of theirs. VALUES always keeps the first column.
+ */
+async function insertBatch<Column extends string>(
+  transaction: Transaction,
+  table: string,
+  columns: readonly Column[],
+  rows: Row<Column>[],
+  conflictClause: string
+): Promise<void> {
+  const [firstRow] = rows;
+  const constantColumns = columns
+    .slice(1)
+    .filter(column => rows.every(row => row[column] === firstRow[column]));
+  const varyingColumns = columns.filter(
+    column => !constantColumns.includes(column)
+  );
+  const rowPlaceholders = `(${varyingColumns.map(() => '?').join(',')})`;
+  // Without a WHERE, SQLite would parse ON CONFLICT as a join constraint.
+  await transaction.execute(
+    `INSERT INTO ${table} (${[...constantColumns, ...varyingColumns].join(',')})
+     SELECT ${'?,'.repeat(constantColumns.length)} *
+     FROM (VALUES ${rows.map(() => rowPlaceholders).join(',')})
+     WHERE TRUE ${conflictClause}`,
+    listParameters(constantColumns, [firstRow]).concat(
+      listParameters(varyingColumns, rows)
+    )
+  );
+}
+
 /** Inserts `columns` of each of `rows`, in as few statements as possible. */
 export async function insertRows<Column extends string>(
   transaction: Transaction,
   table: string,
   columns: readonly Column[],
-  rows: Partial<Record<Column, SqlValue>>[],
+  rows: Row<Column>[],
   conflictClause: string = ''
 ): Promise<void> {
-  const rowPlaceholders = `(${columns.map(() => '?').join(',')})`;
   const maxRowCount = Math.floor(MAX_PARAMETER_COUNT / columns.length);
   for (let start = 0; start < rows.length; start += maxRowCount) {
     const batch = rows.slice(start, start + maxRowCount);
-    await transaction.execute(
-      `INSERT INTO ${table} (${columns.join(',')})
-       VALUES ${batch.map(() => rowPlaceholders).join(',')} ${conflictClause}`,
-      listParameters(columns, batch)
-    );
+    await insertBatch(transaction, table, columns, batch, conflictClause);
   }
 }

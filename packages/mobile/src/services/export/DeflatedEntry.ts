@@ -6,11 +6,8 @@ import { DEFLATE_METHOD } from '../surveyFile/zipMethods';
 
 /** Under Hermes, level 1 takes a third of the default level's time. */
 const COMPRESSION_LEVEL = 1;
-/** After one flush, Deflate compresses by itself whenever it holds this much. */
-const FIRST_FLUSH_SIZE_BYTES = 8192;
 
 export class DeflatedEntry extends ZipPassThrough {
-  private hasFlushed = false;
   private readonly deflate = new Deflate(
     { level: COMPRESSION_LEVEL },
     (chunk, isFinal) => this.ondata(null, chunk, isFinal)
@@ -23,9 +20,8 @@ export class DeflatedEntry extends ZipPassThrough {
 
   protected process(chunk: Uint8Array, isFinal: boolean): void {
     this.deflate.push(chunk, isFinal);
-    if (!isFinal && !this.hasFlushed && this.size >= FIRST_FLUSH_SIZE_BYTES) {
+    if (!isFinal) {
       this.deflate.flush();
-      this.hasFlushed = true;
     }
   }
 }

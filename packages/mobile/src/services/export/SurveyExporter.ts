@@ -1,4 +1,4 @@
-// Writes surveys or heat cells to a temporary file and opens the share sheet.
+// Writes surveys or heat cells to temporary files and opens the share sheet.
 import type { HeatResult, Metric } from '@wavetrail/shared';
 import { sum } from 'd3-array';
 import { strToU8 } from 'fflate';
@@ -8,19 +8,17 @@ import { createSerialQueue } from '../../helpers/serialQueue';
 import type { Survey } from '../../models/survey';
 import { findSurvey } from '../database/surveys';
 import type { ServiceContext } from '../ServiceContext';
-import { MANIFEST_FILE_NAME } from '../surveyFile/manifest';
 import { discardTemporaryFile } from '../surveyFile/temporaryFiles';
 import {
+  assertNotCancelled,
   throttleProgress,
-  yieldOrCancel,
   type TransferOptions,
 } from '../surveyFile/transfer';
-import { CSV_HEADER } from './csvRecords';
-import { createBaseName, createCsvFileNames } from './fileNames';
-import { formatManifest } from './formatManifest';
+import { createBaseName } from './fileNames';
 import { formatHeatGeoJson } from './heatGeoJson';
-import { writeSurveyRows, type TextWriter } from './writeSurveyRows';
-import { ZipWriter } from './ZipWriter';
+import { PartWriter } from './PartWriter';
+import { planExportParts } from './planExportParts';
+import type { ChunkWriter } from './ZipWriter';
 
 const MIME_TYPES = {
   csv: 'text/csv',
@@ -28,65 +26,65 @@ const MIME_TYPES = {
   geojson: 'application/geo+json',
 };
 
-type ChunkWriter = (chunk: Uint8Array) => Promise<void>;
-type SurveyWriter = (survey: Survey, writeText: TextWriter) => Promise<void>;
+interface ExportFile {
+  name: string;
+  writeContent(writeChunk: ChunkWriter): Promise<unknown>;
+}
 
 export class SurveyExporter {
   private readonly enqueueTask = createSerialQueue();
-  /** Kept until the next export, because the receiving app may still read it. */
-  private lastExportPath: string | null = null;
+  /** Kept until the next export, because the receiving app may still read them. */
+  private lastExportPaths: string[] = [];
 
   constructor(private readonly context: ServiceContext) {}
 
+  /** Shares several files in turn if one could not be imported again. */
   async exportSurveys(
     surveyIds: string[],
     format: 'csv' | 'zip',
     { signal, onProgress }: TransferOptions
   ): Promise<void> {
-    const { clock, fileStorage } = this.context.platform;
     const surveys = await this.loadSurveys(surveyIds);
-    const baseName =
-      surveys.length === 1
-        ? createBaseName(surveys[0].name, surveys[0].startedAt)
-        : createBaseName(
-            `Wavetrail ${surveys.length} surveys`,
-            clock.getTimeMs()
-          );
-    const writeSurvey = this.createSurveyWriter(surveys, onProgress);
-    const exportPath = await this.writeFile(
-      `${baseName}.${format}`,
-      async path => {
-        const writeChunk: ChunkWriter = async chunk => {
-          await fileStorage.appendChunk(path, chunk);
-          await yieldOrCancel(signal);
-        };
-        if (format === 'csv') {
-          await this.writeCsv(surveys, writeSurvey, writeChunk);
-        } else {
-          await this.writeZip(surveys, writeSurvey, writeChunk);
-        }
-        await yieldOrCancel(signal);
-      }
-    );
+    const parts = await planExportParts(this.context.database, surveys);
+    const reportProgress = throttleProgress(onProgress);
+    const totalCount = sum(surveys, survey => survey.readingCount);
+    let writtenCount = 0;
+    const baseName = this.createSelectionName(surveys);
+    const files = parts.map((part, index): ExportFile => {
+      const writer = new PartWriter(this.context, readingCount => {
+        writtenCount += readingCount;
+        reportProgress(writtenCount / totalCount);
+      });
+      const suffix =
+        parts.length === 1 ? '' : `-part-${index + 1}-of-${parts.length}`;
+      return {
+        name: `${baseName}${suffix}.${format}`,
+        writeContent: writeChunk =>
+          format === 'csv'
+            ? writer.writeCsv(part, writeChunk)
+            : writer.writeZip(part, writeChunk),
+      };
+    });
+    const paths = await this.writeFiles(files, signal);
     onProgress(1);
-    await this.shareFile(exportPath, MIME_TYPES[format]);
+    await this.shareFiles(paths, MIME_TYPES[format]);
   }
 
   async exportHeatCells(heatResult: HeatResult, metric: Metric): Promise<void> {
-    const { clock, fileStorage } = this.context.platform;
     if (heatResult.heatCells.length === 0) {
       throw new UserFacingError(
         'There are no readings in view. Move the map to the area that you want to share.'
       );
     }
-    const baseName = createBaseName(`Wavetrail ${metric}`, clock.getTimeMs());
-    const exportPath = await this.writeFile(`${baseName}.geojson`, path =>
-      fileStorage.appendChunk(
-        path,
-        strToU8(formatHeatGeoJson(heatResult, metric))
-      )
-    );
-    await this.shareFile(exportPath, MIME_TYPES.geojson);
+    const timeMs = this.context.platform.clock.getTimeMs();
+    const paths = await this.writeFiles([
+      {
+        name: `${createBaseName(`Wavetrail ${metric}`, timeMs)}.geojson`,
+        writeContent: writeChunk =>
+          writeChunk(strToU8(formatHeatGeoJson(heatResult, metric))),
+      },
+    ]);
+    await this.shareFiles(paths, MIME_TYPES.geojson);
   }
 
   private async loadSurveys(surveyIds: string[]): Promise<Survey[]> {
@@ -106,90 +104,72 @@ export class SurveyExporter {
     return surveys;
   }
 
-  private createSurveyWriter(
-    surveys: Survey[],
-    onProgress: TransferOptions['onProgress']
-  ): SurveyWriter {
-    const reportProgress = throttleProgress(onProgress);
-    const totalCount = sum(surveys, survey => survey.readingCount);
-    let writtenCount = 0;
-    return (survey, writeText) =>
-      writeSurveyRows(
-        this.context.database,
-        survey,
-        writeText,
-        readingCount => {
-          writtenCount += readingCount;
-          reportProgress(writtenCount / totalCount);
-        }
-      );
+  private createSelectionName(surveys: Survey[]): string {
+    return surveys.length === 1
+      ? createBaseName(surveys[0].name, surveys[0].startedAt)
+      : createBaseName(
+          `Wavetrail ${surveys.length} surveys`,
+          this.context.platform.clock.getTimeMs()
+        );
   }
 
-  private async writeCsv(
-    surveys: Survey[],
-    writeSurvey: SurveyWriter,
-    writeChunk: ChunkWriter
-  ): Promise<void> {
-    const writeText: TextWriter = text => writeChunk(strToU8(text));
-    await writeText(CSV_HEADER);
-    for (const survey of surveys) {
-      await writeSurvey(survey, writeText);
-    }
-  }
-
-  private async writeZip(
-    surveys: Survey[],
-    writeSurvey: SurveyWriter,
-    writeChunk: ChunkWriter
-  ): Promise<void> {
-    const zipWriter = new ZipWriter(writeChunk);
-    const fileNames = createCsvFileNames(surveys);
-    await zipWriter.addFile(MANIFEST_FILE_NAME, writeText =>
-      writeText(
-        formatManifest(this.context.platform.device, surveys, fileNames)
-      )
-    );
-    for (const [index, survey] of surveys.entries()) {
-      await zipWriter.addFile(fileNames[index], async writeText => {
-        await writeText(CSV_HEADER);
-        await writeSurvey(survey, writeText);
-      });
-    }
-    await zipWriter.finishArchive();
-  }
-
-  /** Replaces the previous export with a new file and returns its path. */
-  private writeFile(
-    fileName: string,
-    writeContent: (path: string) => Promise<void>
-  ): Promise<string> {
+  /** Replaces the previous export with `files` and returns their paths. */
+  private writeFiles(
+    files: ExportFile[],
+    signal?: AbortSignal
+  ): Promise<string[]> {
+    const { fileStorage } = this.context.platform;
     return this.enqueueTask(async () => {
-      const { fileStorage } = this.context.platform;
-      if (this.lastExportPath !== null) {
-        await discardTemporaryFile(fileStorage, this.lastExportPath);
+      await this.discardFiles(this.lastExportPaths);
+      const paths: string[] = [];
+      this.lastExportPaths = paths;
+      try {
+        for (const { name, writeContent } of files) {
+          const path = await fileStorage.createTemporaryFile(name);
+          paths.push(path);
+          await writeContent(async chunk => {
+            await fileStorage.appendChunk(path, chunk);
+            assertNotCancelled(signal);
+          });
+        }
+        return paths;
+      } catch (error) {
+        await this.discardFiles(paths);
+        throw error;
       }
-      const path = await fileStorage.createTemporaryFile(fileName);
-      this.lastExportPath = path;
-      await this.discardOnFailure(path, () => writeContent(path));
-      return path;
     });
   }
 
-  private shareFile(path: string, mimeType: string): Promise<void> {
-    return this.discardOnFailure(path, () =>
-      this.context.platform.shareSheet.shareFile(path, mimeType)
-    );
+  private async shareFiles(paths: string[], mimeType: string): Promise<void> {
+    const unsharedPaths = [...paths];
+    try {
+      for (const [index, path] of paths.entries()) {
+        if (
+          paths.length > 1 &&
+          !(await this.confirmPart(index, paths.length))
+        ) {
+          return;
+        }
+        await this.context.platform.shareSheet.shareFile(path, mimeType);
+        unsharedPaths.shift();
+      }
+    } finally {
+      await this.discardFiles(unsharedPaths);
+    }
   }
 
-  private async discardOnFailure(
-    path: string,
-    operation: () => Promise<void>
-  ): Promise<void> {
-    try {
-      await operation();
-    } catch (error) {
+  /** Also waits for the user to return from the app that got the last part. */
+  private confirmPart(index: number, partCount: number): Promise<boolean> {
+    return this.context.platform.showConfirmation({
+      title: `Share part ${index + 1} of ${partCount}?`,
+      message: `This export is too large for one file, so it has ${partCount} parts. Share them all. Each one imports on its own.`,
+      confirmLabel: 'Share',
+    });
+  }
+
+  private async discardFiles(paths: string[]): Promise<void> {
+    for (const path of paths) {
       await discardTemporaryFile(this.context.platform.fileStorage, path);
-      throw error;
     }
   }
 }

@@ -1,13 +1,12 @@
-// Streams text files into a ZIP archive.
-import { sum } from 'd3-array';
-import { strToU8, Zip } from 'fflate';
+// Streams files into a ZIP archive.
+import { Zip } from 'fflate';
 
-import { yieldToEventLoop } from '../../helpers/eventLoop';
 import { DeflatedEntry } from './DeflatedEntry';
-import type { TextWriter } from './writeSurveyRows';
 
-/** What one task compresses. */
-const DEFLATE_STEP_BYTES = 16 * 1024;
+/** The most that one task compresses. */
+const DEFLATE_STEP_BYTES = 32 * 1024;
+
+export type ChunkWriter = (chunk: Uint8Array) => Promise<void>;
 
 export class ZipWriter {
   private readonly pendingChunks: Uint8Array[] = [];
@@ -18,23 +17,19 @@ export class ZipWriter {
     this.pendingChunks.push(chunk);
   });
 
-  constructor(
-    private readonly writeChunk: (chunk: Uint8Array) => Promise<void>
-  ) {}
+  constructor(private readonly writeChunk: ChunkWriter) {}
 
   async addFile(
     fileName: string,
-    writeContent: (writeText: TextWriter) => Promise<void>
+    writeContent: (writeEntryChunk: ChunkWriter) => Promise<void>
   ): Promise<void> {
     const entry = new DeflatedEntry(fileName);
     this.zip.add(entry);
-    await writeContent(async text => {
-      const bytes = strToU8(text);
-      for (let start = 0; start < bytes.length; start += DEFLATE_STEP_BYTES) {
-        await yieldToEventLoop();
-        entry.push(bytes.subarray(start, start + DEFLATE_STEP_BYTES));
+    await writeContent(async chunk => {
+      for (let start = 0; start < chunk.length; start += DEFLATE_STEP_BYTES) {
+        entry.push(chunk.subarray(start, start + DEFLATE_STEP_BYTES));
+        await this.flushChunks();
       }
-      await this.flushChunks();
     });
     entry.push(new Uint8Array(0), true);
     await this.flushChunks();
@@ -46,13 +41,8 @@ export class ZipWriter {
   }
 
   private async flushChunks(): Promise<void> {
-    const chunks = this.pendingChunks.splice(0);
-    const bytes = new Uint8Array(sum(chunks, chunk => chunk.length));
-    let offset = 0;
-    for (const chunk of chunks) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
+    for (const chunk of this.pendingChunks.splice(0)) {
+      await this.writeChunk(chunk);
     }
-    await this.writeChunk(bytes);
   }
 }

@@ -26,15 +26,26 @@ export const CSV_HEADER =
   Papa.BYTE_ORDER_MARK + CSV_COLUMNS.join(',') + LINE_ENDING;
 
 const UNPARSE_CONFIG: Papa.UnparseConfig = {
-  columns: [...CSV_COLUMNS],
-  header: false,
   newline: LINE_ENDING,
   // A spreadsheet can be set to split at semicolons and tabs as well.
   quotes: field => typeof field === 'string' && /[;\t]/.test(field),
 };
 
+/** LibreOffice in a decimal-comma locale reads 1.234 as 1234, but not 1.2340. */
+function formatDecimal(value: number): string {
+  const text = String(value);
+  return /\.\d{3}$/.test(text) ? `${text}0` : text;
+}
+
+function listFields(record: CsvRecord): CsvRecord[CsvColumn][] {
+  return CSV_COLUMNS.map(column => {
+    const field = record[column];
+    return typeof field === 'number' ? formatDecimal(field) : field;
+  });
+}
+
 export function formatCsvRecords(records: CsvRecord[]): string {
-  return Papa.unparse(records, UNPARSE_CONFIG) + LINE_ENDING;
+  return Papa.unparse(records.map(listFields), UNPARSE_CONFIG) + LINE_ENDING;
 }
 
 export function formatIsoTime(timeMs: number | null): string | null {

@@ -1,6 +1,4 @@
-// Streams one survey from the database as CSV text.
-import { yieldToEventLoop } from '../../helpers/eventLoop';
-import type { Survey } from '../../models/survey';
+// Streams one survey segment from the database as CSV text.
 import type { SqlConnection } from '../../platform/Storage';
 import { listPointMeasurements } from '../database/pointMeasurements';
 import { readSurveyPages } from '../database/readingQueries';
@@ -12,44 +10,68 @@ import {
   formatCsvRecords,
   type CsvRecord,
 } from './csvRecords';
+import type { SurveySegment } from './planExportParts';
 
-/** About 30 kB of text, which one task can format. */
-const RECORDS_PER_WRITE = 125;
+/** About 25 kB of text, which one task can format and compress. */
+const RECORDS_PER_WRITE = 100;
 
 export type TextWriter = (text: string) => Promise<void>;
 
-/** Writes the readings in time order, then the point measurements. */
+/**
+ * Writes the readings in time order, then the point measurements. Returns the
+ * number of readings.
+ */
 export async function writeSurveyRows(
   connection: SqlConnection,
-  survey: Survey,
+  { survey, timeRange, pointMeasurementRowCount }: SurveySegment,
   writeText: TextWriter,
   onReadingsWritten: (readingCount: number) => void
-): Promise<void> {
+): Promise<number> {
   const surveyFields = createSurveyFields(survey);
-  let hasWrittenDetails = false;
+  const pendingRecords: CsvRecord[] = [];
+  let recordCount = 0;
+  let readingCount = 0;
 
-  async function writeRecords(records: CsvRecord[]): Promise<void> {
-    // Creating a page of records has taken this task's share of time.
-    await yieldToEventLoop();
-    for (let start = 0; start < records.length; start += RECORDS_PER_WRITE) {
-      const batch = records.slice(start, start + RECORDS_PER_WRITE);
-      batch.forEach(record => Object.assign(record, surveyFields));
-      if (!hasWrittenDetails) {
-        Object.assign(batch[0], createSurveyDetailFields(survey));
-        hasWrittenDetails = true;
+  function addRecord(record: CsvRecord): void {
+    if (recordCount === 0) {
+      Object.assign(record, createSurveyDetailFields(survey));
+    }
+    pendingRecords.push(Object.assign(record, surveyFields));
+    recordCount += 1;
+  }
+
+  async function writeItems<Item>(
+    items: Item[],
+    createRecords: (item: Item) => CsvRecord[]
+  ): Promise<void> {
+    for (const item of items) {
+      if (pendingRecords.length >= RECORDS_PER_WRITE) {
+        await writeText(formatCsvRecords(pendingRecords.splice(0)));
       }
-      await writeText(formatCsvRecords(batch));
+      createRecords(item).forEach(addRecord);
     }
   }
 
-  await readSurveyPages(connection, survey.id, async readings => {
-    await writeRecords(readings.flatMap(createReadingRecords));
-    onReadingsWritten(readings.length);
-  });
-  const pointMeasurements = await listPointMeasurements(connection, survey.id);
-  await writeRecords(pointMeasurements.flatMap(createPointMeasurementRecords));
-  if (!hasWrittenDetails) {
-    // An empty survey is one row that holds only its details.
-    await writeRecords([{}]);
+  await readSurveyPages(
+    connection,
+    survey.id,
+    async readings => {
+      await writeItems(readings, createReadingRecords);
+      readingCount += readings.length;
+      onReadingsWritten(readings.length);
+    },
+    timeRange
+  );
+  if (pointMeasurementRowCount > 0) {
+    await writeItems(
+      await listPointMeasurements(connection, survey.id),
+      createPointMeasurementRecords
+    );
   }
+  if (recordCount === 0) {
+    // An empty survey is one row that holds only its details.
+    addRecord({});
+  }
+  await writeText(formatCsvRecords(pendingRecords));
+  return readingCount;
 }

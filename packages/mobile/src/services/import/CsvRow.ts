@@ -14,17 +14,26 @@ function isBlank(field: string): boolean {
   return field.trim() === '';
 }
 
+/** These have no thousands, so any separator in them is the decimal one. */
+const UNGROUPED_COLUMNS: CsvColumn[] = [
+  'lat',
+  'lon',
+  'light_calibration_factor',
+  'sound_calibration_offset_db',
+];
+
 export class CsvRow {
-  /** Null if neither the position nor the delimiter tells. */
-  private readonly decimalSeparator: DecimalSeparator | null;
+  /** Null if neither this row nor an earlier one shows it. */
+  readonly decimalSeparator: DecimalSeparator | null;
 
   constructor(
     private readonly header: CsvHeader,
     private readonly fields: string[],
     readonly lineNumber: number,
-    private readonly hasLineEnding: boolean
+    private readonly hasLineEnding: boolean,
+    previousSeparator: DecimalSeparator | null
   ) {
-    this.decimalSeparator = this.detectDecimalSeparator();
+    this.decimalSeparator = this.findDecimalSeparator() ?? previousSeparator;
   }
 
   get fileName(): string {
@@ -70,8 +79,12 @@ export class CsvRow {
     if (token === '') {
       return null;
     }
-    const value = parseNumber(token, this.decimalSeparator ?? '.');
     if (this.decimalSeparator !== null) {
+      return parseNumber(token, this.decimalSeparator);
+    }
+    const value = parseNumber(token, '.');
+    // As in an export, where a point is always the decimal separator.
+    if (this.header.delimiter === ',' && !token.includes(',')) {
       return value;
     }
     const alternative = parseNumber(token, ',');
@@ -115,14 +128,13 @@ export class CsvRow {
     return (this.getField('type') + this.getField('unit')).includes(' ');
   }
 
-  /** A coordinate has no thousands, so any separator in it is the decimal one. */
-  private detectDecimalSeparator(): DecimalSeparator | null {
-    const coordinates = this.getField('lat') + this.getField('lon');
-    if (coordinates.includes(',')) {
-      return ',';
+  private findDecimalSeparator(): DecimalSeparator | null {
+    for (const column of UNGROUPED_COLUMNS) {
+      const field = this.getField(column);
+      if (/[.,]/.test(field)) {
+        return field.includes(',') ? ',' : '.';
+      }
     }
-    return coordinates.includes('.') || this.header.delimiter === ','
-      ? '.'
-      : null;
+    return null;
   }
 }

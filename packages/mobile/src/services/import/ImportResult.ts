@@ -18,4 +18,6 @@ export interface ImportResult {
   skippedRowCount: number;
   /** The largest group is first. */
   skippedRowGroups: SkippedRowGroup[];
+  /** What imported rows have lost, and what to do. Written for the user. */
+  notes: string[];
 }

@@ -14,11 +14,12 @@ import {
   type Manifest,
   type SurveyDetails,
 } from '../surveyFile/manifest';
-import { yieldOrCancel } from '../surveyFile/transfer';
+import { assertNotCancelled } from '../surveyFile/transfer';
 import type { CsvRow } from './CsvRow';
 import { deriveId } from './derivedIds';
 import type { ImportResult, SkippedRowGroup } from './ImportResult';
-import { assertWithinLimit } from './limits';
+import { assertWithinLimit } from '../surveyFile/limits';
+import { LostIdentifiers } from './LostIdentifiers';
 import {
   parsePointMeasurement,
   parseReading,
@@ -54,6 +55,7 @@ export class ImportSession {
   private readonly unflushedDrafts = new Set<SurveyDraft>();
   private readonly detailsByFileSurveyId = new Map<string, SurveyDetails>();
   private readonly skippedRows = new SkippedRows();
+  private readonly lostIdentifiers = new LostIdentifiers();
   private rowCount = 0;
   private pointMeasurementRowCount = 0;
 
@@ -81,7 +83,7 @@ export class ImportSession {
         await this.flushDrafts();
       }
     }
-    await yieldOrCancel(this.options.signal);
+    assertNotCancelled(this.options.signal);
   }
 
   async finishImport(): Promise<ImportResult> {
@@ -93,7 +95,7 @@ export class ImportSession {
     await this.flushDrafts();
     for (const { fileSurveyId, draft } of this.drafts.values()) {
       await draft.completeSurvey(this.getDetails(fileSurveyId), signal);
-      await yieldOrCancel(signal);
+      assertNotCancelled(signal);
     }
     const surveys = await this.publishSurveys();
     return {
@@ -105,6 +107,7 @@ export class ImportSession {
       ),
       skippedRowCount: sum(skippedRowGroups, group => group.rowCount),
       skippedRowGroups,
+      notes: this.lostIdentifiers.listNotes(),
     };
   }
 
@@ -132,13 +135,15 @@ export class ImportSession {
         'pointMeasurementRowCount',
         this.pointMeasurementRowCount
       );
-      const { type } = pointMeasurement.measurement;
-      this.getDraft(row, fileSurveyId, type).addPointMeasurement(
+      const { measurement } = pointMeasurement;
+      this.lostIdentifiers.checkRow(row, measurement);
+      this.getDraft(row, fileSurveyId, measurement.type).addPointMeasurement(
         pointMeasurement
       );
       return;
     }
     const reading = parseReading(row);
+    this.lostIdentifiers.checkRow(row, reading);
     const draft = this.getDraft(row, fileSurveyId, reading.type);
     draft.addReading(reading);
     this.unflushedDrafts.add(draft);
@@ -192,7 +197,7 @@ export class ImportSession {
 
   private async flushDrafts(): Promise<void> {
     for (const draft of this.unflushedDrafts) {
-      await yieldOrCancel(this.options.signal);
+      assertNotCancelled(this.options.signal);
       await draft.flushReadings();
     }
     this.unflushedDrafts.clear();

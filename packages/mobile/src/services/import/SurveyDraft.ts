@@ -12,9 +12,10 @@ import {
 import type { Database } from '../database/Database';
 import { listFirstReadingTimes } from '../database/importQueries';
 import { upsertPointMeasurements } from '../database/pointMeasurements';
+import type { TimeRange } from '../database/recordingQueries';
 import { findSurvey, insertSurvey, updateSurvey } from '../database/surveys';
 import type { SurveyDetails } from '../surveyFile/manifest';
-import { yieldOrCancel } from '../surveyFile/transfer';
+import { assertNotCancelled } from '../surveyFile/transfer';
 import { createReadingIdDeriver } from './derivedIds';
 import { sanitizeText } from './sanitizeText';
 import { storeReadings } from './storeReadings';
@@ -32,7 +33,7 @@ export class SurveyDraft {
   private readonly pointMeasurementsByKey = new Map<string, PointMeasurement>();
   private readonly pointMeasurementIds = new Set<string>();
   private readonly deriveReadingId: (reading: Reading) => string;
-  private timeRange: { firstMs: number; lastMs: number } | null = null;
+  private timeRange: TimeRange | null = null;
 
   constructor(
     private readonly database: Database,
@@ -106,7 +107,7 @@ export class SurveyDraft {
       await this.database.runTransaction(transaction =>
         upsertPointMeasurements(transaction, surveyId, batch)
       );
-      await yieldOrCancel(signal);
+      assertNotCancelled(signal);
     }
     const changes: Partial<Survey> = {
       ...this.resolveDetails(details),
@@ -120,8 +121,9 @@ export class SurveyDraft {
 
   private resolveDetails(details: SurveyDetails): Partial<Survey> {
     const statedType = details.signalType ?? this.signalType;
-    const startedAt = details.startedAt ?? this.timeRange?.firstMs ?? 0;
-    const endedAt = details.endedAt ?? this.timeRange?.lastMs ?? 0;
+    const [firstMs, lastMs] = this.timeRange ?? [0, 0];
+    const startedAt = details.startedAt ?? firstMs;
+    const endedAt = details.endedAt ?? lastMs;
     return {
       name:
         sanitizeText(
@@ -152,10 +154,8 @@ export class SurveyDraft {
   }
 
   private extendTimeRange(timeMs: number): void {
-    this.timeRange = {
-      firstMs: Math.min(timeMs, this.timeRange?.firstMs ?? timeMs),
-      lastMs: Math.max(timeMs, this.timeRange?.lastMs ?? timeMs),
-    };
+    const [startMs, endMs] = this.timeRange ?? [timeMs, timeMs];
+    this.timeRange = [Math.min(startMs, timeMs), Math.max(endMs, timeMs)];
   }
 
   private async ensureSurveyStored(): Promise<string> {

@@ -1,6 +1,4 @@
 // Imports a picked CSV or ZIP file: all of its surveys, or none of them.
-import { sum } from 'd3-array';
-
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { PickedFile } from '../../platform/FileStorage';
 import type { SurveyArchive } from '../archive/SurveyArchive';
@@ -12,7 +10,11 @@ import type { ImportResult } from './ImportResult';
 import { ImportSession } from './ImportSession';
 import { openImportFile, type ImportFile } from './openImportFile';
 import { readCsvRows } from './readCsvRows';
+import { assertExactRowCount, isNearRowLimit } from './rowCounting';
 import { createTextReader } from './textDecoding';
+
+/** The share of the progress bar that counting the rows takes, if it is needed. */
+const COUNTING_PROGRESS_SHARE = 0.2;
 
 export class SurveyImporter {
   /** Imports share one staging table, so they run one at a time. */
@@ -48,25 +50,33 @@ export class SurveyImporter {
   }
 
   private async storeSurveys(
-    { csvSources, manifestSurveys }: ImportFile,
+    { csvSources, sizeBytes, manifestSurveys }: ImportFile,
     { signal, onProgress }: TransferOptions
   ): Promise<ImportResult> {
     const { database } = this.context;
-    const sizeBytes = sum(csvSources, source => source.sizeBytes);
+    const reportProgress = throttleProgress(onProgress);
+    let fraction = 0;
+    if (await isNearRowLimit(csvSources, signal)) {
+      await assertExactRowCount(csvSources, {
+        signal,
+        onProgress: countedFraction =>
+          reportProgress(countedFraction * COUNTING_PROGRESS_SHARE),
+      });
+      fraction = COUNTING_PROGRESS_SHARE;
+    }
     const session = new ImportSession({
       database,
       signal,
       manifestSurveys,
       sizeBytes,
     });
-    const reportProgress = throttleProgress(onProgress);
-    let readByteCount = 0;
+    const fractionPerByte = (1 - fraction) / sizeBytes;
     await database.runTransaction(resetStagedRadioDetails);
     try {
       for (const source of csvSources) {
         const readText = createTextReader(source, byteCount => {
-          reportProgress(readByteCount / sizeBytes);
-          readByteCount += byteCount;
+          reportProgress(fraction);
+          fraction += byteCount * fractionPerByte;
         });
         await readCsvRows(source.name, readText, rows => session.addRows(rows));
       }

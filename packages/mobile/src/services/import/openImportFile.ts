@@ -10,10 +10,14 @@ import {
   manifestSchema,
   type Manifest,
 } from '../surveyFile/manifest';
-import { yieldOrCancel } from '../surveyFile/transfer';
+import { assertNotCancelled } from '../surveyFile/transfer';
 import { createRangeReader, type ByteSource } from './ByteSource';
-import { assertSupportedVersion, assertWithinLimit } from './limits';
-import { assertRowCount } from './rowCounting';
+import {
+  assertSupportedVersion,
+  assertWithinLimit,
+  BYTES_PER_MB,
+} from '../surveyFile/limits';
+import { assertSampledRowCount } from './rowCounting';
 import { createTextReader, stripByteOrderMark } from './textDecoding';
 import { listZipEntries, type ZipEntry } from './zipDirectory';
 import { getEntryName, openZipEntry } from './zipEntrySource';
@@ -24,6 +28,8 @@ const MAX_MANIFEST_SIZE_BYTES = 5_000_000;
 
 export interface ImportFile {
   csvSources: ByteSource[];
+  /** The unpacked size of `csvSources`. */
+  sizeBytes: number;
   manifestSurveys: Manifest['surveys'];
 }
 
@@ -54,7 +60,7 @@ async function readManifestSurveys(
   let json = '';
   for (let text = await readText(); text !== null; text = await readText()) {
     json += text;
-    await yieldOrCancel(signal);
+    assertNotCancelled(signal);
   }
   const manifest = parseManifest(json);
   assertSupportedVersion(manifest.formatVersion);
@@ -90,20 +96,29 @@ async function openZipFile(
     );
   }
   assertWithinLimit('surveyCount', csvEntries.length);
+  const sizeBytes = sum(csvEntries, entry => entry.sizeBytes);
+  assertWithinLimit('unpackedSizeMb', sizeBytes / BYTES_PER_MB);
   const csvSources: ByteSource[] = [];
   for (const entry of csvEntries) {
     csvSources.push(await openZipEntry(fileStorage, file, entry));
   }
-  return { csvSources, manifestSurveys };
+  return { csvSources, sizeBytes, manifestSurveys };
 }
 
-function openCsvFile(fileStorage: FileStorage, file: PickedFile): ImportFile {
+async function openCsvFile(
+  fileStorage: FileStorage,
+  file: PickedFile
+): Promise<ImportFile> {
+  const { name, sizeBytes } = file;
+  assertWithinLimit('unpackedSizeMb', sizeBytes / BYTES_PER_MB);
+  await assertSampledRowCount(fileStorage, file);
   const source: ByteSource = {
-    name: file.name,
-    sizeBytes: file.sizeBytes,
-    createReader: () => createRangeReader(fileStorage, file, 0, file.sizeBytes),
+    name,
+    sizeBytes,
+    createReader: maxChunkSizeBytes =>
+      createRangeReader(fileStorage, file, [0, sizeBytes], maxChunkSizeBytes),
   };
-  return { csvSources: [source], manifestSurveys: [] };
+  return { csvSources: [source], sizeBytes, manifestSurveys: [] };
 }
 
 /** Goes by content, because pickers and mail apps change names and types. */
@@ -123,11 +138,7 @@ export async function openImportFile(
   file: PickedFile,
   signal: AbortSignal
 ): Promise<ImportFile> {
-  const importFile = (await isZipFile(fileStorage, file))
-    ? await openZipFile(fileStorage, file, signal)
+  return (await isZipFile(fileStorage, file))
+    ? openZipFile(fileStorage, file, signal)
     : openCsvFile(fileStorage, file);
-  const sizeBytes = sum(importFile.csvSources, source => source.sizeBytes);
-  assertWithinLimit('unpackedSizeMb', sizeBytes / 1_000_000);
-  await assertRowCount(importFile.csvSources, signal);
-  return importFile;
 }

@@ -14,7 +14,7 @@ import {
   type SurveyDetails,
 } from '../surveyFile/manifest';
 import type { CsvRow } from './CsvRow';
-import { assertSupportedVersion } from './limits';
+import { assertSupportedVersion } from '../surveyFile/limits';
 import { parseMeasurement } from './parseMeasurement';
 import { sanitizeText } from './sanitizeText';
 import { InvalidRowError } from './SkippedRows';

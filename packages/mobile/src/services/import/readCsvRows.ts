@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { UserFacingError } from '../../helpers/errors';
 import { findCsvHeader, type CsvHeader } from './csvHeader';
 import { CsvRow } from './CsvRow';
+import type { DecimalSeparator } from './numberParsing';
 import { stripByteOrderMark, type TextReader } from './textDecoding';
 
 /** A row of an export has about 250 characters. */
@@ -64,11 +65,19 @@ export async function readCsvRows(
   const firstText = (await readText()) ?? '';
   const header = findCsvHeader(fileName, firstText);
   let lineNumber = header.lineNumber + 1;
+  let decimalSeparator: DecimalSeparator | null = null;
 
   function createRow(rawRow: RawRow): CsvRow {
     assertRowBoundary(rawRow, header, lineNumber);
     const hasLineEnding = rawRow.text.endsWith(header.newline);
-    const row = new CsvRow(header, rawRow.fields, lineNumber, hasLineEnding);
+    const row = new CsvRow(
+      header,
+      rawRow.fields,
+      lineNumber,
+      hasLineEnding,
+      decimalSeparator
+    );
+    decimalSeparator = row.decimalSeparator;
     lineNumber += rawRow.text.split(header.newline).length - 1;
     return row;
   }

@@ -1,11 +1,23 @@
 // Refuses a file with too many rows without parsing or storing any of them.
-import { yieldOrCancel } from '../surveyFile/transfer';
-import type { ByteSource } from './ByteSource';
-import { assertWithinLimit, IMPORT_LIMITS } from './limits';
+// Samples settle most files, and only one near the limit is counted in full.
+import type { FileStorage, PickedFile } from '../../platform/FileStorage';
+import {
+  assertNotCancelled,
+  type TransferOptions,
+} from '../surveyFile/transfer';
+import { CHUNK_SIZE_BYTES, type ByteSource } from './ByteSource';
+import {
+  assertWithinLimit,
+  IMPORT_LIMITS,
+  ImportLimitError,
+} from '../surveyFile/limits';
 
 const LINE_FEED = 0x0a;
+const SAMPLE_COUNT = 64;
 /** The header makes the first chunk's lines longer than the rest. */
 const ESTIMATE_MARGIN = 1.25;
+/** Counting is much cheaper than parsing, so one task can take more bytes. */
+const COUNTING_CHUNK_SIZE_BYTES = 4 * CHUNK_SIZE_BYTES;
 
 function countLineFeeds(chunk: Uint8Array): number {
   let count = 0;
@@ -17,34 +29,57 @@ function countLineFeeds(chunk: Uint8Array): number {
   return count;
 }
 
-/** Extrapolates from the first chunk. */
-async function estimateRowCount(source: ByteSource): Promise<number> {
-  const readChunk = source.createReader();
-  const chunk = await readChunk();
-  return chunk ? (countLineFeeds(chunk) * source.sizeBytes) / chunk.length : 0;
+/** Leaves out the row that `sample` starts in, which may be only part of one. */
+function estimateRowCount(sample: Uint8Array, totalSizeBytes: number): number {
+  return ((countLineFeeds(sample) - 1) * totalSizeBytes) / sample.length;
 }
 
-/** Reads `sources` in full only if their estimated row count nears the limit. */
-export async function assertRowCount(
-  sources: ByteSource[],
-  signal: AbortSignal
+/** Refuses a CSV file if samples from all over it each put it past the limit. */
+export async function assertSampledRowCount(
+  fileStorage: FileStorage,
+  { path, sizeBytes }: PickedFile
 ): Promise<void> {
-  let estimatedRowCount = 0;
-  for (const source of sources) {
-    estimatedRowCount += await estimateRowCount(source);
-    await yieldOrCancel(signal);
-  }
-  if (estimatedRowCount * ESTIMATE_MARGIN <= IMPORT_LIMITS.rowCount.max) {
+  const strideBytes = Math.floor(sizeBytes / SAMPLE_COUNT);
+  if (strideBytes < CHUNK_SIZE_BYTES) {
     return;
   }
-  let lineCount = 0;
+  for (let index = 0; index < SAMPLE_COUNT; index += 1) {
+    const offset = index * strideBytes;
+    const sample = await fileStorage.readChunk(path, offset, CHUNK_SIZE_BYTES);
+    if (estimateRowCount(sample, sizeBytes) <= IMPORT_LIMITS.rowCount.max) {
+      return;
+    }
+  }
+  throw new ImportLimitError('rowCount');
+}
+
+/** Extrapolates from first chunks, because a ZIP entry has no random access. */
+export async function isNearRowLimit(
+  sources: ByteSource[],
+  signal: AbortSignal
+): Promise<boolean> {
+  let rowCount = 0;
   for (const source of sources) {
-    const readChunk = source.createReader();
+    const chunk = await source.createReader(CHUNK_SIZE_BYTES)();
+    rowCount += chunk ? estimateRowCount(chunk, source.sizeBytes) : 0;
+    assertNotCancelled(signal);
+  }
+  return rowCount * ESTIMATE_MARGIN > IMPORT_LIMITS.rowCount.max;
+}
+
+export async function assertExactRowCount(
+  sources: ByteSource[],
+  { signal, onProgress }: TransferOptions
+): Promise<void> {
+  // One line of each source is its header.
+  let rowCount = -sources.length;
+  for (const source of sources) {
+    const readChunk = source.createReader(COUNTING_CHUNK_SIZE_BYTES);
     for (let chunk = await readChunk(); chunk; chunk = await readChunk()) {
-      lineCount += countLineFeeds(chunk);
-      // One line of each source is its header.
-      assertWithinLimit('rowCount', lineCount - sources.length);
-      await yieldOrCancel(signal);
+      rowCount += countLineFeeds(chunk);
+      assertWithinLimit('rowCount', rowCount);
+      onProgress(rowCount / IMPORT_LIMITS.rowCount.max);
+      assertNotCancelled(signal);
     }
   }
 }

@@ -10,10 +10,11 @@ import {
   listReadingsAtTimes,
   type ReadingIdentity,
 } from '../database/importQueries';
+import { createRadioDetailRows } from '../database/readingRows';
 import { insertReadings, linkReadings } from '../database/readingWrites';
 import type { Transaction } from '../database/transaction';
 import { deriveId, getCarrier } from './derivedIds';
-import { assertWithinLimit } from './limits';
+import { assertWithinLimit } from '../surveyFile/limits';
 
 /** Spreadsheets round long decimals when they save. 6e-7° is under 0.1 m. */
 const POSITION_TOLERANCE_DEGREES = 6e-7;
@@ -130,9 +131,7 @@ async function storeLinks(
     links.map(link => link.readingKey)
   );
   const radioDetailRows = links.flatMap(({ reading, readingKey }) =>
-    isScan(reading)
-      ? reading.radioDetails.map(detail => ({ readingKey, ...detail }))
-      : []
+    createRadioDetailRows(reading, readingKey)
   );
   if (radioDetailRows.length > 0) {
     await addRadioDetails(transaction, radioDetailRows);

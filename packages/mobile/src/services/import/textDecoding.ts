@@ -3,7 +3,7 @@
 import { strFromU8 } from 'fflate';
 
 import { UserFacingError } from '../../helpers/errors';
-import type { ByteSource } from './ByteSource';
+import { CHUNK_SIZE_BYTES, type ByteSource } from './ByteSource';
 
 /** A multi-byte character at the end of a chunk, which may be incomplete. */
 const TRAILING_CHARACTER_PATTERN = /[\xc0-\xff][\x80-\xbf]{0,2}$/;
@@ -28,7 +28,7 @@ export function createTextReader(
   source: ByteSource,
   onBytesRead?: (byteCount: number) => void
 ): TextReader {
-  const readChunk = source.createReader();
+  const readChunk = source.createReader(CHUNK_SIZE_BYTES);
   let remainder = '';
   return async () => {
     const chunk = await readChunk();

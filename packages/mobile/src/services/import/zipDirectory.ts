@@ -1,5 +1,6 @@
 // Lists a ZIP archive from its central directory (PKWARE APPNOTE, section 4.3).
-// fflate's streaming Unzip skips it, and so knows no sizes or checksums.
+// fflate's unzipSync needs the whole file in memory. Its streaming Unzip skips
+// the directory, so it verifies no checksum and knows no size in advance.
 import { strFromU8 } from 'fflate';
 
 import { UserFacingError } from '../../helpers/errors';

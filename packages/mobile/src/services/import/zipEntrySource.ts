@@ -1,12 +1,11 @@
 // Unpacks one ZIP entry in chunks, and verifies its size and checksum.
 import { Inflate, ZipPassThrough } from 'fflate';
 
+import { yieldToEventLoop } from '../../helpers/eventLoop';
 import type { FileStorage, PickedFile } from '../../platform/FileStorage';
 import { DEFLATE_METHOD, STORED_METHOD } from '../surveyFile/zipMethods';
 import {
-  CHUNK_SIZE_BYTES,
   createRangeReader,
-  resizeChunks,
   type ByteSource,
   type ChunkReader,
 } from './ByteSource';
@@ -17,17 +16,24 @@ import {
   type ZipEntry,
 } from './zipDirectory';
 
-/** DEFLATE expands up to 1,032 times, so one step yields about 1 MB at most. */
-const INFLATE_STEP_BYTES = 1024;
-/** Inflating and verifying a chunk takes about as long as parsing it. */
-const INFLATED_CHUNK_SIZE_BYTES = CHUNK_SIZE_BYTES / 2;
+/** Of survey CSV, so that one read usually inflates to at most one chunk. */
+const EXPECTED_COMPRESSION_RATIO = 8;
 
-function inflateChunks(readCompressedChunk: ChunkReader): ChunkReader {
-  const readInput = resizeChunks(readCompressedChunk, INFLATE_STEP_BYTES);
-  const outputChunks: Uint8Array[] = [];
-  const inflate = new Inflate(chunk => outputChunks.push(chunk));
-  return resizeChunks(async () => {
-    while (outputChunks.length === 0) {
+function inflateChunks(
+  readInput: ChunkReader,
+  maxChunkSizeBytes: number
+): ChunkReader {
+  const chunks: Uint8Array[] = [];
+  const inflate = new Inflate(output => {
+    for (let start = 0; start < output.length; start += maxChunkSizeBytes) {
+      chunks.push(output.subarray(start, start + maxChunkSizeBytes));
+    }
+  });
+  return async () => {
+    if (chunks.length > 0) {
+      await yieldToEventLoop();
+    }
+    while (chunks.length === 0) {
       const input = await readInput();
       if (input === null) {
         return null;
@@ -38,8 +44,8 @@ function inflateChunks(readCompressedChunk: ChunkReader): ChunkReader {
         throw new DamagedZipError();
       }
     }
-    return outputChunks.shift() ?? null;
-  }, INFLATED_CHUNK_SIZE_BYTES);
+    return chunks.shift() ?? null;
+  };
 }
 
 function verifyChunks(readChunk: ChunkReader, entry: ZipEntry): ChunkReader {
@@ -82,20 +88,19 @@ export async function openZipEntry(
   }
   const startOffset = await findDataOffset(fileStorage, file, entry);
   const endOffset = startOffset + entry.compressedSizeBytes;
+  const createEntryReader = (sizeBytes: number): ChunkReader =>
+    createRangeReader(fileStorage, file, [startOffset, endOffset], sizeBytes);
   return {
     name: getEntryName(entry),
     sizeBytes: entry.sizeBytes,
-    createReader: () => {
-      const readChunk = createRangeReader(
-        fileStorage,
-        file,
-        startOffset,
-        endOffset
-      );
-      return verifyChunks(
-        isStored ? readChunk : inflateChunks(readChunk),
-        entry
-      );
+    createReader: maxChunkSizeBytes => {
+      const readChunk = isStored
+        ? createEntryReader(maxChunkSizeBytes)
+        : inflateChunks(
+            createEntryReader(maxChunkSizeBytes / EXPECTED_COMPRESSION_RATIO),
+            maxChunkSizeBytes
+          );
+      return verifyChunks(readChunk, entry);
     },
   };
 }

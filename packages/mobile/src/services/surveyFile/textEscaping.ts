@@ -8,7 +8,9 @@ const PREFIXED_TEXT_PATTERNS = [
   // A formula (OWASP, "CSV Injection"), or text with its own apostrophe.
   /^(\s*[=+\-@]|[\t\r'])/,
   // A number, date or time, such as 007, 1e5 or 3/4, and empty text.
-  /^[\d\s.,:/%$€£()-]*(\de[+-]?\d+)?$/i,
+  /^[\d\s.,:/%$€£()-]*(\d[.,]?e[+-]?\d+)?$/i,
+  // A date or time with a word in it, such as Jun 5 or 10 AM.
+  /^(?=.*\d)[\d\s.,:/-]*([ap]m|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*)[\d\s.,:/-]*$/i,
   /^(true|false)$/i,
   MISSING_VALUE_PATTERN,
 ];

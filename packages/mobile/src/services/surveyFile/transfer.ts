@@ -1,5 +1,4 @@
 // Progress and cancellation, which import and export have in common.
-import { yieldToEventLoop } from '../../helpers/eventLoop';
 
 export interface TransferOptions {
   signal: AbortSignal;
@@ -14,10 +13,9 @@ export class TransferCancelledError extends Error {
   }
 }
 
-/** Lets other work run, then throws if that work has aborted `signal`. */
-export async function yieldOrCancel(signal: AbortSignal): Promise<void> {
-  await yieldToEventLoop();
-  if (signal.aborted) {
+/** React Native's AbortSignal has no throwIfAborted. */
+export function assertNotCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
     throw new TransferCancelledError();
   }
 }

@@ -6,7 +6,6 @@ import { setDefaultOptions } from 'date-fns/setDefaultOptions';
 import { strFromU8, unzipSync } from 'fflate';
 
 import {
-  createCellularReading,
   createLightReading,
   createNoServiceReading,
   createRadioDetail,
@@ -30,15 +29,6 @@ afterEach(() => {
   jest.restoreAllMocks();
   setDefaultOptions({ locale: undefined });
 });
-
-function storeDrive(readingCount, overrides = {}) {
-  return phone.storeSurvey(
-    range(readingCount).map(index =>
-      createCellularReading({ t: START_TIME_MS + index * 1000 })
-    ),
-    overrides
-  );
-}
 
 /** Node fixes its default locale at start-up, so each formatter is redirected. */
 function setDefaultLocale(locale) {
@@ -67,7 +57,9 @@ function setDefaultLocale(locale) {
 
 describe('CSV', () => {
   test('starts with the 16 required columns in order', async () => {
-    const [record] = parseCsv(await phone.exportContent([await storeDrive(1)]));
+    const [record] = parseCsv(
+      await phone.exportContent([await phone.storeDrive(1)])
+    );
 
     expect(Object.keys(record).slice(0, 16).join()).toBe(
       'survey_id,t,lat,lon,accuracy_m,type,value,unit,carrier,network_type,cell_id,rsrp,rsrq,rssi,ap_id,ap_name'
@@ -100,10 +92,34 @@ describe('CSV', () => {
     ]);
   });
 
+  test.each([
+    ['a formula as text', { name: '=1+1' }, { ap_name: "'=1+1" }],
+    ['a NUL as an escape', { name: 'Tag\0' }, { ap_name: 'Tag_x0000_' }],
+    ['a negative RSSI as a number', { rssi: -95 }, { rssi: '-95' }],
+  ])('writes %s', async (_, overrides, expected) => {
+    const survey = await phone.storeSurvey([
+      createScanReading({ radioDetails: [createRadioDetail(overrides)] }),
+    ]);
+
+    expect(parseCsv(await phone.exportContent([survey]))).toMatchObject([
+      expected,
+    ]);
+  });
+
+  test('pads three decimals, so that they do not look like thousands', async () => {
+    const survey = await phone.storeSurvey([
+      createLightReading({ value: 1.234 }),
+    ]);
+
+    expect(parseCsv(await phone.exportContent([survey]))).toMatchObject([
+      { value: '1.2340' },
+    ]);
+  });
+
   test.each([de, sv, ar])(
     'has the same bytes in locale $code',
     async locale => {
-      const survey = await storeDrive(3);
+      const survey = await phone.storeDrive(3);
       const expected = await phone.exportContent([survey]);
 
       setDefaultLocale(locale);
@@ -115,7 +131,7 @@ describe('CSV', () => {
 
 describe('ZIP', () => {
   test('holds one CSV per survey, also when their names are equal', async () => {
-    const surveys = [await storeDrive(2), await storeDrive(3)];
+    const surveys = [await phone.storeDrive(2), await phone.storeDrive(3)];
 
     const files = unzipSync(await phone.exportContent(surveys, 'zip'));
 
@@ -156,7 +172,7 @@ describe('temporary file', () => {
   ])('for the survey %j is named %s', async (name, expectedTitle) => {
     const startedAt = new Date(2026, 5, 15, 23, 30).getTime();
 
-    await phone.exportContent([await storeDrive(1, { name, startedAt })]);
+    await phone.exportContent([await phone.storeDrive(1, { name, startedAt })]);
 
     expect(phone.fileStorage.sharedFiles).toMatchObject([
       {
@@ -167,7 +183,7 @@ describe('temporary file', () => {
   });
 
   test('stays until the next export', async () => {
-    const survey = await storeDrive(1);
+    const survey = await phone.storeDrive(1);
 
     await phone.exportContent([survey], 'csv');
     await phone.exportContent([survey], 'zip');
@@ -180,7 +196,7 @@ describe('temporary file', () => {
   test.each(['csv', 'zip'])(
     'of a cancelled %s export is deleted unshared',
     async format => {
-      const survey = await storeDrive(2500);
+      const survey = await phone.storeDrive(2500);
 
       await expect(
         phone.exportContent([survey], format, createCancellingOptions(0.3))
@@ -194,7 +210,7 @@ describe('temporary file', () => {
   test('is not shared if the export is cancelled after its last row', async () => {
     await expect(
       phone.exportContent(
-        [await storeDrive(1)],
+        [await phone.storeDrive(1)],
         'csv',
         createCancellingOptions(0.99)
       )
@@ -210,9 +226,9 @@ describe('temporary file', () => {
         .spyOn(phone.fileStorage, method)
         .mockRejectedValue(new Error('ENOSPC'));
 
-      await expect(phone.exportContent([await storeDrive(1)])).rejects.toThrow(
-        'ENOSPC'
-      );
+      await expect(
+        phone.exportContent([await phone.storeDrive(1)])
+      ).rejects.toThrow('ENOSPC');
 
       expect(phone.fileStorage.files.size).toBe(0);
     }
@@ -227,7 +243,9 @@ test('progress reaches 1 before the share sheet opens', async () => {
       sharedCount: phone.fileStorage.sharedFiles.length,
     });
 
-  await phone.exportContent([await storeDrive(1500)], 'csv', { onProgress });
+  await phone.exportContent([await phone.storeDrive(1500)], 'csv', {
+    onProgress,
+  });
 
   expect(reports.length).toBeGreaterThan(2);
   expect(reports.at(-1)).toEqual({ fraction: 1, sharedCount: 0 });

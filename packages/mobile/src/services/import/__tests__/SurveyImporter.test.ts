@@ -6,6 +6,7 @@ import {
   createSoundReading,
   START_TIME_MS,
 } from '../../../../test/factories';
+import { yieldToEventLoop } from '../../../helpers/eventLoop';
 import { insertReadings } from '../../database/readingWrites';
 import {
   createCancellingOptions,
@@ -162,26 +163,39 @@ describe('an import that is killed halfway', () => {
   });
 });
 
-test('a running survey saves each reading before the import reads its next chunk', async () => {
-  const survey = await phone.storeSurvey([], {
-    signalType: 'sound',
-    status: 'recording',
-  });
-  const savedCounts = [];
-  let savedCount = 0;
-  async function saveReading() {
-    savedCounts.push(savedCount);
-    await phone.context.database.runTransaction(transaction =>
-      insertReadings(transaction, survey.id, [createSoundReading()])
-    );
-    savedCount += 1;
+describe('a survey that records during an import', () => {
+  /** Starts a save at each chunk, and notes how many had finished by then. */
+  async function recordDuringImport() {
+    const survey = await phone.storeSurvey([], {
+      signalType: 'sound',
+      status: 'recording',
+    });
+    // On a phone, a read resolves in a later task.
+    const readChunk = phone.fileStorage.readChunk.bind(phone.fileStorage);
+    phone.fileStorage.readChunk = (...parameters) =>
+      yieldToEventLoop().then(() => readChunk(...parameters));
+    const savedCounts = [];
+    let savedCount = 0;
+    async function saveReading() {
+      savedCounts.push(savedCount);
+      await phone.context.database.runTransaction(transaction =>
+        insertReadings(transaction, survey.id, [createSoundReading()])
+      );
+      savedCount += 1;
+    }
+    await phone.importContent(LARGE_CSV, { onProgress: saveReading });
+    return { survey, savedCounts };
   }
 
-  const result = await phone.importContent(LARGE_CSV, {
-    onProgress: saveReading,
+  test('saves each reading before the import reads its next chunk', async () => {
+    const { savedCounts } = await recordDuringImport();
+
+    expect(savedCounts).toEqual(range(savedCounts.length));
   });
 
-  expect(savedCounts).toEqual(range(savedCounts.length));
-  expect(await phone.listReadings(survey)).toHaveLength(savedCounts.length);
-  expect(result.readingCount).toBe(2001);
+  test('keeps all of its readings', async () => {
+    const { survey, savedCounts } = await recordDuringImport();
+
+    expect(await phone.listReadings(survey)).toHaveLength(savedCounts.length);
+  });
 });

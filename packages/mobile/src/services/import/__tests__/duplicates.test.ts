@@ -27,14 +27,21 @@ async function importReadingIds(records) {
   return (await importReadings(formatCsv(records))).map(reading => reading.id);
 }
 
-test('a duplicate survey id gets a new id and leaves the stored survey alone', async () => {
-  const stored = await phone.storeSurvey([], { id: SURVEY_ID });
+test('a duplicate survey id gets a new id', async () => {
+  await phone.storeSurvey([], { id: SURVEY_ID });
 
   const { surveys } = await phone.importContent(
     formatCsv(createCellularRecords(2))
   );
 
   expect(surveys[0].id).not.toBe(SURVEY_ID);
+});
+
+test('a duplicate survey id leaves the stored survey unchanged', async () => {
+  const stored = await phone.storeSurvey([], { id: SURVEY_ID });
+
+  await phone.importContent(formatCsv(createCellularRecords(2)));
+
   expect(await phone.archive.findSurvey(SURVEY_ID)).toEqual(stored);
 });
 

@@ -53,19 +53,27 @@ test.each([
   });
 });
 
-test('groups skipped rows by reason, largest first, with five line numbers', async () => {
+test('groups skipped rows by reason, largest first', async () => {
   const records = [
     createCellularRecord(),
     createCellularRecord({ lat: 91 }),
+    ...createCellularRecords(2, { value: 0 }),
+  ];
+
+  const result = await createPhone().importContent(formatCsv(records));
+
+  expect(result.skippedRowGroups.map(group => group.rowCount)).toEqual([2, 1]);
+});
+
+test('lists the first five line numbers of a reason', async () => {
+  const records = [
+    createCellularRecord(),
     ...createCellularRecords(7, { value: 0 }),
   ];
 
   const result = await createPhone().importContent(formatCsv(records));
 
-  expect(result.skippedRowGroups).toMatchObject([
-    { rowCount: 7, firstLineNumbers: [4, 5, 6, 7, 8] },
-    { rowCount: 1, firstLineNumbers: [3] },
-  ]);
+  expect(result.skippedRowGroups[0].firstLineNumbers).toEqual([3, 4, 5, 6, 7]);
 });
 
 test('line numbers count a title, empty lines and line breaks in a name', async () => {

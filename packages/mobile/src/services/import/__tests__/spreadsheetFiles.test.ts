@@ -2,7 +2,6 @@ import { range } from 'd3-array';
 
 import {
   createCellularRecord,
-  createCellularRecords,
   createPhone,
   createWifiRecord,
   formatCsv,
@@ -110,22 +109,46 @@ test.each([
   }
 );
 
-test('skips a number whose separator nothing in its row explains', async () => {
-  const spot = createLightRecord({
-    lat: '',
-    lon: '',
-    value: '1.234',
-    spot_label: 'Desk',
-  });
+describe.each([';', ','])(
+  '1,234 lx without a position, delimited by %j',
+  delimiter => {
+    const record = createLightRecord({
+      lat: '',
+      lon: '',
+      value: '1,234',
+      spot_label: 'Desk',
+    });
 
-  const result = await createPhone().importContent(
-    formatCsv([spot, ...createCellularRecords(1)], { delimiter: ';' })
-  );
+    async function importValue(records) {
+      const phone = createPhone();
+      const { surveys } = await phone.importContent(
+        formatCsv(records, { delimiter })
+      );
+      const [{ measurement }] = await phone.archive.listPointMeasurements(
+        surveys[0].id
+      );
+      return measurement.value;
+    }
 
-  expect(result.skippedRowGroups).toMatchObject([
-    { reason: expect.stringContaining('thousands or decimals') },
-  ]);
-});
+    test('takes the decimal separator of an earlier row', async () => {
+      const reading = createLightRecord({ lat: '52,37', lon: 4, value: 1 });
+
+      expect(await importValue([reading, record])).toBe(1.234);
+    });
+
+    test('takes the decimal separator of the calibration', async () => {
+      expect(
+        await importValue([{ ...record, light_calibration_factor: '1,125' }])
+      ).toBe(1.234);
+    });
+
+    test('is skipped if nothing shows the decimal separator', async () => {
+      await expect(importValue([record])).rejects.toThrow(
+        'thousands or decimals'
+      );
+    });
+  }
+);
 
 test.each([
   '2026-06-15T14:05:09Z',

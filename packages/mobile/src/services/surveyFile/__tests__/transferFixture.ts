@@ -2,7 +2,10 @@
 import { range } from 'd3-array';
 import Papa from 'papaparse';
 
-import { START_TIME_MS } from '../../../../test/factories';
+import {
+  createCellularReading,
+  START_TIME_MS,
+} from '../../../../test/factories';
 import {
   createTestContext,
   listReadings,
@@ -57,6 +60,14 @@ export function createPhone() {
     importer,
     storeSurvey: (readings, overrides = {}) =>
       storeSurvey(database, readings, overrides),
+    storeDrive: (readingCount, overrides = {}) =>
+      storeSurvey(
+        database,
+        range(readingCount).map(index =>
+          createCellularReading({ t: START_TIME_MS + index * 1000 })
+        ),
+        overrides
+      ),
     listReadings: survey => listReadings(database, survey.id),
     dumpTables: () =>
       Promise.all(

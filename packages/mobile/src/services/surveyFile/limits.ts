@@ -1,7 +1,9 @@
 // The limits of one import. Each check throws the message that the user sees.
 import { UserFacingError } from '../../helpers/errors';
 import { formatNumber } from '../../helpers/formatNumber';
-import { FORMAT_VERSION } from '../surveyFile/manifest';
+import { FORMAT_VERSION } from './manifest';
+
+export const BYTES_PER_MB = 1_000_000;
 
 export const IMPORT_LIMITS = {
   rowCount: { max: 2_000_000, description: 'rows' },
@@ -17,15 +19,25 @@ export const IMPORT_LIMITS = {
   },
 };
 
-export function assertWithinLimit(
-  limitName: keyof typeof IMPORT_LIMITS,
-  amount: number
-): void {
+type LimitName = keyof typeof IMPORT_LIMITS;
+
+/** Returns the limit as the user reads it, such as `5,000 surveys`. */
+export function describeLimit(limitName: LimitName): string {
   const { max, description } = IMPORT_LIMITS[limitName];
-  if (amount > max) {
-    throw new UserFacingError(
-      `This file holds more than ${formatNumber(max)} ${description}, which is the most that Wavetrail can import. Choose a smaller file.`
+  return `${formatNumber(max)} ${description}`;
+}
+
+export class ImportLimitError extends UserFacingError {
+  constructor(limitName: LimitName) {
+    super(
+      `This file holds more than ${describeLimit(limitName)}, which is the most that Wavetrail can import. Choose a smaller file.`
     );
+  }
+}
+
+export function assertWithinLimit(limitName: LimitName, amount: number): void {
+  if (amount > IMPORT_LIMITS[limitName].max) {
+    throw new ImportLimitError(limitName);
   }
 }
 

@@ -1,0 +1,165 @@
+import { range } from 'd3-array';
+import { strFromU8, unzipSync } from 'fflate';
+
+import {
+  createCellularReading,
+  createRadioDetail,
+  createScanReading,
+  START_TIME_MS,
+} from '../../../../test/factories';
+import {
+  createPhone,
+  importReadings,
+  parseCsv,
+} from '../../surveyFile/__tests__/transferFixture';
+import { IMPORT_LIMITS } from '../../surveyFile/limits';
+
+let phone;
+
+beforeEach(() => {
+  phone = createPhone();
+  // A part takes half of this: 4 rows.
+  jest.replaceProperty(IMPORT_LIMITS.rowCount, 'max', 8);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+async function exportParts(surveys, format = 'csv') {
+  await phone.exportContent(surveys, format);
+  return phone.fileStorage.sharedFiles.map(file => file.content);
+}
+
+async function exportRowCounts(surveys) {
+  return (await exportParts(surveys)).map(part => parseCsv(part).length);
+}
+
+async function storePointMeasurements(count) {
+  const survey = await phone.storeSurvey([]);
+  for (const index of range(count)) {
+    await phone.archive.savePointMeasurement(survey.id, {
+      id: String(index),
+      label: 'Desk',
+      roomName: null,
+      position: null,
+      measurement: createCellularReading(),
+    });
+  }
+  return survey;
+}
+
+test.each([
+  [[4], [4]],
+  [[9], [4, 4, 1]],
+  [
+    [1, 3, 2, 3],
+    [4, 2, 3],
+  ],
+])('surveys of %j rows become parts of %j', async (readingCounts, expected) => {
+  const surveys = await Promise.all(
+    readingCounts.map(count => phone.storeDrive(count))
+  );
+
+  expect(await exportRowCounts(surveys)).toEqual(expected);
+});
+
+test.each(['csv', 'zip'])(
+  'the %s parts of a survey import as all of its readings',
+  async format => {
+    const survey = await phone.storeDrive(9);
+
+    const parts = await exportParts([survey], format);
+
+    expect((await Promise.all(parts.map(importReadings))).flat()).toEqual(
+      await phone.listReadings(survey)
+    );
+  }
+);
+
+test('a scan stays in one part', async () => {
+  const radioDetails = ['a', 'b', 'c'].map(transmitterId =>
+    createRadioDetail({ transmitterId })
+  );
+  const survey = await phone.storeSurvey(
+    range(3).map(index =>
+      createScanReading({ t: START_TIME_MS + index, radioDetails })
+    )
+  );
+
+  expect(await exportRowCounts([survey])).toEqual([6, 3]);
+});
+
+test('the manifest counts the readings of its own part', async () => {
+  const [part] = await exportParts([await phone.storeDrive(5)], 'zip');
+
+  expect(JSON.parse(strFromU8(unzipSync(part)['manifest.json']))).toMatchObject(
+    { surveys: [{ readingCount: 4 }] }
+  );
+});
+
+test('file names number the parts', async () => {
+  await exportParts([await phone.storeDrive(5)]);
+
+  expect(phone.fileStorage.sharedFiles.map(file => file.path)).toEqual([
+    expect.stringContaining('-part-1-of-2.csv'),
+    expect.stringContaining('-part-2-of-2.csv'),
+  ]);
+});
+
+test('a single file needs no confirmation', async () => {
+  const showConfirmation = jest.spyOn(
+    phone.context.platform,
+    'showConfirmation'
+  );
+
+  await exportParts([await phone.storeDrive(4)]);
+
+  expect(showConfirmation).not.toHaveBeenCalled();
+});
+
+test('declining a part deletes it and those after it', async () => {
+  jest
+    .spyOn(phone.context.platform, 'showConfirmation')
+    .mockImplementation(async ({ title }) => title !== 'Share part 2 of 3?');
+
+  await exportParts([await phone.storeDrive(9)]);
+
+  expect([...phone.fileStorage.files.keys()]).toEqual([
+    expect.stringContaining('part-1-of-3'),
+  ]);
+});
+
+test('a part stays within the survey limit', async () => {
+  jest.replaceProperty(IMPORT_LIMITS.surveyCount, 'max', 2);
+  const surveys = await Promise.all(range(3).map(() => phone.storeDrive(1)));
+
+  expect(await exportRowCounts(surveys)).toEqual([2, 1]);
+});
+
+test('a part stays within the point measurement limit', async () => {
+  jest.replaceProperty(IMPORT_LIMITS.pointMeasurementRowCount, 'max', 3);
+  const surveys = [
+    await storePointMeasurements(2),
+    await storePointMeasurements(2),
+  ];
+
+  expect(await exportRowCounts(surveys)).toEqual([2, 2]);
+});
+
+test('refuses a survey that alone exceeds the point measurement limit', async () => {
+  jest.replaceProperty(IMPORT_LIMITS.pointMeasurementRowCount, 'max', 3);
+
+  await expect(exportParts([await storePointMeasurements(4)])).rejects.toThrow(
+    'more than 3 rows of spots'
+  );
+});
+
+test.each(['csv', 'zip'])(
+  'refuses a %s part past the size limit',
+  async format => {
+    jest.replaceProperty(IMPORT_LIMITS.unpackedSizeMb, 'max', 0.001);
+
+    await expect(
+      exportParts([await phone.storeDrive(4)], format)
+    ).rejects.toThrow('MB of data');
+  }
+);
