@@ -47,9 +47,6 @@ const SIX_COLORS = [
   '#3D58AE',
 ];
 const FIVE_COLORS = [...SIX_COLORS.slice(0, 3), ...SIX_COLORS.slice(4)];
-const LIGHT_COLORS = [0.1, 0.29, 0.45, 0.6, 0.73, 0.86, 0.97].map(
-  interpolatePlasma
-);
 
 function createStrengthScale(breaks: number[]): ValueScale {
   const labels = [
@@ -91,17 +88,16 @@ const SCALES: Record<Exclude<Metric, 'light'>, ValueScale> = {
 // 30 lx differ as clearly after dark as 1,000 and 30,000 lx do in daylight.
 const LIGHT_SCALES: Record<DaylightPeriod, ValueScale> = {
   afterDark: createScale(
-    [1, 3, 10, 30, 100, 300],
+    [1, 3, 10, 30, 100],
     [
       'Unlit',
       'Dimly lit',
       'Side street',
       'Main road',
       'Floodlit',
-      'Living room',
-      'Bright indoors',
+      'Indoor level',
     ],
-    LIGHT_COLORS
+    [0.14, 0.4, 0.6, 0.76, 0.88, 0.98].map(interpolatePlasma)
   ),
   daylight: createScale(
     [100, 300, 1000, 3000, 10_000, 30_000],
@@ -114,7 +110,7 @@ const LIGHT_SCALES: Record<DaylightPeriod, ValueScale> = {
       'Bright daylight',
       'Full sun',
     ],
-    LIGHT_COLORS
+    [0.14, 0.31, 0.46, 0.6, 0.74, 0.87, 0.98].map(interpolatePlasma)
   ),
 };
 

@@ -19,7 +19,7 @@ import { useHeatSelection } from '../../hooks/useHeatSelection';
 import type { MapViewport } from '../../platform/MapCanvas';
 import type { Heatmap } from '../../stores/heatmapStore';
 
-const CELL_OPACITY = 0.72;
+const CELL_OPACITY = 0.8;
 
 function findCellAt(
   heatmap: Heatmap | null,
