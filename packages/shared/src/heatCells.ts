@@ -3,7 +3,7 @@ import { getGridCellKey, type GridCell } from './heatGrid';
 import { isLegacyNetworkType, type NetworkType } from './signalTypes';
 
 /** One carrier and network type in a cell. Both are null unless cellular. */
-export interface HeatBreakdownEntry {
+interface HeatBreakdownEntry {
   carrier: string | null;
   networkType: NetworkType | null;
   /** Sum of the metric's values. */

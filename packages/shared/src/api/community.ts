@@ -6,7 +6,7 @@ import { NETWORK_TYPES } from '../signalTypes';
 import { geohash7Schema, heatRequestSchema } from './heat';
 import { createListSchema, daySchema } from './limits';
 
-export const MAX_COMMUNITY_CELL_COUNT = 20_000;
+const MAX_COMMUNITY_CELL_COUNT = 20_000;
 
 /** A stored aggregate with a lower `count` is part of no response. */
 export const MIN_COMMUNITY_SAMPLE_COUNT = 5;

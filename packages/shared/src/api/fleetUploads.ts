@@ -14,7 +14,7 @@ import { createListSchema, timestampSchema } from './limits';
 import { createTextSchema } from './text';
 
 /** One request holds a 24 h survey at 1 s (86,400 readings). */
-export const MAX_UPLOAD_READING_COUNT = 100_000;
+const MAX_UPLOAD_READING_COUNT = 100_000;
 export const MAX_SURVEY_NAME_LENGTH = 120;
 
 export const surveyNameSchema = createTextSchema(

@@ -45,7 +45,7 @@ export const regeneratePinRequestSchema = z.object({
   knownFleetToken: fleetTokenSchema.optional(),
 });
 
-export const fleetSchema = z.object({
+const fleetSchema = z.object({
   id: z.string(),
   name: z.string(),
   memberCount: z.number(),
