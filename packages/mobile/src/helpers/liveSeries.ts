@@ -18,12 +18,16 @@ export function getLiveChartPoints(
   points: LiveChartPoint[],
   survey: Survey
 ): ChartPoint[] {
-  return points.map((point, index) => ({
-    ...point,
-    isNoService: isNoService(point, survey),
-    isAfterGap:
-      index > 0 && isTimeGap(point.t - points[index - 1].t, survey.intervalSec),
-  }));
+  return points.map((point, index) => {
+    const isAfterGap =
+      index > 0 && isTimeGap(point.t - points[index - 1].t, survey.intervalSec);
+    return {
+      ...point,
+      isNoService: isNoService(point, survey),
+      isAfterGap,
+      isHandover: point.isHandover && !isAfterGap,
+    };
+  });
 }
 
 export function buildLivePolylines(

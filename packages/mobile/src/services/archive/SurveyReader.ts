@@ -27,17 +27,19 @@ import { analyzeSurvey, type SurveyAnalysis } from './analyzeSurvey';
 const PAGE_SIZE = 2000;
 /** Faster than any train. A longer jump between readings was not travelled. */
 const MAX_SPEED_MPS = 150;
+/** Twice the largest distance filter of background logging. */
+const MAX_BACKGROUND_STEP_M = 500;
 
-function isGap(
-  previous: SeriesRow,
-  row: SeriesRow,
-  intervalSec: number
-): boolean {
+function isGap(previous: SeriesRow, row: SeriesRow, survey: Survey): boolean {
   const elapsedMs = row.t - previous.t;
+  const distanceM = getDistanceM(previous, row);
   const maxDistanceM = (MAX_SPEED_MPS * elapsedMs) / 1000 + 2 * MAX_ACCURACY_M;
+  // Background logging saves nothing until the phone has moved far enough.
+  const isDistanceFiltered =
+    survey.signalType === 'background' && distanceM <= MAX_BACKGROUND_STEP_M;
   return (
-    isTimeGap(elapsedMs, intervalSec) ||
-    getDistanceM(previous, row) > maxDistanceM
+    distanceM > maxDistanceM ||
+    (isTimeGap(elapsedMs, survey.intervalSec) && !isDistanceFiltered)
   );
 }
 
@@ -47,18 +49,20 @@ class SeriesBuilder {
   private readonly odometer = new Odometer();
   private firstUnweightedIndex = 0;
 
-  constructor(private readonly intervalSec: number) {}
+  constructor(private readonly survey: Survey) {}
 
   addRow(row: SeriesRow): void {
     const previous = this.points.at(-1);
+    const isAfterGap =
+      previous !== undefined && isGap(previous, row, this.survey);
     const point = Object.assign(row, {
       isNoService: row.networkType === 'none',
-      isAfterGap:
-        previous !== undefined && isGap(previous, row, this.intervalSec),
-      isHandover: previous !== undefined && isHandover(previous, row),
+      isAfterGap,
+      isHandover:
+        previous !== undefined && !isAfterGap && isHandover(previous, row),
       distanceM: 0,
     });
-    if (point.isAfterGap) {
+    if (isAfterGap) {
       this.odometer.skipToNextPosition();
       this.firstUnweightedIndex = this.points.length;
     }
@@ -109,7 +113,7 @@ export class SurveyReader {
     survey: Survey,
     selection: SeriesSelection
   ): Promise<SurveyPoint[]> {
-    const builder = new SeriesBuilder(survey.intervalSec);
+    const builder = new SeriesBuilder(survey);
     let rows: SeriesRow[] = [];
     do {
       rows = await querySeriesPage(

@@ -23,13 +23,13 @@ import {
   type IlluminanceSummary,
 } from '../../helpers/illuminance';
 import {
-  summarizeServingCells,
-  type ServingCellSummary,
-} from '../../helpers/servingCells';
-import {
   buildPathSections,
   type PathSection,
 } from '../../helpers/pathSections';
+import {
+  summarizeServingCells,
+  type ServingCellSummary,
+} from '../../helpers/servingCells';
 import { getDistribution, type Distribution } from '../../helpers/statistics';
 import { getValueScale, type ValueScale } from '../../helpers/valueClasses';
 import {

@@ -81,7 +81,8 @@ export function listTransmitters(
 ): Promise<TransmitterSummary[]> {
   // Beside a single max(), SQLite takes bare columns from the maximum's row.
   return connection.execute<TransmitterSummary>(
-    `SELECT transmitterId, group_concat(DISTINCT name) AS name, frequencyMHz,
+    `SELECT transmitterId, frequencyMHz,
+      json_group_array(DISTINCT name) FILTER (WHERE name <> '') ->> 0 AS name,
        max(radioDetails.rssi) AS bestRssi, avg(radioDetails.rssi) AS meanRssi,
        readings.t AS strongestAt
      FROM surveyReadings

@@ -19,10 +19,10 @@ function getFields(elapsedSec, eastM = 0) {
   };
 }
 
-async function openSurvey(readings) {
+async function openSurvey(readings, surveyOverrides = {}) {
   const { database } = createTestContext();
   return {
-    survey: await storeSurvey(database, readings),
+    survey: await storeSurvey(database, readings, surveyOverrides),
     reader: new SurveyReader(database),
   };
 }
@@ -110,6 +110,32 @@ test('each serving cell counts the handovers into it', async () => {
   ]);
 });
 
+test('a different serving cell after a gap is not a handover', async () => {
+  const { points } = await analyzeReadings([
+    createCellularReading({ ...getFields(0), cellDetail: { cellId: 'A' } }),
+    createCellularReading({ ...getFields(600), cellDetail: { cellId: 'B' } }),
+  ]);
+
+  expect(points[1].isHandover).toBe(false);
+});
+
+test.each([
+  [260, 260],
+  [3000, 0],
+])(
+  'background readings 210 s and %d m apart give a distance of %d m',
+  async (eastM, expectedDistanceM) => {
+    const { survey, reader } = await openSurvey(
+      [getFields(0), getFields(210, eastM)].map(createCellularReading),
+      { signalType: 'background', intervalSec: 30 }
+    );
+
+    const { distanceM } = await reader.loadAnalysis(survey, null, null);
+
+    expect(distanceM).toBeCloseTo(expectedDistanceM, 0);
+  }
+);
+
 test('standing under a lamp does not raise the mean of a light route', async () => {
   const walking = Array.from({ length: 50 }, (_, index) =>
     createLightReading({ ...getFields(index, index * 12), value: 2 })
@@ -156,6 +182,21 @@ describe('scans', () => {
     const { points } = await analyzeReadings(createScans(), null, 'own');
 
     expect(points.map(point => point.value)).toEqual([-70, null]);
+  });
+
+  test('a transmitter that changes its name is listed under one of its names', async () => {
+    const { survey, reader } = await openSurvey(
+      [null, 'Tag', 'Tag 2'].map((name, index) =>
+        createScanReading({
+          ...getFields(index),
+          radioDetails: [createRadioDetail({ name })],
+        })
+      )
+    );
+
+    const [transmitter] = await reader.listTransmitters(survey.id);
+
+    expect(['Tag', 'Tag 2']).toContain(transmitter.name);
   });
 
   test('a transmitter has its best and mean RSSI and the time of the best', async () => {
