@@ -1,6 +1,8 @@
 import { expect, test } from './support/fixtures';
 
-test('a ride after dark finds the unlit stretch', async ({ openPhone }) => {
+test('a ride after dark finds the unlit path segment', async ({
+  openPhone,
+}) => {
   const phone = await openPhone({
     simulation: { timeRate: 0, daylightPeriod: 'afterDark', movement: 'cycle' },
   });
@@ -11,7 +13,7 @@ test('a ride after dark finds the unlit stretch', async ({ openPhone }) => {
   await expect(phone.getText(/^1[4-8]\d m stretch$/)).toBeVisible();
 });
 
-test('spots of 400, 500 and 600 lx with no fix meet the office target', async ({
+test('point measurements of 400, 500 and 600 lx with no fix meet the office target', async ({
   openPhone,
 }) => {
   const phone = await openPhone({

@@ -1,7 +1,7 @@
 // Renders the whole app on a test platform, under Jest's fake timers.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 
 import { App } from '../App';
 import { getBoundsAround } from '../src/helpers/geometry';
@@ -16,7 +16,8 @@ const LAYOUT_EVENT = {
 };
 
 /** Shows 2 km around ORIGIN, and exposes its props through the test id "map". */
-function MapCanvas({ onViewportChange, isActive, ...props }) {
+function MapCanvas({ isActive, ...props }) {
+  const { onViewportChange } = props;
   useEffect(() => onViewportChange?.(VIEWPORT), [onViewportChange]);
   return isActive ? <View testID="map" {...props} /> : null;
 }
@@ -49,6 +50,7 @@ export function createTestServices(platformOverrides = {}) {
 }
 
 export async function renderApp(services = createTestServices()) {
+  AppState.currentState = 'active';
   await services.startServices();
   render(<App services={services} />);
   await flushUpdates();
@@ -63,4 +65,27 @@ export async function pressControl(name, role = 'button') {
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();
+}
+
+export async function setAppState(state) {
+  AppState.currentState = state;
+  act(() => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) {
+      listener(state);
+    }
+  });
+  await flushUpdates();
+}
+
+/** Delays every query and write until the returned function is called. */
+export function lockDatabase(database) {
+  let releaseLock;
+  const lock = new Promise(resolve => {
+    releaseLock = resolve;
+  });
+  database.runTransaction(() => lock);
+  return async () => {
+    releaseLock();
+    await flushUpdates();
+  };
 }

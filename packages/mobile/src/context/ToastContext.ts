@@ -6,7 +6,7 @@ export interface ToastMessage {
   tone: 'success' | 'error';
 }
 
-export type ShowToast = (message: ToastMessage) => void;
+type ShowToast = (message: ToastMessage) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

@@ -21,7 +21,7 @@ export const EMPTY_ARCHIVE_FILTER: ArchiveFilter = {
   lastDate: null,
 };
 
-export interface DaySection {
+interface DaySection {
   dayStartMs: number;
   data: Survey[];
 }

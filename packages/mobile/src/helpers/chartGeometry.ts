@@ -12,7 +12,7 @@ import { isUsable } from '../models/reading';
 import { hasUsableValue, type ChartPoint } from '../models/series';
 import { getValueScale } from './valueClasses';
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;

@@ -30,6 +30,25 @@ export function formatRatio(ratio: number): string {
   return RATIO_FORMAT.format(ratio);
 }
 
+/**
+ * Prefixes "<" if `value` is below one of `limits` but is formatted like it, so
+ * that rounding never contradicts a rating or a verdict.
+ */
+export function formatAgainstLimits(
+  value: number | null,
+  limits: number[],
+  formatValue: (value: number) => string
+): string {
+  if (value === null) {
+    return MISSING_VALUE;
+  }
+  const text = formatValue(value);
+  const isRoundedUpToLimit = limits.some(
+    limit => value < limit && formatValue(limit) === text
+  );
+  return isRoundedUpToLimit ? `<${text}` : text;
+}
+
 /** Never rounds a share that exists to 0%, or an incomplete one to 100%. */
 export function formatShare(share: number): string {
   if (share > 0 && share < 0.005) {

@@ -75,7 +75,7 @@ export function createPolygonBuilder(
     });
 }
 
-export function createCellOutline(
+export function createHeatCellOutline(
   id: string,
   gridCell: GridCell,
   zoomLevel: number,

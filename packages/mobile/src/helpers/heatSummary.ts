@@ -7,9 +7,9 @@ import {
 } from '@wavetrail/shared';
 import { rollup, sort, sum } from 'd3-array';
 
-export interface CarrierComparison {
+interface CarrierComparison {
   networkType: NetworkType;
-  commonCellCount: number;
+  commonHeatCellCount: number;
   /** Best first. Each common cell has the same weight in a mean. */
   carrierMeans: { carrier: string | null; mean: number }[];
 }
@@ -18,7 +18,7 @@ function compareCarriersOnNetwork(
   heatCells: HeatCell[],
   networkType: NetworkType
 ): CarrierComparison {
-  const meansByCell = heatCells.map(
+  const meansByHeatCell = heatCells.map(
     ({ breakdown }) =>
       new Map(
         breakdown
@@ -26,8 +26,8 @@ function compareCarriersOnNetwork(
           .map(entry => [entry.carrier, entry.sum / entry.count])
       )
   );
-  const cellCounts = rollup(
-    meansByCell.flatMap(means => [...means.keys()]),
+  const heatCellCounts = rollup(
+    meansByHeatCell.flatMap(means => [...means.keys()]),
     carriers => carriers.length,
     carrier => carrier
   );
@@ -35,43 +35,45 @@ function compareCarriersOnNetwork(
   // From the most widely measured carrier down, a carrier joins the comparison
   // if it has a cell in common with all those before it.
   const carriers: (string | null)[] = [];
-  let commonCells = meansByCell;
-  for (const [carrier] of sort(cellCounts, ([, count]) => -count)) {
-    const sharedCells = commonCells.filter(means => means.has(carrier));
-    if (sharedCells.length > 0) {
+  let commonHeatCells = meansByHeatCell;
+  for (const [carrier] of sort(heatCellCounts, ([, count]) => -count)) {
+    const sharedHeatCells = commonHeatCells.filter(means => means.has(carrier));
+    if (sharedHeatCells.length > 0) {
       carriers.push(carrier);
-      commonCells = sharedCells;
+      commonHeatCells = sharedHeatCells;
     }
   }
 
   const carrierMeans = carriers.map(carrier => ({
     carrier,
-    mean: sum(commonCells, means => means.get(carrier)) / commonCells.length,
+    mean:
+      sum(commonHeatCells, means => means.get(carrier)) /
+      commonHeatCells.length,
   }));
   return {
     networkType,
-    commonCellCount: commonCells.length,
+    commonHeatCellCount: commonHeatCells.length,
     carrierMeans: sort(carrierMeans, ({ mean }) => -mean),
   };
 }
 
 /** Compares carriers within each network type, on cells that they share. */
 export function compareCarriers(heatCells: HeatCell[]): CarrierComparison[] {
-  const contestedCells = heatCells.filter(
+  const multiCarrierHeatCells = heatCells.filter(
     ({ breakdown }) => new Set(breakdown.map(entry => entry.carrier)).size > 1
   );
   return NETWORK_TYPES.map(networkType =>
-    compareCarriersOnNetwork(contestedCells, networkType)
+    compareCarriersOnNetwork(multiCarrierHeatCells, networkType)
   ).filter(comparison => comparison.carrierMeans.length > 1);
 }
 
 const KINDS_WORST_FIRST = ['noService', 'legacyOnly', 'measured'];
 
 /** Cells without service come first, then 2G/3G only, then the worst means. */
-export function findWorstCells(
+export function findWorstHeatCells(
   heatCells: HeatCell[],
   isLowWorse: boolean,
-  maxCellCount: number
+  maxHeatCellCount: number
 ): HeatCell[] {
   const direction = isLowWorse ? 1 : -1;
   return sort(
@@ -81,5 +83,5 @@ export function findWorstCells(
       classifyHeatCell(heatCell) === 'measured'
         ? (direction * heatCell.sum) / heatCell.count
         : -heatCell.noServiceCount / heatCell.sampleCount
-  ).slice(0, maxCellCount);
+  ).slice(0, maxHeatCellCount);
 }

@@ -1,5 +1,5 @@
-// Statistics of light along a route or over a room's spots.
-import { bisectRight, extent, sort, sum, ticks } from 'd3-array';
+// Statistics of light along a route or over a room's point measurements.
+import { bisectRight, sort, sum, ticks } from 'd3-array';
 
 import {
   hasUsableValue,
@@ -139,7 +139,7 @@ export function summarizeIlluminance({
 }
 
 /** A continuous part of a route, shown as a "stretch". */
-export interface PathSegment {
+interface PathSegment {
   points: SurveyPoint[];
   lengthM: number;
   minLux: number;

@@ -48,7 +48,7 @@ export const STREET_TARGETS = [
 export const DEFAULT_ROOM_TARGET = INDOOR_TARGETS[0];
 export const DEFAULT_ROUTE_TARGET = STREET_TARGETS[3];
 
-export type Verdict = 'met' | 'missed' | 'undetermined';
+type Verdict = 'met' | 'missed' | 'undetermined';
 
 export interface TargetCheck {
   quantity: 'mean' | 'minimum' | 'uniformity';
@@ -60,7 +60,7 @@ export interface TargetCheck {
 export interface TargetAssessment {
   verdict: Verdict;
   checks: TargetCheck[];
-  /** A spot or stretch below this level falls short. */
+  /** A point measurement or path segment below this level falls short. */
   shortfallLux: number;
 }
 

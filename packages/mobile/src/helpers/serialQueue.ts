@@ -1,8 +1,6 @@
 // Runs asynchronous tasks one at a time, in the order of their submission.
 
-export type SerialQueue = <Result>(
-  task: () => Promise<Result>
-) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createSerialQueue(): SerialQueue {
   let lastTask: Promise<unknown> = Promise.resolve();

@@ -1,7 +1,7 @@
 // WiFi bands and channel numbers, after IEEE 802.11.
 import { flatRollup, sort } from 'd3-array';
 
-export interface WifiChannel {
+interface WifiChannel {
   band: string;
   channel: number;
 }

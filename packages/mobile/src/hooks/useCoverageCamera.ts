@@ -28,7 +28,7 @@ function createCamera(bounds: BoundingBox): MapCamera {
 }
 
 export interface CoverageCamera extends FollowCamera {
-  showAllCells(): void;
+  showAllHeatCells(): void;
   locateUser(): void;
 }
 
@@ -101,7 +101,7 @@ export function useCoverageCamera({
 
   return {
     ...followCamera,
-    showAllCells: fitting.run,
+    showAllHeatCells: fitting.run,
     locateUser: locating.run,
   };
 }

@@ -1,6 +1,6 @@
 // The heat cells of a viewport, kept up to date while the screen is visible.
-import { getPreferredZoomLevel } from '@wavetrail/shared';
-import { useEffect, useMemo } from 'react';
+import { getGridRanges, getPreferredZoomLevel } from '@wavetrail/shared';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../context/ServicesContext';
@@ -15,10 +15,22 @@ import type { Heatmap } from '../stores/heatmapStore';
 import { useIsVisible } from './useIsVisible';
 
 interface HeatmapView {
-  /** Null until this layer and metric have loaded. */
+  /** Null until this layer and filter have loaded. */
   heatmap: Heatmap | null;
   classifier: HeatClassifier;
   errorMessage: string | null;
+}
+
+function matchesSelection(
+  { request }: Heatmap,
+  layer: HeatLayer,
+  filter: HeatFilter
+): boolean {
+  const filterKeys = Object.keys(filter) as (keyof HeatFilter)[];
+  return (
+    request.layer === layer &&
+    filterKeys.every(key => request.query[key] === filter[key])
+  );
 }
 
 /** `filter` must keep its identity between renders while it is unchanged. */
@@ -30,33 +42,38 @@ export function useHeatmap(
 ): HeatmapView {
   const { heatmapService, heatmapStore } = useServices();
   const isVisible = useIsVisible();
-  const { metric, daylightPeriod } = filter;
-
-  useEffect(() => {
-    if (!isVisible || !viewport) {
-      return;
-    }
-    const { bounds, widthPt } = viewport;
-    const maxZoomLevel = getPreferredZoomLevel(bounds, widthPt);
-    return heatmapService.watchHeatmap({
-      layer,
-      query: { ...filter, bounds, maxZoomLevel },
-    });
-  }, [heatmapService, isVisible, layer, filter, viewport]);
+  const area = viewport && {
+    bounds: viewport.bounds,
+    maxZoomLevel: getPreferredZoomLevel(viewport.bounds, viewport.widthPt),
+  };
+  // Follow mode moves the viewport with every fix. Only a viewport that covers
+  // other grid cells needs a new query.
+  const areaKey =
+    area &&
+    JSON.stringify([
+      area.maxZoomLevel,
+      getGridRanges(area.bounds, area.maxZoomLevel),
+    ]);
+  const watchHeatmap = useEffectEvent(() =>
+    area
+      ? heatmapService.watchHeatmap({ layer, query: { ...filter, ...area } })
+      : undefined
+  );
+  useEffect(
+    () => (isVisible ? watchHeatmap() : undefined),
+    [isVisible, layer, filter, areaKey]
+  );
 
   // The store still holds the previous result while the next one loads.
   const heatmap = useStore(heatmapStore, state =>
-    isVisible &&
-    state.heatmap?.request.layer === layer &&
-    state.heatmap.request.query.metric === metric &&
-    state.heatmap.request.query.daylightPeriod === daylightPeriod
+    isVisible && state.heatmap && matchesSelection(state.heatmap, layer, filter)
       ? state.heatmap
       : null
   );
   const errorMessage = useStore(heatmapStore, state => state.errorMessage);
   const classifier = useMemo(
-    () => createHeatClassifier(view, daylightPeriod),
-    [view, daylightPeriod]
+    () => createHeatClassifier(view, filter.daylightPeriod),
+    [view, filter.daylightPeriod]
   );
   return { heatmap, classifier, errorMessage };
 }

@@ -21,10 +21,12 @@ export function useLatestReading(
   useFocusEffect(
     useCallback(() => {
       refetch({ cancelRefetch: false });
-      return isAwaitingFirstReading
-        ? events.on('readingSaved', () => void refetch())
-        : undefined;
-    }, [events, refetch, isAwaitingFirstReading])
+      return events.on('readingSaved', reading => {
+        if (isAwaitingFirstReading && reading.type === signalType) {
+          refetch();
+        }
+      });
+    }, [events, refetch, isAwaitingFirstReading, signalType])
   );
   return data;
 }

@@ -1,4 +1,5 @@
 // A survey's point measurements, numbered as on the map, and their markers.
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useDesignTokens } from '../context/DesignTokensContext';
@@ -7,7 +8,7 @@ import type { PointMeasurement } from '../models/survey';
 import type { MapMarker } from '../platform/MapCanvas';
 import { useDataQuery } from './useDataQuery';
 
-/** Each marker is a native view. An imported file can hold thousands of spots. */
+/** Each marker is a native view. An imported file can hold thousands. */
 const MAX_MARKER_COUNT = 200;
 
 export type NumberedPointMeasurement = PointMeasurement & {
@@ -15,30 +16,32 @@ export type NumberedPointMeasurement = PointMeasurement & {
 };
 
 interface PointMeasurements {
-  /** Undefined while loading. */
-  pointMeasurements: NumberedPointMeasurement[] | undefined;
+  query: UseQueryResult<PointMeasurement[]>;
+  /** Both are empty until `query` has data. */
+  pointMeasurements: NumberedPointMeasurement[];
   markers: MapMarker[];
 }
 
 export function usePointMeasurements(surveyId: string): PointMeasurements {
   const { surveyArchive } = useServices();
   const color = useDesignTokens().colors.headlineEnd;
-  const { data } = useDataQuery(
+  const query = useDataQuery(
     ['pointMeasurements', surveyId],
     () => surveyArchive.listPointMeasurements(surveyId),
     'surveysChanged'
   );
-  return useMemo(() => {
-    const pointMeasurements = data?.map((item, index) => ({
+  const numbered = useMemo(() => {
+    const pointMeasurements = (query.data ?? []).map((item, index) => ({
       ...item,
       markerNumber: index + 1,
     }));
-    const markers = (pointMeasurements ?? []).flatMap(
+    const markers = pointMeasurements.flatMap(
       ({ id, position, markerNumber }) =>
         position
           ? [{ id, coordinate: position, color, label: String(markerNumber) }]
           : []
     );
     return { pointMeasurements, markers: markers.slice(0, MAX_MARKER_COUNT) };
-  }, [data, color]);
+  }, [query.data, color]);
+  return { query, ...numbered };
 }

@@ -1,14 +1,14 @@
 // The replay's time and speed. They are in a store, so that only the marker and
 // the replay panel render on each frame.
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { advanceReplayTime } from '../helpers/replay';
 import type { SurveyPoint } from '../models/series';
+import { useIsVisible } from './useIsVisible';
 
 const FRAME_INTERVAL_MS = 40;
-/** After the app was in the background, the replay resumes where it was. */
+/** Keeps a stalled timer or a clock change from skipping part of the replay. */
 const MAX_FRAME_DURATION_MS = 1000;
 
 interface ReplayState {
@@ -29,10 +29,10 @@ export function useReplay(points: SurveyPoint[]): ReplayStore {
     }))
   );
   const isPlaying = useStore(store, state => state.isPlaying);
-  const isFocused = useIsFocused();
+  const isVisible = useIsVisible();
 
   useEffect(() => {
-    if (!isPlaying || !isFocused) {
+    if (!isPlaying || !isVisible) {
       return;
     }
     let lastFrameAt = Date.now();
@@ -55,7 +55,7 @@ export function useReplay(points: SurveyPoint[]): ReplayStore {
       });
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [store, points, isPlaying, isFocused]);
+  }, [store, points, isPlaying, isVisible]);
 
   return store;
 }

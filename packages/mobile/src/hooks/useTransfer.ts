@@ -1,5 +1,5 @@
 // Runs an import or export, with its progress and cancellation.
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import {
   TransferCancelledError,
@@ -19,6 +19,9 @@ export interface Transfer {
 export function useTransfer(): Transfer {
   const [fraction, setFraction] = useState<number | null>(null);
   const abortControllerRef = useRef<AbortController>(null);
+  // After unmounting, nothing could show the transfer's progress or cancel it.
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
   return {
     fraction,
     async runTransfer(operation) {

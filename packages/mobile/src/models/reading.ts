@@ -85,14 +85,14 @@ export interface ScanMeasurement extends MeasurementBase {
   radioDetails: RadioDetail[];
 }
 
-export interface SoundMeasurement extends MeasurementBase {
+interface SoundMeasurement extends MeasurementBase {
   type: 'sound';
   value: number;
   /** The app records `dB`. An imported file can hold `dBA`. */
   unit: 'dB' | 'dBA';
 }
 
-export interface LightMeasurement extends MeasurementBase {
+interface LightMeasurement extends MeasurementBase {
   type: 'light';
   value: number;
   unit: 'lux';

@@ -1,4 +1,5 @@
 // Creates the app's services and stores on a platform, once per process.
+import type { Platform } from '../platform/Platform';
 import { createHeatmapStore, type HeatmapStore } from '../stores/heatmapStore';
 import {
   createLightTargetStore,
@@ -8,7 +9,7 @@ import {
   createMapSelectionStore,
   type MapSelectionStore,
 } from '../stores/mapSelectionStore';
-import type { Platform } from '../platform/Platform';
+import { runInBackground } from './api/backgroundTask';
 import { SurveyArchive } from './archive/SurveyArchive';
 import { SurveyReader } from './archive/SurveyReader';
 import {
@@ -23,7 +24,6 @@ import {
   type RecordingServices,
 } from './recording/createRecordingServices';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
-import { runInBackground } from './api/backgroundTask';
 
 export interface Services
   extends ServiceContext, RecordingServices, SharingServices {

@@ -6,7 +6,7 @@ import type { KeyValueStore } from '../platform/Storage';
 import { createPersistedStore } from './createPersistedStore';
 
 /** `sessionExpired` keeps the user's fleet and queues until they sign in. */
-export type AccountState =
+type AccountState =
   | { status: 'signedOut'; user: null }
   | { status: 'signedIn' | 'sessionExpired'; user: User };
 

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BlockReason } from '../helpers/blockReasons';
 import type { Measurement } from '../models/reading';
 
-export interface CalibrationState {
+interface CalibrationState {
   /** The sensor's own lux, or the sound level with the default offset. */
   uncalibratedMeasurement: Measurement | null;
   /** Why there is no measurement. Both are null until the first sample. */

@@ -5,7 +5,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '../platform/Storage';
 import { createPersistedStore } from './createPersistedStore';
 
-export interface FleetState {
+interface FleetState {
   fleet: Fleet | null;
   /** Set after the owner removed the user or deleted the fleet. */
   removedFromFleetName: string | null;

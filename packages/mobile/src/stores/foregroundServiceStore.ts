@@ -1,7 +1,7 @@
 // Whether recording can continue when the app leaves the screen.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ForegroundServiceStatus {
+interface ForegroundServiceStatus {
   /** If true, a survey records only while the app stays on screen. */
   isRefused: boolean;
 }

@@ -7,7 +7,7 @@ import { createPersistedStore } from './createPersistedStore';
 
 interface LightTargetState {
   routeTarget: LightTarget | null;
-  /** A null `roomName` stands for the spots that have no room. */
+  /** A null `roomName` stands for the point measurements that have no room. */
   roomTargets: { roomName: string | null; target: LightTarget }[];
 }
 

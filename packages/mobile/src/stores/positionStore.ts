@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Position } from '../models/reading';
 
-export interface PositionState {
+interface PositionState {
   /** The latest fix, of any age and accuracy: for display only. */
   position: Position | null;
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Survey } from '../models/survey';
 
-export interface RecoveryState {
+interface RecoveryState {
   /** Each awaits the user's choice of Recover or Discard. Newest first. */
   interruptedSurveys: Survey[];
 }

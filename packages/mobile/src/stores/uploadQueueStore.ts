@@ -2,7 +2,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** `failed` is a permanent refusal: only the user starts it again. */
-export type UploadStatus =
+type UploadStatus =
   'queued' | 'uploading' | 'awaitingRetry' | 'awaitingSignIn' | 'failed';
 
 export interface UploadQueueItem {

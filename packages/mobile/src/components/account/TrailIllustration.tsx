@@ -11,7 +11,7 @@ import { getValueScale } from '../../helpers/valueClasses';
 const COLUMN_COUNT = 16;
 const ROW_COUNT = 6;
 const ROUTE_END_X = 14.5;
-/** The class index of each column: strong, a weak stretch, strong again. */
+/** The class index of each column: strong, weak, strong again. */
 const COLUMN_CLASSES = [5, 5, 4, 4, 3, 2, 1, 0, 0, 1, 2, 3, 4, 5, 5];
 
 function getRouteY(x: number): number {
@@ -26,7 +26,7 @@ export function TrailIllustration(): ReactElement {
   const { colors } = useDesignTokens();
   const { classes } = getValueScale('rsrp');
 
-  function getCellColor(column: number, row: number): string {
+  function getHeatCellColor(column: number, row: number): string {
     const isOnRoute =
       column < ROUTE_END_X &&
       Math.abs(row + 0.5 - getRouteY(column + 0.5)) < 1.2;
@@ -51,7 +51,7 @@ export function TrailIllustration(): ReactElement {
               width={0.88}
               height={0.88}
               rx={0.2}
-              fill={getCellColor(column, row)}
+              fill={getHeatCellColor(column, row)}
             />
           ))
         )}

@@ -27,8 +27,8 @@ export function ImportSummary({ result }: ImportSummaryProps): ReactElement {
           { label: 'Skipped', value: formatNumber(result.skippedRowCount) },
         ]}
       />
-      {result.notes.map(note => (
-        <Notice key={note} tone="warning" message={note} />
+      {result.notes.map((note, index) => (
+        <Notice key={index} tone="warning" message={note} />
       ))}
       {skippedRowGroups.length > 0 && (
         <Section title="Skipped rows">

@@ -25,7 +25,7 @@ import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
 import type { SurveySectionsProps } from '../detail/SurveySections';
 
-function getCellTitle({ cellId, pci }: ServingCellSummary): string {
+function getServingCellTitle({ cellId, pci }: ServingCellSummary): string {
   if (cellId !== '') {
     return `Cell ${cellId}`;
   }
@@ -54,7 +54,7 @@ export function CellularSections({
             {
               label: 'Handovers',
               value: formatNumber(
-                sum(servingCells, cell => cell.handoverCount)
+                sum(servingCells, servingCell => servingCell.handoverCount)
               ),
             },
           ]}
@@ -73,7 +73,7 @@ export function CellularSections({
                     valueClass={NETWORK_TYPE_CLASSES[servingCell.networkType]}
                   />
                 }
-                title={getCellTitle(servingCell)}
+                title={getServingCellTitle(servingCell)}
                 subtitle={`${getCarrierLabel(servingCell.carrier)} ${NETWORK_TYPE_LABELS[servingCell.networkType]}\n${joinDetails(
                   formatCount(servingCell.readingCount, 'reading'),
                   servingCell.handoverCount > 0 &&

@@ -13,8 +13,8 @@ interface ValueBarsProps {
 
 export function ValueBars({ metric, bars }: ValueBarsProps): ReactElement[] {
   const { formatQuantity } = useFormatter();
-  return bars.map(({ label, value }) => (
-    <BarRow key={label} label={label} value={formatQuantity(metric, value)}>
+  return bars.map(({ label, value }, index) => (
+    <BarRow key={index} label={label} value={formatQuantity(metric, value)}>
       <StrengthBar metric={metric} value={value} />
     </BarRow>
   ));

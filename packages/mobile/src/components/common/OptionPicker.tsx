@@ -30,9 +30,9 @@ export function OptionPicker<Value>({
 }: OptionPickerProps<Value>): ReactElement {
   return (
     <ModalSheet title={title} onClose={onClose}>
-      {options.map(option => (
+      {options.map((option, index) => (
         <SelectableCard
-          key={option.label}
+          key={index}
           title={option.label}
           description={option.description}
           isSelected={option.value === value}

@@ -6,7 +6,7 @@ import { useDesignTokens } from '../../context/DesignTokensContext';
 import { RADII, SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 
-export interface Statistic {
+interface Statistic {
   label: string;
   value: string;
 }

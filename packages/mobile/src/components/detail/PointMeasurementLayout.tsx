@@ -1,4 +1,4 @@
-// Survey Detail for a survey that has only spots: no path and no replay.
+// Survey Detail for a survey with only point measurements: no path or replay.
 import { useMemo, type ReactElement } from 'react';
 
 import { getPaddedBounds } from '../../helpers/geometry';

@@ -1,4 +1,4 @@
-// A survey's path coloured by value, with its spots and the replay marker.
+// A survey's path coloured by value, with its markers and the replay position.
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 

@@ -49,6 +49,7 @@ export function ReplayPanel({
           title={`${formatTimeWithSeconds(t)} · ${title}`}
           value={value}
           readingStatus={readingStatus}
+          classBreaks={scale.breaks}
         >
           <RatingPill scale={scale} value={value} isNoService={isNoService} />
         </HeadlineValue>

@@ -1,8 +1,10 @@
 // What the expanded Survey Detail sheet shows, by signal type.
+import { getPrimaryMetric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
 import { formatNumber } from '../../helpers/formatNumber';
 import { formatTimer } from '../../helpers/formatTime';
+import { getValueScale } from '../../helpers/valueClasses';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { NumberedPointMeasurement } from '../../hooks/usePointMeasurements';
 import { isScanType, type TransmitterIdentity } from '../../models/reading';
@@ -13,8 +15,6 @@ import {
   type Survey,
 } from '../../models/survey';
 import type { SurveyAnalysis } from '../../services/archive/analyzeSurvey';
-import { getPrimaryMetric } from '@wavetrail/shared';
-import { getValueScale } from '../../helpers/valueClasses';
 import { CellularSections } from '../cellular/CellularSections';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';

@@ -1,7 +1,7 @@
 // For a user without a fleet: the choice between creating and joining one.
+import { MAX_FLEET_MEMBER_COUNT } from '@wavetrail/shared';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
-import { MAX_FLEET_MEMBER_COUNT } from '@wavetrail/shared';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,8 +1,8 @@
 // The live light value, its gauge and the level, following the sensor itself.
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import type { ReadingStatus } from '../../models/reading';
 import type { LightMeterState } from '../../stores/lightMeterStore';
 import { HeadlineValue } from '../signal/HeadlineValue';
@@ -20,7 +20,7 @@ function getMeterStatus({
 }
 
 export function LightMeter(): ReactElement {
-  const meter = useStore(useServices().lightMeterStore);
+  const meter = useVisibleState(useServices().lightMeterStore);
   const { lux, gravity, tiltDegrees } = meter;
   return (
     <>

@@ -1,4 +1,4 @@
-// The light part of Survey Detail: the route, then each room's spots.
+// The light part of Survey Detail: each room, then the route.
 import { groups } from 'd3-array';
 import type { ReactElement } from 'react';
 

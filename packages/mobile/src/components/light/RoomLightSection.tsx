@@ -1,4 +1,4 @@
-// The spots of one room: their statistics, target and shortfalls.
+// The point measurements of one room: their statistics, target and shortfalls.
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 

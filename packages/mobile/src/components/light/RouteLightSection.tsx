@@ -1,4 +1,4 @@
-// The light along a survey's route, and the stretches that fall short.
+// The light along a survey's route, and the path segments below the target.
 import { sum } from 'd3-array';
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';

@@ -2,7 +2,7 @@
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 
-import { formatRatio, MISSING_VALUE } from '../../helpers/formatNumber';
+import { formatAgainstLimits, formatRatio } from '../../helpers/formatNumber';
 import type {
   LightTarget,
   TargetAssessment,
@@ -48,16 +48,25 @@ export function TargetComparison({
   const { formatQuantity } = useFormatter();
   const [isPicking, setIsPicking] = useState(false);
 
-  function formatCheckValue(
-    { quantity }: TargetCheck,
-    value: number | null
-  ): string {
-    if (value === null) {
-      return MISSING_VALUE;
-    }
-    return quantity === 'uniformity'
-      ? formatRatio(value)
-      : formatQuantity('light', value);
+  function renderCheck({
+    quantity,
+    required,
+    actual,
+    verdict,
+  }: TargetCheck): ReactElement {
+    const formatValue = (value: number): string =>
+      quantity === 'uniformity'
+        ? formatRatio(value)
+        : formatQuantity('light', value);
+    const missedLimits = verdict === 'missed' ? [required] : [];
+    return (
+      <ListRow
+        key={quantity}
+        title={`${QUANTITY_LABELS[quantity]} ${formatAgainstLimits(actual, missedLimits, formatValue)}`}
+        subtitle={`At least ${formatValue(required)}`}
+        trailing={<Badge {...VERDICT_BADGES[verdict]} />}
+      />
+    );
   }
 
   return (
@@ -70,14 +79,7 @@ export function TargetComparison({
           hasChevron
           onPress={() => setIsPicking(true)}
         />
-        {assessment.checks.map(check => (
-          <ListRow
-            key={check.quantity}
-            title={`${QUANTITY_LABELS[check.quantity]} ${formatCheckValue(check, check.actual)}`}
-            subtitle={`At least ${formatCheckValue(check, check.required)}`}
-            trailing={<Badge {...VERDICT_BADGES[check.verdict]} />}
-          />
-        ))}
+        {assessment.checks.map(renderCheck)}
       </ListGroup>
       {isPicking && (
         <TargetPicker

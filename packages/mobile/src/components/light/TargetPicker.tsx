@@ -1,13 +1,13 @@
 // Chooses a preset lighting target, or enters a custom one.
 import { useState, type ReactElement } from 'react';
 
-import { formatRatio, joinDetails } from '../../helpers/formatNumber';
-import type { LightTarget } from '../../helpers/lightTargets';
 import {
   createCustomTargetSchema,
   CUSTOM_TARGET_LABEL,
   getCustomTargetFields,
 } from '../../helpers/customLightTarget';
+import { formatRatio, joinDetails } from '../../helpers/formatNumber';
+import type { LightTarget } from '../../helpers/lightTargets';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSetting } from '../../hooks/useSetting';
 import { useValidatedForm } from '../../hooks/useValidatedForm';

@@ -1,12 +1,13 @@
 // The actions on the survey in progress.
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { getPrimaryMetric } from '@wavetrail/shared';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Save from 'lucide-react-native/icons/save';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
@@ -14,7 +15,6 @@ import { useToast } from '../../context/ToastContext';
 import { useAction, useConfirmedAction } from '../../hooks/useAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getFollowedValue } from '../../models/reading';
-import { getPrimaryMetric } from '@wavetrail/shared';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -26,10 +26,8 @@ export function LiveControls(): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
   const { formatQuantity } = useFormatter();
-  const isPaused = useStore(
-    liveSurveyStore,
-    state => state.status === 'paused'
-  );
+  const status = useStore(liveSurveyStore, state => state.status);
+  const isPaused = status === 'paused';
   const isMeasuringPoint = useStore(
     liveSurveyStore,
     state => state.isMeasuringPoint
@@ -65,21 +63,27 @@ export function LiveControls(): ReactElement {
 
   const stop = useAction(async () => {
     const surveyId = await surveyRecorder.stopAndSaveSurvey();
-    if (surveyId) {
-      navigation.dispatch(StackActions.replace('SurveyDetail', { surveyId }));
-    } else {
+    if (!surveyId) {
       showToast({
         tone: 'error',
         text: 'The survey had no readings or spots, so there was nothing to save.',
       });
-      navigation.goBack();
+    } else if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('SurveyDetail', { surveyId }));
     }
   });
 
-  const discard = useConfirmedAction(DISCARD_SURVEY_CONFIRMATION, () => {
-    navigation.goBack();
-    return surveyRecorder.discardSurvey();
-  });
+  const discard = useConfirmedAction(DISCARD_SURVEY_CONFIRMATION, () =>
+    surveyRecorder.discardSurvey()
+  );
+
+  // Closes the screen when the survey ends without opening Survey Detail.
+  const hasSurveyEnded = status === 'idle' && !stop.isPending;
+  useEffect(() => {
+    if (hasSurveyEnded && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [hasSurveyEnded, navigation]);
 
   return (
     <BottomBar>

@@ -1,10 +1,10 @@
-// Under the live value: transmitters, statistics, spots and radio details.
+// The live transmitters, statistics, point measurements and radio details.
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePointMeasurements } from '../../hooks/usePointMeasurements';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import { isScanType } from '../../models/reading';
 import { CellDetailSection } from '../cellular/CellDetailSection';
 import { Section } from '../common/Section';
@@ -21,10 +21,10 @@ export function LiveDetails({
   scale,
 }: LiveView): ReactElement {
   const { formatValue } = useFormatter();
-  const { statistics, measurement, followedTransmitter } = useStore(
+  const { statistics, measurement, followedTransmitter } = useVisibleState(
     useServices().liveSurveyStore
   );
-  const { pointMeasurements = [] } = usePointMeasurements(survey.id);
+  const { pointMeasurements } = usePointMeasurements(survey.id);
   return (
     <>
       {isScanType(signalType) && (

@@ -10,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { formatNumber } from '../../helpers/formatNumber';
 import { formatTimer } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import type { ColorName } from '../../theme/colors';
 import { FLOATING_SHADOW, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -50,7 +51,7 @@ export function LiveHeader(): ReactElement {
   const { formatDistance } = useFormatter();
   const navigation = useNavigation();
   const { status, elapsedSec, distanceM, readingCount, blockReason } =
-    useStore(liveSurveyStore);
+    useVisibleState(liveSurveyStore);
   const serviceBlockReason = useStore(foregroundServiceStore, state =>
     state.isRefused ? 'foregroundServiceRefused' : null
   );

@@ -2,13 +2,13 @@
 import type { DaylightPeriod } from '@wavetrail/shared';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { buildLivePolylines } from '../../helpers/liveSeries';
 import { useFollowCamera } from '../../hooks/useFollowCamera';
 import { useHeatmap } from '../../hooks/useHeatmap';
 import { usePointMeasurements } from '../../hooks/usePointMeasurements';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import type { HeatFilter } from '../../models/heatQuery';
 import type { MapViewport } from '../../platform/MapCanvas';
 import { RoundButton } from '../common/RoundButton';
@@ -24,7 +24,7 @@ interface LiveMapProps extends LiveView {
 }
 
 /** Fainter than on Map, so that the path stands out. */
-const CELL_OPACITY = 0.38;
+const HEAT_CELL_OPACITY = 0.38;
 
 export function LiveMap({
   survey,
@@ -35,7 +35,8 @@ export function LiveMap({
   bottomInsetPt,
 }: LiveMapProps): ReactElement {
   const { liveSurveyStore } = useServices();
-  const { closedPathSegments, openPathSegment } = useStore(liveSurveyStore);
+  const { closedPathSegments, openPathSegment } =
+    useVisibleState(liveSurveyStore);
   const { markers } = usePointMeasurements(survey.id);
   const followCamera = useFollowCamera(true);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -74,7 +75,7 @@ export function LiveMap({
       <HeatMapView
         heatResult={heatmap}
         classifier={classifier}
-        cellOpacity={CELL_OPACITY}
+        heatCellOpacity={HEAT_CELL_OPACITY}
         followCamera={followCamera}
         viewport={viewport}
         topInsetPt={topInsetPt}

@@ -1,9 +1,9 @@
 // The headline card of Live Survey: the live value and its chart.
 import { useMemo, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { getLiveChartPoints } from '../../helpers/liveSeries';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { LightMeter } from '../light/LightMeter';
@@ -15,7 +15,9 @@ const MIN_CHART_INTERVAL_COUNT = 30;
 
 export function LiveSummary(view: LiveView): ReactElement {
   const { survey, signalType, metric } = view;
-  const { status, chartPoints } = useStore(useServices().liveSurveyStore);
+  const { status, chartPoints } = useVisibleState(
+    useServices().liveSurveyStore
+  );
   const points = useMemo(
     () => getLiveChartPoints(chartPoints, survey),
     [chartPoints, survey]

@@ -1,6 +1,5 @@
 // The latest measurement: its value, its rating and where it came from.
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { joinDetails } from '../../helpers/formatNumber';
@@ -9,6 +8,7 @@ import {
   getTransmitterName,
   STRENGTH_LABELS,
 } from '../../helpers/measurementLabels';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import { isScan } from '../../models/reading';
 import type { LiveSurveyState } from '../../stores/liveSurveyStore';
 import { AppText } from '../common/AppText';
@@ -38,7 +38,7 @@ export function LiveValue({
   metric,
   scale,
 }: LiveView): ReactElement {
-  const state = useStore(useServices().liveSurveyStore);
+  const state = useVisibleState(useServices().liveSurveyStore);
   const { measurement, currentValue, scanAgeSec, nextScanDelaySec } = state;
   return (
     <>
@@ -46,6 +46,7 @@ export function LiveValue({
         metric={metric}
         title={getTitle(state)}
         value={currentValue}
+        classBreaks={scale.breaks}
         readingStatus={
           state.status === 'paused' ? 'stale' : measurement?.readingStatus
         }

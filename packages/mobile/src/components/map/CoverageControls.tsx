@@ -4,12 +4,12 @@ import type { HeatResult, SignalType } from '@wavetrail/shared';
 import Activity from 'lucide-react-native/icons/activity';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatTimer } from '../../helpers/formatTime';
 import type { HeatClassifier } from '../../helpers/heatClassifier';
 import type { HeatSelection } from '../../hooks/useHeatSelection';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import { Button } from '../common/Button';
 import { SignalTypeTabs } from '../signal/SignalTypeTabs';
 import { BackgroundLoggingRow } from './BackgroundLoggingRow';
@@ -28,7 +28,7 @@ function SurveyButton({
   signalType: SignalType;
 }): ReactElement {
   const navigation = useNavigation();
-  const { status, elapsedSec } = useStore(useServices().liveSurveyStore);
+  const { status, elapsedSec } = useVisibleState(useServices().liveSurveyStore);
   if (status === 'idle') {
     return (
       <Button

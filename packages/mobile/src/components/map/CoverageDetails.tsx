@@ -12,14 +12,14 @@ import type { CoverageControlsProps } from './CoverageControls';
 import { ViewSummary } from './ViewSummary';
 
 interface CoverageDetailsProps extends CoverageControlsProps {
-  onCellPress(center: Coordinate): void;
+  onHeatCellPress(center: Coordinate): void;
 }
 
 export function CoverageDetails({
   selection,
   heatResult,
   classifier,
-  onCellPress,
+  onHeatCellPress,
 }: CoverageDetailsProps): ReactElement {
   const { surveyExporter } = useServices();
   const { metric } = selection.filter;
@@ -34,7 +34,7 @@ export function CoverageDetails({
             heatResult={heatResult}
             metric={metric}
             classifier={classifier}
-            onCellPress={onCellPress}
+            onHeatCellPress={onHeatCellPress}
           />
           <Button
             label="Share cells as GeoJSON"

@@ -60,7 +60,7 @@ export function CoverageNotice({
       <Notice
         tone="info"
         message="No readings in this view."
-        action={{ label: 'Show all', onPress: camera.showAllCells }}
+        action={{ label: 'Show all', onPress: camera.showAllHeatCells }}
       />
     );
   }

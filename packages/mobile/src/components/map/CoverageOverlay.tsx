@@ -42,7 +42,7 @@ export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
           icon={Scan}
           label="Show all readings"
           isFloating
-          onPress={camera.showAllCells}
+          onPress={camera.showAllHeatCells}
         />
         <RoundButton
           icon={LocateFixed}

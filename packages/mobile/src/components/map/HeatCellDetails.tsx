@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 
 import { getNetworkTypeShares } from '../../helpers/classShares';
 import {
+  formatAgainstLimits,
   formatCoordinate,
   formatNumber,
   joinDetails,
@@ -25,10 +26,10 @@ import {
 } from '../../helpers/labels';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ShareBar } from '../chart/ShareBar';
+import { ValueBars } from '../chart/ValueBars';
 import { AppText } from '../common/AppText';
 import { SheetHeader } from '../common/SheetHeader';
 import { StatisticTiles } from '../common/StatisticTiles';
-import { ValueBars } from '../chart/ValueBars';
 
 interface HeatCellDetailsProps {
   heatCell: HeatCell;
@@ -62,6 +63,11 @@ export function HeatCellDetails({
   const isCellular = METRIC_DEFINITIONS[metric].signalType === 'cellular';
   const { south, north } = getGridCellBounds(heatCell, zoomLevel);
   const sizeM = getDistanceM({ lat: south, lon: 0 }, { lat: north, lon: 0 });
+  const meanText = formatAgainstLimits(
+    getMean(heatCell),
+    classifier.scale?.breaks ?? [],
+    value => formatValue(metric, value)
+  );
   const extremes = [
     { label: 'Min', value: formatValue(metric, min) },
     { label: 'Max', value: formatValue(metric, max) },
@@ -85,7 +91,7 @@ export function HeatCellDetails({
       />
       <StatisticTiles
         statistics={[
-          { label: 'Mean', value: formatValue(metric, getMean(heatCell)) },
+          { label: 'Mean', value: meanText },
           ...(min === null ? [] : extremes),
           { label: 'Samples', value: formatNumber(sampleCount) },
         ]}

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import type { HeatClassifier } from '../../helpers/heatClassifier';
 import {
-  createCellOutline,
+  createHeatCellOutline,
   createPolygonBuilder,
 } from '../../helpers/heatPolygons';
 import type { FollowCamera } from '../../hooks/useFollowCamera';
@@ -20,22 +20,22 @@ interface HeatMapViewProps extends Omit<
 > {
   heatResult: HeatResult | null;
   classifier: HeatClassifier;
-  cellOpacity: number;
+  heatCellOpacity: number;
   followCamera: FollowCamera;
   viewport: MapViewport | null;
   /** The height at the top that floating controls cover. */
   topInsetPt: number;
-  selectedCell?: GridCell;
+  selectedHeatCell?: GridCell;
 }
 
 export function HeatMapView({
   heatResult,
   classifier,
-  cellOpacity,
+  heatCellOpacity,
   followCamera,
   viewport,
   topInsetPt,
-  selectedCell,
+  selectedHeatCell,
   markers = [],
   ...mapProps
 }: HeatMapViewProps): ReactElement {
@@ -43,27 +43,27 @@ export function HeatMapView({
   const position = usePosition();
   const camera = useMapCamera(followCamera, position, viewport, topInsetPt);
   const buildPolygons = useMemo(
-    () => createPolygonBuilder(classifier, cellOpacity),
-    [classifier, cellOpacity]
+    () => createPolygonBuilder(classifier, heatCellOpacity),
+    [classifier, heatCellOpacity]
   );
 
   const polygons: MapPolygon[] = heatResult ? buildPolygons(heatResult) : [];
   if (heatResult && position && heatResult.heatCells.length > 0) {
-    const currentCell = getGridCell(position, heatResult.zoomLevel);
+    const currentHeatCell = getGridCell(position, heatResult.zoomLevel);
     polygons.push(
-      createCellOutline(
-        'currentCell',
-        currentCell,
+      createHeatCellOutline(
+        'currentHeatCell',
+        currentHeatCell,
         heatResult.zoomLevel,
         colors.primaryText
       )
     );
   }
-  if (heatResult && selectedCell) {
+  if (heatResult && selectedHeatCell) {
     polygons.push(
-      createCellOutline(
-        'selectedCell',
-        selectedCell,
+      createHeatCellOutline(
+        'selectedHeatCell',
+        selectedHeatCell,
         heatResult.zoomLevel,
         colors.text
       )

@@ -9,9 +9,13 @@ import {
 import type { ReactElement } from 'react';
 
 import { getClassShares } from '../../helpers/classShares';
-import { formatCoordinate, formatCount } from '../../helpers/formatNumber';
+import {
+  formatAgainstLimits,
+  formatCoordinate,
+  formatCount,
+} from '../../helpers/formatNumber';
 import { getMean, type HeatClassifier } from '../../helpers/heatClassifier';
-import { compareCarriers, findWorstCells } from '../../helpers/heatSummary';
+import { compareCarriers, findWorstHeatCells } from '../../helpers/heatSummary';
 import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../helpers/labels';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ClassSwatch } from '../chart/ClassSwatch';
@@ -25,12 +29,12 @@ interface ViewSummaryProps {
   heatResult: HeatResult;
   metric: Metric;
   classifier: HeatClassifier;
-  onCellPress(center: Coordinate): void;
+  onHeatCellPress(center: Coordinate): void;
 }
 
-const WORST_CELL_COUNT = 5;
+const WORST_HEAT_CELL_COUNT = 5;
 
-const WORST_CELL_TITLES: Partial<Record<Metric, string>> = {
+const WORST_HEAT_CELL_TITLES: Partial<Record<Metric, string>> = {
   light: 'Darkest spots',
   sound: 'Loudest spots',
 };
@@ -39,10 +43,15 @@ export function ViewSummary({
   heatResult: { heatCells, zoomLevel },
   metric,
   classifier: { scale, classes, getClass },
-  onCellPress,
+  onHeatCellPress,
 }: ViewSummaryProps): ReactElement {
   const { formatQuantity } = useFormatter();
   const isLowWorse = scale?.isLowWorse ?? true;
+  const formatMean = (mean: number | null): string =>
+    formatAgainstLimits(mean, scale?.breaks ?? [], value =>
+      formatQuantity(metric, value)
+    );
+
   return (
     <>
       <Section title={`${formatCount(heatCells.length, 'cell')} in view`}>
@@ -52,7 +61,7 @@ export function ViewSummary({
         <Section
           key={comparison.networkType}
           title={`Carriers on ${NETWORK_TYPE_LABELS[comparison.networkType]}`}
-          note={`Compared on the ${formatCount(comparison.commonCellCount, 'cell')} they have in common.`}
+          note={`Compared on the ${formatCount(comparison.commonHeatCellCount, 'cell')} they have in common.`}
         >
           <ValueBars
             metric={metric}
@@ -63,9 +72,9 @@ export function ViewSummary({
           />
         </Section>
       ))}
-      <Section title={WORST_CELL_TITLES[metric] ?? 'Weakest spots'}>
+      <Section title={WORST_HEAT_CELL_TITLES[metric] ?? 'Weakest spots'}>
         <ListGroup>
-          {findWorstCells(heatCells, isLowWorse, WORST_CELL_COUNT).map(
+          {findWorstHeatCells(heatCells, isLowWorse, WORST_HEAT_CELL_COUNT).map(
             heatCell => {
               const valueClass = getClass(heatCell);
               const center = getGridCellCenter(heatCell, zoomLevel);
@@ -77,11 +86,11 @@ export function ViewSummary({
                   subtitle={formatCoordinate(center)}
                   value={
                     valueClass.shape === 'square'
-                      ? formatQuantity(metric, getMean(heatCell))
+                      ? formatMean(getMean(heatCell))
                       : undefined
                   }
                   hasChevron
-                  onPress={() => onCellPress(center)}
+                  onPress={() => onHeatCellPress(center)}
                 />
               );
             }

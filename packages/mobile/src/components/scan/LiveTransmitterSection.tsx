@@ -1,12 +1,12 @@
 // The access points of the last scan, or the devices heard recently.
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
 import { TRANSMITTER_NOUNS } from '../../helpers/measurementLabels';
 import { useAction } from '../../hooks/useAction';
 import { useStableOrder } from '../../hooks/useStableOrder';
+import { useVisibleState } from '../../hooks/useVisibleState';
 import type { ScanType, TransmitterIdentity } from '../../models/reading';
 import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
@@ -25,7 +25,7 @@ export function LiveTransmitterSection({
 }: LiveTransmitterSectionProps): ReactElement {
   const { liveSurveyStore, surveyRecorder } = useServices();
   const { measurement, recentDevices, followedTransmitter, elapsedSec } =
-    useStore(liveSurveyStore);
+    useVisibleState(liveSurveyStore);
   const following = useAction((transmitter: TransmitterIdentity | null) =>
     surveyRecorder.followTransmitter(transmitter)
   );

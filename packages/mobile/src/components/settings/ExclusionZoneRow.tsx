@@ -1,4 +1,4 @@
-// One private area in the list. A tap edits it.
+// One exclusion zone in the list. A tap edits it.
 import { useNavigation } from '@react-navigation/native';
 import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';

@@ -1,4 +1,4 @@
-// The community contribution toggle and the way to the private areas.
+// The community contribution toggle and the link to the exclusion zones.
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import Shield from 'lucide-react-native/icons/shield';

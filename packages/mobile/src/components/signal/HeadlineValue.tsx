@@ -3,6 +3,7 @@ import type { Metric } from '@wavetrail/shared';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatAgainstLimits } from '../../helpers/formatNumber';
 import { METRIC_LABELS } from '../../helpers/labels';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ReadingStatus } from '../../models/reading';
@@ -15,6 +16,8 @@ interface HeadlineValueProps extends PropsWithChildren {
   title?: string;
   value: number | null;
   readingStatus?: ReadingStatus;
+  /** The breaks of the rating that is shown beside the value. */
+  classBreaks?: number[];
 }
 
 /** `children` are placed at the right of the figure. */
@@ -23,16 +26,22 @@ export function HeadlineValue({
   title = METRIC_LABELS[metric],
   value,
   readingStatus = 'fresh',
+  classBreaks = [],
   children,
 }: HeadlineValueProps): ReactElement {
-  const { formatValue, formatQuantity, getUnitSymbol } = useFormatter();
+  const { formatValue, getUnitSymbol } = useFormatter();
+  const valueText = formatAgainstLimits(value, classBreaks, level =>
+    formatValue(metric, level)
+  );
+  const quantityText =
+    value === null ? valueText : `${valueText} ${getUnitSymbol(metric)}`;
   const prefix = readingStatus === 'saturated' ? 'at least ' : '';
   const isMuted = readingStatus === 'stale' || readingStatus === 'occluded';
   return (
     <View style={styles.row}>
       <View
         accessible
-        aria-label={`${title}: ${prefix}${formatQuantity(metric, value)}`}
+        aria-label={`${title}: ${prefix}${quantityText}`}
         style={styles.figure}
       >
         <AppText
@@ -56,7 +65,7 @@ export function HeadlineValue({
           >
             {prefix}
           </AppText>
-          {formatValue(metric, value)}
+          {valueText}
           <AppText
             variant="body"
             color="headlineSecondaryText"

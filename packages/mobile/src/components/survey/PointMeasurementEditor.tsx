@@ -1,4 +1,4 @@
-// Renames a spot, assigns it to a room, or deletes it.
+// Renames a point measurement, assigns it to a room, or deletes it.
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 

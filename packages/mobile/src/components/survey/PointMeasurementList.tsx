@@ -1,8 +1,8 @@
-// A survey's spots. A tap opens one for renaming or deleting.
+// A survey's point measurements. A tap opens one for renaming or deleting.
 import { getPrimaryMetric } from '@wavetrail/shared';
 import { useState, type ReactElement } from 'react';
 
-import { joinDetails } from '../../helpers/formatNumber';
+import { formatAgainstLimits, joinDetails } from '../../helpers/formatNumber';
 import { formatTime } from '../../helpers/formatTime';
 import { getNetworkLabel } from '../../helpers/labels';
 import { getRating, type ValueScale } from '../../helpers/valueClasses';
@@ -21,7 +21,7 @@ export interface PointMeasurementListProps {
   pointMeasurements: NumberedPointMeasurement[];
   scale: ValueScale;
   followedTransmitterId?: string;
-  /** A spot below this value is marked as falling short. */
+  /** A measurement below this value is marked as falling short. */
   shortfallValue?: number;
 }
 
@@ -33,7 +33,8 @@ export function PointMeasurementList({
   shortfallValue = -Infinity,
 }: PointMeasurementListProps): ReactElement {
   const { formatQuantity } = useFormatter();
-  const [edited, setEdited] = useState<PointMeasurement | null>(null);
+  const [editedMeasurement, setEditedMeasurement] =
+    useState<PointMeasurement | null>(null);
 
   function renderRow(pointMeasurement: NumberedPointMeasurement): ReactElement {
     const { id, label, roomName, position, measurement, markerNumber } =
@@ -41,7 +42,8 @@ export function PointMeasurementList({
     const value = getFollowedValue(measurement, followedTransmitterId);
     const isCellular = measurement.type === 'cellular';
     const isSaturated = measurement.readingStatus === 'saturated';
-    const isShort = value !== null && value < shortfallValue && !isSaturated;
+    const isBelowTarget =
+      value !== null && value < shortfallValue && !isSaturated;
     return (
       <ListRow
         key={id}
@@ -57,11 +59,15 @@ export function PointMeasurementList({
         )}
         value={
           (isSaturated ? '≥' : '') +
-          formatQuantity(getPrimaryMetric(measurement.type), value)
+          formatAgainstLimits(
+            value,
+            isBelowTarget ? [shortfallValue] : [],
+            level => formatQuantity(getPrimaryMetric(measurement.type), level)
+          )
         }
-        trailing={isShort && <Badge tone="error" label="Falls short" />}
+        trailing={isBelowTarget && <Badge tone="error" label="Falls short" />}
         hasChevron
-        onPress={() => setEdited(pointMeasurement)}
+        onPress={() => setEditedMeasurement(pointMeasurement)}
       />
     );
   }
@@ -69,11 +75,11 @@ export function PointMeasurementList({
   return (
     <>
       <PagedList items={pointMeasurements} renderRow={renderRow} />
-      {edited && (
+      {editedMeasurement && (
         <PointMeasurementEditor
           surveyId={surveyId}
-          pointMeasurement={edited}
-          onClose={() => setEdited(null)}
+          pointMeasurement={editedMeasurement}
+          onClose={() => setEditedMeasurement(null)}
         />
       )}
     </>

@@ -1,6 +1,6 @@
 // After a crash, offers Recover or Discard for each interrupted survey.
-import { useState, type ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';

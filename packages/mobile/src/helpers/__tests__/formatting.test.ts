@@ -1,4 +1,8 @@
-import { formatNumber, formatShare } from '../formatNumber';
+import {
+  formatAgainstLimits,
+  formatNumber,
+  formatShare,
+} from '../formatNumber';
 import { formatDuration, formatTimer } from '../formatTime';
 import { createUnitFormatter } from '../unitFormatter';
 
@@ -48,4 +52,13 @@ test('a distance is shown in the chosen unit', () => {
   expect(
     [metric, imperial].map(formatter => formatter.formatDistance(160_934))
   ).toEqual(['161 km', '100 mi']);
+});
+
+test.each([
+  [499.4, '499'],
+  [499.6, '<500'],
+  [500, '500'],
+  [500.4, '500'],
+])('against a limit of 500, %d is written %s', (value, expected) => {
+  expect(formatAgainstLimits(value, [500], formatNumber)).toBe(expected);
 });

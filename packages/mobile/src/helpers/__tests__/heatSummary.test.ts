@@ -1,5 +1,5 @@
 import { createHeatCell } from '../../../test/seriesFactories';
-import { compareCarriers, findWorstCells } from '../heatSummary';
+import { compareCarriers, findWorstHeatCells } from '../heatSummary';
 
 describe('compareCarriers', () => {
   test('uses only the cells that the carriers have in common', () => {
@@ -14,7 +14,7 @@ describe('compareCarriers', () => {
     expect(compareCarriers(heatCells)).toEqual([
       {
         networkType: 'LTE',
-        commonCellCount: 1,
+        commonHeatCellCount: 1,
         carrierMeans: [
           { carrier: 'Pebble', mean: -90 },
           { carrier: 'Aurora', mean: -100 },
@@ -33,7 +33,7 @@ describe('compareCarriers', () => {
   });
 });
 
-describe('findWorstCells', () => {
+describe('findWorstHeatCells', () => {
   const strong = createHeatCell([['Aurora', 'LTE', -70]]);
   const weak = createHeatCell([['Aurora', 'LTE', -125]]);
 
@@ -42,11 +42,11 @@ describe('findWorstCells', () => {
     const noService = createHeatCell([['Aurora', 'none']]);
 
     expect(
-      findWorstCells([strong, weak, legacyOnly, noService], true, 3)
+      findWorstHeatCells([strong, weak, legacyOnly, noService], true, 3)
     ).toEqual([noService, legacyOnly, weak]);
   });
 
   test('ranks the highest mean first when high is worse', () => {
-    expect(findWorstCells([weak, strong], false, 1)).toEqual([strong]);
+    expect(findWorstHeatCells([weak, strong], false, 1)).toEqual([strong]);
   });
 });

@@ -11,7 +11,7 @@ function summarizeRoute(points) {
   return summarizeIlluminance(collectRouteSamples(points));
 }
 
-test('spots of 400, 500 and 600 lx have mean 500 and U0 0.8', () => {
+test('point measurements of 400, 500 and 600 lx have mean 500 and U0 0.8', () => {
   const pointMeasurements = [400, 500, 600].map(value =>
     createPointMeasurement({ value })
   );

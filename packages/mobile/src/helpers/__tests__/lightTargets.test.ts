@@ -25,15 +25,15 @@ test.each([
   }
 );
 
-test('in a dim room, spots below the target mean fall short', () => {
+test('in a dim room, values below the target mean fall short', () => {
   expect(assessLevels([400, 400, 400]).shortfallLux).toBeCloseTo(500);
 });
 
-test('in a bright room, spots that spoil its uniformity fall short', () => {
+test('in a bright room, values below the uniformity limit fall short', () => {
   expect(assessLevels([200, 800, 800]).shortfallLux).toBeCloseTo(360);
 });
 
-test('on a street, stretches below the minimum fall short', () => {
+test('on a street, values below the minimum fall short', () => {
   expect(
     assessLevels([0, 2, 3], DEFAULT_ROUTE_TARGET).shortfallLux
   ).toBeCloseTo(1);

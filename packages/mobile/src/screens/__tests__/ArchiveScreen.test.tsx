@@ -1,11 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createScanReading, createSoundReading } from '../../../test/factories';
 import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
+  flushUpdates,
+  lockDatabase,
   pressControl,
   renderApp,
+  setAppState,
 } from '../../../test/renderApp';
 import { storeSurvey } from '../../../test/storage';
 
@@ -62,4 +65,54 @@ test('a file with a wrong header gets an error that names the missing columns', 
   await pressControl('Import file');
 
   expect(screen.getByText(/survey_id/)).toBeOnTheScreen();
+});
+
+test('a deleted survey leaves the selection', async () => {
+  const services = await openArchive();
+  await pressControl('Select surveys');
+  await pressControl('Select all');
+
+  await act(() => services.clearLocalData());
+  await flushUpdates();
+
+  expect(screen.getByText('0 selected')).toBeOnTheScreen();
+});
+
+test('leaving the selection cancels its export', async () => {
+  const { database, surveyExporter } = await openArchive();
+  const exportSurveys = jest.spyOn(surveyExporter, 'exportSurveys');
+  await pressControl('Select surveys');
+  await pressControl('Select all');
+  const unlockDatabase = lockDatabase(database);
+
+  await pressControl('Export CSV');
+  await pressControl('Done');
+  await unlockDatabase();
+
+  const [, , { signal }] = exportSurveys.mock.lastCall;
+  expect(signal.aborted).toBe(true);
+});
+
+describe('a survey that changes while the display is off', () => {
+  async function renameWithDisplayOff() {
+    const { surveyArchive } = await openArchive();
+    const [survey] = await surveyArchive.listSurveys();
+    await setAppState('background');
+    const listSurveys = jest.spyOn(surveyArchive, 'listSurveys');
+    await act(() => surveyArchive.renameSurvey(survey.id, 'Renamed'));
+    await flushUpdates();
+    return listSurveys;
+  }
+
+  test('does not reload the list', async () => {
+    expect(await renameWithDisplayOff()).not.toHaveBeenCalled();
+  });
+
+  test('is listed once the display is on', async () => {
+    await renameWithDisplayOff();
+
+    await setAppState('active');
+
+    expect(screen.getByText('Renamed')).toBeOnTheScreen();
+  });
 });

@@ -10,11 +10,12 @@ import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
   flushUpdates,
+  lockDatabase,
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import { storeSurvey } from '../../../test/storage';
-import { offsetCoordinate } from '../../helpers/geometry';
+import { getBoundsAround, offsetCoordinate } from '../../helpers/geometry';
 
 installFakeTimers();
 
@@ -100,4 +101,33 @@ test('denied background location leaves the toggle off and says why', async () =
 
   expect(screen.getByRole('switch')).not.toBeChecked();
   expect(screen.getByText('Background location is off')).toBeOnTheScreen();
+});
+
+test('the cells of the previous filter are not shown while the next one loads', async () => {
+  const { database } = await openMap([createCellularReading()]);
+  await pressControl(/^Carrier/);
+  lockDatabase(database);
+
+  await pressControl('Northlink', 'radio');
+
+  expect(getMapProps().polygons).toEqual([]);
+});
+
+test('a viewport that covers the same grid cells does not reload the heatmap', async () => {
+  const { heatmapStore } = await openMap([createCellularReading()]);
+  const { heatmap } = heatmapStore.getState();
+  const bounds = getBoundsAround(offsetCoordinate(ORIGIN, 0.5, 0), 1000);
+
+  act(() => getMapProps().onViewportChange({ bounds, widthPt: 390 }));
+  await flushUpdates();
+
+  expect(heatmapStore.getState().heatmap).toBe(heatmap);
+});
+
+test('a mean just below a class break is not shown as the break', async () => {
+  await openMap([createCellularReading({ value: -95.04 })]);
+
+  act(() => getMapProps().onPress(ORIGIN));
+
+  expect(screen.getByLabelText('Mean: <−95')).toBeOnTheScreen();
 });

@@ -4,9 +4,12 @@ import { advanceSeconds, simulateTravel } from '../../../test/movement';
 import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
+  lockDatabase,
   pressControl,
   renderApp,
+  setAppState,
 } from '../../../test/renderApp';
+import { StartSurveyScreen } from '../survey/StartSurveyScreen';
 
 installFakeTimers();
 
@@ -62,17 +65,25 @@ test('Discard returns to an empty map', async () => {
   expect(screen.getByText(/^No readings yet/)).toBeOnTheScreen();
 });
 
-test('a recreated activity leads back to the survey, with no recovery prompt', async () => {
-  const services = await startSurvey();
-  await act(() => simulateTravel(services.platform, 4));
+describe('after the activity is recreated during a survey', () => {
+  beforeEach(async () => {
+    const services = await startSurvey();
+    await act(() => simulateTravel(services.platform, 4));
 
-  screen.unmount();
-  await simulateTravel(services.platform, 5);
-  await renderApp(services);
-  await pressControl('Back to survey');
+    screen.unmount();
+    await simulateTravel(services.platform, 5);
+    await renderApp(services);
+  });
 
-  expect(screen.getByLabelText('Readings: 4')).toBeOnTheScreen();
-  expect(screen.queryByText('Recover')).toBeNull();
+  test('the map leads back to the survey', async () => {
+    await pressControl('Back to survey');
+
+    expect(screen.getByLabelText('Readings: 4')).toBeOnTheScreen();
+  });
+
+  test('recovery is not offered', () => {
+    expect(screen.queryByText('Recover')).toBeNull();
+  });
 });
 
 test('a render error shows the recovery screen and does not stop the recorder', async () => {
@@ -90,4 +101,56 @@ test('a render error shows the recovery screen and does not stop the recorder', 
 
   expect(screen.getByText('This screen hit a problem')).toBeOnTheScreen();
   expect(services.liveSurveyStore.getState().readingCount).toBe(2);
+});
+
+test('Back while Start is pending stays on the map', async () => {
+  const { database } = await renderApp();
+  await pressControl('Start Survey');
+  const { navigation } = screen.UNSAFE_getByType(StartSurveyScreen).props;
+  const unlockDatabase = lockDatabase(database);
+
+  await pressControl('Start');
+  act(() => navigation.goBack());
+  await unlockDatabase();
+
+  expect(
+    screen.getByRole('button', { name: 'Back to survey' })
+  ).toBeOnTheScreen();
+});
+
+test.each([[['Back to the map']], [['Back to the map', 'Back to survey']]])(
+  'pressing %j while Stop & Save is pending ends on the map',
+  async labels => {
+    const { platform, database } = await startSurvey();
+    await act(() => simulateTravel(platform, 4));
+    const unlockDatabase = lockDatabase(database);
+
+    await pressControl('Stop & Save');
+    for (const label of labels) {
+      await pressControl(label);
+    }
+    await unlockDatabase();
+
+    expect(
+      screen.getByRole('button', { name: 'Start Survey' })
+    ).toBeOnTheScreen();
+  }
+);
+
+describe('readings that are saved while the display is off', () => {
+  beforeEach(async () => {
+    const { platform } = await startSurvey();
+    await setAppState('background');
+    await act(() => simulateTravel(platform, 7));
+  });
+
+  test('do not render the screen', () => {
+    expect(screen.getByLabelText('Readings: 0')).toBeOnTheScreen();
+  });
+
+  test('are shown once the display is on', async () => {
+    await setAppState('active');
+
+    expect(screen.getByLabelText('Readings: 3')).toBeOnTheScreen();
+  });
 });

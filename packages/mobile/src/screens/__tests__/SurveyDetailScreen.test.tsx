@@ -85,29 +85,31 @@ describe('a cellular survey', () => {
   });
 });
 
-describe('a light survey with spots of 200, 210 and 220 lx', () => {
-  beforeEach(async () => {
-    const services = createTestServices();
-    const survey = await storeSurvey(services.database, [], {
-      signalType: 'light',
-    });
-    for (const value of [200, 210, 220]) {
-      await services.surveyArchive.savePointMeasurement(
-        survey.id,
-        createPointMeasurement({ value, label: `Desk ${value}` })
-      );
-    }
-    await openOnlySurvey(services);
+async function openLightSurvey(pointValuesLux) {
+  const services = createTestServices();
+  const survey = await storeSurvey(services.database, [], {
+    signalType: 'light',
   });
+  for (const value of pointValuesLux) {
+    await services.surveyArchive.savePointMeasurement(
+      survey.id,
+      createPointMeasurement({ value, label: `Desk ${value}` })
+    );
+  }
+  await openOnlySurvey(services);
+}
 
-  test('meets the canteen target once it is chosen', async () => {
+describe('point measurements of 200, 210 and 220 lx', () => {
+  beforeEach(() => openLightSurvey([200, 210, 220]));
+
+  test('meet the canteen target once it is chosen', async () => {
     await pressControl(/Target not met/);
     await pressControl(/^Canteen/, 'radio');
 
     expect(screen.getByText('Target met')).toBeOnTheScreen();
   });
 
-  test('gives a spot that is moved to a room its own group', async () => {
+  test('are regrouped when one is moved to a room', async () => {
     await pressControl(/^Desk 220/);
     await typeText('Room', 'Kitchen');
     await pressControl('Save');
@@ -116,4 +118,39 @@ describe('a light survey with spots of 200, 210 and 220 lx', () => {
       screen.getAllByText(/\d spots?$/).map(heading => heading.props.children)
     ).toEqual(['2 spots', 'Kitchen · 1 spot']);
   });
+});
+
+test.each([
+  [[499, 500, 500], 'Mean <500 lx'],
+  [[400, 450, 499.7], '<500 lx'],
+  [[597, 1200, 1203], 'Uniformity <0.60'],
+])(
+  '%j lx are not rounded up to the target that they miss',
+  async (valuesLux, expectedText) => {
+    await openLightSurvey(valuesLux);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  }
+);
+
+test('a failure to load the point measurements is shown', async () => {
+  const services = createTestServices();
+  await storeSurvey(services.database, READINGS);
+  jest
+    .spyOn(services.surveyArchive, 'listPointMeasurements')
+    .mockRejectedValue(new Error('disk I/O error'));
+
+  await openOnlySurvey(services);
+
+  expect(screen.getByText(/disk I\/O error/)).toBeOnTheScreen();
+});
+
+test('a survey that no longer exists says so', async () => {
+  const services = createTestServices();
+  await storeSurvey(services.database, READINGS);
+  jest.spyOn(services.surveyArchive, 'findSurvey').mockResolvedValue(null);
+
+  await openOnlySurvey(services);
+
+  expect(screen.getByText(/has been deleted/)).toBeOnTheScreen();
 });

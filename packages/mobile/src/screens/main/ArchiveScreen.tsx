@@ -22,9 +22,9 @@ import {
   filterSurveys,
 } from '../../helpers/archiveFilter';
 import { formatNumber } from '../../helpers/formatNumber';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useSurveyImport } from '../../hooks/useSurveyImport';
+import { useSurveySelection } from '../../hooks/useSurveySelection';
 import { SPACING } from '../../theme/layout';
 
 export function ArchiveScreen(): ReactElement {
@@ -37,23 +37,15 @@ export function ArchiveScreen(): ReactElement {
     'surveysChanged'
   );
   const [filter, setFilter] = useState(EMPTY_ARCHIVE_FILTER);
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+
   const surveys = useMemo(
     () => filterSurveys(query.data ?? [], filter),
     [query.data, filter]
   );
   const hasSurveys = Boolean(query.data?.length);
 
-  const endSelection = useCallback(() => setSelectedIds(null), []);
-  useBackButton(selectedIds !== null, endSelection);
-
-  const toggleSelection = useCallback((surveyId: string) => {
-    setSelectedIds(ids =>
-      ids?.includes(surveyId)
-        ? ids.filter(id => id !== surveyId)
-        : [...(ids ?? []), surveyId]
-    );
-  }, []);
+  const { selectedIds, setSelectedIds, toggleSelection, endSelection } =
+    useSurveySelection(surveys);
   const openSurvey = useCallback(
     (surveyId: string) => navigation.navigate('SurveyDetail', { surveyId }),
     [navigation]

@@ -19,9 +19,9 @@ import { useHeatSelection } from '../../hooks/useHeatSelection';
 import type { MapViewport } from '../../platform/MapCanvas';
 import type { Heatmap } from '../../stores/heatmapStore';
 
-const CELL_OPACITY = 0.8;
+const HEAT_CELL_OPACITY = 0.8;
 
-function findCellAt(
+function findHeatCellAt(
   heatmap: Heatmap | null,
   coordinate: Coordinate | null
 ): HeatCell | undefined {
@@ -49,11 +49,14 @@ export function CoverageMapScreen(): ReactElement {
 
   const [selectedCoordinate, setSelectedCoordinate] =
     useState<Coordinate | null>(null);
-  const selectedCell = findCellAt(heatmap, selectedCoordinate);
-  const clearSelectedCell = useCallback(() => setSelectedCoordinate(null), []);
-  useBackButton(selectedCell !== undefined, clearSelectedCell);
+  const selectedHeatCell = findHeatCellAt(heatmap, selectedCoordinate);
+  const clearSelectedHeatCell = useCallback(
+    () => setSelectedCoordinate(null),
+    []
+  );
+  useBackButton(selectedHeatCell !== undefined, clearSelectedHeatCell);
 
-  function showCell(center: Coordinate): void {
+  function showHeatCell(center: Coordinate): void {
     setSelectedCoordinate(center);
     camera.moveCamera({ center });
     sheetRef.current?.collapseSheet();
@@ -65,16 +68,16 @@ export function CoverageMapScreen(): ReactElement {
         <HeatMapView
           heatResult={heatmap}
           classifier={classifier}
-          cellOpacity={CELL_OPACITY}
+          heatCellOpacity={HEAT_CELL_OPACITY}
           followCamera={camera}
           viewport={viewport}
           topInsetPt={insets.top}
-          selectedCell={selectedCell}
+          selectedHeatCell={selectedHeatCell}
           bottomInsetPt={bottomInsetPt}
           onViewportChange={setViewport}
           onPress={coordinate =>
             setSelectedCoordinate(
-              findCellAt(heatmap, coordinate) ? coordinate : null
+              findHeatCellAt(heatmap, coordinate) ? coordinate : null
             )
           }
         />
@@ -95,13 +98,13 @@ export function CoverageMapScreen(): ReactElement {
       topInsetPt={insets.top}
       renderMap={renderMap}
       summary={
-        heatmap && selectedCell ? (
+        heatmap && selectedHeatCell ? (
           <HeatCellDetails
-            heatCell={selectedCell}
+            heatCell={selectedHeatCell}
             zoomLevel={heatmap.zoomLevel}
             metric={selection.filter.metric}
             classifier={classifier}
-            onClose={clearSelectedCell}
+            onClose={clearSelectedHeatCell}
           />
         ) : (
           <CoverageControls
@@ -116,7 +119,7 @@ export function CoverageMapScreen(): ReactElement {
         selection={selection}
         heatResult={heatmap}
         classifier={classifier}
-        onCellPress={showCell}
+        onHeatCellPress={showHeatCell}
       />
     </MapSheetLayout>
   );

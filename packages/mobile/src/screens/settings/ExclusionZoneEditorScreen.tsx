@@ -1,4 +1,4 @@
-// Sets a private area: a tap on the map places it, and a slider sizes it.
+// Sets an exclusion zone: a tap on the map places it, and a slider sizes it.
 import type { Coordinate } from '@wavetrail/shared';
 import Radius from 'lucide-react-native/icons/radius';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';

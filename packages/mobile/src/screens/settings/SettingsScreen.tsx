@@ -1,5 +1,6 @@
 // Settings: the account, logging, display, calibration, sharing and local data.
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { AppText } from '../../components/common/AppText';
@@ -12,7 +13,6 @@ import { DataSettings } from '../../components/settings/DataSettings';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
 import { SharingSettings } from '../../components/settings/SharingSettings';
 import { useServices } from '../../context/ServicesContext';
-import { useStore } from 'zustand';
 
 export function SettingsScreen(): ReactElement {
   const { platform, accountStore } = useServices();

@@ -1,6 +1,6 @@
 // Live Survey: the survey in progress. Leaving the screen does not stop it.
-import { getDaylightPeriod, getPrimaryMetric } from '@wavetrail/shared';
 import { useFocusEffect } from '@react-navigation/native';
+import { getDaylightPeriod, getPrimaryMetric } from '@wavetrail/shared';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

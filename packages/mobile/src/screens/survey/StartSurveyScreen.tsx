@@ -18,6 +18,7 @@ import { useServices } from '../../context/ServicesContext';
 import { BLOCK_REASON_DESCRIPTIONS } from '../../helpers/blockReasons';
 import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
 import { useAction } from '../../hooks/useAction';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import { useSetting } from '../../hooks/useSetting';
 import { useSystemSettings } from '../../hooks/useSystemSettings';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -53,13 +54,17 @@ export function StartSurveyScreen({
     type => !signalBlockReasons[type]
   );
 
+  const isVisible = useIsVisible();
   useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
     const timer = setInterval(
       () => availabilityMonitor.refreshAvailability(),
       AVAILABILITY_POLL_MS
     );
     return () => clearInterval(timer);
-  }, [availabilityMonitor]);
+  }, [availabilityMonitor, isVisible]);
 
   const start = useAction(async (signalType: SignalType) => {
     const blockReason = await surveyRecorder.startSurvey(
@@ -70,7 +75,10 @@ export function StartSurveyScreen({
       await explainBlockReason(blockReason);
     } else {
       mapSelectionStore.setState({ signalType });
-      navigation.replace('LiveSurvey');
+      // After Back, the replaced route would be the tabs.
+      if (navigation.isFocused()) {
+        navigation.replace('LiveSurvey');
+      }
     }
   });
 

@@ -8,6 +8,7 @@ import { PointMeasurementLayout } from '../../components/detail/PointMeasurement
 import { SurveyReplayLayout } from '../../components/detail/SurveyReplayLayout';
 import { SurveyToolbar } from '../../components/detail/SurveyToolbar';
 import { useServices } from '../../context/ServicesContext';
+import { UserFacingError } from '../../helpers/errors';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { usePointMeasurements } from '../../hooks/usePointMeasurements';
 import type { TransmitterIdentity } from '../../models/reading';
@@ -26,11 +27,23 @@ export function SurveyDetailScreen({
 
   const surveyQuery = useDataQuery(
     ['survey', surveyId],
-    () => surveyArchive.findSurvey(surveyId),
+    async () => {
+      const storedSurvey = await surveyArchive.findSurvey(surveyId);
+      if (!storedSurvey) {
+        throw new UserFacingError(
+          'It has been deleted. Go back and choose another.'
+        );
+      }
+      return storedSurvey;
+    },
     'surveysChanged'
   );
   const survey = surveyQuery.data;
-  const { pointMeasurements = [], markers } = usePointMeasurements(surveyId);
+  const {
+    query: pointQuery,
+    pointMeasurements,
+    markers,
+  } = usePointMeasurements(surveyId);
   const analysisQuery = useQuery({
     queryKey: ['surveyAnalysis', surveyId, metric, transmitterId],
     queryFn: survey
@@ -49,10 +62,11 @@ export function SurveyDetailScreen({
   }, [navigation, survey]);
 
   function renderContent(): ReactElement {
-    if (!survey || !analysis) {
+    if (!survey || !analysis || !pointQuery.data) {
+      const failedQuery = [surveyQuery, pointQuery].find(query => query.error);
       return (
         <QueryFallback
-          query={survey ? analysisQuery : surveyQuery}
+          query={failedQuery ?? analysisQuery}
           errorTitle="The survey didn’t open"
         />
       );

@@ -75,7 +75,7 @@ function buildCondition(
 }
 
 /** Counts the cells in view, but not much beyond MAX_HEAT_CELL_COUNT. */
-async function countStoredCells(
+async function countStoredHeatCells(
   connection: SqlConnection,
   query: HeatQuery,
   zoomLevel: number
@@ -165,7 +165,7 @@ export async function queryHeatCells(
   return buildHeatCells(JSON.parse(aggregatesJson).map(parseAggregate));
 }
 
-async function queryFilterValues(
+export async function queryFilterValues(
   connection: SqlConnection
 ): Promise<Pick<HeatResult, 'carriers' | 'networkTypes'>> {
   const rows = await connection.execute<{
@@ -192,7 +192,7 @@ export async function queryPersonalHeat(
   const zoomLevel = await selectZoomLevel(
     query.bounds,
     query.maxZoomLevel,
-    level => countStoredCells(connection, query, level)
+    level => countStoredHeatCells(connection, query, level)
   );
   const heatCells: HeatCell[] = [];
   for (const gridRange of getGridRanges(query.bounds, zoomLevel)) {

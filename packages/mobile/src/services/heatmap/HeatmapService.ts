@@ -23,7 +23,11 @@ import type {
   HeatmapRequest,
   HeatmapStore,
 } from '../../stores/heatmapStore';
-import { queryHeatCells, queryPersonalHeat } from '../database/heatQueries';
+import {
+  queryFilterValues,
+  queryHeatCells,
+  queryPersonalHeat,
+} from '../database/heatQueries';
 import type { ServiceContext } from '../ServiceContext';
 import type { RemoteHeatSource } from './RemoteHeatSource';
 
@@ -64,7 +68,14 @@ export class HeatmapService {
     private readonly store: HeatmapStore,
     private readonly remoteHeatSource: Pick<RemoteHeatSource, 'queryHeat'>
   ) {
-    context.events.on('heatChanged', () => this.refreshHeatmap());
+    context.events.on('heatChanged', () => {
+      if (this.request) {
+        this.refreshHeatmap();
+      } else {
+        // The next map would show deleted cells until its own have loaded.
+        store.setState({ heatmap: null });
+      }
+    });
     // A reading never cancels a refresh, so a stream of them cannot starve one.
     context.events.on('readingSaved', reading =>
       this.publishResult(signal => this.addReading(reading, signal))
@@ -74,6 +85,7 @@ export class HeatmapService {
   /** Keeps the store on `request` until the result is called or it is replaced. */
   watchHeatmap(request: HeatmapRequest): Unsubscribe {
     this.request = request;
+    this.store.setState({ errorMessage: null });
     this.refreshHeatmap();
     return () => {
       if (this.request === request) {
@@ -179,7 +191,7 @@ export class HeatmapService {
     ) {
       return null;
     }
-    const updatedCells = await queryHeatCells(
+    const updatedHeatCells = await queryHeatCells(
       this.context.database,
       query,
       heatmap.zoomLevel,
@@ -193,10 +205,12 @@ export class HeatmapService {
     heatCells.splice(
       index === -1 ? heatCells.length : index,
       1,
-      ...updatedCells
+      ...updatedHeatCells
     );
-    return heatCells.length > MAX_HEAT_CELL_COUNT
-      ? this.loadHeatmap(heatmap.request, signal)
-      : { ...heatmap, heatCells };
+    if (heatCells.length > MAX_HEAT_CELL_COUNT) {
+      return this.loadHeatmap(heatmap.request, signal);
+    }
+    const filterValues = await queryFilterValues(this.context.database);
+    return { ...heatmap, ...filterValues, heatCells };
   }
 }

@@ -25,7 +25,8 @@ function createHeatmap(queryHeat = async () => EMPTY_RESULT) {
   return {
     service,
     store,
-    getCells: () => store.getState().heatmap.heatCells,
+    events: context.events,
+    getHeatCells: () => store.getState().heatmap.heatCells,
     async watchLayer(layer = 'personal') {
       const stopWatching = service.watchHeatmap({
         layer,
@@ -43,18 +44,21 @@ function createHeatmap(queryHeat = async () => EMPTY_RESULT) {
 }
 
 test('a new reading replaces only its own cell', async () => {
-  const { watchLayer, saveReadings, getCells } = createHeatmap();
+  const { watchLayer, saveReadings, getHeatCells } = createHeatmap();
   await saveReadings([
     createCellularReading(),
     createCellularReading(offsetCoordinate(ORIGIN, 0, 900)),
   ]);
   await watchLayer();
-  const previousCells = getCells();
+  const previousHeatCells = getHeatCells();
 
   await saveReadings([createCellularReading()]);
 
   expect(
-    getCells().map((cell, index) => [cell.count, cell === previousCells[index]])
+    getHeatCells().map((cell, index) => [
+      cell.count,
+      cell === previousHeatCells[index],
+    ])
   ).toEqual([
     [2, false],
     [1, true],
@@ -77,13 +81,13 @@ test('the 501st cell makes the map go one level coarser', async () => {
 });
 
 test('readings do not update a map that is no longer watched', async () => {
-  const { watchLayer, saveReadings, getCells } = createHeatmap();
+  const { watchLayer, saveReadings, getHeatCells } = createHeatmap();
   const stopWatching = await watchLayer();
 
   stopWatching();
   await saveReadings([createCellularReading()]);
 
-  expect(getCells()).toEqual([]);
+  expect(getHeatCells()).toEqual([]);
 });
 
 describe('with a slow refresh running', () => {
@@ -142,6 +146,41 @@ test('a failed refresh reports its message', async () => {
   await watchLayer('fleet');
 
   expect(store.getState().errorMessage).toBe('Not a member.');
+});
+
+test('a new request does not show the error of the previous one', async () => {
+  const { watchLayer, store } = createHeatmap(layer =>
+    layer === 'fleet'
+      ? Promise.reject(new UserFacingError('Not a member.'))
+      : new Promise(() => {})
+  );
+  await watchLayer('fleet');
+
+  await watchLayer('community');
+
+  expect(store.getState().errorMessage).toBeNull();
+});
+
+test('a change while no map is watched drops the stored heatmap', async () => {
+  const { watchLayer, store, events } = createHeatmap();
+  const stopWatching = await watchLayer('fleet');
+  stopWatching();
+
+  events.emit('heatChanged');
+
+  expect(store.getState().heatmap).toBeNull();
+});
+
+test('a reading adds its carrier and network type to the filter values', async () => {
+  const { watchLayer, saveReadings, store } = createHeatmap();
+  await watchLayer();
+
+  await saveReadings([createCellularReading()]);
+
+  expect(store.getState().heatmap).toMatchObject({
+    carriers: ['Northlink'],
+    networkTypes: ['LTE'],
+  });
 });
 
 test('findDataBounds narrows the world down to the street of one reading', async () => {
