@@ -4,7 +4,7 @@ import { Zip } from 'fflate';
 import { DeflatedEntry } from './DeflatedEntry';
 
 /** The most that one task compresses. */
-const DEFLATE_STEP_BYTES = 32 * 1024;
+const DEFLATE_STEP_BYTES = 16 * 1024;
 
 export type ChunkWriter = (chunk: Uint8Array) => Promise<void>;
 

@@ -107,12 +107,13 @@ function createMeasurementRecords(
   if (!isScan(measurement) || measurement.radioDetails.length === 0) {
     return [record];
   }
+  // The spread is last, because adding keys after it makes every lookup slow.
   return measurement.radioDetails.map(radioDetail => ({
-    ...record,
     rssi: radioDetail.rssi,
     ap_id: formatText(radioDetail.transmitterId),
     ap_name: formatText(radioDetail.name),
     frequency_mhz: radioDetail.frequencyMHz,
+    ...record,
   }));
 }
 

@@ -12,7 +12,7 @@ import {
 } from './csvRecords';
 import type { SurveySegment } from './planExportParts';
 
-/** About 25 kB of text, which one task can format and compress. */
+/** About 25 kB of text, which one task can format. */
 const RECORDS_PER_WRITE = 100;
 
 export type TextWriter = (text: string) => Promise<void>;

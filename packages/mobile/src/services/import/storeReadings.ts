@@ -75,7 +75,6 @@ async function matchStoredReadings(
   const newReadings: Reading[] = [];
   for (const reading of readings) {
     const candidates = storedByTime.get(reading.t) ?? [];
-    assertWithinLimit('simultaneousReadingCount', candidates.length);
     const matches = candidates.filter(stored => isSameReading(reading, stored));
     const match = matches.find(({ id }) => id === reading.id) ?? matches[0];
     if (match) {
@@ -83,6 +82,10 @@ async function matchStoredReadings(
     } else {
       newReadings.push(reading);
     }
+  }
+  for (const [t, added] of group(newReadings, reading => reading.t)) {
+    const storedCount = storedByTime.get(t)?.length ?? 0;
+    assertWithinLimit('simultaneousReadingCount', storedCount + added.length);
   }
   return { links, newReadings };
 }

@@ -12,7 +12,7 @@ const TRAILING_CHARACTER_PATTERN = /[\xc0-\xff][\x80-\xbf]{0,2}$/;
 export type TextReader = () => Promise<string | null>;
 
 /** `byteString` has one character per byte. Returns null unless it is UTF-8. */
-export function decodeUtf8(byteString: string): string | null {
+function decodeUtf8(byteString: string): string | null {
   try {
     return decodeURIComponent(escape(byteString));
   } catch {

@@ -5,7 +5,6 @@ import { strFromU8 } from 'fflate';
 
 import { UserFacingError } from '../../helpers/errors';
 import type { FileStorage, PickedFile } from '../../platform/FileStorage';
-import { decodeUtf8 } from './textDecoding';
 
 const END_RECORD = { signature: 0x06054b50, sizeBytes: 22 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 };
@@ -16,7 +15,8 @@ const MAX_COMMENT_SIZE_BYTES = 0xffff;
 const MAX_DIRECTORY_SIZE_BYTES = 2_000_000;
 /** Stands in for a size or an offset that is stored in a ZIP64 record. */
 const ZIP64_MARKER = 0xffffffff;
-const ENCRYPTED_FLAG = 1;
+const ENCRYPTED_FLAG = 0x0001;
+const UTF8_PATH_FLAG = 0x0800;
 
 export interface ZipEntry {
   path: string;
@@ -108,11 +108,11 @@ function parseEntry(directory: DataView, offset: number): ZipEntry {
     directory.byteOffset + offset + DIRECTORY_HEADER.sizeBytes,
     directory.getUint16(offset + 28, true)
   );
-  const rawPath = strFromU8(pathBytes, true);
+  const flags = directory.getUint16(offset + 8, true);
+  const isLegacyEncoding = (flags & UTF8_PATH_FLAG) === 0;
   const entry = {
-    // Windows writes paths in a legacy code page.
-    path: decodeUtf8(rawPath) ?? rawPath,
-    isEncrypted: (directory.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
+    path: strFromU8(pathBytes, isLegacyEncoding),
+    isEncrypted: (flags & ENCRYPTED_FLAG) !== 0,
     compressionMethod: directory.getUint16(offset + 10, true),
     crc: directory.getInt32(offset + 16, true),
     compressedSizeBytes: directory.getUint32(offset + 20, true),
