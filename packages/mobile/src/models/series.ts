@@ -1,5 +1,9 @@
 // One value per reading over time: what charts, paths and statistics work on.
-import type { Coordinate, NetworkType } from '@wavetrail/shared';
+import type {
+  Coordinate,
+  DaylightPeriod,
+  NetworkType,
+} from '@wavetrail/shared';
 
 import { isUsable, type Position, type ReadingStatus } from './reading';
 
@@ -21,6 +25,8 @@ export interface SurveyPoint extends ChartPoint, Position {
   readingKey: number;
   /** This point's part of the distance travelled. */
   distanceM: number;
+  /** Null unless the reading is of light. */
+  daylightPeriod: DaylightPeriod | null;
   carrier: string;
   networkType: NetworkType;
   cellId: string;

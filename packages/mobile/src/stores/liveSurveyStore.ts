@@ -44,6 +44,8 @@ export interface RunningStatistics {
   mean: number;
   max: number;
   count: number;
+  /** If true, `mean` and `max` are lower limits. */
+  isSaturated: boolean;
 }
 
 export interface LiveSurveyState {

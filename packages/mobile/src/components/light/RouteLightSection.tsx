@@ -41,15 +41,17 @@ export function RouteLightSection({
 }: RouteLightSectionProps): ReactElement {
   const { lightTargetStore } = useServices();
   const { formatQuantity, formatDistance } = useFormatter();
-  const { points, scale, distanceM } = analysis;
+  const { points, routePoints, scale } = analysis;
+  const distanceM = sum(routePoints, point => point.distanceM);
+  const daylightCount = points.length - routePoints.length;
   const target =
     useStore(lightTargetStore, state => state.routeTarget) ??
     DEFAULT_ROUTE_TARGET;
   const assessment = assessTarget(summary, target);
   const { shortfallLux } = assessment;
   const segments = useMemo(
-    () => findDarkSegments(points, shortfallLux),
-    [points, shortfallLux]
+    () => findDarkSegments(routePoints, shortfallLux),
+    [routePoints, shortfallLux]
   );
 
   return (
@@ -59,6 +61,11 @@ export function RouteLightSection({
           distanceM > 0
             ? 'Route, weighted by distance'
             : 'Readings at one position'
+        }
+        note={
+          daylightCount > 0
+            ? `After dark only: these figures leave out ${formatCount(daylightCount, 'daylight reading')}.`
+            : undefined
         }
       >
         <IlluminanceStatistics summary={summary} scale={scale} />

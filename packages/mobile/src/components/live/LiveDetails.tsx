@@ -25,6 +25,7 @@ export function LiveDetails({
     useServices().liveSurveyStore
   );
   const { pointMeasurements } = usePointMeasurements(survey.id);
+  const limitPrefix = statistics?.isSaturated ? '≥' : '';
   return (
     <>
       {isScanType(signalType) && (
@@ -35,9 +36,12 @@ export function LiveDetails({
           { label: 'Min', value: formatValue(metric, statistics?.min ?? null) },
           {
             label: 'Mean',
-            value: formatValue(metric, statistics?.mean ?? null),
+            value: limitPrefix + formatValue(metric, statistics?.mean ?? null),
           },
-          { label: 'Max', value: formatValue(metric, statistics?.max ?? null) },
+          {
+            label: 'Max',
+            value: limitPrefix + formatValue(metric, statistics?.max ?? null),
+          },
         ]}
       />
       {pointMeasurements.length > 0 && (

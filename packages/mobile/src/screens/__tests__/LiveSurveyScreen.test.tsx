@@ -56,6 +56,19 @@ test('a failed write pauses the survey and says so', async () => {
   expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
 });
 
+test('after a saturated light reading, the maximum is a lower limit', async () => {
+  const services = createTestServices();
+  services.mapSelectionStore.setState({ signalType: 'light' });
+  const { platform } = await startSurvey(services);
+
+  act(() =>
+    platform.lightSource.listener.onIlluminance(platform.lightSource.maximumLux)
+  );
+  await act(() => simulateTravel(platform, 5));
+
+  expect(screen.getByLabelText(/^Max: ≥/)).toBeOnTheScreen();
+});
+
 test('Discard returns to an empty map', async () => {
   const { platform } = await startSurvey();
   await act(() => simulateTravel(platform, 6));

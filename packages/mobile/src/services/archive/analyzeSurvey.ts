@@ -1,7 +1,6 @@
 // Derives what Survey Detail shows from a survey's points. It yields between
 // steps, so that an 8 h survey does not block the screen.
 import {
-  getDaylightPeriod,
   METRIC_DEFINITIONS,
   type BoundingBox,
   type DaylightPeriod,
@@ -41,7 +40,9 @@ import {
 export interface SurveyAnalysis {
   metric: Metric;
   points: SurveyPoint[];
-  /** Of the middle of the survey. Null without points. */
+  /** For a light survey that has both periods, only the points after dark. */
+  routePoints: SurveyPoint[];
+  /** Of `routePoints`. Null unless they are light readings. */
   daylightPeriod: DaylightPeriod | null;
   scale: ValueScale;
   bounds: BoundingBox | null;
@@ -67,10 +68,11 @@ export async function analyzeSurvey(
   points: SurveyPoint[],
   metric: Metric
 ): Promise<SurveyAnalysis> {
-  const middlePoint = points.at(points.length / 2);
-  const daylightPeriod = middlePoint
-    ? getDaylightPeriod(middlePoint.t, middlePoint)
-    : null;
+  const afterDarkPoints = points.filter(
+    point => point.daylightPeriod === 'afterDark'
+  );
+  const routePoints = afterDarkPoints.length > 0 ? afterDarkPoints : points;
+  const daylightPeriod = routePoints.at(0)?.daylightPeriod ?? null;
   const scale = getValueScale(metric, daylightPeriod);
   const distanceM = sum(points, point => point.distanceM);
   const chartPoints = await runStep(() => downsampleChartPoints(points));
@@ -90,7 +92,7 @@ export async function analyzeSurvey(
   );
 
   const lightSamples = await runStep(() =>
-    collectRouteSamples(metric === 'light' ? points : [])
+    collectRouteSamples(metric === 'light' ? routePoints : [])
   );
   const routeIlluminance = await runStep(() =>
     summarizeIlluminance(lightSamples)
@@ -99,6 +101,7 @@ export async function analyzeSurvey(
   return runStep(() => ({
     metric,
     points,
+    routePoints,
     daylightPeriod,
     scale,
     distanceM,

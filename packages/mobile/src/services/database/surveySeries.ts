@@ -37,6 +37,7 @@ export async function querySeriesPage(
        'accuracyM', accuracyM, 'speedMps', speedMps,
        'readingStatus', readingStatus, 'pci', pci,
        'carrier', coalesce(carrier, ''), 'cellId', coalesce(cellId, ''),
+       'daylightPeriod', daylightPeriod,
        'networkType', coalesce(networkType, 'unknown'),
        'value', CASE
          WHEN ?1 IS NOT NULL THEN (

@@ -149,6 +149,15 @@ test('standing under a lamp does not raise the mean of a light route', async () 
   expect(routeIlluminance.meanLux).toBeCloseTo((588 * 2 + 12 * 40) / 600);
 });
 
+test('a light route that spans dusk is judged on its part after dark', async () => {
+  const { routeIlluminance } = await analyzeReadings([
+    createLightReading({ t: Date.parse('2026-01-15T15:00Z'), value: 900 }),
+    createLightReading({ t: Date.parse('2026-01-15T18:00Z'), value: 2 }),
+  ]);
+
+  expect(routeIlluminance.meanLux).toBe(2);
+});
+
 test('a survey longer than one page has every point once', async () => {
   const readings = Array.from({ length: 6100 }, (_, index) =>
     createLightReading({ ...getFields(index), value: index })

@@ -38,8 +38,9 @@ function addToStatistics(
   if (value === null || !isUsable(point)) {
     return statistics;
   }
+  const isSaturated = point.readingStatus === 'saturated';
   if (!statistics) {
-    return { min: value, mean: value, max: value, count: 1 };
+    return { min: value, mean: value, max: value, count: 1, isSaturated };
   }
   const count = statistics.count + 1;
   return {
@@ -47,6 +48,7 @@ function addToStatistics(
     mean: statistics.mean + (value - statistics.mean) / count,
     max: Math.max(statistics.max, value),
     count,
+    isSaturated: statistics.isSaturated || isSaturated,
   };
 }
 

@@ -82,6 +82,7 @@ it('keeps stale, unsaved and no-service values out of the statistics', () => {
     min: -100,
     mean: -90,
     max: -80,
+    isSaturated: false,
     count: 2,
   });
 });
