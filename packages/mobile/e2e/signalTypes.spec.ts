@@ -9,7 +9,7 @@ const SIGNAL_CASES = [
   },
   {
     label: 'Bluetooth',
-    liveText: /[1-9]\d* devices in range/,
+    liveText: /[1-9]\d* devices heard/,
     detailText: /[1-9]\d* devices seen/,
   },
   { label: 'Sound', liveText: 'Conversation', detailText: 'Leq' },

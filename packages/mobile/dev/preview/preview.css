@@ -70,7 +70,8 @@ body,
 }
 
 /* A phone draws no focus ring. The field's own border shows the focus. */
-input:focus {
+input:focus,
+[tabindex='-1']:focus {
   outline: none;
 }
 
@@ -78,4 +79,9 @@ input:focus {
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
 }

@@ -30,7 +30,7 @@ export interface ChartGeometry {
   linePath: string;
   areaPath: string;
   unusablePath: string;
-  noServicePath: string;
+  noSignalPath: string;
   handoverPath: string;
 }
 
@@ -68,11 +68,11 @@ function createValueAxis(
   }
   const scale = scaleLinear()
     .domain([min - VALUE_MARGIN_DB, max + VALUE_MARGIN_DB])
-    .nice(3);
+    .nice(8);
   return [scale, scale.ticks(3)];
 }
 
-/** The line joins usable values. It breaks at a gap or a missing value. */
+/** The line joins usable values. Of the others, only a stale one does not break it. */
 function splitIntoLines(
   points: ChartPoint[],
   getX: Scale,
@@ -80,7 +80,10 @@ function splitIntoLines(
 ): Vertex[][] {
   const lines: Vertex[][] = [[]];
   for (const point of points) {
-    if (point.isAfterGap || (point.value === null && isUsable(point))) {
+    if (
+      point.isAfterGap ||
+      (!hasUsableValue(point) && point.readingStatus !== 'stale')
+    ) {
       lines.push([]);
     }
     if (hasUsableValue(point)) {
@@ -119,8 +122,8 @@ export function buildChartGeometry(
         !isUsable(point) &&
         `M${x},${getY(point.value)}h0.1`
     ),
-    noServicePath: drawMarks(
-      (point, x) => point.isNoService && `M${x},${bottom}v-6`
+    noSignalPath: drawMarks(
+      (point, x) => point.hasNoSignal && `M${x},${bottom}v-6`
     ),
     handoverPath: drawMarks(
       (point, x) => point.isHandover && `M${x - 3},${top - 7}h6l-3,5z`

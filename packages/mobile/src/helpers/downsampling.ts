@@ -15,7 +15,7 @@ function selectRepresentatives(
   let valueless: ChartPoint | undefined;
   for (const point of points) {
     if (point.value === null) {
-      valueless = valueless?.isNoService ? valueless : point;
+      valueless = valueless?.hasNoSignal ? valueless : point;
     } else if (isUsable(point)) {
       lowest = point.value < (lowest?.value ?? Infinity) ? point : lowest;
       highest = point.value > (highest?.value ?? -Infinity) ? point : highest;

@@ -1,8 +1,8 @@
 // The user's words for signal types, metrics and network types.
 import type { DaylightPeriod, Metric, NetworkType } from '@wavetrail/shared';
 
-import type { CellDetail } from '../models/reading';
-import type { SurveyType } from '../models/survey';
+import type { Survey, SurveyType } from '../models/survey';
+import { formatCount } from './formatNumber';
 
 export const SURVEY_TYPE_LABELS: Record<SurveyType, string> = {
   cellular: 'Cellular',
@@ -41,7 +41,7 @@ export const METRIC_DESCRIPTIONS: Record<Metric, string> = {
 };
 
 export const NETWORK_TYPE_LABELS: Record<NetworkType, string> = {
-  NR: '5G',
+  NR: '5G SA',
   LTE: 'LTE',
   '3G': '3G',
   '2G': '2G',
@@ -54,14 +54,10 @@ export const DAYLIGHT_PERIOD_LABELS: Record<DaylightPeriod, string> = {
   afterDark: 'After dark',
 };
 
-export function getNetworkLabel(cellDetail: CellDetail): string {
-  const isNonStandalone =
-    cellDetail.networkType === 'LTE' && cellDetail.nrRsrp !== null;
-  return isNonStandalone
-    ? '5G NSA'
-    : NETWORK_TYPE_LABELS[cellDetail.networkType];
-}
-
 export function getCarrierLabel(carrier: string | null): string {
   return carrier || 'Unknown carrier';
+}
+
+export function describeSurveySize({ readingCount }: Survey): string {
+  return readingCount > 0 ? formatCount(readingCount, 'reading') : 'Spots only';
 }

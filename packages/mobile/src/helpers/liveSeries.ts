@@ -1,29 +1,34 @@
 // Adapts the live survey's values to the series that charts and paths draw.
-import { isTimeGap, type ChartPoint } from '../models/series';
-import type { Survey } from '../models/survey';
+import { sum } from 'd3-array';
+
+import type { ChartPoint } from '../models/series';
 import type { MapPolyline } from '../platform/MapCanvas';
 import type {
   LiveChartPoint,
   LivePathSegment,
-  LiveValue,
 } from '../stores/liveSurveyStore';
+import { getMaxStepMs } from './gaps';
 import { buildPathSections, createPathPolylines } from './pathSections';
 import type { ValueScale } from './valueClasses';
 
-function isNoService({ value }: LiveValue, survey: Survey): boolean {
-  return survey.signalType === 'cellular' && value === null;
-}
-
+/** Shortens each gap by moving the earlier points forwards in time. */
 export function getLiveChartPoints(
   points: LiveChartPoint[],
-  survey: Survey
+  intervalSec: number
 ): ChartPoint[] {
+  const excessesMs = points.map((point, index) =>
+    index === 0
+      ? 0
+      : Math.max(0, point.t - points[index - 1].t - getMaxStepMs(intervalSec))
+  );
+  let shiftMs = sum(excessesMs);
   return points.map((point, index) => {
-    const isAfterGap =
-      index > 0 && isTimeGap(point.t - points[index - 1].t, survey.intervalSec);
+    const isAfterGap = excessesMs[index] > 0;
+    shiftMs -= excessesMs[index];
     return {
       ...point,
-      isNoService: isNoService(point, survey),
+      t: point.t + shiftMs,
+      hasNoSignal: point.value === null,
       isAfterGap,
       isHandover: point.isHandover && !isAfterGap,
     };
@@ -32,7 +37,6 @@ export function getLiveChartPoints(
 
 export function buildLivePolylines(
   segments: LivePathSegment[],
-  survey: Survey,
   scale: ValueScale,
   idPrefix: string
 ): MapPolyline[] {
@@ -44,7 +48,7 @@ export function buildLivePolylines(
       lon: point.lon,
       value: point.value,
       readingStatus: point.readingStatus,
-      isNoService: isNoService(point, survey),
+      hasNoSignal: point.value === null,
       isAfterGap: index === 0 && point.readingId !== previousEnd?.readingId,
     }));
   });

@@ -9,8 +9,8 @@ import {
   type ScanType,
 } from '../models/reading';
 import { formatCount, joinDetails } from './formatNumber';
-import { getCarrierLabel, getNetworkLabel, METRIC_LABELS } from './labels';
-import { findNearestReference } from './referenceLevels';
+import { getCarrierLabel, METRIC_LABELS } from './labels';
+import { getNetworkClass } from './valueClasses';
 import { getWifiChannel } from './wifiChannels';
 
 export const TRANSMITTER_NOUNS: Record<ScanType, string> = {
@@ -58,7 +58,7 @@ function describeSource(measurement: Measurement): string {
     const { cellDetail } = measurement;
     return joinDetails(
       getCarrierLabel(cellDetail.carrier),
-      getNetworkLabel(cellDetail),
+      getNetworkClass(cellDetail).label,
       cellDetail.cellId && `Cell ID ${cellDetail.cellId}`
     );
   }
@@ -70,7 +70,7 @@ function describeSource(measurement: Measurement): string {
         `Strongest: ${getTransmitterName(type, radioDetails[0].name)}`
     );
   }
-  return `Closest to: ${findNearestReference(measurement.type, measurement.value).label.toLowerCase()}`;
+  return measurement.type === 'light' ? 'Ambient light sensor' : 'Microphone';
 }
 
 export function describeMeasurement(measurement: Measurement): string {

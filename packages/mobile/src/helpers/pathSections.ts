@@ -8,7 +8,6 @@ import type { MapPolyline } from '../platform/MapCanvas';
 import { getDistanceM } from './geometry';
 import {
   getValueClass,
-  NO_SERVICE_CLASS,
   NO_VALUE_CLASS,
   type ValueClass,
   type ValueScale,
@@ -49,8 +48,8 @@ function findWorstClass(
   const selectWorse = scale.isLowWorse ? Math.min : Math.max;
   let worstValue: number | null = null;
   for (const point of points) {
-    if (point.isNoService) {
-      return NO_SERVICE_CLASS;
+    if (point.hasNoSignal) {
+      return scale.noSignalClass;
     }
     if (hasUsableValue(point)) {
       worstValue = selectWorse(worstValue ?? point.value, point.value);

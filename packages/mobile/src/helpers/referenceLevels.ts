@@ -22,7 +22,7 @@ export const REFERENCE_LEVELS: Record<AmbientType, ReferenceLevel[]> = {
     { label: 'Whisper', value: 30 },
     { label: 'Library', value: 40 },
     { label: 'Conversation', value: 60 },
-    { label: 'Busy street', value: 78 },
+    { label: 'Busy street', value: 70 },
     { label: 'Concert', value: 105 },
     { label: 'Siren', value: 120 },
   ],

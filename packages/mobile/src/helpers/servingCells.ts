@@ -22,7 +22,7 @@ export function summarizeServingCells(
   points: SurveyPoint[]
 ): ServingCellSummary[] {
   const summariesByKey = new Map<string, ServingCellSummary>();
-  for (const point of points.filter(({ isNoService }) => !isNoService)) {
+  for (const point of points.filter(({ hasNoSignal }) => !hasNoSignal)) {
     const { carrier, networkType, cellId, pci } = point;
     const key = `${carrier}/${networkType}/${cellId || `pci${pci}`}`;
     const summary = summariesByKey.get(key) ?? {

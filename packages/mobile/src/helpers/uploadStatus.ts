@@ -10,7 +10,7 @@ export function describeUploadStatus(item: UploadQueueItem): string {
     case 'uploading':
       return `Uploading: ${formatNumber(item.processedReadingCount)} of ${formatCount(item.readingCount, 'reading')}.`;
     case 'awaitingRetry':
-      return `${item.errorMessage} Next try at ${formatTimeWithSeconds(item.nextAttemptAt ?? 0)}.`;
+      return `Queued. The last try failed, and the next is at ${formatTimeWithSeconds(item.nextAttemptAt ?? 0)}.`;
     case 'awaitingSignIn':
       return 'Sign in again to finish this upload.';
     case 'failed':

@@ -3,6 +3,7 @@ import type { DaylightPeriod, Metric, NetworkType } from '@wavetrail/shared';
 import { bisectRight } from 'd3-array';
 import { interpolatePlasma } from 'd3-scale-chromatic';
 
+import type { CellDetail } from '../models/reading';
 import { NETWORK_TYPE_LABELS } from './labels';
 
 export type ClassShape = 'square' | 'cross' | 'diamond';
@@ -20,7 +21,14 @@ export interface ValueScale {
   classes: ValueClass[];
   /** True if a lower value is worse, as it is for everything but sound. */
   isLowWorse: boolean;
+  noSignalClass: ValueClass;
 }
+
+export const NO_SERVICE_CLASS: ValueClass = {
+  label: NETWORK_TYPE_LABELS.none,
+  color: '#111114',
+  shape: 'cross',
+};
 
 function createScale(
   breaks: number[],
@@ -33,7 +41,7 @@ function createScale(
     color: colors[index],
     shape: 'square',
   }));
-  return { breaks, classes, isLowWorse };
+  return { breaks, classes, isLowWorse, noSignalClass: NO_SERVICE_CLASS };
 }
 
 // From ColorBrewer's colour-blind-safe red-yellow-blue ramp, without its pale
@@ -66,7 +74,10 @@ function createQualityScale(breaks: number[]): ValueScale {
 }
 
 const RSRP_SCALE = createStrengthScale([-115, -105, -95, -85, -75]);
-const SCAN_SCALE = createStrengthScale([-90, -80, -70, -60, -50]);
+const SCAN_SCALE: ValueScale = {
+  ...createStrengthScale([-90, -80, -70, -60, -50]),
+  noSignalClass: { ...NO_SERVICE_CLASS, label: 'Out of range' },
+};
 
 const SCALES: Record<Exclude<Metric, 'light'>, ValueScale> = {
   signalStrength: RSRP_SCALE,
@@ -114,12 +125,6 @@ const LIGHT_SCALES: Record<DaylightPeriod, ValueScale> = {
   ),
 };
 
-export const NO_SERVICE_CLASS: ValueClass = {
-  label: NETWORK_TYPE_LABELS.none,
-  color: '#111114',
-  shape: 'cross',
-};
-
 export const LEGACY_ONLY_CLASS: ValueClass = {
   label: '2G/3G only',
   color: '#8E70C4',
@@ -140,15 +145,40 @@ function createNetworkClass(
   return { label: NETWORK_TYPE_LABELS[networkType], color, shape: 'square' };
 }
 
-/** The colours are from the colour-blind-safe Okabe-Ito palette. */
+// The colours are from the colour-blind-safe Okabe-Ito palette.
+const LTE_CLASS = createNetworkClass('LTE', '#0072B2');
+const NSA_CLASS: ValueClass = {
+  label: '5G NSA',
+  color: '#56B4E9',
+  shape: 'square',
+};
+
 export const NETWORK_TYPE_CLASSES: Record<NetworkType, ValueClass> = {
   NR: createNetworkClass('NR', '#009E73'),
-  LTE: createNetworkClass('LTE', '#0072B2'),
+  // A heat cell counts 5G NSA under its LTE anchor.
+  LTE: { ...LTE_CLASS, label: 'LTE / 5G NSA' },
   '3G': createNetworkClass('3G', '#E69F00'),
   '2G': createNetworkClass('2G', '#CC79A7'),
   unknown: createNetworkClass('unknown', NO_VALUE_CLASS.color),
   none: NO_SERVICE_CLASS,
 };
+
+/** The classes of single readings, which tell 5G NSA from LTE. */
+export const READING_NETWORK_CLASSES = Object.values(
+  NETWORK_TYPE_CLASSES
+).flatMap(valueClass =>
+  valueClass === NETWORK_TYPE_CLASSES.LTE ? [NSA_CLASS, LTE_CLASS] : valueClass
+);
+
+export function getNetworkClass({
+  networkType,
+  nrRsrp,
+}: Pick<CellDetail, 'networkType' | 'nrRsrp'>): ValueClass {
+  if (networkType !== 'LTE') {
+    return NETWORK_TYPE_CLASSES[networkType];
+  }
+  return nrRsrp === null ? LTE_CLASS : NSA_CLASS;
+}
 
 export function getValueScale(
   metric: Metric,
@@ -163,14 +193,14 @@ export function getValueClass(scale: ValueScale, value: number): ValueClass {
   return scale.classes[bisectRight(scale.breaks, value)];
 }
 
-/** `isNoService` says what a null `value` means. */
+/** `hasNoSignal` says what a null `value` means. */
 export function getRating(
   scale: ValueScale,
   value: number | null,
-  isNoService: boolean
+  hasNoSignal: boolean
 ): ValueClass {
   if (value === null) {
-    return isNoService ? NO_SERVICE_CLASS : NO_VALUE_CLASS;
+    return hasNoSignal ? scale.noSignalClass : NO_VALUE_CLASS;
   }
   return getValueClass(scale, value);
 }

@@ -1,6 +1,5 @@
 // The Map screen's camera: it opens on the user's data, or else their position.
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { normalizeBounds, type BoundingBox } from '@wavetrail/shared';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../context/ServicesContext';
@@ -12,7 +11,6 @@ import {
   WORLD_BOUNDS,
 } from '../helpers/geometry';
 import type { TabParamList } from '../navigation/routes';
-import type { MapCamera } from '../platform/MapCanvas';
 import { useAction } from './useAction';
 import { useFollowCamera, type FollowCamera } from './useFollowCamera';
 import type { HeatSelection } from './useHeatSelection';
@@ -20,12 +18,6 @@ import { useSystemSettings } from './useSystemSettings';
 
 /** The map opens on the data within this distance of the newest reading. */
 const OPENING_RADIUS_M = 4000;
-
-/** Leaves room in the north for the status bar and the layer switcher. */
-function createCamera(bounds: BoundingBox): MapCamera {
-  const north = bounds.north + 0.25 * (bounds.north - bounds.south);
-  return { bounds: normalizeBounds({ ...bounds, north }) };
-}
 
 export interface CoverageCamera extends FollowCamera {
   showAllHeatCells(): void;
@@ -52,7 +44,7 @@ export function useCoverageCamera({
         filter,
         surroundings
       );
-      moveCamera(createCamera(dataBounds ?? surroundings));
+      moveCamera({ bounds: dataBounds ?? surroundings });
     } else {
       startFollowing();
     }
@@ -70,9 +62,9 @@ export function useCoverageCamera({
   useEffect(() => {
     if (params) {
       setDaylightPeriod(params.daylightPeriod);
-      moveCamera(
-        createCamera(getPaddedBounds(getCorners(params.area)) ?? params.area)
-      );
+      moveCamera({
+        bounds: getPaddedBounds(getCorners(params.area)) ?? params.area,
+      });
     }
   }, [params, setDaylightPeriod, moveCamera]);
 
@@ -87,7 +79,7 @@ export function useCoverageCamera({
         'No readings anywhere match this layer and these filters.'
       );
     }
-    moveCamera(createCamera(bounds));
+    moveCamera({ bounds });
   });
 
   const locating = useAction(async () => {

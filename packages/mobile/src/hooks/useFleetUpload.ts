@@ -38,7 +38,7 @@ export function useFleetUpload(survey: Survey): Action<[fleetName: string]> {
       await uploadQueue.enqueueUpload(survey.id);
       showToast({
         tone: 'success',
-        text: 'Upload started. Follow it in Fleet.',
+        text: 'Upload queued. Follow it in Fleet.',
       });
     }
   });

@@ -1,5 +1,9 @@
 // Turns follow mode and camera requests into the camera that a map is given.
-import { getLongitudeSpan, type Coordinate } from '@wavetrail/shared';
+import {
+  getLongitudeSpan,
+  normalizeBounds,
+  type Coordinate,
+} from '@wavetrail/shared';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getBoundsAround } from '../helpers/geometry';
@@ -28,12 +32,27 @@ function createCenteredCamera(
   return { center: { lat: lat + (topInsetPt / 2) * latDegreesPerPt, lon } };
 }
 
+/** Extends bounds northwards, so that they fit below `topInsetPt`. */
+function createInsetCamera(
+  camera: MapCamera,
+  topInsetPt: number,
+  heightPt: number
+): MapCamera {
+  if ('center' in camera || heightPt <= topInsetPt) {
+    return camera;
+  }
+  const { south, north } = camera.bounds;
+  const span = ((north - south) * heightPt) / (heightPt - topInsetPt);
+  return { bounds: normalizeBounds({ ...camera.bounds, north: south + span }) };
+}
+
 /** Following starts at street level, and then keeps the user's own zoom. */
 export function useMapCamera(
   { isFollowing, requestedCamera }: FollowCamera,
   position: Coordinate | null,
   viewport: MapViewport | null,
-  topInsetPt: number
+  topInsetPt: number,
+  uncoveredHeightPt: number
 ): MapCamera {
   const [camera, setCamera] = useState(
     isFollowing && position
@@ -61,9 +80,12 @@ export function useMapCamera(
     }
   }, [isFollowing, position]);
 
+  const applyRequest = useEffectEvent((request: MapCamera) =>
+    setCamera(createInsetCamera(request, topInsetPt, uncoveredHeightPt))
+  );
   useEffect(() => {
     if (requestedCamera) {
-      setCamera(requestedCamera);
+      applyRequest(requestedCamera);
     }
   }, [requestedCamera]);
 

@@ -12,7 +12,8 @@ export interface SeriesPoint {
   /** Null without service, or when the reading lacks the chosen quantity. */
   value: number | null;
   readingStatus: ReadingStatus;
-  isNoService: boolean;
+  /** No cellular service, or a scan that did not hear its transmitter. */
+  hasNoSignal: boolean;
   /** True after a pause or lost fixes. */
   isAfterGap: boolean;
 }
@@ -29,6 +30,8 @@ export interface SurveyPoint extends ChartPoint, Position {
   daylightPeriod: DaylightPeriod | null;
   carrier: string;
   networkType: NetworkType;
+  /** Not null on 5G NSA. */
+  nrRsrp: number | null;
   cellId: string;
   pci: number | null;
 }
@@ -48,14 +51,4 @@ export function hasUsableValue<
   Point extends Pick<SeriesPoint, 't' | 'value' | 'readingStatus'>,
 >(point: Point): point is Point & { value: number } {
   return point.value !== null && isUsable(point);
-}
-
-const GAP_INTERVAL_COUNT = 3;
-/** With the screen off a modem reports every 10 s, whatever the interval. */
-const MIN_GAP_MS = 12_000;
-
-export function isTimeGap(elapsedMs: number, intervalSec: number): boolean {
-  return (
-    elapsedMs > Math.max(GAP_INTERVAL_COUNT * intervalSec * 1000, MIN_GAP_MS)
-  );
 }

@@ -5,9 +5,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, joinDetails } from '../../helpers/formatNumber';
+import { joinDetails } from '../../helpers/formatNumber';
 import { formatDuration, formatTime } from '../../helpers/formatTime';
-import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
+import { describeSurveySize, SURVEY_TYPE_LABELS } from '../../helpers/labels';
 import { getSurveyDurationMs, type Survey } from '../../models/survey';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -51,7 +51,7 @@ export const SurveyRow = memo(function SurveyRow({
             formatTime(survey.startedAt),
             SURVEY_TYPE_LABELS[survey.signalType],
             formatDuration(getSurveyDurationMs(survey)),
-            formatCount(survey.readingCount, 'reading')
+            describeSurveySize(survey)
           )}
         </AppText>
         {(isImported || isUploaded) && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChartGeometry } from '../../helpers/chartGeometry';
 import { formatTime, formatTimeWithSeconds } from '../../helpers/formatTime';
+import { getValueScale } from '../../helpers/valueClasses';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -45,8 +46,11 @@ export function ChartFooter({
       <View style={styles.key}>
         {geometry.handoverPath !== '' &&
           renderCaption('▾ Handover', 'headlineWarning')}
-        {geometry.noServicePath !== '' &&
-          renderCaption('▮ No service', 'headlineError')}
+        {geometry.noSignalPath !== '' &&
+          renderCaption(
+            `▮ ${getValueScale(metric).noSignalClass.label}`,
+            'headlineError'
+          )}
         {geometry.unusablePath !== '' &&
           renderCaption(metric === 'light' ? '• Not counted' : '• Stale')}
       </View>

@@ -5,7 +5,7 @@ import Svg, { Circle, Polygon } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { SHAPE_VERTICES } from '../../helpers/classShapes';
-import { NO_SERVICE_CLASS, type ValueClass } from '../../helpers/valueClasses';
+import type { ValueClass } from '../../helpers/valueClasses';
 
 interface ClassSwatchProps {
   valueClass: ValueClass;
@@ -14,12 +14,12 @@ interface ClassSwatchProps {
 
 const SIZE_PT = 12;
 
-/** No service is black on the map. On a surface it takes the text's colour. */
+/** A cross is black on the map. On a surface it takes the text's colour. */
 export function getSwatchColor(
   valueClass: ValueClass,
   textColor: string
 ): string {
-  return valueClass === NO_SERVICE_CLASS ? textColor : valueClass.color;
+  return valueClass.shape === 'cross' ? textColor : valueClass.color;
 }
 
 export function ClassSwatch({

@@ -17,6 +17,7 @@ import { ChartFooter } from './ChartFooter';
 interface SeriesChartProps {
   points: ChartPoint[];
   metric: Metric;
+  /** The label of the first point. */
   startTimeMs: number;
   endTimeMs: number;
   /** The moment to highlight, with its value if it has one. */
@@ -43,13 +44,13 @@ export function SeriesChart({
   const bottom = height - MARGINS_PT.bottom;
   const geometry = useMemo(
     () =>
-      buildChartGeometry(points, metric, [startTimeMs, endTimeMs], {
+      buildChartGeometry(points, metric, [points[0]?.t ?? 0, endTimeMs], {
         left,
         right,
         top,
         bottom,
       }),
-    [points, metric, startTimeMs, endTimeMs, left, right, top, bottom]
+    [points, metric, endTimeMs, left, right, top, bottom]
   );
   const { getX, getY, valueTicks } = geometry;
 
@@ -78,7 +79,7 @@ export function SeriesChart({
         />
         <Path d={geometry.handoverPath} fill={colors.headlineWarning} />
         <Path
-          d={geometry.noServicePath}
+          d={geometry.noSignalPath}
           stroke={colors.headlineError}
           strokeWidth={2}
         />

@@ -12,7 +12,7 @@ import { ToastContext, type ToastMessage } from '../../context/ToastContext';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
 import { Notice } from './Notice';
 
-const DURATIONS_MS = { success: 3000, error: 10_000 };
+const DURATIONS_MS = { success: 3000, error: 6000 };
 /** Keeps the toast clear of a header's buttons. */
 const HEADER_CLEARANCE_PT = 68;
 

@@ -30,7 +30,7 @@ export function ReplayPanel({
 }: ReplayPanelProps): ReactElement {
   const { surveyReader } = useServices();
   const timeMs = useStore(replayStore, state => state.timeMs);
-  const { readingKey, t, value, readingStatus, isNoService } =
+  const { readingKey, t, value, readingStatus, hasNoSignal } =
     points[findPointIndex(points, timeMs)];
   const { data: reading } = useQuery({
     queryKey: ['reading', readingKey],
@@ -51,10 +51,10 @@ export function ReplayPanel({
           readingStatus={readingStatus}
           classBreaks={scale.breaks}
         >
-          <RatingPill scale={scale} value={value} isNoService={isNoService} />
+          <RatingPill scale={scale} value={value} hasNoSignal={hasNoSignal} />
         </HeadlineValue>
         <AppText variant="secondary" color="headlineText" numberOfLines={1}>
-          {reading ? describeMeasurement(reading) : ' '}
+          {reading ? describeMeasurement(reading) : '\u00a0'}
         </AppText>
         <SeriesChart
           points={chartPoints}

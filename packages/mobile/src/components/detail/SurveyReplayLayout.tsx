@@ -17,7 +17,11 @@ import { SPACING } from '../../theme/layout';
 import { OptionChip } from '../common/OptionChip';
 import { RoundButton } from '../common/RoundButton';
 import { MapButtons } from '../map/MapButtons';
-import { MapSheetLayout, type MapSheetControls } from '../map/MapSheetLayout';
+import {
+  HEADLINE_LOWERED_HEIGHT_PT,
+  MapSheetLayout,
+  type MapSheetControls,
+} from '../map/MapSheetLayout';
 import { CELLULAR_METRIC_OPTIONS } from '../signal/metricOptions';
 import { ReplayMap } from './ReplayMap';
 import { ReplayPanel } from './ReplayPanel';
@@ -88,6 +92,7 @@ export function SurveyReplayLayout({
 
   return (
     <MapSheetLayout
+      loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
       ref={sheetRef}
       renderMap={renderMap}
       summary={

@@ -48,6 +48,10 @@ export function RouteLightSection({
     useStore(lightTargetStore, state => state.routeTarget) ??
     DEFAULT_ROUTE_TARGET;
   const assessment = assessTarget(summary, target);
+  // Daylight says nothing about street lighting.
+  const isVerdictWithheld =
+    analysis.daylightPeriod === 'daylight' &&
+    STREET_TARGETS.some(({ label }) => label === target.label);
   const { shortfallLux } = assessment;
   const segments = useMemo(
     () => findDarkSegments(routePoints, shortfallLux),
@@ -71,7 +75,7 @@ export function RouteLightSection({
         <IlluminanceStatistics summary={summary} scale={scale} />
       </Section>
       <Section title="Route target">
-        {analysis.daylightPeriod === 'daylight' && (
+        {isVerdictWithheld && (
           <Notice
             tone="info"
             message="This route was recorded in daylight. Walk it after dark to judge its street lighting."
@@ -79,7 +83,11 @@ export function RouteLightSection({
         )}
         <TargetComparison
           target={target}
-          assessment={assessment}
+          assessment={
+            isVerdictWithheld
+              ? { verdict: 'undetermined', checks: [] }
+              : assessment
+          }
           presets={[...STREET_TARGETS, ...INDOOR_TARGETS]}
           onChange={routeTarget => lightTargetStore.setState({ routeTarget })}
         />

@@ -16,7 +16,7 @@ import { TargetPicker } from './TargetPicker';
 
 interface TargetComparisonProps {
   target: LightTarget;
-  assessment: TargetAssessment;
+  assessment: Pick<TargetAssessment, 'verdict' | 'checks'>;
   presets: LightTarget[];
   onChange(target: LightTarget): void;
 }

@@ -32,6 +32,11 @@ export function LiveControls(): ReactElement {
     liveSurveyStore,
     state => state.isMeasuringPoint
   );
+  // Stop & Save lies where Start was, so a double tap would end the survey.
+  const hasJustStarted = useStore(
+    liveSurveyStore,
+    state => state.status === 'recording' && state.elapsedSec < 1
+  );
   const isWifi = useStore(
     liveSurveyStore,
     state => state.survey?.signalType === 'wifi'
@@ -129,6 +134,7 @@ export function LiveControls(): ReactElement {
       <Button
         label="Stop & Save"
         icon={Square}
+        isDisabled={hasJustStarted}
         isPending={stop.isPending}
         onPress={stop.run}
       />

@@ -59,15 +59,15 @@ export function LiveMap({
   );
 
   const closedPolylines = useMemo(
-    () => buildLivePolylines(closedPathSegments, survey, scale, 'closed'),
-    [closedPathSegments, survey, scale]
+    () => buildLivePolylines(closedPathSegments, scale, 'closed'),
+    [closedPathSegments, scale]
   );
   const polylines = useMemo(
     () => [
       ...closedPolylines,
-      ...buildLivePolylines([openPathSegment], survey, scale, 'open'),
+      ...buildLivePolylines([openPathSegment], scale, 'open'),
     ],
-    [closedPolylines, openPathSegment, survey, scale]
+    [closedPolylines, openPathSegment, scale]
   );
 
   return (

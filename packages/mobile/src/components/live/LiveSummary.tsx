@@ -19,12 +19,13 @@ export function LiveSummary(view: LiveView): ReactElement {
     useServices().liveSurveyStore
   );
   const points = useMemo(
-    () => getLiveChartPoints(chartPoints, survey),
+    () => getLiveChartPoints(chartPoints, survey.intervalSec),
     [chartPoints, survey]
   );
-  const startTimeMs = points[0]?.t ?? survey.startedAt;
+  const startTimeMs = chartPoints[0]?.t ?? survey.startedAt;
   const minEndTimeMs =
-    startTimeMs + MIN_CHART_INTERVAL_COUNT * survey.intervalSec * 1000;
+    (points[0]?.t ?? startTimeMs) +
+    MIN_CHART_INTERVAL_COUNT * survey.intervalSec * 1000;
   const lastPoint = points.at(-1) ?? null;
 
   return (

@@ -55,7 +55,7 @@ export function LiveValue({
           <RatingPill
             scale={scale}
             value={currentValue}
-            isNoService={signalType === 'cellular'}
+            hasNoSignal={currentValue === null}
           />
         )}
       </HeadlineValue>

@@ -1,4 +1,5 @@
 // The one most important thing to say about the map, if there is any.
+import type { SignalType } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,8 +8,20 @@ import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { Notice } from '../common/Notice';
 import type { CoverageOverlayProps } from './CoverageOverlay';
 
+function getEmptyMessage(
+  signalType: SignalType,
+  canRecordCellular: boolean
+): string {
+  if (!canRecordCellular) {
+    return 'No readings yet — this phone can survey Bluetooth and sound, and show any survey that you import.';
+  }
+  return signalType === 'cellular'
+    ? 'No readings yet — start a survey or enable background logging.'
+    : 'No readings yet — start a survey.';
+}
+
 export function CoverageNotice({
-  selection: { layer, latestReading },
+  selection: { layer, signalType, latestReading },
   camera,
   heatmap,
   errorMessage,
@@ -33,11 +46,7 @@ export function CoverageNotice({
     return (
       <Notice
         tone="info"
-        message={
-          platform.cellSource
-            ? 'No readings yet — start a survey or enable background logging.'
-            : 'No readings yet — this phone can survey Bluetooth and sound, and show any survey that you import.'
-        }
+        message={getEmptyMessage(signalType, platform.cellSource !== null)}
       />
     );
   }
@@ -50,7 +59,7 @@ export function CoverageNotice({
     return (
       <Notice
         tone="warning"
-        message="You’re offline. These are the cells that were loaded last."
+        message="You’re offline. Only cells that were loaded earlier are shown."
         action={retryAction}
       />
     );

@@ -59,7 +59,7 @@ export function HeatCellDetails({
   onClose,
 }: HeatCellDetailsProps): ReactElement {
   const { formatValue, formatDistance, getUnitSymbol } = useFormatter();
-  const { min, max, sampleCount, breakdown, lastMeasuredAt } = heatCell;
+  const { min, max, count, sampleCount, breakdown, lastMeasuredAt } = heatCell;
   const isCellular = METRIC_DEFINITIONS[metric].signalType === 'cellular';
   const { south, north } = getGridCellBounds(heatCell, zoomLevel);
   const sizeM = getDistanceM({ lat: south, lon: 0 }, { lat: north, lon: 0 });
@@ -108,6 +108,9 @@ export function HeatCellDetails({
         </>
       )}
       <AppText variant="secondary" color="secondaryText">
+        {count > 0 &&
+          count < sampleCount &&
+          `${formatNumber(count)} of ${formatNumber(sampleCount)} samples gave a fresh value\n`}
         {`${formatDistance(sizeM)} cell at ${formatCoordinate(getGridCellCenter(heatCell, zoomLevel))}`}
         {lastMeasuredAt !== null &&
           `\nLast measured ${formatDateTime(lastMeasuredAt)}`}

@@ -1,6 +1,7 @@
 // A map with heat cells, the phone's position and an outline on its cell.
 import { getGridCell, type GridCell, type HeatResult } from '@wavetrail/shared';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import type { HeatClassifier } from '../../helpers/heatClassifier';
@@ -9,6 +10,7 @@ import {
   createPolygonBuilder,
 } from '../../helpers/heatPolygons';
 import type { FollowCamera } from '../../hooks/useFollowCamera';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { usePosition } from '../../hooks/usePosition';
 import type { MapPolygon, MapViewport } from '../../platform/MapCanvas';
@@ -41,7 +43,14 @@ export function HeatMapView({
 }: HeatMapViewProps): ReactElement {
   const { colors } = useDesignTokens();
   const position = usePosition();
-  const camera = useMapCamera(followCamera, position, viewport, topInsetPt);
+  const { height, onLayout } = useLayoutSize();
+  const camera = useMapCamera(
+    followCamera,
+    position,
+    viewport,
+    topInsetPt,
+    height - mapProps.bottomInsetPt
+  );
   const buildPolygons = useMemo(
     () => createPolygonBuilder(classifier, heatCellOpacity),
     [classifier, heatCellOpacity]
@@ -71,19 +80,21 @@ export function HeatMapView({
   }
 
   return (
-    <BaseMap
-      {...mapProps}
-      camera={camera}
-      polygons={polygons}
-      markers={
-        position
-          ? [
-              ...markers,
-              { id: 'position', coordinate: position, color: colors.primary },
-            ]
-          : markers
-      }
-      onUserPan={followCamera.stopFollowing}
-    />
+    <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
+      <BaseMap
+        {...mapProps}
+        camera={camera}
+        polygons={polygons}
+        markers={
+          position
+            ? [
+                ...markers,
+                { id: 'position', coordinate: position, color: colors.primary },
+              ]
+            : markers
+        }
+        onUserPan={followCamera.stopFollowing}
+      />
+    </View>
   );
 }

@@ -33,15 +33,19 @@ interface MapSheetLayoutProps extends PropsWithChildren {
   /** Renders the map and its floating controls. */
   renderMap(bottomInsetPt: number): ReactNode;
   summary: ReactNode;
+  /** The sheet's height when it is dragged down. */
+  loweredHeightPt?: number;
   /** How much of the children the sheet shows at rest. */
   childPreviewPt?: number;
   /** The height at the top that the expanded sheet leaves uncovered. */
   topInsetPt?: number;
 }
 
+/** Shows the figure of a headline card at the top of the sheet. */
+export const HEADLINE_LOWERED_HEIGHT_PT = 118;
+
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
-const LOWERED_HEIGHT_PT = 80;
 /** The height of map that stays visible at rest on a small screen. */
 const MIN_MAP_HEIGHT_PT = 124;
 
@@ -54,6 +58,7 @@ export function MapSheetLayout({
   ref,
   renderMap,
   summary,
+  loweredHeightPt = 80,
   childPreviewPt = 0,
   topInsetPt = 0,
   children,
@@ -66,15 +71,15 @@ export function MapSheetLayout({
   const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
 
   const restingHeightPt = Math.max(
-    LOWERED_HEIGHT_PT + 1,
+    loweredHeightPt + 1,
     Math.min(
       SHEET_HANDLE_HEIGHT_PT + summarySize.height + childPreviewPt,
       container.height - topInsetPt - MIN_MAP_HEIGHT_PT
     )
   );
   const snapPoints = useMemo(
-    () => [LOWERED_HEIGHT_PT, restingHeightPt, '100%'],
-    [restingHeightPt]
+    () => [loweredHeightPt, restingHeightPt, '100%'],
+    [loweredHeightPt, restingHeightPt]
   );
 
   const collapseSheet = useCallback(() => {
@@ -98,7 +103,7 @@ export function MapSheetLayout({
     <View style={styles.container} onLayout={container.onLayout}>
       {summarySize.height > 0 &&
         renderMap(
-          snapIndex < RESTING_INDEX ? LOWERED_HEIGHT_PT : restingHeightPt
+          snapIndex < RESTING_INDEX ? loweredHeightPt : restingHeightPt
         )}
       <BottomSheet
         animateOnMount={false}

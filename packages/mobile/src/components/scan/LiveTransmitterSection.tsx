@@ -44,7 +44,7 @@ export function LiveTransmitterSection({
   };
   return (
     <Section
-      title={`${formatCount(radioDetails.length, TRANSMITTER_NOUNS[scanType])} in range`}
+      title={`${formatCount(radioDetails.length, TRANSMITTER_NOUNS[scanType])} ${scanType === 'ble' ? 'heard in the last 30 s' : 'in range'}`}
     >
       {(radioDetails.length > 0 || followedTransmitter) && (
         <FollowNotice {...followProps} />

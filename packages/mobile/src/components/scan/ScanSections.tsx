@@ -61,11 +61,12 @@ export function ScanSections({
                 <RoundButton
                   icon={MapPin}
                   label={`Show where ${getTransmitterName(scanType, transmitter.name)} was strongest`}
-                  onPress={() =>
+                  onPress={() => {
+                    onFollow(transmitter);
                     onShowPoints?.([
                       points[findPointIndex(points, transmitter.strongestAt)],
-                    ])
-                  }
+                    ]);
+                  }}
                 />
               }
             />

@@ -9,17 +9,17 @@ import { RADII, SPACING } from '../../theme/layout';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { AppText } from '../common/AppText';
 
-interface RatingPillProps extends Pick<SeriesPoint, 'value' | 'isNoService'> {
+interface RatingPillProps extends Pick<SeriesPoint, 'value' | 'hasNoSignal'> {
   scale: ValueScale;
 }
 
 export function RatingPill({
   scale,
   value,
-  isNoService,
+  hasNoSignal,
 }: RatingPillProps): ReactElement {
   const { colors } = useDesignTokens();
-  const rating = getRating(scale, value, isNoService);
+  const rating = getRating(scale, value, hasNoSignal);
   return (
     <View style={[styles.pill, { backgroundColor: colors.headlineFill }]}>
       <ClassSwatch valueClass={rating} isOnHeadline />

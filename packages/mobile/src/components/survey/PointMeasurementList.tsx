@@ -4,8 +4,11 @@ import { useState, type ReactElement } from 'react';
 
 import { formatAgainstLimits, joinDetails } from '../../helpers/formatNumber';
 import { formatTime } from '../../helpers/formatTime';
-import { getNetworkLabel } from '../../helpers/labels';
-import { getRating, type ValueScale } from '../../helpers/valueClasses';
+import {
+  getNetworkClass,
+  getRating,
+  type ValueScale,
+} from '../../helpers/valueClasses';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { NumberedPointMeasurement } from '../../hooks/usePointMeasurements';
 import { getFollowedValue } from '../../models/reading';
@@ -47,14 +50,12 @@ export function PointMeasurementList({
     return (
       <ListRow
         key={id}
-        leading={
-          <ClassSwatch valueClass={getRating(scale, value, isCellular)} />
-        }
+        leading={<ClassSwatch valueClass={getRating(scale, value, true)} />}
         title={label}
         subtitle={joinDetails(
           roomName,
           formatTime(measurement.t),
-          isCellular && getNetworkLabel(measurement.cellDetail),
+          isCellular && getNetworkClass(measurement.cellDetail).label,
           position ? `Marker ${markerNumber}` : 'No GPS'
         )}
         value={
@@ -66,7 +67,7 @@ export function PointMeasurementList({
           )
         }
         trailing={isBelowTarget && <Badge tone="error" label="Falls short" />}
-        hasChevron
+        hasChevron={!isBelowTarget}
         onPress={() => setEditedMeasurement(pointMeasurement)}
       />
     );

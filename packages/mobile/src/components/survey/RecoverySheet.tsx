@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { getErrorMessage } from '../../helpers/errors';
-import { formatCount, joinDetails } from '../../helpers/formatNumber';
+import { joinDetails } from '../../helpers/formatNumber';
 import { formatDateTime } from '../../helpers/formatTime';
+import { describeSurveySize } from '../../helpers/labels';
 import { useConfirmedAction } from '../../hooks/useAction';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -50,9 +51,7 @@ export function RecoverySheet(): ReactElement | null {
         title={survey.name}
         subtitle={joinDetails(
           formatDateTime(survey.startedAt),
-          survey.readingCount > 0
-            ? formatCount(survey.readingCount, 'reading')
-            : 'Spots only'
+          describeSurveySize(survey)
         )}
       />
       {choice.isError && (

@@ -14,7 +14,7 @@ function buildGeometry(entries, metric = 'rsrp') {
 
 test.each([
   ['a gap', { isAfterGap: true }, 2],
-  ['no service', { value: null, isNoService: true }, 2],
+  ['no service', { value: null, hasNoSignal: true }, 2],
   ['a stale value', { readingStatus: 'stale' }, 1],
 ])(
   'with %s in the middle, the line has the right number of parts',

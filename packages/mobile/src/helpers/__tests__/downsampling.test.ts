@@ -17,7 +17,7 @@ test('an 8 h series is reduced to under 1,000 points', () => {
 
 test.each([
   ['dip', { value: -135 }],
-  ['loss of service', { value: null, isNoService: true }],
+  ['loss of service', { value: null, hasNoSignal: true }],
   ['gap', { value: -88, isAfterGap: true }],
 ])('a single %s survives', (name, entry) => {
   const expected = name === 'gap' ? { isAfterGap: true } : entry;

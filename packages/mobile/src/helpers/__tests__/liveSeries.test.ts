@@ -1,4 +1,3 @@
-import { createSurvey } from '../../../test/factories';
 import { createPoints } from '../../../test/seriesFactories';
 import { getLiveChartPoints } from '../liveSeries';
 
@@ -9,7 +8,17 @@ test('a change of serving cell is a handover only without a gap before it', () =
     { t: 600_000, isHandover: true },
   ]);
 
-  expect(
-    getLiveChartPoints(points, createSurvey()).map(point => point.isHandover)
-  ).toEqual([false, true, false]);
+  expect(getLiveChartPoints(points, 2).map(point => point.isHandover)).toEqual([
+    false,
+    true,
+    false,
+  ]);
+});
+
+test('a 10 min pause takes only 12 s of the live chart', () => {
+  const points = createPoints([{ t: 0 }, { t: 2000 }, { t: 602_000 }]);
+
+  expect(getLiveChartPoints(points, 2).map(point => point.t)).toEqual([
+    588_000, 590_000, 602_000,
+  ]);
 });

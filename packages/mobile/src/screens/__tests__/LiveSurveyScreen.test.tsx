@@ -69,6 +69,28 @@ test('after a saturated light reading, the maximum is a lower limit', async () =
   expect(screen.getByLabelText(/^Max: ≥/)).toBeOnTheScreen();
 });
 
+test('the distance stays the same on Stop & Save after a lost fix', async () => {
+  const { platform } = await startSurvey();
+  for (const accuracyM of [5, 90, 5]) {
+    await act(() => simulateTravel(platform, 21, { speedMps: 10, accuracyM }));
+  }
+  const liveLabel = screen.getByLabelText(/^Distance: /).props['aria-label'];
+
+  await pressControl('Stop & Save');
+
+  expect(screen.getByLabelText(/^Distance: /).props['aria-label']).toBe(
+    liveLabel
+  );
+});
+
+test('a second tap where Start was does not end the survey', async () => {
+  const { liveSurveyStore } = await startSurvey();
+
+  await pressControl('Stop & Save');
+
+  expect(liveSurveyStore.getState().status).toBe('recording');
+});
+
 test('Discard returns to an empty map', async () => {
   const { platform } = await startSurvey();
   await act(() => simulateTravel(platform, 6));

@@ -19,6 +19,7 @@ import { useHeatSelection } from '../../hooks/useHeatSelection';
 import type { MapViewport } from '../../platform/MapCanvas';
 import type { Heatmap } from '../../stores/heatmapStore';
 
+const LAYER_SWITCHER_HEIGHT_PT = 52;
 const HEAT_CELL_OPACITY = 0.8;
 
 function findHeatCellAt(
@@ -56,10 +57,18 @@ export function CoverageMapScreen(): ReactElement {
   );
   useBackButton(selectedHeatCell !== undefined, clearSelectedHeatCell);
 
+  function selectHeatCell(coordinate: Coordinate): void {
+    if (findHeatCellAt(heatmap, coordinate)) {
+      setSelectedCoordinate(coordinate);
+      sheetRef.current?.collapseSheet();
+    } else {
+      clearSelectedHeatCell();
+    }
+  }
+
   function showHeatCell(center: Coordinate): void {
-    setSelectedCoordinate(center);
+    selectHeatCell(center);
     camera.moveCamera({ center });
-    sheetRef.current?.collapseSheet();
   }
 
   function renderMap(bottomInsetPt: number): ReactElement {
@@ -71,15 +80,16 @@ export function CoverageMapScreen(): ReactElement {
           heatCellOpacity={HEAT_CELL_OPACITY}
           followCamera={camera}
           viewport={viewport}
-          topInsetPt={insets.top}
+          topInsetPt={
+            insets.top +
+            (selection.availableLayers.length > 1
+              ? LAYER_SWITCHER_HEIGHT_PT
+              : 0)
+          }
           selectedHeatCell={selectedHeatCell}
           bottomInsetPt={bottomInsetPt}
           onViewportChange={setViewport}
-          onPress={coordinate =>
-            setSelectedCoordinate(
-              findHeatCellAt(heatmap, coordinate) ? coordinate : null
-            )
-          }
+          onPress={selectHeatCell}
         />
         <CoverageOverlay
           selection={selection}

@@ -1,7 +1,7 @@
 // Sets an exclusion zone: a tap on the map places it, and a slider sizes it.
 import type { Coordinate } from '@wavetrail/shared';
 import Radius from 'lucide-react-native/icons/radius';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import { AppText } from '../../components/common/AppText';
@@ -10,15 +10,12 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { SliderRow } from '../../components/common/SliderRow';
 import { FormField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { BaseMap } from '../../components/map/BaseMap';
-import { MapFrame } from '../../components/map/MapFrame';
-import { useDesignTokens } from '../../context/DesignTokensContext';
+import { ExclusionZoneMap } from '../../components/settings/ExclusionZoneMap';
 import { useServices } from '../../context/ServicesContext';
 import { UserFacingError } from '../../helpers/errors';
-import { getBoundsAround } from '../../helpers/geometry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
-import { OVERVIEW_CAMERA } from '../../hooks/useMapCamera';
+import { usePosition } from '../../hooks/usePosition';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import {
   EXCLUSION_ZONE_RADIUS_RANGE_M,
@@ -34,26 +31,20 @@ export function ExclusionZoneEditorScreen({
   route,
 }: StackScreenProps<'ExclusionZoneEditor'>): ReactElement {
   const { exclusionZone } = route.params;
-  const { exclusionZoneService, positionStore } = useServices();
-  const { colors } = useDesignTokens();
+  const { exclusionZoneService } = useServices();
   const { formatDistance } = useFormatter();
-  const [initialCircle] = useState<{
-    center: Coordinate | null;
-    radiusM: number;
-  }>({
-    center: exclusionZone ?? positionStore.getState().position,
-    radiusM: exclusionZone?.radiusM ?? DEFAULT_RADIUS_M,
-  });
-  const [circle, setCircle] = useState(initialCircle);
-  const { center, radiusM } = circle;
+  const [chosenCenter, setChosenCenter] = useState<Coordinate | null>(null);
+  const [chosenRadiusM, setChosenRadiusM] = useState<number | null>(null);
   const [isSaved, setIsSaved] = useState(false);
-  const camera = useMemo(
-    () =>
-      center
-        ? { bounds: getBoundsAround(center, 1.8 * radiusM) }
-        : OVERVIEW_CAMERA,
-    [center, radiusM]
-  );
+
+  // A new zone starts at the first fix and does not move with later ones.
+  const position = usePosition();
+  const [firstPosition, setFirstPosition] = useState(position);
+  if (position && !firstPosition) {
+    setFirstPosition(position);
+  }
+  const center = chosenCenter ?? exclusionZone ?? firstPosition;
+  const radiusM = chosenRadiusM ?? exclusionZone?.radiusM ?? DEFAULT_RADIUS_M;
 
   const form = useValidatedForm(
     formSchema,
@@ -75,7 +66,10 @@ export function ExclusionZoneEditorScreen({
   );
 
   // Leaving waits for the render that lifts the guard.
-  useDiscardGuard(!isSaved && (form.isDirty || circle !== initialCircle));
+  useDiscardGuard(
+    !isSaved &&
+      (form.isDirty || chosenCenter !== null || chosenRadiusM !== null)
+  );
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -84,32 +78,11 @@ export function ExclusionZoneEditorScreen({
 
   return (
     <ScrollScreen>
-      <MapFrame>
-        <BaseMap
-          camera={camera}
-          bottomInsetPt={0}
-          circles={
-            center
-              ? [
-                  {
-                    id: 'zone',
-                    center,
-                    radiusM,
-                    fillColor: colors.primaryOverlay,
-                    strokeColor: colors.primaryText,
-                    strokeWidth: 2,
-                  },
-                ]
-              : []
-          }
-          markers={
-            center
-              ? [{ id: 'center', coordinate: center, color: colors.primary }]
-              : []
-          }
-          onPress={coordinate => setCircle({ center: coordinate, radiusM })}
-        />
-      </MapFrame>
+      <ExclusionZoneMap
+        center={center}
+        radiusM={radiusM}
+        onPress={setChosenCenter}
+      />
       <AppText variant="secondary" color="secondaryText">
         Tap the map to move the centre of the area.
       </AppText>
@@ -127,7 +100,7 @@ export function ExclusionZoneEditorScreen({
           step={50}
           value={radiusM}
           formatValue={formatDistance}
-          onChange={value => setCircle({ center, radiusM: value })}
+          onChange={setChosenRadiusM}
         />
       </ListGroup>
       <SubmitButton form={form} label="Save" />

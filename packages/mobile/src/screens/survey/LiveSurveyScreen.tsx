@@ -11,7 +11,10 @@ import { LiveDetails } from '../../components/live/LiveDetails';
 import { LIVE_HEADER_HEIGHT_PT } from '../../components/live/LiveHeader';
 import { LiveMap } from '../../components/live/LiveMap';
 import { LiveSummary } from '../../components/live/LiveSummary';
-import { MapSheetLayout } from '../../components/map/MapSheetLayout';
+import {
+  HEADLINE_LOWERED_HEIGHT_PT,
+  MapSheetLayout,
+} from '../../components/map/MapSheetLayout';
 import { useServices } from '../../context/ServicesContext';
 import { getValueScale } from '../../helpers/valueClasses';
 import { isScanType } from '../../models/reading';
@@ -52,6 +55,7 @@ export function LiveSurveyScreen(): ReactElement {
     };
     return (
       <MapSheetLayout
+        loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
         childPreviewPt={
           isScanType(signalType)
             ? TRANSMITTER_PREVIEW_PT

@@ -1,17 +1,13 @@
 // Loads stored readings for the screens that show them.
 import type { Metric, SignalType } from '@wavetrail/shared';
+import { count } from 'd3-array';
 
 import { yieldToEventLoop } from '../../helpers/eventLoop';
-import { getDistanceM } from '../../helpers/geometry';
+import { isGap } from '../../helpers/gaps';
 import { isHandover } from '../../helpers/handover';
 import { Odometer } from '../../helpers/odometer';
-import { MAX_ACCURACY_M, type Reading } from '../../models/reading';
-import {
-  hasUsableValue,
-  isTimeGap,
-  type SurveyPoint,
-  type TransmitterSummary,
-} from '../../models/series';
+import { isScanType, type Reading } from '../../models/reading';
+import { type SurveyPoint, type TransmitterSummary } from '../../models/series';
 import { getRecordedSignalType, type Survey } from '../../models/survey';
 import type { Database } from '../database/Database';
 import { findLatestReading } from '../database/readingQueries';
@@ -25,23 +21,6 @@ import {
 import { analyzeSurvey, type SurveyAnalysis } from './analyzeSurvey';
 
 const PAGE_SIZE = 2000;
-/** Faster than any train. A longer jump between readings was not travelled. */
-const MAX_SPEED_MPS = 150;
-/** Twice the largest distance filter of background logging. */
-const MAX_BACKGROUND_STEP_M = 500;
-
-function isGap(previous: SeriesRow, row: SeriesRow, survey: Survey): boolean {
-  const elapsedMs = row.t - previous.t;
-  const distanceM = getDistanceM(previous, row);
-  const maxDistanceM = (MAX_SPEED_MPS * elapsedMs) / 1000 + 2 * MAX_ACCURACY_M;
-  // Background logging saves nothing until the phone has moved far enough.
-  const isDistanceFiltered =
-    survey.signalType === 'background' && distanceM <= MAX_BACKGROUND_STEP_M;
-  return (
-    distanceM > maxDistanceM ||
-    (isTimeGap(elapsedMs, survey.intervalSec) && !isDistanceFiltered)
-  );
-}
 
 /** Turns rows in time order into points with gaps, handovers and distances. */
 class SeriesBuilder {
@@ -56,7 +35,9 @@ class SeriesBuilder {
     const isAfterGap =
       previous !== undefined && isGap(previous, row, this.survey);
     const point = Object.assign(row, {
-      isNoService: row.networkType === 'none',
+      hasNoSignal: isScanType(getRecordedSignalType(this.survey.signalType))
+        ? row.value === null
+        : row.networkType === 'none',
       isAfterGap,
       isHandover:
         previous !== undefined && !isAfterGap && isHandover(previous, row),
@@ -87,7 +68,7 @@ class SeriesBuilder {
 export class SurveyReader {
   constructor(private readonly database: Database) {}
 
-  /** A null `metric` is the survey's default: for cellular, RSRP if it has any. */
+  /** A null `metric` is the default: for cellular, RSRP if most readings have it. */
   async loadAnalysis(
     survey: Survey,
     metric: Metric | null,
@@ -102,7 +83,7 @@ export class SurveyReader {
     if (
       metric === null &&
       signalType === 'cellular' &&
-      !points.some(hasUsableValue)
+      count(points, point => point.value) < points.length / 2
     ) {
       return this.loadAnalysis(survey, 'signalStrength', null);
     }

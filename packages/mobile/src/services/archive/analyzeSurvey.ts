@@ -10,7 +10,7 @@ import { sum } from 'd3-array';
 
 import {
   getValueShares,
-  getNetworkTypeShares,
+  getClassShares,
   type ClassShare,
 } from '../../helpers/classShares';
 import { downsampleChartPoints } from '../../helpers/downsampling';
@@ -30,7 +30,12 @@ import {
   type ServingCellSummary,
 } from '../../helpers/servingCells';
 import { getDistribution, type Distribution } from '../../helpers/statistics';
-import { getValueScale, type ValueScale } from '../../helpers/valueClasses';
+import {
+  getNetworkClass,
+  getValueScale,
+  READING_NETWORK_CLASSES,
+  type ValueScale,
+} from '../../helpers/valueClasses';
 import {
   hasUsableValue,
   type ChartPoint,
@@ -85,7 +90,7 @@ export async function analyzeSurvey(
   const isCellular = METRIC_DEFINITIONS[metric].signalType === 'cellular';
   const cellularPoints = isCellular ? points : [];
   const networkTypeShares = await runStep(() =>
-    getNetworkTypeShares(cellularPoints)
+    getClassShares(READING_NETWORK_CLASSES, cellularPoints, getNetworkClass)
   );
   const servingCells = await runStep(() =>
     summarizeServingCells(cellularPoints)

@@ -20,7 +20,7 @@ export interface SeriesSelection {
 
 export type SeriesRow = Omit<
   SurveyPoint,
-  'isNoService' | 'isAfterGap' | 'isHandover' | 'distanceM'
+  'hasNoSignal' | 'isAfterGap' | 'isHandover' | 'distanceM'
 >;
 
 /** Returns up to `pageSize` rows after `previous`, in time order. */
@@ -37,7 +37,7 @@ export async function querySeriesPage(
        'accuracyM', accuracyM, 'speedMps', speedMps,
        'readingStatus', readingStatus, 'pci', pci,
        'carrier', coalesce(carrier, ''), 'cellId', coalesce(cellId, ''),
-       'daylightPeriod', daylightPeriod,
+       'daylightPeriod', daylightPeriod, 'nrRsrp', nrRsrp,
        'networkType', coalesce(networkType, 'unknown'),
        'value', CASE
          WHEN ?1 IS NOT NULL THEN (

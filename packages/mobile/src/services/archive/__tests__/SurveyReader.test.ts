@@ -97,6 +97,19 @@ test('the no-service share counts every sample', async () => {
   });
 });
 
+test('5G NSA has its own share beside LTE', async () => {
+  const { networkTypeShares } = await analyzeReadings(
+    [-105, null].map((nrRsrp, index) =>
+      createCellularReading({ ...getFields(index), cellDetail: { nrRsrp } })
+    )
+  );
+
+  expect(networkTypeShares.map(({ valueClass }) => valueClass.label)).toEqual([
+    '5G NSA',
+    'LTE',
+  ]);
+});
+
 test('each serving cell counts the handovers into it', async () => {
   const { servingCells } = await analyzeReadings(
     ['A', 'A', 'B', 'A', 'B'].map((cellId, index) =>

@@ -195,7 +195,7 @@ export class SurveyRecorder {
     }
     this.samplingLoop.stopLoop();
     this.samplingLoop = null;
-    this.session.trace.addPause();
+    this.session.trace.addGap();
     this.context.liveSurveyStore.setState({
       ...this.session.trace.getState(),
       status: 'paused',

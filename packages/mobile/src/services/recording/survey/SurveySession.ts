@@ -50,7 +50,7 @@ export async function openSession(
     survey,
     signalType,
     timeBase,
-    trace: new SurveyTrace(),
+    trace: new SurveyTrace(survey),
     recordedMs: 0,
     lastSnapshot: null,
   };

@@ -2,6 +2,7 @@
 // the same however long the survey has run.
 import { sort } from 'd3-array';
 
+import { isGap, type SamplingPlan } from '../../../helpers/gaps';
 import { isHandover } from '../../../helpers/handover';
 import { Odometer } from '../../../helpers/odometer';
 import {
@@ -60,8 +61,10 @@ export class SurveyTrace {
   private openSegment: LivePathSegment = { index: 0, points: [] };
   private statistics: RunningStatistics | null = null;
   private readingCount = 0;
-  private lastReadingTimeMs = -Infinity;
+  private latestReading: Reading | null = null;
   private readonly odometer = new Odometer();
+
+  constructor(private readonly survey: SamplingPlan) {}
 
   /** A sample that was not saved is charted, and leaves a gap in the path. */
   addUnsavedSample(measurement: Measurement | null): void {
@@ -70,6 +73,13 @@ export class SurveyTrace {
   }
 
   addReading(reading: Reading): void {
+    if (
+      this.latestReading &&
+      reading.t > this.latestReading.t &&
+      isGap(this.latestReading, reading, this.survey)
+    ) {
+      this.addGap();
+    }
     this.addMeasurement(reading);
     if (this.openSegment.points.length >= MAX_SEGMENT_POINT_COUNT) {
       this.closeSegment(this.openSegment.points.slice(-1));
@@ -82,13 +92,13 @@ export class SurveyTrace {
     };
     this.statistics = addToStatistics(this.statistics, point);
     this.readingCount += 1;
-    if (reading.t > this.lastReadingTimeMs) {
-      this.lastReadingTimeMs = reading.t;
+    if (reading.t > (this.latestReading?.t ?? -Infinity)) {
+      this.latestReading = reading;
       this.odometer.addPosition(reading);
     }
   }
 
-  addPause(): void {
+  addGap(): void {
     this.closeSegment([]);
     this.odometer.skipToNextPosition();
   }

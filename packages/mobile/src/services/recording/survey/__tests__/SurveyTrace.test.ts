@@ -1,11 +1,12 @@
 import {
   createCellularReading,
   createNoServiceReading,
+  createSurvey,
 } from '../../../../../test/factories';
 import { SurveyTrace } from '../SurveyTrace';
 
 function createTrace(readingCount) {
-  const trace = new SurveyTrace();
+  const trace = new SurveyTrace(createSurvey());
   for (let t = 0; t < readingCount; t += 1) {
     trace.addReading(createCellularReading({ id: String(t), t }));
   }
@@ -69,7 +70,7 @@ it('puts a late reading in time order', () => {
 });
 
 it('keeps stale, unsaved and no-service values out of the statistics', () => {
-  const trace = new SurveyTrace();
+  const trace = new SurveyTrace(createSurvey());
   trace.addReading(createCellularReading({ value: -80 }));
   trace.addReading(createCellularReading({ value: -100 }));
   trace.addReading(
