@@ -11,10 +11,16 @@ export const PIN_LENGTH = 6;
 
 const fleetRoleSchema = z.enum(['owner', 'member']);
 
-/** Ignores case, spaces and dashes. */
+/** Ignores case, spaces and dashes. Base32 has no 0 or 1: they mean O and I. */
 const fleetTokenSchema = z
   .string()
-  .transform(text => text.replace(/[\s-]/g, '').toUpperCase())
+  .transform(text =>
+    text
+      .replace(/[\s-]/g, '')
+      .toUpperCase()
+      .replaceAll('0', 'O')
+      .replaceAll('1', 'I')
+  )
   .pipe(
     z
       .string()
