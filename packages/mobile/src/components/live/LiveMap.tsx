@@ -24,7 +24,7 @@ interface LiveMapProps extends LiveView {
 }
 
 /** Fainter than on Map, so that the path stands out. */
-const HEAT_CELL_OPACITY = 0.38;
+const HEAT_CELL_OPACITY = 0.5;
 
 export function LiveMap({
   survey,

@@ -17,7 +17,7 @@ import { QueryFallback } from '../common/QueryFallback';
 import { RoundButton } from '../common/RoundButton';
 import { Section } from '../common/Section';
 import type { SurveySectionsProps } from '../detail/SurveySections';
-import { ChannelSections } from './ChannelSections';
+import { ChannelSection } from './ChannelSection';
 import { FollowNotice } from './FollowNotice';
 import { TransmitterRow } from './TransmitterRow';
 
@@ -73,7 +73,7 @@ export function ScanSections({
           )}
         />
       </Section>
-      <ChannelSections accessPoints={query.data} />
+      <ChannelSection accessPoints={query.data} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 // How many access points use each WiFi channel, band by band.
-import { groups, max } from 'd3-array';
+import { max } from 'd3-array';
 import type { ReactElement } from 'react';
 
 import { formatNumber } from '../../helpers/formatNumber';
@@ -9,26 +9,29 @@ import { BarRow } from '../chart/BarRow';
 import { ProgressBar } from '../common/ProgressBar';
 import { Section } from '../common/Section';
 
-interface ChannelSectionsProps {
+interface ChannelSectionProps {
   accessPoints: TransmitterSummary[];
 }
 
-export function ChannelSections({
+export function ChannelSection({
   accessPoints,
-}: ChannelSectionsProps): ReactElement[] {
+}: ChannelSectionProps): ReactElement | null {
   const channelCounts = countAccessPointsByChannel(accessPoints);
-  const maxCount = max(channelCounts, entry => entry.accessPointCount) ?? 1;
-  return groups(channelCounts, entry => entry.band).map(([band, entries]) => (
-    <Section key={band} title={`Access points per channel, ${band}`}>
-      {entries.map(({ channel, accessPointCount }) => (
+  const maxCount = max(channelCounts, entry => entry.accessPointCount);
+  if (maxCount === undefined) {
+    return null;
+  }
+  return (
+    <Section title="Access points per channel">
+      {channelCounts.map(({ band, channel, accessPointCount }) => (
         <BarRow
-          key={channel}
-          label={`Channel ${channel}`}
+          key={`${band}/${channel}`}
+          label={`${band} ch ${channel}`}
           value={formatNumber(accessPointCount)}
         >
           <ProgressBar fraction={accessPointCount / maxCount} />
         </BarRow>
       ))}
     </Section>
-  ));
+  );
 }
