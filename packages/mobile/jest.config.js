@@ -10,6 +10,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|lucide-react-native|standard-navigation|d3-|internmap|nanoevents|uuid))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@exodus|@gorhom|lucide-react-native|standard-navigation|d3-|internmap|nanoevents|uuid))',
   ],
 };

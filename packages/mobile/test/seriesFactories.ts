@@ -12,7 +12,7 @@ export function createPoints(entries) {
     distanceM: 10,
     value: -90,
     readingStatus: 'fresh',
-    isNoService: false,
+    hasNoSignal: false,
     isAfterGap: false,
     isHandover: false,
     ...(typeof entry === 'number' ? { value: entry } : entry),

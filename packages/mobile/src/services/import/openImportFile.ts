@@ -18,7 +18,7 @@ import {
   BYTES_PER_MB,
 } from '../surveyFile/limits';
 import { assertSampledRowCount } from './rowCounting';
-import { createTextReader, stripByteOrderMark } from './textDecoding';
+import { createTextReader } from './textDecoding';
 import { listZipEntries, type ZipEntry } from './zipDirectory';
 import { getEntryName, openZipEntry } from './zipEntrySource';
 
@@ -43,7 +43,7 @@ class DamagedManifestError extends UserFacingError {
 
 function parseManifest(text: string): Manifest {
   try {
-    return manifestSchema.parse(JSON.parse(stripByteOrderMark(text)));
+    return manifestSchema.parse(JSON.parse(text));
   } catch {
     throw new DamagedManifestError();
   }
