@@ -42,6 +42,7 @@ describe('readings', () => {
       mean: 0,
       max: 0,
       count: 16,
+      isSaturated: false,
     });
   });
 
