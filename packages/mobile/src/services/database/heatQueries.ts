@@ -24,6 +24,17 @@ import { JSON_LIST } from './sql';
 
 const FILTER_COLUMNS = ['carrier', 'networkType', 'daylightPeriod'] as const;
 
+/** Matches the primary key of heatAggregates, except for the metric. */
+const JOIN_CONDITION = [
+  'signalType',
+  'zoomLevel',
+  'gridRow',
+  'gridColumn',
+  ...FILTER_COLUMNS,
+]
+  .map(column => `selected.${column} = base.${column}`)
+  .join(' AND ');
+
 interface SqlFragment {
   sql: string;
   parameters: SqlValue[];
@@ -39,18 +50,10 @@ function buildRangeCondition(
   if (startTimeMs === null) {
     // A list of rows makes SQLite seek the column range in each one.
     const rowList = JSON.stringify(createSequence(minRow, maxRow + 1));
-    const metrics = [metric, getPrimaryMetric(signalType)];
     return {
       sql: `signalType = ? AND zoomLevel = ? AND gridRow IN ${JSON_LIST}
-        AND gridColumn BETWEEN ? AND ? AND metric IN (?, ?)`,
-      parameters: [
-        signalType,
-        zoomLevel,
-        rowList,
-        minColumn,
-        maxColumn,
-        ...metrics,
-      ],
+        AND gridColumn BETWEEN ? AND ?`,
+      parameters: [signalType, zoomLevel, rowList, minColumn, maxColumn],
     };
   }
   const shift = FINEST_ZOOM_LEVEL - zoomLevel;
@@ -128,39 +131,58 @@ function parseAggregate(values: AggregateValues): HeatAggregate {
   };
 }
 
+/** The aggregates are the rows of `table` that match `condition`. */
+interface AggregateSource {
+  withClause: string;
+  table: string;
+  condition: string;
+}
+
+function buildAggregateSource(
+  { metric, startTimeMs }: HeatFilter,
+  zoomLevel: number,
+  condition: string
+): AggregateSource {
+  if (startTimeMs === null) {
+    return { withClause: '', table: 'heatAggregates', condition };
+  }
+  const valueColumns = new Set([getValueColumn(metric), 'value'] as const);
+  return {
+    withClause: `WITH periodAggregates AS MATERIALIZED (
+      ${buildReadingAggregation(zoomLevel, [...valueColumns], condition)}
+    )`,
+    table: 'periodAggregates',
+    condition: 'TRUE',
+  };
+}
+
 export async function queryHeatCells(
   connection: SqlConnection,
   filter: HeatFilter,
   zoomLevel: number,
   gridRange: GridRange
 ): Promise<HeatCell[]> {
-  const condition = buildCondition(filter, zoomLevel, gridRange);
-  const valueColumns = new Set([
-    getValueColumn(filter.metric),
-    'value',
-  ] as const);
-  const source =
-    filter.startTimeMs === null
-      ? `heatAggregates WHERE ${condition.sql}`
-      : `(${buildReadingAggregation(zoomLevel, [...valueColumns], condition.sql)})`;
+  const { sql, parameters } = buildCondition(filter, zoomLevel, gridRange);
+  const source = buildAggregateSource(filter, zoomLevel, sql);
+  const { signalType } = METRIC_DEFINITIONS[filter.metric];
+  // The primary metric counts every sample, so its rows are the join's base.
   // One JSON value crosses the native boundary faster than thousands of rows.
   const [{ aggregatesJson }] = await connection.execute<{
     aggregatesJson: string;
   }>(
-    `SELECT '[' || coalesce(group_concat(aggregate), '') || ']' AS aggregatesJson
+    `${source.withClause}
+     SELECT '[' || coalesce(group_concat(json_array(
+       base.gridRow, base.gridColumn, base.carrier, base.networkType,
+       selected.valueSum, selected.valueCount,
+       selected.minValue, selected.maxValue,
+       base.sampleCount, base.lastMeasuredAt
+     )), '') || ']' AS aggregatesJson
      FROM (
-       SELECT json_array(
-         gridRow, gridColumn, carrier, networkType,
-         sum(valueSum) FILTER (WHERE metric = ?1),
-         sum(valueCount) FILTER (WHERE metric = ?1),
-         min(minValue) FILTER (WHERE metric = ?1),
-         max(maxValue) FILTER (WHERE metric = ?1),
-         max(sampleCount), max(lastMeasuredAt)
-       ) AS aggregate
-       FROM ${source}
-       GROUP BY gridRow, gridColumn, carrier, networkType
-     )`,
-    [filter.metric, ...condition.parameters]
+       SELECT * FROM ${source.table} WHERE ${source.condition} AND metric = ?
+     ) AS base
+     LEFT JOIN ${source.table} AS selected
+       ON ${JOIN_CONDITION} AND selected.metric = ?`,
+    [...parameters, getPrimaryMetric(signalType), filter.metric]
   );
   return buildHeatCells(JSON.parse(aggregatesJson).map(parseAggregate));
 }
