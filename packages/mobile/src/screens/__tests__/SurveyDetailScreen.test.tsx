@@ -123,7 +123,7 @@ describe('point measurements of 200, 210 and 220 lx', () => {
 test.each([
   [[499, 500, 500], 'Mean <500 lx'],
   [[400, 450, 499.7], '<500 lx'],
-  [[597, 1200, 1203], 'Uniformity <0.60'],
+  [[597, 1200, 1203], /^Uniformity <0[.,]60$/],
 ])(
   '%j lx are not rounded up to the target that they miss',
   async (valuesLux, expectedText) => {
