@@ -19,7 +19,10 @@ export function ImportSummary({ result }: ImportSummaryProps): ReactElement {
     <>
       <StatisticTiles
         statistics={[
-          { label: 'Surveys', value: formatNumber(result.surveys.length) },
+          {
+            label: result.surveys.length === 1 ? 'Survey' : 'Surveys',
+            value: formatNumber(result.surveys.length),
+          },
           { label: 'Readings', value: formatNumber(result.readingCount) },
           ...(pointMeasurementCount > 0
             ? [{ label: 'Spots', value: formatNumber(pointMeasurementCount) }]
