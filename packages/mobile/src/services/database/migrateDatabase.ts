@@ -4,10 +4,15 @@ import { UserFacingError } from '../../helpers/errors';
 import type { SqlConnection } from '../../platform/Storage';
 import { SURVEY_SCHEMA } from './migrations/001-surveys';
 import { SHARING_SCHEMA } from './migrations/002-sharing';
+import { NUMERIC_HEAT_VALUES } from './migrations/003-numericHeatValues';
 import { executeTransaction } from './transaction';
 
 /** Append to this list. Never edit a migration that has been released. */
-const MIGRATIONS: string[][] = [SURVEY_SCHEMA, SHARING_SCHEMA];
+const MIGRATIONS: string[][] = [
+  SURVEY_SCHEMA,
+  SHARING_SCHEMA,
+  NUMERIC_HEAT_VALUES,
+];
 
 export async function migrateDatabase(
   connection: SqlConnection

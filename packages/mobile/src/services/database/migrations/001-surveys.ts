@@ -86,8 +86,7 @@ export const SURVEY_SCHEMA: string[] = [
   )`,
 
   // The key keeps one cell's rows adjacent. A key column that does not apply
-  // to the signal type is ''. NUMERIC keeps whole values as integers, which
-  // SQLite writes to JSON much faster than floats.
+  // to the signal type is ''.
   `CREATE TABLE heatAggregates (
     signalType TEXT NOT NULL,
     zoomLevel INTEGER NOT NULL,
@@ -97,10 +96,10 @@ export const SURVEY_SCHEMA: string[] = [
     networkType TEXT NOT NULL,
     daylightPeriod TEXT NOT NULL,
     metric TEXT NOT NULL,
-    valueSum NUMERIC NOT NULL,
+    valueSum REAL NOT NULL,
     valueCount INTEGER NOT NULL,
-    minValue NUMERIC,
-    maxValue NUMERIC,
+    minValue REAL,
+    maxValue REAL,
     sampleCount INTEGER NOT NULL,
     lastMeasuredAt INTEGER,
     PRIMARY KEY (
