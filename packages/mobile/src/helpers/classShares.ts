@@ -1,5 +1,5 @@
 // The share of a set of items that falls in each class.
-import { NETWORK_TYPES, type NetworkType } from '@wavetrail/shared';
+import { NETWORK_TYPES, type HeatCell } from '@wavetrail/shared';
 import { bisectLeft } from 'd3-array';
 
 import {
@@ -54,13 +54,13 @@ export function getValueShares(
     .reverse();
 }
 
-export function getNetworkTypeShares<
-  Item extends { networkType: NetworkType | null },
->(items: Item[], getWeight?: (item: Item) => number): ClassShare[] {
+export function getNetworkTypeShares(
+  breakdown: HeatCell['breakdown']
+): ClassShare[] {
   return getClassShares(
     NETWORK_TYPES.map(networkType => NETWORK_TYPE_CLASSES[networkType]),
-    items,
-    item => NETWORK_TYPE_CLASSES[item.networkType ?? 'unknown'],
-    getWeight
+    breakdown,
+    entry => NETWORK_TYPE_CLASSES[entry.networkType ?? 'unknown'],
+    entry => entry.sampleCount
   );
 }

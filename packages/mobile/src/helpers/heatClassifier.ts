@@ -40,8 +40,7 @@ export function getMean(totals: { sum: number; count: number }): number | null {
 
 function getDominantNetworkClass(heatCell: HeatCell): ValueClass {
   const servingShares = getNetworkTypeShares(
-    heatCell.breakdown.filter(entry => entry.networkType !== 'none'),
-    entry => entry.sampleCount
+    heatCell.breakdown.filter(entry => entry.networkType !== 'none')
   );
   const dominant = greatest(servingShares, ({ share }) => share);
   return dominant && classifyHeatCell(heatCell) !== 'noService'

@@ -102,9 +102,7 @@ export function HeatCellDetails({
             metric={metric}
             bars={sort(carrierMeans, bar => -bar.value)}
           />
-          <ShareBar
-            shares={getNetworkTypeShares(breakdown, entry => entry.sampleCount)}
-          />
+          <ShareBar shares={getNetworkTypeShares(breakdown)} />
         </>
       )}
       <AppText variant="secondary" color="secondaryText">

@@ -29,12 +29,13 @@ export function HeadlineValue({
   classBreaks = [],
   children,
 }: HeadlineValueProps): ReactElement {
-  const { formatValue, getUnitSymbol } = useFormatter();
+  const { formatValue, formatQuantity, getUnitSymbol } = useFormatter();
   const valueText = formatAgainstLimits(value, classBreaks, level =>
     formatValue(metric, level)
   );
-  const quantityText =
-    value === null ? valueText : `${valueText} ${getUnitSymbol(metric)}`;
+  const quantityText = formatAgainstLimits(value, classBreaks, level =>
+    formatQuantity(metric, level)
+  );
   const prefix = readingStatus === 'saturated' ? 'at least ' : '';
   const isMuted = readingStatus === 'stale' || readingStatus === 'occluded';
   return (

@@ -3,6 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import {
   createCellularReading,
+  createPointMeasurement,
   createRadioDetail,
   createScanReading,
   START_TIME_MS,
@@ -36,13 +37,13 @@ async function exportRowCounts(surveys) {
 async function storePointMeasurements(count) {
   const survey = await phone.storeSurvey([]);
   for (const index of range(count)) {
-    await phone.archive.savePointMeasurement(survey.id, {
-      id: String(index),
-      label: 'Desk',
-      roomName: null,
-      position: null,
-      measurement: createCellularReading(),
-    });
+    await phone.archive.savePointMeasurement(
+      survey.id,
+      createPointMeasurement({
+        id: String(index),
+        measurement: createCellularReading(),
+      })
+    );
   }
   return survey;
 }
