@@ -183,14 +183,22 @@ describe('a survey that records during an import', () => {
       );
       savedCount += 1;
     }
-    await phone.importContent(LARGE_CSV, { onProgress: saveReading });
-    return { survey, savedCounts };
+    const result = await phone.importContent(LARGE_CSV, {
+      onProgress: saveReading,
+    });
+    return { survey, savedCounts, result };
   }
 
   test('saves each reading before the import reads its next chunk', async () => {
     const { savedCounts } = await recordDuringImport();
 
     expect(savedCounts).toEqual(range(savedCounts.length));
+  });
+
+  test('leaves the import complete', async () => {
+    const { result } = await recordDuringImport();
+
+    expect(result.readingCount).toBe(2001);
   });
 
   test('keeps all of its readings', async () => {

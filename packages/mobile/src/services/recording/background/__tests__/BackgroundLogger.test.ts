@@ -197,7 +197,10 @@ describe('pausing', () => {
     await app.surveyRecorder.stopAndSaveSurvey();
     await simulateDriveIntervals(app, 2);
 
-    expect(getLoggingState(app).todayReadingCount).toBe(2);
+    expect(getLoggingState(app)).toMatchObject({
+      status: 'logging',
+      todayReadingCount: 2,
+    });
   });
 
   it('stops location at 14% battery and says so', async () => {
@@ -246,6 +249,17 @@ describe('pausing', () => {
     await advanceSeconds(30);
 
     expect(getLoggingState(app).status).toBe('logging');
+  });
+
+  it('reports a failed write', async () => {
+    const app = await launchLogging();
+    await app.setDatabaseWritable(false);
+    await simulateDriveIntervals(app, 1);
+
+    expect(getLoggingState(app)).toMatchObject({
+      status: 'paused',
+      blockReason: 'writeFailed',
+    });
   });
 
   it('resumes after a failed write once there is space', async () => {
