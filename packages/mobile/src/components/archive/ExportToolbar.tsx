@@ -1,4 +1,4 @@
-// A toolbar that gives way to the progress of an export. It is not a modal,
+// A toolbar, replaced by a progress notice during an export. It is not a modal,
 // because iOS cannot present the share sheet while a modal is appearing.
 import type { ReactElement } from 'react';
 

@@ -32,7 +32,7 @@ export function LiveControls(): ReactElement {
     liveSurveyStore,
     state => state.isMeasuringPoint
   );
-  // Stop & Save lies where Start was, so a double tap would end the survey.
+  // Stop & Save has the position of Start, so a double tap would end the survey.
   const hasJustStarted = useStore(
     liveSurveyStore,
     state => state.status === 'recording' && state.elapsedSec < 1

@@ -108,7 +108,7 @@ function buildJsonMembers(table: string, columns: readonly string[]): string {
 const TEXT_MEMBERS = buildJsonMembers('readings', TEXT_COLUMNS);
 
 /**
- * The result columns that parseSelectedReading expects. Most fields travel in
+ * The result columns that parseSelectedReading expects. Most fields are in
  * one JSON value, but not NUMBER_COLUMNS, which it may round to 15 digits.
  */
 export const READING_SELECTION = `

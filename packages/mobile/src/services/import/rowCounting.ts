@@ -1,5 +1,5 @@
 // Refuses a file with too many rows without parsing or storing any of them.
-// Samples settle most files, and only one near the limit is counted in full.
+// It estimates from samples, and counts in full only a file near the limit.
 import type { FileStorage, PickedFile } from '../../platform/FileStorage';
 import {
   assertNotCancelled,
