@@ -7,9 +7,14 @@ const nodeRequire = process
   .createRequire(__filename);
 let sqliteModule;
 
-export async function openMemoryConnection(): Promise<SqlConnection> {
+/** The first call takes real time, which Jest's fake timers do not advance. */
+export function loadSqliteModule() {
   sqliteModule ??= nodeRequire('@sqlite.org/sqlite-wasm').default();
-  const sqlite = await sqliteModule;
+  return sqliteModule;
+}
+
+export async function openMemoryConnection(): Promise<SqlConnection> {
+  const sqlite = await loadSqliteModule();
   const database = new sqlite.oo1.DB(':memory:');
   return {
     async execute(sql, parameters = []) {

@@ -12,6 +12,7 @@ import {
 import { Appearance, AppRegistry } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
+import { loadSqliteModule } from '../../../../test/sqliteConnection';
 import { createSettingsStore } from '../../../stores/settingsStore';
 import { registerApplication } from '../../../registerApplication';
 import { createNativePlatform } from '../createNativePlatform';
@@ -100,6 +101,9 @@ function startHeadlessTask() {
   return getTask()();
 }
 
+// findByRole times out in fake time, so it cannot wait for the module to load.
+beforeAll(loadSqliteModule);
+
 beforeEach(() => {
   jest.clearAllMocks();
   jest.clearAllTimers();
@@ -115,13 +119,7 @@ test('a survey draws its heat cells on the map view', async () => {
   const Root = getRoot();
   render(<Root />);
 
-  fireEvent.press(
-    await screen.findByRole(
-      'button',
-      { name: 'Start Survey' },
-      { timeout: 30_000 }
-    )
-  );
+  fireEvent.press(await screen.findByRole('button', { name: 'Start Survey' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
   await screen.findByRole('button', { name: 'Stop & Save' });
   await act(() => emitPositions(10));
@@ -135,8 +133,6 @@ test('a survey draws its heat cells on the map view', async () => {
 test('the headless task logs readings with no component mounted', async () => {
   const platform = createNativePlatform();
   const connection = await platform.openDatabase();
-  // SQLite loads in real time, which fake timers do not advance.
-  await connection.execute('SELECT 1');
   createSettingsStore(platform.keyValueStore).setState({
     isBackgroundLoggingEnabled: true,
   });
