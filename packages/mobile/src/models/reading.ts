@@ -77,6 +77,9 @@ export interface CellularMeasurement extends MeasurementBase {
 
 export type ScanType = 'wifi' | 'ble';
 
+/** A device leaves the live list this long after its last advertisement. */
+export const BLE_DEVICE_TIMEOUT_SEC = 30;
+
 export interface ScanMeasurement extends MeasurementBase {
   type: ScanType;
   /** The strongest RSSI, or null when nothing was found. */

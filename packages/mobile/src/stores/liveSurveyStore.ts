@@ -76,7 +76,7 @@ export interface LiveSurveyState {
   /** WiFi only. The age is null until the first scan. */
   scanAgeSec: number | null;
   nextScanDelaySec: number | null;
-  /** BLE only: the devices heard in the last 30 s, strongest first. */
+  /** BLE only: the devices received within BLE_DEVICE_TIMEOUT_SEC, strongest first. */
   recentDevices: RadioDetail[];
 }
 

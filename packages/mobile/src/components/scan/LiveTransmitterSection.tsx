@@ -7,7 +7,11 @@ import { TRANSMITTER_NOUNS } from '../../helpers/measurementLabels';
 import { useAction } from '../../hooks/useAction';
 import { useStableOrder } from '../../hooks/useStableOrder';
 import { useVisibleState } from '../../hooks/useVisibleState';
-import type { ScanType, TransmitterIdentity } from '../../models/reading';
+import {
+  BLE_DEVICE_TIMEOUT_SEC,
+  type ScanType,
+  type TransmitterIdentity,
+} from '../../models/reading';
 import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
 import { FollowNotice } from './FollowNotice';
@@ -42,9 +46,13 @@ export function LiveTransmitterSection({
     followedTransmitter,
     onFollow: following.run,
   };
+  const titleSuffix =
+    scanType === 'ble'
+      ? `heard in the last ${BLE_DEVICE_TIMEOUT_SEC} s`
+      : 'in range';
   return (
     <Section
-      title={`${formatCount(radioDetails.length, TRANSMITTER_NOUNS[scanType])} ${scanType === 'ble' ? 'heard in the last 30 s' : 'in range'}`}
+      title={`${formatCount(radioDetails.length, TRANSMITTER_NOUNS[scanType])} ${titleSuffix}`}
     >
       {(radioDetails.length > 0 || followedTransmitter) && (
         <FollowNotice {...followProps} />

@@ -1,6 +1,9 @@
 // Samples BLE: a reading holds each device's mean RSSI over one interval.
 import type { BlockReason } from '../../../helpers/blockReasons';
-import type { RadioDetail } from '../../../models/reading';
+import {
+  BLE_DEVICE_TIMEOUT_SEC,
+  type RadioDetail,
+} from '../../../models/reading';
 import type { Advertisement, BleSource } from '../../../platform/BleSource';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import type {
@@ -16,8 +19,6 @@ import {
   normalizeTransmitterName,
   sortByStrength,
 } from './scanMeasurement';
-
-const DEVICE_TIMEOUT_MS = 30_000;
 
 interface DeviceRecord {
   /** Its RSSI is the mean over the last interval in which it was heard. */
@@ -71,7 +72,7 @@ export class BleSampler implements SignalSampler {
   getScanStatus(): ScanStatus {
     const timeMs = this.timeBase.getTimeMs();
     for (const [deviceId, { lastHeardAt }] of this.recentDevices) {
-      if (timeMs - lastHeardAt >= DEVICE_TIMEOUT_MS) {
+      if (timeMs - lastHeardAt >= BLE_DEVICE_TIMEOUT_SEC * 1000) {
         this.recentDevices.delete(deviceId);
       }
     }
