@@ -1,9 +1,9 @@
 // Stores and reads test data through the app's own database functions.
-import { queryPersonalHeat } from '../src/services/database/heatQueries';
+import { getBoundsAround } from '../src/helpers/geometry';
 import { readSurveyPages } from '../src/services/database/readingQueries';
 import { insertReadings } from '../src/services/database/readingWrites';
 import { findSurvey, insertSurvey } from '../src/services/database/surveys';
-import { getBoundsAround } from '../src/helpers/geometry';
+import { queryPersonalHeat } from '../src/services/heatmap/heatQueries';
 import { createServiceContext } from '../src/services/ServiceContext';
 import { createTestPlatform } from './createTestPlatform';
 import { createSurvey, ORIGIN } from './factories';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import {
   createUnitFormatter,
   type UnitFormatter,
-} from '../helpers/unitFormatter';
+} from '../signals/unitFormatter';
 import { useSetting } from './useSetting';
 
 export function useFormatter(): UnitFormatter {

@@ -10,9 +10,12 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../context/ServicesContext';
-import { getViewMetric, type HeatView } from '../helpers/heatClassifier';
 import type { HeatFilter, HeatLayer } from '../models/heatQuery';
 import type { Reading } from '../models/reading';
+import {
+  getViewMetric,
+  type HeatView,
+} from '../services/heatmap/heatClassifier';
 import type { MapSelection } from '../stores/mapSelectionStore';
 import { useLatestReading } from './useLatestReading';
 

@@ -4,13 +4,13 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../context/ServicesContext';
+import type { HeatFilter, HeatLayer } from '../models/heatQuery';
+import type { MapViewport } from '../platform/MapCanvas';
 import {
   createHeatClassifier,
   type HeatClassifier,
   type HeatView,
-} from '../helpers/heatClassifier';
-import type { HeatFilter, HeatLayer } from '../models/heatQuery';
-import type { MapViewport } from '../platform/MapCanvas';
+} from '../services/heatmap/heatClassifier';
 import type { Heatmap } from '../stores/heatmapStore';
 import { useIsVisible } from './useIsVisible';
 

@@ -3,8 +3,8 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { advanceReplayTime } from '../helpers/replay';
 import type { SurveyPoint } from '../models/series';
+import { advanceReplayTime } from '../services/analysis/replay';
 import { useIsVisible } from './useIsVisible';
 
 const FRAME_INTERVAL_MS = 40;

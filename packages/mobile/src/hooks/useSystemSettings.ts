@@ -1,12 +1,12 @@
 // Leads the user to the system settings that unblock recording.
 import { useServices } from '../context/ServicesContext';
+import { UserFacingError } from '../helpers/errors';
+import type { SettingsPage } from '../platform/Permissions';
 import {
   BLOCK_REASON_DESCRIPTIONS,
   describeBlockReason,
   type BlockReason,
-} from '../helpers/blockReasons';
-import { UserFacingError } from '../helpers/errors';
-import type { SettingsPage } from '../platform/Permissions';
+} from '../services/recording/blockReasons';
 import { useAction } from './useAction';
 
 interface SystemSettings {

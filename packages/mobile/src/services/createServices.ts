@@ -9,9 +9,9 @@ import {
   createMapSelectionStore,
   type MapSelectionStore,
 } from '../stores/mapSelectionStore';
+import { SurveyReader } from './analysis/SurveyReader';
 import { runInBackground } from './api/backgroundTask';
 import { SurveyArchive } from './archive/SurveyArchive';
-import { SurveyReader } from './archive/SurveyReader';
 import {
   createSharingServices,
   type SharingServices,

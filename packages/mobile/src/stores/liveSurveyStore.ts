@@ -2,7 +2,6 @@
 import type { Coordinate } from '@wavetrail/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { BlockReason } from '../helpers/blockReasons';
 import type {
   Measurement,
   RadioDetail,
@@ -10,6 +9,7 @@ import type {
   TransmitterIdentity,
 } from '../models/reading';
 import type { Survey } from '../models/survey';
+import type { BlockReason } from '../services/recording/blockReasons';
 
 export interface LiveValue {
   t: number;

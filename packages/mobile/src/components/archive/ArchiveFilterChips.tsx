@@ -6,13 +6,13 @@ import { useState, type ReactElement } from 'react';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useServices } from '../../context/ServicesContext';
+import { formatDate } from '../../helpers/formatTime';
+import type { SurveyType } from '../../models/survey';
 import {
   EMPTY_ARCHIVE_FILTER,
   type ArchiveFilter,
-} from '../../helpers/archiveFilter';
-import { formatDate } from '../../helpers/formatTime';
-import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
-import type { SurveyType } from '../../models/survey';
+} from '../../services/archive/archiveFilter';
+import { SURVEY_TYPE_LABELS } from '../../signals/labels';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { OptionChip } from '../common/OptionChip';

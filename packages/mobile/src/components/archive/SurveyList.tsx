@@ -4,9 +4,9 @@ import { SectionList, StyleSheet } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useServices } from '../../context/ServicesContext';
-import { groupSurveysByDay } from '../../helpers/archiveFilter';
 import { formatDayHeading } from '../../helpers/formatTime';
 import type { Survey } from '../../models/survey';
+import { groupSurveysByDay } from '../../services/archive/archiveFilter';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Hairline } from '../common/Hairline';

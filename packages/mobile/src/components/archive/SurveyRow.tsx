@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinDetails } from '../../helpers/formatNumber';
 import { formatDuration, formatTime } from '../../helpers/formatTime';
-import { describeSurveySize, SURVEY_TYPE_LABELS } from '../../helpers/labels';
 import { getSurveyDurationMs, type Survey } from '../../models/survey';
+import { describeSurveySize, SURVEY_TYPE_LABELS } from '../../signals/labels';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

@@ -8,15 +8,15 @@ import {
   formatShare,
   joinDetails,
 } from '../../helpers/formatNumber';
-import { getMean } from '../../helpers/heatClassifier';
-import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../helpers/labels';
-import { findPointIndex } from '../../helpers/replay';
-import type { ServingCellSummary } from '../../helpers/servingCells';
+import { useFormatter } from '../../hooks/useFormatter';
+import { findPointIndex } from '../../services/analysis/replay';
+import { getMean } from '../../services/heatmap/heatClassifier';
+import type { ServingCellSummary } from '../../signals/cellular/servingCells';
+import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../signals/labels';
 import {
   NETWORK_TYPE_CLASSES,
   NO_SERVICE_CLASS,
-} from '../../helpers/valueClasses';
-import { useFormatter } from '../../hooks/useFormatter';
+} from '../../signals/valueClasses';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { ShareBar } from '../chart/ShareBar';
 import { ListRow } from '../common/ListRow';

@@ -3,9 +3,9 @@ import type { Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChartGeometry } from '../../helpers/chartGeometry';
 import { formatTime, formatTimeWithSeconds } from '../../helpers/formatTime';
-import { getValueScale } from '../../helpers/valueClasses';
+import type { ChartGeometry } from '../../services/analysis/chartGeometry';
+import { getValueScale } from '../../signals/valueClasses';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';

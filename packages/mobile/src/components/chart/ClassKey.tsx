@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatShare } from '../../helpers/formatNumber';
-import type { ValueClass } from '../../helpers/valueClasses';
+import type { ValueClass } from '../../signals/valueClasses';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { ClassSwatch } from './ClassSwatch';

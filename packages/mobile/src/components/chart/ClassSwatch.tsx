@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { SHAPE_VERTICES } from '../../helpers/classShapes';
-import type { ValueClass } from '../../helpers/valueClasses';
+import { SHAPE_VERTICES } from '../../signals/classShapes';
+import type { ValueClass } from '../../signals/valueClasses';
 
 interface ClassSwatchProps {
   valueClass: ValueClass;

@@ -5,12 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { buildChartGeometry } from '../../helpers/chartGeometry';
 import { formatCount } from '../../helpers/formatNumber';
-import { METRIC_LABELS } from '../../helpers/labels';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { ChartPoint } from '../../models/series';
+import { buildChartGeometry } from '../../services/analysis/chartGeometry';
+import { METRIC_LABELS } from '../../signals/labels';
 import { AppText } from '../common/AppText';
 import { ChartFooter } from './ChartFooter';
 

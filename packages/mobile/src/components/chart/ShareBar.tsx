@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import type { ClassShare } from '../../helpers/classShares';
+import type { ClassShare } from '../../signals/classShares';
 import { RADII, SPACING } from '../../theme/layout';
 import { ClassKey } from './ClassKey';
 import { getSwatchColor } from './ClassSwatch';

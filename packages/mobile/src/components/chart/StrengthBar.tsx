@@ -2,7 +2,7 @@
 import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
-import { getValueClass, getValueScale } from '../../helpers/valueClasses';
+import { getValueClass, getValueScale } from '../../signals/valueClasses';
 import { ProgressBar } from '../common/ProgressBar';
 
 interface StrengthBarProps {

@@ -2,10 +2,10 @@
 import type { ReactElement } from 'react';
 
 import { formatCount, formatNumber } from '../../helpers/formatNumber';
-import { METRIC_LABELS } from '../../helpers/labels';
 import { getPercentile } from '../../helpers/statistics';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { SurveyAnalysis } from '../../services/archive/analyzeSurvey';
+import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
+import { METRIC_LABELS } from '../../signals/labels';
 import { ShareBar } from '../chart/ShareBar';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';

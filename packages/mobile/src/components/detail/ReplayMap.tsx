@@ -3,11 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { createPathPolylines } from '../../helpers/pathSections';
-import { getReplayCoordinate } from '../../helpers/replay';
 import type { ReplayStore } from '../../hooks/useReplay';
 import type { MapCamera, MapMarker } from '../../platform/MapCanvas';
-import type { SurveyAnalysis } from '../../services/archive/analyzeSurvey';
+import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
+import { createPathPolylines } from '../../services/analysis/pathSections';
+import { getReplayCoordinate } from '../../services/analysis/replay';
 import { BaseMap } from '../map/BaseMap';
 
 interface ReplayMapProps {

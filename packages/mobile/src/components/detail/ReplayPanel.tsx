@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
-import { describeMeasurement } from '../../helpers/measurementLabels';
-import { findPointIndex } from '../../helpers/replay';
 import type { ReplayStore } from '../../hooks/useReplay';
-import type { SurveyAnalysis } from '../../services/archive/analyzeSurvey';
+import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
+import { findPointIndex } from '../../services/analysis/replay';
+import { describeMeasurement } from '../../signals/measurementLabels';
 import { SeriesChart } from '../chart/SeriesChart';
 import { AppText } from '../common/AppText';
 import { HeadlineCard } from '../common/HeadlineCard';

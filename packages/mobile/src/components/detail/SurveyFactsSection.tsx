@@ -1,10 +1,10 @@
 // When, how and with what a survey was recorded.
 import type { ReactElement } from 'react';
 
-import { describeCalibration } from '../../helpers/calibrationLabel';
 import { formatDateTime } from '../../helpers/formatTime';
-import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
 import type { Survey } from '../../models/survey';
+import { describeCalibration } from '../../services/recording/calibration/calibrationLabel';
+import { SURVEY_TYPE_LABELS } from '../../signals/labels';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';

@@ -9,10 +9,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPaddedBounds } from '../../helpers/geometry';
-import { METRIC_LABELS } from '../../helpers/labels';
 import { useReplay } from '../../hooks/useReplay';
 import type { SurveyPoint } from '../../models/series';
 import type { MapMarker } from '../../platform/MapCanvas';
+import { METRIC_LABELS } from '../../signals/labels';
 import { SPACING } from '../../theme/layout';
 import { OptionChip } from '../common/OptionChip';
 import { RoundButton } from '../common/RoundButton';

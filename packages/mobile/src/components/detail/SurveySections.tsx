@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { formatNumber } from '../../helpers/formatNumber';
 import { formatTimer } from '../../helpers/formatTime';
-import { getValueScale } from '../../helpers/valueClasses';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { NumberedPointMeasurement } from '../../hooks/usePointMeasurements';
 import { isScanType, type TransmitterIdentity } from '../../models/reading';
@@ -14,7 +13,8 @@ import {
   getSurveyDurationMs,
   type Survey,
 } from '../../models/survey';
-import type { SurveyAnalysis } from '../../services/archive/analyzeSurvey';
+import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
+import { getValueScale } from '../../signals/valueClasses';
 import { CellularSections } from '../cellular/CellularSections';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';

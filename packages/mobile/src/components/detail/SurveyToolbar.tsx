@@ -6,10 +6,10 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { describeUploadStatus } from '../../helpers/uploadStatus';
 import { useFleetUpload } from '../../hooks/useFleetUpload';
 import { useSurveyActions } from '../../hooks/useSurveyActions';
 import type { Survey } from '../../models/survey';
+import { describeUploadStatus } from '../../services/upload/uploadStatus';
 import { ExportToolbar } from '../archive/ExportToolbar';
 import { BottomBar } from '../common/BottomBar';
 import { Notice } from '../common/Notice';

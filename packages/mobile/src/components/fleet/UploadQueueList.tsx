@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { describeUploadStatus } from '../../helpers/uploadStatus';
 import { useAction } from '../../hooks/useAction';
+import { describeUploadStatus } from '../../services/upload/uploadStatus';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { RoundButton } from '../common/RoundButton';

@@ -7,12 +7,12 @@ import {
   formatShare,
   MISSING_VALUE,
 } from '../../helpers/formatNumber';
+import { useFormatter } from '../../hooks/useFormatter';
 import type {
   IlluminanceSummary,
   UniformityWithheldReason,
-} from '../../helpers/illuminance';
-import { getValueClass, type ValueScale } from '../../helpers/valueClasses';
-import { useFormatter } from '../../hooks/useFormatter';
+} from '../../signals/light/illuminance';
+import { getValueClass, type ValueScale } from '../../signals/valueClasses';
 import { Histogram } from '../chart/Histogram';
 import { ScaleBreaks } from '../chart/ScaleBreaks';
 import { AppText } from '../common/AppText';

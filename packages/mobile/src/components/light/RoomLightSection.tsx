@@ -7,14 +7,14 @@ import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import {
   collectPointSamples,
   summarizeIlluminance,
-} from '../../helpers/illuminance';
+} from '../../signals/light/illuminance';
 import {
   assessTarget,
   DEFAULT_ROOM_TARGET,
   INDOOR_TARGETS,
   STREET_TARGETS,
   type LightTarget,
-} from '../../helpers/lightTargets';
+} from '../../signals/light/lightTargets';
 import { Section } from '../common/Section';
 import {
   PointMeasurementList,

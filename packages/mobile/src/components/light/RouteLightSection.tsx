@@ -6,20 +6,20 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { SurveyPoint } from '../../models/series';
+import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
 import {
   findDarkSegments,
   type IlluminanceSummary,
-} from '../../helpers/illuminance';
+} from '../../signals/light/illuminance';
 import {
   assessTarget,
   DEFAULT_ROUTE_TARGET,
   INDOOR_TARGETS,
   STREET_TARGETS,
-} from '../../helpers/lightTargets';
-import { getValueClass } from '../../helpers/valueClasses';
-import { useFormatter } from '../../hooks/useFormatter';
-import type { SurveyPoint } from '../../models/series';
-import type { SurveyAnalysis } from '../../services/archive/analyzeSurvey';
+} from '../../signals/light/lightTargets';
+import { getValueClass } from '../../signals/valueClasses';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';

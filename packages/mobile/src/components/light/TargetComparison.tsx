@@ -3,12 +3,12 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 
 import { formatAgainstLimits, formatRatio } from '../../helpers/formatNumber';
+import { useFormatter } from '../../hooks/useFormatter';
 import type {
   LightTarget,
   TargetAssessment,
   TargetCheck,
-} from '../../helpers/lightTargets';
-import { useFormatter } from '../../hooks/useFormatter';
+} from '../../signals/light/lightTargets';
 import { Badge } from '../common/Badge';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';

@@ -1,16 +1,16 @@
 // Chooses a preset lighting target, or enters a custom one.
 import { useState, type ReactElement } from 'react';
 
+import { formatRatio, joinDetails } from '../../helpers/formatNumber';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSetting } from '../../hooks/useSetting';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import {
   createCustomTargetSchema,
   CUSTOM_TARGET_LABEL,
   getCustomTargetFields,
-} from '../../helpers/customLightTarget';
-import { formatRatio, joinDetails } from '../../helpers/formatNumber';
-import type { LightTarget } from '../../helpers/lightTargets';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useSetting } from '../../hooks/useSetting';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+} from '../../signals/light/customLightTarget';
+import type { LightTarget } from '../../signals/light/lightTargets';
 import { SelectableCard } from '../common/SelectableCard';
 import { FormField } from '../form/FormField';
 import { FormSheet } from '../form/FormSheet';

@@ -4,13 +4,13 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { buildLivePolylines } from '../../helpers/liveSeries';
 import { useFollowCamera } from '../../hooks/useFollowCamera';
 import { useHeatmap } from '../../hooks/useHeatmap';
 import { usePointMeasurements } from '../../hooks/usePointMeasurements';
 import { useVisibleState } from '../../hooks/useVisibleState';
 import type { HeatFilter } from '../../models/heatQuery';
 import type { MapViewport } from '../../platform/MapCanvas';
+import { buildLivePolylines } from '../../services/recording/survey/liveSeries';
 import { RoundButton } from '../common/RoundButton';
 import { HeatMapView } from '../map/HeatMapView';
 import { MapButtons } from '../map/MapButtons';

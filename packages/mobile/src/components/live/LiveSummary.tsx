@@ -2,8 +2,8 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { getLiveChartPoints } from '../../helpers/liveSeries';
 import { useVisibleState } from '../../hooks/useVisibleState';
+import { getLiveChartPoints } from '../../services/recording/survey/liveSeries';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { LightMeter } from '../light/LightMeter';

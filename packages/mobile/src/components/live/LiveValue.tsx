@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { joinDetails } from '../../helpers/formatNumber';
+import { useVisibleState } from '../../hooks/useVisibleState';
+import { isScan } from '../../models/reading';
 import {
   describeMeasurement,
   getTransmitterName,
   STRENGTH_LABELS,
-} from '../../helpers/measurementLabels';
-import { useVisibleState } from '../../hooks/useVisibleState';
-import { isScan } from '../../models/reading';
+} from '../../signals/measurementLabels';
 import type { LiveSurveyState } from '../../stores/liveSurveyStore';
 import { AppText } from '../common/AppText';
 import { HeadlineValue } from '../signal/HeadlineValue';

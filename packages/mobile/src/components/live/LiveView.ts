@@ -1,8 +1,8 @@
 // What every part of the Live Survey screen is given.
 import type { Metric, SignalType } from '@wavetrail/shared';
 
-import type { ValueScale } from '../../helpers/valueClasses';
 import type { Survey } from '../../models/survey';
+import type { ValueScale } from '../../signals/valueClasses';
 
 export interface LiveView {
   survey: Survey;

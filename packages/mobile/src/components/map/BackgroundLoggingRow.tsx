@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { BLOCK_REASON_DESCRIPTIONS } from '../../helpers/blockReasons';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatDateTime } from '../../helpers/formatTime';
 import { useAction } from '../../hooks/useAction';
 import { useSystemSettings } from '../../hooks/useSystemSettings';
 import type { Confirmation } from '../../platform/Platform';
+import { BLOCK_REASON_DESCRIPTIONS } from '../../services/recording/blockReasons';
 import type { BackgroundLoggingState } from '../../stores/backgroundLoggingStore';
 import { Notice } from '../common/Notice';
 import { SwitchRow } from '../common/SwitchRow';

@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatTimer } from '../../helpers/formatTime';
-import type { HeatClassifier } from '../../helpers/heatClassifier';
 import type { HeatSelection } from '../../hooks/useHeatSelection';
 import { useVisibleState } from '../../hooks/useVisibleState';
+import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
 import { Button } from '../common/Button';
 import { SignalTypeTabs } from '../signal/SignalTypeTabs';
 import { BackgroundLoggingRow } from './BackgroundLoggingRow';

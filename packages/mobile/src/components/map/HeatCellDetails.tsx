@@ -9,7 +9,6 @@ import {
 import { greatest, rollup, sort, sum } from 'd3-array';
 import type { ReactElement } from 'react';
 
-import { getNetworkTypeShares } from '../../helpers/classShares';
 import {
   formatAgainstLimits,
   formatCoordinate,
@@ -18,13 +17,17 @@ import {
 } from '../../helpers/formatNumber';
 import { formatDateTime } from '../../helpers/formatTime';
 import { getDistanceM } from '../../helpers/geometry';
-import { getMean, type HeatClassifier } from '../../helpers/heatClassifier';
+import { useFormatter } from '../../hooks/useFormatter';
+import {
+  getMean,
+  type HeatClassifier,
+} from '../../services/heatmap/heatClassifier';
+import { getNetworkTypeShares } from '../../signals/classShares';
 import {
   getCarrierLabel,
   METRIC_LABELS,
   NETWORK_TYPE_LABELS,
-} from '../../helpers/labels';
-import { useFormatter } from '../../hooks/useFormatter';
+} from '../../signals/labels';
 import { ShareBar } from '../chart/ShareBar';
 import { ValueBars } from '../chart/ValueBars';
 import { AppText } from '../common/AppText';

@@ -6,11 +6,11 @@ import {
 } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
+import type { HeatSelection } from '../../hooks/useHeatSelection';
 import {
   DAYLIGHT_PERIOD_LABELS,
   NETWORK_TYPE_LABELS,
-} from '../../helpers/labels';
-import type { HeatSelection } from '../../hooks/useHeatSelection';
+} from '../../signals/labels';
 import type { MapSelection } from '../../stores/mapSelectionStore';
 import { ChipRow } from '../common/ChipRow';
 import { OptionChip } from '../common/OptionChip';

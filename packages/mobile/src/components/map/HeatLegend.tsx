@@ -3,12 +3,12 @@ import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HeatClassifier } from '../../helpers/heatClassifier';
+import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
 import {
   LEGACY_ONLY_CLASS,
   NO_SERVICE_CLASS,
   type ValueClass,
-} from '../../helpers/valueClasses';
+} from '../../signals/valueClasses';
 import { RADII, SPACING } from '../../theme/layout';
 import { ClassKey } from '../chart/ClassKey';
 import { ScaleBreaks } from '../chart/ScaleBreaks';

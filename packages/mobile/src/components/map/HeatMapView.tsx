@@ -4,16 +4,16 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import type { HeatClassifier } from '../../helpers/heatClassifier';
-import {
-  createHeatCellOutline,
-  createPolygonBuilder,
-} from '../../helpers/heatPolygons';
 import type { FollowCamera } from '../../hooks/useFollowCamera';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { usePosition } from '../../hooks/usePosition';
 import type { MapPolygon, MapViewport } from '../../platform/MapCanvas';
+import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
+import {
+  createHeatCellOutline,
+  createPolygonBuilder,
+} from '../../services/heatmap/heatPolygons';
 import { BaseMap, type BaseMapProps } from './BaseMap';
 
 interface HeatMapViewProps extends Omit<

@@ -8,16 +8,22 @@ import {
 } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
-import { getClassShares } from '../../helpers/classShares';
 import {
   formatAgainstLimits,
   formatCoordinate,
   formatCount,
 } from '../../helpers/formatNumber';
-import { getMean, type HeatClassifier } from '../../helpers/heatClassifier';
-import { compareCarriers, findWorstHeatCells } from '../../helpers/heatSummary';
-import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../helpers/labels';
 import { useFormatter } from '../../hooks/useFormatter';
+import {
+  getMean,
+  type HeatClassifier,
+} from '../../services/heatmap/heatClassifier';
+import {
+  compareCarriers,
+  findWorstHeatCells,
+} from '../../services/heatmap/heatSummary';
+import { getClassShares } from '../../signals/classShares';
+import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../signals/labels';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { ShareBar } from '../chart/ShareBar';
 import { ValueBars } from '../chart/ValueBars';

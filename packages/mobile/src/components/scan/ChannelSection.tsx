@@ -3,8 +3,8 @@ import { max } from 'd3-array';
 import type { ReactElement } from 'react';
 
 import { formatNumber } from '../../helpers/formatNumber';
-import { countAccessPointsByChannel } from '../../helpers/wifiChannels';
 import type { TransmitterSummary } from '../../models/series';
+import { countAccessPointsByChannel } from '../../signals/wifi/wifiChannels';
 import { BarRow } from '../chart/BarRow';
 import { ProgressBar } from '../common/ProgressBar';
 import { Section } from '../common/Section';

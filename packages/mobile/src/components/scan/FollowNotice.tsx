@@ -1,8 +1,8 @@
 // Says which transmitter is followed, or how to follow one.
 import type { ReactElement } from 'react';
 
-import { getTransmitterName } from '../../helpers/measurementLabels';
 import type { ScanType, TransmitterIdentity } from '../../models/reading';
+import { getTransmitterName } from '../../signals/measurementLabels';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 

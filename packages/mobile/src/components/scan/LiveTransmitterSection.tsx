@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
-import { TRANSMITTER_NOUNS } from '../../helpers/measurementLabels';
 import { useAction } from '../../hooks/useAction';
 import { useStableOrder } from '../../hooks/useStableOrder';
 import { useVisibleState } from '../../hooks/useVisibleState';
@@ -12,6 +11,7 @@ import {
   type ScanType,
   type TransmitterIdentity,
 } from '../../models/reading';
+import { TRANSMITTER_NOUNS } from '../../signals/measurementLabels';
 import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
 import { FollowNotice } from './FollowNotice';

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { ScanType } from '../../models/reading';
+import { findPointIndex } from '../../services/analysis/replay';
 import {
   getTransmitterName,
   TRANSMITTER_NOUNS,
-} from '../../helpers/measurementLabels';
-import { findPointIndex } from '../../helpers/replay';
-import { useFormatter } from '../../hooks/useFormatter';
-import type { ScanType } from '../../models/reading';
+} from '../../signals/measurementLabels';
 import { PagedList } from '../common/PagedList';
 import { QueryFallback } from '../common/QueryFallback';
 import { RoundButton } from '../common/RoundButton';

@@ -3,16 +3,16 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  describeTransmitter,
-  getTransmitterName,
-} from '../../helpers/measurementLabels';
 import { useFormatter } from '../../hooks/useFormatter';
 import type {
   RadioDetail,
   ScanType,
   TransmitterIdentity,
 } from '../../models/reading';
+import {
+  describeTransmitter,
+  getTransmitterName,
+} from '../../signals/measurementLabels';
 import { SPACING } from '../../theme/layout';
 import { StrengthBar } from '../chart/StrengthBar';
 import { AppText } from '../common/AppText';

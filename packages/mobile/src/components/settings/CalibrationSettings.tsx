@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { describeCalibration } from '../../helpers/calibrationLabel';
-import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
+import { describeCalibration } from '../../services/recording/calibration/calibrationLabel';
+import { SURVEY_TYPE_LABELS } from '../../signals/labels';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';

@@ -4,9 +4,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAgainstLimits } from '../../helpers/formatNumber';
-import { METRIC_LABELS } from '../../helpers/labels';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ReadingStatus } from '../../models/reading';
+import { METRIC_LABELS } from '../../signals/labels';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 

@@ -2,7 +2,7 @@
 import { CELLULAR_METRICS, type SignalType } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
-import { METRIC_DESCRIPTIONS, METRIC_LABELS } from '../../helpers/labels';
+import { METRIC_DESCRIPTIONS, METRIC_LABELS } from '../../signals/labels';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';

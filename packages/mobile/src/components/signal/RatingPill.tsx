@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { getRating, type ValueScale } from '../../helpers/valueClasses';
 import type { SeriesPoint } from '../../models/series';
+import { getRating, type ValueScale } from '../../signals/valueClasses';
 import { RADII, SPACING } from '../../theme/layout';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { AppText } from '../common/AppText';

@@ -11,14 +11,14 @@ import Svg, {
 } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import {
   findNearestReference,
   getGaugeFraction,
   REFERENCE_LEVELS,
   type AmbientType,
-} from '../../helpers/referenceLevels';
-import { getValueScale } from '../../helpers/valueClasses';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+} from '../../signals/referenceLevels';
+import { getValueScale } from '../../signals/valueClasses';
 import { AppText } from '../common/AppText';
 
 interface ReferenceGaugeProps {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
+import { SURVEY_TYPE_LABELS } from '../../signals/labels';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -1,9 +1,9 @@
 // The sound part of Survey Detail: the levels that an acoustician reports.
 import { useMemo, type ReactElement } from 'react';
 
-import { getEquivalentLevelDb } from '../../helpers/soundLevel';
 import { getPercentile, type Distribution } from '../../helpers/statistics';
 import { useFormatter } from '../../hooks/useFormatter';
+import { getEquivalentLevelDb } from '../../signals/sound/soundLevel';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
 

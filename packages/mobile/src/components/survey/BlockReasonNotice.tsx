@@ -1,11 +1,11 @@
 // Says why nothing can be recorded, and links to the setting that fixes it.
 import type { ReactElement } from 'react';
 
+import { useSystemSettings } from '../../hooks/useSystemSettings';
 import {
   BLOCK_REASON_DESCRIPTIONS,
   type BlockReason,
-} from '../../helpers/blockReasons';
-import { useSystemSettings } from '../../hooks/useSystemSettings';
+} from '../../services/recording/blockReasons';
 import { Notice } from '../common/Notice';
 
 interface BlockReasonNoticeProps {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { useServices } from '../../context/ServicesContext';
-import { describeMeasurement } from '../../helpers/measurementLabels';
 import { useConfirmedAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { MAX_LABEL_LENGTH, type PointMeasurement } from '../../models/survey';
+import { describeMeasurement } from '../../signals/measurementLabels';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FormField } from '../form/FormField';

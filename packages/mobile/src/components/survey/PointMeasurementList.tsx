@@ -4,15 +4,15 @@ import { useState, type ReactElement } from 'react';
 
 import { formatAgainstLimits, joinDetails } from '../../helpers/formatNumber';
 import { formatTime } from '../../helpers/formatTime';
-import {
-  getNetworkClass,
-  getRating,
-  type ValueScale,
-} from '../../helpers/valueClasses';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { NumberedPointMeasurement } from '../../hooks/usePointMeasurements';
 import { getFollowedValue } from '../../models/reading';
 import type { PointMeasurement } from '../../models/survey';
+import {
+  getNetworkClass,
+  getRating,
+  type ValueScale,
+} from '../../signals/valueClasses';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';

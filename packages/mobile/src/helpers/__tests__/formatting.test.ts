@@ -1,10 +1,10 @@
+import { createUnitFormatter } from '../../signals/unitFormatter';
 import {
   formatAgainstLimits,
   formatNumber,
   formatShare,
 } from '../formatNumber';
 import { formatDuration, formatTimer } from '../formatTime';
-import { createUnitFormatter } from '../unitFormatter';
 
 const metric = createUnitFormatter({
   lightUnit: 'lux',

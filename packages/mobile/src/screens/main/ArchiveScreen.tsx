@@ -17,14 +17,14 @@ import { QueryFallback } from '../../components/common/QueryFallback';
 import { RoundButton } from '../../components/common/RoundButton';
 import { TabScreenHeader } from '../../components/common/TabScreenHeader';
 import { useServices } from '../../context/ServicesContext';
-import {
-  EMPTY_ARCHIVE_FILTER,
-  filterSurveys,
-} from '../../helpers/archiveFilter';
 import { formatNumber } from '../../helpers/formatNumber';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useSurveyImport } from '../../hooks/useSurveyImport';
 import { useSurveySelection } from '../../hooks/useSurveySelection';
+import {
+  EMPTY_ARCHIVE_FILTER,
+  filterSurveys,
+} from '../../services/archive/archiveFilter';
 import { SPACING } from '../../theme/layout';
 
 export function ArchiveScreen(): ReactElement {

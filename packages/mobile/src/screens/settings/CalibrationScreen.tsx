@@ -14,12 +14,12 @@ import { ReferenceGauge } from '../../components/signal/ReferenceGauge';
 import { BlockReasonNotice } from '../../components/survey/BlockReasonNotice';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
-import { describeCalibration } from '../../helpers/calibrationLabel';
 import { joinDetails } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { StackScreenProps } from '../../navigation/routes';
+import { describeCalibration } from '../../services/recording/calibration/calibrationLabel';
 
 const INSTRUCTIONS = {
   light:

@@ -16,9 +16,9 @@ import {
   MapSheetLayout,
 } from '../../components/map/MapSheetLayout';
 import { useServices } from '../../context/ServicesContext';
-import { getValueScale } from '../../helpers/valueClasses';
 import { isScanType } from '../../models/reading';
 import { getRecordedSignalType } from '../../models/survey';
+import { getValueScale } from '../../signals/valueClasses';
 
 /** At rest, the sheet also shows the first transmitter or the statistics. */
 const TRANSMITTER_PREVIEW_PT = 120;

@@ -15,13 +15,13 @@ import { SliderRow } from '../../components/common/SliderRow';
 import { SURVEY_TYPE_ICONS } from '../../components/signal/surveyTypeIcons';
 import { BlockReasonNotice } from '../../components/survey/BlockReasonNotice';
 import { useServices } from '../../context/ServicesContext';
-import { BLOCK_REASON_DESCRIPTIONS } from '../../helpers/blockReasons';
-import { SURVEY_TYPE_LABELS } from '../../helpers/labels';
 import { useAction } from '../../hooks/useAction';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useSetting } from '../../hooks/useSetting';
 import { useSystemSettings } from '../../hooks/useSystemSettings';
 import type { StackScreenProps } from '../../navigation/routes';
+import { BLOCK_REASON_DESCRIPTIONS } from '../../services/recording/blockReasons';
+import { SURVEY_TYPE_LABELS } from '../../signals/labels';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../stores/settingsStore';
 
 const DESCRIPTIONS: Record<SignalType, string> = {

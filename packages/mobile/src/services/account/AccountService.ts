@@ -8,8 +8,8 @@ import type {
 import * as accountApi from '../api/accountApi';
 import { runInBackground } from '../api/backgroundTask';
 import { HttpClient } from '../api/HttpClient';
-import { clearAllFleetUploadTimes } from '../database/uploadQueue';
 import type { ServiceContext } from '../ServiceContext';
+import { clearAllFleetUploadTimes } from '../upload/queuedUploads';
 import type { SessionManager } from './SessionManager';
 
 export class AccountService {

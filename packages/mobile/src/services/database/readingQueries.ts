@@ -3,12 +3,12 @@ import type { SignalType } from '@wavetrail/shared';
 
 import { isScan, type Reading } from '../../models/reading';
 import type { SqlConnection } from '../../platform/Storage';
+import type { TimeRange } from '../recording/recordingQueries';
 import {
   parseSelectedReading,
   READING_SELECTION,
   type SelectedReading,
 } from './readingRows';
-import type { TimeRange } from './recordingQueries';
 import { SURVEY_KEY } from './surveys';
 
 /** Readings plus transmitters per page: about 20 ms of work under Hermes. */

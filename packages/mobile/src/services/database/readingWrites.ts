@@ -3,7 +3,10 @@
 import type { GridCell } from '@wavetrail/shared';
 
 import type { Reading } from '../../models/reading';
-import { addToHeatAggregates, rebuildHeatAggregates } from './heatAggregates';
+import {
+  addToHeatAggregates,
+  rebuildHeatAggregates,
+} from '../heatmap/heatAggregates';
 import {
   createRadioDetailRows,
   createReadingRow,

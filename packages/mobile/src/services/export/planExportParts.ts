@@ -9,7 +9,7 @@ import {
   countReadingRows,
   UNBOUNDED_TIME_RANGE,
 } from '../database/readingQueries';
-import type { TimeRange } from '../database/recordingQueries';
+import type { TimeRange } from '../recording/recordingQueries';
 import { describeLimit, IMPORT_LIMITS } from '../surveyFile/limits';
 import { createPointMeasurementRecords } from './csvRecords';
 

@@ -6,8 +6,8 @@ import { hasErrorCode } from '../api/ApiError';
 import { runInBackground } from '../api/backgroundTask';
 import * as fleetApi from '../api/fleetApi';
 import { listFleetSurveys } from '../api/fleetUploadApi';
-import { clearFleetUploadTimes } from '../database/uploadQueue';
 import type { ServiceContext } from '../ServiceContext';
+import { clearFleetUploadTimes } from '../upload/queuedUploads';
 import type { FleetMembership } from './FleetMembership';
 import { saveInvitation } from './invitationStorage';
 

@@ -23,12 +23,12 @@ import type {
   HeatmapRequest,
   HeatmapStore,
 } from '../../stores/heatmapStore';
+import type { ServiceContext } from '../ServiceContext';
 import {
   queryFilterValues,
   queryHeatCells,
   queryPersonalHeat,
-} from '../database/heatQueries';
-import type { ServiceContext } from '../ServiceContext';
+} from './heatQueries';
 import type { RemoteHeatSource } from './RemoteHeatSource';
 
 /** Each pass narrows the search 20-fold or more: from the world to a street. */

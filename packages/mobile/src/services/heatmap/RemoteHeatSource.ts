@@ -10,16 +10,10 @@ import type { SessionManager } from '../account/SessionManager';
 import { isTransientError } from '../api/ApiError';
 import { runInBackground } from '../api/backgroundTask';
 import { fetchCommunityHeat, fetchFleetHeat } from '../api/heatApi';
-import {
-  createEmptyHeatResult,
-  queryCachedHeat,
-} from '../database/remoteHeatQueries';
-import {
-  cacheRemoteHeat,
-  deleteRemoteHeatExcept,
-} from '../database/remoteHeatWrites';
 import type { FleetMembership } from '../fleet/FleetMembership';
 import type { ServiceContext } from '../ServiceContext';
+import { createEmptyHeatResult, queryCachedHeat } from './remoteHeatQueries';
+import { cacheRemoteHeat, deleteRemoteHeatExcept } from './remoteHeatWrites';
 
 type RemoteHeatResult = HeatResult & { isOffline: boolean };
 

@@ -7,8 +7,8 @@ import { z } from 'zod';
 import { UserFacingError } from '../../helpers/errors';
 import { getRecordedSignalType, type Survey } from '../../models/survey';
 import type { Database } from '../database/Database';
-import { commitStagedRadioDetails } from '../database/importQueries';
 import { findSurvey, updateSurvey } from '../database/surveys';
+import { assertWithinLimit } from '../surveyFile/limits';
 import {
   surveyDetailsSchema,
   type Manifest,
@@ -17,8 +17,8 @@ import {
 import { assertNotCancelled } from '../surveyFile/transfer';
 import type { CsvRow } from './CsvRow';
 import { deriveId } from './derivedIds';
+import { commitStagedRadioDetails } from './importQueries';
 import type { ImportResult, SkippedRowGroup } from './ImportResult';
-import { assertWithinLimit } from '../surveyFile/limits';
 import { LostIdentifiers } from './LostIdentifiers';
 import {
   parsePointMeasurement,

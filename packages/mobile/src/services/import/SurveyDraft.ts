@@ -10,13 +10,13 @@ import {
   type Survey,
 } from '../../models/survey';
 import type { Database } from '../database/Database';
-import { listFirstReadingTimes } from '../database/importQueries';
 import { upsertPointMeasurements } from '../database/pointMeasurements';
-import type { TimeRange } from '../database/recordingQueries';
 import { findSurvey, insertSurvey, updateSurvey } from '../database/surveys';
+import type { TimeRange } from '../recording/recordingQueries';
 import type { SurveyDetails } from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
 import { createReadingIdDeriver } from './derivedIds';
+import { listFirstReadingTimes } from './importQueries';
 import { sanitizeText } from './sanitizeText';
 import { storeReadings } from './storeReadings';
 

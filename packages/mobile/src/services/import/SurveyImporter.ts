@@ -2,10 +2,10 @@
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { PickedFile } from '../../platform/FileStorage';
 import type { SurveyArchive } from '../archive/SurveyArchive';
-import { resetStagedRadioDetails } from '../database/importQueries';
 import type { ServiceContext } from '../ServiceContext';
 import { discardTemporaryFile } from '../surveyFile/temporaryFiles';
 import { throttleProgress, type TransferOptions } from '../surveyFile/transfer';
+import { resetStagedRadioDetails } from './importQueries';
 import type { ImportResult } from './ImportResult';
 import { ImportSession } from './ImportSession';
 import { openImportFile, type ImportFile } from './openImportFile';

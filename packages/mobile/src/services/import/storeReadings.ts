@@ -4,17 +4,17 @@ import { group } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
 import { isScan, type Reading } from '../../models/reading';
+import { createRadioDetailRows } from '../database/readingRows';
+import { insertReadings, linkReadings } from '../database/readingWrites';
+import type { Transaction } from '../database/transaction';
+import { assertWithinLimit } from '../surveyFile/limits';
+import { deriveId, getCarrier } from './derivedIds';
 import {
   addRadioDetails,
   findStoredReadingIds,
   listReadingsAtTimes,
   type ReadingIdentity,
-} from '../database/importQueries';
-import { createRadioDetailRows } from '../database/readingRows';
-import { insertReadings, linkReadings } from '../database/readingWrites';
-import type { Transaction } from '../database/transaction';
-import { deriveId, getCarrier } from './derivedIds';
-import { assertWithinLimit } from '../surveyFile/limits';
+} from './importQueries';
 
 /** Spreadsheets round long decimals when they save. 6e-7° is under 0.1 m. */
 const POSITION_TOLERANCE_DEGREES = 6e-7;

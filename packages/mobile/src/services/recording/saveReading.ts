@@ -3,9 +3,9 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Measurement, Position, Reading } from '../../models/reading';
 import { insertReadings } from '../database/readingWrites';
-import { enqueueCommunityReading } from '../database/recordingQueries';
 import type { Transaction } from '../database/transaction';
 import type { ServiceContext } from '../ServiceContext';
+import { enqueueCommunityReading } from './recordingQueries';
 
 /**
  * `resolveSurveyId` runs in the reading's transaction, so the survey that it

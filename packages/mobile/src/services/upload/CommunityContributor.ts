@@ -7,6 +7,8 @@ import { isInExclusionZone } from '../../models/exclusionZone';
 import type { SessionManager } from '../account/SessionManager';
 import { isPermanentError } from '../api/ApiError';
 import { sendCommunityBatch } from '../api/communityApi';
+import type { Transaction } from '../database/transaction';
+import type { ServiceContext } from '../ServiceContext';
 import {
   assignBatchId,
   clearCommunityQueue,
@@ -14,11 +16,9 @@ import {
   findPendingBatchId,
   listContributableReadings,
   type CellularReading,
-} from '../database/communityBatches';
-import { listExclusionZones } from '../database/exclusionZones';
-import type { Transaction } from '../database/transaction';
-import type { ServiceContext } from '../ServiceContext';
+} from './communityBatches';
 import { buildCommunityCells, selectBatchReadings } from './communityCells';
+import { listExclusionZones } from './exclusionZones';
 import { QueueWorker } from './QueueWorker';
 
 /** Keeps the grouping of one batch short on the JavaScript thread. */

@@ -9,7 +9,7 @@ import {
   deleteExclusionZone,
   listExclusionZones,
   upsertExclusionZone,
-} from '../database/exclusionZones';
+} from './exclusionZones';
 
 export class ExclusionZoneService {
   constructor(private readonly database: Database) {}

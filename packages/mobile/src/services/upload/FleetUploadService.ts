@@ -4,11 +4,11 @@ import type { FleetSurvey } from '@wavetrail/shared';
 import { isInExclusionZone } from '../../models/exclusionZone';
 import { hasErrorCode } from '../api/ApiError';
 import { deleteFleetSurvey, listFleetSurveys } from '../api/fleetUploadApi';
-import { listExclusionZones } from '../database/exclusionZones';
 import { readSurveyPages } from '../database/readingQueries';
-import { clearFleetUploadTimes } from '../database/uploadQueue';
 import type { FleetMembership } from '../fleet/FleetMembership';
 import type { ServiceContext } from '../ServiceContext';
+import { listExclusionZones } from './exclusionZones';
+import { clearFleetUploadTimes } from './queuedUploads';
 import type { UploadQueue } from './UploadQueue';
 import { isUploadable } from './uploadRequest';
 

@@ -10,6 +10,9 @@ import type {
 import type { SessionManager } from '../account/SessionManager';
 import { runInBackground } from '../api/backgroundTask';
 import type { Transaction } from '../database/transaction';
+import type { FleetMembership } from '../fleet/FleetMembership';
+import type { ServiceContext } from '../ServiceContext';
+import { advanceUpload, failUpload, handleUploadError } from './advanceUpload';
 import {
   clearUploadFailure,
   deleteUpload,
@@ -17,10 +20,7 @@ import {
   insertUpload,
   listUploads,
   type QueuedUpload,
-} from '../database/uploadQueue';
-import type { FleetMembership } from '../fleet/FleetMembership';
-import type { ServiceContext } from '../ServiceContext';
-import { advanceUpload, failUpload, handleUploadError } from './advanceUpload';
+} from './queuedUploads';
 import { QueueWorker } from './QueueWorker';
 
 /** Prefers fewer retries, so that one failing upload does not block the rest. */

@@ -3,15 +3,15 @@ import { getErrorMessage } from '../../helpers/errors';
 import { isPermanentError } from '../api/ApiError';
 import { uploadReadings } from '../api/fleetUploadApi';
 import type { HttpClient } from '../api/HttpClient';
-import { listExclusionZones } from '../database/exclusionZones';
 import { updateSurvey } from '../database/surveys';
+import type { ServiceContext } from '../ServiceContext';
+import { listExclusionZones } from './exclusionZones';
 import {
   deleteUpload,
   readUploadPage,
   updateUpload,
   type QueuedUpload,
-} from '../database/uploadQueue';
-import type { ServiceContext } from '../ServiceContext';
+} from './queuedUploads';
 import { buildUploadRequest } from './uploadRequest';
 
 /**

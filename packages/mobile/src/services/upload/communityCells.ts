@@ -10,7 +10,7 @@ import { groups, sum } from 'd3-array';
 import { formatISO } from 'date-fns';
 
 import { getMetricValue, isUsable } from '../../models/reading';
-import type { CellularReading } from '../database/communityBatches';
+import type { CellularReading } from './communityBatches';
 
 /** With 5 metrics each, about 50 kB of JSON before compression. */
 const MAX_BATCH_GROUP_COUNT = 80;

@@ -14,8 +14,8 @@ import {
   type ExclusionZone,
 } from '../../models/exclusionZone';
 import { getMetricValue, isUsable, type Reading } from '../../models/reading';
-import type { QueuedUpload } from '../database/uploadQueue';
 import { sanitizeText } from '../import/sanitizeText';
+import type { QueuedUpload } from './queuedUploads';
 
 /** Every cellular reading is a sample of the no-service share, so all go. */
 export function isUploadable(reading: Reading): boolean {

@@ -4,7 +4,7 @@ import {
   ORIGIN,
 } from '../../../../test/factories';
 import { createHeatQuery } from '../../../../test/storage';
-import { queryPersonalHeat } from '../../database/heatQueries';
+import { queryPersonalHeat } from '../../heatmap/heatQueries';
 import { createPhone } from '../../surveyFile/__tests__/transferFixture';
 
 async function exportFeatures(readings) {

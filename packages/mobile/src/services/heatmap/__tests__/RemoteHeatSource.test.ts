@@ -22,7 +22,7 @@ import {
 } from '../../../../test/fakeApi/testPhone';
 import { createHeatQuery, storeSurvey } from '../../../../test/storage';
 import { getBoundsAround, offsetCoordinate } from '../../../helpers/geometry';
-import { MAX_CACHED_VIEWPORT_COUNT } from '../../database/remoteHeatWrites';
+import { MAX_CACHED_VIEWPORT_COUNT } from '../remoteHeatWrites';
 
 installFakeTimers();
 

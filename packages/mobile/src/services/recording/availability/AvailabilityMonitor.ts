@@ -1,11 +1,11 @@
 // Keeps the availability store current, and requests permissions.
 import type { SignalType } from '@wavetrail/shared';
 
-import type { BlockReason } from '../../../helpers/blockReasons';
 import { createSerialQueue } from '../../../helpers/serialQueue';
 import type { PermissionName } from '../../../platform/Permissions';
 import type { Platform } from '../../../platform/Platform';
 import { createAvailabilityStore } from '../../../stores/availabilityStore';
+import type { BlockReason } from '../blockReasons';
 import { readAvailability } from './readAvailability';
 
 const SIGNAL_PERMISSIONS: Partial<Record<SignalType, PermissionName>> = {

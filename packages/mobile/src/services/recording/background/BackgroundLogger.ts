@@ -2,7 +2,6 @@
 // and the permissions, the battery and the survey recorder allow.
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { BlockReason } from '../../../helpers/blockReasons';
 import { createSerialQueue } from '../../../helpers/serialQueue';
 import type { BatteryState } from '../../../platform/Device';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
@@ -12,6 +11,7 @@ import {
   type BackgroundLoggingStore,
 } from '../../../stores/backgroundLoggingStore';
 import { runInBackground } from '../../api/backgroundTask';
+import type { BlockReason } from '../blockReasons';
 import type { RecordingContext } from '../RecordingContext';
 import { BackgroundSamplingLoop } from './BackgroundSamplingLoop';
 import { countTodayReadings } from './dailySurvey';

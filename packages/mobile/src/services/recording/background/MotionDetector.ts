@@ -1,7 +1,7 @@
 // Tells from position fixes whether the phone is stationary, and so whether
 // low-power location is enough.
-import { hasMoved } from '../../../helpers/odometer';
 import { MAX_ACCURACY_M, type Position } from '../../../models/reading';
+import { hasMoved } from '../../analysis/odometer';
 
 /** Longer than a wait at traffic lights or a station. */
 const STATIONARY_TIMEOUT_MS = 3 * 60_000;

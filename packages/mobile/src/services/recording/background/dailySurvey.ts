@@ -2,16 +2,16 @@
 // for each reading, so deleting it only makes the next reading start another.
 import { endOfDay, startOfDay } from 'date-fns';
 
+import { insertSurvey } from '../../database/surveys';
+import type { Transaction } from '../../database/transaction';
+import type { ServiceContext } from '../../ServiceContext';
+import { createLocalSurvey } from '../createLocalSurvey';
 import {
   countBackgroundReadings,
   extendSurveyPeriod,
   findBackgroundSurveyId,
   type TimeRange,
-} from '../../database/recordingQueries';
-import { insertSurvey } from '../../database/surveys';
-import type { Transaction } from '../../database/transaction';
-import type { ServiceContext } from '../../ServiceContext';
-import { createLocalSurvey } from '../createLocalSurvey';
+} from '../recordingQueries';
 
 /**
  * If the clock is set back by more than this, a second survey starts: new

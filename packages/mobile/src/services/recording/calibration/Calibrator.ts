@@ -1,16 +1,16 @@
 // Calibrates light and sound against a reference meter. A survey in progress
 // keeps the calibration that it started with.
+import { UserFacingError } from '../../../helpers/errors';
+import type { Unsubscribe } from '../../../platform/Unsubscribe';
+import { LIGHT_UNITS } from '../../../signals/unitFormatter';
+import { createCalibrationStore } from '../../../stores/calibrationStore';
+import type { RecordingContext } from '../RecordingContext';
+import { TimeBase } from '../TimeBase';
 import {
   calculateLightFactor,
   calculateSoundOffsetDb,
   parseReferenceValue,
-} from '../../../helpers/calibration';
-import { UserFacingError } from '../../../helpers/errors';
-import { LIGHT_UNITS } from '../../../helpers/unitFormatter';
-import type { Unsubscribe } from '../../../platform/Unsubscribe';
-import { createCalibrationStore } from '../../../stores/calibrationStore';
-import type { RecordingContext } from '../RecordingContext';
-import { TimeBase } from '../TimeBase';
+} from './calibration';
 
 /** The "slow" response of a sound level meter. */
 const LIVE_VALUE_INTERVAL_MS = 1000;

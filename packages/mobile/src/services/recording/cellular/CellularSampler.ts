@@ -1,9 +1,9 @@
 // Samples the modem, and marks a report that it has already seen as stale.
 import type { Measurement } from '../../../models/reading';
 import type { CellSource } from '../../../platform/CellSource';
+import { interpretModemReport } from '../../../signals/cellular/interpretModemReport';
 import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
 import type { TimeBase } from '../TimeBase';
-import { interpretModemReport } from './interpretModemReport';
 
 export class CellularSampler implements SignalSampler {
   private lastModemUptimeMs: number;

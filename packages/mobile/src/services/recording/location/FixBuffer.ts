@@ -2,11 +2,11 @@
 // position.
 import { least } from 'd3-array';
 
-import type { BlockReason } from '../../../helpers/blockReasons';
 import { getDistanceM } from '../../../helpers/geometry';
-import { hasMoved } from '../../../helpers/odometer';
 import { MAX_ACCURACY_M, type Position } from '../../../models/reading';
 import type { Clock } from '../../../platform/Clock';
+import { hasMoved } from '../../analysis/odometer';
+import type { BlockReason } from '../blockReasons';
 
 /** At one fix a second, twice the longest survey interval. */
 const MAX_FIX_COUNT = 120;

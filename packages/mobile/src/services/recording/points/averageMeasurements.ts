@@ -1,9 +1,9 @@
 // Combines the samples taken for one point measurement.
 import { mean } from 'd3-array';
 
-import { isHandover } from '../../../helpers/handover';
 import { roundToDecimals } from '../../../helpers/rounding';
 import type { CellularMeasurement, Measurement } from '../../../models/reading';
+import { isHandover } from '../../../signals/cellular/handover';
 
 const SIGNAL_FIELDS = [
   'rsrp',

@@ -1,9 +1,9 @@
 // Takes the three-second measurement behind "Mark spot".
 import type { SignalType } from '@wavetrail/shared';
 
-import { describeBlockReason } from '../../../helpers/blockReasons';
 import { UserFacingError } from '../../../helpers/errors';
 import { isUsable, type Measurement } from '../../../models/reading';
+import { describeBlockReason } from '../blockReasons';
 import type { RecordingContext } from '../RecordingContext';
 import type { SampleResult } from '../sampling/SignalSampler';
 import { waitForDelay } from '../sampling/waitForDelay';

@@ -2,8 +2,8 @@
 import { getValidValue } from '@wavetrail/shared';
 
 import { roundToDecimals } from '../../../helpers/rounding';
-import { convertToDecibels } from '../../../helpers/soundLevel';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
+import { convertToDecibels } from '../../../signals/sound/soundLevel';
 import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
 import type { SupervisedStream } from '../sampling/SupervisedStream';
 import type { TimeBase } from '../TimeBase';

@@ -2,15 +2,15 @@
 // after another, and repeating an action has no further effect.
 import type { SignalType } from '@wavetrail/shared';
 
-import type { BlockReason } from '../../../helpers/blockReasons';
 import { UserFacingError } from '../../../helpers/errors';
 import { createSerialQueue } from '../../../helpers/serialQueue';
 import type { PointMeasurement } from '../../../models/survey';
 import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
-import { queryScanValues } from '../../database/recordingQueries';
 import { updateSurvey } from '../../database/surveys';
+import type { BlockReason } from '../blockReasons';
 import { PointMeasurer } from '../points/PointMeasurer';
 import type { RecordingContext } from '../RecordingContext';
+import { queryScanValues } from '../recordingQueries';
 import { SamplingLoop } from './SamplingLoop';
 import {
   findLastMeasurementTime,

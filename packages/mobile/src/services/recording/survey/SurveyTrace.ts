@@ -2,15 +2,13 @@
 // the same however long the survey has run.
 import { sort } from 'd3-array';
 
-import { isGap, type SamplingPlan } from '../../../helpers/gaps';
-import { isHandover } from '../../../helpers/handover';
-import { Odometer } from '../../../helpers/odometer';
 import {
   getFollowedValue,
   isUsable,
   type Measurement,
   type Reading,
 } from '../../../models/reading';
+import { isHandover } from '../../../signals/cellular/handover';
 import type {
   LiveChartPoint,
   LivePathPoint,
@@ -19,6 +17,8 @@ import type {
   LiveValue,
   RunningStatistics,
 } from '../../../stores/liveSurveyStore';
+import { isGap, type SamplingPlan } from '../../analysis/gaps';
+import { Odometer } from '../../analysis/odometer';
 
 const MAX_CHART_POINT_COUNT = 120;
 const MAX_SEGMENT_POINT_COUNT = 100;

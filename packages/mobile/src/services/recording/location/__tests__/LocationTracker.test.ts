@@ -10,8 +10,8 @@ import {
   launchRecording,
   launchSurvey,
 } from '../../../../../test/recording';
-import { BLOCK_REASON_DESCRIPTIONS } from '../../../../helpers/blockReasons';
 import { getDistanceM } from '../../../../helpers/geometry';
+import { BLOCK_REASON_DESCRIPTIONS } from '../../blockReasons';
 
 installFakeTimers();
 

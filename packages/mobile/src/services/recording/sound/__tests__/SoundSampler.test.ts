@@ -4,7 +4,7 @@ import {
   launchRecording,
   launchSurvey,
 } from '../../../../../test/recording';
-import { getEquivalentLevelDb } from '../../../../helpers/soundLevel';
+import { getEquivalentLevelDb } from '../../../../signals/sound/soundLevel';
 
 installFakeTimers();
 

@@ -1,0 +1,50 @@
+// Filters the archive's surveys and groups them by local day.
+import { groups } from 'd3-array';
+import { endOfDay, startOfDay } from 'date-fns';
+
+import {
+  getRecordedSignalType,
+  type Survey,
+  type SurveyType,
+} from '../../models/survey';
+
+/** A null field matches everything. A date stands for its whole local day. */
+export interface ArchiveFilter {
+  surveyType: SurveyType | null;
+  firstDate: Date | null;
+  lastDate: Date | null;
+}
+
+export const EMPTY_ARCHIVE_FILTER: ArchiveFilter = {
+  surveyType: null,
+  firstDate: null,
+  lastDate: null,
+};
+
+interface DaySection {
+  dayStartMs: number;
+  data: Survey[];
+}
+
+/** A survey belongs to the day on which it started. */
+export function filterSurveys(
+  surveys: Survey[],
+  { surveyType, firstDate, lastDate }: ArchiveFilter
+): Survey[] {
+  const minTimeMs = firstDate ? startOfDay(firstDate).getTime() : -Infinity;
+  const maxTimeMs = lastDate ? endOfDay(lastDate).getTime() : Infinity;
+  return surveys.filter(
+    ({ signalType, startedAt }) =>
+      [null, signalType, getRecordedSignalType(signalType)].includes(
+        surveyType
+      ) &&
+      startedAt >= minTimeMs &&
+      startedAt <= maxTimeMs
+  );
+}
+
+export function groupSurveysByDay(surveys: Survey[]): DaySection[] {
+  return groups(surveys, survey => startOfDay(survey.startedAt).getTime()).map(
+    ([dayStartMs, data]) => ({ dayStartMs, data })
+  );
+}

@@ -1,0 +1,59 @@
+// Adapts the live survey's values to the series that charts and paths draw.
+import { sum } from 'd3-array';
+
+import type { ChartPoint } from '../../../models/series';
+import type { MapPolyline } from '../../../platform/MapCanvas';
+import type { ValueScale } from '../../../signals/valueClasses';
+import type {
+  LiveChartPoint,
+  LivePathSegment,
+} from '../../../stores/liveSurveyStore';
+import { getMaxStepMs } from '../../analysis/gaps';
+import {
+  buildPathSections,
+  createPathPolylines,
+} from '../../analysis/pathSections';
+
+/** Shortens each gap by moving the earlier points forwards in time. */
+export function getLiveChartPoints(
+  points: LiveChartPoint[],
+  intervalSec: number
+): ChartPoint[] {
+  const excessesMs = points.map((point, index) =>
+    index === 0
+      ? 0
+      : Math.max(0, point.t - points[index - 1].t - getMaxStepMs(intervalSec))
+  );
+  let shiftMs = sum(excessesMs);
+  return points.map((point, index) => {
+    const isAfterGap = excessesMs[index] > 0;
+    shiftMs -= excessesMs[index];
+    return {
+      ...point,
+      t: point.t + shiftMs,
+      hasNoSignal: point.value === null,
+      isAfterGap,
+      isHandover: point.isHandover && !isAfterGap,
+    };
+  });
+}
+
+export function buildLivePolylines(
+  segments: LivePathSegment[],
+  scale: ValueScale,
+  idPrefix: string
+): MapPolyline[] {
+  const points = segments.flatMap((segment, segmentIndex) => {
+    const previousEnd = segments[segmentIndex - 1]?.points.at(-1);
+    return segment.points.map((point, index) => ({
+      t: point.t,
+      lat: point.lat,
+      lon: point.lon,
+      value: point.value,
+      readingStatus: point.readingStatus,
+      hasNoSignal: point.value === null,
+      isAfterGap: index === 0 && point.readingId !== previousEnd?.readingId,
+    }));
+  });
+  return createPathPolylines(buildPathSections(points, scale), idPrefix);
+}

@@ -1,0 +1,33 @@
+// Reads and writes the exclusionZones table.
+import type { ExclusionZone } from '../../models/exclusionZone';
+import type { SqlConnection } from '../../platform/Storage';
+import type { Transaction } from '../database/transaction';
+
+export function listExclusionZones(
+  connection: SqlConnection
+): Promise<ExclusionZone[]> {
+  return connection.execute<ExclusionZone>(
+    `SELECT id, name, lat, lon, radiusM FROM exclusionZones
+     ORDER BY name COLLATE NOCASE, id`
+  );
+}
+
+export async function upsertExclusionZone(
+  transaction: Transaction,
+  { id, name, lat, lon, radiusM }: ExclusionZone
+): Promise<void> {
+  await transaction.execute(
+    `INSERT OR REPLACE INTO exclusionZones (id, name, lat, lon, radiusM)
+     VALUES (?, ?, ?, ?, ?)`,
+    [id, name, lat, lon, radiusM]
+  );
+}
+
+export async function deleteExclusionZone(
+  transaction: Transaction,
+  zoneId: string
+): Promise<void> {
+  await transaction.execute('DELETE FROM exclusionZones WHERE id = ?', [
+    zoneId,
+  ]);
+}

@@ -1,0 +1,101 @@
+// Converts stored values (lux, metres) to the user's units and formats them.
+import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
+
+import {
+  formatNumber,
+  MISSING_VALUE,
+  type FractionDigitCount,
+} from '../helpers/formatNumber';
+import type { DistanceUnit, LightUnit } from '../stores/settingsStore';
+
+const METERS_PER_FOOT = 0.3048;
+
+export const LIGHT_UNITS = {
+  lux: { symbol: 'lx', sizeLux: 1 },
+  footCandle: { symbol: 'fc', sizeLux: 1 / METERS_PER_FOOT ** 2 },
+} as const;
+
+const DISTANCE_UNITS = {
+  metric: {
+    small: { symbol: 'm', sizeM: 1 },
+    large: { symbol: 'km', sizeM: 1000 },
+  },
+  imperial: {
+    small: { symbol: 'ft', sizeM: METERS_PER_FOOT },
+    large: { symbol: 'mi', sizeM: 5280 * METERS_PER_FOOT },
+  },
+} as const;
+
+export interface UnitFormatter {
+  getUnitSymbol(metric: Metric): string;
+  formatValue(metric: Metric, value: number | null): string;
+  /** A value with its unit. */
+  formatQuantity(metric: Metric, value: number | null): string;
+  /** A short value for an axis or a legend, such as "30k". */
+  formatTick(metric: Metric, value: number): string;
+  formatDistance(distanceM: number): string;
+}
+
+function getLightFractionDigits(value: number): FractionDigitCount {
+  if (value < 1) {
+    return 2;
+  }
+  return value < 100 ? 1 : 0;
+}
+
+export function createUnitFormatter(units: {
+  lightUnit: LightUnit;
+  distanceUnit: DistanceUnit;
+}): UnitFormatter {
+  const lightUnit = LIGHT_UNITS[units.lightUnit];
+
+  function getUnitSymbol(metric: Metric): string {
+    return metric === 'light'
+      ? lightUnit.symbol
+      : METRIC_DEFINITIONS[metric].unit;
+  }
+
+  function formatValue(metric: Metric, value: number | null): string {
+    if (value === null) {
+      return MISSING_VALUE;
+    }
+    if (metric !== 'light') {
+      return formatNumber(value, 1);
+    }
+    const converted = value / lightUnit.sizeLux;
+    return formatNumber(converted, getLightFractionDigits(converted));
+  }
+
+  function formatQuantity(metric: Metric, value: number | null): string {
+    return value === null
+      ? MISSING_VALUE
+      : `${formatValue(metric, value)} ${getUnitSymbol(metric)}`;
+  }
+
+  function formatTick(metric: Metric, value: number): string {
+    if (metric !== 'light') {
+      return formatNumber(value);
+    }
+    const rounded = Number((value / lightUnit.sizeLux).toPrecision(2));
+    return rounded >= 1000
+      ? `${formatNumber(rounded / 1000, 1)}k`
+      : formatNumber(rounded, 2);
+  }
+
+  function formatDistance(distanceM: number): string {
+    const { small, large } = DISTANCE_UNITS[units.distanceUnit];
+    if (distanceM < 1000 * small.sizeM) {
+      return `${formatNumber(distanceM / small.sizeM)} ${small.symbol}`;
+    }
+    const distance = distanceM / large.sizeM;
+    return `${formatNumber(distance, distance < 100 ? 1 : 0)} ${large.symbol}`;
+  }
+
+  return {
+    getUnitSymbol,
+    formatValue,
+    formatQuantity,
+    formatTick,
+    formatDistance,
+  };
+}
