@@ -8,10 +8,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { RecoverySheet } from '../components/survey/RecoverySheet';
+import { RecoverySheet } from '../components/recording/RecoverySheet';
 import { useDesignTokens } from '../context/DesignTokensContext';
 import { useServices } from '../context/ServicesContext';
-import { useSetting } from '../hooks/useSetting';
+import { useSetting } from '../hooks/common/useSetting';
 import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';

@@ -1,9 +1,9 @@
 // The actions on the surveys that are selected in the archive.
 import type { ReactElement } from 'react';
 
-import { useSurveyActions } from '../../hooks/useSurveyActions';
+import { useSurveyActions } from '../../hooks/archive/useSurveyActions';
 import { BottomBar } from '../common/BottomBar';
-import { ExportToolbar } from './ExportToolbar';
+import { ExportToolbar } from '../export/ExportToolbar';
 
 interface SelectionToolbarProps {
   surveyIds: string[];

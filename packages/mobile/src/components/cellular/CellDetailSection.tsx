@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { MISSING_VALUE } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { CellDetail } from '../../models/reading';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';

@@ -8,7 +8,7 @@ import {
   formatShare,
   joinDetails,
 } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { findPointIndex } from '../../services/analysis/replay';
 import { getMean } from '../../services/heatmap/heatClassifier';
 import type { ServingCellSummary } from '../../signals/cellular/servingCells';
@@ -17,13 +17,13 @@ import {
   NETWORK_TYPE_CLASSES,
   NO_SERVICE_CLASS,
 } from '../../signals/valueClasses';
+import type { SurveySectionsProps } from '../analysis/SurveySections';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { ShareBar } from '../chart/ShareBar';
 import { ListRow } from '../common/ListRow';
 import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
-import type { SurveySectionsProps } from '../detail/SurveySections';
 
 function getServingCellTitle({ cellId, pci }: ServingCellSummary): string {
   if (cellId !== '') {

@@ -6,8 +6,8 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { formatCount } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import type { ChartPoint } from '../../models/series';
 import { buildChartGeometry } from '../../services/analysis/chartGeometry';
 import { METRIC_LABELS } from '../../signals/labels';

@@ -2,7 +2,7 @@
 import type { Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { BarRow } from './BarRow';
 import { StrengthBar } from './StrengthBar';
 

@@ -3,7 +3,7 @@ import { createFleetRequestSchema } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { FormField } from '../form/FormField';
 import { SubmitButton } from '../form/SubmitButton';
 

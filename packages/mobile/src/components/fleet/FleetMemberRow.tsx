@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatDate } from '../../helpers/formatTime';
-import { useConfirmedAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/common/useAction';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';

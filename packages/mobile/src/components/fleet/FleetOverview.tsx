@@ -8,17 +8,17 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useConfirmedAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/common/useAction';
 import type { Confirmation } from '../../platform/Platform';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+import { UploadQueueList } from '../upload/UploadQueueList';
 import { CapacityMeter } from './CapacityMeter';
 import { FleetUploadList } from './FleetUploadList';
 import { InvitationPanel } from './InvitationPanel';
-import { UploadQueueList } from './UploadQueueList';
 
 interface FleetOverviewProps {
   fleet: Fleet;

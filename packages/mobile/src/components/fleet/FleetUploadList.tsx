@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { getErrorMessage } from '../../helpers/errors';
-import { useDataQuery } from '../../hooks/useDataQuery';
+import { useDataQuery } from '../../hooks/common/useDataQuery';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { PagedList } from '../common/PagedList';

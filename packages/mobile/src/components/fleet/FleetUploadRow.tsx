@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatDateTime } from '../../helpers/formatTime';
-import { useConfirmedAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/common/useAction';
 import { getRecordedSignalType } from '../../models/survey';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';

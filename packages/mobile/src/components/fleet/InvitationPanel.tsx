@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
-import { useAction, useConfirmedAction } from '../../hooks/useAction';
+import { useAction, useConfirmedAction } from '../../hooks/common/useAction';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatTimer } from '../../helpers/formatTime';
-import { useRemainingMs } from '../../hooks/useRemainingMs';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useRemainingMs } from '../../hooks/common/useRemainingMs';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { hasErrorCode } from '../../services/api/ApiError';
 import { Notice } from '../common/Notice';
 import { FormField } from '../form/FormField';

@@ -2,8 +2,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { DISCARD_CHANGES_CONFIRMATION } from '../../hooks/useDiscardGuard';
-import type { FormSubmission } from '../../hooks/useValidatedForm';
+import { DISCARD_CHANGES_CONFIRMATION } from '../../hooks/common/useDiscardGuard';
+import type { FormSubmission } from '../../hooks/common/useValidatedForm';
 import { ModalSheet } from '../common/ModalSheet';
 
 interface FormSheetProps extends PropsWithChildren {

@@ -1,7 +1,7 @@
 // A form's main button, under the error of its last submission.
 import type { ReactElement } from 'react';
 
-import type { FormSubmission } from '../../hooks/useValidatedForm';
+import type { FormSubmission } from '../../hooks/common/useValidatedForm';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 

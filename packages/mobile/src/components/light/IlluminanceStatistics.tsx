@@ -7,7 +7,7 @@ import {
   formatShare,
   MISSING_VALUE,
 } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type {
   IlluminanceSummary,
   UniformityWithheldReason,

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useVisibleState } from '../../hooks/useVisibleState';
+import { useVisibleState } from '../../hooks/common/useVisibleState';
 import type { ReadingStatus } from '../../models/reading';
 import type { LightMeterState } from '../../stores/lightMeterStore';
 import { HeadlineValue } from '../signal/HeadlineValue';

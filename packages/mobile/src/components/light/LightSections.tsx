@@ -2,8 +2,8 @@
 import { groups } from 'd3-array';
 import type { ReactElement } from 'react';
 
+import type { SurveySectionsProps } from '../analysis/SurveySections';
 import { AppText } from '../common/AppText';
-import type { SurveySectionsProps } from '../detail/SurveySections';
 import { RoomLightSection } from './RoomLightSection';
 import { RouteLightSection } from './RouteLightSection';
 

@@ -19,7 +19,7 @@ import { Section } from '../common/Section';
 import {
   PointMeasurementList,
   type PointMeasurementListProps,
-} from '../survey/PointMeasurementList';
+} from '../pointMeasurement/PointMeasurementList';
 import { IlluminanceStatistics } from './IlluminanceStatistics';
 import { TargetComparison } from './TargetComparison';
 

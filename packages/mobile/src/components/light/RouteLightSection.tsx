@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { SurveyPoint } from '../../models/series';
 import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
 import {

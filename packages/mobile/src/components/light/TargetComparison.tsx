@@ -3,7 +3,7 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 
 import { formatAgainstLimits, formatRatio } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type {
   LightTarget,
   TargetAssessment,

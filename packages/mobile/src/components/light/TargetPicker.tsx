@@ -2,9 +2,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { formatRatio, joinDetails } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useSetting } from '../../hooks/useSetting';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useSetting } from '../../hooks/common/useSetting';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import {
   createCustomTargetSchema,
   CUSTOM_TARGET_LABEL,

@@ -19,7 +19,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
 import { SHEET_HANDLE_HEIGHT_PT, SheetHandle } from './SheetHandle';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
-import { useAction } from '../../hooks/useAction';
-import { useStableOrder } from '../../hooks/useStableOrder';
-import { useVisibleState } from '../../hooks/useVisibleState';
+import { useAction } from '../../hooks/common/useAction';
+import { useVisibleState } from '../../hooks/common/useVisibleState';
+import { useStableOrder } from '../../hooks/scan/useStableOrder';
 import {
   BLE_DEVICE_TIMEOUT_SEC,
   type ScanType,

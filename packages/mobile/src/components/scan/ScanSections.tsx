@@ -5,18 +5,18 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { ScanType } from '../../models/reading';
 import { findPointIndex } from '../../services/analysis/replay';
 import {
   getTransmitterName,
   TRANSMITTER_NOUNS,
 } from '../../signals/measurementLabels';
+import type { SurveySectionsProps } from '../analysis/SurveySections';
 import { PagedList } from '../common/PagedList';
 import { QueryFallback } from '../common/QueryFallback';
 import { RoundButton } from '../common/RoundButton';
 import { Section } from '../common/Section';
-import type { SurveySectionsProps } from '../detail/SurveySections';
 import { ChannelSection } from './ChannelSection';
 import { FollowNotice } from './FollowNotice';
 import { TransmitterRow } from './TransmitterRow';

@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type {
   RadioDetail,
   ScanType,

@@ -7,7 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useConfirmedAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/common/useAction';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 

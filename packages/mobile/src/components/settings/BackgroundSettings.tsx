@@ -3,8 +3,8 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
-import { useFormatter } from '../../hooks/useFormatter';
-import { useSetting } from '../../hooks/useSetting';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useSetting } from '../../hooks/common/useSetting';
 import { BACKGROUND_INTERVAL_RANGE_SEC } from '../../stores/settingsStore';
 import { ListGroup } from '../common/ListGroup';
 import { OptionRow } from '../common/OptionRow';

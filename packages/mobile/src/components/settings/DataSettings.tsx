@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
-import { useConfirmedAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/common/useAction';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';

@@ -4,7 +4,7 @@ import Milestone from 'lucide-react-native/icons/milestone';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/common/useSetting';
 import type {
   DistanceUnit,
   LightUnit,

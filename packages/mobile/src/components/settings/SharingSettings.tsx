@@ -5,8 +5,8 @@ import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useAction } from '../../hooks/useAction';
-import { useSetting } from '../../hooks/useSetting';
+import { useAction } from '../../hooks/common/useAction';
+import { useSetting } from '../../hooks/common/useSetting';
 import type { Confirmation } from '../../platform/Platform';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAgainstLimits } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { ReadingStatus } from '../../models/reading';
 import { METRIC_LABELS } from '../../signals/labels';
 import { SPACING } from '../../theme/layout';

@@ -11,7 +11,7 @@ import Svg, {
 } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import {
   findNearestReference,
   getGaugeFraction,

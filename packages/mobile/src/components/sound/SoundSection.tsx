@@ -2,7 +2,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { getPercentile, type Distribution } from '../../helpers/statistics';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import { getEquivalentLevelDb } from '../../signals/sound/soundLevel';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';

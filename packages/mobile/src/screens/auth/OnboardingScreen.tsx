@@ -17,7 +17,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { Section } from '../../components/common/Section';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/common/useSetting';
 import type { StackScreenProps } from '../../navigation/routes';
 
 const PERMISSION_EXPLANATIONS = [

@@ -13,8 +13,8 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { FormField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useServices } from '../../context/ServicesContext';
-import { useSetting } from '../../hooks/useSetting';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useSetting } from '../../hooks/common/useSetting';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import type { StackScreenProps } from '../../navigation/routes';
 
 /** Both modes share one form, so that switching keeps what was typed. */

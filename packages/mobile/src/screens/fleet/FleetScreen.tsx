@@ -10,9 +10,9 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { TabScreenHeader } from '../../components/common/TabScreenHeader';
 import { FleetOverview } from '../../components/fleet/FleetOverview';
 import { FleetSetup } from '../../components/fleet/FleetSetup';
-import { UploadQueueList } from '../../components/fleet/UploadQueueList';
+import { UploadQueueList } from '../../components/upload/UploadQueueList';
 import { useServices } from '../../context/ServicesContext';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/common/useAction';
 
 export function FleetScreen(): ReactElement {
   const { fleetStore, fleetService } = useServices();

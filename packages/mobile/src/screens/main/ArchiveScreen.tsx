@@ -8,7 +8,6 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ArchiveFilterChips } from '../../components/archive/ArchiveFilterChips';
-import { ImportSheet } from '../../components/archive/ImportSheet';
 import { SelectionToolbar } from '../../components/archive/SelectionToolbar';
 import { SurveyList } from '../../components/archive/SurveyList';
 import { Button } from '../../components/common/Button';
@@ -16,11 +15,12 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { RoundButton } from '../../components/common/RoundButton';
 import { TabScreenHeader } from '../../components/common/TabScreenHeader';
+import { ImportSheet } from '../../components/import/ImportSheet';
 import { useServices } from '../../context/ServicesContext';
 import { formatNumber } from '../../helpers/formatNumber';
-import { useDataQuery } from '../../hooks/useDataQuery';
-import { useSurveyImport } from '../../hooks/useSurveyImport';
-import { useSurveySelection } from '../../hooks/useSurveySelection';
+import { useSurveySelection } from '../../hooks/archive/useSurveySelection';
+import { useDataQuery } from '../../hooks/common/useDataQuery';
+import { useSurveyImport } from '../../hooks/import/useSurveyImport';
 import {
   EMPTY_ARCHIVE_FILTER,
   filterSurveys,

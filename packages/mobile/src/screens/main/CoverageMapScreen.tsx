@@ -3,19 +3,19 @@ import { getGridCell, type Coordinate, type HeatCell } from '@wavetrail/shared';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CoverageControls } from '../../components/map/CoverageControls';
-import { CoverageDetails } from '../../components/map/CoverageDetails';
-import { CoverageOverlay } from '../../components/map/CoverageOverlay';
-import { HeatCellDetails } from '../../components/map/HeatCellDetails';
-import { HeatMapView } from '../../components/map/HeatMapView';
+import { CoverageControls } from '../../components/heatmap/CoverageControls';
+import { CoverageDetails } from '../../components/heatmap/CoverageDetails';
+import { CoverageOverlay } from '../../components/heatmap/CoverageOverlay';
+import { HeatCellDetails } from '../../components/heatmap/HeatCellDetails';
+import { HeatMapView } from '../../components/heatmap/HeatMapView';
 import {
   MapSheetLayout,
   type MapSheetControls,
 } from '../../components/map/MapSheetLayout';
-import { useBackButton } from '../../hooks/useBackButton';
-import { useCoverageCamera } from '../../hooks/useCoverageCamera';
-import { useHeatmap } from '../../hooks/useHeatmap';
-import { useHeatSelection } from '../../hooks/useHeatSelection';
+import { useBackButton } from '../../hooks/common/useBackButton';
+import { useCoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
+import { useHeatmap } from '../../hooks/heatmap/useHeatmap';
+import { useHeatSelection } from '../../hooks/heatmap/useHeatSelection';
 import type { MapViewport } from '../../platform/MapCanvas';
 import type { Heatmap } from '../../stores/heatmapStore';
 

@@ -10,13 +10,13 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { SliderRow } from '../../components/common/SliderRow';
 import { FormField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { ExclusionZoneMap } from '../../components/settings/ExclusionZoneMap';
+import { ExclusionZoneMap } from '../../components/upload/ExclusionZoneMap';
 import { useServices } from '../../context/ServicesContext';
 import { UserFacingError } from '../../helpers/errors';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormatter } from '../../hooks/useFormatter';
-import { usePosition } from '../../hooks/usePosition';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { usePosition } from '../../hooks/map/usePosition';
 import {
   EXCLUSION_ZONE_RADIUS_RANGE_M,
   exclusionZoneSchema,

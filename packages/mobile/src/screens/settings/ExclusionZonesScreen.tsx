@@ -12,7 +12,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ListGroup } from '../../components/common/ListGroup';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
-import { ExclusionZoneRow } from '../../components/settings/ExclusionZoneRow';
+import { ExclusionZoneRow } from '../../components/upload/ExclusionZoneRow';
 import { useServices } from '../../context/ServicesContext';
 import type { StackScreenProps } from '../../navigation/routes';
 

@@ -6,15 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { LiveControls } from '../../components/live/LiveControls';
-import { LiveDetails } from '../../components/live/LiveDetails';
-import { LIVE_HEADER_HEIGHT_PT } from '../../components/live/LiveHeader';
-import { LiveMap } from '../../components/live/LiveMap';
-import { LiveSummary } from '../../components/live/LiveSummary';
 import {
   HEADLINE_LOWERED_HEIGHT_PT,
   MapSheetLayout,
 } from '../../components/map/MapSheetLayout';
+import { LiveControls } from '../../components/recording/LiveControls';
+import { LiveDetails } from '../../components/recording/LiveDetails';
+import { LIVE_HEADER_HEIGHT_PT } from '../../components/recording/LiveHeader';
+import { LiveMap } from '../../components/recording/LiveMap';
+import { LiveSummary } from '../../components/recording/LiveSummary';
 import { useServices } from '../../context/ServicesContext';
 import { isScanType } from '../../models/reading';
 import { getRecordedSignalType } from '../../models/survey';

@@ -3,14 +3,14 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { Metric } from '@wavetrail/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { PointMeasurementLayout } from '../../components/analysis/PointMeasurementLayout';
+import { SurveyReplayLayout } from '../../components/analysis/SurveyReplayLayout';
+import { SurveyToolbar } from '../../components/analysis/SurveyToolbar';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import { PointMeasurementLayout } from '../../components/detail/PointMeasurementLayout';
-import { SurveyReplayLayout } from '../../components/detail/SurveyReplayLayout';
-import { SurveyToolbar } from '../../components/detail/SurveyToolbar';
 import { useServices } from '../../context/ServicesContext';
 import { UserFacingError } from '../../helpers/errors';
-import { useDataQuery } from '../../hooks/useDataQuery';
-import { usePointMeasurements } from '../../hooks/usePointMeasurements';
+import { useDataQuery } from '../../hooks/common/useDataQuery';
+import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasurements';
 import type { TransmitterIdentity } from '../../models/reading';
 import type { StackScreenProps } from '../../navigation/routes';
 

@@ -1,0 +1,56 @@
+// Mean, extremes, percentiles and class shares of the chosen metric.
+import type { ReactElement } from 'react';
+
+import { formatCount, formatNumber } from '../../helpers/formatNumber';
+import { getPercentile } from '../../helpers/statistics';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
+import { METRIC_LABELS } from '../../signals/labels';
+import { ShareBar } from '../chart/ShareBar';
+import { Section } from '../common/Section';
+import { StatisticTiles } from '../common/StatisticTiles';
+
+interface DistributionSectionProps {
+  analysis: SurveyAnalysis;
+}
+
+export function DistributionSection({
+  analysis: { metric, points, distribution, classShares },
+}: DistributionSectionProps): ReactElement {
+  const { formatValue, getUnitSymbol } = useFormatter();
+  const title = METRIC_LABELS[metric];
+  if (!distribution) {
+    return (
+      <Section
+        title={title}
+        note="No reading in this survey has a value for it."
+      />
+    );
+  }
+  const valueCount = distribution.values.length;
+  const note =
+    valueCount < points.length
+      ? `From ${formatNumber(valueCount)} of ${formatCount(points.length, 'reading')}. The others were stale or had no value.`
+      : undefined;
+  return (
+    <Section title={title} note={note}>
+      <StatisticTiles
+        statistics={[
+          { label: 'Min', value: formatValue(metric, distribution.min) },
+          {
+            label: `Mean (${getUnitSymbol(metric)})`,
+            value: formatValue(metric, distribution.mean),
+          },
+          { label: 'Max', value: formatValue(metric, distribution.max) },
+        ]}
+      />
+      <StatisticTiles
+        statistics={[5, 50, 95].map(percent => ({
+          label: `${percent}th percentile`,
+          value: formatValue(metric, getPercentile(distribution, percent)),
+        }))}
+      />
+      <ShareBar shares={classShares} />
+    </Section>
+  );
+}

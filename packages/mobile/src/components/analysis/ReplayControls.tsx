@@ -1,0 +1,80 @@
+// Play and pause, the scrubber and the replay speed.
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { ReplayStore } from '../../hooks/analysis/useReplay';
+import { SPACING } from '../../theme/layout';
+import { RoundButton } from '../common/RoundButton';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { ValueSlider } from '../common/ValueSlider';
+
+interface ReplayControlsProps {
+  replayStore: ReplayStore;
+  startTimeMs: number;
+  endTimeMs: number;
+}
+
+const SPEED_OPTIONS = [1, 4, 16].map(value => ({ value, label: `${value}×` }));
+
+export function ReplayControls({
+  replayStore,
+  startTimeMs,
+  endTimeMs,
+}: ReplayControlsProps): ReactElement {
+  const { timeMs, isPlaying, speed } = useStore(replayStore);
+  const durationMs = Math.max(1, endTimeMs - startTimeMs);
+
+  function togglePlayback(): void {
+    replayStore.setState({
+      isPlaying: !isPlaying,
+      timeMs: timeMs >= endTimeMs ? startTimeMs : timeMs,
+    });
+  }
+
+  return (
+    <View style={styles.controls}>
+      <RoundButton
+        icon={isPlaying ? Pause : Play}
+        label={isPlaying ? 'Pause replay' : 'Play replay'}
+        isHighlighted
+        onPress={togglePlayback}
+      />
+      <View style={styles.scrubber}>
+        <ValueSlider
+          label="Replay position"
+          tapToSeek
+          // Without a step, Android's slider has only 128 positions.
+          step={0.001}
+          value={(timeMs - startTimeMs) / durationMs}
+          onSlidingStart={() => replayStore.setState({ isPlaying: false })}
+          onValueChange={fraction => {
+            if (!replayStore.getState().isPlaying) {
+              replayStore.setState({
+                timeMs: startTimeMs + fraction * durationMs,
+              });
+            }
+          }}
+        />
+      </View>
+      <SegmentedControl
+        title="Replay speed"
+        options={SPEED_OPTIONS}
+        value={speed}
+        onChange={value => replayStore.setState({ speed: value })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.s,
+  },
+  scrubber: { flexGrow: 1, flexBasis: 110 },
+});

@@ -1,0 +1,69 @@
+// The reading at the replay's time, the chart with its cursor, and the controls.
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { formatTimeWithSeconds } from '../../helpers/formatTime';
+import type { ReplayStore } from '../../hooks/analysis/useReplay';
+import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
+import { findPointIndex } from '../../services/analysis/replay';
+import { describeMeasurement } from '../../signals/measurementLabels';
+import { SeriesChart } from '../chart/SeriesChart';
+import { AppText } from '../common/AppText';
+import { HeadlineCard } from '../common/HeadlineCard';
+import { HeadlineValue } from '../signal/HeadlineValue';
+import { RatingPill } from '../signal/RatingPill';
+import { ReplayControls } from './ReplayControls';
+
+interface ReplayPanelProps {
+  /** The name of the metric or of the followed transmitter. */
+  title: string;
+  analysis: SurveyAnalysis;
+  replayStore: ReplayStore;
+}
+
+export function ReplayPanel({
+  title,
+  analysis: { points, chartPoints, metric, scale },
+  replayStore,
+}: ReplayPanelProps): ReactElement {
+  const { surveyReader } = useServices();
+  const timeMs = useStore(replayStore, state => state.timeMs);
+  const { readingKey, t, value, readingStatus, hasNoSignal } =
+    points[findPointIndex(points, timeMs)];
+  const { data: reading } = useQuery({
+    queryKey: ['reading', readingKey],
+    queryFn: () => surveyReader.findReading(readingKey),
+    placeholderData: keepPreviousData,
+  });
+  const timeRange = {
+    startTimeMs: points[0].t,
+    endTimeMs: points[points.length - 1].t,
+  };
+  return (
+    <>
+      <HeadlineCard>
+        <HeadlineValue
+          metric={metric}
+          title={`${formatTimeWithSeconds(t)} · ${title}`}
+          value={value}
+          readingStatus={readingStatus}
+          classBreaks={scale.breaks}
+        >
+          <RatingPill scale={scale} value={value} hasNoSignal={hasNoSignal} />
+        </HeadlineValue>
+        <AppText variant="secondary" color="headlineText" numberOfLines={1}>
+          {reading ? describeMeasurement(reading) : '\u00a0'}
+        </AppText>
+        <SeriesChart
+          points={chartPoints}
+          metric={metric}
+          {...timeRange}
+          cursor={{ t: timeMs, value }}
+        />
+      </HeadlineCard>
+      <ReplayControls replayStore={replayStore} {...timeRange} />
+    </>
+  );
+}

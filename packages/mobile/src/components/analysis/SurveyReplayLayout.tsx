@@ -1,0 +1,113 @@
+// Survey Detail for a survey with a path: the map, the replay and the sections.
+import {
+  METRIC_DEFINITIONS,
+  type BoundingBox,
+  type Metric,
+} from '@wavetrail/shared';
+import Scan from 'lucide-react-native/icons/scan';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getPaddedBounds } from '../../helpers/geometry';
+import { useReplay } from '../../hooks/analysis/useReplay';
+import type { SurveyPoint } from '../../models/series';
+import type { MapMarker } from '../../platform/MapCanvas';
+import { METRIC_LABELS } from '../../signals/labels';
+import { SPACING } from '../../theme/layout';
+import { OptionChip } from '../common/OptionChip';
+import { RoundButton } from '../common/RoundButton';
+import { MapButtons } from '../map/MapButtons';
+import {
+  HEADLINE_LOWERED_HEIGHT_PT,
+  MapSheetLayout,
+  type MapSheetControls,
+} from '../map/MapSheetLayout';
+import { CELLULAR_METRIC_OPTIONS } from '../signal/metricOptions';
+import { ReplayMap } from './ReplayMap';
+import { ReplayPanel } from './ReplayPanel';
+import { SurveySections, type SurveySectionsProps } from './SurveySections';
+
+interface SurveyReplayLayoutProps extends Omit<
+  SurveySectionsProps,
+  'onShowPoints'
+> {
+  bounds: BoundingBox;
+  markers: MapMarker[];
+  onMetricChange(metric: Metric): void;
+}
+
+export function SurveyReplayLayout({
+  bounds,
+  markers,
+  onMetricChange,
+  ...sectionProps
+}: SurveyReplayLayoutProps): ReactElement {
+  const { analysis, followedTransmitter } = sectionProps;
+  const { metric } = analysis;
+  const replayStore = useReplay(analysis.points);
+  const sheetRef = useRef<MapSheetControls>(null);
+  const [camera, setCamera] = useState({ bounds });
+  const title = followedTransmitter
+    ? followedTransmitter.name || followedTransmitter.transmitterId
+    : METRIC_LABELS[metric];
+
+  function showPoints(points: SurveyPoint[]): void {
+    setCamera({ bounds: getPaddedBounds(points) ?? bounds });
+    replayStore.setState({ timeMs: points[0].t, isPlaying: false });
+    sheetRef.current?.collapseSheet();
+  }
+
+  function renderMap(bottomInsetPt: number): ReactElement {
+    return (
+      <>
+        <ReplayMap
+          analysis={analysis}
+          replayStore={replayStore}
+          camera={camera}
+          markers={markers}
+          bottomInsetPt={bottomInsetPt}
+        />
+        {METRIC_DEFINITIONS[metric].signalType === 'cellular' && (
+          <View style={styles.metric}>
+            <OptionChip<Metric>
+              title="Metric"
+              options={CELLULAR_METRIC_OPTIONS}
+              value={metric}
+              onChange={onMetricChange}
+              isFloating
+            />
+          </View>
+        )}
+        <MapButtons bottomInsetPt={bottomInsetPt}>
+          <RoundButton
+            icon={Scan}
+            label="Show the whole path"
+            isFloating
+            onPress={() => setCamera({ bounds })}
+          />
+        </MapButtons>
+      </>
+    );
+  }
+
+  return (
+    <MapSheetLayout
+      loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
+      ref={sheetRef}
+      renderMap={renderMap}
+      summary={
+        <ReplayPanel
+          title={title}
+          analysis={analysis}
+          replayStore={replayStore}
+        />
+      }
+    >
+      <SurveySections {...sectionProps} onShowPoints={showPoints} />
+    </MapSheetLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  metric: { position: 'absolute', top: SPACING.xs, left: SPACING.l },
+});

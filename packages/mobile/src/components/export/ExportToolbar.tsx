@@ -1,0 +1,29 @@
+// A toolbar, replaced by a progress notice during an export. It is not a modal,
+// because iOS cannot present the share sheet while a modal is appearing.
+import type { ReactElement } from 'react';
+
+import { formatShare } from '../../helpers/formatNumber';
+import type { Transfer } from '../../hooks/common/useTransfer';
+import { Notice } from '../common/Notice';
+import { Toolbar, type ToolbarAction } from '../common/Toolbar';
+
+interface ExportToolbarProps {
+  actions: ToolbarAction[];
+  transfer: Transfer;
+}
+
+export function ExportToolbar({
+  actions,
+  transfer: { fraction, cancelTransfer },
+}: ExportToolbarProps): ReactElement {
+  if (fraction === null) {
+    return <Toolbar actions={actions} />;
+  }
+  return (
+    <Notice
+      tone="info"
+      message={`Exporting: ${formatShare(fraction)} done`}
+      action={{ label: 'Cancel', onPress: cancelTransfer }}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+// What floats over the Map: the layer switcher, notices and the round buttons.
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Scan from 'lucide-react-native/icons/scan';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import type { CoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
+import type { HeatSelection } from '../../hooks/heatmap/useHeatSelection';
+import type { HeatLayer } from '../../models/heatQuery';
+import type { Heatmap } from '../../stores/heatmapStore';
+import { RoundButton } from '../common/RoundButton';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { MapButtons } from '../map/MapButtons';
+import { MapTopBar } from '../map/MapTopBar';
+import { CoverageNotice } from './CoverageNotice';
+
+export interface CoverageOverlayProps {
+  selection: HeatSelection;
+  camera: CoverageCamera;
+  heatmap: Heatmap | null;
+  errorMessage: string | null;
+  bottomInsetPt: number;
+}
+
+const LAYER_LABELS: Record<HeatLayer, string> = {
+  personal: 'Personal',
+  fleet: 'Fleet',
+  community: 'Community',
+};
+
+export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
+  const { selection, camera, bottomInsetPt } = props;
+  const hasPosition = useStore(
+    useServices().positionStore,
+    state => state.position !== null
+  );
+  return (
+    <>
+      <MapButtons bottomInsetPt={bottomInsetPt}>
+        <RoundButton
+          icon={Scan}
+          label="Show all readings"
+          isFloating
+          onPress={camera.showAllHeatCells}
+        />
+        <RoundButton
+          icon={LocateFixed}
+          label="Follow my position"
+          isFloating
+          isHighlighted={camera.isFollowing && hasPosition}
+          onPress={camera.locateUser}
+        />
+      </MapButtons>
+      <MapTopBar notice={<CoverageNotice {...props} />}>
+        {selection.availableLayers.length > 1 && (
+          <SegmentedControl
+            title="Layer"
+            isFloating
+            options={selection.availableLayers.map(value => ({
+              value,
+              label: LAYER_LABELS[value],
+            }))}
+            value={selection.layer}
+            // Each layer has its own list of carriers.
+            onChange={layer =>
+              selection.updateSelection({ layer, carrier: null })
+            }
+          />
+        )}
+      </MapTopBar>
+    </>
+  );
+}

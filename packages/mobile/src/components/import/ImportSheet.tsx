@@ -1,0 +1,54 @@
+// Shows a running import, and then its result or the reason for its refusal.
+import type { ReactElement } from 'react';
+
+import { formatShare } from '../../helpers/formatNumber';
+import type { SurveyImport } from '../../hooks/import/useSurveyImport';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ModalSheet } from '../common/ModalSheet';
+import { Notice } from '../common/Notice';
+import { ProgressBar } from '../common/ProgressBar';
+import { ImportSummary } from './ImportSummary';
+
+interface ImportSheetProps {
+  surveyImport: SurveyImport;
+}
+
+export function ImportSheet({
+  surveyImport: { transfer, outcome, dismissOutcome },
+}: ImportSheetProps): ReactElement | null {
+  if (outcome) {
+    const isImported = outcome.status === 'imported';
+    return (
+      <ModalSheet
+        title={isImported ? 'Import finished' : 'Nothing was imported'}
+        onClose={dismissOutcome}
+      >
+        {isImported ? (
+          <ImportSummary result={outcome.result} />
+        ) : (
+          <Notice tone="error" message={outcome.message} />
+        )}
+        <Button label="Done" onPress={dismissOutcome} />
+      </ModalSheet>
+    );
+  }
+  if (transfer.fraction === null) {
+    return null;
+  }
+  return (
+    <ModalSheet title="Importing">
+      <ProgressBar fraction={transfer.fraction} />
+      <AppText
+        role="progressbar"
+        color="secondaryText"
+        isNumeric
+      >{`${formatShare(transfer.fraction)} done`}</AppText>
+      <Button
+        label="Cancel"
+        variant="secondary"
+        onPress={transfer.cancelTransfer}
+      />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,143 @@
+// The actions on the survey in progress.
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { getPrimaryMetric } from '@wavetrail/shared';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Save from 'lucide-react-native/icons/save';
+import Square from 'lucide-react-native/icons/square';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useAction, useConfirmedAction } from '../../hooks/common/useAction';
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { getFollowedValue } from '../../models/reading';
+import { BottomBar } from '../common/BottomBar';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Toolbar } from '../common/Toolbar';
+import { DISCARD_SURVEY_CONFIRMATION } from './discardConfirmation';
+
+export function LiveControls(): ReactElement {
+  const { surveyRecorder, liveSurveyStore } = useServices();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { formatQuantity } = useFormatter();
+  const status = useStore(liveSurveyStore, state => state.status);
+  const isPaused = status === 'paused';
+  const isMeasuringPoint = useStore(
+    liveSurveyStore,
+    state => state.isMeasuringPoint
+  );
+  // Stop & Save has the position of Start, so a double tap would end the survey.
+  const hasJustStarted = useStore(
+    liveSurveyStore,
+    state => state.status === 'recording' && state.elapsedSec < 1
+  );
+  const isWifi = useStore(
+    liveSurveyStore,
+    state => state.survey?.signalType === 'wifi'
+  );
+
+  const pauseToggle = useAction(() =>
+    isPaused ? surveyRecorder.resumeSurvey() : surveyRecorder.pauseSurvey()
+  );
+
+  const pointMeasuring = useAction(async () => {
+    const pointMeasurement = await surveyRecorder.measurePoint();
+    if (pointMeasurement) {
+      const { label, measurement } = pointMeasurement;
+      const value = getFollowedValue(
+        measurement,
+        liveSurveyStore.getState().followedTransmitter?.transmitterId
+      );
+      showToast({
+        tone: 'success',
+        text: `${label} saved: ${formatQuantity(getPrimaryMetric(measurement.type), value)}`,
+      });
+    }
+  });
+
+  const snapshot = useAction(async () => {
+    await surveyRecorder.saveSnapshot();
+    showToast({ tone: 'success', text: 'Snapshot saved to Archive.' });
+  });
+
+  const stop = useAction(async () => {
+    const surveyId = await surveyRecorder.stopAndSaveSurvey();
+    if (!surveyId) {
+      showToast({
+        tone: 'error',
+        text: 'The survey had no readings or spots, so there was nothing to save.',
+      });
+    } else if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('SurveyDetail', { surveyId }));
+    }
+  });
+
+  const discard = useConfirmedAction(DISCARD_SURVEY_CONFIRMATION, () =>
+    surveyRecorder.discardSurvey()
+  );
+
+  // Closes the screen when the survey ends without opening Survey Detail.
+  const hasSurveyEnded = status === 'idle' && !stop.isPending;
+  useEffect(() => {
+    if (hasSurveyEnded && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [hasSurveyEnded, navigation]);
+
+  return (
+    <BottomBar>
+      {isMeasuringPoint ? (
+        <Notice
+          tone="info"
+          message={
+            isWifi ? 'Waiting for a fresh scan…' : 'Measuring. Hold still…'
+          }
+          action={{
+            label: 'Cancel',
+            onPress: () => surveyRecorder.cancelPointMeasurement(),
+          }}
+        />
+      ) : (
+        <Toolbar
+          actions={[
+            {
+              label: isPaused ? 'Resume' : 'Pause',
+              icon: isPaused ? Play : Pause,
+              onPress: pauseToggle.run,
+            },
+            {
+              label: 'Mark spot',
+              icon: MapPinPlus,
+              onPress: pointMeasuring.run,
+            },
+            {
+              label: 'Save snapshot',
+              icon: Save,
+              isPending: snapshot.isPending,
+              onPress: snapshot.run,
+            },
+            {
+              label: 'Discard',
+              icon: Trash,
+              isDestructive: true,
+              onPress: discard.run,
+            },
+          ]}
+        />
+      )}
+      <Button
+        label="Stop & Save"
+        icon={Square}
+        isDisabled={hasJustStarted}
+        isPending={stop.isPending}
+        onPress={stop.run}
+      />
+    </BottomBar>
+  );
+}

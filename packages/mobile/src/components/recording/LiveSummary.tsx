@@ -1,0 +1,47 @@
+// The headline card of Live Survey: the live value and its chart.
+import { useMemo, type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useVisibleState } from '../../hooks/common/useVisibleState';
+import { getLiveChartPoints } from '../../services/recording/survey/liveSeries';
+import { SeriesChart } from '../chart/SeriesChart';
+import { HeadlineCard } from '../common/HeadlineCard';
+import { LightMeter } from '../light/LightMeter';
+import { LiveValue } from './LiveValue';
+import type { LiveView } from './LiveView';
+
+/** The chart starts this many intervals wide, so that it fills from the left. */
+const MIN_CHART_INTERVAL_COUNT = 30;
+
+export function LiveSummary(view: LiveView): ReactElement {
+  const { survey, signalType, metric } = view;
+  const { status, chartPoints } = useVisibleState(
+    useServices().liveSurveyStore
+  );
+  const points = useMemo(
+    () => getLiveChartPoints(chartPoints, survey.intervalSec),
+    [chartPoints, survey]
+  );
+  const startTimeMs = chartPoints[0]?.t ?? survey.startedAt;
+  const minEndTimeMs =
+    (points[0]?.t ?? startTimeMs) +
+    MIN_CHART_INTERVAL_COUNT * survey.intervalSec * 1000;
+  const lastPoint = points.at(-1) ?? null;
+
+  return (
+    <HeadlineCard>
+      {signalType === 'light' && status === 'recording' ? (
+        <LightMeter />
+      ) : (
+        <LiveValue {...view} />
+      )}
+      <SeriesChart
+        points={points}
+        metric={metric}
+        startTimeMs={startTimeMs}
+        endTimeMs={Math.max(minEndTimeMs, lastPoint?.t ?? 0)}
+        cursor={lastPoint}
+      />
+    </HeadlineCard>
+  );
+}

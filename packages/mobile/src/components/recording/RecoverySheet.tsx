@@ -1,0 +1,73 @@
+// After a crash, offers Recover or Discard for each interrupted survey.
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { getErrorMessage } from '../../helpers/errors';
+import { joinDetails } from '../../helpers/formatNumber';
+import { formatDateTime } from '../../helpers/formatTime';
+import { useConfirmedAction } from '../../hooks/common/useAction';
+import { describeSurveySize } from '../../signals/labels';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { ModalSheet } from '../common/ModalSheet';
+import { Notice } from '../common/Notice';
+import { SURVEY_TYPE_ICONS } from '../signal/surveyTypeIcons';
+import { DISCARD_SURVEY_CONFIRMATION } from './discardConfirmation';
+
+export function RecoverySheet(): ReactElement | null {
+  const { recoveryStore, surveyRecovery } = useServices();
+  const [survey] = useStore(recoveryStore, state => state.interruptedSurveys);
+  // A toast would be hidden behind this modal, so a failure shows inside it.
+  const choice = useMutation({
+    networkMode: 'always',
+    gcTime: 0,
+    mutationFn: (isKept: boolean) =>
+      isKept
+        ? surveyRecovery.recoverSurvey(survey.id)
+        : surveyRecovery.discardSurvey(survey.id),
+  });
+  const discard = useConfirmedAction(DISCARD_SURVEY_CONFIRMATION, async () =>
+    choice.mutate(false)
+  );
+  const [isPostponed, setIsPostponed] = useState(false);
+  if (!survey || isPostponed) {
+    return null;
+  }
+  return (
+    <ModalSheet
+      title="A survey was interrupted"
+      onClose={choice.isError ? () => setIsPostponed(true) : undefined}
+    >
+      <AppText color="secondaryText">
+        Wavetrail closed before this survey was saved. Everything it had
+        recorded is still here.
+      </AppText>
+      <ListRow
+        leading={<IconTile icon={SURVEY_TYPE_ICONS[survey.signalType]} />}
+        title={survey.name}
+        subtitle={joinDetails(
+          formatDateTime(survey.startedAt),
+          describeSurveySize(survey)
+        )}
+      />
+      {choice.isError && (
+        <Notice tone="error" message={getErrorMessage(choice.error)} />
+      )}
+      <Button
+        label="Recover"
+        isPending={choice.isPending}
+        onPress={() => choice.mutate(true)}
+      />
+      <Button
+        label="Discard"
+        variant="destructive"
+        isDisabled={choice.isPending}
+        onPress={discard.run}
+      />
+    </ModalSheet>
+  );
+}

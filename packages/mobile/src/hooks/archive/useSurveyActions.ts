@@ -1,0 +1,67 @@
+// The export and delete actions on one or several saved surveys.
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+
+import type { ToolbarAction } from '../../components/common/Toolbar';
+import { useServices } from '../../context/ServicesContext';
+import { formatCount } from '../../helpers/formatNumber';
+import { useAction, useConfirmedAction } from '../common/useAction';
+import { useTransfer, type Transfer } from '../common/useTransfer';
+
+interface SurveyActions {
+  exportActions: ToolbarAction[];
+  deleteAction: ToolbarAction;
+  transfer: Transfer;
+}
+
+/** `onDelete` is called once the user has confirmed, as the deletion starts. */
+export function useSurveyActions(
+  surveyIds: string[],
+  onDelete: () => void
+): SurveyActions {
+  const { surveyArchive, surveyExporter } = useServices();
+  const transfer = useTransfer();
+
+  const exportAction = useAction((format: 'csv' | 'zip') =>
+    transfer.runTransfer(options =>
+      surveyExporter.exportSurveys(surveyIds, format, options)
+    )
+  );
+
+  const deletion = useConfirmedAction(
+    {
+      title: `Delete ${surveyIds.length === 1 ? 'this survey' : formatCount(surveyIds.length, 'survey')}?`,
+      message:
+        'The readings leave this phone and your heatmap for good. Anything you uploaded stays with the fleet.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    },
+    () => {
+      onDelete();
+      return surveyArchive.deleteSurveys(surveyIds);
+    }
+  );
+
+  return {
+    exportActions: [
+      {
+        label: 'Export CSV',
+        icon: FileSpreadsheet,
+        onPress: () => exportAction.run('csv'),
+      },
+      {
+        label: 'Share ZIP',
+        icon: Share2,
+        onPress: () => exportAction.run('zip'),
+      },
+    ],
+    deleteAction: {
+      label: 'Delete',
+      icon: Trash,
+      isDestructive: true,
+      onPress: deletion.run,
+    },
+    transfer,
+  };
+}
