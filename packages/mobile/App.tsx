@@ -25,6 +25,8 @@ function createQueryClient(): QueryClient {
         retry: false,
         refetchOnWindowFocus: false,
       },
+      // An action runs offline too. HttpClient reports a missing connection.
+      mutations: { networkMode: 'always' },
     },
   });
 }

@@ -1,5 +1,6 @@
 // Runs what a control does: one run at a time, with a failure shown as a toast.
-import { useRef, useState } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -15,23 +16,22 @@ export function useAction<Parameters extends unknown[]>(
   operation: (...parameters: Parameters) => Promise<unknown>
 ): Action<Parameters> {
   const showToast = useToast();
-  const [isPending, setIsPending] = useState(false);
-  // State alone would let through a second tap before the next render.
-  const isRunningRef = useRef(false);
+  const queryClient = useQueryClient();
+  const mutationKey = [useId()];
+  const { mutateAsync, isPending } = useMutation({
+    mutationKey,
+    mutationFn: (parameters: Parameters) => operation(...parameters),
+  });
 
   async function run(...parameters: Parameters): Promise<void> {
-    if (isRunningRef.current) {
+    // `isPending` is still false for a second tap before the next render.
+    if (queryClient.isMutating({ mutationKey }) > 0) {
       return;
     }
-    isRunningRef.current = true;
-    setIsPending(true);
     try {
-      await operation(...parameters);
+      await mutateAsync(parameters);
     } catch (error) {
       showToast({ tone: 'error', text: getErrorMessage(error) });
-    } finally {
-      isRunningRef.current = false;
-      setIsPending(false);
     }
   }
 

@@ -2,10 +2,11 @@
 // screen reloads once, when it is visible again.
 import {
   useQuery,
+  useQueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useIsVisible } from './useIsVisible';
@@ -16,22 +17,35 @@ export function useDataQuery<Data>(
   changeEvent: 'surveysChanged' | 'heatChanged'
 ): UseQueryResult<Data> {
   const { events } = useServices();
-  const query = useQuery({ queryKey, queryFn: loadData });
-  const { refetch, isFetching } = query;
+  const queryClient = useQueryClient();
   const isVisible = useIsVisible();
-  const [isOutdated, setIsOutdated] = useState(false);
+  // Only `changeEvent` makes the data stale.
+  const query = useQuery({ queryKey, queryFn: loadData, staleTime: Infinity });
 
+  const invalidateQuery = useEffectEvent(() => {
+    // A running load may have read the data before the change.
+    queryClient.cancelQueries({ queryKey });
+    queryClient.invalidateQueries({
+      queryKey,
+      refetchType: isVisible ? 'active' : 'none',
+    });
+  });
   useEffect(
-    () => events.on(changeEvent, () => setIsOutdated(true)),
+    () => events.on(changeEvent, () => invalidateQuery()),
     [events, changeEvent]
   );
+
+  const refetchStaleQuery = useEffectEvent(() =>
+    queryClient.refetchQueries(
+      { queryKey, stale: true },
+      { cancelRefetch: false }
+    )
+  );
   useEffect(() => {
-    // A running load may have read the data before the change.
-    if (isOutdated && isVisible && !isFetching) {
-      setIsOutdated(false);
-      refetch();
+    if (isVisible) {
+      refetchStaleQuery();
     }
-  }, [isOutdated, isVisible, isFetching, refetch]);
+  }, [isVisible]);
 
   return query;
 }
