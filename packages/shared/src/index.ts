@@ -1,8 +1,10 @@
 // Rules that the app and the server both apply.
 export * from './boundingBox';
+export * from './CarrierDirectory';
 export * from './daylightPeriod';
 export * from './heatCells';
 export * from './heatGrid';
+export * from './heatSamples';
 export * from './metrics';
 export * from './signalTypes';
 export * from './uploadBounds';

@@ -1,11 +1,19 @@
 // Measurements, and the readings that they become once they have a position.
 import {
-  getPrimaryMetric,
+  createHeatSample,
+  getValueColumn,
+  METRIC_DEFINITIONS,
+  METRICS,
   type Coordinate,
+  type HeatSample,
   type Metric,
-  type NetworkType,
+  type MetricValues,
   type SignalType,
 } from '@wavetrail/shared';
+
+import type { CellDetail } from './cellDetail';
+
+export type { CellDetail };
 
 /** Fixes that are less accurate than this are dropped. */
 export const MAX_ACCURACY_M = 50;
@@ -28,26 +36,6 @@ export const USABLE_READING_STATUSES: readonly ReadingStatus[] = [
 export interface Position extends Coordinate {
   accuracyM: number;
   speedMps: number | null;
-}
-
-export interface CellDetail {
-  /** Empty when unknown, as are `mcc`, `mnc` and `cellId`. */
-  carrier: string;
-  mcc: string;
-  mnc: string;
-  networkType: NetworkType;
-  cellId: string;
-  tac: number | null;
-  pci: number | null;
-  arfcn: number | null;
-  rsrp: number | null;
-  rsrq: number | null;
-  rssi: number | null;
-  sinr: number | null;
-  /** The NR leg on 5G NSA, where the other fields describe the LTE anchor. */
-  nrRsrp: number | null;
-  nrRsrq: number | null;
-  nrSinr: number | null;
 }
 
 /** One WiFi access point or BLE device in a scan. */
@@ -125,19 +113,36 @@ export function getMetricValue(
   measurement: Measurement,
   metric: Metric
 ): number | null {
-  switch (metric) {
-    case 'rsrp':
-    case 'rsrq':
-    case 'rssi':
-    case 'sinr':
-      return measurement.type === 'cellular'
-        ? measurement.cellDetail[metric]
-        : null;
-    default:
-      return metric === getPrimaryMetric(measurement.type)
-        ? measurement.value
-        : null;
+  if (METRIC_DEFINITIONS[metric].signalType !== measurement.type) {
+    return null;
   }
+  const column = getValueColumn(metric);
+  if (column === 'value') {
+    return measurement.value;
+  }
+  return measurement.type === 'cellular'
+    ? measurement.cellDetail[column]
+    : null;
+}
+
+/** Returns what `measurement` contributes to a heatmap, or null if nothing. */
+export function getHeatSample(measurement: Measurement): HeatSample | null {
+  const values: MetricValues = {};
+  for (const metric of METRICS) {
+    const value = getMetricValue(measurement, metric);
+    if (value !== null) {
+      values[metric] = value;
+    }
+  }
+  return createHeatSample({
+    signalType: measurement.type,
+    networkType:
+      measurement.type === 'cellular'
+        ? measurement.cellDetail.networkType
+        : null,
+    isUsable: isUsable(measurement),
+    values,
+  });
 }
 
 /** Returns the RSSI of `transmitterId` if one is followed, or else the value. */

@@ -1,5 +1,5 @@
 // Reads the few columns of a survey that Survey Detail needs for every reading.
-import type { Metric } from '@wavetrail/shared';
+import { getValueColumn, type Metric } from '@wavetrail/shared';
 
 import type { Reading } from '../../models/reading';
 import type { SurveyPoint, TransmitterSummary } from '../../models/series';
@@ -10,7 +10,6 @@ import {
   type SelectedReading,
 } from '../database/readingRows';
 import { SURVEY_KEY } from '../database/surveys';
-import { getValueColumn } from '../heatmap/heatSamples';
 
 /** With `transmitterId`, the value is that transmitter's RSSI. */
 export interface SeriesSelection {

@@ -1,4 +1,6 @@
 // Reads and writes the pointMeasurements table.
+import { UNKNOWN_CELL_DETAIL } from '../../models/cellDetail';
+import type { Measurement } from '../../models/reading';
 import type { PointMeasurement } from '../../models/survey';
 import type { SqlConnection } from '../../platform/Storage';
 import { insertRows } from './sql';
@@ -39,6 +41,18 @@ export async function deletePointMeasurement(
   );
 }
 
+/** Stored JSON lacks the cellular fields that were added after it was written. */
+function parseMeasurement(json: string): Measurement {
+  const measurement: Measurement = JSON.parse(json);
+  if (measurement.type === 'cellular') {
+    measurement.cellDetail = {
+      ...UNKNOWN_CELL_DETAIL,
+      ...measurement.cellDetail,
+    };
+  }
+  return measurement;
+}
+
 /** Returns a survey's point measurements, oldest first. */
 export async function listPointMeasurements(
   connection: SqlConnection,
@@ -52,6 +66,6 @@ export async function listPointMeasurements(
   return rows.map(row => ({
     ...row,
     position: JSON.parse(row.position),
-    measurement: JSON.parse(row.measurement),
+    measurement: parseMeasurement(row.measurement),
   }));
 }

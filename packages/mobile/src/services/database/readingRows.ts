@@ -5,12 +5,8 @@ import {
   getGridCell,
 } from '@wavetrail/shared';
 
-import {
-  isScan,
-  type CellDetail,
-  type RadioDetail,
-  type Reading,
-} from '../../models/reading';
+import { CELL_DETAIL_FIELDS } from '../../models/cellDetail';
+import { isScan, type RadioDetail, type Reading } from '../../models/reading';
 import type { SqlValue } from '../../platform/Storage';
 
 const NUMBER_COLUMNS = [
@@ -29,23 +25,7 @@ const TEXT_COLUMNS = [
   'readingStatus',
 ] as const satisfies (keyof Reading)[];
 
-const CELL_DETAIL_COLUMNS = [
-  'carrier',
-  'mcc',
-  'mnc',
-  'networkType',
-  'cellId',
-  'tac',
-  'pci',
-  'arfcn',
-  'rsrp',
-  'rsrq',
-  'rssi',
-  'sinr',
-  'nrRsrp',
-  'nrRsrq',
-  'nrSinr',
-] as const satisfies (keyof CellDetail)[];
+const CELL_DETAIL_COLUMNS = CELL_DETAIL_FIELDS.map(field => field.key);
 
 const RADIO_DETAIL_COLUMNS = [
   'transmitterId',

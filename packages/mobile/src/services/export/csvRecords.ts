@@ -2,8 +2,12 @@
 import Papa from 'papaparse';
 
 import {
-  isScan,
+  CELL_DETAIL_FIELDS,
   type CellDetail,
+  type CellDetailField,
+} from '../../models/cellDetail';
+import {
+  isScan,
   type Measurement,
   type Position,
   type Reading,
@@ -61,26 +65,33 @@ function formatIdentifier(identifier: string): string {
   return /^\d*$/.test(identifier) ? identifier : escapeText(identifier);
 }
 
+function formatCellField(
+  cellDetail: CellDetail,
+  { kind, key }: CellDetailField
+): string | number | null {
+  switch (kind) {
+    case 'name':
+      return formatText(cellDetail[key] || null);
+    case 'mcc':
+    case 'mnc':
+    case 'identifier':
+      return formatIdentifier(cellDetail[key]);
+    case 'networkType':
+    case 'unsignedInteger':
+    case 'metric':
+      return cellDetail[key];
+  }
+}
+
 function createCellFields(cellDetail: CellDetail): CsvRecord {
-  const { carrier, mcc, mnc } = cellDetail;
-  return {
-    carrier: formatText(carrier || null),
-    network_type: cellDetail.networkType,
-    cell_id: formatIdentifier(cellDetail.cellId),
-    rsrp: cellDetail.rsrp,
-    rsrq: cellDetail.rsrq,
-    rssi: cellDetail.rssi,
-    mcc: formatIdentifier(mcc),
-    mnc: formatIdentifier(mnc),
+  const { mcc, mnc } = cellDetail;
+  const record: CsvRecord = {
     plmn: mnc && formatIdentifier(mcc) + PLMN_SEPARATOR + mnc,
-    tac: cellDetail.tac,
-    pci: cellDetail.pci,
-    arfcn: cellDetail.arfcn,
-    sinr: cellDetail.sinr,
-    nr_rsrp: cellDetail.nrRsrp,
-    nr_rsrq: cellDetail.nrRsrq,
-    nr_sinr: cellDetail.nrSinr,
   };
+  for (const field of CELL_DETAIL_FIELDS) {
+    record[field.csvColumn] = formatCellField(cellDetail, field);
+  }
+  return record;
 }
 
 /** Returns one record, or for a scan one per transmitter. */

@@ -4,11 +4,12 @@ import {
   FINEST_ZOOM_LEVEL,
   getGridCellKey,
   SIGNAL_TYPES,
+  VALUE_COLUMNS,
   type GridCell,
 } from '@wavetrail/shared';
 
 import type { Transaction } from '../database/transaction';
-import { buildReadingAggregation, VALUE_COLUMNS } from './heatSamples';
+import { buildReadingAggregation } from './heatSamples';
 
 /** Lets SQLite use the primary key, whose first column is signalType. */
 const ANY_SIGNAL_TYPE = `signalType IN ('${SIGNAL_TYPES.join("','")}')`;

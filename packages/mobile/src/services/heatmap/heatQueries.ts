@@ -5,6 +5,7 @@ import {
   FINEST_ZOOM_LEVEL,
   getGridRanges,
   getPrimaryMetric,
+  getValueColumn,
   MAX_HEAT_CELL_COUNT,
   METRIC_DEFINITIONS,
   NETWORK_TYPES,
@@ -20,7 +21,7 @@ import { range as createSequence } from 'd3-array';
 import type { HeatFilter, HeatQuery } from '../../models/heatQuery';
 import type { SqlConnection, SqlValue } from '../../platform/Storage';
 import { JSON_LIST } from '../database/sql';
-import { buildReadingAggregation, getValueColumn } from './heatSamples';
+import { buildReadingAggregation } from './heatSamples';
 
 const FILTER_COLUMNS = ['carrier', 'networkType', 'daylightPeriod'] as const;
 

@@ -1,19 +1,9 @@
 // The one definition of what readings contribute to the heatmap.
-import { FINEST_ZOOM_LEVEL, type Metric } from '@wavetrail/shared';
+import { FINEST_ZOOM_LEVEL, type ValueColumn } from '@wavetrail/shared';
 
 import { USABLE_READING_STATUSES } from '../../models/reading';
 
 const IS_USABLE = `readingStatus IN ('${USABLE_READING_STATUSES.join("','")}')`;
-
-/** `value` holds the primary metric of the reading's signal type. */
-export const VALUE_COLUMNS = ['value', 'rsrp', 'rsrq', 'rssi', 'sinr'] as const;
-
-type ValueColumn = (typeof VALUE_COLUMNS)[number];
-
-/** Returns the column of the readings table that holds `metric`. */
-export function getValueColumn(metric: Metric): ValueColumn {
-  return VALUE_COLUMNS.find(column => column === metric) ?? 'value';
-}
 
 function buildColumnTotals(column: ValueColumn): string {
   return `total(${column}) AS ${column}Sum, count(${column}) AS ${column}Count,

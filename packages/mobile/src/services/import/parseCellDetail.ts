@@ -4,11 +4,15 @@ import {
   getValidValue,
   MAX_CARRIER_LENGTH,
   NETWORK_TYPES,
-  type Metric,
   type NetworkType,
 } from '@wavetrail/shared';
 
-import type { CellDetail } from '../../models/reading';
+import {
+  buildCellDetail,
+  type CellDetail,
+  type CellDetailField,
+  type CellDetailValue,
+} from '../../models/cellDetail';
 import { PLMN_SEPARATOR, type CsvColumn } from '../surveyFile/columns';
 import type { CsvRow } from './CsvRow';
 import { sanitizeText } from './sanitizeText';
@@ -26,8 +30,8 @@ const SCIENTIFIC_PATTERN = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
 const FORMATTED_INTEGER_PATTERN =
   /^(\d{1,3}(?:[.,\s'’]\d{3})+|\d+)(?:[.,]0+)?$/;
 
-function parseCellId(row: CsvRow): string {
-  const token = row.getToken('cell_id');
+function parseIdentifier(row: CsvRow, column: CsvColumn): string {
+  const token = row.getToken(column);
   const integerMatch = FORMATTED_INTEGER_PATTERN.exec(token);
   if (integerMatch) {
     return integerMatch[1].replace(/\D/g, '');
@@ -37,7 +41,7 @@ function parseCellId(row: CsvRow): string {
     const [, firstDigit, decimals = '', exponent] = scientificMatch;
     return decimals.length === Number(exponent) ? firstDigit + decimals : '';
   }
-  return row.getText('cell_id') ?? '';
+  return row.getText(column) ?? '';
 }
 
 /** Returns null unless the field is a whole number of zero or more. */
@@ -51,29 +55,27 @@ export function parseUnsignedInteger(
     : null;
 }
 
-/** Takes the leading zeros from `plmnPart`, unless the column has been edited. */
-function restoreCode(
-  row: CsvRow,
-  column: CsvColumn,
-  plmnPart: string = ''
-): string {
+/** Takes the leading zeros from `plmn`, unless the column has been edited. */
+function restoreCode(row: CsvRow, column: 'mcc' | 'mnc'): string {
+  const [mcc, mnc = ''] = row.getToken('plmn').split(PLMN_SEPARATOR);
+  const plmnPart = column === 'mcc' ? mcc : mnc;
   return plmnPart !== '' && Number(plmnPart) === row.getNumberOrNaN(column)
     ? plmnPart
     : row.getToken(column);
 }
 
-function parseNetworkCodes(row: CsvRow): Pick<CellDetail, 'mcc' | 'mnc'> {
-  const [plmnMcc, plmnMnc] = row.getToken('plmn').split(PLMN_SEPARATOR);
-  const mcc = restoreCode(row, 'mcc', plmnMcc);
-  const mnc = restoreCode(row, 'mnc', plmnMnc);
-  // An MCC always has three digits, but MNC 1 may have been 01 or 001.
-  return {
-    mcc: /^\d{1,3}$/.test(mcc) ? mcc.padStart(3, '0') : '',
-    mnc: /^\d{2,3}$/.test(mnc) ? mnc : '',
-  };
+function parseMcc(row: CsvRow): string {
+  const mcc = restoreCode(row, 'mcc');
+  return /^\d{1,3}$/.test(mcc) ? mcc.padStart(3, '0') : '';
 }
 
-export function parseCellDetail(row: CsvRow): CellDetail {
+/** An MNC is not padded as an MCC is, because 1 may have been 01 or 001. */
+function parseMnc(row: CsvRow): string {
+  const mnc = restoreCode(row, 'mnc');
+  return /^\d{2,3}$/.test(mnc) ? mnc : '';
+}
+
+function parseNetworkType(row: CsvRow): NetworkType {
   const networkType = NETWORK_TYPES_BY_NAME.get(
     row.getToken('network_type').toLowerCase()
   );
@@ -82,26 +84,35 @@ export function parseCellDetail(row: CsvRow): CellDetail {
       'The network type is not 2G, 3G, LTE, NR, unknown or none'
     );
   }
-  const parseMetric = (metric: Metric, column: CsvColumn): number | null =>
-    networkType === 'none'
-      ? null
-      : getValidValue(metric, row.getNumber(column));
-  const { mcc, mnc } = parseNetworkCodes(row);
-  return {
-    carrier: sanitizeText(row.getText('carrier'), MAX_CARRIER_LENGTH),
-    mcc,
-    mnc,
-    networkType,
-    cellId: parseCellId(row),
-    tac: parseUnsignedInteger(row, 'tac'),
-    pci: parseUnsignedInteger(row, 'pci'),
-    arfcn: parseUnsignedInteger(row, 'arfcn'),
-    rsrp: parseMetric('rsrp', 'rsrp'),
-    rsrq: parseMetric('rsrq', 'rsrq'),
-    rssi: parseMetric('rssi', 'rssi'),
-    sinr: parseMetric('sinr', 'sinr'),
-    nrRsrp: parseMetric('rsrp', 'nr_rsrp'),
-    nrRsrq: parseMetric('rsrq', 'nr_rsrq'),
-    nrSinr: parseMetric('sinr', 'nr_sinr'),
-  };
+  return networkType;
+}
+
+function parseCellField(
+  row: CsvRow,
+  field: CellDetailField,
+  networkType: NetworkType
+): CellDetailValue {
+  switch (field.kind) {
+    case 'name':
+      return sanitizeText(row.getText(field.csvColumn), MAX_CARRIER_LENGTH);
+    case 'mcc':
+      return parseMcc(row);
+    case 'mnc':
+      return parseMnc(row);
+    case 'networkType':
+      return networkType;
+    case 'identifier':
+      return parseIdentifier(row, field.csvColumn);
+    case 'unsignedInteger':
+      return parseUnsignedInteger(row, field.csvColumn);
+    case 'metric':
+      return networkType === 'none'
+        ? null
+        : getValidValue(field.metric, row.getNumber(field.csvColumn));
+  }
+}
+
+export function parseCellDetail(row: CsvRow): CellDetail {
+  const networkType = parseNetworkType(row);
+  return buildCellDetail(field => parseCellField(row, field, networkType));
 }

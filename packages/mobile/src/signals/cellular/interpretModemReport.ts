@@ -6,7 +6,7 @@ import {
   isLegacyNetworkType,
 } from '@wavetrail/shared';
 
-import type { CellDetail } from '../../models/reading';
+import { UNKNOWN_CELL_DETAIL, type CellDetail } from '../../models/cellDetail';
 import type { ModemReport, Operator } from '../../platform/CellSource';
 import type { BlockReason } from '../../services/recording/blockReasons';
 import {
@@ -26,22 +26,12 @@ interface CellObservation {
 function createNoServiceDetail({ name, plmn }: Operator): CellDetail {
   const [mcc, mnc] = [plmn.slice(0, 3), plmn.slice(3)];
   return {
+    ...UNKNOWN_CELL_DETAIL,
     // Heat cells are kept by carrier, so two unnamed ones must still differ.
     carrier: name === '' && plmn !== '' ? `${mcc}-${mnc}` : name,
     mcc,
     mnc,
     networkType: 'none',
-    cellId: '',
-    tac: null,
-    pci: null,
-    arfcn: null,
-    rsrp: null,
-    rsrq: null,
-    rssi: null,
-    sinr: null,
-    nrRsrp: null,
-    nrRsrq: null,
-    nrSinr: null,
   };
 }
 

@@ -2,18 +2,13 @@
 import { mean } from 'd3-array';
 
 import { roundToDecimals } from '../../../helpers/rounding';
+import { CELL_DETAIL_FIELDS } from '../../../models/cellDetail';
 import type { CellularMeasurement, Measurement } from '../../../models/reading';
 import { isHandover } from '../../../signals/cellular/handover';
 
-const SIGNAL_FIELDS = [
-  'rsrp',
-  'rsrq',
-  'rssi',
-  'sinr',
-  'nrRsrp',
-  'nrRsrq',
-  'nrSinr',
-] as const;
+const METRIC_FIELDS = CELL_DETAIL_FIELDS.filter(
+  field => field.kind === 'metric'
+);
 
 function averageValues(values: (number | null)[]): number | null {
   const average = mean(values);
@@ -36,9 +31,9 @@ export function averageMeasurements(measurements: Measurement[]): Measurement {
       !isHandover(sample.cellDetail, last.cellDetail)
   );
   const cellDetail = { ...last.cellDetail };
-  for (const field of SIGNAL_FIELDS) {
-    cellDetail[field] = averageValues(
-      samples.map(sample => sample.cellDetail[field])
+  for (const { key } of METRIC_FIELDS) {
+    cellDetail[key] = averageValues(
+      samples.map(sample => sample.cellDetail[key])
     );
   }
   const value = averageValues(samples.map(sample => sample.value));
