@@ -1,16 +1,13 @@
 // The app's routes and their parameters.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type {
-  BoundingBox,
-  DaylightPeriod,
-  SignalType,
-} from '@wavetrail/shared';
+import type { SignalType } from '@wavetrail/shared';
 
+import type { MapFocus } from '../hooks/heatmap/useCoverageCamera';
 import type { ExclusionZone } from '../models/exclusionZone';
 
 export type TabParamList = {
-  Map: { area: BoundingBox; daylightPeriod: DaylightPeriod } | undefined;
+  Map: MapFocus | undefined;
   Archive: undefined;
   Fleet: undefined;
   Settings: undefined;

@@ -1,8 +1,8 @@
 // The lighting targets that the user chose for routes and for named rooms.
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { LightTarget } from '../models/lightTarget';
 import type { KeyValueStore } from '../platform/Storage';
-import type { LightTarget } from '../signals/light/lightTargets';
 import { createPersistedStore } from './createPersistedStore';
 
 interface LightTargetState {

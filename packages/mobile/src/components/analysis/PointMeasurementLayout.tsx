@@ -6,7 +6,8 @@ import type { MapMarker } from '../../platform/MapCanvas';
 import { ScrollScreen } from '../common/ScrollScreen';
 import { BaseMap } from '../map/BaseMap';
 import { MapFrame } from '../map/MapFrame';
-import { SurveySections, type SurveySectionsProps } from './SurveySections';
+import { SurveySections } from './SurveySections';
+import type { SurveySectionsProps } from './SurveySectionsProps';
 
 interface PointMeasurementLayoutProps extends Omit<
   SurveySectionsProps,

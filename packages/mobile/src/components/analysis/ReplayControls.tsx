@@ -24,14 +24,16 @@ export function ReplayControls({
   startTimeMs,
   endTimeMs,
 }: ReplayControlsProps): ReactElement {
-  const { timeMs, isPlaying, speed } = useStore(replayStore);
+  const replay = useStore(replayStore);
+  const { timeMs, isPlaying, speed } = replay;
   const durationMs = Math.max(1, endTimeMs - startTimeMs);
 
   function togglePlayback(): void {
-    replayStore.setState({
-      isPlaying: !isPlaying,
-      timeMs: timeMs >= endTimeMs ? startTimeMs : timeMs,
-    });
+    if (isPlaying) {
+      replay.pausePlayback();
+    } else {
+      replay.startPlayback(timeMs >= endTimeMs ? startTimeMs : timeMs);
+    }
   }
 
   return (
@@ -49,12 +51,10 @@ export function ReplayControls({
           // Without a step, Android's slider has only 128 positions.
           step={0.001}
           value={(timeMs - startTimeMs) / durationMs}
-          onSlidingStart={() => replayStore.setState({ isPlaying: false })}
+          onSlidingStart={replay.pausePlayback}
           onValueChange={fraction => {
             if (!replayStore.getState().isPlaying) {
-              replayStore.setState({
-                timeMs: startTimeMs + fraction * durationMs,
-              });
+              replay.seekToTime(startTimeMs + fraction * durationMs);
             }
           }}
         />
@@ -63,7 +63,7 @@ export function ReplayControls({
         title="Replay speed"
         options={SPEED_OPTIONS}
         value={speed}
-        onChange={value => replayStore.setState({ speed: value })}
+        onChange={replay.setSpeed}
       />
     </View>
   );

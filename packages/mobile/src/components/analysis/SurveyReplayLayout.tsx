@@ -25,7 +25,8 @@ import {
 import { CELLULAR_METRIC_OPTIONS } from '../signal/metricOptions';
 import { ReplayMap } from './ReplayMap';
 import { ReplayPanel } from './ReplayPanel';
-import { SurveySections, type SurveySectionsProps } from './SurveySections';
+import { SurveySections } from './SurveySections';
+import type { SurveySectionsProps } from './SurveySectionsProps';
 
 interface SurveyReplayLayoutProps extends Omit<
   SurveySectionsProps,
@@ -53,7 +54,7 @@ export function SurveyReplayLayout({
 
   function showPoints(points: SurveyPoint[]): void {
     setCamera({ bounds: getPaddedBounds(points) ?? bounds });
-    replayStore.setState({ timeMs: points[0].t, isPlaying: false });
+    replayStore.getState().seekToTime(points[0].t);
     sheetRef.current?.collapseSheet();
   }
 

@@ -5,15 +5,11 @@ import type { ReactElement } from 'react';
 import { formatNumber } from '../../helpers/formatNumber';
 import { formatTimer } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
-import { isScanType, type TransmitterIdentity } from '../../models/reading';
-import type { SurveyPoint } from '../../models/series';
+import { isScanType } from '../../models/reading';
 import {
   getRecordedSignalType,
   getSurveyDurationMs,
-  type Survey,
 } from '../../models/survey';
-import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
 import { getValueScale } from '../../signals/valueClasses';
 import { CellularSections } from '../cellular/CellularSections';
 import { Section } from '../common/Section';
@@ -24,17 +20,8 @@ import { ScanSections } from '../scan/ScanSections';
 import { MetricGlossary } from '../signal/MetricGlossary';
 import { SoundSection } from '../sound/SoundSection';
 import { DistributionSection } from './DistributionSection';
-import { SurveyFactsSection } from './SurveyFactsSection';
-
-export interface SurveySectionsProps {
-  survey: Survey;
-  analysis: SurveyAnalysis;
-  pointMeasurements: NumberedPointMeasurement[];
-  followedTransmitter: TransmitterIdentity | null;
-  onFollow(transmitter: TransmitterIdentity | null): void;
-  /** Moves the map to `points` and the replay to the first of them. */
-  onShowPoints?(points: SurveyPoint[]): void;
-}
+import { SurveyMetadataSection } from './SurveyMetadataSection';
+import type { SurveySectionsProps } from './SurveySectionsProps';
 
 export function SurveySections(props: SurveySectionsProps): ReactElement {
   const { survey, analysis, pointMeasurements, followedTransmitter } = props;
@@ -79,7 +66,7 @@ export function SurveySections(props: SurveySectionsProps): ReactElement {
       {hasPoints && isScanType(signalType) && (
         <ScanSections {...props} scanType={signalType} />
       )}
-      <SurveyFactsSection survey={survey} />
+      <SurveyMetadataSection survey={survey} />
       <MetricGlossary signalType={signalType} />
     </>
   );

@@ -17,7 +17,7 @@ import {
   NETWORK_TYPE_CLASSES,
   NO_SERVICE_CLASS,
 } from '../../signals/valueClasses';
-import type { SurveySectionsProps } from '../analysis/SurveySections';
+import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { ShareBar } from '../chart/ShareBar';
 import { ListRow } from '../common/ListRow';

@@ -1,22 +1,13 @@
 // A row of labelled icon actions.
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
+import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
 import { SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TouchTarget } from './TouchTarget';
-
-export interface ToolbarAction {
-  label: string;
-  icon: LucideIcon;
-  onPress(): void;
-  isDestructive?: boolean;
-  isDisabled?: boolean;
-  isPending?: boolean;
-}
 
 interface ToolbarProps {
   actions: ToolbarAction[];

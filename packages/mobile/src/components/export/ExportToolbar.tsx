@@ -3,9 +3,10 @@
 import type { ReactElement } from 'react';
 
 import { formatShare } from '../../helpers/formatNumber';
+import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
 import type { Transfer } from '../../hooks/common/useTransfer';
 import { Notice } from '../common/Notice';
-import { Toolbar, type ToolbarAction } from '../common/Toolbar';
+import { Toolbar } from '../common/Toolbar';
 
 interface ExportToolbarProps {
   actions: ToolbarAction[];

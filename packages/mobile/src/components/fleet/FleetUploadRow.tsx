@@ -13,6 +13,7 @@ import { useServices } from '../../context/ServicesContext';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatDateTime } from '../../helpers/formatTime';
 import { useConfirmedAction } from '../../hooks/common/useAction';
+import { useUpdateMapSelection } from '../../hooks/heatmap/useUpdateMapSelection';
 import { getRecordedSignalType } from '../../models/survey';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -28,7 +29,8 @@ export function FleetUploadRow({
   upload,
   canWithdraw,
 }: FleetUploadRowProps): ReactElement {
-  const { fleetUploadService, mapSelectionStore } = useServices();
+  const { fleetUploadService } = useServices();
+  const updateMapSelection = useUpdateMapSelection();
   const navigation = useNavigation();
   const { bounds } = upload;
   const withdrawal = useConfirmedAction(
@@ -43,7 +45,7 @@ export function FleetUploadRow({
   );
 
   function showOnMap(area: BoundingBox): void {
-    mapSelectionStore.setState({
+    updateMapSelection({
       layer: 'fleet',
       signalType: getRecordedSignalType(upload.signalType),
       carrier: null,

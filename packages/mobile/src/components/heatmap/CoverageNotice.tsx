@@ -4,9 +4,18 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import type { CoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
+import type { HeatSelection } from '../../hooks/heatmap/useHeatSelection';
+import type { Heatmap } from '../../stores/heatmapStore';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { Notice } from '../common/Notice';
-import type { CoverageOverlayProps } from './CoverageOverlay';
+
+export interface CoverageNoticeProps {
+  selection: HeatSelection;
+  camera: CoverageCamera;
+  heatmap: Heatmap | null;
+  errorMessage: string | null;
+}
 
 function getEmptyMessage(
   signalType: SignalType,
@@ -25,7 +34,7 @@ export function CoverageNotice({
   camera,
   heatmap,
   errorMessage,
-}: CoverageOverlayProps): ReactElement | null {
+}: CoverageNoticeProps): ReactElement | null {
   const { platform, heatmapService, accountStore } = useServices();
   const isSessionExpired = useStore(
     accountStore,

@@ -5,21 +5,14 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import type { CoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
-import type { HeatSelection } from '../../hooks/heatmap/useHeatSelection';
 import type { HeatLayer } from '../../models/heatQuery';
-import type { Heatmap } from '../../stores/heatmapStore';
 import { RoundButton } from '../common/RoundButton';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { MapButtons } from '../map/MapButtons';
 import { MapTopBar } from '../map/MapTopBar';
-import { CoverageNotice } from './CoverageNotice';
+import { CoverageNotice, type CoverageNoticeProps } from './CoverageNotice';
 
-export interface CoverageOverlayProps {
-  selection: HeatSelection;
-  camera: CoverageCamera;
-  heatmap: Heatmap | null;
-  errorMessage: string | null;
+interface CoverageOverlayProps extends CoverageNoticeProps {
   bottomInsetPt: number;
 }
 

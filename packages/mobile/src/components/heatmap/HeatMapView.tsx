@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import type { FollowCamera } from '../../hooks/map/useFollowCamera';
-import { useMapCamera } from '../../hooks/map/useMapCamera';
 import { usePosition } from '../../hooks/map/usePosition';
+import { useResolvedCamera } from '../../hooks/map/useResolvedCamera';
 import type { MapPolygon, MapViewport } from '../../platform/MapCanvas';
 import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
 import {
@@ -44,7 +44,7 @@ export function HeatMapView({
   const { colors } = useDesignTokens();
   const position = usePosition();
   const { height, onLayout } = useLayoutSize();
-  const camera = useMapCamera(
+  const camera = useResolvedCamera(
     followCamera,
     position,
     viewport,

@@ -2,7 +2,7 @@
 import { groups } from 'd3-array';
 import type { ReactElement } from 'react';
 
-import type { SurveySectionsProps } from '../analysis/SurveySections';
+import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { AppText } from '../common/AppText';
 import { RoomLightSection } from './RoomLightSection';
 import { RouteLightSection } from './RouteLightSection';

@@ -1,19 +1,16 @@
 // The point measurements of one room: their statistics, target and shortfalls.
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
-import { useServices } from '../../context/ServicesContext';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
+import { useRoomLightTarget } from '../../hooks/light/useLightTarget';
 import {
   collectPointSamples,
   summarizeIlluminance,
 } from '../../signals/light/illuminance';
 import {
   assessTarget,
-  DEFAULT_ROOM_TARGET,
   INDOOR_TARGETS,
   STREET_TARGETS,
-  type LightTarget,
 } from '../../signals/light/lightTargets';
 import { Section } from '../common/Section';
 import {
@@ -31,21 +28,10 @@ export function RoomLightSection({
   roomName,
   ...listProps
 }: RoomLightSectionProps): ReactElement {
-  const { lightTargetStore } = useServices();
-  const roomTargets = useStore(lightTargetStore, state => state.roomTargets);
-  const target =
-    roomTargets.find(entry => entry.roomName === roomName)?.target ??
-    DEFAULT_ROOM_TARGET;
+  const [target, saveTarget] = useRoomLightTarget(roomName);
   const { pointMeasurements, scale } = listProps;
   const summary = summarizeIlluminance(collectPointSamples(pointMeasurements));
   const assessment = summary && assessTarget(summary, target);
-
-  function saveTarget(selectedTarget: LightTarget): void {
-    const otherRooms = roomTargets.filter(entry => entry.roomName !== roomName);
-    lightTargetStore.setState({
-      roomTargets: [...otherRooms, { roomName, target: selectedTarget }],
-    });
-  }
 
   return (
     <Section

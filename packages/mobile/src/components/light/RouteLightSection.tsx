@@ -1,12 +1,11 @@
 // The light along a survey's route, and the path segments below the target.
 import { sum } from 'd3-array';
 import { useMemo, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
-import { useServices } from '../../context/ServicesContext';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/common/useFormatter';
+import { useRouteLightTarget } from '../../hooks/light/useLightTarget';
 import type { SurveyPoint } from '../../models/series';
 import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
 import {
@@ -15,7 +14,6 @@ import {
 } from '../../signals/light/illuminance';
 import {
   assessTarget,
-  DEFAULT_ROUTE_TARGET,
   INDOOR_TARGETS,
   STREET_TARGETS,
 } from '../../signals/light/lightTargets';
@@ -39,14 +37,11 @@ export function RouteLightSection({
   summary,
   onShowPoints,
 }: RouteLightSectionProps): ReactElement {
-  const { lightTargetStore } = useServices();
   const { formatQuantity, formatDistance } = useFormatter();
   const { points, routePoints, scale } = analysis;
   const distanceM = sum(routePoints, point => point.distanceM);
   const daylightCount = points.length - routePoints.length;
-  const target =
-    useStore(lightTargetStore, state => state.routeTarget) ??
-    DEFAULT_ROUTE_TARGET;
+  const [target, saveTarget] = useRouteLightTarget();
   const assessment = assessTarget(summary, target);
   // Daylight says nothing about street lighting.
   const isVerdictWithheld =
@@ -89,7 +84,7 @@ export function RouteLightSection({
               : assessment
           }
           presets={[...STREET_TARGETS, ...INDOOR_TARGETS]}
-          onChange={routeTarget => lightTargetStore.setState({ routeTarget })}
+          onChange={saveTarget}
         />
       </Section>
       {segments.length > 0 && (

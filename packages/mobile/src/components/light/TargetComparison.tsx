@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 
 import { formatAgainstLimits, formatRatio } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
+import type { LightTarget } from '../../models/lightTarget';
 import type {
-  LightTarget,
   TargetAssessment,
   TargetCheck,
 } from '../../signals/light/lightTargets';

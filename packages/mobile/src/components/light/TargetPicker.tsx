@@ -5,12 +5,12 @@ import { formatRatio, joinDetails } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { useSetting } from '../../hooks/common/useSetting';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import type { LightTarget } from '../../models/lightTarget';
 import {
   createCustomTargetSchema,
   CUSTOM_TARGET_LABEL,
   getCustomTargetFields,
 } from '../../signals/light/customLightTarget';
-import type { LightTarget } from '../../signals/light/lightTargets';
 import { SelectableCard } from '../common/SelectableCard';
 import { FormField } from '../form/FormField';
 import { FormSheet } from '../form/FormSheet';

@@ -22,16 +22,16 @@ export function RecoverySheet(): ReactElement | null {
   const { recoveryStore, surveyRecovery } = useServices();
   const [survey] = useStore(recoveryStore, state => state.interruptedSurveys);
   // A toast would be hidden behind this modal, so a failure shows inside it.
-  const choice = useMutation({
+  const resolution = useMutation({
     networkMode: 'always',
     gcTime: 0,
-    mutationFn: (isKept: boolean) =>
-      isKept
+    mutationFn: (shouldRecover: boolean) =>
+      shouldRecover
         ? surveyRecovery.recoverSurvey(survey.id)
         : surveyRecovery.discardSurvey(survey.id),
   });
   const discard = useConfirmedAction(DISCARD_SURVEY_CONFIRMATION, async () =>
-    choice.mutate(false)
+    resolution.mutate(false)
   );
   const [isPostponed, setIsPostponed] = useState(false);
   if (!survey || isPostponed) {
@@ -40,7 +40,7 @@ export function RecoverySheet(): ReactElement | null {
   return (
     <ModalSheet
       title="A survey was interrupted"
-      onClose={choice.isError ? () => setIsPostponed(true) : undefined}
+      onClose={resolution.isError ? () => setIsPostponed(true) : undefined}
     >
       <AppText color="secondaryText">
         Wavetrail closed before this survey was saved. Everything it had
@@ -54,18 +54,18 @@ export function RecoverySheet(): ReactElement | null {
           describeSurveySize(survey)
         )}
       />
-      {choice.isError && (
-        <Notice tone="error" message={getErrorMessage(choice.error)} />
+      {resolution.isError && (
+        <Notice tone="error" message={getErrorMessage(resolution.error)} />
       )}
       <Button
         label="Recover"
-        isPending={choice.isPending}
-        onPress={() => choice.mutate(true)}
+        isPending={resolution.isPending}
+        onPress={() => resolution.mutate(true)}
       />
       <Button
         label="Discard"
         variant="destructive"
-        isDisabled={choice.isPending}
+        isDisabled={resolution.isPending}
         onPress={discard.run}
       />
     </ModalSheet>

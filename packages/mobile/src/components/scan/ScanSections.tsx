@@ -12,7 +12,7 @@ import {
   getTransmitterName,
   TRANSMITTER_NOUNS,
 } from '../../signals/measurementLabels';
-import type { SurveySectionsProps } from '../analysis/SurveySections';
+import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { PagedList } from '../common/PagedList';
 import { QueryFallback } from '../common/QueryFallback';
 import { RoundButton } from '../common/RoundButton';

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { getBoundsAround } from '../../helpers/geometry';
-import { OVERVIEW_CAMERA } from '../../hooks/map/useMapCamera';
+import { OVERVIEW_CAMERA } from '../../hooks/map/useResolvedCamera';
 import { BaseMap } from '../map/BaseMap';
 import { MapFrame } from '../map/MapFrame';
 

@@ -15,19 +15,30 @@ interface ReplayState {
   timeMs: number;
   isPlaying: boolean;
   speed: number;
+  startPlayback(timeMs: number): void;
+  pausePlayback(): void;
+  /** Pauses playback at `timeMs`. */
+  seekToTime(timeMs: number): void;
+  setSpeed(speed: number): void;
 }
 
 export type ReplayStore = StoreApi<ReplayState>;
 
+function createReplayStore(startTimeMs: number): ReplayStore {
+  return createStore<ReplayState>(setState => ({
+    timeMs: startTimeMs,
+    isPlaying: false,
+    speed: 1,
+    startPlayback: timeMs => setState({ timeMs, isPlaying: true }),
+    pausePlayback: () => setState({ isPlaying: false }),
+    seekToTime: timeMs => setState({ timeMs, isPlaying: false }),
+    setSpeed: speed => setState({ speed }),
+  }));
+}
+
 /** `points` must not be empty. */
 export function useReplay(points: SurveyPoint[]): ReplayStore {
-  const [store] = useState(() =>
-    createStore<ReplayState>(() => ({
-      timeMs: points[0].t,
-      isPlaying: false,
-      speed: 1,
-    }))
-  );
+  const [store] = useState(() => createReplayStore(points[0].t));
   const isPlaying = useStore(store, state => state.isPlaying);
   const isVisible = useIsVisible();
 

@@ -3,9 +3,9 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 
-import type { ToolbarAction } from '../../components/common/Toolbar';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
+import type { ToolbarAction } from '../common/ToolbarAction';
 import { useAction, useConfirmedAction } from '../common/useAction';
 import { useTransfer, type Transfer } from '../common/useTransfer';
 

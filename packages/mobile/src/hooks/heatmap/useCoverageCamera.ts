@@ -1,5 +1,5 @@
 // The Map screen's camera: it opens on the user's data, or else their position.
-import { useRoute, type RouteProp } from '@react-navigation/native';
+import type { BoundingBox, DaylightPeriod } from '@wavetrail/shared';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -10,7 +10,6 @@ import {
   getPaddedBounds,
   WORLD_BOUNDS,
 } from '../../helpers/geometry';
-import type { TabParamList } from '../../navigation/routes';
 import { useAction } from '../common/useAction';
 import { useFollowCamera, type FollowCamera } from '../map/useFollowCamera';
 import { useSystemSettings } from '../recording/useSystemSettings';
@@ -19,32 +18,35 @@ import type { HeatSelection } from './useHeatSelection';
 /** The map opens on the data within this distance of the newest reading. */
 const OPENING_RADIUS_M = 4000;
 
+/** An area that another screen asks the Map to show. */
+export interface MapFocus {
+  area: BoundingBox;
+  daylightPeriod: DaylightPeriod;
+}
+
 export interface CoverageCamera extends FollowCamera {
   showAllHeatCells(): void;
   locateUser(): void;
 }
 
-export function useCoverageCamera({
-  layer,
-  filter,
-  latestReading,
-  setDaylightPeriod,
-}: HeatSelection): CoverageCamera {
+export function useCoverageCamera(
+  { layer, filter, latestReading, setDaylightPeriod }: HeatSelection,
+  mapFocus: MapFocus | undefined
+): CoverageCamera {
   const { heatmapService, availabilityMonitor } = useServices();
   const { explainBlockReason } = useSystemSettings();
-  const { params } = useRoute<RouteProp<TabParamList, 'Map'>>();
   const followCamera = useFollowCamera(false);
   const { moveCamera, startFollowing } = followCamera;
 
   const opening = useAction(async () => {
     if (latestReading) {
-      const surroundings = getBoundsAround(latestReading, OPENING_RADIUS_M);
+      const searchBounds = getBoundsAround(latestReading, OPENING_RADIUS_M);
       const dataBounds = await heatmapService.findDataBounds(
         'personal',
         filter,
-        surroundings
+        searchBounds
       );
-      moveCamera({ bounds: dataBounds ?? surroundings });
+      moveCamera({ bounds: dataBounds ?? searchBounds });
     } else {
       startFollowing();
     }
@@ -60,13 +62,13 @@ export function useCoverageCamera({
   }, [isLoaded]);
 
   useEffect(() => {
-    if (params) {
-      setDaylightPeriod(params.daylightPeriod);
+    if (mapFocus) {
+      setDaylightPeriod(mapFocus.daylightPeriod);
       moveCamera({
-        bounds: getPaddedBounds(getCorners(params.area)) ?? params.area,
+        bounds: getPaddedBounds(getCorners(mapFocus.area)) ?? mapFocus.area,
       });
     }
-  }, [params, setDaylightPeriod, moveCamera]);
+  }, [mapFocus, setDaylightPeriod, moveCamera]);
 
   const fitting = useAction(async () => {
     const bounds = await heatmapService.findDataBounds(

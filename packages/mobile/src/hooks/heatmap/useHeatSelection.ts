@@ -18,6 +18,7 @@ import {
 } from '../../services/heatmap/heatClassifier';
 import type { MapSelection } from '../../stores/mapSelectionStore';
 import { useLatestReading } from './useLatestReading';
+import { useUpdateMapSelection } from './useUpdateMapSelection';
 
 export interface HeatSelection extends Pick<
   MapSelection,
@@ -48,6 +49,7 @@ function useAvailableLayers(): HeatLayer[] {
 export function useHeatSelection(): HeatSelection {
   const { platform, mapSelectionStore, availabilityStore } = useServices();
   const stored = useStore(mapSelectionStore);
+  const updateSelection = useUpdateMapSelection();
   const { cellularView, periodDayCount, carrier, networkType } = stored;
   const availableLayers = useAvailableLayers();
   const layer = availableLayers.includes(stored.layer)
@@ -101,7 +103,7 @@ export function useHeatSelection(): HeatSelection {
     view,
     filter,
     latestReading,
-    updateSelection: mapSelectionStore.setState,
+    updateSelection,
     setDaylightPeriod,
   };
 }

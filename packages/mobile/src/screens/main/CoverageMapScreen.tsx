@@ -1,4 +1,5 @@
 // Map: the heatmap, under a sheet that chooses, explains and summarises it.
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { getGridCell, type Coordinate, type HeatCell } from '@wavetrail/shared';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,7 @@ import { useBackButton } from '../../hooks/common/useBackButton';
 import { useCoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
 import { useHeatmap } from '../../hooks/heatmap/useHeatmap';
 import { useHeatSelection } from '../../hooks/heatmap/useHeatSelection';
+import type { TabParamList } from '../../navigation/routes';
 import type { MapViewport } from '../../platform/MapCanvas';
 import type { Heatmap } from '../../stores/heatmapStore';
 
@@ -39,7 +41,8 @@ export function CoverageMapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<MapSheetControls>(null);
   const selection = useHeatSelection();
-  const camera = useCoverageCamera(selection);
+  const { params } = useRoute<RouteProp<TabParamList, 'Map'>>();
+  const camera = useCoverageCamera(selection, params);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const { heatmap, classifier, errorMessage } = useHeatmap(
     selection.layer,

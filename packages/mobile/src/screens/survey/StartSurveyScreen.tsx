@@ -18,6 +18,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/common/useAction';
 import { useIsVisible } from '../../hooks/common/useIsVisible';
 import { useSetting } from '../../hooks/common/useSetting';
+import { useUpdateMapSelection } from '../../hooks/heatmap/useUpdateMapSelection';
 import { useSystemSettings } from '../../hooks/recording/useSystemSettings';
 import type { StackScreenProps } from '../../navigation/routes';
 import { BLOCK_REASON_DESCRIPTIONS } from '../../services/recording/blockReasons';
@@ -39,12 +40,9 @@ export function StartSurveyScreen({
   navigation,
   route,
 }: StackScreenProps<'StartSurvey'>): ReactElement {
-  const {
-    surveyRecorder,
-    availabilityMonitor,
-    availabilityStore,
-    mapSelectionStore,
-  } = useServices();
+  const { surveyRecorder, availabilityMonitor, availabilityStore } =
+    useServices();
+  const updateMapSelection = useUpdateMapSelection();
   const { signalBlockReasons, locationBlockReason } =
     useStore(availabilityStore);
   const { openSettings, explainBlockReason } = useSystemSettings();
@@ -74,7 +72,7 @@ export function StartSurveyScreen({
     if (blockReason) {
       await explainBlockReason(blockReason);
     } else {
-      mapSelectionStore.setState({ signalType });
+      updateMapSelection({ signalType });
       // After Back, the replaced route would be the tabs.
       if (navigation.isFocused()) {
         navigation.replace('LiveSurvey');

@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import { parseDecimalInput } from '../../helpers/decimalInput';
 import { roundToDecimals } from '../../helpers/rounding';
+import type { LightTarget } from '../../models/lightTarget';
 import type { LightUnit } from '../../stores/settingsStore';
 import { LIGHT_UNITS } from '../unitFormatter';
-import type { LightTarget } from './lightTargets';
 
 export const CUSTOM_TARGET_LABEL = 'Custom target';
 

@@ -1,13 +1,6 @@
 // Lighting targets, and the comparison of measured light with them.
+import type { LightTarget } from '../../models/lightTarget';
 import type { IlluminanceSummary } from './illuminance';
-
-/** A null limit is not checked. */
-export interface LightTarget {
-  label: string;
-  meanLux: number;
-  minLux: number | null;
-  minUniformity: number | null;
-}
 
 function createIndoorTarget(
   label: string,

@@ -57,14 +57,14 @@ describe.each([
     { ageMs: 12_000 },
   ],
 ])('five minutes %s', (_, travel, modem) => {
-  async function recordJourney() {
+  async function recordRouteReadings() {
     const app = await launchWithModem(modem);
     await simulateWatchedTravel(app.platform, 300, travel);
     return listFreshReadings(app);
   }
 
   it('give a reading at least every 45 s', async () => {
-    const timesMs = (await recordJourney()).map(reading => reading.t);
+    const timesMs = (await recordRouteReadings()).map(reading => reading.t);
 
     const gapsMs = pairs(
       [LAUNCH_TIME_MS, ...timesMs, Date.now()],
@@ -74,7 +74,7 @@ describe.each([
   });
 
   it('put each value within 50 m of where it was measured', async () => {
-    const errorsM = (await recordJourney()).map(reading => {
+    const errorsM = (await recordRouteReadings()).map(reading => {
       const expectedM = ((reading.t - LAUNCH_TIME_MS) / 1000) * travel.speedMps;
       return Math.abs(getDistanceM(ORIGIN, reading) - expectedM);
     });

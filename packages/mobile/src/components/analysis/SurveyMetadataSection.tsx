@@ -9,13 +9,13 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 
-interface SurveyFactsSectionProps {
+interface SurveyMetadataSectionProps {
   survey: Survey;
 }
 
-export function SurveyFactsSection({
+export function SurveyMetadataSection({
   survey,
-}: SurveyFactsSectionProps): ReactElement {
+}: SurveyMetadataSectionProps): ReactElement {
   const { signalType, deviceModel, fleetUploadedAt } = survey;
   return (
     <Section title="About this survey">

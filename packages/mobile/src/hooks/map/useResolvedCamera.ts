@@ -47,7 +47,7 @@ function createInsetCamera(
 }
 
 /** Following starts at street level, and then keeps the user's own zoom. */
-export function useMapCamera(
+export function useResolvedCamera(
   { isFollowing, requestedCamera }: FollowCamera,
   position: Coordinate | null,
   viewport: MapViewport | null,
