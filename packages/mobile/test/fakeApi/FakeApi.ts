@@ -51,7 +51,7 @@ function createErrorResponse(error: RouteError): Response {
   const { code, message, retryAfterSec = SIMULATED_RETRY_AFTER_SEC } = error;
   const status = API_ERROR_STATUSES[code];
   const response = Response.json({ error: { code, message } }, { status });
-  if (status === 429) {
+  if (status === 429 || error.retryAfterSec !== undefined) {
     response.headers.set('Retry-After', String(retryAfterSec));
   }
   return response;

@@ -56,6 +56,13 @@ export const accountRoutes: Routes = {
     return { status: 204 };
   },
 
+  'GET /auth/accounts/:uid': ({ state, parameters }) => {
+    const isDeleted = !state.accounts.some(
+      ({ user }) => user.id === parameters.uid
+    );
+    return { status: 200, body: { isDeleted } };
+  },
+
   'POST /account/password': context => {
     const account = requireAccount(context);
     const request = parseInput(changePasswordRequestSchema, context.body);

@@ -70,11 +70,16 @@ function verifyInvitation(context: RouteContext): StoredFleet {
     return fleet;
   }
   account.joinFailureCount += 1;
-  if (account.joinFailureCount === MAX_JOIN_FAILURE_COUNT) {
+  const isLocked = account.joinFailureCount === MAX_JOIN_FAILURE_COUNT;
+  if (isLocked) {
     account.joinFailureCount = 0;
     account.joinLockedUntil = Date.now() + JOIN_LOCK_DURATION_SEC * 1000;
   }
-  throw new RouteError('invalidInvitation', 'Wrong token or PIN.');
+  throw new RouteError(
+    'invalidInvitation',
+    'Wrong token or PIN.',
+    isLocked ? JOIN_LOCK_DURATION_SEC : undefined
+  );
 }
 
 export const fleetRoutes: Routes = {
@@ -118,6 +123,16 @@ export const fleetRoutes: Routes = {
         : { pin: generatePin() };
     Object.assign(fleet, changes);
     return { status: 200, body: changes };
+  },
+
+  'POST /fleets/:fleetId/invitation/check': context => {
+    const { fleet } = requireOwner(context);
+    const { fleetToken, pin } = parseInput(
+      joinFleetRequestSchema,
+      context.body
+    );
+    const isValid = fleetToken === fleet.fleetToken && pin === fleet.pin;
+    return { status: 200, body: { isValid } };
   },
 
   'DELETE /fleets/:fleetId': context => {

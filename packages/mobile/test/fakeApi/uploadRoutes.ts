@@ -3,6 +3,7 @@ import {
   buildHeatCells,
   decodeGeohash7,
   extendUploadBounds,
+  fleetSurveyListRequestSchema,
   getDaylightPeriod,
   getUploadSignalType,
   heatRequestSchema,
@@ -110,13 +111,17 @@ export const uploadRoutes: Routes = {
 
   'GET /fleets/:fleetId/surveys': context => {
     const { fleet } = requireMember(context);
-    const surveys = fleet.uploads.map(
-      ({ survey, readingsById, ...upload }) => ({
+    const { uploadedBy } = parseInput(
+      fleetSurveyListRequestSchema,
+      context.query
+    );
+    const surveys = fleet.uploads
+      .filter(upload => !uploadedBy || upload.uploadedBy.uid === uploadedBy)
+      .map(({ survey, readingsById, ...upload }) => ({
         ...survey,
         ...upload,
         readingCount: readingsById.size,
-      })
-    );
+      }));
     return { status: 200, body: { surveys } };
   },
 

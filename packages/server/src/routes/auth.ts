@@ -1,16 +1,21 @@
-// Sign-up, sign-in and sign-out.
+// Sign-up, sign-in, sign-out and the status of an account.
 import { loginRequestSchema, signupRequestSchema } from '@wavetrail/shared';
 import { Router } from 'express';
 import type { Pool } from 'pg';
 
 import { requireSession } from '../middleware/authorization';
 import { getClientAddress, limitByAddress } from '../middleware/rateLimit';
-import { parseInput, readJsonBody } from '../middleware/validation';
+import {
+  parseIdParameter,
+  parseInput,
+  readJsonBody,
+} from '../middleware/validation';
 import {
   authenticateUser,
   createAccount,
 } from '../services/accounts/authentication';
 import { revokeSession } from '../services/accounts/sessions';
+import { isAccountDeleted } from '../services/accounts/users';
 
 export function createAuthRouter(pool: Pool): Router {
   const router = Router();
@@ -42,6 +47,15 @@ export function createAuthRouter(pool: Pool): Router {
     async (_request, response) => {
       await revokeSession(pool, response.locals.session);
       response.status(204).end();
+    }
+  );
+
+  router.get(
+    '/auth/accounts/:uid',
+    limitByAddress(pool, 'loginPerAddress'),
+    async (request, response) => {
+      const userId = parseIdParameter(request, 'uid');
+      response.json({ isDeleted: await isAccountDeleted(pool, userId) });
     }
   );
 

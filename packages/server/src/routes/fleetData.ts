@@ -1,5 +1,6 @@
 // One fleet's uploads and heat.
 import {
+  fleetSurveyListRequestSchema,
   heatRequestSchema,
   uploadRequestSchema,
   withdrawalRequestSchema,
@@ -32,9 +33,13 @@ export function createFleetDataRouter(pool: Pool): Router {
     }
   );
 
-  router.get('/fleets/:fleetId/surveys', async (_request, response) => {
+  router.get('/fleets/:fleetId/surveys', async (request, response) => {
     const { fleetId } = response.locals.caller;
-    response.json({ surveys: await listUploads(pool, fleetId) });
+    const { uploadedBy } = parseInput(
+      fleetSurveyListRequestSchema,
+      request.query
+    );
+    response.json({ surveys: await listUploads(pool, fleetId, uploadedBy) });
   });
 
   router.delete(

@@ -1,5 +1,8 @@
 // One fleet's members, invitation and deletion.
-import { regeneratePinRequestSchema } from '@wavetrail/shared';
+import {
+  joinFleetRequestSchema,
+  regeneratePinRequestSchema,
+} from '@wavetrail/shared';
 import { Router } from 'express';
 import type { Pool } from 'pg';
 
@@ -10,7 +13,10 @@ import {
   readJsonBody,
 } from '../middleware/validation';
 import { deleteFleet } from '../services/fleets/fleets';
-import { regenerateInvitation } from '../services/fleets/invitations';
+import {
+  isInvitationValid,
+  regenerateInvitation,
+} from '../services/fleets/invitations';
 import {
   leaveFleet,
   listMembers,
@@ -33,6 +39,18 @@ export function createFleetManagementRouter(pool: Pool): Router {
       const { caller } = response.locals;
       const options = parseInput(regeneratePinRequestSchema, request.body);
       response.json(await regenerateInvitation(pool, caller, options));
+    }
+  );
+
+  router.post(
+    '/fleets/:fleetId/invitation/check',
+    limitByAccount(pool, 'fleetWritePerAccount'),
+    readJsonBody,
+    async (request, response) => {
+      const { caller } = response.locals;
+      const invitation = parseInput(joinFleetRequestSchema, request.body);
+      const isValid = await isInvitationValid(pool, caller, invitation);
+      response.json({ isValid });
     }
   );
 

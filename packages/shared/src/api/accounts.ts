@@ -36,10 +36,18 @@ export const loginRequestSchema = z.object({
 });
 
 /** POST /account/password answers 204 and revokes the other sessions. */
-export const changePasswordRequestSchema = z.object({
-  currentPassword: existingPasswordSchema,
-  newPassword: newPasswordSchema,
-});
+export const changePasswordRequestSchema = z
+  .object({
+    currentPassword: existingPasswordSchema,
+    newPassword: newPasswordSchema,
+  })
+  .refine(
+    ({ currentPassword, newPassword }) => newPassword !== currentPassword,
+    {
+      path: ['newPassword'],
+      message: 'Choose a password other than your current one.',
+    }
+  );
 
 const userSchema = z.object({
   id: z.string(),
@@ -51,6 +59,9 @@ export const sessionResponseSchema = z.object({
   sessionToken: z.string(),
   user: userSchema,
 });
+
+/** Tells a deleted account from an expired session, since both get a 401. */
+export const accountStatusResponseSchema = z.object({ isDeleted: z.boolean() });
 
 export type SignupRequest = z.infer<typeof signupRequestSchema>;
 export type LoginRequest = z.infer<typeof loginRequestSchema>;

@@ -94,6 +94,12 @@ export const withdrawalRequestSchema = z.object({
   uploadedBy: z.guid().toLowerCase().optional(),
 });
 
+/** The query of GET /fleets/{id}/surveys. */
+export const fleetSurveyListRequestSchema = z.object({
+  /** Lists the uploads of this member only. */
+  uploadedBy: z.guid().toLowerCase().optional(),
+});
+
 export const uploadResponseSchema = z.object({
   addedReadingCount: z.number(),
 });

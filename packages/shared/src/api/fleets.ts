@@ -76,6 +76,9 @@ export const pinResponseSchema = z.object({
   fleetToken: z.string().optional(),
 });
 
+/** The request has the fields of `joinFleetRequestSchema`. */
+export const invitationCheckResponseSchema = z.object({ isValid: z.boolean() });
+
 const fleetMemberSchema = z.object({
   uid: z.string(),
   displayName: z.string(),

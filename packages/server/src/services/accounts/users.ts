@@ -1,6 +1,7 @@
 // Reads and locks rows of the users table.
 import type { User } from '@wavetrail/shared';
 
+import type { Queryable } from '../database/pool';
 import type { Transaction } from '../database/transaction';
 import { createInvalidSessionError } from './sessions';
 
@@ -33,4 +34,14 @@ export async function lockUser(
     throw createInvalidSessionError();
   }
   return user;
+}
+
+export async function isAccountDeleted(
+  database: Queryable,
+  userId: string
+): Promise<boolean> {
+  const { rowCount } = await database.query('SELECT FROM users WHERE id = $1', [
+    userId,
+  ]);
+  return rowCount === 0;
 }

@@ -1,17 +1,24 @@
-// Generates and replaces a fleet's token and PIN.
+// Generates, replaces and checks a fleet's token and PIN.
 import { randomInt } from 'node:crypto';
 
 import {
   FLEET_TOKEN_LENGTH,
   PIN_LENGTH,
+  type JoinFleetRequest,
   type PinResponse,
   type RegeneratePinRequest,
 } from '@wavetrail/shared';
 import type { Pool } from 'pg';
 
+import type { Queryable } from '../database/pool';
 import { runInTransaction, type Transaction } from '../database/transaction';
-import { hashLookupKey, hashSecret } from '../hashing';
-import { lockFleet, requireOwner, type FleetUser } from './access';
+import { hashLookupKey, hashSecret, verifySecret } from '../hashing';
+import {
+  lockFleet,
+  requireMember,
+  requireOwner,
+  type FleetUser,
+} from './access';
 
 /** RFC 4648. */
 const BASE32_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';
@@ -77,4 +84,18 @@ export function regenerateInvitation(
     ]);
     return { pin, fleetToken };
   });
+}
+
+/** Only the owner may ask, because a wrong PIN here counts towards no lock. */
+export async function isInvitationValid(
+  database: Queryable,
+  caller: FleetUser,
+  { fleetToken, pin }: JoinFleetRequest
+): Promise<boolean> {
+  requireOwner(await requireMember(database, caller));
+  const { rows } = await database.query<{ pinHash: string }>(
+    'SELECT pin_hash AS "pinHash" FROM fleets WHERE id = $1 AND token_hash = $2',
+    [caller.fleetId, hashLookupKey(fleetToken)]
+  );
+  return verifySecret(rows.at(0)?.pinHash, pin);
 }

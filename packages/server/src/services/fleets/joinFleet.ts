@@ -27,12 +27,31 @@ async function requireUnlocked(counter: RateLimitCounter): Promise<void> {
   }
 }
 
-/** Returns the id of the locked fleet, or null after recording a failure. */
+/** The error for the failure that starts a lock has the lock's duration. */
+async function recordJoinFailure(
+  counters: RateLimitCounter[]
+): Promise<ApiError> {
+  let lockDurationMs = 0;
+  for (const counter of counters) {
+    await counter.recordFailure();
+    lockDurationMs = Math.max(
+      lockDurationMs,
+      await counter.getRemainingLockMs()
+    );
+  }
+  return new ApiError(
+    'invalidInvitation',
+    'Wrong token or PIN. Check both with the owner of the fleet.',
+    lockDurationMs > 0 ? lockDurationMs : undefined
+  );
+}
+
+/** Returns the id of the locked fleet, or the error of a recorded failure. */
 async function verifyInvitation(
   transaction: Transaction,
   userId: string,
   { fleetToken, pin }: JoinFleetRequest
-): Promise<string | null> {
+): Promise<string | ApiError> {
   const accountCounter = new RateLimitCounter(
     transaction,
     'joinFailurePerAccount',
@@ -57,9 +76,7 @@ async function verifyInvitation(
   if (await verifySecret(rows.at(0)?.pinHash, pin)) {
     return rows[0].id;
   }
-  await accountCounter.recordFailure();
-  await tokenCounter.recordFailure();
-  return null;
+  return recordJoinFailure([accountCounter, tokenCounter]);
 }
 
 /** Succeeds for an existing member, so that a request can be retried. */
@@ -82,18 +99,19 @@ export async function joinFleet(
   userId: string,
   invitation: JoinFleetRequest
 ): Promise<Fleet> {
-  const fleet = await runInTransaction(pool, async transaction => {
-    const fleetId = await verifyInvitation(transaction, userId, invitation);
-    return fleetId === null
-      ? null
-      : admitMember(transaction, { fleetId, userId });
+  const result = await runInTransaction(pool, async transaction => {
+    const fleetIdOrError = await verifyInvitation(
+      transaction,
+      userId,
+      invitation
+    );
+    return fleetIdOrError instanceof ApiError
+      ? fleetIdOrError
+      : admitMember(transaction, { fleetId: fleetIdOrError, userId });
   });
   // Thrown after the commit, since a rollback would discard the failure count.
-  if (fleet === null) {
-    throw new ApiError(
-      'invalidInvitation',
-      'Wrong token or PIN. Check both with the owner of the fleet.'
-    );
+  if (result instanceof ApiError) {
+    throw result;
   }
-  return fleet;
+  return result;
 }

@@ -76,10 +76,11 @@ export function uploadSurvey(
   });
 }
 
-/** Newest first. */
+/** Lists the uploads of `uploaderId`, or of every member, newest first. */
 export async function listUploads(
   database: Queryable,
-  fleetId: string
+  fleetId: string,
+  uploaderId?: string
 ): Promise<FleetSurvey[]> {
   const { rows } = await database.query<UploadRow>(
     `SELECT survey_id AS id, name, signal_type AS "signalType",
@@ -88,8 +89,9 @@ export async function listUploads(
        json_build_object('uid', user_id, 'displayName', display_name)
          AS "uploadedBy"
      FROM fleet_uploads JOIN users ON users.id = user_id
-     WHERE fleet_id = $1 ORDER BY uploaded_at DESC, fleet_uploads.id DESC`,
-    [fleetId]
+     WHERE fleet_id = $1 AND ($2::uuid IS NULL OR user_id = $2)
+     ORDER BY uploaded_at DESC, fleet_uploads.id DESC`,
+    [fleetId, uploaderId]
   );
   return rows.map(row => ({
     ...row,

@@ -118,6 +118,36 @@ describe.each(IMPLEMENTATIONS)('accounts on the $name', ({ test }) => {
     expect(response).toMatchObject({ status: 403, errorCode: 'wrongPassword' });
   });
 
+  test('a password change rejects the current password as the new one', async ({
+    api,
+  }) => {
+    const client = await api.signUp();
+    const response = await client.post('/account/password', {
+      ...PASSWORD_CHANGE,
+      newPassword: PASSWORD_CHANGE.currentPassword,
+    });
+    expect(response).toMatchObject({
+      status: 400,
+      errorCode: 'invalidRequest',
+    });
+  });
+
+  test('an account without a session is not reported as deleted', async ({
+    api,
+  }) => {
+    const client = await api.signUp();
+    await client.post('/auth/logout');
+    const { body } = await api.get(`/auth/accounts/${client.user.id}`);
+    expect(body).toEqual({ isDeleted: false });
+  });
+
+  test('a deleted account is reported as deleted', async ({ api }) => {
+    const client = await api.signUp();
+    await client.delete('/account');
+    const { body } = await api.get(`/auth/accounts/${client.user.id}`);
+    expect(body).toEqual({ isDeleted: true });
+  });
+
   test('account deletion removes the membership and the uploads', async ({
     api,
   }) => {

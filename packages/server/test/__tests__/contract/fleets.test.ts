@@ -79,6 +79,20 @@ describe.each(IMPLEMENTATIONS)('fleets on the $name', ({ test }) => {
     );
   });
 
+  test('only the failure that starts the lock has Retry-After', async ({
+    api,
+  }) => {
+    const { invitation } = await api.createFleet();
+    const client = await api.signUp();
+    const failures = await runConcurrently(5, () =>
+      client.post('/fleets/join', createWrongInvitation(invitation))
+    );
+    const lockDurationsMin = failures.map(({ headers }) =>
+      Math.ceil(Number(headers.get('Retry-After')) / 60)
+    );
+    expect(lockDurationsMin.sort()).toEqual([0, 0, 0, 0, 15]);
+  });
+
   test('the 51st member is refused', async ({ api }) => {
     const { invitation, addMember } = await api.createFleet();
     await runConcurrently(49, addMember);
@@ -196,6 +210,34 @@ describe.each(IMPLEMENTATIONS)('fleets on the $name', ({ test }) => {
         .status
     ).toBe(403);
     expect((await client.post('/fleets/join', body)).status).toBe(200);
+  });
+
+  test('the current invitation passes the check', async ({ api }) => {
+    const { owner, path, invitation } = await api.createFleet();
+    const { body } = await owner.post(`${path}/invitation/check`, invitation);
+    expect(body).toEqual({ isValid: true });
+  });
+
+  test.for(['pin', 'fleetToken'] as const)(
+    'an invitation with a replaced %s fails the check',
+    async (field, { api }) => {
+      const { owner, path, invitation } = await api.createFleet();
+      const regeneration = await owner.post(`${path}/pin`, {
+        regenerateFleetToken: true,
+      });
+      const { body } = await owner.post(`${path}/invitation/check`, {
+        ...regeneration.body,
+        [field]: invitation[field],
+      });
+      expect(body).toEqual({ isValid: false });
+    }
+  );
+
+  test('a member cannot check an invitation', async ({ api }) => {
+    const { path, invitation, addMember } = await api.createFleet();
+    const member = await addMember();
+    const response = await member.post(`${path}/invitation/check`, invitation);
+    expect(response.errorCode).toBe('notFleetOwner');
   });
 
   test('a removed member cannot read the fleet', async ({ api }) => {

@@ -31,6 +31,17 @@ describe.each(IMPLEMENTATIONS)('uploads on the $name', ({ test }) => {
     ]);
   });
 
+  test('uploadedBy limits the list to one member', async ({ api }) => {
+    const { owner, path, addMember } = await api.createFleet();
+    const member = await addMember();
+    await owner.post(`${path}/readings`, createUpload(createReadings(1)));
+    await member.post(`${path}/readings`, createUpload(createReadings(2)));
+    const { body } = await owner.get(
+      `${path}/surveys?uploadedBy=${member.user.id}`
+    );
+    expect(body.surveys).toMatchObject([{ readingCount: 2 }]);
+  });
+
   test('an upload without readings has no bounds', async ({ api }) => {
     const { owner, path } = await api.createFleet();
     await owner.post(`${path}/readings`, createUpload([]));
