@@ -15,17 +15,17 @@ import {
   type SurveyDetails,
 } from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
-import type { CsvRow } from './CsvRow';
+import type { CsvRow } from './csv/CsvRow';
 import { deriveId } from './derivedIds';
-import { commitStagedRadioDetails } from './importQueries';
-import type { ImportResult, SkippedRowGroup } from './ImportResult';
-import { LostIdentifiers } from './LostIdentifiers';
+import { LostIdentifiers } from './formats/wavetrail/invalidIdentifierNotes';
 import {
   parsePointMeasurement,
   parseReading,
   parseSurveyDetails,
   parseSurveyId,
-} from './parseRow';
+} from './formats/wavetrail/wavetrailFormat';
+import { commitStagedRadioDetails } from './importQueries';
+import type { ImportResult, SkippedRowGroup } from './ImportResult';
 import { InvalidRowError, SkippedRows } from './SkippedRows';
 import { SurveyDraft } from './SurveyDraft';
 

@@ -17,8 +17,8 @@ import type { SurveyDetails } from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
 import { createReadingIdDeriver } from './derivedIds';
 import { listFirstReadingTimes } from './importQueries';
+import { storeReadings } from './ReadingWriter';
 import { sanitizeText } from './sanitizeText';
-import { storeReadings } from './storeReadings';
 
 const DEFAULT_NAME = 'Imported survey';
 const MIN_INTERVAL_SEC = 1;

@@ -5,13 +5,13 @@ import type { SurveyArchive } from '../archive/SurveyArchive';
 import type { ServiceContext } from '../ServiceContext';
 import { discardTemporaryFile } from '../surveyFile/temporaryFiles';
 import { throttleProgress, type TransferOptions } from '../surveyFile/transfer';
+import { readCsvRows } from './csv/readCsvRows';
+import { openImportFile, type ImportFile } from './files/openImportFile';
+import { assertExactRowCount, isNearRowLimit } from './files/rowCounting';
+import { createTextReader } from './files/textDecoding';
 import { resetStagedRadioDetails } from './importQueries';
 import type { ImportResult } from './ImportResult';
 import { ImportSession } from './ImportSession';
-import { openImportFile, type ImportFile } from './openImportFile';
-import { readCsvRows } from './readCsvRows';
-import { assertExactRowCount, isNearRowLimit } from './rowCounting';
-import { createTextReader } from './textDecoding';
 
 /** The share of the progress bar that counting the rows takes, if it is needed. */
 const COUNTING_PROGRESS_SHARE = 0.2;

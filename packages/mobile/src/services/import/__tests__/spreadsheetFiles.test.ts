@@ -8,8 +8,8 @@ import {
   importReadings,
 } from '../../surveyFile/__tests__/transferFixture';
 import { REQUIRED_COLUMNS } from '../../surveyFile/columns';
-import { CHUNK_SIZE_BYTES } from '../ByteSource';
-import { parseTimeCandidates } from '../timeParsing';
+import { parseTimeCandidates } from '../csv/timeParsing';
+import { CHUNK_SIZE_BYTES } from '../files/ByteSource';
 
 const RECORDS = [
   createWifiRecord(),

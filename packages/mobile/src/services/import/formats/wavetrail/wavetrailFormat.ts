@@ -6,18 +6,21 @@ import {
   MAX_ACCURACY_M,
   type Position,
   type Reading,
-} from '../../models/reading';
-import { MAX_LABEL_LENGTH, type PointMeasurement } from '../../models/survey';
+} from '../../../../models/reading';
+import {
+  MAX_LABEL_LENGTH,
+  type PointMeasurement,
+} from '../../../../models/survey';
+import { assertSupportedVersion } from '../../../surveyFile/limits';
 import {
   FORMAT_VERSION,
   surveyDetailsSchema,
   type SurveyDetails,
-} from '../surveyFile/manifest';
-import type { CsvRow } from './CsvRow';
-import { assertSupportedVersion } from '../surveyFile/limits';
+} from '../../../surveyFile/manifest';
+import type { CsvRow } from '../../csv/CsvRow';
+import { sanitizeText } from '../../sanitizeText';
+import { InvalidRowError } from '../../SkippedRows';
 import { parseMeasurement } from './parseMeasurement';
-import { sanitizeText } from './sanitizeText';
-import { InvalidRowError } from './SkippedRows';
 
 function parsePosition(row: CsvRow): Position | null {
   const lat = row.getNumber('lat');

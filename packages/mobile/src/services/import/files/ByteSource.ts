@@ -1,5 +1,5 @@
 // A picked file or a ZIP entry, read in small chunks.
-import type { FileStorage, PickedFile } from '../../platform/FileStorage';
+import type { FileStorage, PickedFile } from '../../../platform/FileStorage';
 
 /** About 200 rows, which one task can decode and parse. */
 export const CHUNK_SIZE_BYTES = 32 * 1024;

@@ -1,11 +1,11 @@
 // Splits streamed CSV text into rows that know their line numbers.
 import Papa from 'papaparse';
 
-import { UserFacingError } from '../../helpers/errors';
-import { findCsvHeader, type CsvHeader } from './csvHeader';
+import { UserFacingError } from '../../../helpers/errors';
+import { stripByteOrderMark, type TextReader } from '../files/textDecoding';
+import { findCsvHeader, type CsvHeader } from './CsvHeader';
 import { CsvRow } from './CsvRow';
 import type { DecimalSeparator } from './numberParsing';
-import { stripByteOrderMark, type TextReader } from './textDecoding';
 
 /** A row of an export has about 250 characters. */
 const MAX_ROW_LENGTH = 64_000;

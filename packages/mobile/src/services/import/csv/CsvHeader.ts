@@ -2,12 +2,12 @@
 import { greatest } from 'd3-array';
 import Papa from 'papaparse';
 
-import { UserFacingError } from '../../helpers/errors';
+import { UserFacingError } from '../../../helpers/errors';
 import {
   CSV_COLUMNS,
   REQUIRED_COLUMNS,
   type CsvColumn,
-} from '../surveyFile/columns';
+} from '../../surveyFile/columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 

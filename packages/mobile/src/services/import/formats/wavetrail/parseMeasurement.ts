@@ -17,11 +17,11 @@ import {
   type Measurement,
   type RadioDetail,
   type ReadingStatus,
-} from '../../models/reading';
-import type { CsvColumn } from '../surveyFile/columns';
-import type { CsvRow } from './CsvRow';
+} from '../../../../models/reading';
+import type { CsvColumn } from '../../../surveyFile/columns';
+import type { CsvRow } from '../../csv/CsvRow';
+import { InvalidRowError } from '../../SkippedRows';
 import { parseCellDetail, parseUnsignedInteger } from './parseCellDetail';
-import { InvalidRowError } from './SkippedRows';
 
 /** Returns the one of `keywords` that the field holds, in any letter case. */
 function parseKeyword<Keyword extends string>(

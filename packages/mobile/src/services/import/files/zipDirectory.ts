@@ -3,8 +3,8 @@
 // the directory, so it verifies no checksum and knows no size in advance.
 import { strFromU8 } from 'fflate';
 
-import { UserFacingError } from '../../helpers/errors';
-import type { FileStorage, PickedFile } from '../../platform/FileStorage';
+import { UserFacingError } from '../../../helpers/errors';
+import type { FileStorage, PickedFile } from '../../../platform/FileStorage';
 
 const END_RECORD = { signature: 0x06054b50, sizeBytes: 22 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 };

@@ -1,16 +1,16 @@
 // Refuses a file with too many rows without parsing or storing any of them.
 // It estimates from samples, and counts in full only a file near the limit.
-import type { FileStorage, PickedFile } from '../../platform/FileStorage';
-import {
-  assertNotCancelled,
-  type TransferOptions,
-} from '../surveyFile/transfer';
-import { CHUNK_SIZE_BYTES, type ByteSource } from './ByteSource';
+import type { FileStorage, PickedFile } from '../../../platform/FileStorage';
 import {
   assertWithinLimit,
   IMPORT_LIMITS,
   ImportLimitError,
-} from '../surveyFile/limits';
+} from '../../surveyFile/limits';
+import {
+  assertNotCancelled,
+  type TransferOptions,
+} from '../../surveyFile/transfer';
+import { CHUNK_SIZE_BYTES, type ByteSource } from './ByteSource';
 
 const LINE_FEED = 0x0a;
 const SAMPLE_COUNT = 64;

@@ -3,20 +3,20 @@
 import { sum } from 'd3-array';
 import { strFromU8 } from 'fflate';
 
-import { UserFacingError } from '../../helpers/errors';
-import type { FileStorage, PickedFile } from '../../platform/FileStorage';
-import {
-  MANIFEST_FILE_NAME,
-  manifestSchema,
-  type Manifest,
-} from '../surveyFile/manifest';
-import { assertNotCancelled } from '../surveyFile/transfer';
-import { createRangeReader, type ByteSource } from './ByteSource';
+import { UserFacingError } from '../../../helpers/errors';
+import type { FileStorage, PickedFile } from '../../../platform/FileStorage';
 import {
   assertSupportedVersion,
   assertWithinLimit,
   BYTES_PER_MB,
-} from '../surveyFile/limits';
+} from '../../surveyFile/limits';
+import {
+  MANIFEST_FILE_NAME,
+  manifestSchema,
+  type Manifest,
+} from '../../surveyFile/manifest';
+import { assertNotCancelled } from '../../surveyFile/transfer';
+import { createRangeReader, type ByteSource } from './ByteSource';
 import { assertSampledRowCount } from './rowCounting';
 import { createTextReader } from './textDecoding';
 import { listZipEntries, type ZipEntry } from './zipDirectory';

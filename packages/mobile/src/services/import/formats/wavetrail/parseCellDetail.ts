@@ -12,11 +12,11 @@ import {
   type CellDetail,
   type CellDetailField,
   type CellDetailValue,
-} from '../../models/cellDetail';
-import { PLMN_SEPARATOR, type CsvColumn } from '../surveyFile/columns';
-import type { CsvRow } from './CsvRow';
-import { sanitizeText } from './sanitizeText';
-import { InvalidRowError } from './SkippedRows';
+} from '../../../../models/cellDetail';
+import { PLMN_SEPARATOR, type CsvColumn } from '../../../surveyFile/columns';
+import type { CsvRow } from '../../csv/CsvRow';
+import { sanitizeText } from '../../sanitizeText';
+import { InvalidRowError } from '../../SkippedRows';
 
 const NETWORK_TYPES_BY_NAME = new Map<string, NetworkType>([
   ...NETWORK_TYPES.map(type => [type.toLowerCase(), type] as const),

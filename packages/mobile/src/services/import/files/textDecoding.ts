@@ -2,7 +2,7 @@
 // names. Hermes has no TextDecoder of its own.
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { UserFacingError } from '../../helpers/errors';
+import { UserFacingError } from '../../../helpers/errors';
 import { CHUNK_SIZE_BYTES, type ByteSource } from './ByteSource';
 
 /** Resolves to the next piece of text, or to null at the end. */

@@ -1,9 +1,9 @@
 // Unpacks one ZIP entry in chunks, and verifies its size and checksum.
 import { Inflate, ZipPassThrough } from 'fflate';
 
-import { yieldToEventLoop } from '../../helpers/eventLoop';
-import type { FileStorage, PickedFile } from '../../platform/FileStorage';
-import { DEFLATE_METHOD, STORED_METHOD } from '../surveyFile/zipMethods';
+import { yieldToEventLoop } from '../../../helpers/eventLoop';
+import type { FileStorage, PickedFile } from '../../../platform/FileStorage';
+import { DEFLATE_METHOD, STORED_METHOD } from '../../surveyFile/zipMethods';
 import {
   createRangeReader,
   type ByteSource,

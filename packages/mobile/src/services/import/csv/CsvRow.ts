@@ -1,13 +1,13 @@
 // One row of a CSV file, with typed access to its fields by column name.
-import { UserFacingError } from '../../helpers/errors';
-import type { CsvColumn } from '../surveyFile/columns';
+import { UserFacingError } from '../../../helpers/errors';
+import type { CsvColumn } from '../../surveyFile/columns';
 import {
   MISSING_VALUE_PATTERN,
   unescapeText,
-} from '../surveyFile/textEscaping';
-import { normalizeColumnName, type CsvHeader } from './csvHeader';
+} from '../../surveyFile/textEscaping';
+import { InvalidRowError } from '../SkippedRows';
+import { normalizeColumnName, type CsvHeader } from './CsvHeader';
 import { parseNumber, type DecimalSeparator } from './numberParsing';
-import { InvalidRowError } from './SkippedRows';
 import { parseTimeCandidates } from './timeParsing';
 
 function isBlank(field: string): boolean {

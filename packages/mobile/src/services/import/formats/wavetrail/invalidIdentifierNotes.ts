@@ -1,8 +1,8 @@
 // Counts the imported rows whose identifiers a spreadsheet has damaged, and
 // writes the notes that tell the user.
-import { formatCount } from '../../helpers/formatNumber';
-import type { Measurement } from '../../models/reading';
-import type { CsvRow } from './CsvRow';
+import { formatCount } from '../../../../helpers/formatNumber';
+import type { Measurement } from '../../../../models/reading';
+import type { CsvRow } from '../../csv/CsvRow';
 
 const DESCRIPTIONS = {
   cell_id: { label: 'cell ID', cause: 'a spreadsheet has rounded it' },
