@@ -1,6 +1,4 @@
 // Describes a measurement and its transmitters in the user's words.
-import type { NetworkType } from '@wavetrail/shared';
-
 import { formatCount, joinDetails } from '../helpers/formatNumber';
 import {
   isScan,
@@ -9,24 +7,10 @@ import {
   type ReadingStatus,
   type ScanType,
 } from '../models/reading';
-import { getCarrierLabel, METRIC_LABELS } from './labels';
+import { getCarrierLabel } from './labels';
+import { SIGNAL_DEFINITIONS } from './signalDefinitions';
 import { getNetworkClass } from './valueClasses';
 import { getWifiChannel } from './wifi/wifiChannels';
-
-export const TRANSMITTER_NOUNS: Record<ScanType, string> = {
-  wifi: 'access point',
-  ble: 'device',
-};
-
-/** What the serving strength is on each network type. */
-export const STRENGTH_LABELS: Record<NetworkType, string> = {
-  NR: `${METRIC_LABELS.signalStrength} (RSRP)`,
-  LTE: `${METRIC_LABELS.signalStrength} (RSRP)`,
-  '3G': `${METRIC_LABELS.signalStrength} (RSCP)`,
-  '2G': `${METRIC_LABELS.signalStrength} (RSSI)`,
-  unknown: METRIC_LABELS.signalStrength,
-  none: METRIC_LABELS.signalStrength,
-};
 
 const STATUS_LABELS: Record<ReadingStatus, string | null> = {
   fresh: null,
@@ -39,7 +23,7 @@ export function getTransmitterName(
   scanType: ScanType,
   name: string | null
 ): string {
-  return name || (scanType === 'wifi' ? 'Hidden network' : 'Unnamed device');
+  return name || SIGNAL_DEFINITIONS[scanType].unnamedTransmitterLabel;
 }
 
 export function describeTransmitter({
@@ -65,12 +49,15 @@ function describeSource(measurement: Measurement): string {
   if (isScan(measurement)) {
     const { type, radioDetails } = measurement;
     return joinDetails(
-      formatCount(radioDetails.length, TRANSMITTER_NOUNS[type]),
+      formatCount(
+        radioDetails.length,
+        SIGNAL_DEFINITIONS[type].transmitterNoun
+      ),
       radioDetails.length > 0 &&
         `Strongest: ${getTransmitterName(type, radioDetails[0].name)}`
     );
   }
-  return measurement.type === 'light' ? 'Ambient light sensor' : 'Microphone';
+  return SIGNAL_DEFINITIONS[measurement.type].sensorLabel;
 }
 
 export function describeMeasurement(measurement: Measurement): string {

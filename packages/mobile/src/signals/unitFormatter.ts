@@ -36,6 +36,22 @@ export interface UnitFormatter {
   formatDistance(distanceM: number): string;
 }
 
+/** Every other metric is in decibels, which are already logarithmic. */
+export function isIlluminance(metric: Metric): boolean {
+  return METRIC_DEFINITIONS[metric].unit === 'lux';
+}
+
+/** `size` is the number of stored units in one displayed unit. */
+export function getDisplayUnit(
+  metric: Metric,
+  lightUnit: LightUnit
+): { symbol: string; size: number } {
+  const { symbol, sizeLux } = LIGHT_UNITS[lightUnit];
+  return isIlluminance(metric)
+    ? { symbol, size: sizeLux }
+    : { symbol: METRIC_DEFINITIONS[metric].unit, size: 1 };
+}
+
 function getLightFractionDigits(value: number): FractionDigitCount {
   if (value < 1) {
     return 2;
@@ -47,22 +63,22 @@ export function createUnitFormatter(units: {
   lightUnit: LightUnit;
   distanceUnit: DistanceUnit;
 }): UnitFormatter {
-  const lightUnit = LIGHT_UNITS[units.lightUnit];
-
   function getUnitSymbol(metric: Metric): string {
-    return metric === 'light'
-      ? lightUnit.symbol
-      : METRIC_DEFINITIONS[metric].unit;
+    return getDisplayUnit(metric, units.lightUnit).symbol;
+  }
+
+  function convertValue(metric: Metric, value: number): number {
+    return value / getDisplayUnit(metric, units.lightUnit).size;
   }
 
   function formatValue(metric: Metric, value: number | null): string {
     if (value === null) {
       return MISSING_VALUE;
     }
-    if (metric !== 'light') {
+    if (!isIlluminance(metric)) {
       return formatNumber(value, 1);
     }
-    const converted = value / lightUnit.sizeLux;
+    const converted = convertValue(metric, value);
     return formatNumber(converted, getLightFractionDigits(converted));
   }
 
@@ -73,10 +89,10 @@ export function createUnitFormatter(units: {
   }
 
   function formatTick(metric: Metric, value: number): string {
-    if (metric !== 'light') {
+    if (!isIlluminance(metric)) {
       return formatNumber(value);
     }
-    const rounded = Number((value / lightUnit.sizeLux).toPrecision(2));
+    const rounded = Number(convertValue(metric, value).toPrecision(2));
     return rounded >= 1000
       ? `${formatNumber(rounded / 1000, 1)}k`
       : formatNumber(rounded, 2);

@@ -1,9 +1,8 @@
 // Sorts values into named, coloured classes, for the map, paths and ratings.
-import type { DaylightPeriod, Metric, NetworkType } from '@wavetrail/shared';
+import type { NetworkType } from '@wavetrail/shared';
 import { bisectRight } from 'd3-array';
-import { interpolatePlasma } from 'd3-scale-chromatic';
 
-import type { CellDetail } from '../models/reading';
+import type { CellDetail } from '../models/cellDetail';
 import { NETWORK_TYPE_LABELS } from './labels';
 
 export type ClassShape = 'square' | 'cross' | 'diamond';
@@ -30,7 +29,7 @@ export const NO_SERVICE_CLASS: ValueClass = {
   shape: 'cross',
 };
 
-function createScale(
+export function createScale(
   breaks: number[],
   labels: string[],
   colors: string[],
@@ -46,7 +45,7 @@ function createScale(
 
 // From ColorBrewer's colour-blind-safe red-yellow-blue ramp, without its pale
 // centre, which a light map would hide.
-const SIX_COLORS = [
+export const STRENGTH_COLORS = [
   '#C82227',
   '#F57748',
   '#FDC476',
@@ -54,9 +53,12 @@ const SIX_COLORS = [
   '#5D91C3',
   '#3D58AE',
 ];
-const FIVE_COLORS = [...SIX_COLORS.slice(0, 3), ...SIX_COLORS.slice(4)];
+const QUALITY_COLORS = [
+  ...STRENGTH_COLORS.slice(0, 3),
+  ...STRENGTH_COLORS.slice(4),
+];
 
-function createStrengthScale(breaks: number[]): ValueScale {
+export function createStrengthScale(breaks: number[]): ValueScale {
   const labels = [
     'Very poor',
     'Poor',
@@ -65,64 +67,18 @@ function createStrengthScale(breaks: number[]): ValueScale {
     'Very good',
     'Excellent',
   ];
-  return createScale(breaks, labels, SIX_COLORS);
+  return createScale(breaks, labels, STRENGTH_COLORS);
 }
 
-function createQualityScale(breaks: number[]): ValueScale {
+export function createQualityScale(breaks: number[]): ValueScale {
   const labels = ['Very poor', 'Poor', 'Fair', 'Good', 'Excellent'];
-  return createScale(breaks, labels, FIVE_COLORS);
+  return createScale(breaks, labels, QUALITY_COLORS);
 }
 
-const RSRP_SCALE = createStrengthScale([-115, -105, -95, -85, -75]);
-const SCAN_SCALE: ValueScale = {
+/** WiFi and Bluetooth levels share their classes. */
+export const SCAN_SCALE: ValueScale = {
   ...createStrengthScale([-90, -80, -70, -60, -50]),
   noSignalClass: { ...NO_SERVICE_CLASS, label: 'Out of range' },
-};
-
-const SCALES: Record<Exclude<Metric, 'light'>, ValueScale> = {
-  signalStrength: RSRP_SCALE,
-  rsrp: RSRP_SCALE,
-  rsrq: createQualityScale([-17, -14, -11, -8]),
-  rssi: createStrengthScale([-105, -95, -85, -75, -65]),
-  sinr: createQualityScale([-1, 4, 12, 19]),
-  wifi: SCAN_SCALE,
-  ble: SCAN_SCALE,
-  sound: createScale(
-    [45, 55, 65, 75, 85],
-    ['Very quiet', 'Quiet', 'Moderate', 'Loud', 'Very loud', 'Extremely loud'],
-    [...SIX_COLORS].reverse(),
-    false
-  ),
-};
-
-// Half a decade a class. Each period has the whole ramp, so that 1, 3, 10 and
-// 30 lx differ as clearly after dark as 1,000 and 30,000 lx do in daylight.
-const LIGHT_SCALES: Record<DaylightPeriod, ValueScale> = {
-  afterDark: createScale(
-    [1, 3, 10, 30, 100],
-    [
-      'Unlit',
-      'Dimly lit',
-      'Side street',
-      'Main road',
-      'Floodlit',
-      'Indoor level',
-    ],
-    [0.14, 0.4, 0.6, 0.76, 0.88, 0.98].map(interpolatePlasma)
-  ),
-  daylight: createScale(
-    [100, 300, 1000, 3000, 10_000, 30_000],
-    [
-      'Dim',
-      'Living room',
-      'Office',
-      'Overcast',
-      'Shade',
-      'Bright daylight',
-      'Full sun',
-    ],
-    [0.14, 0.31, 0.46, 0.6, 0.74, 0.87, 0.98].map(interpolatePlasma)
-  ),
 };
 
 export const LEGACY_ONLY_CLASS: ValueClass = {
@@ -178,15 +134,6 @@ export function getNetworkClass({
     return NETWORK_TYPE_CLASSES[networkType];
   }
   return nrRsrp === null ? LTE_CLASS : NSA_CLASS;
-}
-
-export function getValueScale(
-  metric: Metric,
-  daylightPeriod: DaylightPeriod | null = null
-): ValueScale {
-  return metric === 'light'
-    ? LIGHT_SCALES[daylightPeriod ?? 'daylight']
-    : SCALES[metric];
 }
 
 export function getValueClass(scale: ValueScale, value: number): ValueClass {

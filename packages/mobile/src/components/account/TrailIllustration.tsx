@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { getValueScale } from '../../signals/valueClasses';
+import { getValueScale } from '../../signals/signalDefinitions';
 
 const COLUMN_COUNT = 16;
 const ROW_COUNT = 6;

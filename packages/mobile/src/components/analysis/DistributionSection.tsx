@@ -5,7 +5,7 @@ import { formatCount, formatNumber } from '../../helpers/formatNumber';
 import { getPercentile } from '../../helpers/statistics';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
-import { METRIC_LABELS } from '../../signals/labels';
+import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
 import { ShareBar } from '../chart/ShareBar';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
@@ -18,7 +18,7 @@ export function DistributionSection({
   analysis: { metric, points, distribution, classShares },
 }: DistributionSectionProps): ReactElement {
   const { formatValue, getUnitSymbol } = useFormatter();
-  const title = METRIC_LABELS[metric];
+  const title = METRIC_DISPLAYS[metric].label;
   if (!distribution) {
     return (
       <Section

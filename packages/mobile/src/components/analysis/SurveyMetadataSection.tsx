@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 
 import { formatDateTime } from '../../helpers/formatTime';
 import type { Survey } from '../../models/survey';
-import { describeCalibration } from '../../services/recording/calibration/calibrationLabel';
-import { SURVEY_TYPE_LABELS } from '../../signals/labels';
+import { describeCalibration } from '../../signals/calibrationLabel';
+import {
+  getDefinitionOfSurvey,
+  getSurveyTypeLabel,
+} from '../../signals/signalDefinitions';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
@@ -17,16 +20,17 @@ export function SurveyMetadataSection({
   survey,
 }: SurveyMetadataSectionProps): ReactElement {
   const { signalType, deviceModel, fleetUploadedAt } = survey;
+  const { calibration } = getDefinitionOfSurvey(survey);
   return (
     <Section title="About this survey">
       <ListGroup>
-        <ListRow title="Type" value={SURVEY_TYPE_LABELS[signalType]} />
+        <ListRow title="Type" value={getSurveyTypeLabel(signalType)} />
         <ListRow title="Started" value={formatDateTime(survey.startedAt)} />
         <ListRow title="Interval" value={`${survey.intervalSec} s`} />
-        {(signalType === 'light' || signalType === 'sound') && (
+        {calibration && (
           <ListRow
             title="Calibration"
-            value={describeCalibration(signalType, survey)}
+            value={describeCalibration(calibration, survey)}
           />
         )}
         <ListRow

@@ -1,9 +1,5 @@
 // Survey Detail for a survey with a path: the map, the replay and the sections.
-import {
-  METRIC_DEFINITIONS,
-  type BoundingBox,
-  type Metric,
-} from '@wavetrail/shared';
+import type { BoundingBox, Metric } from '@wavetrail/shared';
 import Scan from 'lucide-react-native/icons/scan';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +8,10 @@ import { getPaddedBounds } from '../../helpers/geometry';
 import { useReplay } from '../../hooks/analysis/useReplay';
 import type { SurveyPoint } from '../../models/series';
 import type { MapMarker } from '../../platform/MapCanvas';
-import { METRIC_LABELS } from '../../signals/labels';
+import {
+  getDefinitionOfMetric,
+  METRIC_DISPLAYS,
+} from '../../signals/signalDefinitions';
 import { SPACING } from '../../theme/layout';
 import { OptionChip } from '../common/OptionChip';
 import { RoundButton } from '../common/RoundButton';
@@ -22,7 +21,7 @@ import {
   MapSheetLayout,
   type MapSheetControls,
 } from '../map/MapSheetLayout';
-import { CELLULAR_METRIC_OPTIONS } from '../signal/metricOptions';
+import { getMetricOptions } from '../signal/metricOptions';
 import { ReplayMap } from './ReplayMap';
 import { ReplayPanel } from './ReplayPanel';
 import { SurveySections } from './SurveySections';
@@ -45,12 +44,13 @@ export function SurveyReplayLayout({
 }: SurveyReplayLayoutProps): ReactElement {
   const { analysis, followedTransmitter } = sectionProps;
   const { metric } = analysis;
+  const { metrics } = getDefinitionOfMetric(metric);
   const replayStore = useReplay(analysis.points);
   const sheetRef = useRef<MapSheetControls>(null);
   const [camera, setCamera] = useState({ bounds });
   const title = followedTransmitter
     ? followedTransmitter.name || followedTransmitter.transmitterId
-    : METRIC_LABELS[metric];
+    : METRIC_DISPLAYS[metric].label;
 
   function showPoints(points: SurveyPoint[]): void {
     setCamera({ bounds: getPaddedBounds(points) ?? bounds });
@@ -68,11 +68,11 @@ export function SurveyReplayLayout({
           markers={markers}
           bottomInsetPt={bottomInsetPt}
         />
-        {METRIC_DEFINITIONS[metric].signalType === 'cellular' && (
+        {metrics.length > 1 && (
           <View style={styles.metric}>
-            <OptionChip<Metric>
+            <OptionChip
               title="Metric"
-              options={CELLULAR_METRIC_OPTIONS}
+              options={getMetricOptions(metrics)}
               value={metric}
               onChange={onMetricChange}
               isFloating

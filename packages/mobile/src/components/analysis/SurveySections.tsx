@@ -1,32 +1,25 @@
 // What the expanded Survey Detail sheet shows, by signal type.
-import { getPrimaryMetric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
 import { formatNumber } from '../../helpers/formatNumber';
 import { formatTimer } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import { isScanType } from '../../models/reading';
 import {
   getRecordedSignalType,
   getSurveyDurationMs,
 } from '../../models/survey';
-import { getValueScale } from '../../signals/valueClasses';
-import { CellularSections } from '../cellular/CellularSections';
-import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
-import { LightSections } from '../light/LightSections';
-import { PointMeasurementList } from '../pointMeasurement/PointMeasurementList';
-import { ScanSections } from '../scan/ScanSections';
 import { MetricGlossary } from '../signal/MetricGlossary';
-import { SoundSection } from '../sound/SoundSection';
-import { DistributionSection } from './DistributionSection';
+import { SIGNAL_VIEWS } from '../signalViews';
 import { SurveyMetadataSection } from './SurveyMetadataSection';
 import type { SurveySectionsProps } from './SurveySectionsProps';
 
 export function SurveySections(props: SurveySectionsProps): ReactElement {
-  const { survey, analysis, pointMeasurements, followedTransmitter } = props;
+  const { survey, analysis } = props;
   const { formatDistance } = useFormatter();
   const signalType = getRecordedSignalType(survey.signalType);
+  const { SurveyValueSections, SurveySourceSections } =
+    SIGNAL_VIEWS[signalType];
   const hasPoints = analysis.points.length > 0;
   return (
     <>
@@ -42,30 +35,8 @@ export function SurveySections(props: SurveySectionsProps): ReactElement {
           ]}
         />
       )}
-      {signalType === 'light' ? (
-        <LightSections {...props} />
-      ) : (
-        hasPoints && <DistributionSection analysis={analysis} />
-      )}
-      {signalType === 'sound' && analysis.distribution && (
-        <SoundSection distribution={analysis.distribution} />
-      )}
-      {signalType !== 'light' && pointMeasurements.length > 0 && (
-        <Section title="Spots">
-          <PointMeasurementList
-            surveyId={survey.id}
-            pointMeasurements={pointMeasurements}
-            scale={getValueScale(getPrimaryMetric(signalType))}
-            followedTransmitterId={followedTransmitter?.transmitterId}
-          />
-        </Section>
-      )}
-      {hasPoints && signalType === 'cellular' && (
-        <CellularSections {...props} />
-      )}
-      {hasPoints && isScanType(signalType) && (
-        <ScanSections {...props} scanType={signalType} />
-      )}
+      <SurveyValueSections {...props} />
+      {hasPoints && SurveySourceSections && <SurveySourceSections {...props} />}
       <SurveyMetadataSection survey={survey} />
       <MetricGlossary signalType={signalType} />
     </>

@@ -12,7 +12,7 @@ import {
   EMPTY_ARCHIVE_FILTER,
   type ArchiveFilter,
 } from '../../services/archive/archiveFilter';
-import { SURVEY_TYPE_LABELS } from '../../signals/labels';
+import { getSurveyTypeLabel } from '../../signals/signalDefinitions';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { OptionChip } from '../common/OptionChip';
@@ -22,7 +22,7 @@ const TYPE_OPTIONS: Option<SurveyType | null>[] = [
   { value: null, label: 'All types' },
   ...[...SIGNAL_TYPES, 'background' as const].map(value => ({
     value,
-    label: SURVEY_TYPE_LABELS[value],
+    label: getSurveyTypeLabel(value),
   })),
 ];
 

@@ -8,7 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../helpers/formatNumber';
 import { formatDuration, formatTime } from '../../helpers/formatTime';
 import { getSurveyDurationMs, type Survey } from '../../models/survey';
-import { describeSurveySize, SURVEY_TYPE_LABELS } from '../../signals/labels';
+import { describeSurveySize } from '../../signals/labels';
+import { getSurveyTypeLabel } from '../../signals/signalDefinitions';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -49,7 +50,7 @@ export const SurveyRow = memo(function SurveyRow({
         <AppText variant="secondary" color="secondaryText">
           {joinDetails(
             formatTime(survey.startedAt),
-            SURVEY_TYPE_LABELS[survey.signalType],
+            getSurveyTypeLabel(survey.signalType),
             formatDuration(getSurveyDurationMs(survey)),
             describeSurveySize(survey)
           )}

@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatTime, formatTimeWithSeconds } from '../../helpers/formatTime';
 import type { ChartGeometry } from '../../services/analysis/chartGeometry';
-import { getValueScale } from '../../signals/valueClasses';
+import {
+  getDefinitionOfMetric,
+  getValueScale,
+} from '../../signals/signalDefinitions';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -52,7 +55,9 @@ export function ChartFooter({
             'headlineError'
           )}
         {geometry.unusablePath !== '' &&
-          renderCaption(metric === 'light' ? '• Not counted' : '• Stale')}
+          renderCaption(
+            `• ${getDefinitionOfMetric(metric).unusableValueLabel}`
+          )}
       </View>
       {renderCaption(formatTick(endTimeMs))}
     </View>

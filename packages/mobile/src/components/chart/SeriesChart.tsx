@@ -10,7 +10,7 @@ import { useFormatter } from '../../hooks/common/useFormatter';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import type { ChartPoint } from '../../models/series';
 import { buildChartGeometry } from '../../services/analysis/chartGeometry';
-import { METRIC_LABELS } from '../../signals/labels';
+import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
 import { AppText } from '../common/AppText';
 import { ChartFooter } from './ChartFooter';
 
@@ -58,7 +58,7 @@ export function SeriesChart({
     <View
       accessible
       role="img"
-      aria-label={`Chart of ${METRIC_LABELS[metric]} with ${formatCount(points.length, 'point')}`}
+      aria-label={`Chart of ${METRIC_DISPLAYS[metric].label} with ${formatCount(points.length, 'point')}`}
       onLayout={onLayout}
     >
       <Svg width={width} height={height} fill="none">

@@ -2,7 +2,8 @@
 import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
-import { getValueClass, getValueScale } from '../../signals/valueClasses';
+import { getValueScale } from '../../signals/signalDefinitions';
+import { getValueClass } from '../../signals/valueClasses';
 import { ProgressBar } from '../common/ProgressBar';
 
 interface StrengthBarProps {

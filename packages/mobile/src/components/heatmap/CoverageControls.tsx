@@ -10,6 +10,7 @@ import { formatTimer } from '../../helpers/formatTime';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import type { HeatSelection } from '../../hooks/heatmap/useHeatSelection';
 import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { Button } from '../common/Button';
 import { BackgroundLoggingRow } from '../recording/BackgroundLoggingRow';
 import { SignalTypeTabs } from '../signal/SignalTypeTabs';
@@ -55,7 +56,8 @@ export function CoverageControls({
 }: CoverageControlsProps): ReactElement {
   function selectSignalType(signalType: SignalType): void {
     const leavesCommunity =
-      selection.layer === 'community' && signalType !== 'cellular';
+      selection.layer === 'community' &&
+      !SIGNAL_DEFINITIONS[signalType].hasCommunityLayer;
     selection.updateSelection({
       signalType,
       layer: leavesCommunity ? 'personal' : selection.layer,

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import type { CoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
 import type { HeatSelection } from '../../hooks/heatmap/useHeatSelection';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import type { Heatmap } from '../../stores/heatmapStore';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { Notice } from '../common/Notice';
@@ -24,7 +25,7 @@ function getEmptyMessage(
   if (!canRecordCellular) {
     return 'No readings yet — this phone can survey Bluetooth and sound, and show any survey that you import.';
   }
-  return signalType === 'cellular'
+  return SIGNAL_DEFINITIONS[signalType].hasBackgroundLogging
     ? 'No readings yet — start a survey or enable background logging.'
     : 'No readings yet — start a survey.';
 }

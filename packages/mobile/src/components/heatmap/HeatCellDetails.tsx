@@ -2,7 +2,6 @@
 import {
   getGridCellBounds,
   getGridCellCenter,
-  METRIC_DEFINITIONS,
   type HeatCell,
   type Metric,
 } from '@wavetrail/shared';
@@ -23,11 +22,11 @@ import {
   type HeatClassifier,
 } from '../../services/heatmap/heatClassifier';
 import { getNetworkTypeShares } from '../../signals/classShares';
+import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../signals/labels';
 import {
-  getCarrierLabel,
-  METRIC_LABELS,
-  NETWORK_TYPE_LABELS,
-} from '../../signals/labels';
+  getDefinitionOfMetric,
+  METRIC_DISPLAYS,
+} from '../../signals/signalDefinitions';
 import { ShareBar } from '../chart/ShareBar';
 import { ValueBars } from '../chart/ValueBars';
 import { AppText } from '../common/AppText';
@@ -63,7 +62,7 @@ export function HeatCellDetails({
 }: HeatCellDetailsProps): ReactElement {
   const { formatValue, formatDistance, getUnitSymbol } = useFormatter();
   const { min, max, count, sampleCount, breakdown, lastMeasuredAt } = heatCell;
-  const isCellular = METRIC_DEFINITIONS[metric].signalType === 'cellular';
+  const { hasCarriers } = getDefinitionOfMetric(metric);
   const { south, north } = getGridCellBounds(heatCell, zoomLevel);
   const sizeM = getDistanceM({ lat: south, lon: 0 }, { lat: north, lon: 0 });
   const meanText = formatAgainstLimits(
@@ -87,8 +86,8 @@ export function HeatCellDetails({
       <SheetHeader
         title={classifier.getClass(heatCell).label}
         subtitle={joinDetails(
-          `${METRIC_LABELS[metric]} in ${getUnitSymbol(metric)}`,
-          isCellular && `Top carrier ${getTopCarrier(heatCell)}`
+          `${METRIC_DISPLAYS[metric].label} in ${getUnitSymbol(metric)}`,
+          hasCarriers && `Top carrier ${getTopCarrier(heatCell)}`
         )}
         onClose={onClose}
       />
@@ -99,7 +98,7 @@ export function HeatCellDetails({
           { label: 'Samples', value: formatNumber(sampleCount) },
         ]}
       />
-      {isCellular && (
+      {hasCarriers && (
         <>
           <ValueBars
             metric={metric}

@@ -1,14 +1,10 @@
 // Explains the colours and symbols of the heatmap.
-import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
+import type { Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
-import {
-  LEGACY_ONLY_CLASS,
-  NO_SERVICE_CLASS,
-  type ValueClass,
-} from '../../signals/valueClasses';
+import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
 import { RADII, SPACING } from '../../theme/layout';
 import { ClassKey } from '../chart/ClassKey';
 import { ScaleBreaks } from '../chart/ScaleBreaks';
@@ -17,15 +13,6 @@ import { AppText } from '../common/AppText';
 interface HeatLegendProps {
   metric: Metric;
   classifier: HeatClassifier;
-}
-
-function getSymbolClasses(metric: Metric): ValueClass[] {
-  if (METRIC_DEFINITIONS[metric].signalType !== 'cellular') {
-    return [];
-  }
-  return metric === 'signalStrength'
-    ? [NO_SERVICE_CLASS]
-    : [NO_SERVICE_CLASS, LEGACY_ONLY_CLASS];
 }
 
 export function HeatLegend({
@@ -39,13 +26,14 @@ export function HeatLegend({
       </View>
     );
   }
+  const { heatSymbolClasses } = METRIC_DISPLAYS[metric];
   return (
     <View aria-label="Legend" style={styles.legend}>
       <View style={styles.names}>
         <AppText variant="caption">{scale.classes[0].label}</AppText>
         <ClassKey
           variant="caption"
-          entries={getSymbolClasses(metric).map(valueClass => ({ valueClass }))}
+          entries={heatSymbolClasses.map(valueClass => ({ valueClass }))}
         />
         <AppText variant="caption">{scale.classes.at(-1)?.label}</AppText>
       </View>

@@ -24,6 +24,7 @@ import {
 } from '../../services/heatmap/heatSummary';
 import { getClassShares } from '../../signals/classShares';
 import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../signals/labels';
+import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { ShareBar } from '../chart/ShareBar';
 import { ValueBars } from '../chart/ValueBars';
@@ -39,11 +40,6 @@ interface ViewSummaryProps {
 }
 
 const WORST_HEAT_CELL_COUNT = 5;
-
-const WORST_HEAT_CELL_TITLES: Partial<Record<Metric, string>> = {
-  light: 'Darkest spots',
-  sound: 'Loudest spots',
-};
 
 export function ViewSummary({
   heatResult: { heatCells, zoomLevel },
@@ -78,7 +74,7 @@ export function ViewSummary({
           />
         </Section>
       ))}
-      <Section title={WORST_HEAT_CELL_TITLES[metric] ?? 'Weakest spots'}>
+      <Section title={getDefinitionOfMetric(metric).worstHeatCellsTitle}>
         <ListGroup>
           {findWorstHeatCells(heatCells, isLowWorse, WORST_HEAT_CELL_COUNT).map(
             heatCell => {

@@ -15,6 +15,7 @@ import { useToast } from '../../context/ToastContext';
 import { useAction, useConfirmedAction } from '../../hooks/common/useAction';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { getFollowedValue } from '../../models/reading';
+import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -32,15 +33,12 @@ export function LiveControls(): ReactElement {
     liveSurveyStore,
     state => state.isMeasuringPoint
   );
-  // Stop & Save has the position of Start, so a double tap would end the survey.
+  // Stop & Save appears where Start was, so a double tap on Start would hit it.
   const hasJustStarted = useStore(
     liveSurveyStore,
     state => state.status === 'recording' && state.elapsedSec < 1
   );
-  const isWifi = useStore(
-    liveSurveyStore,
-    state => state.survey?.signalType === 'wifi'
-  );
+  const survey = useStore(liveSurveyStore, state => state.survey);
 
   const pauseToggle = useAction(() =>
     isPaused ? surveyRecorder.resumeSurvey() : surveyRecorder.pauseSurvey()
@@ -92,12 +90,10 @@ export function LiveControls(): ReactElement {
 
   return (
     <BottomBar>
-      {isMeasuringPoint ? (
+      {survey && isMeasuringPoint ? (
         <Notice
           tone="info"
-          message={
-            isWifi ? 'Waiting for a fresh scan…' : 'Measuring. Hold still…'
-          }
+          message={getDefinitionOfSurvey(survey).pointMeasurementMessage}
           action={{
             label: 'Cancel',
             onPress: () => surveyRecorder.cancelPointMeasurement(),

@@ -5,32 +5,25 @@ import { useServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasurements';
-import { isScanType } from '../../models/reading';
-import { CellDetailSection } from '../cellular/CellDetailSection';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
 import { PointMeasurementList } from '../pointMeasurement/PointMeasurementList';
-import { LiveTransmitterSection } from '../scan/LiveTransmitterSection';
 import { MetricGlossary } from '../signal/MetricGlossary';
+import { SIGNAL_VIEWS } from '../signalViews';
 import type { LiveView } from './LiveView';
 
-export function LiveDetails({
-  survey,
-  signalType,
-  metric,
-  scale,
-}: LiveView): ReactElement {
+export function LiveDetails(view: LiveView): ReactElement {
+  const { survey, signalType, metric, scale } = view;
+  const { LiveList, LiveSourceSection } = SIGNAL_VIEWS[signalType];
   const { formatValue } = useFormatter();
-  const { statistics, measurement, followedTransmitter } = useVisibleState(
+  const { statistics, followedTransmitter } = useVisibleState(
     useServices().liveSurveyStore
   );
   const { pointMeasurements } = usePointMeasurements(survey.id);
   const limitPrefix = statistics?.isSaturated ? '≥' : '';
   return (
     <>
-      {isScanType(signalType) && (
-        <LiveTransmitterSection scanType={signalType} />
-      )}
+      {LiveList && <LiveList {...view} />}
       <StatisticTiles
         statistics={[
           { label: 'Min', value: formatValue(metric, statistics?.min ?? null) },
@@ -54,9 +47,7 @@ export function LiveDetails({
           />
         </Section>
       )}
-      {measurement?.type === 'cellular' && (
-        <CellDetailSection cellDetail={measurement.cellDetail} />
-      )}
+      {LiveSourceSection && <LiveSourceSection {...view} />}
       <MetricGlossary signalType={signalType} />
     </>
   );

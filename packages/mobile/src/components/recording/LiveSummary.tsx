@@ -6,8 +6,7 @@ import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { getLiveChartPoints } from '../../services/recording/survey/liveSeries';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
-import { LightMeter } from '../light/LightMeter';
-import { LiveValue } from './LiveValue';
+import { SIGNAL_VIEWS } from '../signalViews';
 import type { LiveView } from './LiveView';
 
 /** The chart starts this many intervals wide, so that it fills from the left. */
@@ -15,9 +14,8 @@ const MIN_CHART_INTERVAL_COUNT = 30;
 
 export function LiveSummary(view: LiveView): ReactElement {
   const { survey, signalType, metric } = view;
-  const { status, chartPoints } = useVisibleState(
-    useServices().liveSurveyStore
-  );
+  const { LiveHeadline } = SIGNAL_VIEWS[signalType];
+  const { chartPoints } = useVisibleState(useServices().liveSurveyStore);
   const points = useMemo(
     () => getLiveChartPoints(chartPoints, survey.intervalSec),
     [chartPoints, survey]
@@ -30,11 +28,7 @@ export function LiveSummary(view: LiveView): ReactElement {
 
   return (
     <HeadlineCard>
-      {signalType === 'light' && status === 'recording' ? (
-        <LightMeter />
-      ) : (
-        <LiveValue {...view} />
-      )}
+      <LiveHeadline {...view} />
       <SeriesChart
         points={points}
         metric={metric}

@@ -1,4 +1,4 @@
-// The access points of the last scan, or the devices heard recently.
+// A live list of access points or devices, any of which can be followed.
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -6,12 +6,12 @@ import { formatCount } from '../../helpers/formatNumber';
 import { useAction } from '../../hooks/common/useAction';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { useStableOrder } from '../../hooks/scan/useStableOrder';
-import {
-  BLE_DEVICE_TIMEOUT_SEC,
-  type ScanType,
-  type TransmitterIdentity,
+import type {
+  RadioDetail,
+  ScanType,
+  TransmitterIdentity,
 } from '../../models/reading';
-import { TRANSMITTER_NOUNS } from '../../signals/measurementLabels';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
 import { FollowNotice } from './FollowNotice';
@@ -19,40 +19,33 @@ import { TransmitterRow } from './TransmitterRow';
 
 interface LiveTransmitterSectionProps {
   scanType: ScanType;
+  radioDetails: RadioDetail[];
+  /** The rows are sorted again whenever this value changes. */
+  orderKey: unknown;
+  /** Follows the number of transmitters in the title. */
+  titleSuffix: string;
 }
-
-/** Bluetooth levels change with every sample, and rows that move cannot be read. */
-const REORDER_INTERVAL_SEC = 10;
 
 export function LiveTransmitterSection({
   scanType,
+  radioDetails,
+  orderKey,
+  titleSuffix,
 }: LiveTransmitterSectionProps): ReactElement {
   const { liveSurveyStore, surveyRecorder } = useServices();
-  const { measurement, recentDevices, followedTransmitter, elapsedSec } =
-    useVisibleState(liveSurveyStore);
+  const { followedTransmitter } = useVisibleState(liveSurveyStore);
   const following = useAction((transmitter: TransmitterIdentity | null) =>
     surveyRecorder.followTransmitter(transmitter)
   );
-  const radioDetails =
-    measurement?.type === 'wifi' ? measurement.radioDetails : recentDevices;
-  const orderedDetails = useStableOrder(
-    radioDetails,
-    scanType === 'ble'
-      ? Math.floor(elapsedSec / REORDER_INTERVAL_SEC)
-      : radioDetails
-  );
+  const orderedDetails = useStableOrder(radioDetails, orderKey);
   const followProps = {
     scanType,
     followedTransmitter,
     onFollow: following.run,
   };
-  const titleSuffix =
-    scanType === 'ble'
-      ? `heard in the last ${BLE_DEVICE_TIMEOUT_SEC} s`
-      : 'in range';
   return (
     <Section
-      title={`${formatCount(radioDetails.length, TRANSMITTER_NOUNS[scanType])} ${titleSuffix}`}
+      title={`${formatCount(radioDetails.length, SIGNAL_DEFINITIONS[scanType].transmitterNoun)} ${titleSuffix}`}
     >
       {(radioDetails.length > 0 || followedTransmitter) && (
         <FollowNotice {...followProps} />

@@ -8,10 +8,8 @@ import { formatCount } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { ScanType } from '../../models/reading';
 import { findPointIndex } from '../../services/analysis/replay';
-import {
-  getTransmitterName,
-  TRANSMITTER_NOUNS,
-} from '../../signals/measurementLabels';
+import { getTransmitterName } from '../../signals/measurementLabels';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { PagedList } from '../common/PagedList';
 import { QueryFallback } from '../common/QueryFallback';
@@ -46,7 +44,7 @@ export function ScanSections({
   return (
     <>
       <Section
-        title={`${formatCount(query.data.length, TRANSMITTER_NOUNS[scanType])} seen, by best RSSI`}
+        title={`${formatCount(query.data.length, SIGNAL_DEFINITIONS[scanType].transmitterNoun)} seen, by best RSSI`}
       >
         {query.data.length > 0 && <FollowNotice {...followProps} />}
         <PagedList

@@ -4,8 +4,11 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { describeCalibration } from '../../services/recording/calibration/calibrationLabel';
-import { SURVEY_TYPE_LABELS } from '../../signals/labels';
+import { describeCalibration } from '../../signals/calibrationLabel';
+import {
+  getSurveyTypeLabel,
+  SIGNAL_DEFINITIONS,
+} from '../../signals/signalDefinitions';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
@@ -23,10 +26,13 @@ export function CalibrationSettings(): ReactElement {
           <ListRow
             key={signalType}
             icon={SURVEY_TYPE_ICONS[signalType]}
-            title={SURVEY_TYPE_LABELS[signalType]}
+            title={getSurveyTypeLabel(signalType)}
             {...(sources[signalType]
               ? {
-                  value: describeCalibration(signalType, settings),
+                  value: describeCalibration(
+                    SIGNAL_DEFINITIONS[signalType].calibration,
+                    settings
+                  ),
                   hasChevron: true,
                   onPress: () =>
                     navigation.navigate('Calibration', { signalType }),

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatAgainstLimits } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { ReadingStatus } from '../../models/reading';
-import { METRIC_LABELS } from '../../signals/labels';
+import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 
@@ -23,7 +23,7 @@ interface HeadlineValueProps extends PropsWithChildren {
 /** `children` are placed at the right of the figure. */
 export function HeadlineValue({
   metric,
-  title = METRIC_LABELS[metric],
+  title = METRIC_DISPLAYS[metric].label,
   value,
   readingStatus = 'fresh',
   classBreaks = [],

@@ -1,8 +1,11 @@
 // Explains the metrics of a signal type in plain words.
-import { CELLULAR_METRICS, type SignalType } from '@wavetrail/shared';
+import type { SignalType } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
-import { METRIC_DESCRIPTIONS, METRIC_LABELS } from '../../signals/labels';
+import {
+  METRIC_DISPLAYS,
+  SIGNAL_DEFINITIONS,
+} from '../../signals/signalDefinitions';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
@@ -14,15 +17,15 @@ interface MetricGlossaryProps {
 export function MetricGlossary({
   signalType,
 }: MetricGlossaryProps): ReactElement {
-  const metrics = signalType === 'cellular' ? CELLULAR_METRICS : [signalType];
+  const { metrics } = SIGNAL_DEFINITIONS[signalType];
   return (
     <Section title="What the numbers mean">
       <ListGroup>
         {metrics.map(metric => (
           <ListRow
             key={metric}
-            title={METRIC_LABELS[metric]}
-            subtitle={METRIC_DESCRIPTIONS[metric]}
+            title={METRIC_DISPLAYS[metric].label}
+            subtitle={METRIC_DISPLAYS[metric].description}
           />
         ))}
       </ListGroup>

@@ -12,13 +12,12 @@ import Svg, {
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
+import type { AmbientType } from '../../models/calibration';
+import { findNearestReference } from '../../signals/gauge';
 import {
-  findNearestReference,
-  getGaugeFraction,
-  REFERENCE_LEVELS,
-  type AmbientType,
-} from '../../signals/referenceLevels';
-import { getValueScale } from '../../signals/valueClasses';
+  getValueScale,
+  SIGNAL_DEFINITIONS,
+} from '../../signals/signalDefinitions';
 import { AppText } from '../common/AppText';
 
 interface ReferenceGaugeProps {
@@ -39,12 +38,12 @@ export function ReferenceGauge({
   const gradientId = useId();
   const { width, onLayout } = useLayoutSize();
   const { classes } = getValueScale(ambientType);
-  const references = REFERENCE_LEVELS[ambientType];
-  const nearest =
-    value === null ? null : findNearestReference(ambientType, value);
+  const { gauge } = SIGNAL_DEFINITIONS[ambientType];
+  const references = gauge.referenceLevels;
+  const nearest = value === null ? null : findNearestReference(gauge, value);
   const getX = (level: number): number =>
     NEEDLE_RADIUS_PT +
-    getGaugeFraction(ambientType, level) * (width - 2 * NEEDLE_RADIUS_PT);
+    gauge.getFraction(level) * (width - 2 * NEEDLE_RADIUS_PT);
 
   // Labels alternate above and below the bar, so that close ones do not collide.
   return (

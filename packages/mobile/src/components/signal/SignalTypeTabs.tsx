@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import { SURVEY_TYPE_LABELS } from '../../signals/labels';
+import { getSurveyTypeLabel } from '../../signals/signalDefinitions';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -44,7 +44,7 @@ export function SignalTypeTabs({
               numberOfLines={1}
               maxFontSizeMultiplier={1.25}
             >
-              {SURVEY_TYPE_LABELS[signalType]}
+              {getSurveyTypeLabel(signalType)}
             </AppText>
           </TouchTarget>
         );

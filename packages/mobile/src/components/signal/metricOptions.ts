@@ -1,12 +1,14 @@
-// The cellular metrics as options that explain themselves.
-import { CELLULAR_METRICS, type CellularMetric } from '@wavetrail/shared';
+// Metrics as picker options, each with its description.
+import type { Metric } from '@wavetrail/shared';
 
-import { METRIC_DESCRIPTIONS, METRIC_LABELS } from '../../signals/labels';
+import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
 import type { Option } from '../common/OptionPicker';
 
-export const CELLULAR_METRIC_OPTIONS: Option<CellularMetric>[] =
-  CELLULAR_METRICS.map(value => ({
-    value,
-    label: METRIC_LABELS[value],
-    description: METRIC_DESCRIPTIONS[value],
-  }));
+export function getMetricOptions<Value extends Metric>(
+  metrics: readonly Value[]
+): Option<Value>[] {
+  return metrics.map(value => {
+    const { label, description } = METRIC_DISPLAYS[value];
+    return { value, label, description };
+  });
+}

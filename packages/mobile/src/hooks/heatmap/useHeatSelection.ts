@@ -16,6 +16,7 @@ import {
   getViewMetric,
   type HeatView,
 } from '../../services/heatmap/heatClassifier';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import type { MapSelection } from '../../stores/mapSelectionStore';
 import { useLatestReading } from './useLatestReading';
 import { useUpdateMapSelection } from './useUpdateMapSelection';
@@ -64,7 +65,9 @@ export function useHeatSelection(): HeatSelection {
     layer === 'community'
       ? 'cellular'
       : (stored.signalType ?? firstSupportedType ?? 'cellular');
-  const view = signalType === 'cellular' ? cellularView : signalType;
+  const { hasCarriers, hasDaylightPeriods, defaultMetric } =
+    SIGNAL_DEFINITIONS[signalType];
+  const view = hasCarriers ? cellularView : defaultMetric;
 
   const latestReading = useLatestReading(signalType);
   const [chosenPeriod, setDaylightPeriod] = useState<DaylightPeriod | null>(
@@ -86,12 +89,20 @@ export function useHeatSelection(): HeatSelection {
   const filter = useMemo(
     (): HeatFilter => ({
       metric: getViewMetric(view),
-      carrier: signalType === 'cellular' ? carrier : null,
-      networkType: signalType === 'cellular' ? networkType : null,
-      daylightPeriod: signalType === 'light' ? daylightPeriod : null,
+      carrier: hasCarriers ? carrier : null,
+      networkType: hasCarriers ? networkType : null,
+      daylightPeriod: hasDaylightPeriods ? daylightPeriod : null,
       startTimeMs,
     }),
-    [view, signalType, carrier, networkType, daylightPeriod, startTimeMs]
+    [
+      view,
+      hasCarriers,
+      hasDaylightPeriods,
+      carrier,
+      networkType,
+      daylightPeriod,
+      startTimeMs,
+    ]
   );
 
   return {

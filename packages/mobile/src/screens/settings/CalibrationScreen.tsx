@@ -19,14 +19,8 @@ import { useFormatter } from '../../hooks/common/useFormatter';
 import { useIsVisible } from '../../hooks/common/useIsVisible';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import type { StackScreenProps } from '../../navigation/routes';
-import { describeCalibration } from '../../services/recording/calibration/calibrationLabel';
-
-const INSTRUCTIONS = {
-  light:
-    'Lay this phone face up beside a lux meter, under steady light and clear of your own shadow. Then type the meter’s value.',
-  sound:
-    'Hold this phone’s microphone beside a sound level meter in a steady noise, such as a fan. Then type the meter’s value.',
-};
+import { describeCalibration } from '../../signals/calibrationLabel';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 
 const formSchema = z.object({
   reference: z.string().trim().min(1, 'Enter the value on the meter.'),
@@ -36,9 +30,11 @@ export function CalibrationScreen({
   route,
 }: StackScreenProps<'Calibration'>): ReactElement {
   const { signalType } = route.params;
+  const { calibration } = SIGNAL_DEFINITIONS[signalType];
   const { calibrator, calibrationStore, settingsStore, platform } =
     useServices();
-  const { formatQuantity, getUnitSymbol } = useFormatter();
+  const formatter = useFormatter();
+  const { formatQuantity, getUnitSymbol } = formatter;
   const showToast = useToast();
   const settings = useStore(settingsStore);
   const { uncalibratedMeasurement, blockReason } = useStore(calibrationStore);
@@ -65,11 +61,8 @@ export function CalibrationScreen({
     uncalibratedValue === null
       ? null
       : calibrator.getCalibratedValue(signalType, uncalibratedValue);
-  const isCalibrated =
-    (signalType === 'light'
-      ? settings.lightCalibrationFactor
-      : settings.soundCalibrationOffsetDb) !== null;
-  const lightSensor = signalType === 'light' ? platform.lightSource : null;
+  const isCalibrated = settings[calibration.field] !== null;
+  const sensorDescription = calibration.describeSensor?.(platform, formatter);
 
   return (
     <ScrollScreen>
@@ -82,7 +75,7 @@ export function CalibrationScreen({
         />
         <AppText variant="secondary" color="headlineText">
           {joinDetails(
-            describeCalibration(signalType, settings),
+            describeCalibration(calibration, settings),
             isCalibrated &&
               `Uncalibrated ${formatQuantity(signalType, uncalibratedValue)}`
           )}
@@ -90,7 +83,7 @@ export function CalibrationScreen({
         <ReferenceGauge ambientType={signalType} value={value} />
       </HeadlineCard>
       <BlockReasonNotice blockReason={blockReason} />
-      <AppText color="secondaryText">{INSTRUCTIONS[signalType]}</AppText>
+      <AppText color="secondaryText">{calibration.instructions}</AppText>
       <FormField
         control={form.control}
         name="reference"
@@ -106,9 +99,9 @@ export function CalibrationScreen({
           onPress={() => calibrator.resetCalibration(signalType)}
         />
       )}
-      {lightSensor && (
+      {sensorDescription && (
         <AppText variant="secondary" color="secondaryText" isCentered>
-          {`This sensor reads up to ${formatQuantity('light', lightSensor.maximumLux)} in steps of ${formatQuantity('light', lightSensor.resolutionLux)}.`}
+          {sensorDescription}
         </AppText>
       )}
     </ScrollScreen>

@@ -15,13 +15,13 @@ import { LiveDetails } from '../../components/recording/LiveDetails';
 import { LIVE_HEADER_HEIGHT_PT } from '../../components/recording/LiveHeader';
 import { LiveMap } from '../../components/recording/LiveMap';
 import { LiveSummary } from '../../components/recording/LiveSummary';
+import { SIGNAL_VIEWS } from '../../components/signalViews';
 import { useServices } from '../../context/ServicesContext';
-import { isScanType } from '../../models/reading';
 import { getRecordedSignalType } from '../../models/survey';
-import { getValueScale } from '../../signals/valueClasses';
+import { getValueScale } from '../../signals/signalDefinitions';
 
-/** At rest, the sheet also shows the first transmitter or the statistics. */
-const TRANSMITTER_PREVIEW_PT = 120;
+/** At rest, the sheet also shows the first row of the list, or the statistics. */
+const LIST_PREVIEW_PT = 120;
 const STATISTICS_PREVIEW_PT = 76;
 
 export function LiveSurveyScreen(): ReactElement {
@@ -57,8 +57,8 @@ export function LiveSurveyScreen(): ReactElement {
       <MapSheetLayout
         loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
         childPreviewPt={
-          isScanType(signalType)
-            ? TRANSMITTER_PREVIEW_PT
+          SIGNAL_VIEWS[signalType].LiveList
+            ? LIST_PREVIEW_PT
             : STATISTICS_PREVIEW_PT
         }
         topInsetPt={topInsetPt}

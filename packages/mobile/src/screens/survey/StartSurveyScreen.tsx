@@ -22,16 +22,8 @@ import { useUpdateMapSelection } from '../../hooks/heatmap/useUpdateMapSelection
 import { useSystemSettings } from '../../hooks/recording/useSystemSettings';
 import type { StackScreenProps } from '../../navigation/routes';
 import { BLOCK_REASON_DESCRIPTIONS } from '../../services/recording/blockReasons';
-import { SURVEY_TYPE_LABELS } from '../../signals/labels';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../stores/settingsStore';
-
-const DESCRIPTIONS: Record<SignalType, string> = {
-  cellular: 'Strength, quality and serving cell',
-  wifi: 'Access points, levels and channels',
-  ble: 'Nearby devices and their strength',
-  sound: 'Ambient noise level',
-  light: 'Street and room lighting',
-};
 
 /** Quick settings switch a radio without the app leaving the foreground. */
 const AVAILABILITY_POLL_MS = 2000;
@@ -81,6 +73,7 @@ export function StartSurveyScreen({
   });
 
   function renderOption(signalType: SignalType): ReactElement {
+    const { label, description } = SIGNAL_DEFINITIONS[signalType];
     const blockReason = signalBlockReasons[signalType];
     const block = blockReason && BLOCK_REASON_DESCRIPTIONS[blockReason];
     const settingsPage = block?.settingsPage;
@@ -88,15 +81,15 @@ export function StartSurveyScreen({
       <SelectableCard
         key={signalType}
         icon={SURVEY_TYPE_ICONS[signalType]}
-        title={SURVEY_TYPE_LABELS[signalType]}
-        description={block?.title ?? DESCRIPTIONS[signalType]}
+        title={label}
+        description={block?.title ?? description}
         isSelected={signalType === selectedType}
         isDisabled={block !== null}
         accessory={
           settingsPage && (
             <Button
               label="Settings"
-              accessibilityLabel={`Open system settings for ${SURVEY_TYPE_LABELS[signalType]}`}
+              accessibilityLabel={`Open system settings for ${label}`}
               variant="plain"
               onPress={() => openSettings(settingsPage)}
             />

@@ -21,8 +21,8 @@ import {
   type ServingCellSummary,
 } from '../../signals/cellular/servingCells';
 import {
-  getValueShares,
   getClassShares,
+  getValueShares,
   type ClassShare,
 } from '../../signals/classShares';
 import {
@@ -30,9 +30,9 @@ import {
   summarizeIlluminance,
   type IlluminanceSummary,
 } from '../../signals/light/illuminance';
+import { getValueScale } from '../../signals/signalDefinitions';
 import {
   getNetworkClass,
-  getValueScale,
   READING_NETWORK_CLASSES,
   type ValueScale,
 } from '../../signals/valueClasses';

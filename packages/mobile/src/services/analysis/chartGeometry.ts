@@ -10,7 +10,8 @@ import { area, line } from 'd3-shape';
 
 import { isUsable } from '../../models/reading';
 import { hasUsableValue, type ChartPoint } from '../../models/series';
-import { getValueScale } from '../../signals/valueClasses';
+import { getValueScale } from '../../signals/signalDefinitions';
+import { isIlluminance } from '../../signals/unitFormatter';
 
 interface PlotArea {
   left: number;
@@ -63,7 +64,7 @@ function createValueAxis(
     points,
     point => point.value
   );
-  if (metric === 'light') {
+  if (isIlluminance(metric)) {
     return createLightAxis(min, max);
   }
   const scale = scaleLinear()

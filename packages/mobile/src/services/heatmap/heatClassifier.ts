@@ -8,9 +8,9 @@ import {
 import { greatest } from 'd3-array';
 
 import { getNetworkTypeShares } from '../../signals/classShares';
+import { getValueScale } from '../../signals/signalDefinitions';
 import {
   getValueClass,
-  getValueScale,
   LEGACY_ONLY_CLASS,
   NETWORK_TYPE_CLASSES,
   NO_SERVICE_CLASS,

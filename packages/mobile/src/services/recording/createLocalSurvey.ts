@@ -1,18 +1,13 @@
 // Builds the record of a survey that this phone starts, with its default name.
-import type { SignalType } from '@wavetrail/shared';
 import { format, getHours } from 'date-fns';
 import { v4 as createUuid } from 'uuid';
 
 import type { Survey, SurveyType } from '../../models/survey';
+import {
+  getDefinitionOfSurvey,
+  SIGNAL_DEFINITIONS,
+} from '../../signals/signalDefinitions';
 import type { ServiceContext } from '../ServiceContext';
-
-const SIGNAL_NOUNS: Record<SignalType, string> = {
-  cellular: 'cellular',
-  wifi: 'WiFi',
-  ble: 'Bluetooth',
-  sound: 'sound',
-  light: 'light',
-};
 
 const DAY_PARTS = [
   { name: 'Morning', startHour: 5, endHour: 12 },
@@ -28,7 +23,7 @@ function getDefaultName(surveyType: SurveyType, startedAt: number): string {
   const dayPart = DAY_PARTS.find(
     ({ startHour, endHour }) => hour >= startHour && hour < endHour
   );
-  return `${dayPart?.name ?? 'Night-time'} ${SIGNAL_NOUNS[surveyType]} survey`;
+  return `${dayPart?.name ?? 'Night-time'} ${SIGNAL_DEFINITIONS[surveyType].noun} survey`;
 }
 
 export function createLocalSurvey(
@@ -36,6 +31,7 @@ export function createLocalSurvey(
   fields: Pick<Survey, 'signalType' | 'startedAt' | 'intervalSec'>
 ): Survey {
   const settings = settingsStore.getState();
+  const { calibration } = getDefinitionOfSurvey(fields);
   return {
     ...fields,
     id: createUuid(),
@@ -45,10 +41,9 @@ export function createLocalSurvey(
     endedAt: null,
     readingCount: 0,
     deviceModel: platform.device.model,
-    lightCalibrationFactor:
-      fields.signalType === 'light' ? settings.lightCalibrationFactor : null,
-    soundCalibrationOffsetDb:
-      fields.signalType === 'sound' ? settings.soundCalibrationOffsetDb : null,
+    lightCalibrationFactor: null,
+    soundCalibrationOffsetDb: null,
+    ...(calibration && { [calibration.field]: settings[calibration.field] }),
     fleetUploadedAt: null,
   };
 }

@@ -1,6 +1,7 @@
 import { METRICS } from '@wavetrail/shared';
 
-import { getValueClass, getValueScale } from '../valueClasses';
+import { getValueScale } from '../signalDefinitions';
+import { getValueClass } from '../valueClasses';
 
 test.each(METRICS)('%s has one class more than it has breaks', metric => {
   const { breaks, classes } = getValueScale(metric);

@@ -1,5 +1,5 @@
 import { createPoints } from '../../../../test/seriesFactories';
-import { getValueScale } from '../../../signals/valueClasses';
+import { getValueScale } from '../../../signals/signalDefinitions';
 import { buildPathSections } from '../pathSections';
 
 function getRunLabels(entries) {

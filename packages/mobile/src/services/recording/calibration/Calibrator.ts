@@ -1,21 +1,17 @@
 // Calibrates light and sound against a reference meter. A survey in progress
 // keeps the calibration that it started with.
 import { UserFacingError } from '../../../helpers/errors';
+import type { AmbientType } from '../../../models/calibration';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
-import { LIGHT_UNITS } from '../../../signals/unitFormatter';
+import { SIGNAL_DEFINITIONS } from '../../../signals/signalDefinitions';
+import { getDisplayUnit } from '../../../signals/unitFormatter';
 import { createCalibrationStore } from '../../../stores/calibrationStore';
 import type { RecordingContext } from '../RecordingContext';
 import { TimeBase } from '../TimeBase';
-import {
-  calculateLightFactor,
-  calculateSoundOffsetDb,
-  parseReferenceValue,
-} from './calibration';
+import { parseReferenceValue } from './parseReferenceValue';
 
 /** The "slow" response of a sound level meter. */
 const LIVE_VALUE_INTERVAL_MS = 1000;
-
-type CalibratedSignalType = 'light' | 'sound';
 
 export class Calibrator {
   readonly store = createCalibrationStore();
@@ -26,7 +22,7 @@ export class Calibrator {
    * Requests any permission needed, and keeps the store's value current until
    * the result is called.
    */
-  startLiveValue(signalType: CalibratedSignalType): Unsubscribe {
+  startLiveValue(signalType: AmbientType): Unsubscribe {
     const { availabilityMonitor } = this.context;
     let isActive = true;
     let stopSampling: Unsubscribe | undefined;
@@ -54,54 +50,39 @@ export class Calibrator {
    * `referenceText` is the meter's value in dB, or in the user's light unit.
    * Throws a UserFacingError to show beside the field.
    */
-  applyReference(
-    signalType: CalibratedSignalType,
-    referenceText: string
-  ): void {
+  applyReference(signalType: AmbientType, referenceText: string): void {
     const { settingsStore, platform } = this.context;
-    const reference = parseReferenceValue(referenceText);
-    const value = this.getUncalibratedValue(signalType);
-    if (signalType === 'light') {
-      const { sizeLux } = LIGHT_UNITS[settingsStore.getState().lightUnit];
-      const referenceLux = reference * sizeLux;
-      settingsStore.setState({
-        lightCalibrationFactor: calculateLightFactor(referenceLux, value),
-      });
-    } else if (platform.soundSource) {
-      settingsStore.setState({
-        soundCalibrationOffsetDb: calculateSoundOffsetDb(
-          reference,
-          value,
-          platform.soundSource.defaultOffsetDb
-        ),
-      });
-    }
+    const { calibration } = SIGNAL_DEFINITIONS[signalType];
+    const unit = getDisplayUnit(signalType, settingsStore.getState().lightUnit);
+    const correction = calibration.calculateCorrection(
+      parseReferenceValue(referenceText) * unit.size,
+      this.getUncalibratedValue(signalType),
+      calibration.getDefaultCorrection(platform)
+    );
+    settingsStore.setState({ [calibration.field]: correction });
   }
 
   /** Returns what a new survey would record for `uncalibratedValue`. */
   getCalibratedValue(
-    signalType: CalibratedSignalType,
+    signalType: AmbientType,
     uncalibratedValue: number
   ): number {
     const { settingsStore, platform } = this.context;
-    const settings = settingsStore.getState();
-    if (signalType === 'light') {
-      return uncalibratedValue * (settings.lightCalibrationFactor ?? 1);
-    }
-    const defaultOffsetDb = platform.soundSource?.defaultOffsetDb ?? 0;
-    const offsetDb = settings.soundCalibrationOffsetDb ?? defaultOffsetDb;
-    return uncalibratedValue - defaultOffsetDb + offsetDb;
-  }
-
-  resetCalibration(signalType: CalibratedSignalType): void {
-    this.context.settingsStore.setState(
-      signalType === 'light'
-        ? { lightCalibrationFactor: null }
-        : { soundCalibrationOffsetDb: null }
+    const { calibration } = SIGNAL_DEFINITIONS[signalType];
+    const defaultCorrection = calibration.getDefaultCorrection(platform);
+    return calibration.applyCorrection(
+      uncalibratedValue,
+      settingsStore.getState()[calibration.field] ?? defaultCorrection,
+      defaultCorrection
     );
   }
 
-  private startSampling(signalType: CalibratedSignalType): Unsubscribe {
+  resetCalibration(signalType: AmbientType): void {
+    const { calibration } = SIGNAL_DEFINITIONS[signalType];
+    this.context.settingsStore.setState({ [calibration.field]: null });
+  }
+
+  private startSampling(signalType: AmbientType): Unsubscribe {
     const { platform, availabilityMonitor, startSampler } = this.context;
     const sampler = startSampler(signalType, new TimeBase(platform.clock));
     const stopTicker = platform.clock.startTicker(
@@ -122,7 +103,7 @@ export class Calibrator {
     };
   }
 
-  private getUncalibratedValue(signalType: CalibratedSignalType): number {
+  private getUncalibratedValue(signalType: AmbientType): number {
     const measurement = this.store.getState().uncalibratedMeasurement;
     if (measurement?.type !== signalType || measurement.value === null) {
       throw new UserFacingError(

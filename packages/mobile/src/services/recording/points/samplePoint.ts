@@ -1,8 +1,7 @@
 // Takes the three-second measurement behind "Mark spot".
-import type { SignalType } from '@wavetrail/shared';
-
 import { UserFacingError } from '../../../helpers/errors';
 import { isUsable, type Measurement } from '../../../models/reading';
+import { SIGNAL_DEFINITIONS } from '../../../signals/signalDefinitions';
 import { describeBlockReason } from '../blockReasons';
 import type { RecordingContext } from '../RecordingContext';
 import type { SampleResult } from '../sampling/SignalSampler';
@@ -11,8 +10,6 @@ import type { SurveySession } from '../survey/SurveySession';
 import { averageMeasurements } from './averageMeasurements';
 
 const AVERAGING_PERIOD_MS = 3000;
-/** These report single moments. The other samplers average by themselves. */
-const POLLED_SIGNAL_TYPES: SignalType[] = ['cellular', 'wifi'];
 const POLL_INTERVAL_MS = 1000;
 /** Long enough for two throttled WiFi scans, in case one is refused. */
 const TIMEOUT_MS = 75_000;
@@ -35,9 +32,9 @@ export async function samplePoint(
   { survey, signalType, timeBase }: SurveySession,
   signal: AbortSignal
 ): Promise<Measurement | null> {
-  const intervalMs = POLLED_SIGNAL_TYPES.includes(signalType)
-    ? POLL_INTERVAL_MS
-    : AVERAGING_PERIOD_MS;
+  const intervalMs = SIGNAL_DEFINITIONS[signalType].isSampleAveraged
+    ? AVERAGING_PERIOD_MS
+    : POLL_INTERVAL_MS;
   const sampler = startSampler(signalType, timeBase, survey);
   const measurements: Measurement[] = [];
   try {

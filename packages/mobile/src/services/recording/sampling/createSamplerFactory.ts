@@ -1,7 +1,7 @@
 // Builds the shared sensors of this phone, and starts samplers on them.
 import type { SignalType } from '@wavetrail/shared';
 
-import type { Survey } from '../../../models/survey';
+import type { Calibration } from '../../../models/calibration';
 import type { Platform } from '../../../platform/Platform';
 import { CellularSampler } from '../cellular/CellularSampler';
 import { LightSampler } from '../light/LightSampler';
@@ -15,17 +15,18 @@ import { SoundSampler } from '../sound/SoundSampler';
 import type { TimeBase } from '../TimeBase';
 import type { SignalSampler } from './SignalSampler';
 
-type Calibration = Pick<
-  Survey,
-  'lightCalibrationFactor' | 'soundCalibrationOffsetDb'
->;
-
 /** Without `calibration`, light and sound values are uncalibrated. */
 export type SamplerFactory = (
   signalType: SignalType,
   timeBase: TimeBase,
   calibration?: Calibration
 ) => SignalSampler;
+
+/** Returns null if the phone has no source for the signal type. */
+type SamplerStarter = (
+  timeBase: TimeBase,
+  calibration?: Calibration
+) => SignalSampler | null;
 
 export function createSamplerFactory(
   platform: Platform,
@@ -39,25 +40,37 @@ export function createSamplerFactory(
   const lightSensor =
     lightSource && new LightSensor(lightSource, clock, onLightState);
 
+  const starters: Record<SignalType, SamplerStarter> = {
+    cellular: timeBase =>
+      cellSource &&
+      new CellularSampler(cellSource, timeBase, platform.device.model),
+    wifi: timeBase => wifiScanner && new WifiSampler(wifiScanner, timeBase),
+    ble: timeBase =>
+      bleSource && bleStream && new BleSampler(bleSource, bleStream, timeBase),
+    sound: (timeBase, calibration) =>
+      soundSource &&
+      soundStream &&
+      new SoundSampler(
+        soundStream,
+        timeBase,
+        calibration?.soundCalibrationOffsetDb ?? soundSource.defaultOffsetDb
+      ),
+    light: (timeBase, calibration) =>
+      lightSensor &&
+      new LightSampler(
+        lightSensor,
+        timeBase,
+        calibration?.lightCalibrationFactor ?? 1
+      ),
+  };
+
   return (signalType, timeBase, calibration) => {
-    if (signalType === 'cellular' && cellSource) {
-      return new CellularSampler(cellSource, timeBase, platform.device.model);
+    const sampler = starters[signalType](timeBase, calibration);
+    if (!sampler) {
+      throw new Error(
+        `The platform has no source for signalType ${signalType}.`
+      );
     }
-    if (signalType === 'wifi' && wifiScanner) {
-      return new WifiSampler(wifiScanner, timeBase);
-    }
-    if (signalType === 'ble' && bleSource && bleStream) {
-      return new BleSampler(bleSource, bleStream, timeBase);
-    }
-    if (signalType === 'sound' && soundSource && soundStream) {
-      const offsetDb =
-        calibration?.soundCalibrationOffsetDb ?? soundSource.defaultOffsetDb;
-      return new SoundSampler(soundStream, timeBase, offsetDb);
-    }
-    if (signalType === 'light' && lightSensor) {
-      const factor = calibration?.lightCalibrationFactor ?? 1;
-      return new LightSampler(lightSensor, timeBase, factor);
-    }
-    throw new Error(`The platform has no source for signalType ${signalType}.`);
+    return sampler;
   };
 }

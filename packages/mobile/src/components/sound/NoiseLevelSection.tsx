@@ -1,4 +1,4 @@
-// The sound part of Survey Detail: the levels that an acoustician reports.
+// The levels of a sound survey that an acoustician reports.
 import { useMemo, type ReactElement } from 'react';
 
 import { getPercentile, type Distribution } from '../../helpers/statistics';
@@ -7,13 +7,13 @@ import { getEquivalentLevelDb } from '../../signals/sound/soundLevel';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
 
-interface SoundSectionProps {
+interface NoiseLevelSectionProps {
   distribution: Distribution;
 }
 
-export function SoundSection({
+export function NoiseLevelSection({
   distribution,
-}: SoundSectionProps): ReactElement {
+}: NoiseLevelSectionProps): ReactElement {
   const { formatValue } = useFormatter();
   const equivalentLevelDb = useMemo(
     () => getEquivalentLevelDb(distribution.values),

@@ -1,0 +1,11 @@
+// The light parts of the shared screens.
+import type { SignalViews } from '../signal/SignalViews';
+import { LightHeadline } from './LightHeadline';
+import { LightHeatFilters } from './LightHeatFilters';
+import { LightSections } from './LightSections';
+
+export const LIGHT_VIEWS: SignalViews = {
+  LiveHeadline: LightHeadline,
+  SurveyValueSections: LightSections,
+  HeatFilters: LightHeatFilters,
+};

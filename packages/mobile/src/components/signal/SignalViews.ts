@@ -1,0 +1,21 @@
+// The components that a signal type supplies to the shared screens.
+import type { ComponentType } from 'react';
+
+import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
+import type { HeatFilterProps } from '../heatmap/HeatFilterProps';
+import type { LiveView } from '../recording/LiveView';
+
+export interface SignalViews {
+  /** Live Survey's headline card, above the chart. */
+  LiveHeadline: ComponentType<LiveView>;
+  /** Live Survey, before the statistics. Its first row shows at rest. */
+  LiveList?: ComponentType<LiveView>;
+  /** Live Survey, after the point measurements. */
+  LiveSourceSection?: ComponentType<LiveView>;
+  /** Survey Detail: the statistics and the point measurements. */
+  SurveyValueSections: ComponentType<SurveySectionsProps>;
+  /** Survey Detail of a survey with readings: its cells or transmitters. */
+  SurveySourceSections?: ComponentType<SurveySectionsProps>;
+  /** The Map's chips, before the period. */
+  HeatFilters?: ComponentType<HeatFilterProps>;
+}

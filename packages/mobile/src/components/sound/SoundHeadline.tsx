@@ -1,0 +1,18 @@
+// The live sound level, with its gauge.
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useVisibleState } from '../../hooks/common/useVisibleState';
+import { LiveValue } from '../recording/LiveValue';
+import type { LiveView } from '../recording/LiveView';
+import { ReferenceGauge } from '../signal/ReferenceGauge';
+
+export function SoundHeadline(view: LiveView): ReactElement {
+  const { currentValue } = useVisibleState(useServices().liveSurveyStore);
+  return (
+    <>
+      <LiveValue {...view} />
+      <ReferenceGauge ambientType="sound" value={currentValue} />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+// What a signal type declares, so that shared code does not compare types.
+import type { DaylightPeriod, Metric } from '@wavetrail/shared';
+
+import type { Calibration } from '../models/calibration';
+import type { Platform } from '../platform/Platform';
+import type { Gauge } from './gauge';
+import type { UnitFormatter } from './unitFormatter';
+import type { ValueClass, ValueScale } from './valueClasses';
+
+/** How one metric is named, explained and coloured. */
+export interface MetricDisplay {
+  label: string;
+  description: string;
+  getScale(daylightPeriod: DaylightPeriod | null): ValueScale;
+  /** The classes that the heatmap draws as a symbol instead of a square. */
+  heatSymbolClasses: ValueClass[];
+}
+
+export interface SignalDefinition {
+  label: string;
+  /** `label` as it is written inside a sentence. */
+  noun: string;
+  /** Says on Start Survey what the type records. */
+  description: string;
+  metrics: readonly Metric[];
+  /** The metric that the live heatmap and Survey Detail open with. */
+  defaultMetric: Metric;
+  /** The chart's label for values that the statistics leave out. */
+  unusableValueLabel: string;
+  worstHeatCellsTitle: string;
+  /** Shown while a point measurement is being taken. */
+  pointMeasurementMessage: string;
+  /** False if a sample is a single moment, not a mean since the last sample. */
+  isSampleAveraged: boolean;
+  usesMicrophone: boolean;
+  /** True if readings have a carrier and a network type. */
+  hasCarriers: boolean;
+  /** True if readings in daylight and after dark are kept apart. */
+  hasDaylightPeriods: boolean;
+  hasBackgroundLogging: boolean;
+  hasCommunityLayer: boolean;
+  calibration?: CalibrationDefinition;
+}
+
+/** A type whose sample is a list of transmitters. */
+export interface ScanDefinition extends SignalDefinition {
+  transmitterNoun: string;
+  unnamedTransmitterLabel: string;
+}
+
+/** A correction is a factor for light, and an offset in dB for sound. */
+export interface CalibrationDefinition {
+  /** The field of the settings and of a survey that holds the correction. */
+  field: keyof Calibration;
+  instructions: string;
+  getDefaultCorrection(platform: Platform): number;
+  /** Throws a UserFacingError if the two values are implausibly far apart. */
+  calculateCorrection(
+    referenceValue: number,
+    uncalibratedValue: number,
+    defaultCorrection: number
+  ): number;
+  applyCorrection(
+    uncalibratedValue: number,
+    correction: number,
+    defaultCorrection: number
+  ): number;
+  describeCorrection(correction: number): string;
+  describeSensor?(platform: Platform, formatter: UnitFormatter): string | null;
+}
+
+/** A type whose sample is one level from a sensor that can be calibrated. */
+export interface AmbientDefinition extends SignalDefinition {
+  sensorLabel: string;
+  gauge: Gauge;
+  calibration: CalibrationDefinition;
+}

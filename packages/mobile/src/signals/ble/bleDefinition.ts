@@ -1,0 +1,30 @@
+// The Bluetooth Low Energy signal type.
+import type { MetricDisplay, ScanDefinition } from '../SignalDefinition';
+import { SCAN_SCALE } from '../valueClasses';
+
+export const BLE_METRIC_DISPLAY: MetricDisplay = {
+  label: 'Bluetooth strength',
+  description:
+    'The received power (RSSI) of the strongest Bluetooth device. Closer to zero is stronger, and usually nearer.',
+  getScale: () => SCAN_SCALE,
+  heatSymbolClasses: [],
+};
+
+export const BLE_DEFINITION: ScanDefinition = {
+  label: 'Bluetooth',
+  noun: 'Bluetooth',
+  description: 'Nearby devices and their strength',
+  metrics: ['ble'],
+  defaultMetric: 'ble',
+  unusableValueLabel: 'Stale',
+  worstHeatCellsTitle: 'Weakest spots',
+  pointMeasurementMessage: 'Measuring. Hold still…',
+  isSampleAveraged: true,
+  usesMicrophone: false,
+  hasCarriers: false,
+  hasDaylightPeriods: false,
+  hasBackgroundLogging: false,
+  hasCommunityLayer: false,
+  transmitterNoun: 'device',
+  unnamedTransmitterLabel: 'Unnamed device',
+};

@@ -1,0 +1,21 @@
+// The cellular signal type.
+import { CELLULAR_METRICS } from '@wavetrail/shared';
+
+import type { SignalDefinition } from '../SignalDefinition';
+
+export const CELLULAR_DEFINITION: SignalDefinition = {
+  label: 'Cellular',
+  noun: 'cellular',
+  description: 'Strength, quality and serving cell',
+  metrics: CELLULAR_METRICS,
+  defaultMetric: 'rsrp',
+  unusableValueLabel: 'Stale',
+  worstHeatCellsTitle: 'Weakest spots',
+  pointMeasurementMessage: 'Measuring. Hold still…',
+  isSampleAveraged: false,
+  usesMicrophone: false,
+  hasCarriers: true,
+  hasDaylightPeriods: false,
+  hasBackgroundLogging: true,
+  hasCommunityLayer: true,
+};

@@ -1,0 +1,51 @@
+// The sound signal type.
+import { scaleLinear } from 'd3-scale';
+
+import type { AmbientDefinition, MetricDisplay } from '../SignalDefinition';
+import { createScale, STRENGTH_COLORS } from '../valueClasses';
+import { SOUND_CALIBRATION } from './soundCalibration';
+
+const SOUND_SCALE = createScale(
+  [45, 55, 65, 75, 85],
+  ['Very quiet', 'Quiet', 'Moderate', 'Loud', 'Very loud', 'Extremely loud'],
+  [...STRENGTH_COLORS].reverse(),
+  false
+);
+
+export const SOUND_METRIC_DISPLAY: MetricDisplay = {
+  label: 'Relative sound level',
+  description:
+    'A relative level from the phone’s microphone. Calibrate it in Settings to compare it with a sound level meter.',
+  getScale: () => SOUND_SCALE,
+  heatSymbolClasses: [],
+};
+
+export const SOUND_DEFINITION: AmbientDefinition = {
+  label: 'Sound',
+  noun: 'sound',
+  description: 'Ambient noise level',
+  metrics: ['sound'],
+  defaultMetric: 'sound',
+  unusableValueLabel: 'Stale',
+  worstHeatCellsTitle: 'Loudest spots',
+  pointMeasurementMessage: 'Measuring. Hold still…',
+  isSampleAveraged: true,
+  usesMicrophone: true,
+  hasCarriers: false,
+  hasDaylightPeriods: false,
+  hasBackgroundLogging: false,
+  hasCommunityLayer: false,
+  sensorLabel: 'Microphone',
+  gauge: {
+    referenceLevels: [
+      { label: 'Whisper', value: 30 },
+      { label: 'Library', value: 40 },
+      { label: 'Conversation', value: 60 },
+      { label: 'Busy street', value: 70 },
+      { label: 'Concert', value: 105 },
+      { label: 'Siren', value: 120 },
+    ],
+    getFraction: scaleLinear([15, 130], [0, 1]).clamp(true),
+  },
+  calibration: SOUND_CALIBRATION,
+};

@@ -1,0 +1,30 @@
+// The WiFi signal type.
+import type { MetricDisplay, ScanDefinition } from '../SignalDefinition';
+import { SCAN_SCALE } from '../valueClasses';
+
+export const WIFI_METRIC_DISPLAY: MetricDisplay = {
+  label: 'WiFi strength',
+  description:
+    'The received power (RSSI) of the strongest access point. Closer to zero is stronger; calls and video want about −67 dBm.',
+  getScale: () => SCAN_SCALE,
+  heatSymbolClasses: [],
+};
+
+export const WIFI_DEFINITION: ScanDefinition = {
+  label: 'WiFi',
+  noun: 'WiFi',
+  description: 'Access points, levels and channels',
+  metrics: ['wifi'],
+  defaultMetric: 'wifi',
+  unusableValueLabel: 'Stale',
+  worstHeatCellsTitle: 'Weakest spots',
+  pointMeasurementMessage: 'Waiting for a fresh scan…',
+  isSampleAveraged: false,
+  usesMicrophone: false,
+  hasCarriers: false,
+  hasDaylightPeriods: false,
+  hasBackgroundLogging: false,
+  hasCommunityLayer: false,
+  transmitterNoun: 'access point',
+  unnamedTransmitterLabel: 'Hidden network',
+};
