@@ -7,6 +7,7 @@ export class FakeDevice implements Device {
   readonly model = 'Simulated phone';
   readonly appVersion = 'development';
   readonly foregroundListeners = new ListenerSet();
+  readonly motionListeners = new ListenerSet();
   isDisplayOn = true;
   isScreenKeptOn = false;
   private batteryState: BatteryState = { level: 0.8, isCharging: false };
@@ -35,5 +36,13 @@ export class FakeDevice implements Device {
 
   addForegroundListener(listener: () => void): Unsubscribe {
     return this.foregroundListeners.add(listener);
+  }
+
+  requestMotionTrigger(onMotion: () => void): Unsubscribe {
+    const cancelTrigger = this.motionListeners.add(() => {
+      cancelTrigger();
+      onMotion();
+    });
+    return cancelTrigger;
   }
 }

@@ -1,4 +1,4 @@
-// Facts about the phone and the state of its display and battery.
+// Facts about the phone and the state of its display, battery and motion.
 import type { Unsubscribe } from './Unsubscribe';
 
 export interface BatteryState {
@@ -16,4 +16,9 @@ export interface Device {
   setKeepScreenOn(isEnabled: boolean): void;
   /** Calls `listener` each time the app returns to the foreground. */
   addForegroundListener(listener: () => void): Unsubscribe;
+  /**
+   * Wakes the CPU and calls `onMotion` once, when travel probably starts. A phone
+   * without the sensor never does. Cancel a request before making another.
+   */
+  requestMotionTrigger(onMotion: () => void): Unsubscribe;
 }

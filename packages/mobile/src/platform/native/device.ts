@@ -1,10 +1,11 @@
 // Device facts and battery state from react-native-device-info, and the display
-// from the app's own module.
+// and motion from the app's own modules.
 import { AppState, NativeEventEmitter, NativeModules } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 
 import type { BatteryState, Device } from '../Device';
 import NativeDevice from './specs/NativeDevice';
+import NativeMotion from './specs/NativeMotionAndroid';
 
 const BATTERY_EVENTS = [
   'RNDeviceInfo_batteryLevelDidChange',
@@ -40,6 +41,14 @@ export function createDevice(): Device {
         }
       });
       return () => subscription.remove();
+    },
+    requestMotionTrigger(onMotion) {
+      const subscription = NativeMotion?.onSignificantMotion(onMotion);
+      NativeMotion?.requestTrigger();
+      return () => {
+        NativeMotion?.cancelTrigger();
+        subscription?.remove();
+      };
     },
   };
 }

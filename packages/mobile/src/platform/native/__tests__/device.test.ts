@@ -3,6 +3,7 @@ import DeviceInfo from 'react-native-device-info';
 
 import { createDevice } from '../device';
 import NativeDevice from '../specs/NativeDevice';
+import NativeMotion from '../specs/NativeMotionAndroid';
 
 jest.mock('react-native-device-info', () => ({
   getModel: () => 'Pixel 9',
@@ -10,6 +11,13 @@ jest.mock('react-native-device-info', () => ({
   getPowerState: jest.fn(),
 }));
 jest.mock('../specs/NativeDevice', () => ({ setKeepScreenOn: jest.fn() }));
+jest.mock('../specs/NativeMotionAndroid', () => ({
+  requestTrigger: jest.fn(),
+  cancelTrigger: jest.fn(),
+  onSignificantMotion: jest
+    .requireActual('./createMockEvent')
+    .createMockEvent(),
+}));
 NativeModules.RNDeviceInfo = { addListener() {}, removeListeners() {} };
 
 test.each([
@@ -51,4 +59,21 @@ test('calls the foreground listener only for the active state', () => {
 test('keeps the display on through the native module', () => {
   createDevice().setKeepScreenOn(true);
   expect(NativeDevice.setKeepScreenOn).toHaveBeenCalledWith(true);
+});
+
+test('reports significant motion from the native module', () => {
+  const onMotion = jest.fn();
+  createDevice().requestMotionTrigger(onMotion);
+  NativeMotion.onSignificantMotion.emit();
+  expect(NativeMotion.requestTrigger).toHaveBeenCalled();
+  expect(onMotion).toHaveBeenCalledTimes(1);
+});
+
+test('drops a motion event that arrives after the request is cancelled', () => {
+  const onMotion = jest.fn();
+  const cancelTrigger = createDevice().requestMotionTrigger(onMotion);
+  cancelTrigger();
+  NativeMotion.onSignificantMotion.emit();
+  expect(NativeMotion.cancelTrigger).toHaveBeenCalled();
+  expect(onMotion).not.toHaveBeenCalled();
 });
