@@ -7,6 +7,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -17,6 +18,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
@@ -44,10 +46,13 @@ interface MapSheetLayoutProps extends PropsWithChildren {
 /** Shows the figure of a headline card at the top of the sheet. */
 export const HEADLINE_LOWERED_HEIGHT_PT = 118;
 
+const CLOSED_INDEX = -1;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 /** The height of map that stays visible at rest on a small screen. */
 const MIN_MAP_HEIGHT_PT = 124;
+/** The sheet ignores snapToIndex until it has processed its own layout. */
+const SNAP_CHECK_DELAY_MS = 500;
 
 /** The library's own background is a screen reader stop that does nothing. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -82,6 +87,18 @@ export function MapSheetLayout({
     [loweredHeightPt, restingHeightPt]
   );
 
+  // If JavaScript is busy at mount, the sheet's animated reactions may never run.
+  // It then stays off screen, and never writes `animatedIndex`.
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (animatedIndex.get() === CLOSED_INDEX) {
+        sheetRef.current?.snapToIndex(snapIndex);
+      }
+    }, SNAP_CHECK_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [animatedIndex, snapIndex, snapPoints, container.height]);
+
   const collapseSheet = useCallback(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
     sheetRef.current?.snapToIndex(RESTING_INDEX);
@@ -109,6 +126,7 @@ export function MapSheetLayout({
         animateOnMount={false}
         ref={sheetRef}
         index={RESTING_INDEX}
+        animatedIndex={animatedIndex}
         snapPoints={snapPoints}
         topInset={topInsetPt + SPACING.s}
         enableDynamicSizing={false}

@@ -80,9 +80,20 @@ test.each([
   [{ coordinate: COORDINATES[1] }, false],
   [{ color: 'blue' }, true],
   [{ label: '2' }, true],
-])('the marker change %j redraws its bitmap: %s', (change, expected) => {
+])(
+  'on Android, the marker change %j redraws its bitmap: %s',
+  (change, expected) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    render(<OverlayLayers markers={[MARKER]} />);
+    act(() => jest.runAllTimers());
+    screen.rerender(<OverlayLayers markers={[{ ...MARKER, ...change }]} />);
+    expect(getProps('Marker')[0].tracksViewChanges).toBe(expected);
+  }
+);
+
+test('on iOS, a marker keeps tracking its view', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   render(<OverlayLayers markers={[MARKER]} />);
   act(() => jest.runAllTimers());
-  screen.rerender(<OverlayLayers markers={[{ ...MARKER, ...change }]} />);
-  expect(getProps('Marker')[0].tracksViewChanges).toBe(expected);
+  expect(getProps('Marker')[0].tracksViewChanges).toBe(true);
 });

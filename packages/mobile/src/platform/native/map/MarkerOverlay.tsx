@@ -1,6 +1,6 @@
 // A round marker with a white rim and an optional label.
 import { memo, useEffect, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import type { MapMarker } from '../../MapCanvas';
@@ -30,7 +30,8 @@ export const MarkerOverlay = memo(function MarkerOverlay({
       coordinate={convertToLatLng(marker.coordinate)}
       anchor={CENTER_ANCHOR}
       tappable={false}
-      tracksViewChanges={isTrackingView}
+      // On iOS, Google Maps can lose an untracked marker during a pan.
+      tracksViewChanges={isTrackingView || Platform.OS === 'ios'}
     >
       <View
         // View flattening would make the label a second child of the marker.
