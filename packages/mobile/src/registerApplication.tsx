@@ -39,16 +39,15 @@ export function registerApplication(platform: Platform): void {
     return <App services={services} />;
   }
 
+  // React Native runs a callback on every display frame during a task, so this
+  // one ends after start-up. Recording continues on native events and tickers.
   async function runHeadlessTask(): Promise<void> {
     try {
       await services.startServices();
     } catch {
       // Nothing is being recorded, so the notification must not stay.
-      return platform.foregroundService.stopService();
+      await platform.foregroundService.stopService();
     }
-    // Without a visible activity, timers run only while a task is pending.
-    // The service finishes the task when it stops.
-    return new Promise(() => undefined);
   }
 
   AppRegistry.registerComponent(applicationName, () => Root);

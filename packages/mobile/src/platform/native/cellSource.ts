@@ -1,5 +1,7 @@
 // Modem reports from the app's Android telephony module.
 import type { CellSource, ModemReport, RawCell } from '../CellSource';
+import type { Clock } from '../Clock';
+import { startTimeout } from '../startTimeout';
 import NativeCell, { type Spec } from './specs/NativeCellAndroid';
 
 /** Android's own timeout is 2 s, but on some phones no callback arrives. */
@@ -15,19 +17,15 @@ interface RawSubscriptionState extends Omit<SubscriptionState, 'serviceState'> {
   isCellularRegistered: boolean | null;
 }
 
-function requestCells(modem: Spec): Promise<RawCell[]> {
+function requestCells(modem: Spec, clock: Clock): Promise<RawCell[]> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        reject(
-          new Error(`requestCells timed out after ${MODEM_TIMEOUT_MS} ms.`)
-        ),
-      MODEM_TIMEOUT_MS
+    const cancelTimeout = startTimeout(clock, MODEM_TIMEOUT_MS, () =>
+      reject(new Error(`requestCells timed out after ${MODEM_TIMEOUT_MS} ms.`))
     );
     modem
       .requestCells()
       .then(cells => resolve(cells as RawCell[]), reject)
-      .finally(() => clearTimeout(timer));
+      .finally(cancelTimeout);
   });
 }
 
@@ -68,21 +66,23 @@ function canHaveService({
   );
 }
 
-export function createCellSource(): CellSource | null {
+export function createCellSource(clock: Clock): CellSource | null {
   const modem = NativeCell;
   if (!modem?.hasModem()) {
     return null;
   }
   return {
     async readModemReport() {
-      const cells = await requestCells(modem).catch(async (error: unknown) => {
-        // In airplane mode or without coverage, the modem can answer with an
-        // error. That state is a result, and is reported without cells.
-        if (canHaveService(await getSubscriptionState(modem))) {
-          throw error;
+      const cells = await requestCells(modem, clock).catch(
+        async (error: unknown) => {
+          // In airplane mode or without coverage, the modem can answer with an
+          // error. That state is a result, and is reported without cells.
+          if (canHaveService(await getSubscriptionState(modem))) {
+            throw error;
+          }
+          return [];
         }
-        return [];
-      });
+      );
       return { ...(await getSubscriptionState(modem)), cells };
     },
   };

@@ -25,9 +25,10 @@ import { createSoundSource } from './soundSource';
 import { createWifiSource } from './wifiSource';
 
 export function createNativePlatform(): Platform {
+  const clock = createClock();
   const keyValueStore = createKeyValueStore();
   return {
-    clock: createClock(),
+    clock,
     device: createDevice(),
     permissions:
       OperatingSystem.OS === 'android'
@@ -35,8 +36,8 @@ export function createNativePlatform(): Platform {
         : iosPermissions,
     foregroundService: createForegroundService(),
     network: createNetwork(),
-    locationSource: createLocationSource(),
-    cellSource: createCellSource(),
+    locationSource: createLocationSource(clock),
+    cellSource: createCellSource(clock),
     wifiSource: createWifiSource(),
     bleSource: createBleSource(),
     soundSource: createSoundSource(),

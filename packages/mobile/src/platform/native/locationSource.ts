@@ -7,11 +7,13 @@ import { Platform } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 
 import { createSerialQueue } from '../../helpers/serialQueue';
+import type { Clock } from '../Clock';
 import type {
   LocationFailure,
   LocationFix,
   LocationSource,
 } from '../LocationSource';
+import { startTimeout } from '../startTimeout';
 
 /**
  * With Play Services the library registers a watch asynchronously. A watch that
@@ -40,7 +42,7 @@ function convertError(error: GeolocationError): LocationFailure {
     : 'unavailable';
 }
 
-export function createLocationSource(): LocationSource {
+export function createLocationSource(clock: Clock): LocationSource {
   Geolocation.setRNConfiguration({
     locationProvider: 'playServices',
     // On iOS, the library allows background updates only as a side effect of
@@ -55,10 +57,9 @@ export function createLocationSource(): LocationSource {
     watchPosition({ intervalMs, isHighAccuracy }, onFix, onFailure) {
       let isActive = true;
       let watchId: number;
-      let registrationTimer: ReturnType<typeof setTimeout>;
 
       function startWatch(onRegistered: () => void): void {
-        registrationTimer = setTimeout(onRegistered, REGISTRATION_TIMEOUT_MS);
+        startTimeout(clock, REGISTRATION_TIMEOUT_MS, onRegistered);
         watchId = Geolocation.watchPosition(
           position => {
             onRegistered();
@@ -89,10 +90,7 @@ export function createLocationSource(): LocationSource {
           return;
         }
         isActive = false;
-        enqueueTask(async () => {
-          clearTimeout(registrationTimer);
-          Geolocation.clearWatch(watchId);
-        });
+        enqueueTask(async () => Geolocation.clearWatch(watchId));
       };
     },
   };

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import type { Network } from '../Network';
 import NativeDevice from './specs/NativeDevice';
+import { runWithTimers } from './timerTask';
 
 /** A shorter body fits in one packet, so compression saves nothing. */
 const MIN_COMPRESSED_BODY_LENGTH = 1024;
@@ -30,7 +31,9 @@ export function createNetwork(): Network {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     apiBaseUrl: NativeDevice.getApiUrl().replace(/\/+$/, ''),
-    fetch: (url, options) => fetch(url, enableCompression(options)),
+    // React Native's fetch settles its promise through setTimeout.
+    fetch: (url, options) =>
+      runWithTimers(fetch(url, enableCompression(options))),
     addReconnectListener(listener) {
       let wasDisconnected = false;
       return NetInfo.addEventListener(({ isConnected }) => {

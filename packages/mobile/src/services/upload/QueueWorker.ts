@@ -1,7 +1,8 @@
 // Drains a queue one step at a time, with exponential backoff after a failure.
 import { getErrorMessage } from '../../helpers/errors';
-import { yieldToEventLoop } from '../../helpers/eventLoop';
 import type { Clock } from '../../platform/Clock';
+import { startTimeout } from '../../platform/startTimeout';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
 import { ApiError, isSessionError } from '../api/ApiError';
 
 const MIN_RETRY_DELAY_MS = 5_000;
@@ -23,7 +24,7 @@ function getRetryDelayMs(failureCount: number, error: unknown): number {
 
 export class QueueWorker {
   scheduledRetry: ScheduledRetry | null = null;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private cancelRetry: Unsubscribe | null = null;
   private failureCount = 0;
   private isDraining = false;
   private isStepRequested = false;
@@ -49,7 +50,8 @@ export class QueueWorker {
   }
 
   private requestStep(): void {
-    clearTimeout(this.retryTimer);
+    this.cancelRetry?.();
+    this.cancelRetry = null;
     this.scheduledRetry = null;
     this.isStepRequested = true;
     if (!this.isDraining) {
@@ -72,7 +74,6 @@ export class QueueWorker {
       this.failureCount = 0;
       if (hadWork) {
         this.isStepRequested = true;
-        await yieldToEventLoop();
       }
     } catch (error) {
       // Without a session the queue stays idle until sign-in restarts it.
@@ -85,7 +86,9 @@ export class QueueWorker {
   private scheduleRetry(error: unknown): void {
     this.failureCount += 1;
     const delayMs = getRetryDelayMs(this.failureCount, error);
-    this.retryTimer = setTimeout(() => this.requestStep(), delayMs);
+    this.cancelRetry = startTimeout(this.clock, delayMs, () =>
+      this.requestStep()
+    );
     this.scheduledRetry = {
       errorMessage: getErrorMessage(error),
       nextAttemptAt: this.clock.getTimeMs() + delayMs,

@@ -1,3 +1,4 @@
+import { createTestPlatform } from '../../../../test/createTestPlatform';
 import { createCellSource } from '../cellSource';
 import NativeCell from '../specs/NativeCellAndroid';
 
@@ -7,6 +8,8 @@ jest.mock('../specs/NativeCellAndroid', () => ({
   getSubscriptionState: jest.fn(),
 }));
 jest.useFakeTimers();
+
+const { clock } = createTestPlatform();
 
 function mockSubscriptionState(changes = {}) {
   NativeCell.getSubscriptionState.mockResolvedValue({
@@ -25,13 +28,13 @@ beforeEach(() => {
 
 test('is null on a device without a modem', () => {
   NativeCell.hasModem.mockReturnValue(false);
-  expect(createCellSource()).toBeNull();
+  expect(createCellSource(clock)).toBeNull();
 });
 
 test('combines the cells with the subscription state', async () => {
   const cells = [{ networkType: 'LTE', rsrp: -95 }];
   NativeCell.requestCells.mockResolvedValue(cells);
-  expect(await createCellSource().readModemReport()).toEqual({
+  expect(await createCellSource(clock).readModemReport()).toEqual({
     isSimReady: true,
     serviceState: 'inService',
     cells,
@@ -40,7 +43,7 @@ test('combines the cells with the subscription state', async () => {
 
 test('rejects on a modem error while in service', async () => {
   NativeCell.requestCells.mockRejectedValue(new Error('errorCode 2'));
-  await expect(createCellSource().readModemReport()).rejects.toThrow(
+  await expect(createCellSource(clock).readModemReport()).rejects.toThrow(
     'errorCode 2'
   );
 });
@@ -52,7 +55,7 @@ test.each([
 ])('a modem error with %j gives a report without cells', async state => {
   NativeCell.requestCells.mockRejectedValue(new Error('errorCode 2'));
   mockSubscriptionState(state);
-  const report = await createCellSource().readModemReport();
+  const report = await createCellSource(clock).readModemReport();
   expect(report.cells).toEqual([]);
 });
 
@@ -75,13 +78,13 @@ test.each([
 ])('the service state of %s is %s', async (_name, expected, state) => {
   NativeCell.requestCells.mockResolvedValue([]);
   mockSubscriptionState(state);
-  const report = await createCellSource().readModemReport();
+  const report = await createCellSource(clock).readModemReport();
   expect(report.serviceState).toBe(expected);
 });
 
 test('rejects when the modem never answers', async () => {
   NativeCell.requestCells.mockReturnValue(new Promise(() => {}));
-  const report = createCellSource().readModemReport();
+  const report = createCellSource(clock).readModemReport();
   jest.runAllTimers();
   await expect(report).rejects.toThrow('timed out');
 });

@@ -1,6 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 
+import { createTestPlatform } from '../../../../test/createTestPlatform';
 import { createLocationSource } from '../locationSource';
 
 jest.mock('@react-native-community/geolocation', () => ({
@@ -13,6 +14,8 @@ jest.mock('react-native-device-info', () => ({
 }));
 jest.useFakeTimers();
 
+const { clock } = createTestPlatform();
+
 function createPosition(speed = 1.5) {
   return {
     timestamp: 5000.4,
@@ -20,7 +23,7 @@ function createPosition(speed = 1.5) {
   };
 }
 
-async function startWatch(source = createLocationSource()) {
+async function startWatch(source = createLocationSource(clock)) {
   const [onFix, onFailure] = [jest.fn(), jest.fn()];
   const stopWatch = source.watchPosition(
     { intervalMs: 1000, isHighAccuracy: true },
@@ -40,13 +43,13 @@ test.each([
   ['ios', false],
 ])('on %s, skipPermissionRequests is %s', (system, expected) => {
   jest.replaceProperty(Platform, 'OS', system);
-  createLocationSource();
+  createLocationSource(clock);
   const [configuration] = Geolocation.setRNConfiguration.mock.lastCall;
   expect(configuration.skipPermissionRequests).toBe(expected);
 });
 
 test('reports the system location switch', async () => {
-  expect(await createLocationSource().isEnabled()).toBe(false);
+  expect(await createLocationSource(clock).isEnabled()).toBe(false);
 });
 
 test('overrides the default distance filter and cache age', async () => {
@@ -101,7 +104,7 @@ test('clears a watch without events only after the registration timeout', async 
 });
 
 test('stopping a watch twice leaves the next watch running', async () => {
-  const source = createLocationSource();
+  const source = createLocationSource(clock);
   const firstWatch = await startWatch(source);
   firstWatch.emitPosition(createPosition());
   firstWatch.stopWatch();
