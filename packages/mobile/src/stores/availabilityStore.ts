@@ -3,8 +3,8 @@
 import type { SignalType } from '@wavetrail/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { BlockReason } from '../models/blockReasons';
 import type { PermissionStatus } from '../platform/Permissions';
-import type { BlockReason } from '../services/recording/blockReasons';
 
 export interface AvailabilityState {
   locationPermission: PermissionStatus;

@@ -2,8 +2,8 @@
 // a process that never shows a screen.
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { BlockReason } from '../models/blockReasons';
 import type { KeyValueStore } from '../platform/Storage';
-import type { BlockReason } from '../services/recording/blockReasons';
 import { createPersistedStore } from './createPersistedStore';
 
 export interface BackgroundLoggingState {

@@ -1,8 +1,8 @@
 // The live value on a calibration screen.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { BlockReason } from '../models/blockReasons';
 import type { Measurement } from '../models/reading';
-import type { BlockReason } from '../services/recording/blockReasons';
 
 interface CalibrationState {
   /** The sensor's own lux, or the sound level with the default offset. */

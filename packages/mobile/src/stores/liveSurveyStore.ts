@@ -2,6 +2,7 @@
 import type { Coordinate } from '@wavetrail/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { BlockReason } from '../models/blockReasons';
 import type {
   Measurement,
   RadioDetail,
@@ -9,7 +10,6 @@ import type {
   TransmitterIdentity,
 } from '../models/reading';
 import type { Survey } from '../models/survey';
-import type { BlockReason } from '../services/recording/blockReasons';
 
 export interface LiveValue {
   t: number;

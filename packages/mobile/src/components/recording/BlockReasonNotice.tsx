@@ -5,7 +5,7 @@ import { useSystemSettings } from '../../hooks/recording/useSystemSettings';
 import {
   BLOCK_REASON_DESCRIPTIONS,
   type BlockReason,
-} from '../../services/recording/blockReasons';
+} from '../../models/blockReasons';
 import { Notice } from '../common/Notice';
 
 interface BlockReasonNoticeProps {

@@ -1,12 +1,12 @@
 // Leads the user to the system settings that unblock recording.
 import { useServices } from '../../context/ServicesContext';
 import { UserFacingError } from '../../helpers/errors';
-import type { SettingsPage } from '../../platform/Permissions';
 import {
   BLOCK_REASON_DESCRIPTIONS,
   describeBlockReason,
   type BlockReason,
-} from '../../services/recording/blockReasons';
+} from '../../models/blockReasons';
+import type { SettingsPage } from '../../platform/Permissions';
 import { useAction } from '../common/useAction';
 
 interface SystemSettings {

@@ -20,8 +20,8 @@ import { useIsVisible } from '../../hooks/common/useIsVisible';
 import { useSetting } from '../../hooks/common/useSetting';
 import { useUpdateMapSelection } from '../../hooks/heatmap/useUpdateMapSelection';
 import { useSystemSettings } from '../../hooks/recording/useSystemSettings';
+import { BLOCK_REASON_DESCRIPTIONS } from '../../models/blockReasons';
 import type { StackScreenProps } from '../../navigation/routes';
-import { BLOCK_REASON_DESCRIPTIONS } from '../../services/recording/blockReasons';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../stores/settingsStore';
 

@@ -6,9 +6,9 @@ import {
   isLegacyNetworkType,
 } from '@wavetrail/shared';
 
+import type { BlockReason } from '../../models/blockReasons';
 import { UNKNOWN_CELL_DETAIL, type CellDetail } from '../../models/cellDetail';
 import type { ModemReport, Operator } from '../../platform/CellSource';
-import type { BlockReason } from '../../services/recording/blockReasons';
 import {
   findServingCells,
   getCellPlmn,

@@ -2,10 +2,10 @@
 import type { SignalType } from '@wavetrail/shared';
 
 import { createSerialQueue } from '../../../helpers/serialQueue';
+import type { BlockReason } from '../../../models/blockReasons';
 import type { PermissionName } from '../../../platform/Permissions';
 import type { Platform } from '../../../platform/Platform';
 import { createAvailabilityStore } from '../../../stores/availabilityStore';
-import type { BlockReason } from '../blockReasons';
 import { readAvailability } from './readAvailability';
 
 const SIGNAL_PERMISSIONS: Partial<Record<SignalType, PermissionName>> = {

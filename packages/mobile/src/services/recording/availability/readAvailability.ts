@@ -1,8 +1,8 @@
 // Asks the platform which permissions, radios and sensors can be used.
+import type { BlockReason } from '../../../models/blockReasons';
 import type { PermissionStatus } from '../../../platform/Permissions';
 import type { Platform } from '../../../platform/Platform';
 import type { AvailabilityState } from '../../../stores/availabilityStore';
-import type { BlockReason } from '../blockReasons';
 
 async function checkLocation(
   { locationSource }: Platform,

@@ -3,6 +3,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { createSerialQueue } from '../../../helpers/serialQueue';
+import type { BlockReason } from '../../../models/blockReasons';
 import type { BatteryState } from '../../../platform/Device';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import {
@@ -11,7 +12,6 @@ import {
   type BackgroundLoggingStore,
 } from '../../../stores/backgroundLoggingStore';
 import { runInBackground } from '../../api/backgroundTask';
-import type { BlockReason } from '../blockReasons';
 import type { RecordingContext } from '../RecordingContext';
 import { BackgroundSamplingLoop } from './BackgroundSamplingLoop';
 import { countTodayReadings } from './dailySurvey';

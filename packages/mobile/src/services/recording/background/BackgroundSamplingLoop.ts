@@ -1,9 +1,12 @@
 // Takes a cellular reading when a fix arrives. Fixes wake the CPU, so no wake
 // lock is held between samples.
+import {
+  STALLED_INTERVAL_COUNT,
+  type BlockReason,
+} from '../../../models/blockReasons';
 import type { Position } from '../../../models/reading';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { hasMoved } from '../../analysis/odometer';
-import { STALLED_INTERVAL_COUNT, type BlockReason } from '../blockReasons';
 import type { RecordingContext } from '../RecordingContext';
 import type { SignalSampler } from '../sampling/SignalSampler';
 import { saveReading } from '../saveReading';

@@ -1,9 +1,9 @@
 // The conditions that turn background logging off or pause it.
+import type { BlockReason } from '../../../models/blockReasons';
 import type { BatteryState } from '../../../platform/Device';
 import type { AvailabilityState } from '../../../stores/availabilityStore';
 import type { BackgroundLoggingState } from '../../../stores/backgroundLoggingStore';
 import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
-import type { BlockReason } from '../blockReasons';
 
 const MIN_BATTERY_LEVEL = 0.15;
 

@@ -1,7 +1,7 @@
 // Takes a cellular sample whose position is known. In the background fixes are
 // far apart, so a cached or slow modem report can have no fix near enough.
+import type { BlockReason } from '../../../models/blockReasons';
 import { isUsable, type Measurement } from '../../../models/reading';
-import type { BlockReason } from '../blockReasons';
 import type { PositionResult } from '../location/FixBuffer';
 import type { RecordingContext } from '../RecordingContext';
 import type { SignalSampler } from '../sampling/SignalSampler';

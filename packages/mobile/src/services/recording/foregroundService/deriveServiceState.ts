@@ -1,12 +1,12 @@
 // Derives the foreground service and its notification from what is recording.
-import type { ForegroundServiceState } from '../../../platform/ForegroundService';
-import type { BackgroundLoggingState } from '../../../stores/backgroundLoggingStore';
-import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
 import {
   describeBlockReason,
   STALLED_INTERVAL_COUNT,
   type BlockReason,
-} from '../blockReasons';
+} from '../../../models/blockReasons';
+import type { ForegroundServiceState } from '../../../platform/ForegroundService';
+import type { BackgroundLoggingState } from '../../../stores/backgroundLoggingStore';
+import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
 
 type NotificationContent = Pick<
   ForegroundServiceState,

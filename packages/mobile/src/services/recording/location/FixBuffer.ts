@@ -3,10 +3,10 @@
 import { least } from 'd3-array';
 
 import { getDistanceM } from '../../../helpers/geometry';
+import type { BlockReason } from '../../../models/blockReasons';
 import { MAX_ACCURACY_M, type Position } from '../../../models/reading';
 import type { Clock } from '../../../platform/Clock';
 import { hasMoved } from '../../analysis/odometer';
-import type { BlockReason } from '../blockReasons';
 
 /** At one fix a second, twice the longest survey interval. */
 const MAX_FIX_COUNT = 120;

@@ -1,8 +1,8 @@
 // Takes the three-second measurement behind "Mark spot".
 import { UserFacingError } from '../../../helpers/errors';
+import { describeBlockReason } from '../../../models/blockReasons';
 import { isUsable, type Measurement } from '../../../models/reading';
 import { SIGNAL_DEFINITIONS } from '../../../signals/signalDefinitions';
-import { describeBlockReason } from '../blockReasons';
 import type { RecordingContext } from '../RecordingContext';
 import type { SampleResult } from '../sampling/SignalSampler';
 import { waitForDelay } from '../sampling/waitForDelay';

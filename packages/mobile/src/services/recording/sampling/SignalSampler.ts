@@ -1,7 +1,7 @@
 // What the recorder needs from each signal type.
+import type { BlockReason } from '../../../models/blockReasons';
 import type { Measurement } from '../../../models/reading';
 import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
-import type { BlockReason } from '../blockReasons';
 
 export type SampleResult =
   | { measurement: Measurement; blockReason?: undefined }

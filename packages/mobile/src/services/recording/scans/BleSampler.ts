@@ -1,11 +1,11 @@
 // Samples BLE: a reading holds each device's mean RSSI over one interval.
+import type { BlockReason } from '../../../models/blockReasons';
 import {
   BLE_DEVICE_TIMEOUT_SEC,
   type RadioDetail,
 } from '../../../models/reading';
 import type { Advertisement, BleSource } from '../../../platform/BleSource';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
-import type { BlockReason } from '../blockReasons';
 import type {
   SampleResult,
   ScanStatus,

@@ -1,9 +1,9 @@
 // Samples, positions and saves a survey's readings, from a start or resume
 // until the next pause or stop.
+import type { BlockReason } from '../../../models/blockReasons';
 import type { Measurement } from '../../../models/reading';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { getSurveyBlockReason } from '../../../stores/availabilityStore';
-import type { BlockReason } from '../blockReasons';
 import type { PositionResult } from '../location/FixBuffer';
 import type { RecordingContext } from '../RecordingContext';
 import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';

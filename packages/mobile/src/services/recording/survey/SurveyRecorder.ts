@@ -4,10 +4,10 @@ import type { SignalType } from '@wavetrail/shared';
 
 import { UserFacingError } from '../../../helpers/errors';
 import { createSerialQueue } from '../../../helpers/serialQueue';
+import type { BlockReason } from '../../../models/blockReasons';
 import type { PointMeasurement } from '../../../models/survey';
 import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
 import { updateSurvey } from '../../database/surveys';
-import type { BlockReason } from '../blockReasons';
 import { PointMeasurer } from '../points/PointMeasurer';
 import type { RecordingContext } from '../RecordingContext';
 import { queryScanValues } from '../recordingQueries';

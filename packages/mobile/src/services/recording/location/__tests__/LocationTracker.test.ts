@@ -11,7 +11,7 @@ import {
   launchSurvey,
 } from '../../../../../test/recording';
 import { getDistanceM } from '../../../../helpers/geometry';
-import { BLOCK_REASON_DESCRIPTIONS } from '../../blockReasons';
+import { BLOCK_REASON_DESCRIPTIONS } from '../../../../models/blockReasons';
 
 installFakeTimers();
 

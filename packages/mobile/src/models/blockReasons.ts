@@ -1,6 +1,6 @@
 // Why recording cannot start or saves nothing, and what the user is told on
 // screen and in the notification.
-import type { SettingsPage } from '../../platform/Permissions';
+import type { SettingsPage } from '../platform/Permissions';
 
 /** After this many intervals without a reading, the notification says why. */
 export const STALLED_INTERVAL_COUNT = 3;
