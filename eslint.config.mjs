@@ -33,13 +33,56 @@ const DEVICE_ONLY_IMPORTS = {
   message: 'Only src/platform/native/ may import a device-only library.',
 };
 
-const USER_INTERFACE_IMPORTS = {
-  regex: '^react(-native)?$|/(screens|components|hooks|navigation|context)/',
-  message: 'Services, stores, helpers and models must not import React code.',
+const REACT_IMPORTS = {
+  regex: '^react(-native)?$',
+  message: 'This layer must not import React.',
 };
+
+/** The directories of packages/mobile/src. None imports from an earlier row. */
+const LAYERS = [
+  ['screens', 'navigation'],
+  ['components'],
+  ['hooks'],
+  ['context', 'theme'],
+  ['services'],
+  ['signals'],
+  ['stores'],
+  ['models', 'platform'],
+  ['helpers'],
+];
+
+const REACT_FREE_DIRECTORIES = [
+  'services',
+  'signals',
+  'stores',
+  'models',
+  'helpers',
+];
 
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+function getHigherLayerImports(directory) {
+  const layerIndex = LAYERS.findIndex(layer => layer.includes(directory));
+  const higherDirectories = LAYERS.slice(0, layerIndex).flat();
+  return {
+    regex: `^(\\.\\./)+(${higherDirectories.join('|')})/`,
+    message: `${directory}/ must not import from a higher layer. See docs/architecture.md.`,
+  };
+}
+
+function createLayerConfig(directory) {
+  return {
+    files: [`packages/mobile/src/${directory}/**`],
+    ignores: TEST_FILES,
+    rules: restrictImports(
+      DEVELOPMENT_IMPORTS,
+      DEVICE_ONLY_IMPORTS,
+      getHigherLayerImports(directory),
+      ...(REACT_FREE_DIRECTORIES.includes(directory) ? [REACT_IMPORTS] : [])
+    ),
+  };
 }
 
 export default defineConfig(
@@ -74,17 +117,30 @@ export default defineConfig(
   },
   {
     files: ['packages/mobile/src/**'],
-    ignores: [...TEST_FILES, 'packages/mobile/src/platform/native/**'],
+    ignores: TEST_FILES,
     rules: restrictImports(DEVELOPMENT_IMPORTS, DEVICE_ONLY_IMPORTS),
   },
+  LAYERS.flat().map(createLayerConfig),
   {
-    files: ['packages/mobile/src/{services,stores,helpers,models}/**'],
+    files: ['packages/mobile/src/platform/native/**'],
     ignores: TEST_FILES,
     rules: restrictImports(
       DEVELOPMENT_IMPORTS,
-      DEVICE_ONLY_IMPORTS,
-      USER_INTERFACE_IMPORTS
+      getHigherLayerImports('platform')
     ),
+  },
+  {
+    files: ['packages/mobile/src/{screens,navigation,components}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "MemberExpression[property.name='setState']",
+          message: 'Only services and hooks may write a store.',
+        },
+      ],
+    },
   },
   {
     // Hermes lacks these, although Node and the browser preview have them.

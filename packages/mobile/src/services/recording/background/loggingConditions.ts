@@ -1,6 +1,7 @@
 // The conditions that turn background logging off or pause it.
 import type { BlockReason } from '../../../models/blockReasons';
 import type { BatteryState } from '../../../platform/Device';
+import { getDefinitionOfSurvey } from '../../../signals/signalDefinitions';
 import type { AvailabilityState } from '../../../stores/availabilityStore';
 import type { BackgroundLoggingState } from '../../../stores/backgroundLoggingStore';
 import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
@@ -36,7 +37,11 @@ export function findPauseReason(
   { status, survey }: LiveSurveyState,
   { level, isCharging }: BatteryState
 ): BlockReason | null {
-  if (status === 'recording' && survey?.signalType === 'cellular') {
+  if (
+    status === 'recording' &&
+    survey &&
+    getDefinitionOfSurvey(survey).hasBackgroundLogging
+  ) {
     return 'cellularSurveyRecording';
   }
   if (level !== null && level < MIN_BATTERY_LEVEL && !isCharging) {

@@ -5,6 +5,7 @@ import {
   type BlockReason,
 } from '../../../models/blockReasons';
 import type { ForegroundServiceState } from '../../../platform/ForegroundService';
+import { getDefinitionOfSurvey } from '../../../signals/signalDefinitions';
 import type { BackgroundLoggingState } from '../../../stores/backgroundLoggingStore';
 import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
 
@@ -67,7 +68,10 @@ export function deriveServiceState(
       ? describeSurvey(liveSurvey, survey.name)
       : describeLogging(logging)),
     isSurveyRecording,
-    isMicrophoneInUse: isSurveyRecording && survey?.signalType === 'sound',
+    isMicrophoneInUse:
+      isSurveyRecording &&
+      survey !== null &&
+      getDefinitionOfSurvey(survey).usesMicrophone,
     isBackgroundLoggingEnabled,
   };
 }
