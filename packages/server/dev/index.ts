@@ -1,5 +1,5 @@
-// The development entry point: creates, migrates and seeds the database, then
-// serves the API.
+// The development entry point: creates and migrates the database, seeds it if
+// it was created here, and serves the API.
 import { createLogger } from '../src/config/logger';
 import { startServer, waitForShutdownSignal } from '../src/startServer';
 import {
@@ -10,20 +10,26 @@ import { seedDatabase, TEST_LOGINS, TEST_PASSWORD } from './seedDatabase';
 
 const settings = loadDevelopmentSettings();
 
-await createDatabaseIfMissing(settings.databaseUrl).catch(
-  ({ message, code }: NodeJS.ErrnoException) => {
-    console.log(
-      `PostgreSQL can't be reached at DATABASE_URL (${message || code}), so the API is off and the app runs on the device only.`
-    );
-    process.exit(0);
-  }
-);
+const isDevelopmentDatabase = await createDatabaseIfMissing(
+  settings.databaseUrl
+).catch(({ message, code }: NodeJS.ErrnoException) => {
+  console.log(
+    `PostgreSQL can't be reached at DATABASE_URL (${message || code}), so the API is off and the app runs on the device only.`
+  );
+  process.exit(0);
+});
 
 const server = await startServer(settings, createLogger(settings.logLevel));
-await seedDatabase(server.pool);
-const emails = Object.values(TEST_LOGINS).map(({ email }) => email);
 console.log(`API: http://${settings.host}:${server.port}`);
-console.log(`Test logins: ${emails.join(', ')} (password: ${TEST_PASSWORD})`);
+if (isDevelopmentDatabase) {
+  await seedDatabase(server.pool);
+  const emails = Object.values(TEST_LOGINS).map(({ email }) => email);
+  console.log(`Test logins: ${emails.join(', ')} (password: ${TEST_PASSWORD})`);
+} else {
+  console.log(
+    'Test logins: none were added, because npm run dev did not create the database at DATABASE_URL.'
+  );
+}
 
 await waitForShutdownSignal();
 await server.stop();

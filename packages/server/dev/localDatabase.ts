@@ -11,6 +11,9 @@ import { CONNECTION_TIMEOUT_MS } from '../src/services/database/pool';
 /** Debian asks for a password over TCP, but accepts the OS user's socket. */
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 
+/** The comment on each database that createDatabaseIfMissing has created. */
+const DEVELOPMENT_COMMENT = 'Wavetrail development database';
+
 /** Fills in a missing user and host as psql does; pg relies on $USER and TCP. */
 function completeDatabaseUrl(databaseUrl: string): string {
   const url = new URL(databaseUrl);
@@ -60,21 +63,27 @@ async function queryMaintenanceDatabase(
   }
 }
 
+/** Returns whether this call, or an earlier one, has created the database. */
 export async function createDatabaseIfMissing(
   databaseUrl: string
-): Promise<void> {
+): Promise<boolean> {
   const name = getDatabaseName(databaseUrl);
-  const { rowCount } = await queryMaintenanceDatabase(
+  const { rows } = await queryMaintenanceDatabase(
     databaseUrl,
-    'SELECT FROM pg_database WHERE datname = $1',
+    `SELECT shobj_description(oid, 'pg_database') AS comment
+     FROM pg_database WHERE datname = $1`,
     [name]
   );
-  if (rowCount === 0) {
-    await queryMaintenanceDatabase(
-      databaseUrl,
-      `CREATE DATABASE ${pg.escapeIdentifier(name)}`
-    );
+  if (rows.length > 0) {
+    return rows[0].comment === DEVELOPMENT_COMMENT;
   }
+  const identifier = pg.escapeIdentifier(name);
+  await queryMaintenanceDatabase(databaseUrl, `CREATE DATABASE ${identifier}`);
+  await queryMaintenanceDatabase(
+    databaseUrl,
+    `COMMENT ON DATABASE ${identifier} IS '${DEVELOPMENT_COMMENT}'`
+  );
+  return true;
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
