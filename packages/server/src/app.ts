@@ -1,4 +1,4 @@
-// Builds the Express app. It holds no state: everything is in PostgreSQL.
+// Builds the Express app from its middleware and routers.
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -27,7 +27,7 @@ export function createApp(
   logger: Logger
 ): Express {
   const app = express();
-  app.set('trust proxy', settings.trustProxyHopCount);
+  app.set('trust proxy', settings.trustProxyHopCount ?? 'loopback');
   app.disable('etag');
 
   app.use('/community', markAnonymous);

@@ -39,7 +39,7 @@ export const test = baseTest.extend<{ server: TestServer; api: TestClient }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Vitest requires destructuring.
     async ({}, use) => {
-      const server = await startTestServer({ TRUST_PROXY_HOP_COUNT: '1' });
+      const server = await startTestServer();
       await use(server);
       await server.stop();
     },

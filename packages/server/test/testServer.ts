@@ -8,6 +8,7 @@ import { createTestDatabase } from './testDatabase';
 
 export interface TestServer {
   url: string;
+  databaseUrl: string;
   pool: Pool;
   logLines: string[];
   /** Also drops the database. */
@@ -27,6 +28,7 @@ export async function startTestServer(
     );
     return {
       url: `http://127.0.0.1:${server.port}`,
+      databaseUrl: database.url,
       pool: server.pool,
       logLines,
       async stop() {

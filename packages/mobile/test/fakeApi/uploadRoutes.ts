@@ -127,25 +127,21 @@ export const uploadRoutes: Routes = {
 
   'DELETE /fleets/:fleetId/surveys/:surveyId': context => {
     const { fleet, member } = requireMember(context);
-    const query = parseInput(withdrawalRequestSchema, context.query);
-    const uploads = fleet.uploads.filter(
-      ({ survey, uploadedBy }) =>
-        survey.id === context.parameters.surveyId &&
-        (!query.uploadedBy || uploadedBy.uid === query.uploadedBy)
+    const { uploadedBy: uid = member.uid } = parseInput(
+      withdrawalRequestSchema,
+      context.query
     );
-    if (uploads.length === 0) {
-      throw new RouteError('notFound', 'This survey is not in the fleet.');
-    }
-    const ownUpload = uploads.find(
-      ({ uploadedBy }) => uploadedBy.uid === member.uid
-    );
-    if (!ownUpload) {
+    if (uid !== member.uid) {
       requireOwner(context);
     }
-    const withdrawnUploads = ownUpload ? [ownUpload] : uploads;
-    fleet.uploads = fleet.uploads.filter(
-      upload => !withdrawnUploads.includes(upload)
+    const upload = fleet.uploads.find(
+      ({ survey, uploadedBy }) =>
+        survey.id === context.parameters.surveyId && uploadedBy.uid === uid
     );
+    if (!upload) {
+      throw new RouteError('notFound', 'This survey is not in the fleet.');
+    }
+    fleet.uploads = fleet.uploads.filter(other => other !== upload);
     return { status: 204 };
   },
 

@@ -12,7 +12,8 @@ const settingsSchema = z
     DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
     HOST: z.string().min(1).default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    TRUST_PROXY_HOP_COUNT: z.coerce.number().int().min(0).default(0),
+    /** Without it, only a proxy that connects over loopback is trusted. */
+    TRUST_PROXY_HOP_COUNT: z.coerce.number().int().min(0).optional(),
     LOG_LEVEL: z
       .enum(['fatal', 'error', 'warn', 'info', 'debug', 'silent'])
       .default('info'),

@@ -13,10 +13,11 @@ function createBodyReader(limit: string): RequestHandler {
 }
 
 export const readJsonBody = createBodyReader('16kb');
-// These fit the longest lists that the schemas accept, at 400 bytes a reading
-// and 200 bytes a cell.
-export const readUploadBody = createBodyReader('40mb');
-export const readCommunityBody = createBodyReader('4mb');
+/**
+ * Parsing blocks the process, and can take 30 times the body's size in memory.
+ * The app's largest request has about 130 kB.
+ */
+export const readBatchBody = createBodyReader('2mb');
 
 /** Throws an error that names the first invalid field. No body counts as `{}`. */
 export function parseInput<Output>(

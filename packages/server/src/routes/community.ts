@@ -6,22 +6,18 @@ import {
 import { Router } from 'express';
 import type { Pool } from 'pg';
 
-import { parseInput, readCommunityBody } from '../middleware/validation';
+import { parseInput, readBatchBody } from '../middleware/validation';
 import { addCommunityBatch } from '../services/community/contributions';
 import { queryCommunityHeat } from '../services/heat/communityHeat';
 
 export function createCommunityRouter(pool: Pool): Router {
   const router = Router();
 
-  router.post(
-    '/community/cells',
-    readCommunityBody,
-    async (request, response) => {
-      const batch = parseInput(communityBatchSchema, request.body);
-      await addCommunityBatch(pool, batch);
-      response.status(204).end();
-    }
-  );
+  router.post('/community/cells', readBatchBody, async (request, response) => {
+    const batch = parseInput(communityBatchSchema, request.body);
+    await addCommunityBatch(pool, batch);
+    response.status(204).end();
+  });
 
   router.get('/community/heat', async (request, response) => {
     const heatRequest = parseInput(communityHeatRequestSchema, request.query);

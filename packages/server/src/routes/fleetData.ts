@@ -12,7 +12,7 @@ import { limitByAccount } from '../middleware/rateLimit';
 import {
   parseIdParameter,
   parseInput,
-  readUploadBody,
+  readBatchBody,
 } from '../middleware/validation';
 import { listUploads, uploadSurvey } from '../services/fleets/uploads';
 import { withdrawSurvey } from '../services/fleets/withdrawals';
@@ -24,7 +24,7 @@ export function createFleetDataRouter(pool: Pool): Router {
   router.post(
     '/fleets/:fleetId/readings',
     limitByAccount(pool, 'uploadPerAccount'),
-    readUploadBody,
+    readBatchBody,
     async (request, response) => {
       const { caller } = response.locals;
       const upload = parseInput(uploadRequestSchema, request.body);

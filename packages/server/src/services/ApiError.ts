@@ -1,4 +1,4 @@
-// A refusal that is sent to the client with its code and message.
+// An error that is sent to the client with its code and message.
 import type { ApiErrorCode } from '@wavetrail/shared';
 
 export class ApiError extends Error {

@@ -13,8 +13,8 @@ import { boundingBoxSchema, geohash7Schema, MAX_CARRIER_LENGTH } from './heat';
 import { createListSchema, timestampSchema } from './limits';
 import { createTextSchema } from './text';
 
-/** One request holds a 24 h survey at 1 s (86,400 readings). */
-const MAX_UPLOAD_READING_COUNT = 100_000;
+/** About as many of the shortest readings as fit in the body limit of 2 MB. */
+const MAX_UPLOAD_READING_COUNT = 20_000;
 export const MAX_SURVEY_NAME_LENGTH = 120;
 
 export const surveyNameSchema = createTextSchema(
@@ -90,7 +90,7 @@ export const uploadRequestSchema = z
 
 /** The query of DELETE /fleets/{id}/surveys/{surveyId}. */
 export const withdrawalRequestSchema = z.object({
-  /** Selects one upload when several members uploaded the same survey id. */
+  /** The member whose upload is withdrawn. The default is the caller. */
   uploadedBy: z.guid().toLowerCase().optional(),
 });
 

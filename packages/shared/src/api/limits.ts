@@ -15,15 +15,30 @@ export const timestampSchema = z.iso
 
 export const daySchema = z.iso.date().refine(isInTimeRange, TIME_RANGE_MESSAGE);
 
-/** Checks the length first, so an oversized list is refused unvalidated. */
+/**
+ * Checks the length first and stops at the first invalid item, so that an
+ * invalid list takes no longer to reject than a valid one takes to accept.
+ */
 export function createListSchema<Item>(
   itemSchema: z.ZodType<Item>,
   maxLength: number
 ): z.ZodType<Item[]> {
   return z
-    .custom<unknown>(
+    .custom<unknown[]>(
       value => Array.isArray(value) && value.length <= maxLength,
       `Expected an array of at most ${maxLength} items.`
     )
-    .pipe(z.array(itemSchema));
+    .transform((values, context) => {
+      const items: Item[] = [];
+      for (const [index, value] of values.entries()) {
+        const result = itemSchema.safeParse(value);
+        if (!result.success) {
+          const [{ path, message }] = result.error.issues;
+          context.addIssue({ code: 'custom', path: [index, ...path], message });
+          return z.NEVER;
+        }
+        items.push(result.data);
+      }
+      return items;
+    });
 }

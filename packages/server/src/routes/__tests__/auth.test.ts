@@ -81,7 +81,7 @@ test('60 people behind one address can sign up at once', async ({ api }) => {
 });
 
 test.for(['/auth/signup', '/auth/login'])(
-  '%s is limited for each address',
+  'by default, %s is limited for each client of a proxy on the same host',
   async (path, { api }) => {
     const responses = await runConcurrently(201, () =>
       postFromAddress(api.url, path, '192.0.2.1')
@@ -91,8 +91,19 @@ test.for(['/auth/signup', '/auth/login'])(
   }
 );
 
-test('X-Forwarded-For is ignored by default', async ({ onTestFinished }) => {
-  const { url, stop } = await startTestServer();
+test('a client cannot choose its address through a proxy on the same host', async ({
+  api,
+}) => {
+  const responses = await runConcurrently(201, index =>
+    postFromAddress(api.url, '/auth/signup', `198.51.100.${index}, 192.0.2.1`)
+  );
+  expect(countStatuses(responses)).toEqual({ 400: 200, 429: 1 });
+});
+
+test('TRUST_PROXY_HOP_COUNT=0 ignores X-Forwarded-For', async ({
+  onTestFinished,
+}) => {
+  const { url, stop } = await startTestServer({ TRUST_PROXY_HOP_COUNT: '0' });
   onTestFinished(stop);
   const responses = await runConcurrently(201, index =>
     postFromAddress(url, '/auth/signup', `192.0.2.${index}`)

@@ -18,7 +18,7 @@ export async function createAccount(
   { email, password, displayName }: SignupRequest
 ): Promise<SessionResponse> {
   const passwordHash = await hashSecret(password);
-  return runInTransaction(pool, async transaction => {
+  return runInTransaction(pool, [email], async transaction => {
     const { rows } = await transaction.query<{ id: string }>(
       `INSERT INTO users (email, password_hash, display_name)
        VALUES ($1, $2, $3) ON CONFLICT (email) DO NOTHING RETURNING id`,
@@ -41,7 +41,7 @@ function exchangeCredentials(
   pool: Pool,
   { email, password }: LoginRequest
 ): Promise<SessionResponse> {
-  return runInTransaction(pool, async transaction => {
+  return runInTransaction(pool, [email], async transaction => {
     const user = await findAndLockUser(transaction, 'email', email);
     const isPasswordCorrect = await verifySecret(user?.passwordHash, password);
     if (!user || !isPasswordCorrect) {

@@ -7,15 +7,22 @@ import { deleteFleetRows } from '../fleets/fleets';
 import { deleteUserUploads } from '../fleets/withdrawals';
 import { lockUser } from './users';
 
-export function deleteAccount(pool: Pool, userId: string): Promise<void> {
-  return runInTransaction(pool, async transaction => {
+/** Includes the fleets that user $1 has left, since their uploads stay there. */
+const USER_FLEETS_QUERY = `
+  SELECT id FROM fleets WHERE id IN (
+    SELECT fleet_id FROM fleet_members WHERE user_id = $1
+    UNION SELECT fleet_id FROM fleet_uploads WHERE user_id = $1
+  ) ORDER BY id`;
+
+export async function deleteAccount(pool: Pool, userId: string): Promise<void> {
+  const { rows } = await pool.query<{ id: string }>(USER_FLEETS_QUERY, [
+    userId,
+  ]);
+  const lockKeys = [userId, ...rows.map(fleet => fleet.id)];
+  await runInTransaction(pool, lockKeys, async transaction => {
     await lockUser(transaction, userId);
-    // Uploads stay in the fleets that their author has left.
     const { rows: fleets } = await transaction.query<{ id: string }>(
-      `SELECT id FROM fleets WHERE id IN (
-         SELECT fleet_id FROM fleet_members WHERE user_id = $1
-         UNION SELECT fleet_id FROM fleet_uploads WHERE user_id = $1
-       ) ORDER BY id FOR UPDATE`,
+      `${USER_FLEETS_QUERY} FOR UPDATE`,
       [userId]
     );
     for (const { id: fleetId } of fleets) {

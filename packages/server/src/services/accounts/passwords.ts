@@ -29,7 +29,7 @@ export function changePassword(
   { userId, tokenHash }: Session,
   { currentPassword, newPassword }: ChangePasswordRequest
 ): Promise<void> {
-  return runInTransaction(pool, async transaction => {
+  return runInTransaction(pool, [userId], async transaction => {
     const { passwordHash } = await lockUser(transaction, userId);
     if (!(await verifySecret(passwordHash, currentPassword))) {
       throw new ApiError('wrongPassword', 'Your current password is wrong.');
@@ -41,7 +41,7 @@ export function changePassword(
 
 /** Revokes every session of the account and returns a random password. */
 export function resetPassword(pool: Pool, email: string): Promise<string> {
-  return runInTransaction(pool, async transaction => {
+  return runInTransaction(pool, [email], async transaction => {
     const user = await findAndLockUser(transaction, 'email', email);
     if (!user) {
       throw new Error(`No account has the e-mail address ${email}.`);

@@ -85,7 +85,7 @@ export function addCommunityBatch(
   { batchId, heatCells }: CommunityBatch
 ): Promise<void> {
   const cellRowsJson = JSON.stringify(heatCells.map(createCellRow));
-  return runInTransaction(pool, async transaction => {
+  return runInTransaction(pool, ['community'], async transaction => {
     // Batches share their coarse rows, and would deadlock if run in parallel.
     await transaction.query(
       `SELECT pg_advisory_xact_lock('community_cells'::regclass::bigint)`

@@ -2,6 +2,8 @@
 // first, and then fleet rows in id order.
 import type { Pool, PoolClient } from 'pg';
 
+import { runInQueues } from './lockQueue';
+
 export type Transaction = PoolClient;
 
 type Operation<Result> = (transaction: Transaction) => Promise<Result>;
@@ -36,11 +38,18 @@ async function runTransaction<Result>(
   }
 }
 
+/**
+ * `lockKeys` identify what `operation` locks, such as a user id and a fleet id,
+ * in locking order. No connection is taken while one of them is in use.
+ */
 export function runInTransaction<Result>(
   pool: Pool,
+  lockKeys: string[],
   operation: Operation<Result>
 ): Promise<Result> {
-  return runTransaction(pool, 'ISOLATION LEVEL READ COMMITTED', operation);
+  return runInQueues(lockKeys, () =>
+    runTransaction(pool, 'ISOLATION LEVEL READ COMMITTED', operation)
+  );
 }
 
 /** Every query in `operation` sees the same committed state. */

@@ -1,9 +1,10 @@
 // Who may read or change a fleet, and the lock that serializes its changes.
 import type { Fleet } from '@wavetrail/shared';
+import type { Pool } from 'pg';
 
 import { ApiError } from '../ApiError';
 import type { Queryable } from '../database/pool';
-import type { Transaction } from '../database/transaction';
+import { runInTransaction, type Transaction } from '../database/transaction';
 
 export type FleetRole = Fleet['role'];
 
@@ -45,13 +46,27 @@ export function requireOwner(role: FleetRole): void {
   }
 }
 
-/** Returns the caller's role, read after the lock so that it cannot change. */
-export async function lockFleet(
-  transaction: Transaction,
-  caller: FleetUser
-): Promise<FleetRole> {
-  await transaction.query('SELECT FROM fleets WHERE id = $1 FOR UPDATE', [
-    caller.fleetId,
-  ]);
-  return requireMember(transaction, caller);
+/** Runs `operation` in a transaction that holds the fleet's lock. */
+export function runWithFleetLock<Result>(
+  pool: Pool,
+  fleetId: string,
+  operation: (transaction: Transaction) => Promise<Result>
+): Promise<Result> {
+  return runInTransaction(pool, [fleetId], async transaction => {
+    await transaction.query('SELECT FROM fleets WHERE id = $1 FOR UPDATE', [
+      fleetId,
+    ]);
+    return operation(transaction);
+  });
+}
+
+/** `role` is read under the fleet's lock, so it holds until the commit. */
+export function runAsMember<Result>(
+  pool: Pool,
+  caller: FleetUser,
+  operation: (transaction: Transaction, role: FleetRole) => Promise<Result>
+): Promise<Result> {
+  return runWithFleetLock(pool, caller.fleetId, async transaction =>
+    operation(transaction, await requireMember(transaction, caller))
+  );
 }

@@ -6,7 +6,7 @@ import { lockUser } from '../accounts/users';
 import type { Queryable } from '../database/pool';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import { hashLookupKey, hashSecret } from '../hashing';
-import { lockFleet, requireOwner, type FleetUser } from './access';
+import { requireOwner, runAsMember, type FleetUser } from './access';
 import { generateFleetToken, generatePin } from './invitations';
 import { insertMember } from './members';
 
@@ -33,7 +33,7 @@ export async function createFleet(
   const fleetToken = generateFleetToken();
   const pin = generatePin();
   const pinHash = await hashSecret(pin);
-  return runInTransaction(pool, async transaction => {
+  return runInTransaction(pool, [userId], async transaction => {
     await lockUser(transaction, userId);
     const { rows } = await transaction.query<{ id: string }>(
       `INSERT INTO fleets (name, token_hash, pin_hash)
@@ -70,8 +70,8 @@ export async function deleteFleetRows(
 }
 
 export function deleteFleet(pool: Pool, caller: FleetUser): Promise<void> {
-  return runInTransaction(pool, async transaction => {
-    requireOwner(await lockFleet(transaction, caller));
+  return runAsMember(pool, caller, async (transaction, role) => {
+    requireOwner(role);
     await deleteFleetRows(transaction, caller.fleetId);
   });
 }

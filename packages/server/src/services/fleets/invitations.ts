@@ -11,12 +11,12 @@ import {
 import type { Pool } from 'pg';
 
 import type { Queryable } from '../database/pool';
-import { runInTransaction, type Transaction } from '../database/transaction';
+import type { Transaction } from '../database/transaction';
 import { hashLookupKey, hashSecret, verifySecret } from '../hashing';
 import {
-  lockFleet,
   requireMember,
   requireOwner,
+  runAsMember,
   type FleetUser,
 } from './access';
 
@@ -71,8 +71,8 @@ export function regenerateInvitation(
   caller: FleetUser,
   request: RegeneratePinRequest
 ): Promise<PinResponse> {
-  return runInTransaction(pool, async transaction => {
-    requireOwner(await lockFleet(transaction, caller));
+  return runAsMember(pool, caller, async (transaction, role) => {
+    requireOwner(role);
     const pin = await replacePin(transaction, caller.fleetId);
     if (!(await needsNewToken(transaction, caller.fleetId, request))) {
       return { pin };

@@ -99,7 +99,8 @@ export async function joinFleet(
   userId: string,
   invitation: JoinFleetRequest
 ): Promise<Fleet> {
-  const result = await runInTransaction(pool, async transaction => {
+  const lockKeys = [userId, invitation.fleetToken];
+  const result = await runInTransaction(pool, lockKeys, async transaction => {
     const fleetIdOrError = await verifyInvitation(
       transaction,
       userId,

@@ -4,13 +4,13 @@ import type { Pool } from 'pg';
 
 import { ApiError } from '../ApiError';
 import type { Queryable } from '../database/pool';
-import { runInTransaction, type Transaction } from '../database/transaction';
+import type { Transaction } from '../database/transaction';
 import {
-  lockFleet,
+  requireMember,
   requireOwner,
+  runAsMember,
   type FleetRole,
   type FleetUser,
-  requireMember,
 } from './access';
 import { replacePin } from './invitations';
 
@@ -63,8 +63,8 @@ async function deleteMember(
 }
 
 export function leaveFleet(pool: Pool, caller: FleetUser): Promise<void> {
-  return runInTransaction(pool, async transaction => {
-    if ((await lockFleet(transaction, caller)) === 'owner') {
+  return runAsMember(pool, caller, async (transaction, role) => {
+    if (role === 'owner') {
       throw new ApiError(
         'ownerCannotLeave',
         'The owner cannot leave. Delete the fleet instead.'
@@ -81,8 +81,8 @@ export function removeMember(
   memberId: string
 ): Promise<PinResponse> {
   const { fleetId } = caller;
-  return runInTransaction(pool, async transaction => {
-    requireOwner(await lockFleet(transaction, caller));
+  return runAsMember(pool, caller, async (transaction, role) => {
+    requireOwner(role);
     await deleteMember(transaction, { fleetId, userId: memberId });
     return { pin: await replacePin(transaction, fleetId) };
   });

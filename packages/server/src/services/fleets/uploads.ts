@@ -9,8 +9,8 @@ import type { Pool } from 'pg';
 
 import { ApiError } from '../ApiError';
 import type { Queryable } from '../database/pool';
-import { runInTransaction, type Transaction } from '../database/transaction';
-import { lockFleet, type FleetUser } from './access';
+import type { Transaction } from '../database/transaction';
+import { runAsMember, type FleetUser } from './access';
 import { addReadings } from './readings';
 
 interface UploadRow extends Omit<FleetSurvey, 'startedAt' | 'uploadedAt'> {
@@ -54,8 +54,7 @@ export function uploadSurvey(
   upload: UploadRequest
 ): Promise<number> {
   const { fleetId } = caller;
-  return runInTransaction(pool, async transaction => {
-    await lockFleet(transaction, caller);
+  return runAsMember(pool, caller, async transaction => {
     const { id, bounds } = await upsertUpload(
       transaction,
       caller,

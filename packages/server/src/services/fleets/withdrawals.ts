@@ -2,66 +2,52 @@
 import type { Pool } from 'pg';
 
 import { ApiError } from '../ApiError';
-import { runInTransaction, type Transaction } from '../database/transaction';
-import { lockFleet, requireOwner, type FleetUser } from './access';
+import type { Transaction } from '../database/transaction';
+import { requireOwner, runAsMember, type FleetUser } from './access';
 import { unlinkReadings } from './readings';
 
-async function deleteUploads(
-  transaction: Transaction,
-  fleetId: string,
-  uploads: { id: string }[]
-): Promise<void> {
-  const uploadIds = uploads.map(({ id }) => id);
-  await unlinkReadings(transaction, fleetId, uploadIds);
-  await transaction.query('DELETE FROM fleet_uploads WHERE id = ANY($1)', [
-    uploadIds,
-  ]);
-}
-
+/** Deletes the user's upload of `surveyId`, or all, and returns how many. */
 export async function deleteUserUploads(
   transaction: Transaction,
-  { fleetId, userId }: FleetUser
-): Promise<void> {
+  { fleetId, userId }: FleetUser,
+  surveyId?: string
+): Promise<number> {
   const { rows: uploads } = await transaction.query<{ id: string }>(
-    'SELECT id FROM fleet_uploads WHERE fleet_id = $1 AND user_id = $2',
-    [fleetId, userId]
+    `DELETE FROM fleet_uploads
+     WHERE fleet_id = $1 AND user_id = $2
+       AND ($3::uuid IS NULL OR survey_id = $3)
+     RETURNING id`,
+    [fleetId, userId, surveyId]
   );
-  await deleteUploads(transaction, fleetId, uploads);
+  if (uploads.length > 0) {
+    const uploadIds = uploads.map(({ id }) => id);
+    await unlinkReadings(transaction, fleetId, uploadIds);
+  }
+  return uploads.length;
 }
 
-/**
- * Withdraws the upload of `surveyId` by `uploaderId`. Without `uploaderId` it
- * withdraws the caller's own upload or, if there is none, every other one.
- */
+async function deleteExistingUploads(
+  transaction: Transaction,
+  uploader: FleetUser,
+  surveyId?: string
+): Promise<void> {
+  if ((await deleteUserUploads(transaction, uploader, surveyId)) === 0) {
+    throw new ApiError('notFound', 'This survey is no longer in the fleet.');
+  }
+}
+
+/** Only the owner may give an `uploaderId` other than their own. */
 export function withdrawSurvey(
   pool: Pool,
   caller: FleetUser,
   surveyId: string,
-  uploaderId?: string
+  uploaderId: string = caller.userId
 ): Promise<void> {
-  const { fleetId, userId } = caller;
-  return runInTransaction(pool, async transaction => {
-    const role = await lockFleet(transaction, caller);
-    const { rows: uploads } = await transaction.query<{
-      id: string;
-      isOwn: boolean;
-    }>(
-      `SELECT id, user_id = $3 AS "isOwn" FROM fleet_uploads
-       WHERE fleet_id = $1 AND survey_id = $2
-         AND ($4::uuid IS NULL OR user_id = $4)`,
-      [fleetId, surveyId, userId, uploaderId]
-    );
-    if (uploads.length === 0) {
-      throw new ApiError('notFound', 'This survey is no longer in the fleet.');
-    }
-    const ownUpload = uploads.find(({ isOwn }) => isOwn);
-    if (!ownUpload) {
+  return runAsMember(pool, caller, async (transaction, role) => {
+    if (uploaderId !== caller.userId) {
       requireOwner(role);
     }
-    await deleteUploads(
-      transaction,
-      fleetId,
-      ownUpload ? [ownUpload] : uploads
-    );
+    const uploader = { fleetId: caller.fleetId, userId: uploaderId };
+    await deleteExistingUploads(transaction, uploader, surveyId);
   });
 }

@@ -244,7 +244,7 @@ describe.each(IMPLEMENTATIONS)('uploads on the $name', ({ test }) => {
     const [author, member] = [await addMember(), await addMember()];
     const upload = createUpload(createReadings(1));
     await author.post(`${path}/readings`, upload);
-    const surveyPath = `${path}/surveys/${upload.survey.id}`;
+    const surveyPath = `${path}/surveys/${upload.survey.id}?uploadedBy=${author.user.id}`;
     expect((await member.delete(surveyPath)).errorCode).toBe('notFleetOwner');
     expect((await owner.delete(surveyPath)).status).toBe(204);
   });
@@ -262,6 +262,22 @@ describe.each(IMPLEMENTATIONS)('uploads on the $name', ({ test }) => {
     await owner.delete(`${surveyPath}?uploadedBy=${member.user.id}`);
     expect(await owner.listSurveys(path)).toMatchObject([
       { uploadedBy: { uid: owner.user.id } },
+    ]);
+  });
+
+  test("the owner's repeated withdrawal keeps a teammate's upload of that survey", async ({
+    api,
+  }) => {
+    const { owner, path, addMember } = await api.createFleet();
+    const member = await addMember();
+    const upload = createUpload(createReadings(1));
+    await owner.post(`${path}/readings`, upload);
+    await member.post(`${path}/readings`, upload);
+    const surveyPath = `${path}/surveys/${upload.survey.id}`;
+    await owner.delete(surveyPath);
+    expect((await owner.delete(surveyPath)).status).toBe(404);
+    expect(await owner.listSurveys(path)).toMatchObject([
+      { uploadedBy: { uid: member.user.id } },
     ]);
   });
 
