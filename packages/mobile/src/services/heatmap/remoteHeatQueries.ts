@@ -1,25 +1,18 @@
 // Answers any viewport from the cache of fleet and community heat cells.
 import {
   combineAggregates,
-  getGridCell,
   getGridRanges,
-  getLongitudeSpan,
-  normalizeLongitude,
   selectZoomLevel,
   type BoundingBox,
-  type Coordinate,
   type GridRange,
   type HeatAggregate,
   type HeatResult,
 } from '@wavetrail/shared';
-import { cross, greatest, groups, range as createSequence } from 'd3-array';
+import { cross, greatest, sum } from 'd3-array';
 
 import type { HeatQuery } from '../../models/heatQuery';
 import type { SqlConnection, SqlValue } from '../../platform/Storage';
 import { getFilterKey, IN_CACHED_LEVEL } from './remoteHeatWrites';
-
-/** Coverage is estimated at 8 × 8 points across the viewport. */
-const SAMPLE_FRACTIONS = createSequence(8).map(index => (index + 0.5) / 8);
 
 /** A level one step further from the requested one must cover 25% more. */
 const LEVEL_DISTANCE_PENALTY = 1.25;
@@ -30,45 +23,39 @@ interface CachedViewport {
   filterValues: string;
 }
 
-function getSampleCoordinates(bounds: BoundingBox): Coordinate[] {
-  return cross(SAMPLE_FRACTIONS, SAMPLE_FRACTIONS, (x, y) => ({
-    lat: bounds.south + y * (bounds.north - bounds.south),
-    lon: normalizeLongitude(bounds.west + x * getLongitudeSpan(bounds)),
-  }));
+function countCommonCells(first: GridRange, second: GridRange): number {
+  const rowCount =
+    Math.min(first.maxRow, second.maxRow) -
+    Math.max(first.minRow, second.minRow) +
+    1;
+  const columnCount =
+    Math.min(first.maxColumn, second.maxColumn) -
+    Math.max(first.minColumn, second.minColumn) +
+    1;
+  return Math.max(0, rowCount) * Math.max(0, columnCount);
 }
 
-function countCoveredSamples(
-  bounds: BoundingBox,
-  zoomLevel: number,
-  viewports: CachedViewport[]
-): number {
-  const gridRanges = viewports.flatMap<GridRange>(viewport =>
-    JSON.parse(viewport.gridRanges)
+/** Returns the share of the grid cells in `bounds` that `viewport` holds. */
+function getCachedShare(bounds: BoundingBox, viewport: CachedViewport): number {
+  const requestedRanges = getGridRanges(bounds, viewport.zoomLevel);
+  const cachedRanges: GridRange[] = JSON.parse(viewport.gridRanges);
+  return (
+    sum(cross(requestedRanges, cachedRanges, countCommonCells)) /
+    sum(requestedRanges, range => countCommonCells(range, range))
   );
-  return getSampleCoordinates(bounds).filter(coordinate => {
-    const { row, column } = getGridCell(coordinate, zoomLevel);
-    return gridRanges.some(
-      ({ minRow, maxRow, minColumn, maxColumn }) =>
-        row >= minRow &&
-        row <= maxRow &&
-        column >= minColumn &&
-        column <= maxColumn
-    );
-  }).length;
 }
 
-/** Weighs each cached level's coverage against its distance in levels. */
+/** Returns the level of the cached viewport that best matches the query. */
 function selectCachedLevel(
   viewports: CachedViewport[],
   { bounds, maxZoomLevel }: HeatQuery
 ): number | undefined {
-  const levels = groups(viewports, viewport => viewport.zoomLevel);
   return greatest(
-    levels,
-    ([zoomLevel, levelViewports]) =>
-      countCoveredSamples(bounds, zoomLevel, levelViewports) /
-      LEVEL_DISTANCE_PENALTY ** Math.abs(zoomLevel - maxZoomLevel)
-  )?.[0];
+    viewports,
+    viewport =>
+      getCachedShare(bounds, viewport) /
+      LEVEL_DISTANCE_PENALTY ** Math.abs(viewport.zoomLevel - maxZoomLevel)
+  )?.zoomLevel;
 }
 
 /** Returns a SELECT that merges `cachedLevel` into aggregates at `zoomLevel`. */
@@ -111,7 +98,7 @@ export async function queryCachedHeat(
   layerId: string,
   query: HeatQuery
 ): Promise<HeatResult> {
-  // Newest first, which also decides between levels with equal scores.
+  // Newest first, which also decides between viewports with equal scores.
   const viewports = await connection.execute<CachedViewport>(
     `SELECT zoomLevel, gridRanges, filterValues FROM remoteHeatViewports
      WHERE layerId = ? AND filterKey = ? ORDER BY viewportKey DESC`,

@@ -183,6 +183,12 @@ describe('offline', () => {
     expect((await queryOffline()).zoomLevel).toBe(15);
   });
 
+  test('prefers the requested level to a newer, coarser one', async () => {
+    await queryHeat();
+    await queryHeat({ maxZoomLevel: 15 });
+    expect((await queryOffline()).zoomLevel).toBe(17);
+  });
+
   test('counts a cell in two overlapping viewports once', async () => {
     await queryHeat();
     await queryHeat({ bounds: getBoundsAround(ORIGIN, 1000) });
