@@ -31,9 +31,11 @@ export const exclusionZoneSchema = z.object({
 
 export type ExclusionZone = z.infer<typeof exclusionZoneSchema>;
 
+export type ExclusionCircle = Pick<ExclusionZone, 'lat' | 'lon' | 'radiusM'>;
+
 export function isInExclusionZone(
   coordinate: Coordinate,
-  zones: ExclusionZone[]
+  zones: ExclusionCircle[]
 ): boolean {
   return zones.some(zone => getDistanceM(zone, coordinate) <= zone.radiusM);
 }

@@ -44,12 +44,18 @@ export function createSharingServices(
   const fleetStore = createFleetStore(platform.keyValueStore);
   const uploadQueueStore = createUploadQueueStore();
   const sessionManager = new SessionManager(platform, accountStore);
+  const accountService = new AccountService(context, sessionManager);
   const membership = new FleetMembership(sessionManager, fleetStore);
   const uploadQueue = new UploadQueue(
     context,
     sessionManager,
     membership,
     uploadQueueStore
+  );
+  const fleetUploadService = new FleetUploadService(
+    context,
+    membership,
+    uploadQueue
   );
   const communityContributor = new CommunityContributor(
     context,
@@ -64,8 +70,10 @@ export function createSharingServices(
     accountStore,
     fleetStore,
     sessionManager,
+    accountService,
     membership,
     uploadQueue,
+    fleetUploadService,
     communityContributor,
     remoteHeatSource,
   });
@@ -74,14 +82,10 @@ export function createSharingServices(
     accountStore,
     fleetStore,
     uploadQueueStore,
-    accountService: new AccountService(context, sessionManager),
+    accountService,
     fleetService: new FleetService(context, sessionManager, membership),
     fleetOwnerService: new FleetOwnerService(platform, membership, fleetStore),
-    fleetUploadService: new FleetUploadService(
-      context,
-      membership,
-      uploadQueue
-    ),
+    fleetUploadService,
     uploadQueue,
     communityContributor,
     exclusionZoneService: new ExclusionZoneService(database),

@@ -5,9 +5,12 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '../platform/Storage';
 import { createPersistedStore } from './createPersistedStore';
 
-/** `sessionExpired` keeps the user's fleet and queues until they sign in. */
+/**
+ * `sessionExpired` keeps the user's fleet and queues until they sign in.
+ * `deleted` is `signedOut` with a notice, for a deletion that was detected later.
+ */
 type AccountState =
-  | { status: 'signedOut'; user: null }
+  | { status: 'signedOut' | 'deleted'; user: null }
   | { status: 'signedIn' | 'sessionExpired'; user: User };
 
 export type AccountStore = StoreApi<AccountState>;

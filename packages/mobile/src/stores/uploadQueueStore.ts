@@ -1,7 +1,7 @@
 // The state of each unfinished fleet upload. SQLite holds the queue itself.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** `failed` is a permanent refusal: only the user starts it again. */
+/** `failed` follows a permanent error: only the user starts it again. */
 type UploadStatus =
   'queued' | 'uploading' | 'awaitingRetry' | 'awaitingSignIn' | 'failed';
 
@@ -16,6 +16,8 @@ export interface UploadQueueItem {
   errorMessage: string | null;
   /** Epoch milliseconds. Set when the status is `awaitingRetry`. */
   nextAttemptAt: number | null;
+  /** True if the last attempt failed and another could succeed. */
+  canRetry: boolean;
 }
 
 export type UploadQueueStore = StoreApi<{ items: UploadQueueItem[] }>;

@@ -6,23 +6,41 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useAction, useConfirmedAction } from '../../hooks/common/useAction';
+import { useIsVisible } from '../../hooks/common/useIsVisible';
+import type { CheckedInvitation } from '../../services/fleet/FleetOwnerService';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { QueryFallback } from '../common/QueryFallback';
 
+function describeUnavailableInvitation(
+  invitation: CheckedInvitation | null
+): string {
+  if (!invitation) {
+    return 'Only the phone that made the token and PIN can show them. Regenerate both to invite people from this one.';
+  }
+  return invitation.isChecked
+    ? 'The PIN has changed, and this phone doesn’t have the new one. Regenerate it to invite people from here.'
+    : 'The PIN may have changed. Connect to the server to check it.';
+}
+
 export function InvitationPanel(): ReactElement {
   const { fleetOwnerService } = useServices();
+  // The check is repeated each time that the screen becomes visible.
+  const isVisible = useIsVisible();
   const query = useQuery({
     queryKey: ['fleet', 'invitation'],
-    queryFn: () => fleetOwnerService.getInvitation(),
+    queryFn: () => fleetOwnerService.checkInvitation(),
+    enabled: isVisible,
   });
   const invitation = query.data;
   const regenerateLabel = invitation
     ? 'Regenerate PIN'
     : 'Regenerate token and PIN';
-  const sharing = useAction(() => fleetOwnerService.shareInvitation());
+  const sharing = useAction(() =>
+    fleetOwnerService.shareInvitation().finally(() => void query.refetch())
+  );
   const regeneration = useConfirmedAction(
     {
       title: `${regenerateLabel}?`,
@@ -57,20 +75,27 @@ export function InvitationPanel(): ReactElement {
               </View>
             ))}
           </View>
+          {!invitation.isChecked && (
+            <AppText
+              variant="secondary"
+              color="secondaryText"
+              style={styles.note}
+            >
+              The server couldn’t confirm these. They work unless you changed
+              them on another phone.
+            </AppText>
+          )}
           <Button
             label="Share invitation"
             icon={Share2}
+            isPending={sharing.isPending}
             onPress={sharing.run}
           />
         </>
       ) : (
         <Notice
           tone="info"
-          message={
-            invitation
-              ? 'The connection failed while the PIN was changing. Regenerate it before you invite anyone.'
-              : 'Only the phone that made the token and PIN can show them. Regenerate both to invite people from this one.'
-          }
+          message={describeUnavailableInvitation(invitation)}
         />
       )}
       <Button
@@ -92,5 +117,6 @@ const styles = StyleSheet.create({
     gap: SPACING.m,
     marginBottom: SPACING.s,
   },
+  note: { marginBottom: SPACING.s },
   code: { letterSpacing: 1.5 },
 });

@@ -7,7 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import { formatTimer } from '../../helpers/formatTime';
 import { useRemainingMs } from '../../hooks/common/useRemainingMs';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
-import { hasErrorCode } from '../../services/api/ApiError';
+import { getJoinLockDurationSec } from '../../services/fleet/FleetService';
 import { Notice } from '../common/Notice';
 import { FormField } from '../form/FormField';
 import { SubmitButton } from '../form/SubmitButton';
@@ -23,7 +23,7 @@ export function JoinFleetForm(): ReactElement {
     request =>
       fleetService.joinFleet(request).catch(error => {
         // The countdown below reports a lock.
-        if (!hasErrorCode(error, 'joinLocked')) {
+        if (getJoinLockDurationSec(error) === null) {
           throw error;
         }
       })

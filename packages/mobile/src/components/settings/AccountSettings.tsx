@@ -22,7 +22,7 @@ export function AccountSettings({ user }: AccountSettingsProps): ReactElement {
     {
       title: 'Sign out?',
       message:
-        'Your surveys stay on this phone. The fleet heatmap, its token and PIN and any queued uploads leave it, and community contribution turns off.',
+        'Your surveys and private areas stay on this phone. The fleet heatmap, its token and PIN and any queued uploads leave it, and community contribution turns off.',
       confirmLabel: 'Sign out',
     },
     () => accountService.signOut()

@@ -35,7 +35,7 @@ export function DataSettings({ hasAccount }: DataSettingsProps): ReactElement {
     {
       title: 'Delete account and cloud data?',
       message:
-        'Your account, fleet membership, uploads and any fleet you own are deleted for good. Surveys on this phone stay, and so do community averages, which can’t be traced to you.',
+        'Your account, fleet membership, uploads and any fleet you own are deleted for good. Your surveys and private areas stay on this phone until you delete them. Community averages stay too, as they can’t be traced to you.',
       confirmLabel: 'Delete account',
       isDestructive: true,
     },

@@ -13,14 +13,20 @@ import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
 
+interface SharingSettingsProps {
+  hasAccount: boolean;
+}
+
 const OPT_IN_CONFIRMATION: Confirmation = {
   title: 'Contribute to the community map?',
   message:
-    'Cellular readings that you record from now on are sent as averages for 150 m cells, with the carrier, network type and day. Your name, route and times are not stored.\n\nEveryone with an account can see a cell once it has 5 readings, even if all 5 are yours, so add a private area around your home. Contributions can’t be taken back.',
+    'Cellular readings that you record from now on are sent as averages for 150 m squares, with the carrier, network type and day. Your name, route and times are not stored.\n\nEveryone with an account can see a square once it has 5 readings, even if all 5 are yours, so add a private area around your home. Contributions can’t be taken back.',
   confirmLabel: 'Contribute',
 };
 
-export function SharingSettings(): ReactElement {
+export function SharingSettings({
+  hasAccount,
+}: SharingSettingsProps): ReactElement {
   const { platform, communityContributor } = useServices();
   const navigation = useNavigation();
   const [isContributing] = useSetting('isCommunityContributionEnabled');
@@ -30,15 +36,17 @@ export function SharingSettings(): ReactElement {
     }
   });
   return (
-    <Section title="Sharing">
+    <Section title="Privacy">
       <ListGroup isInset>
-        <SwitchRow
-          icon={Globe}
-          title="Community contribution"
-          subtitle="Share anonymous cellular averages"
-          isOn={isContributing}
-          onChange={contribution.run}
-        />
+        {hasAccount && (
+          <SwitchRow
+            icon={Globe}
+            title="Community contribution"
+            subtitle="Share anonymous cellular averages"
+            isOn={isContributing}
+            onChange={contribution.run}
+          />
+        )}
         <ListRow
           icon={Shield}
           title="Private areas"

@@ -1,49 +1,85 @@
-// The circle of an exclusion zone on a map. A tap moves its centre.
+// The circle of an exclusion zone and the phone's position on a map. A tap moves
+// the centre.
 import type { Coordinate } from '@wavetrail/shared';
-import { useMemo, type ReactElement } from 'react';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
+import { useServices } from '../../context/ServicesContext';
 import { getBoundsAround } from '../../helpers/geometry';
 import { OVERVIEW_CAMERA } from '../../hooks/map/useResolvedCamera';
+import type { MapMarker } from '../../platform/MapCanvas';
+import { RoundButton } from '../common/RoundButton';
 import { BaseMap } from '../map/BaseMap';
+import { MapButtons } from '../map/MapButtons';
 import { MapFrame } from '../map/MapFrame';
+
+/** Until the zone has a centre, the map shows this far around the last fix. */
+const INITIAL_VIEW_RADIUS_M = 2000;
 
 interface ExclusionZoneMapProps {
   center: Coordinate | null;
   radiusM: number;
-  onPress(coordinate: Coordinate): void;
+  position: Coordinate | null;
+  onCenterChange(center: Coordinate): void;
 }
 
 export function ExclusionZoneMap({
   center,
   radiusM,
-  onPress,
+  position,
+  onCenterChange,
 }: ExclusionZoneMapProps): ReactElement {
   const { colors } = useDesignTokens();
+  const { positionStore } = useServices();
+  const [initialCamera] = useState(() => {
+    const lastPosition = positionStore.getState().position;
+    return lastPosition
+      ? { bounds: getBoundsAround(lastPosition, INITIAL_VIEW_RADIUS_M) }
+      : OVERVIEW_CAMERA;
+  });
   const camera = useMemo(
     () =>
       center
         ? { bounds: getBoundsAround(center, 1.8 * radiusM) }
-        : OVERVIEW_CAMERA,
-    [center, radiusM]
+        : initialCamera,
+    [center, radiusM, initialCamera]
   );
   const circleStyle = {
     fillColor: colors.primaryOverlay,
     strokeColor: colors.primaryText,
     strokeWidth: 2,
   };
-  const overlays = center && {
-    circles: [{ id: 'zone', center, radiusM, ...circleStyle }],
-    markers: [{ id: 'center', coordinate: center, color: colors.primary }],
-  };
+  const markers: MapMarker[] = [
+    center && {
+      id: 'center',
+      coordinate: center,
+      color: colors.headlineStart,
+      label: '+',
+    },
+    position && { id: 'position', coordinate: position, color: colors.primary },
+  ].filter(marker => marker !== null);
   return (
     <MapFrame>
       <BaseMap
         camera={camera}
         bottomInsetPt={0}
-        onPress={onPress}
-        {...overlays}
+        circles={
+          center ? [{ id: 'zone', center, radiusM, ...circleStyle }] : []
+        }
+        markers={markers}
+        onPress={onCenterChange}
       />
+      {position && (
+        <MapButtons bottomInsetPt={0}>
+          <RoundButton
+            icon={LocateFixed}
+            label="Centre the area on my position"
+            isFloating
+            onPress={() => onCenterChange(position)}
+          />
+        </MapButtons>
+      )}
     </MapFrame>
   );
 }

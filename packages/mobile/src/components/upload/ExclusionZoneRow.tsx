@@ -29,7 +29,7 @@ export function ExclusionZoneRow({
     {
       title: `Delete “${zone.name}”?`,
       message:
-        'From now on, readings in this area are sent with your uploads and community contributions.',
+        'Surveys that you upload from now on include their readings in this area. The community gets only those that you record from now on, if you contribute.',
       confirmLabel: 'Delete',
       isDestructive: true,
     },

@@ -34,7 +34,7 @@ export function UploadQueueList(): ReactElement | null {
             subtitle={describeUploadStatus(item)}
             accessory={
               <>
-                {item.errorMessage !== null && (
+                {item.canRetry && (
                   <RoundButton
                     icon={RotateCw}
                     label={`Retry ${item.surveyName}`}

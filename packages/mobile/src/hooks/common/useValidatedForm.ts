@@ -23,6 +23,7 @@ interface ValidatedForm<
   Output,
 > extends FormSubmission {
   control: Control<Input, unknown, Output>;
+  clearErrors(): void;
 }
 
 export function useValidatedForm<Input extends FieldValues, Output>(
@@ -30,7 +31,7 @@ export function useValidatedForm<Input extends FieldValues, Output>(
   defaultValues: DefaultValues<Input>,
   onSubmit: (values: Output) => unknown
 ): ValidatedForm<Input, Output> {
-  const { control, formState, handleSubmit, setError } = useForm<
+  const { control, formState, handleSubmit, setError, clearErrors } = useForm<
     Input,
     unknown,
     Output
@@ -48,6 +49,7 @@ export function useValidatedForm<Input extends FieldValues, Output>(
 
   return {
     control,
+    clearErrors,
     isDirty: formState.isDirty,
     isSubmitting: submission.isPending,
     submitError: formState.errors.root?.message,

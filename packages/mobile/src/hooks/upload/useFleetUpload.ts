@@ -2,43 +2,33 @@
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { UserFacingError } from '../../helpers/errors';
-import { formatCount } from '../../helpers/formatNumber';
-import { getRecordedSignalType, type Survey } from '../../models/survey';
-import type { UploadPreview } from '../../services/upload/FleetUploadService';
+import type { Survey } from '../../models/survey';
+import { createUploadConfirmation } from '../../services/upload/uploadConfirmation';
 import { useAction, type Action } from '../common/useAction';
-
-function describeUpload(survey: Survey, preview: UploadPreview): string {
-  const isCellular = getRecordedSignalType(survey.signalType) === 'cellular';
-  const fields = isCellular
-    ? 'values, time, carrier, network type'
-    : 'value, time';
-  const exclusion =
-    preview.excludedReadingCount > 0
-      ? ` Your private areas hold back ${formatCount(preview.excludedReadingCount, 'reading')}.`
-      : '';
-  return `The fleet gets the survey’s name, your name and ${formatCount(preview.sharedReadingCount, 'reading')}, each with its ${fields} and 150 m cell.\n\nExact positions, spots, cell IDs and network names stay on this phone.${exclusion}`;
-}
 
 export function useFleetUpload(survey: Survey): Action<[fleetName: string]> {
   const { platform, fleetUploadService, uploadQueue } = useServices();
   const showToast = useToast();
   return useAction(async fleetName => {
     const preview = await fleetUploadService.previewUpload(survey.id);
-    if (preview.sharedReadingCount === 0) {
+    const hasSharedReadings = preview.sharedReadingCount > 0;
+    const surveyIds = new Set(preview.affectedUploads.map(({ id }) => id));
+    if (hasSharedReadings) {
+      surveyIds.add(survey.id);
+    }
+    if (surveyIds.size === 0) {
       throw new UserFacingError(
         'There is nothing to upload. Spots, stale readings and readings in private areas are not shared.'
       );
     }
-    const isConfirmed = await platform.showConfirmation({
-      title: `Upload to ${fleetName}?`,
-      message: describeUpload(survey, preview),
-      confirmLabel: 'Upload',
-    });
-    if (isConfirmed) {
-      await uploadQueue.enqueueUpload(survey.id);
+    const confirmation = createUploadConfirmation(survey, fleetName, preview);
+    if (await platform.showConfirmation(confirmation)) {
+      for (const surveyId of surveyIds) {
+        await uploadQueue.enqueueUpload(surveyId);
+      }
       showToast({
         tone: 'success',
-        text: 'Upload queued. Follow it in Fleet.',
+        text: `${hasSharedReadings ? 'Upload' : 'Withdrawal'} queued. Follow it in Fleet.`,
       });
     }
   });

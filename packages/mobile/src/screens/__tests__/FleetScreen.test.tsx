@@ -1,62 +1,45 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { FakeApi } from '../../../test/fakeApi/FakeApi';
+import {
+  createCellularReadings,
+  getUserId,
+} from '../../../test/fakeApi/testPhone';
 import { installFakeTimers } from '../../../test/recording';
 import {
-  createTestServices,
+  flushUpdates,
   pressControl,
   renderApp,
   typeText,
 } from '../../../test/renderApp';
+import {
+  renderMemberApp,
+  renderOwnerApp,
+  renderSignedInApp,
+} from '../../../test/renderConnectedApp';
+import { storeSurvey } from '../../../test/storage';
 
 installFakeTimers();
 
-function connectServices() {
-  const api = new FakeApi();
-  const services = createTestServices();
-  services.platform.network.fetch = (url, options) => api.fetch(url, options);
-  return { api, services };
+async function uploadSurvey({ database, uploadQueue }) {
+  const { id } = await storeSurvey(database, createCellularReadings(3));
+  await act(() => uploadQueue.enqueueUpload(id));
+  await flushUpdates();
 }
 
-async function renderSignedInApp() {
-  const { api, services } = connectServices();
-  await services.accountService.signUp({
-    email: 'ada@example.com',
-    password: 'correct horse',
-    displayName: 'Ada',
-  });
-  await renderApp(services);
-  return api;
-}
+test('fleet and community are hidden without an account', async () => {
+  await renderApp();
 
-describe('without an account', () => {
-  test('fleet and community are hidden', async () => {
-    await renderApp();
-
-    expect(screen.queryByText(/^(Fleet|Community)$/)).toBeNull();
-  });
-
-  test('wrong credentials show the error', async () => {
-    await renderApp(connectServices().services);
-    await pressControl(/Settings/);
-    await pressControl(/^Sign in/);
-    await typeText('E-mail', 'ada@example.com');
-    await typeText('Password', 'wrong');
-
-    await pressControl('Sign in');
-
-    expect(screen.getByText(/e-mail.*password/i)).toBeOnTheScreen();
-  });
+  expect(screen.queryByText(/^(Fleet|Community)$/)).toBeNull();
 });
 
-test('five wrong PINs lock joining, with the time left', async () => {
+test('the fifth wrong PIN shows the lock, with the time left', async () => {
   await renderSignedInApp();
   await pressControl(/Fleet/);
   await pressControl(/^Join/, 'radio');
   await typeText('Token', 'ABCDE-FGHIJ');
   await typeText('PIN', '123456');
 
-  for (let attempt = 0; attempt < 6; attempt += 1) {
+  for (let attempt = 0; attempt < 5; attempt += 1) {
     await pressControl('Join fleet');
   }
 
@@ -64,7 +47,7 @@ test('five wrong PINs lock joining, with the time left', async () => {
 });
 
 test('an expired session asks for sign-in again', async () => {
-  const api = await renderSignedInApp();
+  const { api } = await renderSignedInApp();
   api.expireSessions();
 
   await pressControl(/Fleet/);
@@ -74,8 +57,56 @@ test('an expired session asks for sign-in again', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a PIN that another phone has replaced is no longer shown', async () => {
+  const { api } = await renderOwnerApp();
+  const [{ pin }] = api.state.fleets;
+  await pressControl(/Fleet/);
+  await pressControl(/Archive/);
+  api.state.fleets[0].pin = pin === '000000' ? '000001' : '000000';
+
+  await pressControl(/Fleet/);
+
+  expect(screen.queryByText(pin)).toBeNull();
+  expect(screen.getByText(/The PIN has changed/)).toBeOnTheScreen();
+});
+
+test('Regenerate PIN while offline leaves the PIN on screen', async () => {
+  const { api } = await renderOwnerApp();
+  await pressControl(/Fleet/);
+  api.isOffline = true;
+
+  await pressControl('Regenerate PIN');
+
+  expect(screen.getByText(api.state.fleets[0].pin)).toBeOnTheScreen();
+});
+
+test('Archive drops "Uploaded" after the owner withdraws the upload', async () => {
+  const app = await renderMemberApp();
+  await uploadSurvey(app);
+  await pressControl(/Archive/);
+  expect(screen.getByText('Uploaded')).toBeOnTheScreen();
+  await pressControl(/Settings/);
+  const [upload] = await app.owner.fleetUploadService.listUploads();
+  await app.owner.fleetUploadService.withdrawUpload(upload);
+
+  await pressControl(/Archive/);
+
+  expect(screen.queryByText('Uploaded')).toBeNull();
+});
+
+test('the stopped upload of a removed member has no Retry', async () => {
+  const app = await renderMemberApp();
+  await app.owner.fleetOwnerService.removeMember(getUserId(app));
+  await uploadSurvey(app);
+
+  await pressControl(/Fleet/);
+
+  expect(screen.getByText(/^Upload stopped/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
+});
+
 test('offline, the community layer has a note', async () => {
-  const api = await renderSignedInApp();
+  const { api } = await renderSignedInApp();
   api.isOffline = true;
 
   await pressControl('Community', 'radio');

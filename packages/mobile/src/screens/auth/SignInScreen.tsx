@@ -42,6 +42,11 @@ export function SignInScreen({
     }
   );
 
+  function switchMode(): void {
+    form.clearErrors();
+    navigation.setParams({ isNewAccount: !isNewAccount });
+  }
+
   return (
     <ScrollScreen>
       <AppText color="secondaryText">
@@ -88,7 +93,8 @@ export function SignInScreen({
       <Button
         label={isNewAccount ? 'I already have an account' : 'I need an account'}
         variant="plain"
-        onPress={() => navigation.setParams({ isNewAccount: !isNewAccount })}
+        isDisabled={form.isSubmitting}
+        onPress={switchMode}
       />
     </ScrollScreen>
   );

@@ -21,6 +21,7 @@ import { formatNumber } from '../../helpers/formatNumber';
 import { useSurveySelection } from '../../hooks/archive/useSurveySelection';
 import { useDataQuery } from '../../hooks/common/useDataQuery';
 import { useSurveyImport } from '../../hooks/import/useSurveyImport';
+import { useUploadTimeRefresh } from '../../hooks/upload/useUploadTimeRefresh';
 import {
   EMPTY_ARCHIVE_FILTER,
   filterSurveys,
@@ -36,6 +37,7 @@ export function ArchiveScreen(): ReactElement {
     () => surveyArchive.listSurveys(),
     'surveysChanged'
   );
+  useUploadTimeRefresh();
   const [filter, setFilter] = useState(EMPTY_ARCHIVE_FILTER);
 
   const surveys = useMemo(

@@ -16,15 +16,31 @@ import { UserFacingError } from '../../helpers/errors';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
-import { usePosition } from '../../hooks/map/usePosition';
+import { useCurrentPosition } from '../../hooks/map/useCurrentPosition';
 import {
   EXCLUSION_ZONE_RADIUS_RANGE_M,
   exclusionZoneSchema,
+  isInExclusionZone,
 } from '../../models/exclusionZone';
 import type { StackScreenProps } from '../../navigation/routes';
 
 const DEFAULT_RADIUS_M = 300;
 const formSchema = exclusionZoneSchema.pick({ name: true });
+
+function describePlacement(
+  center: Coordinate | null,
+  radiusM: number,
+  position: Coordinate | null
+): string {
+  if (!center) {
+    return 'Your position isn’t known yet. Tap the map to place the area.';
+  }
+  if (!position) {
+    return 'Tap the map to move the area.';
+  }
+  const isInside = isInExclusionZone(position, [{ ...center, radiusM }]);
+  return `You are ${isInside ? 'inside' : 'outside'} this area. Tap the map to move it.`;
+}
 
 export function ExclusionZoneEditorScreen({
   navigation,
@@ -37,8 +53,8 @@ export function ExclusionZoneEditorScreen({
   const [chosenRadiusM, setChosenRadiusM] = useState<number | null>(null);
   const [isSaved, setIsSaved] = useState(false);
 
-  // A new zone starts at the first fix and does not move with later ones.
-  const position = usePosition();
+  // A new zone starts at the first current fix and does not follow later ones.
+  const position = useCurrentPosition();
   const [firstPosition, setFirstPosition] = useState(position);
   if (position && !firstPosition) {
     setFirstPosition(position);
@@ -81,10 +97,11 @@ export function ExclusionZoneEditorScreen({
       <ExclusionZoneMap
         center={center}
         radiusM={radiusM}
-        onPress={setChosenCenter}
+        position={position}
+        onCenterChange={setChosenCenter}
       />
       <AppText variant="secondary" color="secondaryText">
-        Tap the map to move the centre of the area.
+        {describePlacement(center, radiusM, position)}
       </AppText>
       <FormField
         control={form.control}

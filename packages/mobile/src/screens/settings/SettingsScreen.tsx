@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { AccountDeletedNotice } from '../../components/account/AccountDeletedNotice';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { AppText } from '../../components/common/AppText';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
@@ -22,11 +23,12 @@ export function SettingsScreen(): ReactElement {
       <TabScreenHeader title="Settings" />
       <ScrollScreen>
         <SessionExpiredNotice />
+        <AccountDeletedNotice />
         <AccountSettings user={user} />
         {platform.cellSource && <BackgroundSettings />}
         <DisplaySettings />
         <CalibrationSettings />
-        {user && <SharingSettings />}
+        <SharingSettings hasAccount={user !== null} />
         <DataSettings hasAccount={user !== null} />
         <AppText variant="secondary" color="secondaryText" isCentered>
           {`Wavetrail ${platform.device.appVersion}\nNo ads and no tracking.`}

@@ -9,7 +9,6 @@ import * as accountApi from '../api/accountApi';
 import { runInBackground } from '../api/backgroundTask';
 import { HttpClient } from '../api/HttpClient';
 import type { ServiceContext } from '../ServiceContext';
-import { clearAllFleetUploadTimes } from '../upload/queuedUploads';
 import type { SessionManager } from './SessionManager';
 
 export class AccountService {
@@ -35,7 +34,7 @@ export class AccountService {
   /** Does not wait for the server, where an unrevoked session expires. */
   async signOut(): Promise<void> {
     runInBackground(this.revokeSession());
-    await this.sessionManager.endSession();
+    await this.sessionManager.endSession('signedOut');
   }
 
   async changePassword(request: ChangePasswordRequest): Promise<void> {
@@ -45,11 +44,38 @@ export class AccountService {
 
   /** Deletes the account and its cloud data. Local surveys stay. */
   async deleteAccount(): Promise<void> {
-    const { client } = await this.sessionManager.requireSession();
-    await accountApi.deleteAccount(client);
-    await this.sessionManager.endSession();
-    await this.context.database.runTransaction(clearAllFleetUploadTimes);
-    this.context.events.emit('surveysChanged');
+    try {
+      const { client } = await this.sessionManager.requireSession();
+      await accountApi.deleteAccount(client);
+    } catch (error) {
+      // The server may have applied a request whose response was lost.
+      if (!(await this.isAccountDeleted().catch(() => false))) {
+        throw error;
+      }
+    }
+    await this.sessionManager.endSession('signedOut');
+  }
+
+  /** A session also expires when its account is deleted, from any phone. */
+  async detectAccountDeletion(): Promise<void> {
+    if (!this.sessionManager.isSignedIn() && (await this.isAccountDeleted())) {
+      await this.sessionManager.endSession('deleted');
+    }
+  }
+
+  dismissDeletionNotice(): Promise<void> {
+    return this.sessionManager.endSession('signedOut');
+  }
+
+  private async isAccountDeleted(): Promise<boolean> {
+    const client = new HttpClient(this.context.platform.network);
+    const userId = this.sessionManager.getUserId();
+    return (
+      userId !== null &&
+      (await accountApi.isAccountDeleted(client, userId)) &&
+      // Another account can sign in during the request.
+      userId === (this.sessionManager.getUserId() ?? userId)
+    );
   }
 
   /** Uses its own client, because endSession closes the session's. */

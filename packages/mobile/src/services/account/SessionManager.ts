@@ -54,10 +54,10 @@ export class SessionManager {
     });
   }
 
-  endSession(): Promise<void> {
+  endSession(status: 'signedOut' | 'deleted'): Promise<void> {
     return this.enqueueTask(async () => {
       this.closeSession();
-      this.accountStore.setState({ status: 'signedOut', user: null });
+      this.accountStore.setState({ status, user: null });
       await this.platform.secureStore.removeSecret(SESSION_TOKEN_KEY);
     });
   }

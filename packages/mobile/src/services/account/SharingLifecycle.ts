@@ -8,15 +8,19 @@ import { deleteInvitation } from '../fleet/invitationStorage';
 import type { RemoteHeatSource } from '../heatmap/RemoteHeatSource';
 import type { ServiceContext } from '../ServiceContext';
 import type { CommunityContributor } from '../upload/CommunityContributor';
+import type { FleetUploadService } from '../upload/FleetUploadService';
 import type { UploadQueue } from '../upload/UploadQueue';
+import type { AccountService } from './AccountService';
 import type { SessionManager } from './SessionManager';
 
 interface Dependencies {
   accountStore: AccountStore;
   fleetStore: FleetStore;
   sessionManager: SessionManager;
+  accountService: AccountService;
   membership: FleetMembership;
   uploadQueue: UploadQueue;
+  fleetUploadService: FleetUploadService;
   communityContributor: CommunityContributor;
   remoteHeatSource: RemoteHeatSource;
 }
@@ -47,8 +51,13 @@ export class SharingLifecycle {
 
   private addListeners(): void {
     const { events, platform, settingsStore } = this.context;
-    const { accountStore, fleetStore, uploadQueue, communityContributor } =
-      this.dependencies;
+    const {
+      accountStore,
+      fleetStore,
+      uploadQueue,
+      fleetUploadService,
+      communityContributor,
+    } = this.dependencies;
 
     platform.network.addReconnectListener(() => this.synchronizeWithServer());
     platform.device.addForegroundListener(() => this.synchronizeWithServer());
@@ -68,6 +77,7 @@ export class SharingLifecycle {
       if (fleet?.id !== previous.fleet?.id) {
         this.deleteInaccessibleData();
         runInBackground(uploadQueue.resumeUploads());
+        runInBackground(fleetUploadService.refreshUploadTimes());
       }
     });
     settingsStore.subscribe((settings, previous) => {
@@ -80,10 +90,21 @@ export class SharingLifecycle {
     });
   }
 
-  /** Without a session, none of these makes a call. */
+  /** Without an account, none of these makes a call. */
   private synchronizeWithServer(): void {
-    const { membership, uploadQueue, communityContributor } = this.dependencies;
-    runInBackground(membership.refreshFleet());
+    const {
+      accountService,
+      membership,
+      uploadQueue,
+      fleetUploadService,
+      communityContributor,
+    } = this.dependencies;
+    runInBackground(accountService.detectAccountDeletion());
+    runInBackground(
+      membership
+        .refreshFleet()
+        .then(() => fleetUploadService.refreshUploadTimes())
+    );
     runInBackground(uploadQueue.resumeUploads());
     runInBackground(communityContributor.resumeContribution());
   }

@@ -41,6 +41,16 @@ export function isSessionError(error: unknown): boolean {
   );
 }
 
+/** Returns whether no response arrived. */
+export function isNetworkError(error: unknown): boolean {
+  return hasErrorCode(error, 'offline') || hasErrorCode(error, 'timeout');
+}
+
+export function has4xxStatus(error: unknown): boolean {
+  const status = error instanceof ApiError ? error.status : null;
+  return status !== null && status >= 400 && status < 500;
+}
+
 /** Returns whether the server was unreachable, failing or rate-limiting. */
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError) || isSessionError(error)) {
@@ -55,7 +65,7 @@ export function isTransientError(error: unknown): boolean {
   );
 }
 
-/** Returns whether the API would refuse the same request again. */
+/** Returns whether the API would reject the same request again. */
 export function isPermanentError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
@@ -81,7 +91,7 @@ export function createClientError(
   );
 }
 
-/** A 4xx without the API's error body is a proxy's, so it is no refusal. */
+/** A 4xx without the API's error body is a proxy's, so it is transient. */
 export function createResponseError(
   response: Response,
   body: unknown

@@ -1,5 +1,6 @@
 // Calls to /auth and /account.
 import {
+  accountStatusResponseSchema,
   sessionResponseSchema,
   type ChangePasswordRequest,
   type LoginRequest,
@@ -46,4 +47,16 @@ export function changePassword(
 
 export function deleteAccount(client: HttpClient): Promise<void> {
   return client.sendRequest({ method: 'DELETE', path: '/account' });
+}
+
+/** Needs no session. */
+export async function isAccountDeleted(
+  client: HttpClient,
+  userId: string
+): Promise<boolean> {
+  const { isDeleted } = await client.fetchJson(
+    { method: 'GET', path: `/auth/accounts/${userId}` },
+    accountStatusResponseSchema
+  );
+  return isDeleted;
 }

@@ -3,6 +3,7 @@ import {
   createFleetResponseSchema,
   fleetListResponseSchema,
   fleetResponseSchema,
+  invitationCheckResponseSchema,
   memberListResponseSchema,
   pinResponseSchema,
   type CreateFleetRequest,
@@ -73,6 +74,18 @@ export function regeneratePin(
     { method: 'POST', path: `/fleets/${fleetId}/pin`, body },
     pinResponseSchema
   );
+}
+
+export async function isInvitationValid(
+  client: HttpClient,
+  fleetId: string,
+  body: JoinFleetRequest
+): Promise<boolean> {
+  const { isValid } = await client.fetchJson(
+    { method: 'POST', path: `/fleets/${fleetId}/invitation/check`, body },
+    invitationCheckResponseSchema
+  );
+  return isValid;
 }
 
 export async function listMembers(

@@ -6,6 +6,7 @@ import {
   type UploadRequest,
 } from '@wavetrail/shared';
 
+import { hasErrorCode } from './ApiError';
 import type { HttpClient } from './HttpClient';
 
 /** Idempotent: the server adds only the readings that the fleet lacks. */
@@ -20,24 +21,35 @@ export async function uploadReadings(
   );
 }
 
+/** Lists the uploads of `uploaderId`, or of every member. */
 export async function listFleetSurveys(
   client: HttpClient,
-  fleetId: string
+  fleetId: string,
+  uploaderId?: string
 ): Promise<FleetSurvey[]> {
+  const query = uploaderId ? `?uploadedBy=${uploaderId}` : '';
   const { surveys } = await client.fetchJson(
-    { method: 'GET', path: `/fleets/${fleetId}/surveys` },
+    { method: 'GET', path: `/fleets/${fleetId}/surveys${query}` },
     fleetSurveyListResponseSchema
   );
   return surveys;
 }
 
-export function deleteFleetSurvey(
+/** Idempotent: it also succeeds if the fleet has no such upload. */
+export async function deleteFleetSurvey(
   client: HttpClient,
   fleetId: string,
-  { id, uploadedBy }: FleetSurvey
+  surveyId: string,
+  uploaderId: string
 ): Promise<void> {
-  return client.sendRequest({
-    method: 'DELETE',
-    path: `/fleets/${fleetId}/surveys/${id}?uploadedBy=${uploadedBy.uid}`,
-  });
+  try {
+    await client.sendRequest({
+      method: 'DELETE',
+      path: `/fleets/${fleetId}/surveys/${surveyId}?uploadedBy=${uploaderId}`,
+    });
+  } catch (error) {
+    if (!hasErrorCode(error, 'notFound')) {
+      throw error;
+    }
+  }
 }

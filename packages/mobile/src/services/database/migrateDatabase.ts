@@ -5,6 +5,7 @@ import type { SqlConnection } from '../../platform/Storage';
 import { SURVEY_SCHEMA } from './migrations/001-surveys';
 import { SHARING_SCHEMA } from './migrations/002-sharing';
 import { NUMERIC_HEAT_VALUES } from './migrations/003-numericHeatValues';
+import { ADDED_COLUMNS } from './migrations/005-addedColumns';
 import { executeTransaction } from './transaction';
 
 /** Append to this list. Never edit a migration that has been released. */
@@ -12,6 +13,7 @@ const MIGRATIONS: string[][] = [
   SURVEY_SCHEMA,
   SHARING_SCHEMA,
   NUMERIC_HEAT_VALUES,
+  ADDED_COLUMNS,
 ];
 
 export async function migrateDatabase(

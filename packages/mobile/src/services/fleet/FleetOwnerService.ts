@@ -5,7 +5,7 @@ import { UserFacingError } from '../../helpers/errors';
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { Platform } from '../../platform/Platform';
 import type { FleetStore } from '../../stores/fleetStore';
-import { ApiError } from '../api/ApiError';
+import { ApiError, has4xxStatus } from '../api/ApiError';
 import { runInBackground } from '../api/backgroundTask';
 import * as fleetApi from '../api/fleetApi';
 import type { FleetMembership, FleetSession } from './FleetMembership';
@@ -20,18 +20,13 @@ type PinChangeRequest = (
   invitation: FleetInvitation | null
 ) => Promise<PinResponse>;
 
-/** Only a 4xx proves that the server changed nothing. */
-function isRefusal(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    error.status !== null &&
-    error.status >= 400 &&
-    error.status < 500
-  );
+export interface CheckedInvitation extends FleetInvitation {
+  /** False if the server did not answer the check. */
+  isChecked: boolean;
 }
 
 export class FleetOwnerService {
-  /** Overlapping PIN changes could store the older of the two PINs. */
+  /** Overlapping PIN changes or checks could store the older of two PINs. */
   private readonly enqueueTask = createSerialQueue();
 
   constructor(
@@ -48,9 +43,27 @@ export class FleetOwnerService {
     );
   }
 
+  /** Asks the server whether the stored token and PIN still work. */
+  checkInvitation(): Promise<CheckedInvitation | null> {
+    return this.enqueueTask(async () => {
+      const invitation = await this.getInvitation();
+      if (!invitation) {
+        return null;
+      }
+      try {
+        return { ...(await this.updateValidity(invitation)), isChecked: true };
+      } catch (error) {
+        if (error instanceof ApiError) {
+          return { ...invitation, isChecked: false };
+        }
+        throw error;
+      }
+    });
+  }
+
   async shareInvitation(): Promise<void> {
+    const invitation = await this.checkInvitation();
     const { fleet } = this.fleetStore.getState();
-    const invitation = await this.getInvitation();
     if (!fleet || !invitation || invitation.mayBeOutdated) {
       throw new UserFacingError(
         'Regenerate the PIN, then share the invitation.'
@@ -89,6 +102,19 @@ export class FleetOwnerService {
     runInBackground(this.membership.refreshFleet());
   }
 
+  private async updateValidity({
+    fleetId,
+    fleetToken,
+    pin,
+  }: FleetInvitation): Promise<FleetInvitation> {
+    const isValid = await this.membership.runInFleet(({ client }) =>
+      fleetApi.isInvitationValid(client, fleetId, { fleetToken, pin })
+    );
+    const invitation = { fleetId, fleetToken, pin, mayBeOutdated: !isValid };
+    await saveInvitation(this.platform.secureStore, invitation);
+    return invitation;
+  }
+
   private enqueuePinChange(sendRequest: PinChangeRequest): Promise<void> {
     return this.enqueueTask(() =>
       this.membership.runInFleet(session =>
@@ -103,13 +129,17 @@ export class FleetOwnerService {
   ): Promise<void> {
     const { secureStore } = this.platform;
     const { fleetId } = session;
+    // A network error does not say whether the request arrived. This read-only
+    // request fails first when the phone is offline, so the PIN stays valid.
+    await fleetApi.findFleet(session.client);
     const previous = await loadInvitation(secureStore, fleetId);
     if (previous) {
       // Stays set if the response is lost or the process is killed.
       await saveInvitation(secureStore, { ...previous, mayBeOutdated: true });
     }
     const response = await sendRequest(session, previous).catch(async error => {
-      if (previous && isRefusal(error)) {
+      // Only a 4xx proves that the server changed nothing.
+      if (previous && has4xxStatus(error)) {
         await saveInvitation(secureStore, previous);
       }
       throw error;

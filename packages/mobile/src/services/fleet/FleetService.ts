@@ -5,11 +5,17 @@ import type { SessionManager } from '../account/SessionManager';
 import { hasErrorCode } from '../api/ApiError';
 import { runInBackground } from '../api/backgroundTask';
 import * as fleetApi from '../api/fleetApi';
-import { listFleetSurveys } from '../api/fleetUploadApi';
 import type { ServiceContext } from '../ServiceContext';
-import { clearFleetUploadTimes } from '../upload/queuedUploads';
 import type { FleetMembership } from './FleetMembership';
 import { saveInvitation } from './invitationStorage';
+
+/** Returns the seconds for which `error` says that joining is locked, if any. */
+export function getJoinLockDurationSec(error: unknown): number | null {
+  return hasErrorCode(error, 'joinLocked') ||
+    hasErrorCode(error, 'invalidInvitation')
+    ? error.retryAfterSec
+    : null;
+}
 
 export class FleetService {
   constructor(
@@ -26,7 +32,7 @@ export class FleetService {
     const { client } = await this.sessionManager.requireSession();
     const { fleet, fleetToken, pin } = await fleetApi
       .createFleet(client, request)
-      .catch(error => this.handleRefusal(error));
+      .catch(error => this.handleMembershipError(error));
     await saveInvitation(this.context.platform.secureStore, {
       fleetId: fleet.id,
       fleetToken,
@@ -40,7 +46,7 @@ export class FleetService {
     const { client } = await this.sessionManager.requireSession();
     const fleet = await fleetApi
       .joinFleet(client, request)
-      .catch(error => this.handleRefusal(error));
+      .catch(error => this.handleMembershipError(error));
     this.membership.setFleet(fleet);
   }
 
@@ -52,24 +58,19 @@ export class FleetService {
     this.membership.setFleet(null);
   }
 
-  deleteFleet(): Promise<void> {
-    return this.membership.runInFleet(async ({ client, fleetId }) => {
-      const surveys = await listFleetSurveys(client, fleetId);
-      const surveyIds = surveys.map(survey => survey.id);
-      await fleetApi.deleteFleet(client, fleetId);
-      this.membership.setFleet(null);
-      await this.context.database.runTransaction(transaction =>
-        clearFleetUploadTimes(transaction, surveyIds)
-      );
-      this.context.events.emit('surveysChanged');
-    });
+  async deleteFleet(): Promise<void> {
+    await this.membership.runInFleet(({ client, fleetId }) =>
+      fleetApi.deleteFleet(client, fleetId)
+    );
+    this.membership.setFleet(null);
   }
 
-  /** Records what a refused create or join reveals, and rethrows `error`. */
-  private handleRefusal(error: unknown): never {
-    if (hasErrorCode(error, 'joinLocked') && error.retryAfterSec !== null) {
+  /** Stores what a failed create or join reveals, and rethrows `error`. */
+  private handleMembershipError(error: unknown): never {
+    const lockDurationSec = getJoinLockDurationSec(error);
+    if (lockDurationSec !== null) {
       const nowMs = this.context.platform.clock.getTimeMs();
-      this.membership.setJoinLock(nowMs + error.retryAfterSec * 1000);
+      this.membership.setJoinLock(nowMs + lockDurationSec * 1000);
     }
     // Another phone joined, or an earlier attempt timed out after its commit.
     if (hasErrorCode(error, 'alreadyInFleet')) {

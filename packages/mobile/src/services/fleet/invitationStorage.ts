@@ -8,7 +8,7 @@ export interface FleetInvitation {
   fleetId: string;
   fleetToken: string;
   pin: string;
-  /** True if a request that replaces the PIN got no answer. */
+  /** True after a failed check, or a PIN change that got no response. */
   mayBeOutdated: boolean;
 }
 

@@ -94,21 +94,24 @@ export class CommunityContributor {
     }
     const { database, events } = this.context;
     const { client } = await this.sessionManager.requireSession();
-    const batch = await database.runTransaction(transaction =>
-      this.claimBatch(transaction)
+    // One transaction, so that a zone cannot be deleted between the two reads.
+    const { batch, zones } = await database.runTransaction(
+      async transaction => ({
+        batch: await this.claimBatch(transaction),
+        zones: await listExclusionZones(transaction),
+      })
     );
     if (batch === null) {
       return false;
     }
     const { batchId, readings } = batch;
-    const zones = await listExclusionZones(database);
     const heatCells = buildCommunityCells(
       readings.filter(reading => !isInExclusionZone(reading, zones))
     );
-    // The user can have opted out during the database calls above.
+    // The user can have opted out during the transaction.
     if (heatCells.length > 0 && this.isEnabled()) {
       await sendCommunityBatch(client, { batchId, heatCells }).catch(error => {
-        // A refused batch is dropped, or it would block every later one.
+        // A rejected batch is dropped, or it would block every later one.
         if (!isPermanentError(error)) {
           throw error;
         }

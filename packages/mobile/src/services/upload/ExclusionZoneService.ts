@@ -5,11 +5,30 @@ import {
   type ExclusionZone,
 } from '../../models/exclusionZone';
 import type { Database } from '../database/Database';
+import type { Transaction } from '../database/transaction';
+import { dequeueReadingsInCircle } from './communityBatches';
 import {
   deleteExclusionZone,
+  findExclusionCircle,
   listExclusionZones,
   upsertExclusionZone,
 } from './exclusionZones';
+import { addFormerZoneToUploads } from './queuedUploads';
+
+/**
+ * Call before a zone is deleted, moved or resized, so that neither queue sends
+ * the readings that it has excluded until now.
+ */
+async function excludeQueuedReadings(
+  transaction: Transaction,
+  zoneId: string
+): Promise<void> {
+  const circle = await findExclusionCircle(transaction, zoneId);
+  if (circle) {
+    await dequeueReadingsInCircle(transaction, circle);
+    await addFormerZoneToUploads(transaction, circle);
+  }
+}
 
 export class ExclusionZoneService {
   constructor(private readonly database: Database) {}
@@ -24,14 +43,16 @@ export class ExclusionZoneService {
     if (!result.success) {
       throw new UserFacingError(result.error.issues[0].message);
     }
-    await this.database.runTransaction(transaction =>
-      upsertExclusionZone(transaction, result.data)
-    );
+    await this.database.runTransaction(async transaction => {
+      await excludeQueuedReadings(transaction, zone.id);
+      await upsertExclusionZone(transaction, result.data);
+    });
   }
 
   deleteZone(zoneId: string): Promise<void> {
-    return this.database.runTransaction(transaction =>
-      deleteExclusionZone(transaction, zoneId)
-    );
+    return this.database.runTransaction(async transaction => {
+      await excludeQueuedReadings(transaction, zoneId);
+      await deleteExclusionZone(transaction, zoneId);
+    });
   }
 }

@@ -2,13 +2,17 @@
 import type { FleetSurvey } from '@wavetrail/shared';
 
 import { isInExclusionZone } from '../../models/exclusionZone';
-import { hasErrorCode } from '../api/ApiError';
 import { deleteFleetSurvey, listFleetSurveys } from '../api/fleetUploadApi';
 import { readSurveyPages } from '../database/readingQueries';
-import type { FleetMembership } from '../fleet/FleetMembership';
+import { updateSurvey } from '../database/surveys';
+import type { FleetMembership, FleetSession } from '../fleet/FleetMembership';
 import type { ServiceContext } from '../ServiceContext';
 import { listExclusionZones } from './exclusionZones';
-import { clearFleetUploadTimes } from './queuedUploads';
+import {
+  listUploadedSurveys,
+  storeFleetUploadTimes,
+  type UploadedSurvey,
+} from './fleetUploadTimes';
 import type { UploadQueue } from './UploadQueue';
 import { isUploadable } from './uploadRequest';
 
@@ -19,6 +23,8 @@ export interface UploadPreview {
   excludedReadingCount: number;
   /** Stale or occluded readings other than cellular, and empty scans. */
   unusableReadingCount: number;
+  /** The uploaded surveys, such as snapshots, that hold an excluded reading. */
+  affectedUploads: UploadedSurvey[];
 }
 
 export class FleetUploadService {
@@ -31,23 +37,39 @@ export class FleetUploadService {
   async previewUpload(surveyId: string): Promise<UploadPreview> {
     const { database } = this.context;
     const zones = await listExclusionZones(database);
-    const preview = {
-      sharedReadingCount: 0,
-      excludedReadingCount: 0,
-      unusableReadingCount: 0,
-    };
+    const excludedReadingIds: string[] = [];
+    let sharedReadingCount = 0;
+    let unusableReadingCount = 0;
     await readSurveyPages(database, surveyId, readings => {
       for (const reading of readings) {
         if (isInExclusionZone(reading, zones)) {
-          preview.excludedReadingCount += 1;
+          excludedReadingIds.push(reading.id);
         } else if (isUploadable(reading)) {
-          preview.sharedReadingCount += 1;
+          sharedReadingCount += 1;
         } else {
-          preview.unusableReadingCount += 1;
+          unusableReadingCount += 1;
         }
       }
     });
-    return preview;
+    return {
+      sharedReadingCount,
+      excludedReadingCount: excludedReadingIds.length,
+      unusableReadingCount,
+      affectedUploads: await listUploadedSurveys(database, excludedReadingIds),
+    };
+  }
+
+  /** Marks exactly the surveys whose upload the user's fleet holds. */
+  async refreshUploadTimes(): Promise<void> {
+    if (this.membership.getFleetId() === null) {
+      return storeFleetUploadTimes(this.context, []);
+    }
+    await this.runExclusively(async ({ client, fleetId, userId }) => {
+      const uploads = await listFleetSurveys(client, fleetId, userId);
+      if (fleetId === this.membership.getFleetId()) {
+        await storeFleetUploadTimes(this.context, uploads);
+      }
+    });
   }
 
   listUploads(): Promise<FleetSurvey[]> {
@@ -57,28 +79,31 @@ export class FleetUploadService {
   }
 
   /** A member withdraws their own upload, and the owner anyone's. */
-  withdrawUpload(upload: FleetSurvey): Promise<void> {
+  async withdrawUpload({ id, uploadedBy }: FleetSurvey): Promise<void> {
     const { database, events } = this.context;
-    return this.membership.runInFleet(async ({ client, fleetId, userId }) => {
-      const isOwnUpload = upload.uploadedBy.uid === userId;
+    await this.runExclusively(async ({ client, fleetId, userId }) => {
+      const isOwnUpload = uploadedBy.uid === userId;
       if (isOwnUpload) {
-        // A request that arrived after the deletion would list it again.
-        await this.uploadQueue.cancelUpload(upload.id);
-        await this.uploadQueue.waitForCurrentRequest();
+        // Its next request would list the survey again.
+        await this.uploadQueue.cancelUpload(id);
       }
-      await deleteFleetSurvey(client, fleetId, upload).catch(error => {
-        // An earlier attempt, or the owner, has withdrawn it already.
-        if (!hasErrorCode(error, 'notFound')) {
-          throw error;
-        }
-      });
+      await deleteFleetSurvey(client, fleetId, id, uploadedBy.uid);
       if (isOwnUpload) {
         await database.runTransaction(transaction =>
-          clearFleetUploadTimes(transaction, [upload.id])
+          updateSurvey(transaction, id, { fleetUploadedAt: null })
         );
       }
-      events.emit('surveysChanged');
-      events.emit('heatChanged');
     });
+    events.emit('surveysChanged');
+    events.emit('heatChanged');
+  }
+
+  /** No upload, withdrawal or refresh of this phone overlaps `operation`. */
+  private runExclusively(
+    operation: (session: FleetSession) => Promise<void>
+  ): Promise<void> {
+    return this.uploadQueue.runBetweenSteps(() =>
+      this.membership.runInFleet(operation)
+    );
   }
 }

@@ -58,7 +58,7 @@ export class UploadQueue {
     );
   }
 
-  /** Retries at once, during a backoff delay or after a refusal. */
+  /** Retries at once, during a backoff delay or after a permanent error. */
   retryUpload(surveyId: string): Promise<void> {
     return this.commitAndDrain(transaction =>
       clearUploadFailure(transaction, surveyId)
@@ -73,9 +73,9 @@ export class UploadQueue {
     await this.publishItems();
   }
 
-  /** Resolves once the request in flight, if any, has been answered. */
-  waitForCurrentRequest(): Promise<void> {
-    return this.enqueueStep(async () => undefined);
+  /** Runs `task` after the request in flight, if any, and before the next. */
+  runBetweenSteps(task: () => Promise<void>): Promise<void> {
+    return this.enqueueStep(task);
   }
 
   /** Drops the uploads of other accounts and sends the rest. */
@@ -146,9 +146,13 @@ export class UploadQueue {
       readingCount: upload.readingCount,
       errorMessage: upload.failureMessage,
       nextAttemptAt: null,
+      canRetry: false,
     };
     if (upload.failureMessage) {
-      return { ...item, status: 'failed' };
+      const canRetry =
+        upload.fleetId === this.membership.getFleetId() &&
+        upload.processedReadingCount < upload.readingCount;
+      return { ...item, status: 'failed', canRetry };
     }
     if (!this.sessionManager.isSignedIn()) {
       return { ...item, status: 'awaitingSignIn' };
@@ -158,6 +162,7 @@ export class UploadQueue {
         ...item,
         ...this.worker.scheduledRetry,
         status: 'awaitingRetry',
+        canRetry: true,
       };
     }
     return { ...item, status: isNext ? 'uploading' : 'queued' };

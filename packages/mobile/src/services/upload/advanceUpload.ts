@@ -1,13 +1,13 @@
 // Sends the next request of a queued upload and stores its progress.
 import { getErrorMessage } from '../../helpers/errors';
 import { isPermanentError } from '../api/ApiError';
-import { uploadReadings } from '../api/fleetUploadApi';
+import { deleteFleetSurvey, uploadReadings } from '../api/fleetUploadApi';
 import type { HttpClient } from '../api/HttpClient';
 import { updateSurvey } from '../database/surveys';
 import type { ServiceContext } from '../ServiceContext';
-import { listExclusionZones } from './exclusionZones';
 import {
   deleteUpload,
+  listUploadZones,
   readUploadPage,
   updateUpload,
   type QueuedUpload,
@@ -34,14 +34,16 @@ async function completeUpload(
   context: ServiceContext,
   upload: QueuedUpload
 ): Promise<void> {
-  if (upload.sentReadingCount === 0) {
+  const isEmpty = upload.sentReadingCount === 0;
+  // An empty upload that replaced an earlier one has withdrawn it as intended.
+  if (isEmpty && upload.fleetUploadedAt === null) {
     return failUpload(
       context,
       upload,
       'Nothing was uploaded: this survey has no usable readings outside your private areas.'
     );
   }
-  const fleetUploadedAt = context.platform.clock.getTimeMs();
+  const fleetUploadedAt = isEmpty ? null : context.platform.clock.getTimeMs();
   await context.database.runTransaction(async transaction => {
     await deleteUpload(transaction, upload.surveyId);
     await updateSurvey(transaction, upload.surveyId, { fleetUploadedAt });
@@ -61,7 +63,13 @@ export async function advanceUpload(
   if (page === null) {
     return completeUpload(context, upload);
   }
-  const zones = await listExclusionZones(database);
+  const zones = await listUploadZones(database, upload.uploadKey);
+  if (upload.processedReadingCount === 0 && zones.length > 0) {
+    // The server only adds to an upload, and an earlier one of this survey can
+    // hold readings that a zone now covers.
+    const { fleetId, surveyId, userId } = upload;
+    await deleteFleetSurvey(client, fleetId, surveyId, userId);
+  }
   const request = buildUploadRequest(upload, page.readings, zones);
   if (request.readings.length > 0) {
     await uploadReadings(client, upload.fleetId, request);
@@ -76,7 +84,7 @@ export async function advanceUpload(
   );
 }
 
-/** Stops `upload` after a permanent refusal, and rethrows any other error. */
+/** Stops `upload` after a permanent error, and rethrows any other. */
 export async function handleUploadError(
   context: ServiceContext,
   upload: QueuedUpload,

@@ -1,4 +1,10 @@
 // Groups the readings in communityQueue into batches, and removes sent ones.
+import type { Coordinate } from '@wavetrail/shared';
+
+import {
+  isInExclusionZone,
+  type ExclusionCircle,
+} from '../../models/exclusionZone';
 import type { CellularMeasurement, Reading } from '../../models/reading';
 import type { SqlConnection } from '../../platform/Storage';
 import {
@@ -68,6 +74,23 @@ export async function deleteBatch(
   await transaction.execute('DELETE FROM communityQueue WHERE batchId = ?', [
     batchId,
   ]);
+}
+
+export async function dequeueReadingsInCircle(
+  transaction: Transaction,
+  circle: ExclusionCircle
+): Promise<void> {
+  const rows = await transaction.execute<Coordinate & { readingKey: number }>(
+    `SELECT readingKey, lat, lon
+     FROM communityQueue CROSS JOIN readings USING (readingKey)`
+  );
+  const readingKeys = rows
+    .filter(row => isInExclusionZone(row, [circle]))
+    .map(row => row.readingKey);
+  await transaction.execute(
+    `DELETE FROM communityQueue WHERE readingKey IN ${JSON_LIST}`,
+    [JSON.stringify(readingKeys)]
+  );
 }
 
 export async function clearCommunityQueue(

@@ -3,13 +3,12 @@ import {
   CELLULAR_METRICS,
   encodeGeohash7,
   MCC_MNC_PATTERN,
-  type CellularMetric,
   type CommunityCell,
 } from '@wavetrail/shared';
 import { groups, sum } from 'd3-array';
 import { formatISO } from 'date-fns';
 
-import { getMetricValue, isUsable } from '../../models/reading';
+import { getHeatSample } from '../../models/reading';
 import type { CellularReading } from './communityBatches';
 
 /** With 5 metrics each, about 50 kB of JSON before compression. */
@@ -35,16 +34,6 @@ function groupReadings(readings: CellularReading[]): CellularReading[][] {
     .map(([, group]) => group);
 }
 
-function getContributedValue(
-  reading: CellularReading,
-  metric: CellularMetric
-): number | null {
-  if (reading.cellDetail.networkType === 'none') {
-    return metric === 'signalStrength' ? 0 : null;
-  }
-  return isUsable(reading) ? getMetricValue(reading, metric) : null;
-}
-
 /** Returns as many of `readings` as fit in one request. */
 export function selectBatchReadings(
   readings: CellularReading[]
@@ -55,20 +44,31 @@ export function selectBatchReadings(
 /** All of `group` have the same GroupFields. */
 function buildGroupCells(group: CellularReading[]): CommunityCell[] {
   const fields = getGroupFields(group[0]);
+  const samples = group.flatMap(reading => getHeatSample(reading) ?? []);
+  const sampleCount = samples.length;
+  if (fields.networkType === 'none') {
+    // The API encodes samples without service as a count with a sum of 0.
+    return [
+      {
+        ...fields,
+        metric: 'signalStrength',
+        sum: 0,
+        count: sampleCount,
+        sampleCount,
+      },
+    ];
+  }
   return CELLULAR_METRICS.flatMap(metric => {
-    const values = group.flatMap(
-      reading => getContributedValue(reading, metric) ?? []
-    );
+    const values = samples.flatMap(sample => sample.values[metric] ?? []);
     const heatCell = {
       ...fields,
       metric,
       sum: sum(values),
       count: values.length,
     };
-    // Every reading is a sample of signalStrength, so a stale one counts as
-    // having service in the no-service share.
+    // This metric carries the samples that have no value.
     if (metric === 'signalStrength') {
-      return [{ ...heatCell, sampleCount: group.length }];
+      return [{ ...heatCell, sampleCount }];
     }
     return values.length > 0 ? [heatCell] : [];
   });

@@ -1,5 +1,8 @@
 // Reads and writes the exclusionZones table.
-import type { ExclusionZone } from '../../models/exclusionZone';
+import type {
+  ExclusionCircle,
+  ExclusionZone,
+} from '../../models/exclusionZone';
 import type { SqlConnection } from '../../platform/Storage';
 import type { Transaction } from '../database/transaction';
 
@@ -10,6 +13,17 @@ export function listExclusionZones(
     `SELECT id, name, lat, lon, radiusM FROM exclusionZones
      ORDER BY name COLLATE NOCASE, id`
   );
+}
+
+export async function findExclusionCircle(
+  connection: SqlConnection,
+  zoneId: string
+): Promise<ExclusionCircle | null> {
+  const [circle] = await connection.execute<ExclusionCircle>(
+    'SELECT lat, lon, radiusM FROM exclusionZones WHERE id = ?',
+    [zoneId]
+  );
+  return circle ?? null;
 }
 
 export async function upsertExclusionZone(

@@ -1,4 +1,5 @@
 // Reads and writes the queue of fleet uploads.
+import type { ExclusionCircle } from '../../models/exclusionZone';
 import type { Reading } from '../../models/reading';
 import type { Survey } from '../../models/survey';
 import type { SqlConnection } from '../../platform/Storage';
@@ -7,7 +8,6 @@ import {
   READING_SELECTION,
   type SelectedReading,
 } from '../database/readingRows';
-import { JSON_LIST } from '../database/sql';
 import { SURVEY_KEY } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
 
@@ -29,23 +29,30 @@ interface UploadProgress extends UploadCursor {
   failureMessage: string | null;
 }
 
-export type QueuedUpload = { uploadKey: number } & UploadTarget &
-  UploadProgress &
-  Pick<Survey, 'name' | 'signalType' | 'startedAt' | 'readingCount'>;
+type SurveyFields = Pick<
+  Survey,
+  'name' | 'signalType' | 'startedAt' | 'readingCount' | 'fleetUploadedAt'
+>;
 
-/** Replaces a failed upload of the survey, and keeps an unfinished one. */
+export interface QueuedUpload
+  extends UploadTarget, UploadProgress, SurveyFields {
+  uploadKey: number;
+}
+
+/** Restarts an upload of the survey that has failed or sent some readings. */
 export async function insertUpload(
   transaction: Transaction,
   { surveyId, userId, fleetId }: UploadTarget
 ): Promise<void> {
   await transaction.execute(
     `DELETE FROM uploadQueue WHERE surveyId = ?
-       AND (failureMessage IS NOT NULL OR userId <> ? OR fleetId <> ?)`,
+       AND (failureMessage IS NOT NULL OR sentReadingCount > 0
+         OR userId <> ? OR fleetId <> ?)`,
     [surveyId, userId, fleetId]
   );
   await transaction.execute(
     `INSERT INTO uploadQueue (surveyId, userId, fleetId, cursorTime)
-     VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING`,
+     VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE SET formerZones = '[]'`,
     [surveyId, userId, fleetId, Number.MIN_SAFE_INTEGER]
   );
 }
@@ -56,7 +63,8 @@ export function listUploads(
   userId: string | null
 ): Promise<QueuedUpload[]> {
   return connection.execute<QueuedUpload>(
-    `SELECT uploadQueue.*, name, signalType, startedAt, readingCount
+    `SELECT uploadQueue.*, name, signalType, startedAt, readingCount,
+       fleetUploadedAt
      FROM uploadQueue JOIN surveys ON surveys.id = surveyId
      WHERE userId = ? AND status <> 'deleting' ORDER BY uploadKey`,
     [userId]
@@ -72,6 +80,30 @@ export async function updateUpload(
   await transaction.execute(
     `UPDATE uploadQueue SET ${assignments.join(',')} WHERE uploadKey = ?`,
     [...Object.values(changes), uploadKey]
+  );
+}
+
+/** Keeps `circle` in force for the uploads that are in the queue now. */
+export async function addFormerZoneToUploads(
+  transaction: Transaction,
+  circle: ExclusionCircle
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE uploadQueue SET formerZones = json_insert(formerZones, '$[#]', json(?))`,
+    [JSON.stringify(circle)]
+  );
+}
+
+/** Returns every zone that has existed since the upload was queued. */
+export function listUploadZones(
+  connection: SqlConnection,
+  uploadKey: number
+): Promise<ExclusionCircle[]> {
+  return connection.execute<ExclusionCircle>(
+    `SELECT lat, lon, radiusM FROM exclusionZones
+     UNION SELECT value ->> 'lat', value ->> 'lon', value ->> 'radiusM'
+     FROM uploadQueue, json_each(formerZones) WHERE uploadKey = ?`,
+    [uploadKey]
   );
 }
 
@@ -128,20 +160,4 @@ export async function readUploadPage(
     readings: rows.map(parseSelectedReading),
     cursor: { cursorTime: t, cursorReadingKey: readingKey },
   };
-}
-
-export async function clearFleetUploadTimes(
-  transaction: Transaction,
-  surveyIds: string[]
-): Promise<void> {
-  await transaction.execute(
-    `UPDATE surveys SET fleetUploadedAt = NULL WHERE id IN ${JSON_LIST}`,
-    [JSON.stringify(surveyIds)]
-  );
-}
-
-export async function clearAllFleetUploadTimes(
-  transaction: Transaction
-): Promise<void> {
-  await transaction.execute('UPDATE surveys SET fleetUploadedAt = NULL');
 }

@@ -4,35 +4,21 @@ import {
   getDaylightPeriod,
   MAX_CARRIER_LENGTH,
   MAX_SURVEY_NAME_LENGTH,
-  METRICS,
   type UploadedReading,
   type UploadRequest,
 } from '@wavetrail/shared';
 
 import {
   isInExclusionZone,
-  type ExclusionZone,
+  type ExclusionCircle,
 } from '../../models/exclusionZone';
-import { getMetricValue, isUsable, type Reading } from '../../models/reading';
+import { getHeatSample, type Reading } from '../../models/reading';
 import { sanitizeText } from '../import/sanitizeText';
 import type { QueuedUpload } from './queuedUploads';
 
-/** Every cellular reading is a sample of the no-service share, so all go. */
+/** The fleet gets only the readings that contribute to its heatmap. */
 export function isUploadable(reading: Reading): boolean {
-  return (
-    reading.type === 'cellular' || (isUsable(reading) && reading.value !== null)
-  );
-}
-
-function getMetricValues(reading: Reading): UploadedReading['values'] {
-  const values: UploadedReading['values'] = {};
-  for (const metric of METRICS) {
-    const value = getMetricValue(reading, metric);
-    if (value !== null) {
-      values[metric] = value;
-    }
-  }
-  return values;
+  return getHeatSample(reading) !== null;
 }
 
 function createUploadedReading(reading: Reading): UploadedReading {
@@ -40,7 +26,7 @@ function createUploadedReading(reading: Reading): UploadedReading {
     id: reading.id,
     geohash7: encodeGeohash7(reading),
     t: new Date(reading.t).toISOString(),
-    values: isUsable(reading) ? getMetricValues(reading) : {},
+    values: getHeatSample(reading)?.values ?? {},
   };
   if (reading.type === 'cellular') {
     const { carrier, networkType } = reading.cellDetail;
@@ -56,7 +42,7 @@ function createUploadedReading(reading: Reading): UploadedReading {
 export function buildUploadRequest(
   upload: QueuedUpload,
   readings: Reading[],
-  zones: ExclusionZone[]
+  zones: ExclusionCircle[]
 ): UploadRequest {
   return {
     survey: {

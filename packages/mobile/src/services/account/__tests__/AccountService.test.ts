@@ -12,6 +12,7 @@ import {
   signUp,
 } from '../../../../test/fakeApi/testPhone';
 import { createHeatQuery, storeSurvey } from '../../../../test/storage';
+import { REQUEST_TIMEOUT_MS } from '../../api/HttpClient';
 import { findSurvey } from '../../database/surveys';
 
 installFakeTimers();
@@ -82,9 +83,8 @@ test('a 401 asks for sign-in and keeps the fleet', async () => {
   expect(phone.fleetStore.getState().fleet.name).toBe('North crew');
 });
 
-test('another account inherits no fleet or consent from an expired one', async () => {
+test('another account inherits no fleet from an expired one', async () => {
   const phone = await launchOwnerPhone(api);
-  await phone.communityContributor.setContributionEnabled(true);
   await expireSession(phone);
   await signUp(phone, 'Grace');
 
@@ -92,6 +92,14 @@ test('another account inherits no fleet or consent from an expired one', async (
     fleet: null,
     removedFromFleetName: null,
   });
+});
+
+test('another account inherits no consent from an expired one', async () => {
+  const phone = await launchSignedInPhone(api);
+  await phone.communityContributor.setContributionEnabled(true);
+  await expireSession(phone);
+  await signUp(phone, 'Grace');
+
   expect(phone.settingsStore.getState().isCommunityContributionEnabled).toBe(
     false
   );
@@ -125,19 +133,51 @@ test('a changed password signs in on another phone', async () => {
   expect(getStatus(otherPhone)).toBe('signedIn');
 });
 
-test('deleting the account signs out and keeps local surveys', async () => {
+test('deleting the account signs out', async () => {
+  const phone = await launchSignedInPhone(api);
+  await phone.accountService.deleteAccount();
+
+  expect(api.state.accounts).toEqual([]);
+  expect(getStatus(phone)).toBe('signedOut');
+});
+
+test('deleting the account leaves its surveys as local ones', async () => {
   const phone = await launchOwnerPhone(api);
   const { id } = await storeSurvey(phone.database, createCellularReadings(3), {
     fleetUploadedAt: Date.now(),
   });
   await phone.accountService.deleteAccount();
 
-  expect(api.state.accounts).toEqual([]);
-  expect(getStatus(phone)).toBe('signedOut');
   expect(await findSurvey(phone.database, id)).toMatchObject({
     readingCount: 3,
     fleetUploadedAt: null,
   });
+});
+
+test('a deletion whose response is lost succeeds', async () => {
+  const phone = await launchSignedInPhone(api);
+  api.failNextRequest('timeoutAfterCommit');
+  await Promise.all([
+    phone.accountService.deleteAccount(),
+    jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS),
+  ]);
+  expect(getStatus(phone)).toBe('signedOut');
+});
+
+test('a deletion that a kill interrupted is detected at the next launch', async () => {
+  const phone = await launchSignedInPhone(api);
+  api.failNextRequest('timeoutAfterCommit');
+  phone.accountService.deleteAccount();
+  await flushTasks();
+  expect(getStatus(await relaunchPhone(api, phone))).toBe('deleted');
+});
+
+test('a 401 is not reported as a successful deletion', async () => {
+  const phone = await launchSignedInPhone(api);
+  api.expireSessions();
+  await expect(phone.accountService.deleteAccount()).rejects.toThrow(
+    'Sign in again'
+  );
 });
 
 test('stays signed in when the account cannot be deleted', async () => {

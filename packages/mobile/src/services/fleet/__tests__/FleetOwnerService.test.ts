@@ -63,7 +63,7 @@ test('regenerating the PIN replaces a token that another phone made outdated', a
 });
 
 test('does not share a PIN whose replacement was never answered', async () => {
-  api.failNextRequest('timeoutAfterCommit');
+  api.failNextRequest('timeoutAfterCommit', '/pin');
   owner.fleetOwnerService.regeneratePin();
   await flushTasks();
   const { fleetOwnerService } = await relaunchPhone(api, owner);
@@ -73,10 +73,45 @@ test('does not share a PIN whose replacement was never answered', async () => {
   );
 });
 
-test('keeps the PIN when its replacement is refused', async () => {
-  api.failNextRequest('rateLimited');
+test('keeps the PIN when its replacement is rejected', async () => {
+  api.failNextRequest('rateLimited', '/pin');
   await expect(owner.fleetOwnerService.regeneratePin()).rejects.toThrow();
   await expectCurrentInvitation(owner);
+});
+
+test('keeps the PIN when the phone is offline', async () => {
+  api.isOffline = true;
+  await expect(owner.fleetOwnerService.regeneratePin()).rejects.toThrow();
+  await expectCurrentInvitation(owner);
+});
+
+test('a check restores a PIN whose replacement the server did not apply', async () => {
+  api.failNextRequest('internalError', '/pin');
+  await expect(owner.fleetOwnerService.regeneratePin()).rejects.toThrow();
+  await owner.fleetOwnerService.checkInvitation();
+  await expectCurrentInvitation(owner);
+});
+
+describe('an invitation that another phone has replaced', () => {
+  beforeEach(async () => {
+    const phone = await launchPhone(api);
+    await signIn(phone, 'Owner');
+    await phone.fleetOwnerService.regeneratePin();
+  });
+
+  test('is not shared', async () => {
+    await expect(owner.fleetOwnerService.shareInvitation()).rejects.toThrow(
+      'Regenerate the PIN'
+    );
+  });
+
+  test('stays outdated offline after one check', async () => {
+    await owner.fleetOwnerService.checkInvitation();
+    api.isOffline = true;
+    expect(await owner.fleetOwnerService.checkInvitation()).toMatchObject({
+      mayBeOutdated: true,
+    });
+  });
 });
 
 test('removing a member stores the new PIN', async () => {
@@ -85,14 +120,20 @@ test('removing a member stores the new PIN', async () => {
   await expectCurrentInvitation(owner);
 });
 
-test('removing a member updates the list and the count', async () => {
+test('removing a member updates the list', async () => {
+  const member = await launchMemberPhone(api, owner);
+  await owner.fleetOwnerService.removeMember(getUserId(member));
+
+  expect(await owner.fleetOwnerService.listMembers()).toMatchObject([
+    { displayName: 'Owner' },
+  ]);
+});
+
+test('removing a member updates the member count', async () => {
   const member = await launchMemberPhone(api, owner);
   await owner.fleetService.refreshFleet();
   await owner.fleetOwnerService.removeMember(getUserId(member));
   await flushTasks();
 
-  expect(await owner.fleetOwnerService.listMembers()).toMatchObject([
-    { displayName: 'Owner' },
-  ]);
   expect(owner.fleetStore.getState().fleet.memberCount).toBe(1);
 });

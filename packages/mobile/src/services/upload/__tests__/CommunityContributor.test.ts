@@ -201,7 +201,53 @@ describe('with contribution on', () => {
     expect(countContributedReadings()).toBe(1);
   });
 
-  test('a refused batch does not block the next', async () => {
+  test.each([
+    ['deleted', zone => phone.exclusionZoneService.deleteZone(zone.id)],
+    ['moved', zone => phone.exclusionZoneService.saveZone({ ...zone, lat: 0 })],
+    [
+      'shrunk',
+      zone => phone.exclusionZoneService.saveZone({ ...zone, radiusM: 100 }),
+    ],
+  ])(
+    'never sends readings logged in a zone that is then %s',
+    async (_description, changeZone) => {
+      const zone = createExclusionZone({ radiusM: 200 });
+      await phone.exclusionZoneService.saveZone(zone);
+      const survey = await startSurvey([
+        ...createCellularReadings(3, offsetCoordinate(ORIGIN, 0, 150)),
+        createCellularReading(offsetCoordinate(ORIGIN, 0, 500)),
+      ]);
+      await changeZone(zone);
+      await saveSurvey(survey);
+      expect(countContributedReadings()).toBe(1);
+    }
+  );
+
+  test('never sends readings that version 1.0 queued in a zone that is then deleted', async () => {
+    const zone = createExclusionZone();
+    await phone.exclusionZoneService.saveZone(zone);
+    const survey = await storeSurvey(
+      phone.database,
+      createCellularReadings(3),
+      { status: 'recording' }
+    );
+    await phone.database.execute(
+      'INSERT INTO communityQueue (readingKey) SELECT readingKey FROM readings'
+    );
+    await phone.exclusionZoneService.deleteZone(zone.id);
+    await saveSurvey(survey);
+    expect(listBatches()).toEqual([]);
+  });
+
+  test('sends readings logged after their zone was deleted', async () => {
+    const zone = createExclusionZone();
+    await phone.exclusionZoneService.saveZone(zone);
+    await phone.exclusionZoneService.deleteZone(zone.id);
+    await runSurvey();
+    expect(countContributedReadings()).toBe(5);
+  });
+
+  test('a rejected batch does not block the next', async () => {
     api.failNextRequest('invalidRequest');
     await runSurvey(createCellularReadings(3));
     await runSurvey(createCellularReadings(2));
@@ -224,14 +270,18 @@ describe('with contribution on', () => {
     expect(countContributedReadings()).toBe(0);
   });
 
-  test('signing out turns it off and empties the queue', async () => {
+  test('signing out turns it off', async () => {
+    await phone.accountService.signOut();
+    expect(phone.settingsStore.getState().isCommunityContributionEnabled).toBe(
+      false
+    );
+  });
+
+  test('signing out empties the queue', async () => {
     api.failNextRequest('databaseUnavailable');
     await runSurvey();
     await phone.accountService.signOut();
 
-    expect(phone.settingsStore.getState().isCommunityContributionEnabled).toBe(
-      false
-    );
     expect(
       await phone.database.execute('SELECT * FROM communityQueue')
     ).toEqual([]);

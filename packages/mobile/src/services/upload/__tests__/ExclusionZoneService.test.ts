@@ -27,15 +27,19 @@ test('deletes a zone', async () => {
   expect(await service.listZones()).toEqual([]);
 });
 
-test('refuses a radius that is out of range and keeps the zone', async () => {
+test('rejects a radius that is out of range and keeps the zone', async () => {
   await expect(service.saveZone({ ...zone, radiusM: 0 })).rejects.toThrow(
     'Choose a radius'
   );
   expect(await service.listZones()).toEqual([zone]);
 });
 
-test('zones survive signing out and clearing local data', async () => {
+test('zones survive signing out', async () => {
   await phone.accountService.signOut();
+  expect(await service.listZones()).toEqual([zone]);
+});
+
+test('zones survive clearing local data', async () => {
   await phone.clearSharingData();
   expect(await service.listZones()).toEqual([zone]);
 });

@@ -48,9 +48,13 @@ async function uploadSurvey(readingCount = 10) {
   return survey;
 }
 
-test('a finished upload marks its survey and leaves the queue', async () => {
+test('a finished upload marks its survey', async () => {
   const { id } = await uploadSurvey();
   expect((await findSurvey(phone.database, id)).fleetUploadedAt).not.toBeNull();
+});
+
+test('a finished upload leaves the queue', async () => {
+  await uploadSurvey();
   expect(getItems()).toEqual([]);
 });
 
@@ -126,7 +130,7 @@ test('one upload that the server fails on does not block the next', async () => 
   expect(listRequestSizes()).toEqual([4, 3]);
 });
 
-test('stops on a permanent refusal', async () => {
+test('stops on a permanent error', async () => {
   await owner.fleetOwnerService.removeMember(getUserId(phone));
   await uploadSurvey();
   await runRetries();
@@ -137,7 +141,13 @@ test('stops on a permanent refusal', async () => {
   ]);
 });
 
-test('the user can retry a refused upload', async () => {
+test('an upload that the server rejected offers a retry', async () => {
+  api.failNextRequest('invalidRequest');
+  await uploadSurvey();
+  expect(getItems()).toMatchObject([{ status: 'failed', canRetry: true }]);
+});
+
+test('the user can retry a rejected upload', async () => {
   api.failNextRequest('invalidRequest');
   const { id } = await uploadSurvey();
   await phone.uploadQueue.retryUpload(id);

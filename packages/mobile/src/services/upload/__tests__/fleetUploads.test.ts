@@ -197,6 +197,48 @@ describe('exclusion zones', () => {
     expect(getFleetReadings()).toMatchObject([{ id: outsideReading.id }]);
   });
 
+  test('a zone deleted while an upload is queued still applies to it', async () => {
+    const zone = createExclusionZone();
+    const outsideReading = createCellularReading(OUTSIDE_ZONE);
+    await phone.exclusionZoneService.saveZone(zone);
+    api.isOffline = true;
+    await uploadReadings([createCellularReading(), outsideReading]);
+    await phone.exclusionZoneService.deleteZone(zone.id);
+    api.isOffline = false;
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(getFleetReadings()).toMatchObject([{ id: outsideReading.id }]);
+  });
+
+  describe('added over 35 of 40 uploaded readings', () => {
+    let survey;
+    beforeEach(async () => {
+      survey = await uploadReadings([
+        ...createCellularReadings(35),
+        ...createCellularReadings(5, OUTSIDE_ZONE),
+      ]);
+      await phone.exclusionZoneService.saveZone(createExclusionZone());
+    });
+
+    test('uploading again leaves 5 in the fleet', async () => {
+      await uploadSurvey(survey);
+      expect(getFleetReadings()).toHaveLength(5);
+    });
+
+    test.each([
+      ['withdrawal', ''],
+      ['readings', '/readings'],
+    ])(
+      'a lost response to the %s still leaves 5',
+      async (_description, pathSuffix) => {
+        api.failNextRequest('timeoutAfterCommit', pathSuffix);
+        await uploadSurvey(survey);
+        await jest.advanceTimersByTimeAsync(60_000);
+        expect(getFleetReadings()).toHaveLength(5);
+      }
+    );
+  });
+
   test('a survey wholly inside a zone sends nothing and says so', async () => {
     await phone.exclusionZoneService.saveZone(createExclusionZone());
     await uploadReadings(createCellularReadings(3));
@@ -206,6 +248,7 @@ describe('exclusion zones', () => {
       {
         status: 'failed',
         errorMessage: expect.stringContaining('private areas'),
+        canRetry: false,
       },
     ]);
   });
@@ -225,6 +268,7 @@ describe('exclusion zones', () => {
       sharedReadingCount: 1,
       excludedReadingCount: 1,
       unusableReadingCount: 2,
+      affectedUploads: [],
     });
   });
 });
