@@ -92,7 +92,7 @@ export function getUserId(phone) {
   return phone.accountStore.getState().user.id;
 }
 
-/** Holds the next response back until the returned function is called. */
+/** Delays the next response until the returned function is called. */
 export function deferNextResponse(api, phone) {
   let releaseResponse;
   const release = new Promise(resolve => (releaseResponse = resolve));

@@ -1,4 +1,4 @@
-// Owns the session token and hands out the HTTP client that carries it.
+// Owns the session token and provides the HTTP client that carries it.
 import type { SessionResponse } from '@wavetrail/shared';
 
 import { createSerialQueue } from '../../helpers/serialQueue';
@@ -17,7 +17,7 @@ export interface Session {
 }
 
 export class SessionManager {
-  /** Keeps the secure store and `accountStore` in step. */
+  /** Keeps the secure store and `accountStore` consistent. */
   private readonly enqueueTask = createSerialQueue();
   private session: Session | null = null;
 

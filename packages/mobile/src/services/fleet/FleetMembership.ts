@@ -1,4 +1,4 @@
-// Keeps fleetStore in step with the server, and scopes calls to that fleet.
+// Synchronizes fleetStore with the server, and scopes calls to that fleet.
 import type { Fleet } from '@wavetrail/shared';
 
 import { UserFacingError } from '../../helpers/errors';

@@ -24,7 +24,7 @@ test('sends the session token as a bearer header', async () => {
   expect(fetch.mock.calls[0][1].headers.Authorization).toBe('Bearer abc');
 });
 
-test('reports the status, code, message and Retry-After of a refusal', async () => {
+test('reports the status, code, message and Retry-After of an error response', async () => {
   const error = await fetchCount(async () =>
     Response.json(
       { error: { code: 'joinLocked', message: 'Locked.' } },
