@@ -19,6 +19,11 @@ export function createPoints(entries) {
   }));
 }
 
+export function reducePoints(reducer, points) {
+  points.forEach(point => reducer.addPoint(point));
+  return reducer.getResult();
+}
+
 /** Each entry is one sample: `[carrier, networkType, value]`. */
 export function createHeatCell(entries, column = 0) {
   const aggregates = entries.map(([carrier, networkType, value = null]) => ({

@@ -1,17 +1,27 @@
 // One value per reading over time: what charts, paths and statistics work on.
-import type {
-  Coordinate,
-  DaylightPeriod,
-  NetworkType,
-} from '@wavetrail/shared';
+import type { Coordinate, DaylightPeriod } from '@wavetrail/shared';
 
+import type { CellDetail } from './cellDetail';
 import { isUsable, type Position, type ReadingStatus } from './reading';
 
-export interface SeriesPoint {
+export interface SeriesValue {
   t: number;
   /** Null without service, or when the reading lacks the chosen quantity. */
   value: number | null;
   readingStatus: ReadingStatus;
+}
+
+/** The cell fields have their unknown values unless the signal is cellular. */
+export type SignalSample = SeriesValue &
+  Pick<CellDetail, 'carrier' | 'networkType' | 'nrRsrp' | 'cellId' | 'pci'>;
+
+/** What SeriesBuilder needs of a reading. */
+export interface RouteSample extends SignalSample, Position {
+  /** Null unless the signal type has daylight periods. */
+  daylightPeriod: DaylightPeriod | null;
+}
+
+export interface SeriesPoint extends SeriesValue {
   /** No cellular service, or a scan that did not hear its transmitter. */
   hasNoSignal: boolean;
   /** True after a pause or lost fixes. */
@@ -21,19 +31,21 @@ export interface SeriesPoint {
 export type ChartPoint = SeriesPoint & { isHandover: boolean };
 export type PathPoint = SeriesPoint & Coordinate;
 
-/** A point of a saved survey. The cell fields are empty unless cellular. */
-export interface SurveyPoint extends ChartPoint, Position {
-  readingKey: number;
+/** A sample with the fields that SeriesBuilder derives. */
+export interface RoutePoint extends RouteSample, ChartPoint {
   /** This point's part of the distance travelled. */
   distanceM: number;
-  /** Null unless the reading is of light. */
-  daylightPeriod: DaylightPeriod | null;
-  carrier: string;
-  networkType: NetworkType;
-  /** Not null on 5G NSA. */
-  nrRsrp: number | null;
-  cellId: string;
-  pci: number | null;
+}
+
+/** A point of a saved survey. */
+export interface SurveyPoint extends RoutePoint {
+  readingKey: number;
+}
+
+/** Computes a result from a series without holding all of its points. */
+export interface SeriesReducer<Result, Point = RoutePoint> {
+  addPoint(point: Point): void;
+  getResult(): Result;
 }
 
 /** A WiFi access point or BLE device over a whole survey. */
@@ -47,8 +59,8 @@ export interface TransmitterSummary {
   strongestAt: number;
 }
 
-export function hasUsableValue<
-  Point extends Pick<SeriesPoint, 't' | 'value' | 'readingStatus'>,
->(point: Point): point is Point & { value: number } {
+export function hasUsableValue<Point extends SeriesValue>(
+  point: Point
+): point is Point & { value: number } {
   return point.value !== null && isUsable(point);
 }

@@ -2,8 +2,12 @@
 import type { DaylightPeriod, Metric } from '@wavetrail/shared';
 
 import type { Calibration } from '../models/calibration';
+import type { SeriesReducer, SignalSample } from '../models/series';
 import type { Platform } from '../platform/Platform';
+import type { CellularSummary } from './cellular/CellularSummarizer';
 import type { Gauge } from './gauge';
+import type { LightSummary } from './light/LightSummarizer';
+import type { SoundSummary } from './sound/SoundSummarizer';
 import type { UnitFormatter } from './unitFormatter';
 import type { ValueClass, ValueScale } from './valueClasses';
 
@@ -15,6 +19,11 @@ export interface MetricDisplay {
   /** The classes that the heatmap draws as a symbol instead of a square. */
   heatSymbolClasses: ValueClass[];
 }
+
+/** The figures of a survey that only one signal type has. */
+export type SignalSummary = Partial<
+  CellularSummary & LightSummary & SoundSummary
+>;
 
 export interface SignalDefinition {
   label: string;
@@ -40,6 +49,9 @@ export interface SignalDefinition {
   hasBackgroundLogging: boolean;
   hasCommunityLayer: boolean;
   calibration?: CalibrationDefinition;
+  /** True if the signal was absent, as opposed to not measured. */
+  hasNoSignal(sample: SignalSample): boolean;
+  createSummarizer?(): SeriesReducer<SignalSummary>;
 }
 
 /** A type whose sample is a list of transmitters. */

@@ -1,7 +1,7 @@
 // The share of a set of items that falls in each class.
 import { NETWORK_TYPES, type HeatCell } from '@wavetrail/shared';
-import { bisectLeft } from 'd3-array';
 
+import type { Distribution } from '../helpers/Distribution';
 import {
   NETWORK_TYPE_CLASSES,
   type ValueClass,
@@ -37,19 +37,14 @@ export function getClassShares<Item>(
     .filter(({ share }) => share > 0);
 }
 
-/** Returns the shares of `sortedValues`, with the highest class first. */
+/** Returns the classes that occur in `distribution`, highest first. */
 export function getValueShares(
   { breaks, classes }: ValueScale,
-  sortedValues: number[]
+  distribution: Distribution
 ): ClassShare[] {
-  const indexes = [-Infinity, ...breaks, Infinity].map(limit =>
-    bisectLeft(sortedValues, limit)
-  );
-  return classes
-    .map((valueClass, index) => ({
-      valueClass,
-      share: (indexes[index + 1] - indexes[index]) / sortedValues.length,
-    }))
+  return distribution
+    .getShares(breaks)
+    .map((share, index) => ({ valueClass: classes[index], share }))
     .filter(({ share }) => share > 0)
     .reverse();
 }

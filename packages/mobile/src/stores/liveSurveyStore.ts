@@ -1,31 +1,16 @@
 // The survey in progress, as Live Survey and the notification show it.
-import type { Coordinate } from '@wavetrail/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BlockReason } from '../models/blockReasons';
 import type {
   Measurement,
   RadioDetail,
-  ReadingStatus,
   TransmitterIdentity,
 } from '../models/reading';
+import type { ChartPoint, RoutePoint } from '../models/series';
 import type { Survey } from '../models/survey';
 
-export interface LiveValue {
-  t: number;
-  /**
-   * The measurement's value, or the followed transmitter's RSSI. Null without
-   * service, for an empty scan, and when that transmitter was not heard.
-   */
-  value: number | null;
-  readingStatus: ReadingStatus;
-}
-
-export interface LiveChartPoint extends LiveValue {
-  isHandover: boolean;
-}
-
-export interface LivePathPoint extends LiveValue, Coordinate {
+export interface LivePathPoint extends RoutePoint {
   readingId: string;
 }
 
@@ -54,7 +39,10 @@ export interface LiveSurveyState {
   survey: Survey | null;
   /** The latest measurement, saved or not. Null if the source gave none. */
   measurement: Measurement | null;
-  /** The value of `measurement`, as LiveValue defines it. */
+  /**
+   * The measurement's value, or the followed transmitter's RSSI. Null without
+   * service, for an empty scan, and when that transmitter was not heard.
+   */
   currentValue: number | null;
   followedTransmitter: TransmitterIdentity | null;
   /** Why the latest sample was not saved, or why the survey paused itself. */
@@ -62,7 +50,7 @@ export interface LiveSurveyState {
   /** The number of consecutive samples that were not saved. */
   unsavedSampleCount: number;
   /** The last 120 measurements, saved or not, oldest first. */
-  chartPoints: LiveChartPoint[];
+  chartPoints: ChartPoint[];
   closedPathSegments: LivePathSegment[];
   /** The only segment that a new reading changes. It can be empty. */
   openPathSegment: LivePathSegment;

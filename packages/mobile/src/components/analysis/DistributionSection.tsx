@@ -2,9 +2,8 @@
 import type { ReactElement } from 'react';
 
 import { formatCount, formatNumber } from '../../helpers/formatNumber';
-import { getPercentile } from '../../helpers/statistics';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
+import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
 import { ShareBar } from '../chart/ShareBar';
 import { Section } from '../common/Section';
@@ -15,7 +14,7 @@ interface DistributionSectionProps {
 }
 
 export function DistributionSection({
-  analysis: { metric, points, distribution, classShares },
+  analysis: { metric, readingCount, distribution, classShares },
 }: DistributionSectionProps): ReactElement {
   const { formatValue, getUnitSymbol } = useFormatter();
   const title = METRIC_DISPLAYS[metric].label;
@@ -27,10 +26,10 @@ export function DistributionSection({
       />
     );
   }
-  const valueCount = distribution.values.length;
+  const valueCount = distribution.count;
   const note =
-    valueCount < points.length
-      ? `From ${formatNumber(valueCount)} of ${formatCount(points.length, 'reading')}. The others were stale or had no value.`
+    valueCount < readingCount
+      ? `From ${formatNumber(valueCount)} of ${formatCount(readingCount, 'reading')}. The others were stale or had no value.`
       : undefined;
   return (
     <Section title={title} note={note}>
@@ -47,7 +46,7 @@ export function DistributionSection({
       <StatisticTiles
         statistics={[5, 50, 95].map(percent => ({
           label: `${percent}th percentile`,
-          value: formatValue(metric, getPercentile(distribution, percent)),
+          value: formatValue(metric, distribution.getPercentile(percent)),
         }))}
       />
       <ShareBar shares={classShares} />

@@ -11,7 +11,7 @@ import type { SurveySectionsProps } from './SurveySectionsProps';
 
 interface PointMeasurementLayoutProps extends Omit<
   SurveySectionsProps,
-  'onShowPoints'
+  'onShowTimeRange'
 > {
   markers: MapMarker[];
 }

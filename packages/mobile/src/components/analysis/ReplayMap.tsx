@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
 import type { MapCamera, MapMarker } from '../../platform/MapCanvas';
-import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
 import { createPathPolylines } from '../../services/analysis/pathSections';
 import { getReplayCoordinate } from '../../services/analysis/replay';
+import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import { BaseMap } from '../map/BaseMap';
 
 interface ReplayMapProps {
@@ -19,7 +19,7 @@ interface ReplayMapProps {
 }
 
 export function ReplayMap({
-  analysis: { points, pathSections },
+  analysis: { displayPoints, pathSections },
   replayStore,
   markers,
   ...mapProps
@@ -30,7 +30,7 @@ export function ReplayMap({
     () => createPathPolylines(pathSections, 'path'),
     [pathSections]
   );
-  const coordinate = getReplayCoordinate(points, timeMs);
+  const coordinate = getReplayCoordinate(displayPoints, timeMs);
   return (
     <BaseMap
       {...mapProps}

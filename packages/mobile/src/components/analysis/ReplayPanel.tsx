@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
-import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
 import { findPointIndex } from '../../services/analysis/replay';
+import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import { describeMeasurement } from '../../signals/measurementLabels';
 import { SeriesChart } from '../chart/SeriesChart';
 import { AppText } from '../common/AppText';
@@ -25,7 +25,7 @@ interface ReplayPanelProps {
 
 export function ReplayPanel({
   title,
-  analysis: { points, chartPoints, metric, scale },
+  analysis: { displayPoints: points, chartPoints, metric, scale },
   replayStore,
 }: ReplayPanelProps): ReactElement {
   const { surveyReader } = useServices();

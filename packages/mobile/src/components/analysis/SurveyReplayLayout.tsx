@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPaddedBounds } from '../../helpers/geometry';
 import { useReplay } from '../../hooks/analysis/useReplay';
-import type { SurveyPoint } from '../../models/series';
 import type { MapMarker } from '../../platform/MapCanvas';
+import { findPointIndex } from '../../services/analysis/replay';
 import {
   getDefinitionOfMetric,
   METRIC_DISPLAYS,
@@ -29,7 +29,7 @@ import type { SurveySectionsProps } from './SurveySectionsProps';
 
 interface SurveyReplayLayoutProps extends Omit<
   SurveySectionsProps,
-  'onShowPoints'
+  'onShowTimeRange'
 > {
   bounds: BoundingBox;
   markers: MapMarker[];
@@ -43,16 +43,23 @@ export function SurveyReplayLayout({
   ...sectionProps
 }: SurveyReplayLayoutProps): ReactElement {
   const { analysis, followedTransmitter } = sectionProps;
-  const { metric } = analysis;
+  const { metric, displayPoints } = analysis;
   const { metrics } = getDefinitionOfMetric(metric);
-  const replayStore = useReplay(analysis.points);
+  const replayStore = useReplay(displayPoints);
   const sheetRef = useRef<MapSheetControls>(null);
   const [camera, setCamera] = useState({ bounds });
   const title = followedTransmitter
     ? followedTransmitter.name || followedTransmitter.transmitterId
     : METRIC_DISPLAYS[metric].label;
 
-  function showPoints(points: SurveyPoint[]): void {
+  function showTimeRange(
+    startTimeMs: number,
+    endTimeMs: number = startTimeMs
+  ): void {
+    const points = displayPoints.slice(
+      findPointIndex(displayPoints, startTimeMs),
+      findPointIndex(displayPoints, endTimeMs) + 1
+    );
     setCamera({ bounds: getPaddedBounds(points) ?? bounds });
     replayStore.getState().seekToTime(points[0].t);
     sheetRef.current?.collapseSheet();
@@ -104,7 +111,7 @@ export function SurveyReplayLayout({
         />
       }
     >
-      <SurveySections {...sectionProps} onShowPoints={showPoints} />
+      <SurveySections {...sectionProps} onShowTimeRange={showTimeRange} />
     </MapSheetLayout>
   );
 }

@@ -20,10 +20,10 @@ export function SurveySections(props: SurveySectionsProps): ReactElement {
   const signalType = getRecordedSignalType(survey.signalType);
   const { SurveyValueSections, SurveySourceSections } =
     SIGNAL_VIEWS[signalType];
-  const hasPoints = analysis.points.length > 0;
+  const hasReadings = analysis.readingCount > 0;
   return (
     <>
-      {hasPoints && (
+      {hasReadings && (
         <StatisticTiles
           statistics={[
             {
@@ -31,12 +31,14 @@ export function SurveySections(props: SurveySectionsProps): ReactElement {
               value: formatTimer(getSurveyDurationMs(survey)),
             },
             { label: 'Distance', value: formatDistance(analysis.distanceM) },
-            { label: 'Readings', value: formatNumber(analysis.points.length) },
+            { label: 'Readings', value: formatNumber(analysis.readingCount) },
           ]}
         />
       )}
       <SurveyValueSections {...props} />
-      {hasPoints && SurveySourceSections && <SurveySourceSections {...props} />}
+      {hasReadings && SurveySourceSections && (
+        <SurveySourceSections {...props} />
+      )}
       <SurveyMetadataSection survey={survey} />
       <MetricGlossary signalType={signalType} />
     </>

@@ -1,9 +1,8 @@
 // What every section of Survey Detail is given.
 import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
 import type { TransmitterIdentity } from '../../models/reading';
-import type { SurveyPoint } from '../../models/series';
 import type { Survey } from '../../models/survey';
-import type { SurveyAnalysis } from '../../services/analysis/analyzeSurvey';
+import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 
 export interface SurveySectionsProps {
   survey: Survey;
@@ -11,6 +10,6 @@ export interface SurveySectionsProps {
   pointMeasurements: NumberedPointMeasurement[];
   followedTransmitter: TransmitterIdentity | null;
   onFollow(transmitter: TransmitterIdentity | null): void;
-  /** Moves the map to `points` and the replay to the first of them. */
-  onShowPoints?(points: SurveyPoint[]): void;
+  /** Moves the map to that part of the path, and the replay to its start. */
+  onShowTimeRange?(startTimeMs: number, endTimeMs?: number): void;
 }

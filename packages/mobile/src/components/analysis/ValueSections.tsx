@@ -19,9 +19,7 @@ export function ValueSections({
   const signalType = getRecordedSignalType(survey.signalType);
   return (
     <>
-      {analysis.points.length > 0 && (
-        <DistributionSection analysis={analysis} />
-      )}
+      {analysis.readingCount > 0 && <DistributionSection analysis={analysis} />}
       {children}
       {pointMeasurements.length > 0 && (
         <Section title="Spots">

@@ -9,9 +9,8 @@ import {
   joinDetails,
 } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import { findPointIndex } from '../../services/analysis/replay';
 import { getMean } from '../../services/heatmap/heatClassifier';
-import type { ServingCellSummary } from '../../signals/cellular/servingCells';
+import type { ServingCellSummary } from '../../signals/cellular/CellularSummarizer';
 import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../signals/labels';
 import {
   NETWORK_TYPE_CLASSES,
@@ -34,10 +33,10 @@ function getServingCellTitle({ cellId, pci }: ServingCellSummary): string {
 
 export function CellularSections({
   analysis,
-  onShowPoints,
+  onShowTimeRange,
 }: SurveySectionsProps): ReactElement {
   const { formatQuantity } = useFormatter();
-  const { points, metric, networkTypeShares, servingCells } = analysis;
+  const { metric, networkTypeShares = [], servingCells = [] } = analysis;
   const noServiceShare =
     networkTypeShares.find(({ valueClass }) => valueClass === NO_SERVICE_CLASS)
       ?.share ?? 0;
@@ -81,11 +80,7 @@ export function CellularSections({
                 )}`}
                 value={formatQuantity(metric, getMean(servingCell))}
                 hasChevron
-                onPress={() =>
-                  onShowPoints?.([
-                    points[findPointIndex(points, servingCell.firstServedAt)],
-                  ])
-                }
+                onPress={() => onShowTimeRange?.(servingCell.firstServedAt)}
               />
             )}
           />

@@ -7,12 +7,8 @@ import { AppText } from '../common/AppText';
 import { RoomLightSection } from './RoomLightSection';
 import { RouteLightSection } from './RouteLightSection';
 
-export function LightSections({
-  survey,
-  analysis,
-  pointMeasurements,
-  onShowPoints,
-}: SurveySectionsProps): ReactElement {
+export function LightSections(props: SurveySectionsProps): ReactElement {
+  const { survey, analysis, pointMeasurements } = props;
   return (
     <>
       {groups(pointMeasurements, ({ roomName }) => roomName).map(
@@ -26,12 +22,8 @@ export function LightSections({
           />
         )
       )}
-      {analysis.routeIlluminance && (
-        <RouteLightSection
-          analysis={analysis}
-          summary={analysis.routeIlluminance}
-          onShowPoints={onShowPoints}
-        />
+      {analysis.routeLight && (
+        <RouteLightSection {...props} routeLight={analysis.routeLight} />
       )}
       <AppText variant="secondary" color="secondaryText">
         This is guidance from a phone’s sensor, not a compliance measurement.

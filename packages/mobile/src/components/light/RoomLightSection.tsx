@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { useRoomLightTarget } from '../../hooks/light/useLightTarget';
-import {
-  collectPointSamples,
-  summarizeIlluminance,
-} from '../../signals/light/illuminance';
+import { summarizeRoomIlluminance } from '../../signals/light/illuminance';
 import {
   assessTarget,
   INDOOR_TARGETS,
@@ -30,7 +27,7 @@ export function RoomLightSection({
 }: RoomLightSectionProps): ReactElement {
   const [target, saveTarget] = useRoomLightTarget(roomName);
   const { pointMeasurements, scale } = listProps;
-  const summary = summarizeIlluminance(collectPointSamples(pointMeasurements));
+  const summary = summarizeRoomIlluminance(pointMeasurements);
   const assessment = summary && assessTarget(summary, target);
 
   return (

@@ -7,7 +7,6 @@ import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { ScanType } from '../../models/reading';
-import { findPointIndex } from '../../services/analysis/replay';
 import { getTransmitterName } from '../../signals/measurementLabels';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
@@ -26,10 +25,9 @@ interface ScanSectionsProps extends SurveySectionsProps {
 export function ScanSections({
   scanType,
   survey,
-  analysis: { points },
   followedTransmitter,
   onFollow,
-  onShowPoints,
+  onShowTimeRange,
 }: ScanSectionsProps): ReactElement {
   const { surveyReader } = useServices();
   const { formatQuantity } = useFormatter();
@@ -61,9 +59,7 @@ export function ScanSections({
                   label={`Show where ${getTransmitterName(scanType, transmitter.name)} was strongest`}
                   onPress={() => {
                     onFollow(transmitter);
-                    onShowPoints?.([
-                      points[findPointIndex(points, transmitter.strongestAt)],
-                    ]);
+                    onShowTimeRange?.(transmitter.strongestAt);
                   }}
                 />
               }

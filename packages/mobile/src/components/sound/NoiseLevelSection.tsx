@@ -1,24 +1,21 @@
 // The levels of a sound survey that an acoustician reports.
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { getPercentile, type Distribution } from '../../helpers/statistics';
+import type { Distribution } from '../../helpers/Distribution';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import { getEquivalentLevelDb } from '../../signals/sound/soundLevel';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
 
 interface NoiseLevelSectionProps {
   distribution: Distribution;
+  equivalentLevelDb: number | null;
 }
 
 export function NoiseLevelSection({
   distribution,
+  equivalentLevelDb,
 }: NoiseLevelSectionProps): ReactElement {
   const { formatValue } = useFormatter();
-  const equivalentLevelDb = useMemo(
-    () => getEquivalentLevelDb(distribution.values),
-    [distribution]
-  );
   return (
     <Section
       title="Noise levels"
@@ -31,7 +28,7 @@ export function NoiseLevelSection({
             label: `L${percent}`,
             value: formatValue(
               'sound',
-              getPercentile(distribution, 100 - percent)
+              distribution.getPercentile(100 - percent)
             ),
           })),
         ]}

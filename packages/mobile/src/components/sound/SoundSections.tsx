@@ -6,10 +6,15 @@ import { ValueSections } from '../analysis/ValueSections';
 import { NoiseLevelSection } from './NoiseLevelSection';
 
 export function SoundSections(props: SurveySectionsProps): ReactElement {
-  const { distribution } = props.analysis;
+  const { distribution, equivalentLevelDb = null } = props.analysis;
   return (
     <ValueSections {...props}>
-      {distribution && <NoiseLevelSection distribution={distribution} />}
+      {distribution && (
+        <NoiseLevelSection
+          distribution={distribution}
+          equivalentLevelDb={equivalentLevelDb}
+        />
+      )}
     </ValueSections>
   );
 }

@@ -1,17 +1,24 @@
 // Loads stored readings for the screens that show them.
-import type { Metric, SignalType } from '@wavetrail/shared';
-import { count } from 'd3-array';
+import {
+  getPrimaryMetric,
+  type Metric,
+  type SignalType,
+} from '@wavetrail/shared';
 
 import { yieldToEventLoop } from '../../helpers/eventLoop';
-import { isScanType, type Reading } from '../../models/reading';
-import { type SurveyPoint, type TransmitterSummary } from '../../models/series';
+import type { Reading } from '../../models/reading';
+import type {
+  SeriesReducer,
+  SurveyPoint,
+  TransmitterSummary,
+} from '../../models/series';
 import { getRecordedSignalType, type Survey } from '../../models/survey';
-import { isHandover } from '../../signals/cellular/handover';
+import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import type { Database } from '../database/Database';
 import { findLatestReading } from '../database/readingQueries';
-import { analyzeSurvey, type SurveyAnalysis } from './analyzeSurvey';
-import { isGap } from './gaps';
-import { Odometer } from './odometer';
+import { findSurvey } from '../database/surveys';
+import { SeriesBuilder } from './SeriesBuilder';
+import { SurveyAnalyzer, type SurveyAnalysis } from './SurveyAnalyzer';
 import {
   findReading,
   listTransmitters,
@@ -22,92 +29,71 @@ import {
 
 const PAGE_SIZE = 2000;
 
-/** Turns rows in time order into points with gaps, handovers and distances. */
-class SeriesBuilder {
-  readonly points: SurveyPoint[] = [];
-  private readonly odometer = new Odometer();
-  private firstUnweightedIndex = 0;
-
-  constructor(private readonly survey: Survey) {}
-
-  addRow(row: SeriesRow): void {
-    const previous = this.points.at(-1);
-    const isAfterGap =
-      previous !== undefined && isGap(previous, row, this.survey);
-    const point = Object.assign(row, {
-      hasNoSignal: isScanType(getRecordedSignalType(this.survey.signalType))
-        ? row.value === null
-        : row.networkType === 'none',
-      isAfterGap,
-      isHandover:
-        previous !== undefined && !isAfterGap && isHandover(previous, row),
-      distanceM: 0,
-    });
-    if (isAfterGap) {
-      this.odometer.skipToNextPosition();
-      this.firstUnweightedIndex = this.points.length;
-    }
-    this.points.push(point);
-    const previousDistanceM = this.odometer.distanceM;
-    this.odometer.addPosition(point);
-    this.distributeDistance(this.odometer.distanceM - previousDistanceM);
-  }
-
-  /** The points since the last movement share it, so a stop adds no weight. */
-  private distributeDistance(distanceM: number): void {
-    if (distanceM > 0) {
-      const points = this.points.slice(this.firstUnweightedIndex);
-      for (const point of points) {
-        point.distanceM = distanceM / points.length;
-      }
-      this.firstUnweightedIndex = this.points.length;
-    }
-  }
-}
-
 export class SurveyReader {
   constructor(private readonly database: Database) {}
 
-  /** A null `metric` is the default: for cellular, RSRP if most readings have it. */
+  /**
+   * A null `metric` selects the signal type's default metric, or its primary
+   * one if most readings lack the default.
+   */
   async loadAnalysis(
     survey: Survey,
     metric: Metric | null,
     transmitterId: string | null
   ): Promise<SurveyAnalysis> {
-    const signalType = getRecordedSignalType(survey.signalType);
-    const selection = {
-      metric: metric ?? (signalType === 'cellular' ? 'rsrp' : signalType),
-      transmitterId,
-    };
-    const points = await this.loadSeries(survey, selection);
+    const { defaultMetric } = getDefinitionOfSurvey(survey);
+    const primaryMetric = getPrimaryMetric(
+      getRecordedSignalType(survey.signalType)
+    );
+    const selection = { metric: metric ?? defaultMetric, transmitterId };
+    // The analyzer bounds its memory by readingCount, which may have grown.
+    const storedSurvey = await findSurvey(this.database, survey.id);
+    const analyzer = new SurveyAnalyzer(
+      storedSurvey ?? survey,
+      selection.metric
+    );
+    await this.readRows(survey.id, selection, row => analyzer.addRow(row));
     if (
       metric === null &&
-      signalType === 'cellular' &&
-      count(points, point => point.value) < points.length / 2
+      defaultMetric !== primaryMetric &&
+      analyzer.isMetricSparse
     ) {
-      return this.loadAnalysis(survey, 'signalStrength', null);
+      return this.loadAnalysis(survey, primaryMetric, transmitterId);
     }
-    return analyzeSurvey(points, selection.metric);
+    return analyzer.completeAnalysis();
   }
 
-  private async loadSeries(
+  /** Passes every point of a survey to `reducer`, and returns its result. */
+  async reduceSeries<Result>(
     survey: Survey,
-    selection: SeriesSelection
-  ): Promise<SurveyPoint[]> {
-    const builder = new SeriesBuilder(survey);
+    selection: SeriesSelection,
+    reducer: SeriesReducer<Result, SurveyPoint>
+  ): Promise<Result> {
+    const builder = new SeriesBuilder<SeriesRow>(survey, point =>
+      reducer.addPoint(point)
+    );
+    await this.readRows(survey.id, selection, row => builder.addSample(row));
+    builder.flushPoints();
+    return reducer.getResult();
+  }
+
+  private async readRows(
+    surveyId: string,
+    selection: SeriesSelection,
+    onRow: (row: SeriesRow) => void
+  ): Promise<void> {
     let rows: SeriesRow[] = [];
     do {
       rows = await querySeriesPage(
         this.database,
-        survey.id,
+        surveyId,
         selection,
         rows.at(-1),
         PAGE_SIZE
       );
-      rows.forEach(row => builder.addRow(row));
+      rows.forEach(onRow);
       await yieldToEventLoop();
     } while (rows.length === PAGE_SIZE);
-    return builder.points;
   }
 
   findReading(readingKey: number): Promise<Reading | null> {

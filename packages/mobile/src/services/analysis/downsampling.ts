@@ -1,9 +1,17 @@
-// Reduces a long series to what a chart can show, keeping its dips and gaps.
+// Reduces a long series to what a screen can show, keeping its dips and gaps.
 import { isUsable } from '../../models/reading';
-import type { ChartPoint } from '../../models/series';
+import type {
+  ChartPoint,
+  SeriesReducer,
+  SurveyPoint,
+} from '../../models/series';
 
 /** About one bucket for every 2 pt of a phone's chart. */
 const BUCKET_COUNT = 160;
+/** 11 h at 1 s. The replay and path of a longer survey are downsampled. */
+const MAX_DISPLAY_POINT_COUNT = 40_000;
+/** The most points that selectRepresentatives returns. */
+const MAX_REPRESENTATIVE_COUNT = 7;
 
 /** Returns the extremes of `points`, and one point of each other kind. */
 function selectRepresentatives(
@@ -35,6 +43,21 @@ function selectRepresentatives(
   ]);
 }
 
+/** A gap before a dropped point moves to the next point that is kept. */
+function downsampleBucket<Point extends ChartPoint>(bucket: Point[]): Point[] {
+  const representatives = selectRepresentatives(bucket);
+  const keptPoints: Point[] = [];
+  let isAfterGap = false;
+  for (const point of bucket) {
+    isAfterGap ||= point.isAfterGap;
+    if (representatives.has(point)) {
+      keptPoints.push(isAfterGap ? { ...point, isAfterGap } : point);
+      isAfterGap = false;
+    }
+  }
+  return keptPoints;
+}
+
 function splitIntoBuckets(points: ChartPoint[]): ChartPoint[][] {
   const startMs = points[0].t;
   const bucketMs = (points[points.length - 1].t - startMs + 1) / BUCKET_COUNT;
@@ -46,20 +69,38 @@ function splitIntoBuckets(points: ChartPoint[]): ChartPoint[][] {
 }
 
 export function downsampleChartPoints(points: ChartPoint[]): ChartPoint[] {
-  if (points.length <= 2 * BUCKET_COUNT) {
-    return points;
+  return points.length <= 2 * BUCKET_COUNT
+    ? points
+    : splitIntoBuckets(points).flatMap(downsampleBucket);
+}
+
+/** Keeps every point of a series, or a bounded selection of a very long one. */
+export class DisplayPointCollector implements SeriesReducer<
+  SurveyPoint[],
+  SurveyPoint
+> {
+  private readonly keptPoints: SurveyPoint[] = [];
+  private bucket: SurveyPoint[] = [];
+  /** Null if every point is kept. */
+  private readonly bucketSize: number | null;
+
+  constructor(pointCount: number) {
+    const excessRatio = pointCount / MAX_DISPLAY_POINT_COUNT;
+    this.bucketSize =
+      excessRatio > 1
+        ? Math.ceil(excessRatio * MAX_REPRESENTATIVE_COUNT)
+        : null;
   }
-  const keptPoints: ChartPoint[] = [];
-  let isAfterGap = false;
-  for (const bucket of splitIntoBuckets(points)) {
-    const representatives = selectRepresentatives(bucket);
-    for (const point of bucket) {
-      isAfterGap ||= point.isAfterGap;
-      if (representatives.has(point)) {
-        keptPoints.push({ ...point, isAfterGap });
-        isAfterGap = false;
-      }
+
+  addPoint(point: SurveyPoint): void {
+    this.bucket.push(point);
+    if (this.bucket.length === this.bucketSize) {
+      this.keptPoints.push(...downsampleBucket(this.bucket));
+      this.bucket = [];
     }
   }
-  return keptPoints;
+
+  getResult(): SurveyPoint[] {
+    return this.keptPoints.concat(this.bucket);
+  }
 }

@@ -19,12 +19,16 @@ export class Odometer {
   distanceM = 0;
   private lastPosition: Position | null = null;
 
-  addPosition(position: Position): void {
+  /** Returns the distance that `position` adds, which is 0 until it has moved. */
+  addPosition(position: Position): number {
     this.lastPosition ??= position;
-    if (hasMoved(this.lastPosition, position)) {
-      this.distanceM += getDistanceM(this.lastPosition, position);
-      this.lastPosition = position;
+    if (!hasMoved(this.lastPosition, position)) {
+      return 0;
     }
+    const stepM = getDistanceM(this.lastPosition, position);
+    this.distanceM += stepM;
+    this.lastPosition = position;
+    return stepM;
   }
 
   /** Leaves the distance to the next position out of the total. */

@@ -25,6 +25,7 @@ export const BLE_DEFINITION: ScanDefinition = {
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
+  hasNoSignal: sample => sample.value === null,
   transmitterNoun: 'device',
   unnamedTransmitterLabel: 'Unnamed device',
 };

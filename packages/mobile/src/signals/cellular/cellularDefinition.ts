@@ -2,6 +2,7 @@
 import { CELLULAR_METRICS } from '@wavetrail/shared';
 
 import type { SignalDefinition } from '../SignalDefinition';
+import { CellularSummarizer } from './CellularSummarizer';
 
 export const CELLULAR_DEFINITION: SignalDefinition = {
   label: 'Cellular',
@@ -18,4 +19,6 @@ export const CELLULAR_DEFINITION: SignalDefinition = {
   hasDaylightPeriods: false,
   hasBackgroundLogging: true,
   hasCommunityLayer: true,
+  hasNoSignal: sample => sample.networkType === 'none',
+  createSummarizer: () => new CellularSummarizer(),
 };

@@ -6,6 +6,7 @@ import { interpolatePlasma } from 'd3-scale-chromatic';
 import type { AmbientDefinition, MetricDisplay } from '../SignalDefinition';
 import { createScale, type ValueScale } from '../valueClasses';
 import { LIGHT_CALIBRATION } from './lightCalibration';
+import { LightSummarizer } from './LightSummarizer';
 
 // Each class spans half a decade. Each period uses the whole colour ramp, so that
 // 1 and 30 lx differ as clearly after dark as 1,000 and 30,000 lx in daylight.
@@ -60,6 +61,8 @@ export const LIGHT_DEFINITION: AmbientDefinition = {
   hasDaylightPeriods: true,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
+  hasNoSignal: () => false,
+  createSummarizer: () => new LightSummarizer(),
   sensorLabel: 'Ambient light sensor',
   gauge: {
     referenceLevels: [

@@ -4,6 +4,7 @@ import { scaleLinear } from 'd3-scale';
 import type { AmbientDefinition, MetricDisplay } from '../SignalDefinition';
 import { createScale, STRENGTH_COLORS } from '../valueClasses';
 import { SOUND_CALIBRATION } from './soundCalibration';
+import { SoundSummarizer } from './SoundSummarizer';
 
 const SOUND_SCALE = createScale(
   [45, 55, 65, 75, 85],
@@ -35,6 +36,8 @@ export const SOUND_DEFINITION: AmbientDefinition = {
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
+  hasNoSignal: () => false,
+  createSummarizer: () => new SoundSummarizer(),
   sensorLabel: 'Microphone',
   gauge: {
     referenceLevels: [

@@ -25,6 +25,7 @@ export const WIFI_DEFINITION: ScanDefinition = {
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
+  hasNoSignal: sample => sample.value === null,
   transmitterNoun: 'access point',
   unnamedTransmitterLabel: 'Hidden network',
 };

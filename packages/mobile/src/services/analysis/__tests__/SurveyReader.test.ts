@@ -124,12 +124,12 @@ test('each serving cell counts the handovers into it', async () => {
 });
 
 test('a different serving cell after a gap is not a handover', async () => {
-  const { points } = await analyzeReadings([
+  const { displayPoints } = await analyzeReadings([
     createCellularReading({ ...getFields(0), cellDetail: { cellId: 'A' } }),
     createCellularReading({ ...getFields(600), cellDetail: { cellId: 'B' } }),
   ]);
 
-  expect(points[1].isHandover).toBe(false);
+  expect(displayPoints[1].isHandover).toBe(false);
 });
 
 test.each([
@@ -157,18 +157,18 @@ test('standing under a lamp does not raise the mean of a light route', async () 
     createLightReading({ ...getFields(50 + index, 600), value: 40 })
   );
 
-  const { routeIlluminance } = await analyzeReadings([...walking, ...standing]);
+  const { routeLight } = await analyzeReadings([...walking, ...standing]);
 
-  expect(routeIlluminance.meanLux).toBeCloseTo((588 * 2 + 12 * 40) / 600);
+  expect(routeLight.illuminance.meanLux).toBeCloseTo((588 * 2 + 12 * 40) / 600);
 });
 
 test('a light route that spans dusk is judged on its part after dark', async () => {
-  const { routeIlluminance } = await analyzeReadings([
+  const { routeLight } = await analyzeReadings([
     createLightReading({ t: Date.parse('2026-01-15T15:00Z'), value: 900 }),
     createLightReading({ t: Date.parse('2026-01-15T18:00Z'), value: 2 }),
   ]);
 
-  expect(routeIlluminance.meanLux).toBe(2);
+  expect(routeLight.illuminance.meanLux).toBe(2);
 });
 
 test('a survey longer than one page has every point once', async () => {
@@ -176,9 +176,9 @@ test('a survey longer than one page has every point once', async () => {
     createLightReading({ ...getFields(index), value: index })
   );
 
-  const { points } = await analyzeReadings(readings);
+  const { displayPoints } = await analyzeReadings(readings);
 
-  expect(points.map(point => point.value)).toEqual(
+  expect(displayPoints.map(point => point.value)).toEqual(
     readings.map(reading => reading.value)
   );
 });
@@ -201,9 +201,9 @@ describe('scans', () => {
   ];
 
   test('following a transmitter shows its RSSI, and nothing where it was not heard', async () => {
-    const { points } = await analyzeReadings(createScans(), null, 'own');
+    const { displayPoints } = await analyzeReadings(createScans(), null, 'own');
 
-    expect(points.map(point => point.value)).toEqual([-70, null]);
+    expect(displayPoints.map(point => point.value)).toEqual([-70, null]);
   });
 
   test('a transmitter that changes its name is listed under one of its names', async () => {

@@ -1,27 +1,36 @@
 // The chart, path and totals of the survey in progress. Adding a reading costs
 // the same however long the survey has run.
+import { getDaylightPeriod } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
+import { UNKNOWN_CELL_DETAIL } from '../../../models/cellDetail';
 import {
   getFollowedValue,
-  isUsable,
   type Measurement,
   type Reading,
 } from '../../../models/reading';
-import { isHandover } from '../../../signals/cellular/handover';
 import type {
-  LiveChartPoint,
+  ChartPoint,
+  RouteSample,
+  SignalSample,
+} from '../../../models/series';
+import { isHandover } from '../../../signals/cellular/handover';
+import type { SignalDefinition } from '../../../signals/SignalDefinition';
+import { getDefinitionOfSurvey } from '../../../signals/signalDefinitions';
+import type { ValueStatistics } from '../../../signals/ValueStatistics';
+import type {
   LivePathPoint,
   LivePathSegment,
   LiveSurveyState,
-  LiveValue,
   RunningStatistics,
 } from '../../../stores/liveSurveyStore';
-import { isGap, type SamplingPlan } from '../../analysis/gaps';
-import { Odometer } from '../../analysis/odometer';
+import { getMaxStepMs, type SamplingPlan } from '../../analysis/gaps';
+import { SeriesBuilder } from '../../analysis/SeriesBuilder';
 
 const MAX_CHART_POINT_COUNT = 120;
 const MAX_SEGMENT_POINT_COUNT = 100;
+
+type LiveSample = RouteSample & { readingId: string };
 
 /** A late modem report can predate the stale reading saved before it. */
 function insertByTime<Item extends { t: number }>(
@@ -31,26 +40,14 @@ function insertByTime<Item extends { t: number }>(
   return sort([...items, item], ({ t }) => t);
 }
 
-function addToStatistics(
-  statistics: RunningStatistics | null,
-  point: LiveValue
-): RunningStatistics | null {
-  const { value } = point;
-  if (value === null || !isUsable(point)) {
-    return statistics;
-  }
-  const isSaturated = point.readingStatus === 'saturated';
-  if (!statistics) {
-    return { min: value, mean: value, max: value, count: 1, isSaturated };
-  }
-  const count = statistics.count + 1;
-  return {
-    min: Math.min(statistics.min, value),
-    mean: statistics.mean + (value - statistics.mean) / count,
-    max: Math.max(statistics.max, value),
-    count,
-    isSaturated: statistics.isSaturated || isSaturated,
-  };
+function getRunningStatistics({
+  min,
+  mean,
+  max,
+  count,
+  isSaturated,
+}: ValueStatistics): RunningStatistics | null {
+  return count > 0 ? { min, mean, max, count, isSaturated } : null;
 }
 
 export class SurveyTrace {
@@ -59,12 +56,13 @@ export class SurveyTrace {
   private recentMeasurements: Measurement[] = [];
   private closedSegments: LivePathSegment[] = [];
   private openSegment: LivePathSegment = { index: 0, points: [] };
-  private statistics: RunningStatistics | null = null;
-  private readingCount = 0;
-  private latestReading: Reading | null = null;
-  private readonly odometer = new Odometer();
+  private readonly definition: SignalDefinition;
+  private builder: SeriesBuilder<LiveSample>;
 
-  constructor(private readonly survey: SamplingPlan) {}
+  constructor(private readonly survey: SamplingPlan) {
+    this.definition = getDefinitionOfSurvey(survey);
+    this.builder = new SeriesBuilder(survey);
+  }
 
   /** A sample that was not saved is charted, and leaves a gap in the path. */
   addUnsavedSample(measurement: Measurement | null): void {
@@ -73,70 +71,82 @@ export class SurveyTrace {
   }
 
   addReading(reading: Reading): void {
-    if (
-      this.latestReading &&
-      reading.t > this.latestReading.t &&
-      isGap(this.latestReading, reading, this.survey)
-    ) {
-      this.addGap();
-    }
-    this.addMeasurement(reading);
-    if (this.openSegment.points.length >= MAX_SEGMENT_POINT_COUNT) {
+    const { id: readingId, t, lat, lon, accuracyM, speedMps } = reading;
+    const point = this.builder.addSample({
+      ...this.getSignalSample(reading),
+      readingId,
+      lat,
+      lon,
+      accuracyM,
+      speedMps,
+      daylightPeriod: this.definition.hasDaylightPeriods
+        ? getDaylightPeriod(t, reading)
+        : null,
+    });
+    if (point.isAfterGap) {
+      this.closeSegment([]);
+    } else if (this.openSegment.points.length >= MAX_SEGMENT_POINT_COUNT) {
       this.closeSegment(this.openSegment.points.slice(-1));
     }
-    const { id: readingId, lat, lon } = reading;
-    const point = { readingId, lat, lon, ...this.getLiveValue(reading) };
     this.openSegment = {
       ...this.openSegment,
       points: insertByTime(this.openSegment.points, point),
     };
-    this.statistics = addToStatistics(this.statistics, point);
-    this.readingCount += 1;
-    if (reading.t > (this.latestReading?.t ?? -Infinity)) {
-      this.latestReading = reading;
-      this.odometer.addPosition(reading);
-    }
+    this.addMeasurement(reading);
   }
 
   addGap(): void {
     this.closeSegment([]);
-    this.odometer.skipToNextPosition();
+    this.builder.addGap();
   }
 
-  /** `values` maps the id of each reading so far to the value to show. */
+  /** Rebuilds the series from `values`, which maps each reading id to its value. */
   followTransmitter(
     transmitter: LiveSurveyState['followedTransmitter'],
     values: Map<string, number | null>
   ): void {
-    // By id, because joined segments share a point that must count once.
-    const points = new Map<string, LivePathPoint>();
-    const replaceValues = (segment: LivePathSegment): LivePathSegment => ({
-      ...segment,
-      points: segment.points.map(point => {
+    const builder = new SeriesBuilder<LiveSample>(this.survey);
+    // Joined segments share a point, which must be added only once.
+    const pointsById = new Map<string, LivePathPoint>();
+
+    function rebuildPoint(point: LivePathPoint): LivePathPoint {
+      let newPoint = pointsById.get(point.readingId);
+      if (!newPoint) {
+        if (point.isAfterGap) {
+          builder.addGap();
+        }
         const value = values.get(point.readingId) ?? null;
-        const newPoint = { ...point, value };
-        points.set(point.readingId, newPoint);
-        return newPoint;
-      }),
-    });
+        newPoint = builder.addSample({ ...point, value });
+        pointsById.set(point.readingId, newPoint);
+      }
+      return newPoint;
+    }
+
+    function rebuildSegment(segment: LivePathSegment): LivePathSegment {
+      return { ...segment, points: segment.points.map(rebuildPoint) };
+    }
+
+    this.closedSegments = this.closedSegments.map(rebuildSegment);
+    this.openSegment = rebuildSegment(this.openSegment);
+    if (this.builder.isInGap) {
+      builder.addGap();
+    }
+    this.builder = builder;
     this.followedTransmitter = transmitter;
-    this.closedSegments = this.closedSegments.map(replaceValues);
-    this.openSegment = replaceValues(this.openSegment);
-    this.statistics = [...points.values()].reduce(addToStatistics, null);
   }
 
   getState(): Partial<LiveSurveyState> {
-    const { measurement } = this;
+    const { measurement, builder } = this;
     return {
       measurement,
-      currentValue: measurement && this.getLiveValue(measurement).value,
+      currentValue: measurement && this.getSignalSample(measurement).value,
       followedTransmitter: this.followedTransmitter,
       chartPoints: this.getChartPoints(),
       closedPathSegments: this.closedSegments,
       openPathSegment: this.openSegment,
-      statistics: this.statistics,
-      readingCount: this.readingCount,
-      distanceM: this.odometer.distanceM,
+      statistics: getRunningStatistics(builder.statistics),
+      readingCount: builder.pointCount,
+      distanceM: builder.distanceM,
     };
   }
 
@@ -160,26 +170,43 @@ export class SurveyTrace {
     }
   }
 
-  private getChartPoints(): LiveChartPoint[] {
-    return this.recentMeasurements.map((measurement, index, measurements) => {
-      const previous: Measurement | undefined = measurements[index - 1];
+  /** The chart includes samples without a position, so only time makes a gap. */
+  private getChartPoints(): ChartPoint[] {
+    const maxStepMs = getMaxStepMs(this.survey.intervalSec);
+    const samples = this.recentMeasurements.map(measurement =>
+      this.getSignalSample(measurement)
+    );
+    return samples.map((sample, index) => {
+      const previous = samples[Math.max(0, index - 1)];
+      const isAfterGap = sample.t - previous.t > maxStepMs;
       return {
-        ...this.getLiveValue(measurement),
-        isHandover:
-          previous?.type === 'cellular' &&
-          measurement.type === 'cellular' &&
-          isHandover(previous.cellDetail, measurement.cellDetail),
+        ...sample,
+        hasNoSignal: this.definition.hasNoSignal(sample),
+        isAfterGap,
+        isHandover: !isAfterGap && isHandover(previous, sample),
       };
     });
   }
 
-  private getLiveValue(measurement: Measurement): LiveValue {
+  private getSignalSample(measurement: Measurement): SignalSample {
     const { t, readingStatus } = measurement;
-    const followedId = this.followedTransmitter?.transmitterId;
+    const { carrier, networkType, nrRsrp, cellId, pci } =
+      measurement.type === 'cellular'
+        ? measurement.cellDetail
+        : UNKNOWN_CELL_DETAIL;
+    const value = getFollowedValue(
+      measurement,
+      this.followedTransmitter?.transmitterId
+    );
     return {
       t,
       readingStatus,
-      value: getFollowedValue(measurement, followedId),
+      value,
+      carrier,
+      networkType,
+      nrRsrp,
+      cellId,
+      pci,
     };
   }
 }

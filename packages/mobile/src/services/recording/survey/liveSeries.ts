@@ -4,10 +4,7 @@ import { sum } from 'd3-array';
 import type { ChartPoint } from '../../../models/series';
 import type { MapPolyline } from '../../../platform/MapCanvas';
 import type { ValueScale } from '../../../signals/valueClasses';
-import type {
-  LiveChartPoint,
-  LivePathSegment,
-} from '../../../stores/liveSurveyStore';
+import type { LivePathSegment } from '../../../stores/liveSurveyStore';
 import { getMaxStepMs } from '../../analysis/gaps';
 import {
   buildPathSections,
@@ -16,7 +13,7 @@ import {
 
 /** Shortens each gap by moving the earlier points forwards in time. */
 export function getLiveChartPoints(
-  points: LiveChartPoint[],
+  points: ChartPoint[],
   intervalSec: number
 ): ChartPoint[] {
   const excessesMs = points.map((point, index) =>
@@ -26,15 +23,8 @@ export function getLiveChartPoints(
   );
   let shiftMs = sum(excessesMs);
   return points.map((point, index) => {
-    const isAfterGap = excessesMs[index] > 0;
     shiftMs -= excessesMs[index];
-    return {
-      ...point,
-      t: point.t + shiftMs,
-      hasNoSignal: point.value === null,
-      isAfterGap,
-      isHandover: point.isHandover && !isAfterGap,
-    };
+    return { ...point, t: point.t + shiftMs };
   });
 }
 
@@ -51,7 +41,7 @@ export function buildLivePolylines(
       lon: point.lon,
       value: point.value,
       readingStatus: point.readingStatus,
-      hasNoSignal: point.value === null,
+      hasNoSignal: point.hasNoSignal,
       isAfterGap: index === 0 && point.readingId !== previousEnd?.readingId,
     }));
   });

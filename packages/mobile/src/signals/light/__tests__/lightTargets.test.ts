@@ -1,6 +1,6 @@
-import { createPoints } from '../../../../test/seriesFactories';
+import { createPoints, reducePoints } from '../../../../test/seriesFactories';
 import { createCustomTargetSchema } from '../customLightTarget';
-import { collectRouteSamples, summarizeIlluminance } from '../illuminance';
+import { LightSummarizer } from '../LightSummarizer';
 import {
   assessTarget,
   DEFAULT_ROOM_TARGET,
@@ -8,8 +8,11 @@ import {
 } from '../lightTargets';
 
 function assessLevels(entries, target = DEFAULT_ROOM_TARGET) {
-  const samples = collectRouteSamples(createPoints(entries));
-  return assessTarget(summarizeIlluminance(samples), target);
+  const { routeLight } = reducePoints(
+    new LightSummarizer(),
+    createPoints(entries)
+  );
+  return assessTarget(routeLight.illuminance, target);
 }
 
 test.each([

@@ -2,7 +2,9 @@ import {
   createCellularReading,
   createNoServiceReading,
   createSurvey,
+  ORIGIN,
 } from '../../../../../test/factories';
+import { offsetCoordinate } from '../../../../helpers/geometry';
 import { SurveyTrace } from '../SurveyTrace';
 
 function createTrace(readingCount) {
@@ -96,4 +98,30 @@ it('counts a point that two segments share once when following', () => {
   trace.followTransmitter({ transmitterId: 'A', name: null }, values);
 
   expect(trace.getState().statistics.count).toBe(250);
+});
+
+it('charts a change of serving cell as a handover only without a gap before it', () => {
+  const trace = new SurveyTrace(createSurvey());
+  for (const t of [0, 1000, 600_000]) {
+    trace.addReading(
+      createCellularReading({ t, cellDetail: { cellId: String(t) } })
+    );
+  }
+
+  expect(trace.getState().chartPoints.map(point => point.isHandover)).toEqual([
+    false,
+    true,
+    false,
+  ]);
+});
+
+it('leaves a pause out of the distance when a transmitter is followed during it', () => {
+  const trace = createTrace(1);
+  trace.addGap();
+  trace.followTransmitter({ transmitterId: 'A', name: null }, new Map());
+  trace.addReading(
+    createCellularReading({ t: 5000, ...offsetCoordinate(ORIGIN, 100, 0) })
+  );
+
+  expect(trace.getState().distanceM).toBe(0);
 });

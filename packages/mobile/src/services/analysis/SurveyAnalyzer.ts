@@ -1,0 +1,106 @@
+// Derives what Survey Detail shows from one series of a saved survey. Figures
+// cover every reading, but only a bounded number of points is kept.
+import type { BoundingBox, DaylightPeriod, Metric } from '@wavetrail/shared';
+
+import type { Distribution } from '../../helpers/Distribution';
+import { yieldToEventLoop } from '../../helpers/eventLoop';
+import { getPaddedBounds } from '../../helpers/geometry';
+import type {
+  ChartPoint,
+  SeriesReducer,
+  SurveyPoint,
+} from '../../models/series';
+import type { Survey } from '../../models/survey';
+import { getValueShares, type ClassShare } from '../../signals/classShares';
+import type { SignalSummary } from '../../signals/SignalDefinition';
+import {
+  getDefinitionOfSurvey,
+  getValueScale,
+} from '../../signals/signalDefinitions';
+import type { ValueScale } from '../../signals/valueClasses';
+import { DisplayPointCollector, downsampleChartPoints } from './downsampling';
+import { buildPathSections, type PathSection } from './pathSections';
+import { SeriesBuilder } from './SeriesBuilder';
+import type { SeriesRow } from './surveySeries';
+
+export interface SurveyAnalysis extends SignalSummary {
+  metric: Metric;
+  readingCount: number;
+  distanceM: number;
+  /** `afterDark` if any reading is. Null if the type has no daylight periods. */
+  daylightPeriod: DaylightPeriod | null;
+  scale: ValueScale;
+  /** Of the usable values. Null if there are none. */
+  distribution: Distribution | null;
+  classShares: ClassShare[];
+  /** For drawing and replay, never for figures: it can omit readings. */
+  displayPoints: SurveyPoint[];
+  chartPoints: ChartPoint[];
+  pathSections: PathSection[];
+  bounds: BoundingBox | null;
+}
+
+export class SurveyAnalyzer {
+  private readonly builder: SeriesBuilder<SeriesRow>;
+  private readonly collector: DisplayPointCollector;
+  private readonly summarizer: SeriesReducer<SignalSummary> | undefined;
+  private daylightPeriod: DaylightPeriod | null = null;
+  private valueCount = 0;
+
+  constructor(
+    survey: Survey,
+    private readonly metric: Metric
+  ) {
+    this.builder = new SeriesBuilder(survey, point => this.addPoint(point));
+    this.collector = new DisplayPointCollector(survey.readingCount);
+    this.summarizer = getDefinitionOfSurvey(survey).createSummarizer?.();
+  }
+
+  /** True if fewer than half of the rows have a value, usable or not. */
+  get isMetricSparse(): boolean {
+    return this.valueCount < this.builder.pointCount / 2;
+  }
+
+  addRow(row: SeriesRow): void {
+    this.valueCount += row.value === null ? 0 : 1;
+    if (this.daylightPeriod !== 'afterDark') {
+      this.daylightPeriod = row.daylightPeriod;
+    }
+    this.builder.addSample(row);
+  }
+
+  /** Yields between its long steps, so that the screen stays responsive. */
+  async completeAnalysis(): Promise<SurveyAnalysis> {
+    const { builder, metric, daylightPeriod } = this;
+    builder.flushPoints();
+    const scale = getValueScale(metric, daylightPeriod);
+    const displayPoints = this.collector.getResult();
+    const chartPoints = downsampleChartPoints(displayPoints);
+    await yieldToEventLoop();
+    const pathSections = buildPathSections(displayPoints, scale);
+    await yieldToEventLoop();
+    const distribution =
+      builder.statistics.count > 0 ? builder.statistics : null;
+    return {
+      ...this.summarizer?.getResult(),
+      metric,
+      readingCount: builder.pointCount,
+      distanceM: builder.distanceM,
+      daylightPeriod,
+      scale,
+      distribution,
+      classShares: distribution ? getValueShares(scale, distribution) : [],
+      displayPoints,
+      chartPoints,
+      pathSections,
+      bounds: getPaddedBounds(
+        pathSections.flat().flatMap(run => run.coordinates)
+      ),
+    };
+  }
+
+  private addPoint(point: SurveyPoint): void {
+    this.collector.addPoint(point);
+    this.summarizer?.addPoint(point);
+  }
+}
