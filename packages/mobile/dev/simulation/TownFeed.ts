@@ -14,7 +14,7 @@ import {
 import { getIlluminanceLux, getSoundLevelDb } from './town/ambient';
 import { CARRIERS, getModemReport } from './town/cellular';
 import { toCoordinate, TOWN_CENTER, type Point } from './town/plane';
-import { getRoutePoint } from './town/route';
+import { getRoutePoint, ROUTE_LENGTH_M } from './town/route';
 import {
   listAccessPoints,
   listAdvertisements,
@@ -28,11 +28,25 @@ const SPEEDS_MPS: Record<Movement, number> = {
   drive: 13,
 };
 const CROWD_DEVICE_COUNT = 300;
+/** On each lap, the first fix in this part of the route is a spike. */
+export const SPIKE_SEGMENT = { startM: 600, endM: 650 };
+const SPIKE_OFFSET_M = 8000;
+/** The golden angle, so that consecutive spikes are far apart. */
+const SPIKE_ANGLE_STEP_RAD = 2.4;
+
+function isInSpikeSegment(distanceM: number): boolean {
+  const lapDistanceM = distanceM % ROUTE_LENGTH_M;
+  return (
+    lapDistanceM >= SPIKE_SEGMENT.startM && lapDistanceM < SPIKE_SEGMENT.endM
+  );
+}
 
 export class TownFeed {
   private readonly routeStore: StoreApi<{ distanceM: number }>;
   private answeredScanCount = 0;
   private lastFixUptimeMs = -Infinity;
+  private lastFixDistanceM: number | null = null;
+  private spikeCount = 0;
 
   constructor(
     private readonly hardware: SimulatedHardware,
@@ -56,18 +70,40 @@ export class TownFeed {
     this.routeStore.setState({ distanceM });
     const point = getRoutePoint(distanceM);
 
-    this.emitFixIfDue(point, speedMps);
+    this.emitFixIfDue(point, distanceM, speedMps);
     this.emitRadioSignals(point);
     this.emitAmbientLevels(point);
   }
 
-  private emitFixIfDue(point: Point, speedMps: number): void {
+  private emitFixIfDue(
+    point: Point,
+    distanceM: number,
+    speedMps: number
+  ): void {
     const { watch } = this.hardware.locationSource;
     const uptimeMs = this.clock.getUptimeMs();
     if (watch && uptimeMs - this.lastFixUptimeMs >= watch.options.intervalMs) {
       this.lastFixUptimeMs = uptimeMs;
-      this.hardware.emitFix({ ...toCoordinate(point), accuracyM: 5, speedMps });
+      const isSpike =
+        hasFault(this.store, 'gpsSpikes') ||
+        (isInSpikeSegment(distanceM) &&
+          !isInSpikeSegment(this.lastFixDistanceM ?? distanceM));
+      this.lastFixDistanceM = distanceM;
+      this.hardware.emitFix({
+        ...toCoordinate(isSpike ? this.createSpike(point) : point),
+        accuracyM: isSpike ? 20 : 5,
+        speedMps,
+      });
     }
+  }
+
+  private createSpike({ x, y }: Point): Point {
+    this.spikeCount += 1;
+    const angleRad = this.spikeCount * SPIKE_ANGLE_STEP_RAD;
+    return {
+      x: x + SPIKE_OFFSET_M * Math.cos(angleRad),
+      y: y + SPIKE_OFFSET_M * Math.sin(angleRad),
+    };
   }
 
   private emitRadioSignals(point: Point): void {

@@ -17,6 +17,7 @@ export type Movement = 'still' | 'walk' | 'cycle' | 'drive';
 export type Fault =
   | 'noGpsFix'
   | 'poorAccuracy'
+  | 'gpsSpikes'
   | 'locationOff'
   | 'airplaneMode'
   | 'frozenModem'

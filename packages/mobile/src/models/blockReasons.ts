@@ -14,6 +14,7 @@ export type BlockReason =
   | 'waitingForFix'
   | 'fixInaccurate'
   | 'fixTooDistant'
+  | 'fixUnconfirmed'
   | 'airplaneMode'
   | 'noSim'
   | 'noServingCell'
@@ -86,6 +87,11 @@ export const BLOCK_REASON_DESCRIPTIONS: Record<
     title: 'GPS is falling behind',
     message:
       'At this speed the last position is too far back to use. Give the phone a clear view of the sky.',
+  },
+  fixUnconfirmed: {
+    title: 'GPS position is jumping',
+    message:
+      'Nothing is saved until it settles. Move away from tall buildings, or find a clearer view of the sky.',
   },
   airplaneMode: {
     title: 'Mobile network is off',

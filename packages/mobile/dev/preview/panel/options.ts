@@ -65,6 +65,7 @@ export const LOCATION_STATUSES: Option<PermissionStatus>[] = [
 export const FAULTS: Option<Fault>[] = [
   ['noGpsFix', 'No GPS fix'],
   ['poorAccuracy', 'Poor accuracy'],
+  ['gpsSpikes', 'GPS spikes'],
   ['locationOff', 'Location off'],
   ['airplaneMode', 'Airplane mode'],
   ['frozenModem', 'Frozen modem'],

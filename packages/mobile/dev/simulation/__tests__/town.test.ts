@@ -1,8 +1,10 @@
-import { range } from 'd3-array';
+import { max, pairs, range } from 'd3-array';
 
+import { getDistanceM } from '../../../src/helpers/geometry';
 import { getIlluminanceLux, UNLIT_SEGMENT } from '../town/ambient';
 import { CARRIERS, getModemReport } from '../town/cellular';
 import { getRoutePoint, ROUTE_LENGTH_M } from '../town/route';
+import { SPIKE_SEGMENT } from '../TownFeed';
 import { startSimulatedSurvey } from './simulatedApp';
 
 const DISTANCES_M = range(0, ROUTE_LENGTH_M, 10);
@@ -57,4 +59,27 @@ test.each([
   expect((await app.listSavedReadings()).at(-1)).toMatchObject({
     readingStatus,
   });
+});
+
+test('a drive past the GPS spike saves every sample on the route', async () => {
+  const app = await startSimulatedSurvey('cellular');
+
+  await app.clock.advanceTime(60_000);
+
+  const readings = await app.listSavedReadings();
+  expect(app.liveSurveyStore.getState().distanceM).toBeGreaterThan(
+    SPIKE_SEGMENT.endM
+  );
+  expect(readings).toHaveLength(60);
+  expect(max(pairs(readings, getDistanceM))).toBeLessThan(30);
+});
+
+test('gpsSpikes blocks a survey with fixUnconfirmed', async () => {
+  const app = await startSimulatedSurvey('cellular');
+  await app.clock.advanceTime(1000);
+
+  app.simulationStore.setState({ faults: ['gpsSpikes'] });
+  await app.clock.advanceTime(8000);
+
+  expect(app.liveSurveyStore.getState().blockReason).toBe('fixUnconfirmed');
 });

@@ -20,6 +20,10 @@ import { takePositionedSample } from './takePositionedSample';
 const WAKE_LOCK_TIMEOUT_MS = 30_000;
 /** The system delivers fixes only roughly at the requested interval. */
 const EARLY_FIX_TOLERANCE_RATIO = 0.2;
+/** Replacing the watch is asynchronous, and no fix wakes the CPU meanwhile. */
+const WATCH_RESTART_WAKE_LOCK_MS = 3000;
+/** After this many intervals without an outcome, fixes have stopped arriving. */
+const OUTCOME_EXPIRY_INTERVAL_COUNT = 2;
 
 export class BackgroundSamplingLoop {
   private readonly timeBase: TimeBase;
@@ -33,6 +37,7 @@ export class BackgroundSamplingLoop {
   /** When a reading was last saved, or skipped for lack of movement. */
   private lastSuccessUptimeMs: number;
   private lastBlockReason: BlockReason | null = null;
+  private lastOutcomeUptimeMs = 0;
   private isSampling = false;
 
   constructor(
@@ -53,8 +58,9 @@ export class BackgroundSamplingLoop {
   }
 
   getStatus(): LoggingStatus {
-    if (this.lastBlockReason === 'writeFailed') {
-      return { status: 'paused', blockReason: 'writeFailed' };
+    const blockReason = this.getStallReason();
+    if (blockReason === 'writeFailed') {
+      return { status: 'paused', blockReason };
     }
     if (this.motionDetector.isStationary) {
       return { status: 'stationary', blockReason: null };
@@ -64,40 +70,82 @@ export class BackgroundSamplingLoop {
     const isStalled = idleMs >= STALLED_INTERVAL_COUNT * this.intervalMs;
     return {
       status: 'logging',
-      blockReason: isStalled ? (this.lastBlockReason ?? 'waitingForFix') : null,
+      blockReason: isStalled ? blockReason : null,
     };
   }
 
   /** Call it periodically: a low-power watch may deliver no fix at all. */
   probeForMovement(): void {
-    this.motionDetector.updateProbe(this.context.platform.clock.getUptimeMs());
-    this.updateWatchAccuracy();
-  }
-
-  private acquireWatch(): Unsubscribe {
-    const { intervalMs, isHighAccuracy } = this;
-    return this.context.locationTracker.acquireWatch(
-      { intervalMs, isHighAccuracy },
-      position => this.handlePosition(position)
-    );
-  }
-
-  private updateWatchAccuracy(): void {
-    const isHighAccuracy = this.motionDetector.needsHighAccuracy();
+    const { clock, foregroundService } = this.context.platform;
+    const uptimeMs = clock.getUptimeMs();
+    this.motionDetector.startProbeIfDue(uptimeMs);
+    const isHighAccuracy = this.motionDetector.needsHighAccuracy(uptimeMs);
     if (isHighAccuracy !== this.isHighAccuracy) {
+      foregroundService.acquireWakeLock(WATCH_RESTART_WAKE_LOCK_MS);
       this.isHighAccuracy = isHighAccuracy;
       this.releaseWatch();
       this.releaseWatch = this.acquireWatch();
     }
   }
 
-  private handlePosition(position: Position): void {
+  /** Call it periodically: without fixes, no sample shows that the modem is on. */
+  async refreshModemState(): Promise<void> {
+    if (this.isModemOff() && !this.isSampling) {
+      const { blockReason } = await this.sampler.takeSample();
+      this.recordOutcome(blockReason ?? 'waitingForFix');
+    }
+  }
+
+  private isModemOff(): boolean {
+    const { lastBlockReason } = this;
+    return lastBlockReason === 'airplaneMode' || lastBlockReason === 'noSim';
+  }
+
+  /** Returns the last outcome's reason only while that is known to be current. */
+  private getStallReason(): BlockReason {
+    const ageMs =
+      this.context.platform.clock.getUptimeMs() - this.lastOutcomeUptimeMs;
+    const isCurrent =
+      this.isModemOff() ||
+      ageMs < OUTCOME_EXPIRY_INTERVAL_COUNT * this.intervalMs;
+    return isCurrent && this.lastBlockReason
+      ? this.lastBlockReason
+      : 'waitingForFix';
+  }
+
+  /** A low-power watch is accompanied by the significant motion sensor. */
+  private acquireWatch(): Unsubscribe {
+    const { intervalMs, isHighAccuracy } = this;
+    const { locationTracker, platform } = this.context;
+    const releaseLocationWatch = locationTracker.acquireWatch(
+      { intervalMs, isHighAccuracy },
+      position => this.handleFix(position)
+    );
+    const cancelMotionTrigger = isHighAccuracy
+      ? null
+      : platform.device.requestMotionTrigger(() => this.handleMotion());
+    return () => {
+      releaseLocationWatch();
+      cancelMotionTrigger?.();
+    };
+  }
+
+  private handleMotion(): void {
+    this.motionDetector.addMotionEvent(
+      this.context.platform.clock.getUptimeMs()
+    );
+    this.probeForMovement();
+  }
+
+  private handleFix(position: Position | null): void {
     const uptimeMs = this.context.platform.clock.getUptimeMs();
     if (this.motionDetector.isStationary) {
       this.lastSuccessUptimeMs = uptimeMs;
     }
-    this.motionDetector.addPosition(position, uptimeMs);
-    this.updateWatchAccuracy();
+    if (position) {
+      this.motionDetector.addPosition(position, uptimeMs);
+    }
+    this.probeForMovement();
     this.takeSampleIfDue();
     this.onStatusChange();
   }
@@ -111,7 +159,11 @@ export class BackgroundSamplingLoop {
     }
     const { position, blockReason = null } =
       this.context.locationTracker.findCurrentPosition();
-    if (!position || !this.passesDistanceFilter(position)) {
+    // For a held fix, takePositionedSample requests the fixes that decide it.
+    const shouldSample = position
+      ? this.passesDistanceFilter(position)
+      : blockReason === 'fixUnconfirmed';
+    if (!shouldSample) {
       this.recordOutcome(blockReason);
       return;
     }
@@ -152,8 +204,8 @@ export class BackgroundSamplingLoop {
     if (sample.blockReason) {
       return sample.blockReason;
     }
-    if (!signal.aborted) {
-      const { measurement, position } = sample;
+    const { measurement, position } = sample;
+    if (!signal.aborted && this.passesDistanceFilter(position)) {
       await saveReading(context, measurement, position, transaction =>
         upsertDailySurvey(context, transaction, measurement.t)
       );
@@ -166,8 +218,9 @@ export class BackgroundSamplingLoop {
 
   private recordOutcome(blockReason: BlockReason | null): void {
     this.lastBlockReason = blockReason;
+    this.lastOutcomeUptimeMs = this.context.platform.clock.getUptimeMs();
     if (!blockReason) {
-      this.lastSuccessUptimeMs = this.context.platform.clock.getUptimeMs();
+      this.lastSuccessUptimeMs = this.lastOutcomeUptimeMs;
     }
     this.onStatusChange();
   }

@@ -12,16 +12,23 @@ const STATIONARY_RADIUS_M = 25;
  * whole walk. This long after the last accurate fix, a probe requests another.
  */
 const PROBE_INTERVAL_MS = 3 * 60_000;
+/** A periodic probe ends on an accurate fix, or after this time without one. */
+const PROBE_TIMEOUT_MS = 25_000;
+/** Motion is reported after a few steps. A walk leaves the radius within this. */
+const MOTION_PROBE_DURATION_MS = 60_000;
 
 export class MotionDetector {
   isStationary = false;
   private referencePosition: Position | null = null;
   private lastMovementUptimeMs = 0;
-  private isProbing = false;
-  private nextProbeUptimeMs = 0;
+  private probeEndUptimeMs = 0;
+  private motionProbeEndUptimeMs = 0;
 
-  needsHighAccuracy(): boolean {
-    return !this.isStationary || this.isProbing;
+  needsHighAccuracy(uptimeMs: number): boolean {
+    return (
+      !this.isStationary ||
+      uptimeMs < Math.max(this.probeEndUptimeMs, this.motionProbeEndUptimeMs)
+    );
   }
 
   addPosition(position: Position, uptimeMs: number): void {
@@ -38,21 +45,18 @@ export class MotionDetector {
     this.isStationary =
       uptimeMs - this.lastMovementUptimeMs >= STATIONARY_TIMEOUT_MS;
     if (position.accuracyM <= MAX_ACCURACY_M) {
-      this.scheduleProbe(uptimeMs);
+      this.probeEndUptimeMs = uptimeMs;
     }
   }
 
-  /** A probe lasts until an accurate fix arrives, or until the next call. */
-  updateProbe(uptimeMs: number): void {
-    if (this.isProbing) {
-      this.scheduleProbe(uptimeMs);
-    } else {
-      this.isProbing = uptimeMs >= this.nextProbeUptimeMs;
-    }
+  /** Call it when the significant motion sensor triggers. */
+  addMotionEvent(uptimeMs: number): void {
+    this.motionProbeEndUptimeMs = uptimeMs + MOTION_PROBE_DURATION_MS;
   }
 
-  private scheduleProbe(uptimeMs: number): void {
-    this.isProbing = false;
-    this.nextProbeUptimeMs = uptimeMs + PROBE_INTERVAL_MS;
+  startProbeIfDue(uptimeMs: number): void {
+    if (uptimeMs >= this.probeEndUptimeMs + PROBE_INTERVAL_MS) {
+      this.probeEndUptimeMs = uptimeMs + PROBE_TIMEOUT_MS;
+    }
   }
 }

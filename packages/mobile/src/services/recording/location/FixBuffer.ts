@@ -2,11 +2,14 @@
 // position.
 import { least } from 'd3-array';
 
-import { getDistanceM } from '../../../helpers/geometry';
 import type { BlockReason } from '../../../models/blockReasons';
 import { MAX_ACCURACY_M, type Position } from '../../../models/reading';
 import type { Clock } from '../../../platform/Clock';
-import { hasMoved } from '../../analysis/odometer';
+import { estimateSpeedMps, type BufferedFix } from './BufferedFix';
+import { JumpFilter } from './JumpFilter';
+
+/** At one fix a second, a held fix is confirmed or refuted well within this. */
+export const FIX_CONFIRMATION_TIMEOUT_MS = 5000;
 
 /** At one fix a second, twice the longest survey interval. */
 const MAX_FIX_COUNT = 120;
@@ -16,13 +19,6 @@ const MAX_TRAVEL_DISTANCE_M = 50;
 /** A new fix reaches the app within this time. */
 const MAX_DELIVERY_DELAY_MS = 1000;
 const MAX_DELIVERY_JITTER_MS = 2000;
-/** Over a shorter time, one jump in position would look like a high speed. */
-const MIN_SPEED_ESTIMATE_SEC = 5;
-
-interface BufferedFix {
-  position: Position;
-  uptimeMs: number;
-}
 
 interface FixArrival {
   fixTimeMs: number;
@@ -43,19 +39,10 @@ function isRealTimeDelivery(previous: FixArrival, next: FixArrival): boolean {
   );
 }
 
-/** Android reports an unknown speed as 0, as it does for network fixes. */
-function estimateSpeedMps(fix: BufferedFix, previous?: BufferedFix): number {
-  if (fix.position.speedMps || !previous) {
-    return fix.position.speedMps ?? 0;
-  }
-  const elapsedSec = (fix.uptimeMs - previous.uptimeMs) / 1000;
-  return elapsedSec >= MIN_SPEED_ESTIMATE_SEC &&
-    hasMoved(previous.position, fix.position)
-    ? getDistanceM(previous.position, fix.position) / elapsedSec
-    : 0;
-}
-
 export class FixBuffer {
+  /** True if the last fix implies a jump that is not yet confirmed. */
+  isLastFixHeld = false;
+  private readonly jumpFilter = new JumpFilter();
   private fixes: BufferedFix[] = [];
   private lastArrival: FixArrival | null = null;
 
@@ -70,7 +57,9 @@ export class FixBuffer {
     this.lastArrival = arrival;
     if (ageMs !== null) {
       const fix = { position, uptimeMs: arrival.uptimeMs - ageMs };
-      this.fixes = [...this.fixes, fix].slice(-MAX_FIX_COUNT);
+      const usableFixes = this.jumpFilter.filterFix(fix);
+      this.isLastFixHeld = usableFixes.length === 0;
+      this.fixes = [...this.fixes, ...usableFixes].slice(-MAX_FIX_COUNT);
     }
   }
 
@@ -78,9 +67,13 @@ export class FixBuffer {
   findPosition(uptimeMs: number): PositionResult {
     const getAgeMs = (fix: BufferedFix): number =>
       Math.abs(uptimeMs - fix.uptimeMs);
-    const fix = least(this.fixes, getAgeMs);
+    const { heldFixes } = this.jumpFilter;
+    const fix = least([...this.fixes, ...heldFixes], getAgeMs);
     if (!fix || getAgeMs(fix) > MAX_FIX_AGE_MS) {
       return { blockReason: 'waitingForFix' };
+    }
+    if (heldFixes.includes(fix)) {
+      return { blockReason: 'fixUnconfirmed' };
     }
     const { position } = fix;
     if (position.accuracyM > MAX_ACCURACY_M) {

@@ -23,7 +23,8 @@ const WATCH_RETRY_DELAY_MS = 60_000;
 
 interface WatchRequest {
   options: LocationWatchOptions;
-  onPosition?: (position: Position) => void;
+  /** `position` is null for a fix that is held until later ones confirm it. */
+  onFix?: (position: Position | null) => void;
 }
 
 /** Receivers without a solution report 0,0 or an accuracy of 0 or less. */
@@ -54,9 +55,9 @@ export class LocationTracker {
    */
   acquireWatch(
     options: LocationWatchOptions = CONTINUOUS_WATCH_OPTIONS,
-    onPosition?: WatchRequest['onPosition']
+    onFix?: WatchRequest['onFix']
   ): Unsubscribe {
-    const request = { options, onPosition };
+    const request = { options, onFix };
     this.requests.add(request);
     this.updateWatch();
     return () => {
@@ -130,8 +131,13 @@ export class LocationTracker {
     }
     this.failureUptimeMs = null;
     this.fixBuffer.addFix(position, t);
-    this.store.setState({ position });
+    const { isLastFixHeld } = this.fixBuffer;
+    if (!isLastFixHeld) {
+      this.store.setState({ position });
+    }
     // A copy, because a listener can replace its request.
-    [...this.requests].forEach(request => request.onPosition?.(position));
+    [...this.requests].forEach(request =>
+      request.onFix?.(isLastFixHeld ? null : position)
+    );
   }
 }

@@ -2,11 +2,15 @@
 import { max } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
-import type { Measurement } from '../../../models/reading';
+import type { Measurement, Position } from '../../../models/reading';
 import type { PointMeasurement } from '../../../models/survey';
+import { FIX_CONFIRMATION_TIMEOUT_MS } from '../location/FixBuffer';
 import type { RecordingContext } from '../RecordingContext';
+import { waitForDelay } from '../sampling/waitForDelay';
 import type { SurveySession } from '../survey/SurveySession';
 import { samplePoint } from './samplePoint';
+
+const POSITION_POLL_INTERVAL_MS = 1000;
 
 /** Skips past the highest number in use, so a deletion causes no duplicate. */
 function getDefaultLabel(existing: PointMeasurement[]): string {
@@ -56,23 +60,46 @@ export class PointMeasurer {
     liveSurveyStore.setState({ isMeasuringPoint: true });
     try {
       const measurement = await samplePoint(this.context, session, signal);
-      return measurement && (await this.saveMeasurement(session, measurement));
+      if (!measurement) {
+        return null;
+      }
+      const position = await this.waitForPosition(session, measurement, signal);
+      return signal.aborted
+        ? null
+        : await this.saveMeasurement(session, measurement, position);
     } finally {
       releaseWatch();
       liveSurveyStore.setState({ isMeasuringPoint: false });
     }
   }
 
+  /** Waits only while the nearest fix is held. Null if there is no usable fix. */
+  private async waitForPosition(
+    { timeBase }: SurveySession,
+    measurement: Measurement,
+    signal: AbortSignal
+  ): Promise<Position | null> {
+    const { locationTracker, platform } = this.context;
+    const deadlineMs = timeBase.getTimeMs() + FIX_CONFIRMATION_TIMEOUT_MS;
+    let result = locationTracker.locateMeasurement(measurement, timeBase);
+    while (
+      result.blockReason === 'fixUnconfirmed' &&
+      !signal.aborted &&
+      timeBase.getTimeMs() < deadlineMs
+    ) {
+      await waitForDelay(platform.clock, POSITION_POLL_INTERVAL_MS, signal);
+      result = locationTracker.locateMeasurement(measurement, timeBase);
+    }
+    return result.position ?? null;
+  }
+
   private async saveMeasurement(
-    { survey, timeBase }: SurveySession,
-    measurement: Measurement
+    { survey }: SurveySession,
+    measurement: Measurement,
+    position: Position | null
   ): Promise<PointMeasurement> {
-    const { surveyArchive, locationTracker } = this.context;
+    const { surveyArchive } = this.context;
     const existing = await surveyArchive.listPointMeasurements(survey.id);
-    const { position = null } = locationTracker.locateMeasurement(
-      measurement,
-      timeBase
-    );
     const pointMeasurement: PointMeasurement = {
       id: createUuid(),
       label: getDefaultLabel(existing),

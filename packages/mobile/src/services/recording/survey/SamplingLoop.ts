@@ -4,7 +4,10 @@ import type { BlockReason } from '../../../models/blockReasons';
 import type { Measurement } from '../../../models/reading';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { getSurveyBlockReason } from '../../../stores/availabilityStore';
-import type { PositionResult } from '../location/FixBuffer';
+import {
+  FIX_CONFIRMATION_TIMEOUT_MS,
+  type PositionResult,
+} from '../location/FixBuffer';
 import type { RecordingContext } from '../RecordingContext';
 import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
 import { saveReading } from '../saveReading';
@@ -19,6 +22,19 @@ const MAX_SAMPLE_DELAY_MS = 10_000;
 /** A late first fix or scan would otherwise cost a whole long interval. */
 const RETRY_DELAY_MS = 5000;
 
+/** How long a sample waits for the fixes that can give it a position. */
+const POSITION_TIMEOUTS_MS: Partial<Record<BlockReason, number>> = {
+  // On a fast train, only the next fix may be near enough.
+  fixTooDistant: TICK_INTERVAL_MS,
+  fixUnconfirmed: FIX_CONFIRMATION_TIMEOUT_MS,
+};
+
+interface PendingSample {
+  sample: SampleResult;
+  /** The value of `tickCount` when the sample arrived. */
+  tickIndex: number;
+}
+
 interface SamplingLoopOwner {
   /** Runs `write` after the user's pending actions, and before later ones. */
   enqueueWrite(write: () => Promise<void>): Promise<void>;
@@ -31,8 +47,7 @@ export class SamplingLoop {
   private readonly stopTicker: Unsubscribe;
   private readonly startTimeMs: number;
   private nextSampleTimeMs: number;
-  /** Held for one tick: on a fast train only the next fix may be near enough. */
-  private deferredSample: SampleResult | null = null;
+  private readonly pendingSamples: PendingSample[] = [];
   private tickCount = 0;
   private isSampling = false;
   private isStopped = false;
@@ -72,17 +87,40 @@ export class SamplingLoop {
       ...this.sampler.getScanStatus?.(),
     });
     this.tickCount += 1;
+    this.updatePositionWarning();
     if (
       liveSurveyStore.getState().blockReason &&
       this.tickCount % AVAILABILITY_POLL_TICK_COUNT === 0
     ) {
       availabilityMonitor.refreshAvailability();
     }
-    if (this.deferredSample) {
-      this.enqueueSample(this.deferredSample);
-      this.deferredSample = null;
-    }
+    this.flushPendingSamples();
     this.takeSampleIfDue();
+  }
+
+  /**
+   * Reports a loss of position between samples, which can be a minute apart.
+   * After an unsaved sample, its own reason stands until the retry.
+   */
+  private updatePositionWarning(): void {
+    const { liveSurveyStore, locationTracker } = this.context;
+    if (liveSurveyStore.getState().unsavedSampleCount > 0) {
+      return;
+    }
+    const { blockReason } = locationTracker.findCurrentPosition();
+    const isPositionLost =
+      blockReason === 'waitingForFix' || blockReason === 'fixInaccurate';
+    liveSurveyStore.setState({
+      blockReason:
+        this.getAccessBlockReason() ?? (isPositionLost ? blockReason : null),
+    });
+  }
+
+  private getAccessBlockReason(): BlockReason | null {
+    return getSurveyBlockReason(
+      this.context.availabilityMonitor.store.getState(),
+      this.session.signalType
+    );
   }
 
   private async takeSampleIfDue(): Promise<void> {
@@ -98,16 +136,33 @@ export class SamplingLoop {
     this.isSampling = true;
     try {
       const sample = await this.sampler.takeSample();
-      const result =
-        sample.measurement && this.findPosition(sample.measurement);
-      if (result?.blockReason === 'fixTooDistant') {
-        this.deferredSample = sample;
-      } else {
-        await this.enqueueSample(sample);
-      }
+      this.pendingSamples.push({ sample, tickIndex: this.tickCount });
+      await this.flushPendingSamples();
     } finally {
       this.isSampling = false;
     }
+  }
+
+  /** Saves the samples in order, up to the first that must wait for a fix. */
+  private async flushPendingSamples(): Promise<void> {
+    const { pendingSamples } = this;
+    const waitingIndex = pendingSamples.findIndex(pendingSample =>
+      this.isAwaitingFix(pendingSample)
+    );
+    const readySamples = pendingSamples.splice(
+      0,
+      waitingIndex === -1 ? pendingSamples.length : waitingIndex
+    );
+    await Promise.all(
+      readySamples.map(({ sample }) => this.enqueueSample(sample))
+    );
+  }
+
+  private isAwaitingFix({ sample, tickIndex }: PendingSample): boolean {
+    const blockReason =
+      sample.measurement && this.findPosition(sample.measurement).blockReason;
+    const timeoutMs = (blockReason && POSITION_TIMEOUTS_MS[blockReason]) ?? 0;
+    return (this.tickCount - tickIndex) * TICK_INTERVAL_MS < timeoutMs;
   }
 
   private findPosition(measurement: Measurement): PositionResult {
@@ -127,12 +182,8 @@ export class SamplingLoop {
   }
 
   private async saveSample(sample: SampleResult): Promise<void> {
-    const { availabilityMonitor } = this.context;
-    const { survey, signalType, trace } = this.session;
-    const accessBlockReason = getSurveyBlockReason(
-      availabilityMonitor.store.getState(),
-      signalType
-    );
+    const { survey, trace } = this.session;
+    const accessBlockReason = this.getAccessBlockReason();
     if (accessBlockReason) {
       return this.rejectSample(accessBlockReason, sample.measurement ?? null);
     }
