@@ -10,6 +10,7 @@ import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import type { Heatmap } from '../../stores/heatmapStore';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { Notice } from '../common/Notice';
+import { BlockReasonNotice } from '../recording/BlockReasonNotice';
 
 export interface CoverageNoticeProps {
   selection: HeatSelection;
@@ -36,7 +37,12 @@ export function CoverageNotice({
   heatmap,
   errorMessage,
 }: CoverageNoticeProps): ReactElement | null {
-  const { platform, heatmapService, accountStore } = useServices();
+  const { platform, heatmapService, accountStore, liveSurveyStore } =
+    useServices();
+  const surveyBlockReason = useStore(
+    liveSurveyStore,
+    state => state.blockReason
+  );
   const isSessionExpired = useStore(
     accountStore,
     state => state.status === 'sessionExpired'
@@ -46,6 +52,9 @@ export function CoverageNotice({
     onPress: () => heatmapService.refreshHeatmap(),
   };
 
+  if (surveyBlockReason) {
+    return <BlockReasonNotice blockReason={surveyBlockReason} />;
+  }
   if (layer !== 'personal' && isSessionExpired) {
     return <SessionExpiredNotice />;
   }

@@ -5,7 +5,11 @@ import {
   createLightReading,
   ORIGIN,
 } from '../../../test/factories';
-import { emitFix } from '../../../test/movement';
+import {
+  advanceSeconds,
+  emitFix,
+  simulateTravel,
+} from '../../../test/movement';
 import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
@@ -130,4 +134,15 @@ test('a mean just below a class break is not shown as the break', async () => {
   act(() => getMapProps().onPress(ORIGIN));
 
   expect(screen.getByLabelText('Mean: <−95')).toBeOnTheScreen();
+});
+
+test('warns within 15 s when a survey in progress loses GPS', async () => {
+  const { platform, surveyRecorder } = await renderApp();
+  await act(() => surveyRecorder.startSurvey('cellular', 60));
+  await act(() => simulateTravel(platform, 2));
+  expect(screen.queryByText('Waiting for GPS')).toBeNull();
+
+  await act(() => advanceSeconds(15));
+
+  expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
 });

@@ -18,11 +18,12 @@ import { countTodayReadings } from './dailySurvey';
 import {
   findDisableReason,
   findPauseReason,
+  findRemainingReason,
   type LoggingStatus,
 } from './loggingConditions';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
-/** The heartbeat is late while the CPU sleeps, so less proves no kill. */
+/** Shorter heartbeat gaps can result from CPU sleep. */
 const MIN_INTERRUPTION_MS = 10 * 60_000;
 const UNKNOWN_BATTERY_STATE: BatteryState = { level: null, isCharging: false };
 
@@ -49,7 +50,10 @@ export class BackgroundLogger {
       this.batteryState = batteryState;
       this.updateLogging();
     });
-    device.addForegroundListener(() => this.refreshTodayCount());
+    device.addForegroundListener(() => {
+      this.samplingLoop?.refreshModemState();
+      this.refreshTodayCount();
+    });
     context.events.on('surveysChanged', () => this.refreshTodayCount());
     context.settingsStore.subscribe(() => this.updateLogging());
     context.liveSurveyStore.subscribe(() => this.updateLogging());
@@ -98,16 +102,21 @@ export class BackgroundLogger {
 
   private updateLogging(): void {
     const { availabilityMonitor, liveSurveyStore, platform } = this.context;
+    const availability = availabilityMonitor.store.getState();
     if (!this.isEnabled()) {
       this.stopSampling();
       this.stopHeartbeat?.();
       this.stopHeartbeat = null;
-      if (this.store.getState().status !== 'off') {
-        this.updateStore({ status: 'off', blockReason: null });
-      }
+      const { status, blockReason } = this.store.getState();
+      this.updateStore({
+        status: 'off',
+        blockReason:
+          status === 'off'
+            ? findRemainingReason(blockReason, availability)
+            : null,
+      });
       return;
     }
-    const availability = availabilityMonitor.store.getState();
     const disableReason = findDisableReason(availability);
     if (disableReason) {
       runInBackground(this.disableLogging(disableReason));
@@ -150,9 +159,13 @@ export class BackgroundLogger {
     this.samplingLoop = null;
   }
 
-  /** Notices what sends no event: midnight, the location switch, lost fixes. */
+  /**
+   * Polls for the changes that send no event: midnight, the location switch,
+   * airplane mode and a loss of fixes.
+   */
   private handleHeartbeat(): void {
     this.samplingLoop?.probeForMovement();
+    this.samplingLoop?.refreshModemState();
     this.updateLogging();
     this.refreshTodayCount();
     this.context.availabilityMonitor.refreshAvailability();

@@ -31,6 +31,18 @@ export function findDisableReason(
     : 'backgroundLocationDenied';
 }
 
+/** Returns what is left of the reason why logging is off, or null if nothing. */
+export function findRemainingReason(
+  blockReason: BlockReason | null,
+  availability: AvailabilityState
+): BlockReason | null {
+  // Only another attempt to start the service shows whether it is still refused.
+  if (blockReason === null || blockReason === 'foregroundServiceRefused') {
+    return blockReason;
+  }
+  return availability.locationBlockReason ?? findDisableReason(availability);
+}
+
 /** Returns a reason after whose end logging resumes by itself. */
 export function findPauseReason(
   availability: AvailabilityState,

@@ -26,13 +26,17 @@ function createContent(
 }
 
 function describeSurvey(
-  { status, blockReason, unsavedSampleCount }: LiveSurveyState,
+  { status, blockReason, unsavedSampleCount, readingCount }: LiveSurveyState,
   surveyName: string
 ): NotificationContent {
   if (status === 'paused') {
     return createContent('Survey paused', surveyName, blockReason);
   }
-  return unsavedSampleCount >= STALLED_INTERVAL_COUNT
+  // Waiting for the first fix is routine, but a later wait is a loss of GPS.
+  const isGpsLost =
+    blockReason === 'locationOff' ||
+    (blockReason === 'waitingForFix' && readingCount > 0);
+  return isGpsLost || unsavedSampleCount >= STALLED_INTERVAL_COUNT
     ? createContent('Survey isn’t saving readings', surveyName, blockReason)
     : createContent('Recording a survey', surveyName, null);
 }
