@@ -5,9 +5,11 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import type { CoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
+import { useFormerFleetName } from '../../hooks/heatmap/useFormerFleetName';
 import type { HeatSelection } from '../../hooks/heatmap/useHeatSelection';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import type { Heatmap } from '../../stores/heatmapStore';
+import { AccountDeletedNotice } from '../account/AccountDeletedNotice';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { Notice } from '../common/Notice';
 import { BlockReasonNotice } from '../recording/BlockReasonNotice';
@@ -32,7 +34,7 @@ function getEmptyMessage(
 }
 
 export function CoverageNotice({
-  selection: { layer, signalType, latestReading },
+  selection: { layer, signalType, latestReading, updateSelection },
   camera,
   heatmap,
   errorMessage,
@@ -43,10 +45,8 @@ export function CoverageNotice({
     liveSurveyStore,
     state => state.blockReason
   );
-  const isSessionExpired = useStore(
-    accountStore,
-    state => state.status === 'sessionExpired'
-  );
+  const accountStatus = useStore(accountStore, state => state.status);
+  const formerFleetName = useFormerFleetName();
   const retryAction = {
     label: 'Try again',
     onPress: () => heatmapService.refreshHeatmap(),
@@ -55,7 +55,19 @@ export function CoverageNotice({
   if (surveyBlockReason) {
     return <BlockReasonNotice blockReason={surveyBlockReason} />;
   }
-  if (layer !== 'personal' && isSessionExpired) {
+  if (accountStatus === 'deleted') {
+    return <AccountDeletedNotice />;
+  }
+  if (formerFleetName !== null) {
+    return (
+      <Notice
+        tone="info"
+        message={`You are no longer a member of “${formerFleetName}”. This is your personal map.`}
+        onDismiss={() => updateSelection({ layer: 'personal' })}
+      />
+    );
+  }
+  if (layer !== 'personal' && accountStatus === 'sessionExpired') {
     return <SessionExpiredNotice />;
   }
   if (errorMessage !== null) {

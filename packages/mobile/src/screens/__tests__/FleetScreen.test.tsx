@@ -105,6 +105,17 @@ test('the stopped upload of a removed member has no Retry', async () => {
   expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
 });
 
+test('Map tells a removed member why it left the Fleet layer', async () => {
+  const app = await renderMemberApp();
+  await app.owner.fleetOwnerService.removeMember(getUserId(app));
+
+  await pressControl('Fleet', 'radio');
+
+  expect(
+    screen.getByText(/no longer a member of “North crew”/)
+  ).toBeOnTheScreen();
+});
+
 test('offline, the community layer has a note', async () => {
   const { api } = await renderSignedInApp();
   api.isOffline = true;
