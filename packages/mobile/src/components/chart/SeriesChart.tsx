@@ -17,7 +17,7 @@ import { ChartFooter } from './ChartFooter';
 interface SeriesChartProps {
   points: ChartPoint[];
   metric: Metric;
-  /** The label of the first point. */
+  /** The time that labels the left end of the axis. */
   startTimeMs: number;
   endTimeMs: number;
   /** The moment to highlight, with its value if it has one. */
@@ -25,7 +25,7 @@ interface SeriesChartProps {
 }
 
 const MARGINS_PT = { left: 36, right: 5, top: 8, bottom: 6 };
-/** In a lower window the chart is lower too, to leave room for the map. */
+/** Below this window height, the chart is shorter to leave room for the map. */
 const MIN_TALL_WINDOW_PT = 740;
 
 export function SeriesChart({

@@ -11,6 +11,7 @@ import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasu
 import type { HeatFilter } from '../../models/heatQuery';
 import type { MapViewport } from '../../platform/MapCanvas';
 import { buildLivePolylines } from '../../services/recording/survey/liveSeries';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { RoundButton } from '../common/RoundButton';
 import { HeatMapView } from '../heatmap/HeatMapView';
 import { MapButtons } from '../map/MapButtons';
@@ -41,15 +42,16 @@ export function LiveMap({
   const followCamera = useFollowCamera(true);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
+  const { defaultMetric, hasDaylightPeriods } = SIGNAL_DEFINITIONS[signalType];
   const filter = useMemo(
     (): HeatFilter => ({
-      metric: signalType === 'cellular' ? 'rsrp' : signalType,
-      daylightPeriod: signalType === 'light' ? daylightPeriod : null,
+      metric: defaultMetric,
+      daylightPeriod: hasDaylightPeriods ? daylightPeriod : null,
       carrier: null,
       networkType: null,
       startTimeMs: null,
     }),
-    [signalType, daylightPeriod]
+    [defaultMetric, hasDaylightPeriods, daylightPeriod]
   );
   const { heatmap, classifier } = useHeatmap(
     'personal',

@@ -1,19 +1,9 @@
-import { createUnitFormatter } from '../../signals/unitFormatter';
 import {
   formatAgainstLimits,
   formatNumber,
   formatShare,
 } from '../formatNumber';
 import { formatDuration, formatTimer } from '../formatTime';
-
-const metric = createUnitFormatter({
-  lightUnit: 'lux',
-  distanceUnit: 'metric',
-});
-const imperial = createUnitFormatter({
-  lightUnit: 'footCandle',
-  distanceUnit: 'imperial',
-});
 
 test('a value that rounds to zero has no minus sign', () => {
   expect(formatNumber(-0.04, 1)).toBe('0');
@@ -38,20 +28,6 @@ test('a duration uses its largest units', () => {
     '12 min',
     '1 h 4 min',
   ]);
-});
-
-test('light is shown in foot-candles if chosen', () => {
-  expect(imperial.formatQuantity('light', 1076.39)).toBe('100 fc');
-});
-
-test('the light unit does not affect other metrics', () => {
-  expect(imperial.formatQuantity('rsrp', -95)).toBe('−95 dBm');
-});
-
-test('a distance is shown in the chosen unit', () => {
-  expect(
-    [metric, imperial].map(formatter => formatter.formatDistance(160_934))
-  ).toEqual(['161 km', '100 mi']);
 });
 
 test.each([

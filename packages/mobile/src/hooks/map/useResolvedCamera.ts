@@ -15,7 +15,7 @@ export const OVERVIEW_CAMERA: MapCamera = {
   bounds: { west: -25, south: 20, east: 45, north: 62 },
 };
 
-/** A view 900 m wide, however little of the map's height is uncovered. */
+/** The bounds are short, so that their width of 900 m decides the zoom. */
 function createStreetCamera(position: Coordinate): MapCamera {
   const { west, east } = getBoundsAround(position, 450);
   return { bounds: { ...getBoundsAround(position, 50), west, east } };
@@ -59,7 +59,7 @@ export function useResolvedCamera(
       ? createStreetCamera(position)
       : (requestedCamera ?? OVERVIEW_CAMERA)
   );
-  // The viewport when following began. A new one means that the zoom is done.
+  // The zoom to street level is complete once the viewport differs from this.
   const initialViewportRef = useRef<MapViewport | null>(null);
 
   const followPosition = useEffectEvent((coordinate: Coordinate) => {

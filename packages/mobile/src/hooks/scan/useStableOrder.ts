@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import type { RadioDetail } from '../../models/reading';
 
-/** Takes over the order of `radioDetails` only when `orderKey` changes. */
+/** Returns `radioDetails` in the order they had when `orderKey` last changed. */
 export function useStableOrder(
   radioDetails: RadioDetail[],
   orderKey: unknown

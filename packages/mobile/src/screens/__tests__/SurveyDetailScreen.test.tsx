@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createCellularReading,
+  createLightReading,
   createPointMeasurement,
   ORIGIN,
   START_TIME_MS,
@@ -83,6 +84,23 @@ describe('a cellular survey', () => {
 
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   });
+});
+
+test('a tap on a dark segment moves the replay to its start', async () => {
+  const services = createTestServices();
+  const readings = [9, 9, 0.5, 0.2, 9].map((value, index) =>
+    createLightReading({
+      t: START_TIME_MS + index * 1000,
+      ...offsetCoordinate(ORIGIN, index * 20, 0),
+      value,
+    })
+  );
+  await storeSurvey(services.database, readings);
+  await openOnlySurvey(services);
+
+  await pressControl(/^40 m stretch/);
+
+  expect(screen.getByLabelText(/Light level: 0[.,]5 lx$/)).toBeOnTheScreen();
 });
 
 async function openLightSurvey(pointValuesLux) {

@@ -73,7 +73,7 @@ function createValueAxis(
   return [scale, scale.ticks(3)];
 }
 
-/** The line joins usable values. Of the others, only a stale one does not break it. */
+/** A line skips stale points, and ends at a gap or any other unusable point. */
 function splitIntoLines(
   points: ChartPoint[],
   getX: Scale,

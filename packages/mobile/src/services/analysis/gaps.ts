@@ -8,7 +8,7 @@ import type { Survey } from '../../models/survey';
 const GAP_INTERVAL_COUNT = 3;
 /** With the screen off a modem reports every 10 s, whatever the interval. */
 const MIN_GAP_MS = 12_000;
-/** Faster than any train. A longer jump between readings was not travelled. */
+/** A step that implies more than this, which no train reaches, is a gap. */
 const MAX_SPEED_MPS = 150;
 /** Twice the largest distance filter of background logging. */
 const MAX_BACKGROUND_STEP_M = 500;
@@ -16,7 +16,7 @@ const MAX_BACKGROUND_STEP_M = 500;
 export type SamplingPlan = Pick<Survey, 'signalType' | 'intervalSec'>;
 type TimedCoordinate = Coordinate & { t: number };
 
-/** A longer time between two readings is a gap. */
+/** Returns the longest time between two readings that is not a gap. */
 export function getMaxStepMs(intervalSec: number): number {
   return Math.max(GAP_INTERVAL_COUNT * intervalSec * 1000, MIN_GAP_MS);
 }

@@ -101,7 +101,7 @@ export function buildPathSections(
   );
 }
 
-/** Sets the path off from heat cells and from either base map. */
+/** Contrasts with the heat cells and with the light and dark base maps. */
 const CASING_COLOR = 'rgb(255, 255, 255)';
 
 export function createPathPolylines(

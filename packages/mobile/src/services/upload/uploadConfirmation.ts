@@ -1,12 +1,12 @@
 // What an upload will share and remove, in the user's words.
 import { formatCount } from '../../helpers/formatNumber';
-import { getRecordedSignalType, type Survey } from '../../models/survey';
+import type { Survey } from '../../models/survey';
 import type { Confirmation } from '../../platform/Platform';
+import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import type { UploadPreview } from './FleetUploadService';
 
 function describeSharedData(survey: Survey, preview: UploadPreview): string {
-  const isCellular = getRecordedSignalType(survey.signalType) === 'cellular';
-  const fields = isCellular
+  const fields = getDefinitionOfSurvey(survey).hasCarriers
     ? 'values, time, carrier, network type'
     : 'value, time';
   return `The fleet gets the survey’s name, your name and ${formatCount(preview.sharedReadingCount, 'reading')}, each with its ${fields} and 150 m square.\n\nExact positions, spots, cell IDs and network names stay on this phone.`;

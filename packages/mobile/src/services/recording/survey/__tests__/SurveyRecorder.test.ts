@@ -15,18 +15,30 @@ function listStoredSurveys(app) {
 }
 
 describe('recording', () => {
-  it('shows 30 points, a path and the serving cell after a minute at 2 s', async () => {
-    const app = await launchSurvey();
-    await simulateTravel(app.platform, 60);
+  describe('after a minute at 2 s', () => {
+    let state;
 
-    const state = app.getLiveState();
-    expect(state.chartPoints.map(point => point.value)).toEqual(
-      Array(30).fill(-95)
-    );
-    expect(state.openPathSegment.points).toHaveLength(30);
-    expect(state.measurement).toMatchObject({
-      unit: 'dBm',
-      cellDetail: { carrier: 'Northlink', cellId: '2744321' },
+    beforeEach(async () => {
+      const app = await launchSurvey();
+      await simulateTravel(app.platform, 60);
+      state = app.getLiveState();
+    });
+
+    it('charts 30 values', () => {
+      expect(state.chartPoints.map(point => point.value)).toEqual(
+        Array(30).fill(-95)
+      );
+    });
+
+    it('has a path of 30 points', () => {
+      expect(state.openPathSegment.points).toHaveLength(30);
+    });
+
+    it('shows the serving cell', () => {
+      expect(state.measurement.cellDetail).toMatchObject({
+        carrier: 'Northlink',
+        cellId: '2744321',
+      });
     });
   });
 

@@ -71,15 +71,10 @@ it('puts a late reading in time order', () => {
   expect(listSegmentTimes(trace)).toEqual([[0, 8, 10]]);
 });
 
-it('keeps stale, unsaved and no-service values out of the statistics', () => {
+it('keeps running statistics of the saved values', () => {
   const trace = new SurveyTrace(createSurvey());
   trace.addReading(createCellularReading({ value: -80 }));
   trace.addReading(createCellularReading({ value: -100 }));
-  trace.addReading(
-    createCellularReading({ value: -130, readingStatus: 'stale' })
-  );
-  trace.addUnsavedSample(createCellularReading({ value: -50 }));
-  trace.addReading(createNoServiceReading());
 
   expect(trace.getState().statistics).toEqual({
     min: -100,
@@ -88,6 +83,23 @@ it('keeps stale, unsaved and no-service values out of the statistics', () => {
     isSaturated: false,
     count: 2,
   });
+});
+
+it.each([
+  ['stale', createCellularReading({ readingStatus: 'stale' })],
+  ['no-service', createNoServiceReading()],
+])('keeps a %s reading out of the statistics', (_name, reading) => {
+  const trace = new SurveyTrace(createSurvey());
+  trace.addReading(reading);
+
+  expect(trace.getState().statistics).toBeNull();
+});
+
+it('keeps an unsaved sample out of the statistics', () => {
+  const trace = new SurveyTrace(createSurvey());
+  trace.addUnsavedSample(createCellularReading());
+
+  expect(trace.getState().statistics).toBeNull();
 });
 
 it('counts a point that two segments share once when following', () => {

@@ -1,0 +1,26 @@
+import { createUnitFormatter } from '../unitFormatter';
+
+const metricFormatter = createUnitFormatter({
+  lightUnit: 'lux',
+  distanceUnit: 'metric',
+});
+const imperialFormatter = createUnitFormatter({
+  lightUnit: 'footCandle',
+  distanceUnit: 'imperial',
+});
+
+test('light is shown in foot-candles if chosen', () => {
+  expect(imperialFormatter.formatQuantity('light', 1076.39)).toBe('100 fc');
+});
+
+test('the light unit does not affect other metrics', () => {
+  expect(imperialFormatter.formatQuantity('rsrp', -95)).toBe('−95 dBm');
+});
+
+test('a distance is shown in the chosen unit', () => {
+  expect(
+    [metricFormatter, imperialFormatter].map(formatter =>
+      formatter.formatDistance(160_934)
+    )
+  ).toEqual(['161 km', '100 mi']);
+});
