@@ -7,13 +7,17 @@ import {
   encodeGeohash7,
   GEOHASH_ZOOM_LEVEL,
   getGridCellCenter,
-  type GridCell,
+  getGridRanges,
+  METRICS,
+  type Metric,
 } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
 import { getErrorMessage, UserFacingError } from '../src/helpers/errors';
+import { WORLD_BOUNDS } from '../src/helpers/geometry';
 import type { SqlConnection } from '../src/platform/Storage';
 import { SurveyArchive } from '../src/services/archive/SurveyArchive';
+import { queryHeatInRange } from '../src/services/heatmap/heatQueries';
 import { SurveyImporter } from '../src/services/import/SurveyImporter';
 import { createTestContext } from '../test/storage';
 import { NodeFileStorage } from './NodeFileStorage';
@@ -23,8 +27,8 @@ interface HeatCellSummary {
   geohash: string;
   count: number;
   mean: number;
-  min: number;
-  max: number;
+  min: number | null;
+  max: number | null;
 }
 
 const MEAN_FORMAT = new Intl.NumberFormat('en', {
@@ -38,28 +42,44 @@ function roundMean(mean: number): number {
   return Number(MEAN_FORMAT.format(mean.toFixed(30) as `${number}`));
 }
 
+async function listMetricHeatCells(
+  database: SqlConnection,
+  metric: Metric
+): Promise<HeatCellSummary[]> {
+  const { heatCells } = await queryHeatInRange(
+    database,
+    {
+      metric,
+      carrier: null,
+      networkType: null,
+      daylightPeriod: null,
+      startTimeMs: null,
+    },
+    GEOHASH_ZOOM_LEVEL,
+    getGridRanges(WORLD_BOUNDS, GEOHASH_ZOOM_LEVEL)[0]
+  );
+  return heatCells
+    .filter(heatCell => heatCell.count > 0)
+    .map(heatCell => ({
+      metric,
+      geohash: encodeGeohash7(getGridCellCenter(heatCell, GEOHASH_ZOOM_LEVEL)),
+      count: heatCell.count,
+      mean: roundMean(heatCell.sum / heatCell.count),
+      min: heatCell.min,
+      max: heatCell.max,
+    }));
+}
+
 async function listHeatCells(
   database: SqlConnection
 ): Promise<HeatCellSummary[]> {
-  const rows = await database.execute<
-    GridCell & Omit<HeatCellSummary, 'geohash'>
-  >(
-    `SELECT metric, gridRow AS "row", gridColumn AS "column",
-       sum(valueCount) AS count, total(valueSum) / sum(valueCount) AS mean,
-       min(minValue) AS min, max(maxValue) AS max
-     FROM heatAggregates WHERE zoomLevel = ? AND valueCount > 0
-     GROUP BY metric, gridRow, gridColumn`,
-    [GEOHASH_ZOOM_LEVEL]
+  const heatCells = await Promise.all(
+    METRICS.map(metric => listMetricHeatCells(database, metric))
   );
-  const heatCells = rows.map(row => ({
-    metric: row.metric,
-    geohash: encodeGeohash7(getGridCellCenter(row, GEOHASH_ZOOM_LEVEL)),
-    count: row.count,
-    mean: roundMean(row.mean),
-    min: row.min,
-    max: row.max,
-  }));
-  return sort(heatCells, heatCell => `${heatCell.metric} ${heatCell.geohash}`);
+  return sort(
+    heatCells.flat(),
+    heatCell => `${heatCell.metric} ${heatCell.geohash}`
+  );
 }
 
 async function countNoServiceReadings(

@@ -12,6 +12,7 @@ import { FakeLightSource } from '../dev/fakes/FakeLightSource';
 import { FakeLocationSource } from '../dev/fakes/FakeLocationSource';
 import { FakePermissions } from '../dev/fakes/FakePermissions';
 import { FakeSoundSource } from '../dev/fakes/FakeSoundSource';
+import { FakeStorageReserve } from '../dev/fakes/FakeStorageReserve';
 import { FakeWifiSource } from '../dev/fakes/FakeWifiSource';
 import { ListenerSet } from '../dev/fakes/ListenerSet';
 import { MemoryFileStorage } from './MemoryFileStorage';
@@ -78,6 +79,7 @@ export function createTestPlatform(overrides = {}) {
     openDatabase: () => (connection ??= openMemoryConnection()),
     keyValueStore: createKeyValueStore(),
     secureStore: createSecureStore(),
+    storageReserve: new FakeStorageReserve(),
     fileStorage,
     shareSheet: fileStorage,
     showConfirmation: async () => true,

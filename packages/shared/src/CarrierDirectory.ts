@@ -120,6 +120,14 @@ export class CarrierDirectory {
     return entry ?? null;
   }
 
+  /** Finds a carrier by the name that is shown, or one that was reported. */
+  findCarrierByName(name: string): Carrier | null {
+    return (
+      this.findCarrier({ code: '', name }) ??
+      this.findCarrier(parseNameWithCode(name))
+    );
+  }
+
   /** Returns null if `reported` has neither a code nor a name. */
   getName(reported: ReportedCarrier): string | null {
     const { code, name } = this.findCarrier(reported) ?? reported;

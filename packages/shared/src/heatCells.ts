@@ -37,6 +37,8 @@ export interface HeatResult {
   zoomLevel: number;
   heatCells: HeatCell[];
   carriers: string[];
+  /** Remote layers only: the code of each name in `carriers` that has one. */
+  carrierCodes?: Record<string, string>;
   networkTypes: NetworkType[];
 }
 
@@ -83,8 +85,24 @@ function createEmptyHeatCell({ row, column }: GridCell): HeatCell {
   };
 }
 
+function addToBreakdown(
+  breakdown: HeatBreakdownEntry[],
+  { carrier, networkType, sum, count, sampleCount }: HeatAggregate
+): void {
+  const entry = breakdown.find(
+    other => other.networkType === networkType && other.carrier === carrier
+  );
+  if (entry) {
+    entry.sum += sum;
+    entry.count += count;
+    entry.sampleCount += sampleCount;
+  } else {
+    breakdown.push({ carrier, networkType, sum, count, sampleCount });
+  }
+}
+
 function addAggregate(heatCell: HeatCell, aggregate: HeatAggregate): void {
-  const { carrier, networkType, sum, count, sampleCount } = aggregate;
+  const { networkType, sum, count, sampleCount } = aggregate;
   heatCell.sum += sum;
   heatCell.count += count;
   heatCell.sampleCount += sampleCount;
@@ -96,17 +114,24 @@ function addAggregate(heatCell: HeatCell, aggregate: HeatAggregate): void {
     heatCell.lastMeasuredAt,
     aggregate.lastMeasuredAt
   );
-  heatCell.breakdown.push({ carrier, networkType, sum, count, sampleCount });
+  addToBreakdown(heatCell.breakdown, aggregate);
 }
 
 /** Groups `aggregates` by grid cell and omits cells of the kind `empty`. */
 export function combineAggregates(aggregates: HeatAggregate[]): HeatCell[] {
   const heatCellsByKey = new Map<string, HeatCell>();
+  let heatCell: HeatCell | undefined;
   for (const aggregate of aggregates) {
-    const key = getGridCellKey(aggregate);
-    const heatCell = heatCellsByKey.get(key) ?? createEmptyHeatCell(aggregate);
+    // Most aggregates follow one of the same cell, and building a key is slow.
+    if (
+      heatCell?.row !== aggregate.row ||
+      heatCell.column !== aggregate.column
+    ) {
+      const key = getGridCellKey(aggregate);
+      heatCell = heatCellsByKey.get(key) ?? createEmptyHeatCell(aggregate);
+      heatCellsByKey.set(key, heatCell);
+    }
     addAggregate(heatCell, aggregate);
-    heatCellsByKey.set(key, heatCell);
   }
   return [...heatCellsByKey.values()].filter(
     heatCell => classifyHeatCell(heatCell) !== 'empty'

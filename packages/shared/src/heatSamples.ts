@@ -42,7 +42,7 @@ interface SampledReading {
 export interface HeatSample {
   /** Each value enters the sum, count, minimum and maximum of its metric. */
   values: MetricValues;
-  /** True with a value or without service. It advances `lastMeasuredAt`. */
+  /** False for a stale sample, which does not advance `lastMeasuredAt`. */
   isMeasured: boolean;
 }
 
@@ -53,9 +53,10 @@ export interface HeatSample {
 export function createHeatSample(reading: SampledReading): HeatSample | null {
   const hasNoService = reading.networkType === 'none';
   const values = reading.isUsable && !hasNoService ? reading.values : {};
-  const isMeasured = hasNoService || Object.keys(values).length > 0;
-  return isMeasured || reading.signalType === 'cellular'
-    ? { values, isMeasured }
+  const isSample =
+    reading.signalType === 'cellular' || Object.keys(values).length > 0;
+  return isSample
+    ? { values, isMeasured: reading.isUsable || hasNoService }
     : null;
 }
 
@@ -77,11 +78,10 @@ export function buildHeatSampleSql({
 }: Record<Exclude<keyof SampledReading, 'values'>, string>): HeatSampleSql {
   const hasNoService = `coalesce(${networkType}, '') = 'none'`;
   const keepsValues = `(${isUsable}) AND NOT ${hasNoService}`;
-  const isMeasured = `(${hasNoService}
-    OR ${keepsValues} AND coalesce(${VALUE_COLUMNS.join(', ')}) IS NOT NULL)`;
+  const hasValue = `coalesce(${VALUE_COLUMNS.join(', ')}) IS NOT NULL`;
   return {
-    isSample: `(${signalType} = 'cellular' OR ${isMeasured})`,
-    isMeasured,
+    isSample: `(${signalType} = 'cellular' OR ${keepsValues} AND ${hasValue})`,
+    isMeasured: `((${isUsable}) OR ${hasNoService})`,
     getValue: column => `CASE WHEN ${keepsValues} THEN ${column} END`,
   };
 }

@@ -9,6 +9,7 @@ import {
   type SimulationSettings,
   type SimulationStore,
 } from '../simulation/simulationStore';
+import { FakeStorageReserve } from '../fakes/FakeStorageReserve';
 import { BrowserFileStorage } from './BrowserFileStorage';
 import { DatePickerDialog } from './dialogs/DatePickerDialog';
 import { showConfirmation } from './dialogs/showConfirmation';
@@ -96,6 +97,7 @@ export function createPreviewPlatform(simulator: Simulator): Platform {
     openDatabase: async () => addDiskFullFault(connection, store),
     keyValueStore: localStorage,
     secureStore,
+    storageReserve: new FakeStorageReserve(),
     fileStorage,
     shareSheet: fileStorage,
     showConfirmation,

@@ -15,7 +15,12 @@ import type { MapCanvasProps } from './MapCanvas';
 import type { Network } from './Network';
 import type { Permissions } from './Permissions';
 import type { SoundSource } from './SoundSource';
-import type { KeyValueStore, SecureStore, SqlConnection } from './Storage';
+import type {
+  KeyValueStore,
+  SecureStore,
+  SqlConnection,
+  StorageReserve,
+} from './Storage';
 import type { WifiSource } from './WifiSource';
 
 export interface Confirmation {
@@ -43,6 +48,7 @@ export interface Platform {
   lightSource: LightSource | null;
 
   openDatabase(): Promise<SqlConnection>;
+  storageReserve: StorageReserve;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   fileStorage: FileStorage;

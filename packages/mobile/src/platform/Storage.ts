@@ -10,6 +10,13 @@ export interface SqlConnection {
   ): Promise<Row[]>;
 }
 
+/** Space that is held back, because SQLite cannot delete on a full disk. */
+export interface StorageReserve {
+  /** Does nothing if the space is already reserved. */
+  reserveSpace(): Promise<void>;
+  releaseSpace(): Promise<void>;
+}
+
 export interface KeyValueStore {
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;

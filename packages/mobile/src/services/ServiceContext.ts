@@ -4,6 +4,10 @@ import { createNanoEvents, type Emitter } from 'nanoevents';
 import type { Reading } from '../models/reading';
 import type { Platform } from '../platform/Platform';
 import {
+  createMigrationStore,
+  type MigrationStore,
+} from '../stores/migrationStore';
+import {
   createSettingsStore,
   type SettingsStore,
 } from '../stores/settingsStore';
@@ -23,14 +27,19 @@ export interface ServiceContext {
   platform: Platform;
   database: Database;
   events: Emitter<DataEvents>;
+  migrationStore: MigrationStore;
   settingsStore: SettingsStore;
 }
 
 export function createServiceContext(platform: Platform): ServiceContext {
+  const migrationStore = createMigrationStore();
   return {
     platform,
-    database: new Database(platform.openDatabase),
+    database: new Database(platform.openDatabase, fraction =>
+      migrationStore.setState({ fraction })
+    ),
     events: createNanoEvents<DataEvents>(),
+    migrationStore,
     settingsStore: createSettingsStore(platform.keyValueStore),
   };
 }

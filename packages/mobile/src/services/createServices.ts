@@ -1,5 +1,6 @@
 // Creates the app's services and stores on a platform, once per process.
 import type { Platform } from '../platform/Platform';
+import { createCarrierStore, type CarrierStore } from '../stores/carrierStore';
 import { createHeatmapStore, type HeatmapStore } from '../stores/heatmapStore';
 import {
   createLightTargetStore,
@@ -17,6 +18,7 @@ import {
   type SharingServices,
 } from './createSharingServices';
 import { SurveyExporter } from './export/SurveyExporter';
+import { CarrierTracker } from './heatmap/CarrierTracker';
 import { HeatmapService } from './heatmap/HeatmapService';
 import { SurveyImporter } from './import/SurveyImporter';
 import {
@@ -33,6 +35,7 @@ export interface Services
   surveyExporter: SurveyExporter;
   heatmapService: HeatmapService;
   heatmapStore: HeatmapStore;
+  carrierStore: CarrierStore;
   mapSelectionStore: MapSelectionStore;
   lightTargetStore: LightTargetStore;
   /**
@@ -49,6 +52,8 @@ export function createServices(platform: Platform): Services {
   const surveyArchive = new SurveyArchive(context);
   const recording = createRecordingServices(context, surveyArchive);
   const sharing = createSharingServices(context);
+  const carrierStore = createCarrierStore();
+  const carrierTracker = new CarrierTracker(context, carrierStore);
   const heatmapStore = createHeatmapStore();
   const lightTargetStore = createLightTargetStore(platform.keyValueStore);
   let startup: Promise<void> | null = null;
@@ -57,6 +62,8 @@ export function createServices(platform: Platform): Services {
     // Clean-up can be long, or fail on a full disk. The app starts regardless.
     runInBackground(surveyArchive.deleteHiddenSurveys());
     runInBackground(platform.fileStorage.deleteTemporaryFiles());
+    await carrierTracker.loadCarriers();
+    runInBackground(platform.storageReserve.reserveSpace());
     await sharing.startSharingServices();
     await recording.startRecordingServices();
   }
@@ -75,6 +82,7 @@ export function createServices(platform: Platform): Services {
       sharing.remoteHeatSource
     ),
     heatmapStore,
+    carrierStore,
     mapSelectionStore: createMapSelectionStore(platform.keyValueStore),
     lightTargetStore,
     startServices() {
@@ -85,11 +93,11 @@ export function createServices(platform: Platform): Services {
       return startup;
     },
     async clearLocalData() {
-      await recording.surveyRecorder.discardSurvey();
-      await sharing.clearSharingData();
+      await recording.surveyRecorder.abortSurvey();
       await surveyArchive.deleteAllSurveys();
       recording.recoveryStore.setState({ interruptedSurveys: [] });
-      lightTargetStore.setState({ routeTarget: null, roomTargets: [] });
+      await sharing.clearSharingData();
+      await platform.fileStorage.deleteTemporaryFiles();
     },
   };
 }

@@ -23,6 +23,13 @@ test('a stale cellular reading is a sample without values', () => {
   });
 });
 
+test('a usable cellular reading is measured even without values', () => {
+  expect(createHeatSample({ ...LTE_READING, values: {} })).toEqual({
+    values: {},
+    isMeasured: true,
+  });
+});
+
 test('a reading without service is measured and has no values', () => {
   expect(createHeatSample({ ...LTE_READING, networkType: 'none' })).toEqual({
     values: {},

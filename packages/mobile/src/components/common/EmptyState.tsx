@@ -1,6 +1,6 @@
 // Fills the space of missing content, and says what to do next.
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout';
@@ -14,6 +14,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: LabelledAction;
+  /** Shown under the message. */
+  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -21,6 +23,7 @@ export function EmptyState({
   title,
   message,
   action,
+  children,
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
@@ -33,6 +36,7 @@ export function EmptyState({
           {message}
         </AppText>
       </View>
+      {children}
       {action && <Button {...action} variant="secondary" />}
     </View>
   );

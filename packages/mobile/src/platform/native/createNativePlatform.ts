@@ -19,6 +19,7 @@ import { MapCanvas } from './map/MapCanvas';
 import { createNetwork } from './network';
 import { openDatabase } from './openDatabase';
 import { secureStore } from './secureStore';
+import { storageReserve } from './storageReserve';
 import { shareSheet } from './shareSheet';
 import { showConfirmation } from './showConfirmation';
 import { createSoundSource } from './soundSource';
@@ -45,6 +46,7 @@ export function createNativePlatform(): Platform {
     openDatabase,
     keyValueStore,
     secureStore,
+    storageReserve,
     fileStorage,
     shareSheet,
     showConfirmation,

@@ -35,7 +35,10 @@ test('tapping a cell shows its mean, extremes, count and top carrier', async () 
   await openMap([
     createCellularReading({ value: -80 }),
     createCellularReading({ value: -90 }),
-    createCellularReading({ value: -115, cellDetail: { carrier: 'Aurora' } }),
+    createCellularReading({
+      value: -115,
+      cellDetail: { carrier: 'Aurora', mnc: '02' },
+    }),
   ]);
 
   act(() => getMapProps().onPress(ORIGIN));
@@ -53,7 +56,7 @@ test('the carrier filter hides the cells of other carriers', async () => {
     createCellularReading(),
     createCellularReading({
       ...offsetCoordinate(ORIGIN, 500, 0),
-      cellDetail: { carrier: 'Aurora' },
+      cellDetail: { carrier: 'Aurora', mnc: '02' },
     }),
   ]);
 

@@ -28,6 +28,23 @@ describe('clearing local data', () => {
     await expectStoredReadingCount(app, 0);
   });
 
+  it('keeps the remembered lighting targets', async () => {
+    const app = await launchApp();
+    const routeTarget = { id: 'custom', meanLux: 5 };
+    app.lightTargetStore.setState({ routeTarget });
+    await app.clearLocalData();
+
+    expect(app.lightTargetStore.getState()).toMatchObject({ routeTarget });
+  });
+
+  it('deletes the files of earlier exports', async () => {
+    const app = await launchApp();
+    await app.platform.fileStorage.createTemporaryFile('drive.csv');
+    await app.clearLocalData();
+
+    expect(app.platform.fileStorage.files.size).toBe(0);
+  });
+
   it('lets background logging continue in a new survey', async () => {
     const app = await launchApp();
     await app.backgroundLogger.enableLogging();

@@ -1,7 +1,7 @@
 // Runs all of the services on real SQLite that can be killed or filled, against
 // the fake API and under fake timers.
-import { FINEST_ZOOM_LEVEL } from '@wavetrail/shared';
-import { range } from 'd3-array';
+import { FINEST_ZOOM_LEVEL, getGridRanges } from '@wavetrail/shared';
+import { range, sum } from 'd3-array';
 
 import { createTestPlatform } from '../../../test/createTestPlatform';
 import { FakeApi } from '../../../test/fakeApi/FakeApi';
@@ -9,7 +9,9 @@ import { listFleetReadings } from '../../../test/fakeApi/state';
 import { flushTasks, signUp } from '../../../test/fakeApi/testPhone';
 import { simulateTravel } from '../../../test/movement';
 import { advanceUntilSettled } from '../../../test/recording';
+import { createHeatQuery } from '../../../test/storage';
 import { createServices } from '../createServices';
+import { queryHeatInRange } from '../heatmap/heatQueries';
 import { createTransferOptions } from '../surveyFile/__tests__/transferFixture';
 
 /** `storage` is a test platform whose three stores outlive the process. */
@@ -102,23 +104,37 @@ export async function listArchivedReadingCounts({ surveyArchive }) {
   return surveys.map(survey => survey.readingCount);
 }
 
+async function sumRsrpHeat(database, zoomLevel) {
+  const query = createHeatQuery();
+  const [gridRange] = getGridRanges(query.bounds, zoomLevel);
+  const { heatCells } = await queryHeatInRange(
+    database,
+    query,
+    zoomLevel,
+    gridRange
+  );
+  return {
+    count: sum(heatCells, heatCell => heatCell.count),
+    sum: sum(heatCells, heatCell => heatCell.sum),
+  };
+}
+
 /** Also checks the surveys' counts, and the RSRP heat totals of each level. */
 export async function expectStoredReadingCount({ database }, expectedCount) {
   const [readingTotals] = await database.execute(
     'SELECT count(*) AS count, total(rsrp) AS sum FROM readings'
   );
-  const heatTotals = await database.execute(
-    `SELECT sum(valueCount) AS count, total(valueSum) AS sum
-     FROM heatAggregates WHERE metric = 'rsrp' GROUP BY zoomLevel`
+  const zoomLevels = range(FINEST_ZOOM_LEVEL + 1);
+  const heatTotals = await Promise.all(
+    zoomLevels.map(zoomLevel => sumRsrpHeat(database, zoomLevel))
   );
   const miscountedSurveys = await database.execute(
     `SELECT id FROM surveys WHERE readingCount != (
        SELECT count(*) FROM surveyReadings
        WHERE surveyReadings.surveyKey = surveys.surveyKey)`
   );
-  const levelCount = expectedCount > 0 ? FINEST_ZOOM_LEVEL + 1 : 0;
 
   expect(readingTotals.count).toBe(expectedCount);
-  expect(heatTotals).toEqual(range(levelCount).map(() => readingTotals));
+  expect(heatTotals).toEqual(zoomLevels.map(() => readingTotals));
   expect(miscountedSurveys).toEqual([]);
 }

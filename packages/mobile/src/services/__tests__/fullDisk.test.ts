@@ -66,6 +66,35 @@ it('background logging says in its notification what to do', async () => {
   );
 });
 
+describe('Clear local data', () => {
+  /** No transaction can commit unless the storage reserve has been released. */
+  async function clearOnFullDisk() {
+    const app = await launchApp();
+    await recordReadings(app, 2);
+    await fillDisk(app);
+    const { execute } = app.connection;
+    app.connection.execute = (sql, parameters) =>
+      sql === 'COMMIT' && app.platform.storageReserve.isReserved
+        ? Promise.reject(new Error('database or disk is full'))
+        : execute(sql, parameters);
+    app.events.on('surveysChanged', () => {
+      app.connection.execute = execute;
+    });
+    await app.clearLocalData();
+    return app;
+  }
+
+  it('deletes the readings, also during a survey', async () => {
+    await expectStoredReadingCount(await clearOnFullDisk(), 0);
+  });
+
+  it('reserves space again afterwards', async () => {
+    const { platform } = await clearOnFullDisk();
+
+    expect(platform.storageReserve.isReserved).toBe(true);
+  });
+});
+
 describe('an import', () => {
   async function importOnFullDisk() {
     const app = await launchApp();

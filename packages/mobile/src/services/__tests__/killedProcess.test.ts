@@ -61,6 +61,23 @@ it('recovers exactly the readings that a survey showed as saved', () =>
     },
   }));
 
+it('keeps the exclusion zones through Clear local data', () => {
+  const zone = { id: 'home', name: 'Home', lat: 1, lon: 1, radiusM: 300 };
+  return runAtEachKillPoint({
+    async prepareApp(app) {
+      await app.exclusionZoneService.saveZone(zone);
+      await recordSurvey(app, 2);
+    },
+    async runAction(app) {
+      app.clearLocalData();
+      await flushTasks();
+    },
+    async checkApp(app) {
+      expect(await app.exclusionZoneService.listZones()).toEqual([zone]);
+    },
+  });
+});
+
 it('saves a whole snapshot or none', () =>
   runAtEachKillPoint({
     prepareApp: app => recordReadings(app, 2),

@@ -1,5 +1,7 @@
 // The saved surveys: listing, editing and deleting them.
 import type { PointMeasurement, Survey } from '../../models/survey';
+import { runInBackground } from '../api/backgroundTask';
+import { truncateLog } from '../database/erasure';
 import {
   deletePointMeasurement,
   listPointMeasurements,
@@ -7,7 +9,6 @@ import {
 } from '../database/pointMeasurements';
 import { unlinkReadings } from '../database/readingWrites';
 import {
-  deleteAllSurveyData,
   deleteEmptySurvey,
   findSurvey,
   listSurveys,
@@ -71,18 +72,24 @@ export class SurveyArchive {
       for (const surveyId of surveyIds) {
         await this.purgeSurvey(surveyId);
       }
+      await truncateLog(this.context.database);
     } finally {
       this.context.events.emit('heatChanged');
     }
   }
 
-  /** Faster than deleteSurveys, since no aggregate has to be recomputed. */
+  /** Also deletes the queues and caches in the database. */
   async deleteAllSurveys(): Promise<void> {
-    await this.commitChange(deleteAllSurveyData);
-    this.context.events.emit('heatChanged');
-    // Returns the space to the system, and leaves no deleted row in the files.
-    await this.context.database.execute('VACUUM');
-    await this.context.database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+    const { database, events, platform } = this.context;
+    await platform.storageReserve.releaseSpace();
+    try {
+      await database.clearTables();
+    } finally {
+      // The tables may be empty although their compaction failed.
+      events.emit('surveysChanged');
+      events.emit('heatChanged');
+    }
+    runInBackground(platform.storageReserve.reserveSpace());
   }
 
   /** Deletes what a killed import or delete left behind. Call it at launch. */

@@ -2,6 +2,8 @@
 // time, so a read never joins an open transaction.
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { SqlConnection, SqlValue } from '../../platform/Storage';
+import { aggregateBacklog } from '../heatmap/heatAggregates';
+import { clearTables, compactIfDue, truncateLog } from './erasure';
 import { migrateDatabase } from './migrateDatabase';
 import { executeTransaction, type Transaction } from './transaction';
 
@@ -18,7 +20,11 @@ export class Database implements SqlConnection {
   private connection: SqlConnection | null = null;
   private isMigrated = false;
 
-  constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
+  constructor(
+    private readonly openConnection: () => Promise<SqlConnection>,
+    private readonly onMigrationProgress: (fraction: number) => void = () =>
+      undefined
+  ) {}
 
   /** Calling this inside runTransaction deadlocks: use the transaction. */
   execute<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
@@ -35,16 +41,35 @@ export class Database implements SqlConnection {
     );
   }
 
+  /** Deletes everything but the exclusion zones, and shrinks the file. */
+  clearTables(): Promise<void> {
+    return this.enqueueTask(async () =>
+      clearTables(await this.getConnection())
+    );
+  }
+
   /** Opens and migrates on first use, and tries again after a failure. */
   private async getConnection(): Promise<SqlConnection> {
     this.connection ??= await this.openConnection();
     if (!this.isMigrated) {
-      for (const pragma of CONNECTION_PRAGMAS) {
-        await this.connection.execute(pragma);
-      }
-      await migrateDatabase(this.connection);
+      await this.prepareConnection(this.connection);
       this.isMigrated = true;
     }
     return this.connection;
+  }
+
+  private async prepareConnection(connection: SqlConnection): Promise<void> {
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await connection.execute(pragma);
+    }
+    await migrateDatabase(connection);
+    await aggregateBacklog(connection, this.onMigrationProgress);
+    // Compaction fails on a full disk, and the next launch tries again. The
+    // app works without it, but needs the space that it has taken in the log.
+    await compactIfDue(connection)
+      .catch(() => truncateLog(connection))
+      .catch(() => undefined);
+    // Set last, because a migration would otherwise log every page it frees.
+    await connection.execute('PRAGMA secure_delete = ON');
   }
 }

@@ -5,6 +5,7 @@ import type { SqlConnection } from '../../platform/Storage';
 import { SURVEY_SCHEMA } from './migrations/001-surveys';
 import { SHARING_SCHEMA } from './migrations/002-sharing';
 import { NUMERIC_HEAT_VALUES } from './migrations/003-numericHeatValues';
+import { COMPACT_HEAT_AGGREGATES } from './migrations/004-compactHeatAggregates';
 import { ADDED_COLUMNS } from './migrations/005-addedColumns';
 import { executeTransaction } from './transaction';
 
@@ -13,6 +14,7 @@ const MIGRATIONS: string[][] = [
   SURVEY_SCHEMA,
   SHARING_SCHEMA,
   NUMERIC_HEAT_VALUES,
+  COMPACT_HEAT_AGGREGATES,
   ADDED_COLUMNS,
 ];
 

@@ -5,6 +5,7 @@ import type { GridCell } from '@wavetrail/shared';
 import type { Reading } from '../../models/reading';
 import {
   addToHeatAggregates,
+  getPendingKeyRange,
   rebuildHeatAggregates,
 } from '../heatmap/heatAggregates';
 import {
@@ -53,10 +54,10 @@ export async function insertReadings(
   surveyId: string,
   readings: Reading[]
 ): Promise<number[]> {
-  const [{ firstKey }] = await transaction.execute<{ firstKey: number }>(
-    'SELECT coalesce(max(readingKey), 0) + 1 AS firstKey FROM readings'
+  const pendingKeys = await getPendingKeyRange(transaction);
+  const readingKeys = readings.map(
+    (_, index) => pendingKeys.lastKey + 1 + index
   );
-  const readingKeys = readings.map((_, index) => firstKey + index);
   await insertRows(
     transaction,
     'readings',
@@ -75,7 +76,10 @@ export async function insertReadings(
     KEEP_STRONGER_RSSI
   );
   await linkReadings(transaction, surveyId, readingKeys);
-  await addToHeatAggregates(transaction, firstKey);
+  await addToHeatAggregates(transaction, {
+    ...pendingKeys,
+    lastKey: pendingKeys.lastKey + readings.length,
+  });
   return readingKeys;
 }
 

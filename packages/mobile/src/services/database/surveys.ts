@@ -77,18 +77,3 @@ export async function deleteEmptySurvey(
 ): Promise<void> {
   await transaction.execute('DELETE FROM surveys WHERE id = ?', [surveyId]);
 }
-
-/** The other tables that refer to surveys or readings follow by cascade. */
-export async function deleteAllSurveyData(
-  transaction: Transaction
-): Promise<void> {
-  for (const table of [
-    'heatAggregates',
-    'surveyReadings',
-    'radioDetails',
-    'readings',
-    'surveys',
-  ]) {
-    await transaction.execute(`DELETE FROM ${table}`);
-  }
-}

@@ -14,7 +14,11 @@ import {
 import { getErrorMessage } from '../../helpers/errors';
 import { getCorners, getPaddedBounds } from '../../helpers/geometry';
 import { createSerialQueue } from '../../helpers/serialQueue';
-import type { HeatFilter, HeatLayer } from '../../models/heatQuery';
+import type {
+  HeatFilter,
+  HeatLayer,
+  RemoteHeatLayer,
+} from '../../models/heatQuery';
 import type { Reading } from '../../models/reading';
 import type { SqlConnection } from '../../platform/Storage';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
@@ -24,11 +28,12 @@ import type {
   HeatmapStore,
 } from '../../stores/heatmapStore';
 import type { ServiceContext } from '../ServiceContext';
+import { queryHeatInRange, queryPersonalHeat } from './heatQueries';
+import { queryPersonalCarriers } from './personalCarriers';
 import {
-  queryFilterValues,
-  queryHeatCells,
-  queryPersonalHeat,
-} from './heatQueries';
+  applyLocalCarrierNames,
+  getRemoteCarrierFilter,
+} from './remoteCarriers';
 import type { RemoteHeatSource } from './RemoteHeatSource';
 
 /** Each pass narrows the search 20-fold or more: from the world to a street. */
@@ -159,12 +164,7 @@ export class HeatmapService {
   ): Promise<Heatmap> {
     const { layer, query } = request;
     if (layer !== 'personal') {
-      const result = await this.remoteHeatSource.queryHeat(
-        layer,
-        query,
-        signal
-      );
-      return { ...result, request };
+      return this.loadRemoteHeatmap(layer, request, signal);
     }
     const connection = createCancellableConnection(
       this.context.database,
@@ -172,6 +172,21 @@ export class HeatmapService {
     );
     const result = await queryPersonalHeat(connection, query);
     return { ...result, request, isOffline: false };
+  }
+
+  private async loadRemoteHeatmap(
+    layer: RemoteHeatLayer,
+    request: HeatmapRequest,
+    signal: AbortSignal
+  ): Promise<Heatmap> {
+    const { directory } = await queryPersonalCarriers(this.context.database);
+    const carrier = getRemoteCarrierFilter(request.query.carrier, directory);
+    const result = await this.remoteHeatSource.queryHeat(
+      layer,
+      { ...request.query, carrier },
+      signal
+    );
+    return { ...result, ...applyLocalCarrierNames(result, directory), request };
   }
 
   /** Reloads the one cell that holds `reading`. Null if it is not shown. */
@@ -191,7 +206,7 @@ export class HeatmapService {
     ) {
       return null;
     }
-    const updatedHeatCells = await queryHeatCells(
+    const update = await queryHeatInRange(
       this.context.database,
       query,
       heatmap.zoomLevel,
@@ -205,12 +220,15 @@ export class HeatmapService {
     heatCells.splice(
       index === -1 ? heatCells.length : index,
       1,
-      ...updatedHeatCells
+      ...update.heatCells
     );
-    if (heatCells.length > MAX_HEAT_CELL_COUNT) {
+    // A reading can change its carrier's name, which other cells hold too.
+    const isCarrierRenamed = heatmap.carriers.some(
+      name => !update.carriers.includes(name)
+    );
+    if (heatCells.length > MAX_HEAT_CELL_COUNT || isCarrierRenamed) {
       return this.loadHeatmap(heatmap.request, signal);
     }
-    const filterValues = await queryFilterValues(this.context.database);
-    return { ...heatmap, ...filterValues, heatCells };
+    return { ...heatmap, ...update, heatCells };
   }
 }

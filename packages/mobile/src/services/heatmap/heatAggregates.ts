@@ -1,18 +1,55 @@
-// Keeps the heatAggregates table equal to an aggregation of the readings, at
-// every zoom level. The work is in SQL, which runs off the JavaScript thread.
+// Keeps the heatAggregates table equal to an aggregation of the readings up to
+// a watermark. The work is in SQL, which runs off the JavaScript thread.
 import {
   FINEST_ZOOM_LEVEL,
+  GEOHASH_ZOOM_LEVEL,
   getGridCellKey,
-  SIGNAL_TYPES,
   VALUE_COLUMNS,
   type GridCell,
 } from '@wavetrail/shared';
+import { cross, pairs, range } from 'd3-array';
 
-import type { Transaction } from '../database/transaction';
-import { buildReadingAggregation } from './heatSamples';
+import type { SqlConnection } from '../../platform/Storage';
+import { executeTransaction, type Transaction } from '../database/transaction';
+import { SIGNAL_TYPE_KEYS } from './heatKeys';
+import {
+  AGGREGATED_READING_KEY,
+  buildSampleAggregation,
+  buildSampleSelection,
+  GROUP_KEYS,
+  listStatistics,
+  type Statistic,
+} from './heatSamples';
 
-/** Lets SQLite use the primary key, whose first column is signalType. */
-const ANY_SIGNAL_TYPE = `signalType IN ('${SIGNAL_TYPES.join("','")}')`;
+/**
+ * Finest first. The level between the first two would add a third to the table,
+ * so a query computes it from the finest level.
+ */
+export const STORED_ZOOM_LEVELS = [
+  FINEST_ZOOM_LEVEL,
+  ...range(GEOHASH_ZOOM_LEVEL, -1, -1),
+];
+
+/**
+ * An update writes a page for most zoom levels, however few readings it adds.
+ * Fewer readings than this stay pending, and queries read them directly.
+ */
+export const MIN_AGGREGATION_BATCH_SIZE = 30;
+
+/** Bounds the memory and the log of one transaction in aggregateBacklog. */
+export const BACKLOG_BATCH_SIZE = 10_000;
+
+const STATISTICS = listStatistics(VALUE_COLUMNS);
+
+const AGGREGATE_COLUMNS = `zoomLevel, gridRow, gridColumn, ${GROUP_KEYS},
+  ${STATISTICS.map(({ name }) => name).join(',')}`;
+
+const COMBINED_STATISTICS = STATISTICS.map(
+  ({ name, combiner }) => `${combiner}(${name})`
+).join(',');
+
+/** Lets SQLite use the primary key, whose first column is signalTypeKey. */
+const ANY_SIGNAL_TYPE = `signalTypeKey IN (${Object.values(SIGNAL_TYPE_KEYS)})`;
 
 /** Its one parameter is a JSON array of GridCell objects. */
 const IN_GRID_CELLS = `(gridRow, gridColumn) IN (
@@ -20,78 +57,171 @@ const IN_GRID_CELLS = `(gridRow, gridColumn) IN (
   FROM json_each(?)
 )`;
 
-/** Returns a SELECT that merges rows of `table` 2×2 into `zoomLevel`. */
-function buildParentAggregation(
-  table: string,
-  zoomLevel: number,
-  condition: string = 'TRUE'
-): string {
+/** Inserts the finest aggregates of the readings that match `condition`. */
+function buildFinestInsert(table: string, condition: string): string {
+  const samples = buildSampleSelection(
+    FINEST_ZOOM_LEVEL,
+    VALUE_COLUMNS,
+    condition
+  );
   return `
-    SELECT
-      signalType, ${zoomLevel}, gridRow >> 1, gridColumn >> 1,
-      carrier, networkType, daylightPeriod, metric,
-      total(valueSum), sum(valueCount), min(minValue), max(maxValue),
-      sum(sampleCount), max(lastMeasuredAt)
-    FROM ${table}
-    WHERE zoomLevel = ${zoomLevel + 1} AND ${condition}
-    GROUP BY gridRow >> 1, gridColumn >> 1,
-      carrier, networkType, daylightPeriod, metric`;
+    INSERT INTO ${table} (${AGGREGATE_COLUMNS})
+    SELECT ${FINEST_ZOOM_LEVEL}, *
+    FROM (${buildSampleAggregation(samples, VALUE_COLUMNS)})`;
 }
 
-/** Adds the readings whose key is `firstReadingKey` or greater. */
-export async function addToHeatAggregates(
+/** Inserts the aggregates at `parentLevel` of the rows at `childLevel`. */
+function buildParentInsert(
+  table: string,
+  childLevel: number,
+  parentLevel: number,
+  condition: string = 'TRUE'
+): string {
+  const shift = childLevel - parentLevel;
+  const groups = `gridRow >> ${shift}, gridColumn >> ${shift}, ${GROUP_KEYS}`;
+  return `
+    INSERT INTO ${table} (${AGGREGATE_COLUMNS})
+    SELECT ${parentLevel}, ${groups}, ${COMBINED_STATISTICS} FROM ${table}
+    WHERE zoomLevel = ${childLevel} AND ${condition} GROUP BY ${groups}`;
+}
+
+function buildAssignment({ name, combiner }: Statistic): string {
+  const operands = `${name}, excluded.${name}`;
+  // The scalar min and max return null if either argument is null.
+  return combiner === 'sum'
+    ? `${name} = ${name} + excluded.${name}`
+    : `${name} = coalesce(${combiner}(${operands}), ${operands})`;
+}
+
+/** Gives a carrierKey to each carrier of the readings in a range of keys. */
+async function registerCarriers(
   transaction: Transaction,
-  firstReadingKey: number
+  firstReadingKey: number,
+  lastReadingKey: number
+): Promise<void> {
+  await transaction.execute(
+    `INSERT OR IGNORE INTO reportedCarriers (mcc, mnc, carrier)
+     SELECT mcc, mnc, carrier FROM readings
+     WHERE readingKey BETWEEN ? AND ? AND carrier IS NOT NULL`,
+    [firstReadingKey, lastReadingKey]
+  );
+}
+
+/** Adds the pending readings up to `lastReadingKey` to every zoom level. */
+async function advanceWatermark(
+  transaction: Transaction,
+  lastReadingKey: number
 ): Promise<void> {
   await transaction.execute(
     `CREATE TEMP TABLE IF NOT EXISTS heatIncrements AS
      SELECT * FROM heatAggregates WHERE FALSE`
   );
   await transaction.execute(
-    `INSERT INTO heatIncrements
-     ${buildReadingAggregation(FINEST_ZOOM_LEVEL, VALUE_COLUMNS, 'readingKey >= ?')}`,
-    [firstReadingKey]
+    buildFinestInsert(
+      'heatIncrements',
+      `readingKey > ${AGGREGATED_READING_KEY} AND readingKey <= ?`
+    ),
+    [lastReadingKey]
   );
-  for (let zoomLevel = FINEST_ZOOM_LEVEL - 1; zoomLevel >= 0; zoomLevel -= 1) {
+  for (const [childLevel, parentLevel] of pairs(STORED_ZOOM_LEVELS)) {
     await transaction.execute(
-      `INSERT INTO heatIncrements
-       ${buildParentAggregation('heatIncrements', zoomLevel)}`
+      buildParentInsert('heatIncrements', childLevel, parentLevel)
     );
   }
-  // The scalar min and max return null if either argument is null.
   await transaction.execute(
     `INSERT INTO heatAggregates SELECT * FROM heatIncrements WHERE TRUE
-     ON CONFLICT DO UPDATE SET
-       valueSum = valueSum + excluded.valueSum,
-       valueCount = valueCount + excluded.valueCount,
-       sampleCount = sampleCount + excluded.sampleCount,
-       minValue = coalesce(
-         min(minValue, excluded.minValue), minValue, excluded.minValue),
-       maxValue = coalesce(
-         max(maxValue, excluded.maxValue), maxValue, excluded.maxValue),
-       lastMeasuredAt = coalesce(
-         max(lastMeasuredAt, excluded.lastMeasuredAt),
-         lastMeasuredAt, excluded.lastMeasuredAt)`
+     ON CONFLICT DO UPDATE SET ${STATISTICS.map(buildAssignment).join(',')}`
   );
   await transaction.execute('DELETE FROM heatIncrements');
+  await transaction.execute(
+    'UPDATE storageState SET aggregatedReadingKey = ?',
+    [lastReadingKey]
+  );
 }
 
-function getParentCells(gridCells: GridCell[]): GridCell[] {
+/** The keys of the readings that heatAggregates does not hold yet. */
+interface PendingKeyRange {
+  firstKey: number;
+  /** Is `firstKey - 1` if there are none. No greater key is in use. */
+  lastKey: number;
+}
+
+export async function getPendingKeyRange(
+  connection: SqlConnection
+): Promise<PendingKeyRange> {
+  const [keyRange] = await connection.execute<PendingKeyRange>(
+    `SELECT aggregatedReadingKey + 1 AS firstKey, max(
+       aggregatedReadingKey, coalesce((SELECT max(readingKey) FROM readings), 0)
+     ) AS lastKey FROM storageState`
+  );
+  return keyRange;
+}
+
+function isAggregationDue({ firstKey, lastKey }: PendingKeyRange): boolean {
+  return lastKey - firstKey + 1 >= MIN_AGGREGATION_BATCH_SIZE;
+}
+
+/** Call this in the transaction that inserted readings into `pendingKeys`. */
+export async function addToHeatAggregates(
+  transaction: Transaction,
+  pendingKeys: PendingKeyRange
+): Promise<void> {
+  await registerCarriers(
+    transaction,
+    pendingKeys.firstKey,
+    pendingKeys.lastKey
+  );
+  if (isAggregationDue(pendingKeys)) {
+    await advanceWatermark(transaction, pendingKeys.lastKey);
+  }
+}
+
+/**
+ * Aggregates the readings that a migration left pending. Each batch is
+ * committed, so after a kill or a full disk the next call resumes the work.
+ * `onProgress` gets 0 to 1, and is called only if there are several batches.
+ */
+export async function aggregateBacklog(
+  connection: SqlConnection,
+  onProgress: (fraction: number) => void
+): Promise<void> {
+  const backlog = await getPendingKeyRange(connection);
+  const hasSeveralBatches =
+    backlog.lastKey - backlog.firstKey >= BACKLOG_BATCH_SIZE;
+  for (const firstKey of range(
+    backlog.firstKey,
+    backlog.lastKey + 1,
+    BACKLOG_BATCH_SIZE
+  )) {
+    const lastKey = Math.min(
+      firstKey + BACKLOG_BATCH_SIZE - 1,
+      backlog.lastKey
+    );
+    await executeTransaction(connection, transaction =>
+      addToHeatAggregates(transaction, { firstKey, lastKey })
+    );
+    if (hasSeveralBatches) {
+      onProgress(lastKey / backlog.lastKey);
+    }
+  }
+}
+
+/** Returns the distinct cells that are `shift` levels above `gridCells`. */
+function getParentCells(gridCells: GridCell[], shift: number): GridCell[] {
   const parentsByKey = new Map<string, GridCell>();
   for (const { row, column } of gridCells) {
-    const parent = { row: row >> 1, column: column >> 1 };
+    const parent = { row: row >> shift, column: column >> shift };
     parentsByKey.set(getGridCellKey(parent), parent);
   }
   return [...parentsByKey.values()];
 }
 
-function getChildCells({ row, column }: GridCell): GridCell[] {
-  return [
-    { row: 2 * row, column: 2 * column },
-    { row: 2 * row, column: 2 * column + 1 },
-    { row: 2 * row + 1, column: 2 * column },
-    { row: 2 * row + 1, column: 2 * column + 1 },
-  ];
+function getChildCells({ row, column }: GridCell, shift: number): GridCell[] {
+  const offsets = range(2 ** shift);
+  return cross(offsets, offsets, (rowOffset, columnOffset) => ({
+    row: (row << shift) + rowOffset,
+    column: (column << shift) + columnOffset,
+  }));
 }
 
 async function deleteAggregates(
@@ -106,6 +236,19 @@ async function deleteAggregates(
   );
 }
 
+async function deleteUnusedCarriers(transaction: Transaction): Promise<void> {
+  await transaction.execute(
+    `DELETE FROM reportedCarriers
+     WHERE carrierKey NOT IN (
+       SELECT carrierKey FROM heatAggregates
+       WHERE ${ANY_SIGNAL_TYPE} AND zoomLevel = 0
+     ) AND (mcc, mnc, carrier) NOT IN (
+       SELECT mcc, mnc, carrier FROM readings
+       WHERE readingKey > ${AGGREGATED_READING_KEY} AND carrier IS NOT NULL
+     )`
+  );
+}
+
 /**
  * Recomputes `finestCells` from their readings, and their ancestors from their
  * children. A minimum or maximum cannot be updated by subtraction.
@@ -116,19 +259,27 @@ export async function rebuildHeatAggregates(
 ): Promise<void> {
   await deleteAggregates(transaction, FINEST_ZOOM_LEVEL, finestCells);
   await transaction.execute(
-    `INSERT INTO heatAggregates
-     ${buildReadingAggregation(FINEST_ZOOM_LEVEL, VALUE_COLUMNS, IN_GRID_CELLS)}`,
+    buildFinestInsert(
+      'heatAggregates',
+      `${IN_GRID_CELLS} AND readingKey <= ${AGGREGATED_READING_KEY}`
+    ),
     [JSON.stringify(finestCells)]
   );
   const childCondition = `${ANY_SIGNAL_TYPE} AND ${IN_GRID_CELLS}`;
   let gridCells = finestCells;
-  for (let zoomLevel = FINEST_ZOOM_LEVEL - 1; zoomLevel >= 0; zoomLevel -= 1) {
-    gridCells = getParentCells(gridCells);
-    await deleteAggregates(transaction, zoomLevel, gridCells);
+  for (const [childLevel, parentLevel] of pairs(STORED_ZOOM_LEVELS)) {
+    const shift = childLevel - parentLevel;
+    gridCells = getParentCells(gridCells, shift);
+    await deleteAggregates(transaction, parentLevel, gridCells);
     await transaction.execute(
-      `INSERT INTO heatAggregates
-       ${buildParentAggregation('heatAggregates', zoomLevel, childCondition)}`,
-      [JSON.stringify(gridCells.flatMap(getChildCells))]
+      buildParentInsert(
+        'heatAggregates',
+        childLevel,
+        parentLevel,
+        childCondition
+      ),
+      [JSON.stringify(gridCells.flatMap(cell => getChildCells(cell, shift)))]
     );
   }
+  await deleteUnusedCarriers(transaction);
 }

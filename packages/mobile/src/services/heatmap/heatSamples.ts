@@ -1,65 +1,93 @@
-// The one definition of what readings contribute to the heatmap.
-import { FINEST_ZOOM_LEVEL, type ValueColumn } from '@wavetrail/shared';
+// The SQL that computes the columns of heatAggregates, from readings or from
+// other aggregates.
+import {
+  buildHeatSampleSql,
+  FINEST_ZOOM_LEVEL,
+  type ValueColumn,
+} from '@wavetrail/shared';
 
 import { USABLE_READING_STATUSES } from '../../models/reading';
+import {
+  buildKeyExpression,
+  DAYLIGHT_PERIOD_KEYS,
+  NETWORK_TYPE_KEYS,
+  SIGNAL_TYPE_KEYS,
+} from './heatKeys';
 
-const IS_USABLE = `readingStatus IN ('${USABLE_READING_STATUSES.join("','")}')`;
+/** heatAggregates holds exactly the readings whose key is at most this. */
+export const AGGREGATED_READING_KEY =
+  '(SELECT aggregatedReadingKey FROM storageState)';
 
-function buildColumnTotals(column: ValueColumn): string {
-  return `total(${column}) AS ${column}Sum, count(${column}) AS ${column}Count,
-    min(${column}) AS ${column}Min, max(${column}) AS ${column}Max,
-    max(t) FILTER (WHERE ${column} IS NOT NULL) AS ${column}MeasuredAt`;
+/** The key columns that separate the aggregates within one heat cell. */
+export const GROUP_KEYS =
+  'signalTypeKey, carrierKey, networkTypeKey, daylightPeriodKey';
+
+const GROUP_KEYS_OF_READING = `
+  ${buildKeyExpression('type', SIGNAL_TYPE_KEYS)} AS signalTypeKey,
+  coalesce(carrierKey, 0) AS carrierKey,
+  ${buildKeyExpression('networkType', NETWORK_TYPE_KEYS)} AS networkTypeKey,
+  ${buildKeyExpression('daylightPeriod', DAYLIGHT_PERIOD_KEYS)}
+    AS daylightPeriodKey`;
+
+const HEAT_SAMPLE_SQL = buildHeatSampleSql({
+  signalType: 'type',
+  networkType: 'networkType',
+  isUsable: `readingStatus IN ('${USABLE_READING_STATUSES.join("','")}')`,
+});
+
+export interface Statistic {
+  name: string;
+  /** Computes the statistic from samples. */
+  expression: string;
+  /** Combines the statistic across aggregates. */
+  combiner: 'sum' | 'min' | 'max';
+}
+
+export function listStatistics(columns: readonly ValueColumn[]): Statistic[] {
+  return [
+    { name: 'sampleCount', expression: 'count(*)', combiner: 'sum' },
+    { name: 'lastMeasuredAt', expression: 'max(measuredAt)', combiner: 'max' },
+    ...columns.flatMap((column): Statistic[] => [
+      { name: `${column}Sum`, expression: `total(${column})`, combiner: 'sum' },
+      {
+        name: `${column}Count`,
+        expression: `count(${column})`,
+        combiner: 'sum',
+      },
+      { name: `${column}Min`, expression: `min(${column})`, combiner: 'min' },
+      { name: `${column}Max`, expression: `max(${column})`, combiner: 'max' },
+    ]),
+  ];
 }
 
 /**
- * Every cellular reading is a sample of `signalStrength`, even when it is stale
- * or had no service, so that metric's sampleCount is the base of all shares.
+ * Returns a SELECT with one row for each reading that matches `condition` and
+ * is a heat sample. `gridRow` and `gridColumn` are at `zoomLevel`.
  */
-function buildMetricRows(column: ValueColumn, zoomLevel: number): string {
-  const isSignalStrength = column === 'value' ? "type = 'cellular'" : 'FALSE';
-  const otherMetric = column === 'value' ? 'type' : `'${column}'`;
-  return `
-    SELECT
-      type AS signalType, ${zoomLevel} AS zoomLevel, gridRow, gridColumn,
-      coalesce(carrier, '') AS carrier,
-      coalesce(networkType, '') AS networkType,
-      coalesce(daylightPeriod, '') AS daylightPeriod,
-      iif(${isSignalStrength}, 'signalStrength', ${otherMetric}) AS metric,
-      ${column}Sum AS valueSum, ${column}Count AS valueCount,
-      ${column}Min AS minValue, ${column}Max AS maxValue,
-      iif(${isSignalStrength}, readingCount, ${column}Count) AS sampleCount,
-      iif(${isSignalStrength}, measuredAt, ${column}MeasuredAt) AS lastMeasuredAt
-    FROM totals WHERE ${column}Count > 0 OR ${isSignalStrength}`;
-}
-
-/**
- * Returns a SELECT with the columns of heatAggregates, computed at `zoomLevel`
- * from `columns` of the readings that match `condition`.
- */
-export function buildReadingAggregation(
+export function buildSampleSelection(
   zoomLevel: number,
   columns: readonly ValueColumn[],
   condition: string
 ): string {
+  const { isSample, isMeasured, getValue } = HEAT_SAMPLE_SQL;
   const shift = FINEST_ZOOM_LEVEL - zoomLevel;
-  const usableValues = columns.map(
-    column => `iif(${IS_USABLE}, ${column}, NULL) AS ${column}`
+  return `
+    SELECT gridRow >> ${shift} AS gridRow, gridColumn >> ${shift} AS gridColumn,
+      ${GROUP_KEYS_OF_READING}, iif(${isMeasured}, t, NULL) AS measuredAt,
+      ${columns.map(column => `${getValue(column)} AS ${column}`).join(',')}
+    FROM readings LEFT JOIN reportedCarriers USING (mcc, mnc, carrier)
+    WHERE ${condition} AND ${isSample}`;
+}
+
+/** Groups the rows of buildSampleSelection into aggregates. */
+export function buildSampleAggregation(
+  sampleSelection: string,
+  columns: readonly ValueColumn[]
+): string {
+  const statistics = listStatistics(columns).map(
+    ({ name, expression }) => `${expression} AS ${name}`
   );
   return `
-    WITH
-      samples AS (
-        SELECT
-          gridRow >> ${shift} AS gridRow, gridColumn >> ${shift} AS gridColumn,
-          type, carrier, networkType, daylightPeriod,
-          iif(${IS_USABLE}, t, NULL) AS t, ${usableValues.join(',')}
-        FROM readings WHERE ${condition}
-      ),
-      totals AS (
-        SELECT gridRow, gridColumn, type, carrier, networkType, daylightPeriod,
-          count(*) AS readingCount, max(t) AS measuredAt,
-          ${columns.map(buildColumnTotals).join(',')}
-        FROM samples
-        GROUP BY gridRow, gridColumn, type, carrier, networkType, daylightPeriod
-      )
-    ${columns.map(column => buildMetricRows(column, zoomLevel)).join(' UNION ALL ')}`;
+    SELECT gridRow, gridColumn, ${GROUP_KEYS}, ${statistics.join(',')}
+    FROM (${sampleSelection}) GROUP BY gridRow, gridColumn, ${GROUP_KEYS}`;
 }

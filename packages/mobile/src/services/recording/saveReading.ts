@@ -1,5 +1,5 @@
 // Commits one recorded reading, for surveys and background logging alike.
-import { v4 as createUuid } from 'uuid';
+import { v7 as createUuid } from 'uuid';
 
 import type { Measurement, Position, Reading } from '../../models/reading';
 import { insertReadings } from '../database/readingWrites';
@@ -17,6 +17,7 @@ export async function saveReading(
   position: Position,
   resolveSurveyId: (transaction: Transaction) => string | Promise<string>
 ): Promise<Reading> {
+  // UUIDv7 ids are ordered by time, so new ones share a page of the index.
   const reading: Reading = { id: createUuid(), ...measurement, ...position };
   await database.runTransaction(async transaction => {
     const surveyId = await resolveSurveyId(transaction);

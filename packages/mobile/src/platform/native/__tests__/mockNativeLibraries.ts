@@ -4,6 +4,7 @@
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: async () => false,
   mkdir: async () => {},
+  writeFile: async () => {},
 }));
 jest.mock('@op-engineering/op-sqlite', () => ({
   open() {

@@ -27,10 +27,10 @@ function createHeatmap(queryHeat = async () => EMPTY_RESULT) {
     store,
     events: context.events,
     getHeatCells: () => store.getState().heatmap.heatCells,
-    async watchLayer(layer = 'personal') {
+    async watchLayer(layer = 'personal', filter = {}) {
       const stopWatching = service.watchHeatmap({
         layer,
-        query: createHeatQuery(),
+        query: createHeatQuery(filter),
       });
       await yieldToEventLoop();
       return stopWatching;
@@ -198,5 +198,64 @@ test('findDataBounds narrows the world down to the street of one reading', async
     east: expect.closeTo(ORIGIN.lon, 2),
     south: expect.closeTo(ORIGIN.lat, 2),
     north: expect.closeTo(ORIGIN.lat, 2),
+  });
+});
+
+function listCarrierNames(heatCells) {
+  return heatCells.flatMap(({ breakdown }) =>
+    breakdown.map(entry => entry.carrier)
+  );
+}
+
+test('the first reading in service renames its carrier in every cell', async () => {
+  const { watchLayer, saveReadings, getHeatCells } = createHeatmap();
+  const cellDetail = { carrier: 'Budgetfon', networkType: 'none' };
+  await saveReadings([createCellularReading({ value: null, cellDetail })]);
+  await watchLayer();
+
+  await saveReadings([createCellularReading(offsetCoordinate(ORIGIN, 0, 900))]);
+
+  expect(listCarrierNames(getHeatCells())).toEqual(['Northlink', 'Northlink']);
+});
+
+describe('on a phone that knows 001-01 as Northlink, a remote layer', () => {
+  /** A null code in `codesByName` is a carrier that the layer has no code for. */
+  async function watchFleetLayer(codesByName, filter = {}) {
+    const carriers = Object.keys(codesByName);
+    const queryHeat = jest.fn().mockResolvedValue({
+      ...EMPTY_RESULT,
+      carriers,
+      carrierCodes: Object.fromEntries(
+        Object.entries(codesByName).filter(([, code]) => code)
+      ),
+      heatCells: [{ breakdown: carriers.map(carrier => ({ carrier })) }],
+    });
+    const heatmap = createHeatmap(queryHeat);
+    await heatmap.saveReadings([createCellularReading()]);
+    await heatmap.watchLayer('fleet', filter);
+    return { ...heatmap, queryHeat };
+  }
+
+  test.each([
+    [{ 'Northlink Mobile Ltd': '00101' }, ['Northlink']],
+    [{ Skylark: '00102' }, ['Skylark']],
+    [{ Northlink: '00102' }, ['Northlink (001-02)']],
+    [{ NORTHLINK: null }, ['Northlink']],
+    [{ Northlink: null, NL: '00101' }, ['Northlink', 'Northlink (001-01)']],
+  ])('shows %j as %j', async (codesByName, expectedNames) => {
+    const { store, getHeatCells } = await watchFleetLayer(codesByName);
+
+    expect(listCarrierNames(getHeatCells())).toEqual(expectedNames);
+    expect(store.getState().heatmap.carriers).toEqual(expectedNames);
+  });
+
+  test.each([
+    ['Northlink', 'Northlink (001-01)'],
+    ['Northlink (001-02)', 'Northlink (001-02)'],
+    ['Skylark', 'Skylark'],
+  ])('requests the filter %s as %s', async (carrier, expectedCarrier) => {
+    const { queryHeat } = await watchFleetLayer({}, { carrier });
+
+    expect(queryHeat.mock.lastCall[1].carrier).toBe(expectedCarrier);
   });
 });

@@ -1,5 +1,10 @@
-import { getDaylightPeriod, getGridCell, METRICS } from '@wavetrail/shared';
-import { flatRollup, max, min, range, sum } from 'd3-array';
+import {
+  buildHeatCells,
+  getDaylightPeriod,
+  getGridCell,
+  getGridRanges,
+} from '@wavetrail/shared';
+import { sort } from 'd3-array';
 import fc from 'fast-check';
 
 import {
@@ -9,11 +14,17 @@ import {
   ORIGIN,
   START_TIME_MS,
 } from '../../../../test/factories';
-import { createTestContext, storeSurvey } from '../../../../test/storage';
+import {
+  createHeatQuery,
+  createTestContext,
+  storeSurvey,
+} from '../../../../test/storage';
 import { offsetCoordinate } from '../../../helpers/geometry';
-import { getMetricValue, isUsable } from '../../../models/reading';
+import { getHeatSample } from '../../../models/reading';
 import { SurveyArchive } from '../../archive/SurveyArchive';
 import { copyReadingLinks, insertReadings } from '../../database/readingWrites';
+import { MIN_AGGREGATION_BATCH_SIZE } from '../heatAggregates';
+import { queryHeatInRange } from '../heatQueries';
 
 const commonFields = fc
   .record({
@@ -28,11 +39,13 @@ const commonFields = fc
     readingStatus,
   }));
 
-const cellDetailFields = fc.record({
-  carrier: fc.constantFrom('Aurora', 'Northlink'),
-  networkType: fc.constantFrom('LTE', 'NR'),
-  sinr: fc.option(fc.integer({ min: -23, max: 40 })),
-});
+const cellDetailFields = fc
+  .record({
+    network: fc.constantFrom({}, { carrier: 'Aurora', mnc: '02' }),
+    networkType: fc.constantFrom('LTE', 'NR'),
+    sinr: fc.option(fc.integer({ min: -23, max: 40 })),
+  })
+  .map(({ network, ...fields }) => ({ ...network, ...fields }));
 
 const readingArbitrary = fc.oneof(
   fc
@@ -49,7 +62,10 @@ const readingArbitrary = fc.oneof(
 const operationArbitrary = fc.record({
   kind: fc.constantFrom('start', 'record', 'record', 'snapshot', 'delete'),
   surveyIndex: fc.nat(),
-  readings: fc.array(readingArbitrary, { maxLength: 6 }),
+  readings: fc.array(readingArbitrary, {
+    maxLength: MIN_AGGREGATION_BATCH_SIZE,
+    size: 'max',
+  }),
 });
 
 /** Applies the operations, and returns the readings that should remain. */
@@ -88,63 +104,64 @@ async function applyOperations(context, operations) {
   return [...new Set([...readingsBySurvey.values()].flat())];
 }
 
-function listSamples(reading) {
-  const { carrier = '', networkType = '' } = reading.cellDetail ?? {};
+/** Returns an aggregate of `reading` alone, or none if it is not in the layer. */
+function createAggregates(reading, { metric, daylightPeriod }, zoomLevel) {
+  const sample = getHeatSample(reading);
   const period =
-    reading.type === 'light' ? getDaylightPeriod(reading.t, reading) : '';
-  return METRICS.flatMap(metric => {
-    const value = isUsable(reading) ? getMetricValue(reading, metric) : null;
-    if (
-      value === null &&
-      !(metric === 'signalStrength' && reading.type === 'cellular')
-    ) {
-      return [];
-    }
-    return range(20).map(zoomLevel => {
-      const { row, column } = getGridCell(reading, zoomLevel);
-      const key = [
-        zoomLevel,
-        row,
-        column,
-        carrier,
-        networkType,
-        period,
-        metric,
-      ].join('/');
-      return { key, value, t: isUsable(reading) ? reading.t : null };
-    });
-  });
+    reading.type === 'light' ? getDaylightPeriod(reading.t, reading) : null;
+  if (!sample || period !== daylightPeriod) {
+    return [];
+  }
+  const value = sample.values[metric] ?? null;
+  return [
+    {
+      ...getGridCell(reading, zoomLevel),
+      carrier: reading.cellDetail?.carrier ?? null,
+      networkType: reading.cellDetail?.networkType ?? null,
+      sum: value ?? 0,
+      count: value === null ? 0 : 1,
+      min: value,
+      max: value,
+      sampleCount: 1,
+      lastMeasuredAt: sample.isMeasured ? reading.t : null,
+    },
+  ];
 }
 
-function recomputeAggregates(readings) {
-  const summarizeSamples = samples =>
-    [
-      sum(samples, sample => sample.value),
-      samples.filter(sample => sample.value !== null).length,
-      min(samples, sample => sample.value),
-      max(samples, sample => sample.value),
-      samples.length,
-      max(samples, sample => sample.t),
-    ].join('/');
-  return flatRollup(
-    readings.flatMap(listSamples),
-    summarizeSamples,
-    sample => sample.key
-  )
-    .map(entry => entry.join('/'))
-    .sort();
-}
-
-async function listStoredAggregates(database) {
-  const rows = await database.execute(
-    `SELECT zoomLevel, gridRow, gridColumn, carrier, networkType, daylightPeriod,
-       metric, valueSum, valueCount, minValue, maxValue, sampleCount, lastMeasuredAt
-     FROM heatAggregates`
+function sortHeatCells(heatCells) {
+  return sort(heatCells, ({ row, column }) => `${row}/${column}`).map(
+    heatCell => ({
+      ...heatCell,
+      breakdown: sort(heatCell.breakdown, entry => JSON.stringify(entry)),
+    })
   );
-  return rows.map(row => Object.values(row).join('/')).sort();
 }
 
-test('any sequence of record, snapshot and delete leaves every aggregate equal to a recomputation', async () => {
+async function expectHeatOfReadings(database, readings, filter, zoomLevel) {
+  const query = createHeatQuery(filter);
+  const [gridRange] = getGridRanges(query.bounds, zoomLevel);
+  const expectedCells = buildHeatCells(
+    readings.flatMap(reading => createAggregates(reading, query, zoomLevel))
+  );
+
+  const { heatCells } = await queryHeatInRange(
+    database,
+    query,
+    zoomLevel,
+    gridRange
+  );
+
+  expect(sortHeatCells(heatCells)).toEqual(sortHeatCells(expectedCells));
+}
+
+const FILTERS = [
+  { metric: 'signalStrength' },
+  { metric: 'sinr' },
+  { metric: 'rsrp', startTimeMs: START_TIME_MS },
+  { metric: 'light', daylightPeriod: 'daylight' },
+];
+
+test('after any sequence of record, snapshot and delete, the heat cells equal a recomputation', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.array(operationArbitrary, { minLength: 3, maxLength: 12 }),
@@ -153,11 +170,18 @@ test('any sequence of record, snapshot and delete leaves every aggregate equal t
 
         const readings = await applyOperations(context, operations);
 
-        expect(await listStoredAggregates(context.database)).toEqual(
-          recomputeAggregates(readings)
-        );
+        for (const filter of FILTERS) {
+          for (const zoomLevel of [0, 16, 17, 18, 19]) {
+            await expectHeatOfReadings(
+              context.database,
+              readings,
+              filter,
+              zoomLevel
+            );
+          }
+        }
       }
     ),
-    { seed: 7, numRuns: 40 }
+    { seed: 7, numRuns: 25 }
   );
 });

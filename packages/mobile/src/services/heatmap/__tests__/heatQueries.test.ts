@@ -73,7 +73,10 @@ test.each([
 test('the carrier filter excludes other carriers', async () => {
   const database = await createDatabase([
     createCellularReading({ value: -90 }),
-    createCellularReading({ value: -120, cellDetail: { carrier: "O'Tel" } }),
+    createCellularReading({
+      value: -120,
+      cellDetail: { carrier: "O'Tel", mnc: '02' },
+    }),
   ]);
 
   expect(await listHeatCells(database, { carrier: "O'Tel" })).toMatchObject([
@@ -136,7 +139,7 @@ test('more than 500 cells in view are drawn one level coarser', async () => {
 
 test('the filter values are those that the data holds', async () => {
   const database = await createDatabase([
-    createCellularReading({ cellDetail: { carrier: 'Aurora' } }),
+    createCellularReading({ cellDetail: { carrier: 'Aurora', mnc: '02' } }),
     create3gReading(),
   ]);
 

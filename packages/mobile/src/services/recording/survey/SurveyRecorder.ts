@@ -135,6 +135,16 @@ export class SurveyRecorder {
     });
   }
 
+  /** Ends the session without a write, for a caller that deletes all surveys. */
+  abortSurvey(): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (this.session) {
+        await this.stopMeasuring();
+        this.closeSession();
+      }
+    });
+  }
+
   /**
    * "Mark spot", also while paused. Resolves to the saved point measurement, or
    * to null if cancelled. Rejects with a UserFacingError if it has no value.

@@ -8,6 +8,7 @@ import {
 } from '../../../../test/factories';
 import {
   createTestContext,
+  listHeatCells,
   listReadings,
   storeSurvey,
 } from '../../../../test/storage';
@@ -24,7 +25,7 @@ const TABLES = [
   'radioDetails',
   'surveyReadings',
   'pointMeasurements',
-  'heatAggregates',
+  'reportedCarriers',
 ];
 
 export function createTransferOptions(overrides = {}) {
@@ -70,9 +71,10 @@ export function createPhone() {
       ),
     listReadings: survey => listReadings(database, survey.id),
     dumpTables: () =>
-      Promise.all(
-        TABLES.map(table => database.execute(`SELECT * FROM ${table}`))
-      ),
+      Promise.all([
+        ...TABLES.map(table => database.execute(`SELECT * FROM ${table}`)),
+        listHeatCells(database),
+      ]),
     async exportContent(surveys, format = 'csv', options = {}) {
       await exporter.exportSurveys(
         surveys.map(survey => survey.id),
