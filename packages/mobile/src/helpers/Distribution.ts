@@ -76,7 +76,10 @@ export class Distribution {
   getWeightedMedian(): number {
     const halfWeight = this.sumWeights(this.max, bisectRight) / 2;
     const lower = this.findValue(weight => weight >= halfWeight);
-    const upper = this.findValue(weight => weight > halfWeight);
+    const upper =
+      this.sumWeights(lower, bisectRight) > halfWeight
+        ? lower
+        : this.findValue(weight => weight > halfWeight);
     return lower + (upper - lower) / 2;
   }
 

@@ -79,10 +79,12 @@ export class SurveyAnalyzer {
     await yieldToEventLoop();
     const pathSections = buildPathSections(displayPoints, scale);
     await yieldToEventLoop();
+    const summary = this.summarizer?.getResult();
+    await yieldToEventLoop();
     const distribution =
       builder.statistics.count > 0 ? builder.statistics : null;
     return {
-      ...this.summarizer?.getResult(),
+      ...summary,
       metric,
       readingCount: builder.pointCount,
       distanceM: builder.distanceM,

@@ -1,11 +1,8 @@
 // The fleet and community heat layers: from the server, or else from the cache.
-import {
-  GEOHASH_ZOOM_LEVEL,
-  METRIC_DEFINITIONS,
-  type HeatResult,
-} from '@wavetrail/shared';
+import { GEOHASH_ZOOM_LEVEL, type HeatResult } from '@wavetrail/shared';
 
 import type { HeatQuery, RemoteHeatLayer } from '../../models/heatQuery';
+import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
 import type { SessionManager } from '../account/SessionManager';
 import { isTransientError } from '../api/ApiError';
 import { runInBackground } from '../api/backgroundTask';
@@ -94,7 +91,7 @@ export class RemoteHeatSource {
         fetchFleetHeat(client, fleetId, query, signal)
       );
     }
-    if (METRIC_DEFINITIONS[query.metric].signalType !== 'cellular') {
+    if (!getDefinitionOfMetric(query.metric).hasCommunityLayer) {
       return createEmptyHeatResult(query);
     }
     const { client } = await this.sessionManager.requireSession();
