@@ -62,7 +62,7 @@ export function CoverageNotice({
     return (
       <Notice
         tone="info"
-        message={`You are no longer a member of “${formerFleetName}”. This is your personal map.`}
+        message={`You are no longer in “${formerFleetName}”. This is your personal map.`}
         onDismiss={() => updateSelection({ layer: 'personal' })}
       />
     );

@@ -8,14 +8,15 @@ import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useServices } from '../../context/ServicesContext';
 import { getBoundsAround } from '../../helpers/geometry';
 import { OVERVIEW_CAMERA } from '../../hooks/map/useResolvedCamera';
-import type { MapMarker } from '../../platform/MapCanvas';
 import { RoundButton } from '../common/RoundButton';
 import { BaseMap } from '../map/BaseMap';
 import { MapButtons } from '../map/MapButtons';
 import { MapFrame } from '../map/MapFrame';
 
 /** Until the zone has a centre, the map shows this far around the last fix. */
-const INITIAL_VIEW_RADIUS_M = 2000;
+const INITIAL_VIEW_RADIUS_M = 800;
+/** The dot at the centre, as a share of the radius. */
+const CENTER_DOT_RADIUS_SHARE = 0.04;
 
 interface ExclusionZoneMapProps {
   center: Coordinate | null;
@@ -50,24 +51,25 @@ export function ExclusionZoneMap({
     strokeColor: colors.primaryText,
     strokeWidth: 2,
   };
-  const markers: MapMarker[] = [
-    center && {
+  const circles = center && [
+    { ...circleStyle, id: 'zone', center, radiusM },
+    {
+      ...circleStyle,
       id: 'center',
-      coordinate: center,
-      color: colors.headlineStart,
-      label: '+',
+      center,
+      radiusM: CENTER_DOT_RADIUS_SHARE * radiusM,
     },
-    position && { id: 'position', coordinate: position, color: colors.primary },
-  ].filter(marker => marker !== null);
+  ];
+  const markers = position && [
+    { id: 'position', coordinate: position, color: colors.primary },
+  ];
   return (
     <MapFrame>
       <BaseMap
         camera={camera}
         bottomInsetPt={0}
-        circles={
-          center ? [{ id: 'zone', center, radiusM, ...circleStyle }] : []
-        }
-        markers={markers}
+        circles={circles ?? []}
+        markers={markers ?? []}
         onPress={onCenterChange}
       />
       {position && (

@@ -29,7 +29,7 @@ export function ExclusionZoneRow({
     {
       title: `Delete “${zone.name}”?`,
       message:
-        'Surveys that you upload from now on include their readings in this area. The community gets only those that you record from now on, if you contribute.',
+        'Later uploads to a fleet will include readings in this area. Those that you have already recorded here never go to the community map.',
       confirmLabel: 'Delete',
       isDestructive: true,
     },

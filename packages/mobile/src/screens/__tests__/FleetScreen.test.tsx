@@ -111,9 +111,7 @@ test('Map tells a removed member why it left the Fleet layer', async () => {
 
   await pressControl('Fleet', 'radio');
 
-  expect(
-    screen.getByText(/no longer a member of “North crew”/)
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/no longer in “North crew”/)).toBeOnTheScreen();
 });
 
 test('offline, the community layer has a note', async () => {

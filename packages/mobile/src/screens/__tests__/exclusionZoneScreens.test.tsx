@@ -75,8 +75,8 @@ describe('the editor, 10 minutes after Map had its last fix', () => {
     act(() => emitFix(app.platform, DISTANT_COORDINATE));
     act(() => getMapProps().onPress(ORIGIN));
 
+    expect(getMapProps().circles[0].center).toEqual(ORIGIN);
     expect(getMapProps().markers).toMatchObject([
-      { id: 'center', coordinate: ORIGIN },
       { id: 'position', coordinate: DISTANT_COORDINATE },
     ]);
   });

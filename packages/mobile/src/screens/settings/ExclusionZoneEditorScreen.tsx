@@ -33,7 +33,7 @@ function describePlacement(
   position: Coordinate | null
 ): string {
   if (!center) {
-    return 'Your position isn’t known yet. Tap the map to place the area.';
+    return 'No position yet. Tap the map to place the area.';
   }
   if (!position) {
     return 'Tap the map to move the area.';
