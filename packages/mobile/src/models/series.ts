@@ -13,7 +13,10 @@ export interface SeriesValue {
 
 /** The cell fields have their unknown values unless the signal is cellular. */
 export type SignalSample = SeriesValue &
-  Pick<CellDetail, 'carrier' | 'networkType' | 'nrRsrp' | 'cellId' | 'pci'>;
+  Pick<
+    CellDetail,
+    'carrier' | 'mcc' | 'mnc' | 'networkType' | 'nrRsrp' | 'cellId' | 'pci'
+  >;
 
 /** What SeriesBuilder needs of a reading. */
 export interface RouteSample extends SignalSample, Position {

@@ -7,7 +7,7 @@ import {
   type ReadingStatus,
   type ScanType,
 } from '../models/reading';
-import { getCarrierLabel } from './labels';
+import type { CarrierNameGetter } from './cellular/carrierName';
 import { SIGNAL_DEFINITIONS } from './signalDefinitions';
 import { getNetworkClass } from './valueClasses';
 import { getWifiChannel } from './wifi/wifiChannels';
@@ -37,11 +37,14 @@ export function describeTransmitter({
   );
 }
 
-function describeSource(measurement: Measurement): string {
+function describeSource(
+  measurement: Measurement,
+  getCarrierName: CarrierNameGetter
+): string {
   if (measurement.type === 'cellular') {
     const { cellDetail } = measurement;
     return joinDetails(
-      getCarrierLabel(cellDetail.carrier),
+      getCarrierName(cellDetail),
       getNetworkClass(cellDetail).label,
       cellDetail.cellId && `Cell ID ${cellDetail.cellId}`
     );
@@ -60,9 +63,12 @@ function describeSource(measurement: Measurement): string {
   return SIGNAL_DEFINITIONS[measurement.type].sensorLabel;
 }
 
-export function describeMeasurement(measurement: Measurement): string {
+export function describeMeasurement(
+  measurement: Measurement,
+  getCarrierName: CarrierNameGetter
+): string {
   return joinDetails(
-    describeSource(measurement),
+    describeSource(measurement, getCarrierName),
     STATUS_LABELS[measurement.readingStatus]
   );
 }

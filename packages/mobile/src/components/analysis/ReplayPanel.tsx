@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
+import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
 import { findPointIndex } from '../../services/analysis/replay';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import { describeMeasurement } from '../../signals/measurementLabels';
@@ -28,6 +29,7 @@ export function ReplayPanel({
   analysis: { displayPoints: points, chartPoints, metric, scale },
   replayStore,
 }: ReplayPanelProps): ReactElement {
+  const getCarrierName = useCarrierName();
   const { surveyReader } = useServices();
   const timeMs = useStore(replayStore, state => state.timeMs);
   const { readingKey, t, value, readingStatus, hasNoSignal } =
@@ -54,7 +56,7 @@ export function ReplayPanel({
           <RatingPill scale={scale} value={value} hasNoSignal={hasNoSignal} />
         </HeadlineValue>
         <AppText variant="secondary" color="headlineText" numberOfLines={1}>
-          {reading ? describeMeasurement(reading) : '\u00a0'}
+          {reading ? describeMeasurement(reading, getCarrierName) : '\u00a0'}
         </AppText>
         <SeriesChart
           points={chartPoints}

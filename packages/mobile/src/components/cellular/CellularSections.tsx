@@ -9,9 +9,10 @@ import {
   joinDetails,
 } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
+import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
 import { getMean } from '../../services/heatmap/heatClassifier';
 import type { ServingCellSummary } from '../../signals/cellular/CellularSummarizer';
-import { getCarrierLabel, NETWORK_TYPE_LABELS } from '../../signals/labels';
+import { NETWORK_TYPE_LABELS } from '../../signals/labels';
 import {
   NETWORK_TYPE_CLASSES,
   NO_SERVICE_CLASS,
@@ -35,6 +36,7 @@ export function CellularSections({
   analysis,
   onShowTimeRange,
 }: SurveySectionsProps): ReactElement {
+  const getCarrierName = useCarrierName();
   const { formatQuantity } = useFormatter();
   const { metric, networkTypeShares = [], servingCells = [] } = analysis;
   const noServiceShare =
@@ -73,7 +75,7 @@ export function CellularSections({
                   />
                 }
                 title={getServingCellTitle(servingCell)}
-                subtitle={`${getCarrierLabel(servingCell.carrier)} ${NETWORK_TYPE_LABELS[servingCell.networkType]}\n${joinDetails(
+                subtitle={`${getCarrierName(servingCell)} ${NETWORK_TYPE_LABELS[servingCell.networkType]}\n${joinDetails(
                   formatCount(servingCell.readingCount, 'reading'),
                   servingCell.handoverCount > 0 &&
                     formatCount(servingCell.handoverCount, 'handover')

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmedAction } from '../../hooks/common/useAction';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
 import { MAX_LABEL_LENGTH, type PointMeasurement } from '../../models/survey';
 import { describeMeasurement } from '../../signals/measurementLabels';
 import { AppText } from '../common/AppText';
@@ -33,6 +34,7 @@ export function PointMeasurementEditor({
   pointMeasurement,
   onClose,
 }: PointMeasurementEditorProps): ReactElement {
+  const getCarrierName = useCarrierName();
   const { surveyArchive } = useServices();
   const { id, label, roomName, measurement } = pointMeasurement;
   const form = useValidatedForm(
@@ -61,7 +63,7 @@ export function PointMeasurementEditor({
   return (
     <FormSheet title="Edit spot" form={form} onClose={onClose}>
       <AppText color="secondaryText">
-        {describeMeasurement(measurement)}
+        {describeMeasurement(measurement, getCarrierName)}
       </AppText>
       <FormField control={form.control} name="label" label="Name" />
       <FormField

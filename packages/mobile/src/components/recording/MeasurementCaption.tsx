@@ -1,6 +1,7 @@
 // Says where the latest measurement came from, on the headline card.
 import type { ReactElement } from 'react';
 
+import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
 import type { Measurement } from '../../models/reading';
 import { describeMeasurement } from '../../signals/measurementLabels';
 import { AppText } from '../common/AppText';
@@ -14,6 +15,7 @@ export function MeasurementCaption({
   measurement,
   maxLineCount,
 }: MeasurementCaptionProps): ReactElement {
+  const getCarrierName = useCarrierName();
   return (
     <AppText
       variant="secondary"
@@ -21,7 +23,7 @@ export function MeasurementCaption({
       numberOfLines={maxLineCount}
     >
       {measurement
-        ? describeMeasurement(measurement)
+        ? describeMeasurement(measurement, getCarrierName)
         : 'Waiting for a reading…'}
     </AppText>
   );

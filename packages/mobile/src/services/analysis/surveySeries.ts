@@ -36,6 +36,7 @@ export async function querySeriesPage(
        'accuracyM', accuracyM, 'speedMps', speedMps,
        'readingStatus', readingStatus, 'pci', pci,
        'carrier', coalesce(carrier, ''), 'cellId', coalesce(cellId, ''),
+       'mcc', coalesce(mcc, ''), 'mnc', coalesce(mnc, ''),
        'daylightPeriod', daylightPeriod, 'nrRsrp', nrRsrp,
        'networkType', coalesce(networkType, 'unknown'),
        'value', CASE

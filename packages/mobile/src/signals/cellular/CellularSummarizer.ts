@@ -1,4 +1,5 @@
 // Summarises which network types and cells served the phone during a survey.
+import { getCarrierCode } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
 import {
@@ -15,7 +16,7 @@ import {
 
 export interface ServingCellSummary extends Pick<
   RoutePoint,
-  'carrier' | 'networkType' | 'cellId' | 'pci'
+  'carrier' | 'mcc' | 'mnc' | 'networkType' | 'cellId' | 'pci'
 > {
   key: string;
   firstServedAt: number;
@@ -34,10 +35,13 @@ export interface CellularSummary {
 }
 
 function createSummary(point: RoutePoint): ServingCellSummary {
-  const { carrier, networkType, cellId, pci } = point;
+  const { carrier, mcc, mnc, networkType, cellId, pci } = point;
+  const network = getCarrierCode(point) || carrier.toLowerCase();
   return {
-    key: `${carrier}/${networkType}/${cellId || `pci${pci}`}`,
+    key: `${network}/${networkType}/${cellId || `pci${pci}`}`,
     carrier,
+    mcc,
+    mnc,
     networkType,
     cellId,
     pci,
@@ -57,7 +61,9 @@ function hasSameIdentifiers(
     summary.cellId === point.cellId &&
     summary.pci === point.pci &&
     summary.networkType === point.networkType &&
-    summary.carrier === point.carrier
+    summary.carrier === point.carrier &&
+    summary.mcc === point.mcc &&
+    summary.mnc === point.mnc
   );
 }
 

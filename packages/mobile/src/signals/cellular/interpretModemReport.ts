@@ -27,8 +27,7 @@ function createNoServiceDetail({ name, plmn }: Operator): CellDetail {
   const [mcc, mnc] = [plmn.slice(0, 3), plmn.slice(3)];
   return {
     ...UNKNOWN_CELL_DETAIL,
-    // Heat cells are kept by carrier, so two unnamed ones must still differ.
-    carrier: name === '' && plmn !== '' ? `${mcc}-${mnc}` : name,
+    carrier: name,
     mcc,
     mnc,
     networkType: 'none',

@@ -190,7 +190,7 @@ export class SurveyTrace {
 
   private getSignalSample(measurement: Measurement): SignalSample {
     const { t, readingStatus } = measurement;
-    const { carrier, networkType, nrRsrp, cellId, pci } =
+    const { carrier, mcc, mnc, networkType, nrRsrp, cellId, pci } =
       measurement.type === 'cellular'
         ? measurement.cellDetail
         : UNKNOWN_CELL_DETAIL;
@@ -203,6 +203,8 @@ export class SurveyTrace {
       readingStatus,
       value,
       carrier,
+      mcc,
+      mnc,
       networkType,
       nrRsrp,
       cellId,

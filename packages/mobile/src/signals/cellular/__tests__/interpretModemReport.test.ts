@@ -184,10 +184,14 @@ describe('operators', () => {
     expect(interpretCells([otherSimCell]).blockReason).toBe('noServingCell');
   });
 
-  it('names a carrier without a name by its MCC and MNC', () => {
+  it('keeps the MCC and MNC of a carrier without a name', () => {
     const networkOperator = { name: '', plmn: '00101' };
 
-    expect(interpretCells([{}], { networkOperator }).carrier).toBe('001-01');
+    expect(interpretCells([{}], { networkOperator })).toMatchObject({
+      carrier: '',
+      mcc: '001',
+      mnc: '01',
+    });
   });
 });
 
