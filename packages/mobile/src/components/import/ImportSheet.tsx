@@ -1,4 +1,4 @@
-// Shows a running import, and then its result or the reason for its refusal.
+// Shows a running import, and then its result or its error.
 import type { ReactElement } from 'react';
 
 import { formatShare } from '../../helpers/formatNumber';

@@ -6,7 +6,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
 import type { ToolbarAction } from '../common/ToolbarAction';
-import { useAction, useConfirmedAction } from '../common/useAction';
+import { describeDeletion } from '../../services/archive/describeDeletion';
+import { useAction } from '../common/useAction';
 import { useTransfer, type Transfer } from '../common/useTransfer';
 
 interface SurveyActions {
@@ -20,7 +21,7 @@ export function useSurveyActions(
   surveyIds: string[],
   onDelete: () => void
 ): SurveyActions {
-  const { surveyArchive, surveyExporter } = useServices();
+  const { database, platform, surveyArchive, surveyExporter } = useServices();
   const transfer = useTransfer();
 
   const exportAction = useAction((format: 'csv' | 'zip') =>
@@ -29,19 +30,18 @@ export function useSurveyActions(
     )
   );
 
-  const deletion = useConfirmedAction(
-    {
+  const deletion = useAction(async () => {
+    const isConfirmed = await platform.showConfirmation({
       title: `Delete ${surveyIds.length === 1 ? 'this survey' : formatCount(surveyIds.length, 'survey')}?`,
-      message:
-        'The readings leave this phone and your heatmap for good. Anything you uploaded stays with the fleet.',
+      message: await describeDeletion(database, surveyIds),
       confirmLabel: 'Delete',
       isDestructive: true,
-    },
-    () => {
+    });
+    if (isConfirmed) {
       onDelete();
-      return surveyArchive.deleteSurveys(surveyIds);
+      await surveyArchive.deleteSurveys(surveyIds);
     }
-  );
+  });
 
   return {
     exportActions: [

@@ -19,7 +19,6 @@ const NUMBER_COLUMNS = [
 ] as const satisfies (keyof Reading)[];
 
 const TEXT_COLUMNS = [
-  'id',
   'type',
   'unit',
   'readingStatus',
@@ -45,6 +44,8 @@ export const KEEP_STRONGER_RSSI =
 
 export const READING_COLUMNS = [
   'readingKey',
+  'id',
+  'originalId',
   'gridRow',
   'gridColumn',
   'daylightPeriod',
@@ -55,8 +56,11 @@ export const READING_COLUMNS = [
 
 type ReadingRow = Partial<Record<(typeof READING_COLUMNS)[number], SqlValue>>;
 
+/** `originalId` makes it a copy, which the heatmap does not count. */
+export type NewReading = Reading & { originalId?: string };
+
 export function createReadingRow(
-  reading: Reading,
+  reading: NewReading,
   readingKey: number
 ): ReadingRow {
   const { row, column } = getGridCell(reading, FINEST_ZOOM_LEVEL);
@@ -85,7 +89,9 @@ function buildJsonMembers(table: string, columns: readonly string[]): string {
   return columns.map(column => `'${column}', ${table}.${column}`).join(',');
 }
 
-const TEXT_MEMBERS = buildJsonMembers('readings', TEXT_COLUMNS);
+/** A copy is read under its original's id, so that a fleet counts them once. */
+const TEXT_MEMBERS = `'id', coalesce(readings.originalId, readings.id),
+  ${buildJsonMembers('readings', TEXT_COLUMNS)}`;
 
 /**
  * The result columns that parseSelectedReading expects. Most fields are in

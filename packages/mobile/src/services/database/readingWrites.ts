@@ -2,11 +2,11 @@
 // count and the heat aggregates in step.
 import type { GridCell } from '@wavetrail/shared';
 
-import type { Reading } from '../../models/reading';
 import {
   addToHeatAggregates,
   getPendingKeyRange,
   rebuildHeatAggregates,
+  registerCarriers,
 } from '../heatmap/heatAggregates';
 import {
   createRadioDetailRows,
@@ -14,6 +14,7 @@ import {
   KEEP_STRONGER_RSSI,
   RADIO_DETAIL_ROW_COLUMNS,
   READING_COLUMNS,
+  type NewReading,
 } from './readingRows';
 import { insertRows, JSON_LIST } from './sql';
 import { SURVEY_KEY } from './surveys';
@@ -52,7 +53,7 @@ export async function linkReadings(
 export async function insertReadings(
   transaction: Transaction,
   surveyId: string,
-  readings: Reading[]
+  readings: NewReading[]
 ): Promise<number[]> {
   const pendingKeys = await getPendingKeyRange(transaction);
   const readingKeys = readings.map(
@@ -98,6 +99,29 @@ export async function copyReadingLinks(
 }
 
 /**
+ * Makes the oldest copy of each of `deletedIds` the original, and returns the
+ * grid cells of those readings.
+ */
+async function promoteCopies(
+  transaction: Transaction,
+  deletedIds: string[]
+): Promise<GridCell[]> {
+  const idList = JSON.stringify(deletedIds);
+  const gridCells = await transaction.execute<GridCell>(
+    `UPDATE readings SET id = originalId, originalId = NULL
+     WHERE readingKey IN (
+       SELECT min(readingKey) FROM readings
+       WHERE originalId IN ${JSON_LIST} GROUP BY originalId
+     ) RETURNING gridRow AS "row", gridColumn AS "column"`,
+    [idList]
+  );
+  if (gridCells.length > 0) {
+    await registerCarriers(transaction, `id IN ${JSON_LIST}`, [idList]);
+  }
+  return gridCells;
+}
+
+/**
  * Unlinks up to `maxReadingCount` readings from a survey, deletes those that
  * no other survey holds, and returns the number that it unlinked.
  */
@@ -114,13 +138,20 @@ export async function unlinkReadings(
     [surveyId, maxReadingCount]
   );
   await updateReadingCount(transaction, surveyId, '-');
-  const gridCells = await transaction.execute<GridCell>(
+  const deletedRows = await transaction.execute<GridCell & { id: string }>(
     `DELETE FROM readings WHERE readingKey IN ${JSON_LIST} AND NOT EXISTS (
        SELECT 1 FROM surveyReadings
        WHERE surveyReadings.readingKey = readings.readingKey
-     ) RETURNING gridRow AS "row", gridColumn AS "column"`,
+     ) RETURNING id, gridRow AS "row", gridColumn AS "column"`,
     [JSON.stringify(links.map(link => link.readingKey))]
   );
-  await rebuildHeatAggregates(transaction, gridCells);
+  const promotedCells = await promoteCopies(
+    transaction,
+    deletedRows.map(({ id }) => id)
+  );
+  await rebuildHeatAggregates(transaction, [
+    ...deletedRows.map(({ row, column }) => ({ row, column })),
+    ...promotedCells,
+  ]);
   return links.length;
 }

@@ -151,8 +151,11 @@ export function createSurveyFields(survey: Survey): CsvRecord {
   return { survey_id: survey.id, survey_name: formatText(survey.name) };
 }
 
-/** The fields that the first row of `survey` has. */
-export function createSurveyDetailFields(survey: Survey): CsvRecord {
+/** The fields of the first row of `survey`, which has `rowCount` rows of data. */
+export function createSurveyDetailFields(
+  survey: Survey,
+  rowCount: number
+): CsvRecord {
   return {
     survey_type: survey.signalType,
     survey_started_at: formatIsoTime(survey.startedAt),
@@ -162,5 +165,6 @@ export function createSurveyDetailFields(survey: Survey): CsvRecord {
     light_calibration_factor: survey.lightCalibrationFactor,
     sound_calibration_offset_db: survey.soundCalibrationOffsetDb,
     format_version: FORMAT_VERSION,
+    survey_row_count: rowCount,
   };
 }

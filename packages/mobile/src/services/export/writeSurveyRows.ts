@@ -23,7 +23,12 @@ export type TextWriter = (text: string) => Promise<void>;
  */
 export async function writeSurveyRows(
   connection: SqlConnection,
-  { survey, timeRange, pointMeasurementRowCount }: SurveySegment,
+  {
+    survey,
+    timeRange,
+    readingRowCount,
+    pointMeasurementRowCount,
+  }: SurveySegment,
   writeText: TextWriter,
   onReadingsWritten: (readingCount: number) => void
 ): Promise<number> {
@@ -34,7 +39,8 @@ export async function writeSurveyRows(
 
   function addRecord(record: CsvRecord): void {
     if (recordCount === 0) {
-      Object.assign(record, createSurveyDetailFields(survey));
+      const rowCount = readingRowCount + pointMeasurementRowCount;
+      Object.assign(record, createSurveyDetailFields(survey, rowCount));
     }
     pendingRecords.push(Object.assign(record, surveyFields));
     recordCount += 1;

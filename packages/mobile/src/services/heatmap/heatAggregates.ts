@@ -9,7 +9,7 @@ import {
 } from '@wavetrail/shared';
 import { cross, pairs, range } from 'd3-array';
 
-import type { SqlConnection } from '../../platform/Storage';
+import type { SqlConnection, SqlValue } from '../../platform/Storage';
 import { executeTransaction, type Transaction } from '../database/transaction';
 import { SIGNAL_TYPE_KEYS } from './heatKeys';
 import {
@@ -93,17 +93,17 @@ function buildAssignment({ name, combiner }: Statistic): string {
     : `${name} = coalesce(${combiner}(${operands}), ${operands})`;
 }
 
-/** Gives a carrierKey to each carrier of the readings in a range of keys. */
-async function registerCarriers(
+/** Gives a carrierKey to each carrier of the readings that match `condition`. */
+export async function registerCarriers(
   transaction: Transaction,
-  firstReadingKey: number,
-  lastReadingKey: number
+  condition: string,
+  parameters: SqlValue[]
 ): Promise<void> {
   await transaction.execute(
     `INSERT OR IGNORE INTO reportedCarriers (mcc, mnc, carrier)
      SELECT mcc, mnc, carrier FROM readings
-     WHERE readingKey BETWEEN ? AND ? AND carrier IS NOT NULL`,
-    [firstReadingKey, lastReadingKey]
+     WHERE ${condition} AND carrier IS NOT NULL`,
+    parameters
   );
 }
 
@@ -166,11 +166,10 @@ export async function addToHeatAggregates(
   transaction: Transaction,
   pendingKeys: PendingKeyRange
 ): Promise<void> {
-  await registerCarriers(
-    transaction,
+  await registerCarriers(transaction, 'readingKey BETWEEN ? AND ?', [
     pendingKeys.firstKey,
-    pendingKeys.lastKey
-  );
+    pendingKeys.lastKey,
+  ]);
   if (isAggregationDue(pendingKeys)) {
     await advanceWatermark(transaction, pendingKeys.lastKey);
   }

@@ -62,7 +62,7 @@ export function listStatistics(columns: readonly ValueColumn[]): Statistic[] {
 
 /**
  * Returns a SELECT with one row for each reading that matches `condition` and
- * is a heat sample. `gridRow` and `gridColumn` are at `zoomLevel`.
+ * is a heat sample, not a copy. `gridRow` and `gridColumn` are at `zoomLevel`.
  */
 export function buildSampleSelection(
   zoomLevel: number,
@@ -76,7 +76,7 @@ export function buildSampleSelection(
       ${GROUP_KEYS_OF_READING}, iif(${isMeasured}, t, NULL) AS measuredAt,
       ${columns.map(column => `${getValue(column)} AS ${column}`).join(',')}
     FROM readings LEFT JOIN reportedCarriers USING (mcc, mnc, carrier)
-    WHERE ${condition} AND ${isSample}`;
+    WHERE ${condition} AND originalId IS NULL AND ${isSample}`;
 }
 
 /** Groups the rows of buildSampleSelection into aggregates. */

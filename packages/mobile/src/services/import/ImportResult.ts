@@ -18,6 +18,6 @@ export interface ImportResult {
   skippedRowCount: number;
   /** The largest group is first. */
   skippedRowGroups: SkippedRowGroup[];
-  /** What imported rows have lost, and what to do. Written for the user. */
+  /** What is missing, ignored or already stored. Written for the user. */
   notes: string[];
 }

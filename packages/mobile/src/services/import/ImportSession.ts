@@ -1,43 +1,47 @@
-// The state of one import: sorts rows into surveys, stores them in batches, and
-// at the end makes all of the surveys visible together.
-import type { SignalType } from '@wavetrail/shared';
+// The state of one import: validates records, sorts them into surveys, stores
+// them in batches, and at the end makes all of the surveys visible together.
+import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
 import { sum } from 'd3-array';
 import { z } from 'zod';
 
 import { UserFacingError } from '../../helpers/errors';
-import { getRecordedSignalType, type Survey } from '../../models/survey';
-import type { Database } from '../database/Database';
-import { findSurvey, updateSurvey } from '../database/surveys';
 import { assertWithinLimit } from '../surveyFile/limits';
 import {
   surveyDetailsSchema,
-  type Manifest,
   type SurveyDetails,
 } from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
 import type { CsvRow } from './csv/CsvRow';
 import { deriveId } from './derivedIds';
-import { LostIdentifiers } from './formats/wavetrail/invalidIdentifierNotes';
-import {
-  parsePointMeasurement,
-  parseReading,
-  parseSurveyDetails,
-  parseSurveyId,
-} from './formats/wavetrail/wavetrailFormat';
-import { commitStagedRadioDetails } from './importQueries';
+import type { ImportFile } from './files/openImportFile';
+import type { ImportRecord, SurveyRecord } from './ImportFormat';
+import { listImportNotes } from './importNotes';
+import { publishSurveys } from './importQueries';
 import type { ImportResult, SkippedRowGroup } from './ImportResult';
+import type { DuplicateCounts } from './ReadingWriter';
+import { RowNoteCounter } from './RowNoteCounter';
+import { sanitizeText } from './sanitizeText';
 import { InvalidRowError, SkippedRows } from './SkippedRows';
-import { SurveyDraft } from './SurveyDraft';
+import {
+  SurveyDraft,
+  type CompletedDraft,
+  type DraftContext,
+} from './SurveyDraft';
+import { validatePointMeasurement, validateReading } from './validateRecord';
 
 /** Keeps each transaction short, so that a running survey is not held up. */
 const BATCH_ROW_COUNT = 500;
 
-interface ImportSessionOptions {
-  database: Database;
-  signal: AbortSignal;
-  manifestSurveys: Manifest['surveys'];
-  /** The unpacked size of the CSV files. */
-  sizeBytes: number;
+interface ImportSessionOptions extends DraftContext {
+  importFile: ImportFile;
+}
+
+/** The rows under one survey id. They give one survey for each signal type. */
+interface SourceSurvey {
+  sourceId: string;
+  preferredId: string;
+  details: SurveyDetails | null;
+  drafts: Map<SignalType, SurveyDraft>;
 }
 
 function describeEmptyImport([group]: SkippedRowGroup[]): string {
@@ -47,151 +51,177 @@ function describeEmptyImport([group]: SkippedRowGroup[]): string {
 }
 
 export class ImportSession {
-  /** Keyed by the id in the file and the signal type: a survey has one type. */
-  private readonly drafts = new Map<
-    string,
-    { fileSurveyId: string; draft: SurveyDraft }
-  >();
+  private readonly sourceSurveys = new Map<string, SourceSurvey>();
+  private readonly drafts: SurveyDraft[] = [];
   private readonly unflushedDrafts = new Set<SurveyDraft>();
-  private readonly detailsByFileSurveyId = new Map<string, SurveyDetails>();
   private readonly skippedRows = new SkippedRows();
-  private readonly lostIdentifiers = new LostIdentifiers();
-  private rowCount = 0;
+  private readonly rowNotes = new RowNoteCounter();
+  private readonly duplicateCounts: DuplicateCounts = {
+    repeatedRowCount: 0,
+    existingReadingCount: 0,
+    editedReadingCount: 0,
+  };
+  private unflushedRowCount = 0;
   private pointMeasurementRowCount = 0;
 
   constructor(private readonly options: ImportSessionOptions) {}
 
   listStoredSurveyIds(): string[] {
-    return [...this.drafts.values()].flatMap(
-      ({ draft }) => draft.storedId ?? []
-    );
+    return this.drafts.flatMap(draft => draft.storedId ?? []);
   }
 
-  async addRows(rows: CsvRow[]): Promise<void> {
-    for (const row of rows) {
-      try {
-        this.addRow(row);
-      } catch (error) {
-        if (!(error instanceof InvalidRowError)) {
-          throw error;
+  /** `rowGroups` come from the file at `fileIndex` of `importFile.csvFiles`. */
+  async addRowGroups(fileIndex: number, rowGroups: CsvRow[][]): Promise<void> {
+    const { format } = this.options.importFile.csvFiles[fileIndex];
+    for (const rows of rowGroups) {
+      this.skippedRows.skipIfInvalid(rows, () => {
+        for (const record of format.readRecords(rows)) {
+          this.skippedRows.skipIfInvalid([record.row], () =>
+            this.addRecord(fileIndex, record)
+          );
         }
-        this.skippedRows.addRow(row.fileName, row.lineNumber, error.message);
-      }
-      this.rowCount += 1;
-      assertWithinLimit('rowCount', this.rowCount);
-      if (this.rowCount % BATCH_ROW_COUNT === 0) {
+      });
+      this.unflushedRowCount += rows.length;
+      if (this.unflushedRowCount >= BATCH_ROW_COUNT) {
         await this.flushDrafts();
       }
     }
-    assertNotCancelled(this.options.signal);
   }
 
   async finishImport(): Promise<ImportResult> {
-    const { signal } = this.options;
+    const { database, signal, importFile } = this.options;
     const skippedRowGroups = this.skippedRows.listGroups();
-    if (this.drafts.size === 0) {
+    if (this.drafts.length === 0) {
       throw new UserFacingError(describeEmptyImport(skippedRowGroups));
     }
     await this.flushDrafts();
-    for (const { fileSurveyId, draft } of this.drafts.values()) {
-      await draft.completeSurvey(this.getDetails(fileSurveyId), signal);
-      assertNotCancelled(signal);
+    const completedDrafts: CompletedDraft[] = [];
+    for (const sourceSurvey of this.sourceSurveys.values()) {
+      const details = this.getDetails(sourceSurvey);
+      for (const draft of sourceSurvey.drafts.values()) {
+        completedDrafts.push(await draft.completeDraft(details));
+        assertNotCancelled(signal);
+      }
     }
-    const surveys = await this.publishSurveys();
+    const surveys = completedDrafts.map(({ survey }) => survey);
+    await database.runTransaction(transaction =>
+      publishSurveys(transaction, surveys)
+    );
     return {
       surveys,
       readingCount: sum(surveys, survey => survey.readingCount),
       pointMeasurementCount: sum(
-        this.drafts.values(),
-        ({ draft }) => draft.pointMeasurementCount
+        completedDrafts,
+        draft => draft.pointMeasurementCount
       ),
       skippedRowCount: sum(skippedRowGroups, group => group.rowCount),
       skippedRowGroups,
-      notes: this.lostIdentifiers.listNotes(),
+      notes: [
+        ...listImportNotes({
+          drafts: completedDrafts,
+          duplicateCounts: this.duplicateCounts,
+          missingSurveyNames: this.listMissingSurveyNames(),
+          ignoredFileNames: importFile.ignoredFileNames,
+        }),
+        ...this.rowNotes.listNotes(),
+      ],
     };
   }
 
-  private addRow(row: CsvRow): void {
-    if (!row.hasData()) {
-      return;
+  private addRecord(fileIndex: number, record: ImportRecord): void {
+    switch (record.kind) {
+      case 'reading': {
+        const reading = validateReading(record);
+        const draft = this.getDraft(fileIndex, record, reading.type);
+        draft.addReading(reading);
+        this.unflushedDrafts.add(draft);
+        this.rowNotes.addNotes(record.row, record.notes);
+        break;
+      }
+      case 'pointMeasurement': {
+        const pointMeasurement = validatePointMeasurement(record);
+        this.pointMeasurementRowCount += 1;
+        assertWithinLimit(
+          'pointMeasurementRowCount',
+          this.pointMeasurementRowCount
+        );
+        const draft = this.getDraft(fileIndex, record, record.measurement.type);
+        draft.addPointMeasurement(pointMeasurement);
+        this.rowNotes.addNotes(record.row, record.notes);
+        break;
+      }
+      case 'surveyDetails':
+        this.getSourceSurvey(fileIndex, record.surveyId).details ??=
+          record.details;
+        break;
+      case 'emptySurvey':
+        this.getDraft(fileIndex, record, record.signalType);
+        break;
+      case 'skippedRow':
+        throw new InvalidRowError(record.reason);
     }
-    row.assertFieldCount();
-    const fileSurveyId = parseSurveyId(row);
-    const details = this.readDetails(row, fileSurveyId);
-    const isEmptySurvey =
-      row.getToken('t') === '' && row.getToken('type') === '';
-    if (isEmptySurvey && details?.signalType && details.startedAt !== null) {
-      this.getDraft(
-        row,
-        fileSurveyId,
-        getRecordedSignalType(details.signalType)
-      );
-      return;
-    }
-    const pointMeasurement = parsePointMeasurement(row);
-    if (pointMeasurement) {
-      this.pointMeasurementRowCount += 1;
-      assertWithinLimit(
-        'pointMeasurementRowCount',
-        this.pointMeasurementRowCount
-      );
-      const { measurement } = pointMeasurement;
-      this.lostIdentifiers.checkRow(row, measurement);
-      this.getDraft(row, fileSurveyId, measurement.type).addPointMeasurement(
-        pointMeasurement
-      );
-      return;
-    }
-    const reading = parseReading(row);
-    this.lostIdentifiers.checkRow(row, reading);
-    const draft = this.getDraft(row, fileSurveyId, reading.type);
-    draft.addReading(reading);
-    this.unflushedDrafts.add(draft);
   }
 
-  /** Keeps the first details of each survey, even if their row is skipped. */
-  private readDetails(row: CsvRow, fileSurveyId: string): SurveyDetails | null {
-    const details = this.detailsByFileSurveyId.has(fileSurveyId)
-      ? null
-      : parseSurveyDetails(row);
-    if (details) {
-      this.detailsByFileSurveyId.set(fileSurveyId, details);
-      assertWithinLimit('surveyCount', this.detailsByFileSurveyId.size);
-    }
-    return details;
-  }
-
-  private getDetails(fileSurveyId: string): SurveyDetails {
-    return (
-      this.detailsByFileSurveyId.get(fileSurveyId) ??
-      surveyDetailsSchema.parse(
-        this.options.manifestSurveys.find(
-          ({ id }) => id.toLowerCase() === fileSurveyId
-        ) ?? {}
-      )
+  private listMissingSurveyNames(): string[] {
+    const importedIds = new Set(
+      [...this.sourceSurveys.values()]
+        .filter(({ drafts }) => drafts.size > 0)
+        .map(({ sourceId }) => sourceId)
     );
+    return this.options.importFile.manifestSurveys
+      .filter(({ id }) => !importedIds.has(id))
+      .map(({ id, name }) => sanitizeText(name ?? id, MAX_SURVEY_NAME_LENGTH));
+  }
+
+  /** The details in the CSV file take precedence over those in the manifest. */
+  private getDetails({ sourceId, details }: SourceSurvey): SurveyDetails {
+    const manifestDetails =
+      this.options.importFile.manifestSurveys.find(
+        ({ id }) => id === sourceId
+      ) ?? surveyDetailsSchema.parse({});
+    return details
+      ? { ...details, readingCount: manifestDetails.readingCount }
+      : manifestDetails;
+  }
+
+  /** Unrelated files can share an id such as "1", but not a UUID. */
+  private getSourceSurvey(fileIndex: number, sourceId: string): SourceSurvey {
+    const isUuid = z.regexes.guid.test(sourceId);
+    const key = isUuid ? sourceId : `${fileIndex}/${sourceId}`;
+    let sourceSurvey = this.sourceSurveys.get(key);
+    if (!sourceSurvey) {
+      const { source } = this.options.importFile.csvFiles[fileIndex];
+      sourceSurvey = {
+        sourceId,
+        preferredId: isUuid ? sourceId : deriveId(sourceId, source.sizeBytes),
+        details: null,
+        drafts: new Map(),
+      };
+      this.sourceSurveys.set(key, sourceSurvey);
+      assertWithinLimit('surveyCount', this.sourceSurveys.size);
+    }
+    return sourceSurvey;
   }
 
   private getDraft(
-    row: CsvRow,
-    fileSurveyId: string,
+    fileIndex: number,
+    { surveyId, surveyName, row }: SurveyRecord,
     signalType: SignalType
   ): SurveyDraft {
-    const key = `${signalType}/${fileSurveyId}`;
-    const existingDraft = this.drafts.get(key)?.draft;
-    if (existingDraft) {
-      return existingDraft;
+    const { preferredId, drafts } = this.getSourceSurvey(fileIndex, surveyId);
+    let draft = drafts.get(signalType);
+    if (!draft) {
+      draft = new SurveyDraft(
+        this.options,
+        this.duplicateCounts,
+        preferredId,
+        signalType,
+        surveyName ?? row.fileName.replace(/\.\w+$/, '')
+      );
+      drafts.set(signalType, draft);
+      this.drafts.push(draft);
+      assertWithinLimit('surveyCount', this.drafts.length);
     }
-    const { database, sizeBytes } = this.options;
-    // Unrelated files can share an id such as "1". Their sizes tell them apart.
-    const surveyId = z.regexes.guid.test(fileSurveyId)
-      ? fileSurveyId
-      : deriveId(fileSurveyId, sizeBytes);
-    const name =
-      row.getText('survey_name') ?? row.fileName.replace(/\.\w+$/, '');
-    const draft = new SurveyDraft(database, surveyId, signalType, name);
-    this.drafts.set(key, { fileSurveyId, draft });
-    assertWithinLimit('surveyCount', this.drafts.size);
     return draft;
   }
 
@@ -201,21 +231,6 @@ export class ImportSession {
       await draft.flushReadings();
     }
     this.unflushedDrafts.clear();
-  }
-
-  private publishSurveys(): Promise<Survey[]> {
-    return this.options.database.runTransaction(async transaction => {
-      await commitStagedRadioDetails(transaction);
-      const surveys: Survey[] = [];
-      for (const surveyId of this.listStoredSurveyIds()) {
-        const survey = await findSurvey(transaction, surveyId);
-        if (survey?.status !== 'importing') {
-          throw new Error(`Survey ${surveyId} was deleted during its import.`);
-        }
-        await updateSurvey(transaction, surveyId, { status: 'imported' });
-        surveys.push({ ...survey, status: 'imported' });
-      }
-      return surveys;
-    });
+    this.unflushedRowCount = 0;
   }
 }

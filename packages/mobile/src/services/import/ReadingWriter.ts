@@ -1,161 +1,247 @@
-// Stores a batch of imported rows so that each reading exists once: a row that
-// equals a stored reading links to it, and the rows of a scan become one.
-import { group } from 'd3-array';
-import { v4 as createUuid } from 'uuid';
+// Stores the readings of one imported survey, so that the survey shows exactly
+// what its file holds and the heatmap counts each reading once. A reading that
+// the phone already has is linked if it is unchanged, or else stored as a copy.
+import { group, rollup } from 'd3-array';
+import { v7 as createUuid } from 'uuid';
 
 import { isScan, type Reading } from '../../models/reading';
 import { createRadioDetailRows } from '../database/readingRows';
 import { insertReadings, linkReadings } from '../database/readingWrites';
 import type { Transaction } from '../database/transaction';
 import { assertWithinLimit } from '../surveyFile/limits';
-import { deriveId, getCarrier } from './derivedIds';
+import { deriveId } from './derivedIds';
 import {
   addRadioDetails,
-  findStoredReadingIds,
-  listReadingsAtTimes,
-  type ReadingIdentity,
+  listCandidateReadings,
+  listStoredReadingIds,
+  type StoredReading,
 } from './importQueries';
+import { hasEqualFields, matchOriginals } from './readingIdentity';
 
-/** Spreadsheets round long decimals when they save. 6e-7° is under 0.1 m. */
-const POSITION_TOLERANCE_DEGREES = 6e-7;
-const VALUE_TOLERANCE = 6e-4;
+export interface DuplicateCounts {
+  /** Rows, other than those of scans, that equal an earlier row. */
+  repeatedRowCount: number;
+  /** Readings that the phone had before the import. */
+  existingReadingCount: number;
+  /** Those of them whose fields differ in the file. */
+  editedReadingCount: number;
+}
 
-interface ReadingLink {
+interface ReadingWriterOptions {
+  surveyId: string;
+  /** The greatest reading key before the import. */
+  lastExistingKey: number;
+  deriveReadingId(reading: Reading): string;
+  /** The writer adds to these. */
+  counts: DuplicateCounts;
+}
+
+/** A row for the readings table. `reading.id` is the id in the file, or ''. */
+interface Insertion {
   reading: Reading;
-  readingKey: number;
+  id: string;
+  originalId?: string;
 }
 
-/** Compares two readings that have the same type and time. */
-function isSameReading(
-  reading: Reading,
-  other: Reading | ReadingIdentity
-): boolean {
-  const otherCarrier = 'carrier' in other ? other.carrier : getCarrier(other);
-  const hasSameValue =
-    reading.value === null || other.value === null
-      ? reading.value === other.value
-      : Math.abs(reading.value - other.value) < VALUE_TOLERANCE;
-  return (
-    hasSameValue &&
-    getCarrier(reading) === otherCarrier &&
-    Math.abs(reading.lat - other.lat) < POSITION_TOLERANCE_DEGREES &&
-    Math.abs(reading.lon - other.lon) < POSITION_TOLERANCE_DEGREES
+function assertSimultaneousReadingCount(
+  insertions: Insertion[],
+  candidates: StoredReading[]
+): void {
+  const countsByTime = rollup(
+    candidates,
+    stored => stored.length,
+    stored => stored.reading.t
   );
-}
-
-/** Merges equal readings, and with them the transmitters of each scan. */
-function mergeReadings(rowReadings: Reading[]): Reading[] {
-  const readingsByTime = new Map<number, Reading[]>();
-  for (const reading of rowReadings) {
-    const candidates = readingsByTime.get(reading.t) ?? [];
-    const match = candidates.find(other => isSameReading(reading, other));
-    if (!match) {
-      candidates.push(reading);
-      readingsByTime.set(reading.t, candidates);
-    } else if (isScan(match) && isScan(reading)) {
-      match.radioDetails.push(...reading.radioDetails);
+  for (const { reading, originalId } of insertions) {
+    if (originalId === undefined) {
+      const readingCount = (countsByTime.get(reading.t) ?? 0) + 1;
+      assertWithinLimit('simultaneousReadingCount', readingCount);
+      countsByTime.set(reading.t, readingCount);
     }
   }
-  return [...readingsByTime.values()].flat();
 }
 
-async function matchStoredReadings(
+/** Replaces each id that is in use, with one that another phone would choose too. */
+async function replaceConflictingIds(
   transaction: Transaction,
-  readings: Reading[]
-): Promise<{ links: ReadingLink[]; newReadings: Reading[] }> {
-  const storedByTime = group(
-    await listReadingsAtTimes(
-      transaction,
-      readings[0].type,
-      readings.map(reading => reading.t)
-    ),
-    stored => stored.t
-  );
-  const links: ReadingLink[] = [];
-  const newReadings: Reading[] = [];
-  for (const reading of readings) {
-    const candidates = storedByTime.get(reading.t) ?? [];
-    const matches = candidates.filter(stored => isSameReading(reading, stored));
-    const match = matches.find(({ id }) => id === reading.id) ?? matches[0];
-    if (match) {
-      links.push({ reading, readingKey: match.readingKey });
-    } else {
-      newReadings.push(reading);
-    }
-  }
-  for (const [t, added] of group(newReadings, reading => reading.t)) {
-    const storedCount = storedByTime.get(t)?.length ?? 0;
-    assertWithinLimit('simultaneousReadingCount', storedCount + added.length);
-  }
-  return { links, newReadings };
-}
-
-/** Returns the readings whose id is stored or is used earlier in `readings`. */
-async function findIdConflicts(
-  transaction: Transaction,
-  readings: Reading[]
-): Promise<Reading[]> {
-  const usedIds = await findStoredReadingIds(
-    transaction,
-    readings.map(reading => reading.id)
-  );
-  return readings.filter(({ id }) => {
+  insertions: Insertion[],
+  candidates: StoredReading[]
+): Promise<void> {
+  const usedIds = new Set(candidates.map(({ reading }) => reading.id));
+  const hasConflict = ({ id }: Insertion): boolean => {
     const isUsed = usedIds.has(id);
     usedIds.add(id);
     return isUsed;
-  });
-}
-
-/** Prefers a replacement that another phone would choose too. */
-async function replaceConflictingIds(
-  transaction: Transaction,
-  readings: Reading[]
-): Promise<void> {
-  const conflicts = await findIdConflicts(transaction, readings);
+  };
+  const conflicts = insertions.filter(hasConflict);
   if (conflicts.length === 0) {
     return;
   }
-  for (const reading of conflicts) {
-    reading.id = deriveId(reading.id, reading.value);
+  for (const conflict of conflicts) {
+    conflict.id = deriveId(conflict.id, conflict.reading.value);
   }
-  for (const reading of await findIdConflicts(transaction, readings)) {
-    reading.id = createUuid();
+  const replacementIds = conflicts.map(({ id }) => id);
+  for (const id of await listStoredReadingIds(transaction, replacementIds)) {
+    usedIds.add(id);
+  }
+  for (const conflict of conflicts.filter(hasConflict)) {
+    conflict.id = deriveId(createUuid());
   }
 }
 
-async function storeLinks(
-  transaction: Transaction,
-  surveyId: string,
-  links: ReadingLink[]
-): Promise<void> {
-  await linkReadings(
-    transaction,
-    surveyId,
-    links.map(link => link.readingKey)
-  );
-  const radioDetailRows = links.flatMap(({ reading, readingKey }) =>
-    createRadioDetailRows(reading, readingKey)
-  );
-  if (radioDetailRows.length > 0) {
+export class ReadingWriter {
+  /** The id in the file of each reading that shows another id once stored. */
+  private readonly fileIdsByReadingKey = new Map<number, string>();
+
+  constructor(private readonly options: ReadingWriterOptions) {}
+
+  /** `rowReadings` is not empty, has one signal type, and is modified. */
+  async storeRows(
+    transaction: Transaction,
+    rowReadings: Reading[]
+  ): Promise<void> {
+    const readings = this.mergeRows(rowReadings);
+    const candidates = await listCandidateReadings(
+      transaction,
+      this.options.surveyId,
+      readings[0].type,
+      readings.map(reading => reading.t),
+      readings.map(reading => this.getPreferredId(reading))
+    );
+    const newReadings = await this.mergeIntoEarlierBatches(
+      transaction,
+      readings,
+      candidates.filter(stored => stored.isInSurvey)
+    );
+    const insertions = await this.linkUnchangedReadings(
+      transaction,
+      newReadings,
+      candidates
+    );
+    if (insertions.length > 0) {
+      assertSimultaneousReadingCount(insertions, candidates);
+      await replaceConflictingIds(transaction, insertions, candidates);
+      await this.storeInsertions(transaction, insertions);
+    }
+  }
+
+  private getPreferredId(reading: Reading): string {
+    return reading.id || this.options.deriveReadingId(reading);
+  }
+
+  /** Merges equal rows, and the rows of each scan. */
+  private mergeRows(rowReadings: Reading[]): Reading[] {
+    const readingsByTime = new Map<number, Reading[]>();
+    return rowReadings.filter(reading => {
+      const others = readingsByTime.get(reading.t) ?? [];
+      const match = others.find(
+        other => other.id === reading.id && hasEqualFields(other, reading)
+      );
+      if (!match) {
+        others.push(reading);
+        readingsByTime.set(reading.t, others);
+      } else if (isScan(match) && isScan(reading)) {
+        match.radioDetails.push(...reading.radioDetails);
+      } else {
+        this.options.counts.repeatedRowCount += 1;
+      }
+      return !match;
+    });
+  }
+
+  /** Applies the rule of mergeRows across batches. Returns the other readings. */
+  private async mergeIntoEarlierBatches(
+    transaction: Transaction,
+    readings: Reading[],
+    surveyReadings: StoredReading[]
+  ): Promise<Reading[]> {
+    const storedByTime = group(surveyReadings, stored => stored.reading.t);
+    const radioDetailRows: ReturnType<typeof createRadioDetailRows> = [];
+    const newReadings = readings.filter(reading => {
+      const match = storedByTime
+        .get(reading.t)
+        ?.find(stored => this.isRowOf(reading, stored));
+      if (match && isScan(reading)) {
+        radioDetailRows.push(
+          ...createRadioDetailRows(reading, match.readingKey)
+        );
+      } else if (match) {
+        this.options.counts.repeatedRowCount += 1;
+      }
+      return !match;
+    });
     await addRadioDetails(transaction, radioDetailRows);
+    return newReadings;
   }
-}
 
-/** `rowReadings` is not empty, has one signal type, and is modified. */
-export async function storeReadings(
-  transaction: Transaction,
-  surveyId: string,
-  rowReadings: Reading[]
-): Promise<void> {
-  const { links, newReadings } = await matchStoredReadings(
-    transaction,
-    mergeReadings(rowReadings)
-  );
-  if (links.length > 0) {
-    await storeLinks(transaction, surveyId, links);
+  private isRowOf(reading: Reading, stored: StoredReading): boolean {
+    const fileId =
+      this.fileIdsByReadingKey.get(stored.readingKey) ?? stored.reading.id;
+    return (
+      (reading.id === '' || reading.id === fileId) &&
+      hasEqualFields(reading, stored.reading)
+    );
   }
-  if (newReadings.length > 0) {
-    await replaceConflictingIds(transaction, newReadings);
-    await insertReadings(transaction, surveyId, newReadings);
+
+  /** Returns the insertions for the readings that it cannot link. */
+  private async linkUnchangedReadings(
+    transaction: Transaction,
+    readings: Reading[],
+    candidates: StoredReading[]
+  ): Promise<Insertion[]> {
+    const { surveyId, lastExistingKey, counts } = this.options;
+    const originalsByReading = matchOriginals(readings, candidates);
+    const linkedKeys: number[] = [];
+    const insertions: Insertion[] = [];
+    for (const reading of readings) {
+      const original = originalsByReading.get(reading);
+      if (!original) {
+        insertions.push({ reading, id: this.getPreferredId(reading) });
+        continue;
+      }
+      const { readingKey, reading: stored } = original;
+      const isEdited = !hasEqualFields(reading, stored);
+      if (readingKey <= lastExistingKey) {
+        counts.existingReadingCount += 1;
+        counts.editedReadingCount += Number(isEdited);
+      }
+      // A scan is never linked, because any later row may add a transmitter.
+      if (isEdited || isScan(reading)) {
+        insertions.push({ reading, id: createUuid(), originalId: stored.id });
+      } else {
+        linkedKeys.push(readingKey);
+        this.recordFileId(readingKey, reading.id, stored.id);
+      }
+    }
+    if (linkedKeys.length > 0) {
+      await linkReadings(transaction, surveyId, linkedKeys);
+    }
+    return insertions;
+  }
+
+  private async storeInsertions(
+    transaction: Transaction,
+    insertions: Insertion[]
+  ): Promise<void> {
+    const readingKeys = await insertReadings(
+      transaction,
+      this.options.surveyId,
+      insertions.map(({ reading, id, originalId }) =>
+        id === reading.id ? reading : { ...reading, id, originalId }
+      )
+    );
+    insertions.forEach(({ reading, id, originalId }, index) =>
+      this.recordFileId(readingKeys[index], reading.id, originalId ?? id)
+    );
+  }
+
+  private recordFileId(
+    readingKey: number,
+    fileId: string,
+    storedId: string
+  ): void {
+    if (fileId !== '' && fileId !== storedId) {
+      this.fileIdsByReadingKey.set(readingKey, fileId);
+    }
   }
 }

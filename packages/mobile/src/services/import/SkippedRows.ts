@@ -6,10 +6,35 @@ const MAX_LINE_NUMBER_COUNT = 5;
 /** Skips the row that is being parsed. The message is written for the user. */
 export class InvalidRowError extends Error {}
 
+interface RowLocation {
+  fileName: string;
+  lineNumber: number;
+}
+
 export class SkippedRows {
   private readonly groupsByKey = new Map<string, SkippedRowGroup>();
 
-  addRow(fileName: string, lineNumber: number, reason: string): void {
+  /** Counts `rows` as skipped if `operation` throws InvalidRowError. */
+  skipIfInvalid(rows: RowLocation[], operation: () => void): void {
+    try {
+      operation();
+    } catch (error) {
+      if (!(error instanceof InvalidRowError)) {
+        throw error;
+      }
+      for (const row of rows) {
+        this.addRow(row, error.message);
+      }
+    }
+  }
+
+  listGroups(): SkippedRowGroup[] {
+    return [...this.groupsByKey.values()].sort(
+      (first, second) => second.rowCount - first.rowCount
+    );
+  }
+
+  private addRow({ fileName, lineNumber }: RowLocation, reason: string): void {
     const key = `${fileName}\n${reason}`;
     const group = this.groupsByKey.get(key) ?? {
       reason,
@@ -22,11 +47,5 @@ export class SkippedRows {
     if (group.firstLineNumbers.length < MAX_LINE_NUMBER_COUNT) {
       group.firstLineNumbers.push(lineNumber);
     }
-  }
-
-  listGroups(): SkippedRowGroup[] {
-    return [...this.groupsByKey.values()].sort(
-      (first, second) => second.rowCount - first.rowCount
-    );
   }
 }

@@ -1,30 +1,51 @@
 // One survey while it is being imported under the hidden `importing` status.
-import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
+import type { SignalType } from '@wavetrail/shared';
 import { median, pairs } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
 import { isScan, type Reading } from '../../models/reading';
-import {
-  getRecordedSignalType,
-  type PointMeasurement,
-  type Survey,
-} from '../../models/survey';
+import type { PointMeasurement, Survey } from '../../models/survey';
 import type { Database } from '../database/Database';
 import { upsertPointMeasurements } from '../database/pointMeasurements';
-import { findSurvey, insertSurvey, updateSurvey } from '../database/surveys';
+import { findSurvey, insertSurvey } from '../database/surveys';
 import type { TimeRange } from '../recording/recordingQueries';
 import type { SurveyDetails } from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
 import { createReadingIdDeriver } from './derivedIds';
-import { listFirstReadingTimes } from './importQueries';
-import { storeReadings } from './ReadingWriter';
-import { sanitizeText } from './sanitizeText';
+import { getImportingSurvey, listFirstReadingTimes } from './importQueries';
+import { getCommonFields } from './readingIdentity';
+import { ReadingWriter, type DuplicateCounts } from './ReadingWriter';
+import {
+  compareCounts,
+  createDistinctName,
+  DEFAULT_SURVEY_NAME,
+  resolveSurveyDetails,
+  type CountComparison,
+  type SurveyContent,
+} from './resolveSurveyDetails';
 
-const DEFAULT_NAME = 'Imported survey';
 const MIN_INTERVAL_SEC = 1;
 /** Enough readings for a median that pauses do not move. */
 const INTERVAL_SAMPLE_SIZE = 500;
 const POINT_MEASUREMENT_BATCH_SIZE = 250;
+
+/** What the drafts of one import have in common. */
+export interface DraftContext {
+  database: Database;
+  signal: AbortSignal;
+  /** The archive's surveys, and the greatest reading key, before the import. */
+  existingSurveys: Survey[];
+  lastExistingKey: number;
+}
+
+export interface CompletedDraft {
+  /** As it is to be published. */
+  survey: Survey;
+  /** Differs from `survey.name` if that had to be numbered. */
+  nameInFile: string;
+  countComparison: CountComparison | null;
+  pointMeasurementCount: number;
+}
 
 export class SurveyDraft {
   /** The id in the database. Null until the first write. */
@@ -32,40 +53,32 @@ export class SurveyDraft {
   private readonly pendingReadings: Reading[] = [];
   private readonly pointMeasurementsByKey = new Map<string, PointMeasurement>();
   private readonly pointMeasurementIds = new Set<string>();
-  private readonly deriveReadingId: (reading: Reading) => string;
+  private readingWriter: ReadingWriter | null = null;
   private timeRange: TimeRange | null = null;
+  private rowCount = 0;
 
   constructor(
-    private readonly database: Database,
+    private readonly context: DraftContext,
+    private readonly duplicateCounts: DuplicateCounts,
     /** Used unless a stored survey has it. */
     private readonly preferredId: string,
     private readonly signalType: SignalType,
-    /** Used unless the survey's details have a name. */
     private readonly fallbackName: string
-  ) {
-    this.deriveReadingId = createReadingIdDeriver(preferredId);
-  }
-
-  get pointMeasurementCount(): number {
-    return this.pointMeasurementsByKey.size;
-  }
+  ) {}
 
   addReading(reading: Reading): void {
-    reading.id ||= this.deriveReadingId(reading);
     this.pendingReadings.push(reading);
-    this.extendTimeRange(reading.t);
+    this.countRow(reading.t);
   }
 
   /** Rows that differ only in their transmitter become one point measurement. */
   addPointMeasurement(pointMeasurement: PointMeasurement): void {
-    const { id, label, roomName, measurement } = pointMeasurement;
-    const key = JSON.stringify([
-      id,
-      label,
-      roomName,
-      measurement.t,
-      measurement.value,
-    ]);
+    const { id, measurement } = pointMeasurement;
+    this.countRow(measurement.t);
+    const key = JSON.stringify({
+      ...pointMeasurement,
+      measurement: getCommonFields(measurement),
+    });
     const match = this.pointMeasurementsByKey.get(key)?.measurement;
     if (!match) {
       const uniqueId =
@@ -75,7 +88,6 @@ export class SurveyDraft {
         ...pointMeasurement,
         id: uniqueId,
       });
-      this.extendTimeRange(measurement.t);
     } else if (isScan(match) && isScan(measurement)) {
       const addedDetails = measurement.radioDetails.filter(added =>
         match.radioDetails.every(
@@ -89,63 +101,60 @@ export class SurveyDraft {
 
   /** Stores the readings that were added since the last call. */
   async flushReadings(): Promise<void> {
-    const surveyId = await this.ensureSurveyStored();
-    await this.database.runTransaction(transaction =>
-      storeReadings(transaction, surveyId, this.pendingReadings.splice(0))
+    const writer = (this.readingWriter ??= new ReadingWriter({
+      surveyId: await this.ensureSurveyStored(),
+      lastExistingKey: this.context.lastExistingKey,
+      deriveReadingId: createReadingIdDeriver(this.preferredId),
+      counts: this.duplicateCounts,
+    }));
+    await this.context.database.runTransaction(transaction =>
+      writer.storeRows(transaction, this.pendingReadings.splice(0))
     );
   }
 
-  /** Stores the point measurements and details. The survey stays hidden. */
-  async completeSurvey(
-    details: SurveyDetails,
-    signal: AbortSignal
-  ): Promise<void> {
+  /** Stores the point measurements and resolves `details`. The survey stays hidden. */
+  async completeDraft(details: SurveyDetails): Promise<CompletedDraft> {
     const surveyId = await this.ensureSurveyStored();
+    await this.storePointMeasurements(surveyId);
+    const storedSurvey = await getImportingSurvey(
+      this.context.database,
+      surveyId
+    );
+    const content: SurveyContent = {
+      signalType: this.signalType,
+      fallbackName: this.fallbackName,
+      rowCount: this.rowCount,
+      readingCount: storedSurvey.readingCount,
+      timeRange: this.timeRange,
+      estimatedIntervalSec: await this.estimateIntervalSec(surveyId),
+    };
+    const survey = {
+      ...storedSurvey,
+      ...resolveSurveyDetails(details, content),
+    };
+    const name = createDistinctName(survey, this.context.existingSurveys);
+    return {
+      survey: { ...survey, name, status: 'imported' },
+      nameInFile: survey.name,
+      countComparison: compareCounts(details, content),
+      pointMeasurementCount: this.pointMeasurementsByKey.size,
+    };
+  }
+
+  private async storePointMeasurements(surveyId: string): Promise<void> {
     const remaining = [...this.pointMeasurementsByKey.values()];
     while (remaining.length > 0) {
       const batch = remaining.splice(0, POINT_MEASUREMENT_BATCH_SIZE);
-      await this.database.runTransaction(transaction =>
+      await this.context.database.runTransaction(transaction =>
         upsertPointMeasurements(transaction, surveyId, batch)
       );
-      assertNotCancelled(signal);
+      assertNotCancelled(this.context.signal);
     }
-    const changes: Partial<Survey> = {
-      ...this.resolveDetails(details),
-      intervalSec:
-        details.intervalSec ?? (await this.estimateIntervalSec(surveyId)),
-    };
-    await this.database.runTransaction(transaction =>
-      updateSurvey(transaction, surveyId, changes)
-    );
-  }
-
-  private resolveDetails(details: SurveyDetails): Partial<Survey> {
-    const statedType = details.signalType ?? this.signalType;
-    const [firstMs, lastMs] = this.timeRange ?? [0, 0];
-    const startedAt = details.startedAt ?? firstMs;
-    const endedAt = details.endedAt ?? lastMs;
-    return {
-      name:
-        sanitizeText(
-          details.name ?? this.fallbackName,
-          MAX_SURVEY_NAME_LENGTH
-        ) || DEFAULT_NAME,
-      signalType:
-        getRecordedSignalType(statedType) === this.signalType
-          ? statedType
-          : this.signalType,
-      startedAt,
-      endedAt: Math.max(startedAt, endedAt),
-      deviceModel:
-        sanitizeText(details.deviceModel, MAX_SURVEY_NAME_LENGTH) || null,
-      lightCalibrationFactor: details.lightCalibrationFactor,
-      soundCalibrationOffsetDb: details.soundCalibrationOffsetDb,
-    };
   }
 
   private async estimateIntervalSec(surveyId: string): Promise<number> {
     const timesMs = await listFirstReadingTimes(
-      this.database,
+      this.context.database,
       surveyId,
       INTERVAL_SAMPLE_SIZE
     );
@@ -153,19 +162,21 @@ export class SurveyDraft {
     return Math.max(MIN_INTERVAL_SEC, Math.round((median(gapsMs) ?? 0) / 1000));
   }
 
-  private extendTimeRange(timeMs: number): void {
+  private countRow(timeMs: number): void {
     const [startMs, endMs] = this.timeRange ?? [timeMs, timeMs];
     this.timeRange = [Math.min(startMs, timeMs), Math.max(endMs, timeMs)];
+    this.rowCount += 1;
   }
 
   private async ensureSurveyStored(): Promise<string> {
-    this.storedId ??= await this.database.runTransaction(async transaction => {
+    const { database } = this.context;
+    this.storedId ??= await database.runTransaction(async transaction => {
       const duplicate = await findSurvey(transaction, this.preferredId);
       const id = duplicate ? createUuid() : this.preferredId;
-      // completeSurvey fills in the details, whose row may be the file's last.
+      // The details are stored last, because their row may be the file's last.
       await insertSurvey(transaction, {
         id,
-        name: DEFAULT_NAME,
+        name: DEFAULT_SURVEY_NAME,
         signalType: this.signalType,
         status: 'importing',
         source: 'import',

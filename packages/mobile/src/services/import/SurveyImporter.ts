@@ -4,20 +4,27 @@ import type { PickedFile } from '../../platform/FileStorage';
 import type { SurveyArchive } from '../archive/SurveyArchive';
 import type { ServiceContext } from '../ServiceContext';
 import { discardTemporaryFile } from '../surveyFile/temporaryFiles';
-import { throttleProgress, type TransferOptions } from '../surveyFile/transfer';
-import { readCsvRows } from './csv/readCsvRows';
-import { openImportFile, type ImportFile } from './files/openImportFile';
-import { assertExactRowCount, isNearRowLimit } from './files/rowCounting';
-import { createTextReader } from './files/textDecoding';
-import { resetStagedRadioDetails } from './importQueries';
+import {
+  assertNotCancelled,
+  throttleProgress,
+  type TransferOptions,
+} from '../surveyFile/transfer';
+import {
+  getTotalSizeBytes,
+  openImportFile,
+  type ImportFile,
+} from './files/openImportFile';
+import { assertRowCount } from './files/rowCounting';
 import type { ImportResult } from './ImportResult';
+import { getLastReadingKey } from './importQueries';
 import { ImportSession } from './ImportSession';
+import { readRowGroups } from './readRowGroups';
 
-/** The share of the progress bar that counting the rows takes, if it is needed. */
-const COUNTING_PROGRESS_SHARE = 0.2;
+/** The share of the progress bar that counting the rows takes. */
+const COUNTING_PROGRESS_SHARE = 0.05;
 
 export class SurveyImporter {
-  /** Imports share one staging table, so they run one at a time. */
+  /** Imports run one at a time, so that each can report what was already stored. */
   private readonly enqueueTask = createSerialQueue();
 
   constructor(
@@ -50,35 +57,39 @@ export class SurveyImporter {
   }
 
   private async storeSurveys(
-    { csvSources, sizeBytes, manifestSurveys }: ImportFile,
+    importFile: ImportFile,
     { signal, onProgress }: TransferOptions
   ): Promise<ImportResult> {
     const { database } = this.context;
+    const { csvFiles } = importFile;
+    const sizeBytes = getTotalSizeBytes(csvFiles);
     const reportProgress = throttleProgress(onProgress);
     let fraction = 0;
-    if (await isNearRowLimit(csvSources, signal)) {
-      await assertExactRowCount(csvSources, {
-        signal,
-        onProgress: countedFraction =>
-          reportProgress(countedFraction * COUNTING_PROGRESS_SHARE),
-      });
-      fraction = COUNTING_PROGRESS_SHARE;
+
+    function createReadListener(
+      progressShare: number
+    ): (byteCount: number) => void {
+      return byteCount => {
+        reportProgress(fraction);
+        assertNotCancelled(signal);
+        fraction += (progressShare * byteCount) / sizeBytes;
+      };
     }
+
+    await assertRowCount(csvFiles, createReadListener(COUNTING_PROGRESS_SHARE));
     const session = new ImportSession({
       database,
       signal,
-      manifestSurveys,
-      sizeBytes,
+      importFile,
+      existingSurveys: await this.surveyArchive.listSurveys(),
+      lastExistingKey: await getLastReadingKey(database),
     });
-    const fractionPerByte = (1 - fraction) / sizeBytes;
-    await database.runTransaction(resetStagedRadioDetails);
+    const onBytesRead = createReadListener(1 - COUNTING_PROGRESS_SHARE);
     try {
-      for (const source of csvSources) {
-        const readText = createTextReader(source, byteCount => {
-          reportProgress(fraction);
-          fraction += byteCount * fractionPerByte;
-        });
-        await readCsvRows(source.name, readText, rows => session.addRows(rows));
+      for (const [fileIndex, csvFile] of csvFiles.entries()) {
+        await readRowGroups(csvFile, onBytesRead, rowGroups =>
+          session.addRowGroups(fileIndex, rowGroups)
+        );
       }
       return await session.finishImport();
     } catch (error) {

@@ -9,9 +9,15 @@ const ID_NAMESPACE = '3f0b7c52-9d41-4e6a-8b1f-5a27c4e9d063';
 
 /** The last group of a UUID, which has room for epoch milliseconds. */
 const TIME_DIGIT_COUNT = 12;
+const UUID_VERSION_INDEX = 14;
 
 export function deriveId(...parts: (string | number | null)[]): string {
   return createNameBasedUuid(JSON.stringify(parts), ID_NAMESPACE);
+}
+
+/** The app records with UUID versions 4 and 7, and derives with version 5. */
+export function isDerivedId(id: string): boolean {
+  return id[UUID_VERSION_INDEX] === '5';
 }
 
 export function getCarrier(reading: Reading): string | null {

@@ -1,47 +1,81 @@
-// The queries that match imported rows with stored readings.
+// The SQL of import: matching rows with stored readings, and publishing surveys.
 import type { SignalType } from '@wavetrail/shared';
 
 import type { RadioDetail, Reading } from '../../models/reading';
+import type { Survey } from '../../models/survey';
 import type { SqlConnection } from '../../platform/Storage';
 import {
   KEEP_STRONGER_RSSI,
+  parseSelectedReading,
   RADIO_DETAIL_ROW_COLUMNS,
+  READING_SELECTION,
+  type SelectedReading,
 } from '../database/readingRows';
 import { insertRows, JSON_LIST } from '../database/sql';
-import { SURVEY_KEY } from '../database/surveys';
+import { findSurvey, SURVEY_KEY, updateSurvey } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
 
-/** The fields that decide whether two readings of one type are the same. */
-export interface ReadingIdentity extends Pick<
-  Reading,
-  'id' | 't' | 'lat' | 'lon' | 'value'
-> {
+export interface StoredReading {
   readingKey: number;
-  carrier: string | null;
+  reading: Reading;
+  /** True if the survey that is being imported already holds it. */
+  isInSurvey: boolean;
 }
 
-export function listReadingsAtTimes(
+/**
+ * Returns the readings that have one of `readingIds`, or `signalType` and one
+ * of `timesMs`. Copies are left out unless survey `surveyId` holds them.
+ */
+export async function listCandidateReadings(
   connection: SqlConnection,
+  surveyId: string,
   signalType: SignalType,
-  timesMs: number[]
-): Promise<ReadingIdentity[]> {
-  return connection.execute<ReadingIdentity>(
-    `SELECT readingKey, id, t, lat, lon, value, carrier FROM readings
-     WHERE type = ? AND t IN ${JSON_LIST}`,
-    [signalType, JSON.stringify(timesMs)]
+  timesMs: number[],
+  readingIds: string[]
+): Promise<StoredReading[]> {
+  const rows = await connection.execute<
+    SelectedReading & { readingKey: number; surveyKey: number | null }
+  >(
+    `SELECT readings.readingKey, surveyKey, ${READING_SELECTION}
+     FROM readings LEFT JOIN surveyReadings AS links
+       ON links.readingKey = readings.readingKey AND links.t = readings.t
+       AND surveyKey = ${SURVEY_KEY}
+     WHERE readings.readingKey IN (
+       SELECT readingKey FROM json_each(?) AS list CROSS JOIN readings
+         ON readings.type = ? AND readings.t = list.value
+       UNION ALL SELECT readingKey FROM json_each(?) AS list CROSS JOIN readings
+         ON readings.id = list.value OR readings.originalId = list.value
+     ) AND (originalId IS NULL OR surveyKey IS NOT NULL)
+     ORDER BY readings.readingKey`,
+    [surveyId, JSON.stringify(timesMs), signalType, JSON.stringify(readingIds)]
   );
+  return rows.map(row => ({
+    readingKey: row.readingKey,
+    reading: parseSelectedReading(row),
+    isInSurvey: row.surveyKey !== null,
+  }));
 }
 
 /** Returns those of `readingIds` that a stored reading has. */
-export async function findStoredReadingIds(
+export async function listStoredReadingIds(
   connection: SqlConnection,
   readingIds: string[]
-): Promise<Set<string>> {
+): Promise<string[]> {
   const rows = await connection.execute<{ id: string }>(
     `SELECT id FROM readings WHERE id IN ${JSON_LIST}`,
     [JSON.stringify(readingIds)]
   );
-  return new Set(rows.map(row => row.id));
+  return rows.map(row => row.id);
+}
+
+/** Returns 0 if there is no reading. Later readings get greater keys. */
+export async function getLastReadingKey(
+  connection: SqlConnection
+): Promise<number> {
+  const [{ readingKey }] = await connection.execute<{ readingKey: number }>(
+    'SELECT coalesce(max(readingKey), 0) AS readingKey FROM readings'
+  );
+  return readingKey;
 }
 
 /** Returns the first `maxCount` distinct reading times of a survey, in order. */
@@ -58,57 +92,39 @@ export async function listFirstReadingTimes(
   return rows.map(row => row.t);
 }
 
-/** Creates or empties the table of addRadioDetails. Call it before an import. */
-export async function resetStagedRadioDetails(
-  transaction: Transaction
-): Promise<void> {
-  await transaction.execute(
-    `CREATE TEMP TABLE IF NOT EXISTS stagedRadioDetails AS
-     SELECT * FROM radioDetails WHERE FALSE`
-  );
-  await transaction.execute('DELETE FROM stagedRadioDetails');
-}
-
-/**
- * Adds transmitters to stored scans. Those for a scan that a visible survey
- * holds wait for commitStagedRadioDetails, so a failed import changes nothing.
- */
-export async function addRadioDetails(
+/** Adds transmitters to scans that only the importing survey holds. */
+export function addRadioDetails(
   transaction: Transaction,
   rows: (RadioDetail & { readingKey: number })[]
 ): Promise<void> {
-  const [{ lastRowId }] = await transaction.execute<{ lastRowId: number }>(
-    'SELECT coalesce(max(rowid), 0) AS lastRowId FROM stagedRadioDetails'
-  );
-  await insertRows(
+  return insertRows(
     transaction,
-    'stagedRadioDetails',
+    'radioDetails',
     RADIO_DETAIL_ROW_COLUMNS,
-    rows
-  );
-  await transaction.execute(
-    `INSERT INTO radioDetails SELECT * FROM stagedRadioDetails AS staged
-     WHERE staged.rowid > ? AND NOT EXISTS (
-       SELECT 1 FROM surveyReadings JOIN surveys USING (surveyKey)
-       WHERE readingKey = staged.readingKey AND status <> 'importing'
-     ) ${KEEP_STRONGER_RSSI}`,
-    [lastRowId]
-  );
-  await transaction.execute(
-    `DELETE FROM stagedRadioDetails AS staged WHERE rowid > ? AND EXISTS (
-       SELECT 1 FROM radioDetails WHERE readingKey = staged.readingKey
-         AND transmitterId = staged.transmitterId
-     )`,
-    [lastRowId]
+    rows,
+    KEEP_STRONGER_RSSI
   );
 }
 
-export async function commitStagedRadioDetails(
-  transaction: Transaction
+/** Throws if Clear local data has removed the survey. */
+export async function getImportingSurvey(
+  connection: SqlConnection,
+  surveyId: string
+): Promise<Survey> {
+  const survey = await findSurvey(connection, surveyId);
+  if (survey?.status !== 'importing') {
+    throw new Error(`Survey ${surveyId} was deleted during its import.`);
+  }
+  return survey;
+}
+
+/** Stores the details and the visible status of each of `surveys`. */
+export async function publishSurveys(
+  transaction: Transaction,
+  surveys: Survey[]
 ): Promise<void> {
-  await transaction.execute(
-    `INSERT INTO radioDetails SELECT * FROM stagedRadioDetails WHERE TRUE
-     ON CONFLICT DO NOTHING`
-  );
-  await resetStagedRadioDetails(transaction);
+  for (const { id, ...changes } of surveys) {
+    await getImportingSurvey(transaction, id);
+    await updateSurvey(transaction, id, changes);
+  }
 }

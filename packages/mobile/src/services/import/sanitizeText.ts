@@ -1,6 +1,6 @@
 // Makes imported text acceptable to the app's forms and to the fleet API.
 
-/** Truncates `text` and replaces what createTextSchema would refuse. */
+/** Truncates `text` and replaces what createTextSchema would reject. */
 export function sanitizeText(text: string | null, maxLength: number): string {
   return (text ?? '')
     .trim()

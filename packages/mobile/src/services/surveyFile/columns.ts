@@ -48,6 +48,7 @@ export const CSV_COLUMNS = [
   'light_calibration_factor',
   'sound_calibration_offset_db',
   'format_version',
+  'survey_row_count',
 ] as const;
 
 export type CsvColumn = (typeof CSV_COLUMNS)[number];

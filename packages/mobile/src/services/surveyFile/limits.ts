@@ -27,17 +27,11 @@ export function describeLimit(limitName: LimitName): string {
   return `${formatNumber(max)} ${description}`;
 }
 
-export class ImportLimitError extends UserFacingError {
-  constructor(limitName: LimitName) {
-    super(
-      `This file holds more than ${describeLimit(limitName)}, which is the most that Wavetrail can import. Choose a smaller file.`
-    );
-  }
-}
-
 export function assertWithinLimit(limitName: LimitName, amount: number): void {
   if (amount > IMPORT_LIMITS[limitName].max) {
-    throw new ImportLimitError(limitName);
+    throw new UserFacingError(
+      `This file holds more than ${describeLimit(limitName)}, which is the most that Wavetrail can import. Choose a smaller file.`
+    );
   }
 }
 

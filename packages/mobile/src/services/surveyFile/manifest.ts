@@ -25,14 +25,23 @@ export const surveyDetailsSchema = z.object({
   deviceModel: ignoreInvalid(z.string()),
   lightCalibrationFactor: ignoreInvalid(z.number().positive()),
   soundCalibrationOffsetDb: ignoreInvalid(z.number()),
+  // What was exported: a manifest counts readings, and a CSV file counts rows.
+  readingCount: ignoreInvalid(z.int().nonnegative()),
+  rowCount: ignoreInvalid(z.int().nonnegative()),
 });
 
 export type SurveyDetails = z.infer<typeof surveyDetailsSchema>;
 
+const manifestSurveySchema = surveyDetailsSchema.extend({
+  id: z.string().toLowerCase(),
+});
+
+export type ManifestSurvey = z.infer<typeof manifestSurveySchema>;
+
 /** The part of the manifest that import reads. */
 export const manifestSchema = z.object({
   formatVersion: z.number().default(FORMAT_VERSION),
-  surveys: z.array(z.looseObject({ id: z.string() })).catch([]),
+  surveys: z.array(manifestSurveySchema).catch([]),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;

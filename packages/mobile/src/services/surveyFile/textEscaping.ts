@@ -1,7 +1,8 @@
 // Keeps names as text in a spreadsheet, and restores them exactly on import.
 
 /** What R, pandas and database tools write in an empty field. */
-export const MISSING_VALUE_PATTERN = /^(NA|#?N\/A|NaN|NULL)$/i;
+const MISSING_VALUE_PATTERN = /^(NA|#?N\/A|NaN|NULL)$/i;
+const MAX_MISSING_VALUE_LENGTH = 4;
 
 /** Text that matches one of these is written after an apostrophe. */
 const PREFIXED_TEXT_PATTERNS = [
@@ -17,6 +18,14 @@ const PREFIXED_TEXT_PATTERNS = [
 
 /** No spreadsheet reads six groups of digits as a time. */
 const MAC_ADDRESS_PATTERN = /^\w\w(:\w\w){5}$/;
+
+/** Import calls this for every field, so the cheaper check is first. */
+export function isMissingValue(field: string): boolean {
+  return (
+    field.length <= MAX_MISSING_VALUE_LENGTH &&
+    MISSING_VALUE_PATTERN.test(field)
+  );
+}
 
 function needsPrefix(text: string): boolean {
   return (

@@ -42,17 +42,18 @@ export async function storeFleetUploadTimes(
   }
 }
 
-/** Returns the uploaded surveys that hold any of `readingIds`. */
+/** Returns the uploaded surveys that hold any of `readingIds`, or a copy of one. */
 export function listUploadedSurveys(
   connection: SqlConnection,
   readingIds: string[]
 ): Promise<UploadedSurvey[]> {
+  const idList = JSON.stringify(readingIds);
   return connection.execute<UploadedSurvey>(
     `SELECT id, name FROM surveys
      WHERE fleetUploadedAt IS NOT NULL AND surveyKey IN (
        SELECT surveyKey FROM readings JOIN surveyReadings USING (readingKey)
-       WHERE readings.id IN ${JSON_LIST}
+       WHERE readings.id IN ${JSON_LIST} OR originalId IN ${JSON_LIST}
      )`,
-    [JSON.stringify(readingIds)]
+    [idList, idList]
   );
 }

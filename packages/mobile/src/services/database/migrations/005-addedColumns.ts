@@ -4,4 +4,9 @@ export const ADDED_COLUMNS: string[] = [
   // A JSON array with the circle of each exclusion zone that was deleted or
   // changed while the upload was queued. They still apply to it.
   `ALTER TABLE uploadQueue ADD COLUMN formerZones TEXT NOT NULL DEFAULT '[]'`,
+  // Set on a copy: an imported version of the reading that has this id. A copy
+  // shows in its survey under that id, and is left out of the heatmap.
+  'ALTER TABLE readings ADD COLUMN originalId TEXT',
+  `CREATE INDEX readingsByOriginal ON readings (originalId)
+   WHERE originalId IS NOT NULL`,
 ];

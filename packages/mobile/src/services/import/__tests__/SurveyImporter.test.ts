@@ -18,7 +18,7 @@ import {
 } from '../../surveyFile/__tests__/transferFixture';
 import { TransferCancelledError } from '../../surveyFile/transfer';
 
-/** Its first row adds a transmitter to the scan of storeOverlappingSurveys. */
+/** Its first rows are versions of the readings of storeOverlappingSurveys. */
 const LARGE_CSV = formatCsv([
   createWifiRecord({ ap_id: '02:00:00:00:00:02', rssi: -70 }),
   ...createCellularRecords(2000),
@@ -35,11 +35,11 @@ async function storeOverlappingSurveys() {
   await phone.storeSurvey([createScanReading()]);
 }
 
-/** Replaces each read from the second half of LARGE_CSV with `readSecondHalf`. */
+/** Once readings are stored, reads LARGE_CSV's second half with `readSecondHalf`. */
 function interceptSecondHalf(readSecondHalf) {
   const readChunk = phone.fileStorage.readChunk.bind(phone.fileStorage);
-  phone.fileStorage.readChunk = (path, offset, length) =>
-    offset > LARGE_CSV.length / 2
+  phone.fileStorage.readChunk = async (path, offset, length) =>
+    offset > LARGE_CSV.length / 2 && (await phone.archive.findSurvey(SURVEY_ID))
       ? readSecondHalf()
       : readChunk(path, offset, length);
 }
@@ -109,7 +109,7 @@ test('reports rising progress that ends at 1', async () => {
 
 test.each([
   ['an imported', formatCsv(createCellularRecords(1))],
-  ['a refused', 'a,b\n1,2\n'],
+  ['a rejected', 'a,b\n1,2\n'],
 ])('deletes the copy of %s file', async (_, content) => {
   await Promise.allSettled([phone.importContent(content)]);
 

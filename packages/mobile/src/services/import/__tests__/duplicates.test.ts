@@ -1,11 +1,7 @@
 import { range } from 'd3-array';
 import { z } from 'zod';
 
-import {
-  createCellularReading,
-  createScanReading,
-  START_TIME_MS,
-} from '../../../../test/factories';
+import { createScanReading, START_TIME_MS } from '../../../../test/factories';
 import { listHeatCells } from '../../../../test/storage';
 import {
   createCellularRecord,
@@ -45,55 +41,77 @@ test('a duplicate survey id leaves the stored survey unchanged', async () => {
   expect(await phone.archive.findSurvey(SURVEY_ID)).toEqual(stored);
 });
 
-test('importing a file twice counts each reading once in the heatmap', async () => {
-  const content = formatCsv(createCellularRecords(3));
-  await phone.importContent(content);
+describe.each([
+  ['adjacent rows', 0],
+  ['rows in different batches', 500],
+])('%s', (_, gapRowCount) => {
+  const laterRecords = createCellularRecords(gapRowCount + 1).slice(1);
 
-  const { readingCount } = await phone.importContent(content);
+  function importPair(difference) {
+    return phone.importContent(
+      formatCsv([
+        createCellularRecord(),
+        ...laterRecords,
+        createCellularRecord(difference),
+      ])
+    );
+  }
 
-  expect(readingCount).toBe(3);
-  expect(await listHeatCells(phone.context.database)).toMatchObject([
-    { count: 3 },
-  ]);
+  test.each([
+    { network_type: 'NR', cell_id: '222' },
+    { cell_id: '222' },
+    { rsrq: -12 },
+    { reading_status: 'stale' },
+    { reading_id: SURVEY_ID },
+    { accuracy_m: 6 },
+    { carrier: 'Aurora' },
+    { value: -96 },
+    { lat: 52.3701001 },
+  ])('that differ in %j are two readings', async difference => {
+    expect((await importPair(difference)).readingCount).toBe(gapRowCount + 2);
+  });
+
+  test('that differ are both counted in the heatmap', async () => {
+    await importPair({ cell_id: '222' });
+
+    expect(await listHeatCells(phone.context.database)).toMatchObject([
+      { count: gapRowCount + 2 },
+    ]);
+  });
+
+  test('that are equal in every field are one reading', async () => {
+    expect((await importPair({})).readingCount).toBe(gapRowCount + 1);
+  });
+
+  test('that are equal in every field get a note', async () => {
+    expect((await importPair({})).notes).toEqual([
+      expect.stringContaining('repeats 1 row'),
+    ]);
+  });
 });
 
-test('a row whose position a spreadsheet has rounded links to the stored reading', async () => {
-  const reading = createCellularReading({ lat: 52.370100004321 });
-  await phone.storeSurvey([reading]);
+test('a WiFi survey that stood still keeps its stale and its fresh scans', async () => {
+  // A fresh scan has the time of the stale reading before it.
+  const scans = range(300).map(index => {
+    const isFresh = index % 30 === 1;
+    return createScanReading({
+      t: START_TIME_MS + (isFresh ? index - 1 : index) * 1000,
+      readingStatus: isFresh ? 'fresh' : 'stale',
+    });
+  });
+  const content = await phone.exportContent([await phone.storeSurvey(scans)]);
 
-  const { surveys } = await phone.importContent(
-    formatCsv([createCellularRecord()])
+  expect(await importReadings(content)).toEqual(scans);
+});
+
+test('point measurements that differ only in their cell are both kept', async () => {
+  const records = ['111', '222'].map(cellId =>
+    createCellularRecord({ spot_label: 'Desk', cell_id: cellId })
   );
 
-  expect(await phone.listReadings(surveys[0])).toEqual([reading]);
-});
+  const result = await phone.importContent(formatCsv(records));
 
-test.each([
-  { carrier: 'Aurora' },
-  { value: -96 },
-  { lat: 52.37011 },
-  { lon: 4.89521 },
-])('rows that differ in %j are two readings', async difference => {
-  expect(
-    await importReadingIds([
-      createCellularRecord(),
-      createCellularRecord(difference),
-    ])
-  ).toHaveLength(2);
-});
-
-test('a reading id that is stored with other content gets a new id', async () => {
-  const reading = createCellularReading();
-  const stored = await phone.storeSurvey([reading]);
-
-  const { surveys } = await phone.importContent(
-    formatCsv([createCellularRecord({ reading_id: reading.id, value: -80 })])
-  );
-
-  const [imported] = await phone.listReadings(surveys[0]);
-  expect(imported.value).toBe(-80);
-  expect(imported.id).not.toBe(reading.id);
-  expect(await phone.listReadings(stored)).toEqual([reading]);
+  expect(result.pointMeasurementCount).toBe(2);
 });
 
 test('rows that share one reading id all get an id of their own', async () => {
@@ -127,39 +145,47 @@ test('readings of different surveys at the same time get different ids', async (
   );
 });
 
-test('scans are reassembled from a file that is sorted by transmitter', async () => {
-  const records = range(400).flatMap(scanIndex =>
-    range(3).map(index =>
-      createWifiRecord({
-        t: new Date(START_TIME_MS + scanIndex * 1000).toISOString(),
-        ap_id: `02:00:00:00:00:0${index}`,
-        rssi: -60 - index,
-      })
-    )
-  );
-  const sortedRecords = [...records].sort(
-    (first, second) => first.rssi - second.rssi
-  );
+describe('a file that is sorted by transmitter', () => {
+  function createSortedRecords(getReadingId) {
+    return range(3).flatMap(transmitterIndex =>
+      range(400).map(scanIndex =>
+        createWifiRecord({
+          t: new Date(START_TIME_MS + scanIndex * 1000).toISOString(),
+          ap_id: `02:00:00:00:00:0${transmitterIndex}`,
+          rssi: -60 - transmitterIndex,
+          reading_id: getReadingId(scanIndex),
+        })
+      )
+    );
+  }
 
-  const readings = await importReadings(formatCsv(sortedRecords));
+  function getDistinctId(scanIndex) {
+    return SURVEY_ID.slice(0, -4) + String(scanIndex).padStart(4, '0');
+  }
 
-  expect(readings.map(scan => scan.radioDetails.length)).toEqual(
-    Array(400).fill(3)
-  );
-  expect(readings).toEqual(await importReadings(formatCsv(records)));
-});
+  async function importTransmitterCounts(getReadingId) {
+    const { surveys } = await phone.importContent(
+      formatCsv(createSortedRecords(getReadingId))
+    );
+    const scans = await phone.listReadings(surveys[0]);
+    return scans.map(scan => scan.radioDetails.length);
+  }
 
-test('a stored scan gains the transmitters that only the file has', async () => {
-  await phone.storeSurvey([createScanReading()]);
+  test.each([
+    ['no ids', () => ''],
+    ['distinct ids', getDistinctId],
+    ['one id for all scans', () => SURVEY_ID],
+  ])('gives whole scans with %s', async (_, getReadingId) => {
+    expect(await importTransmitterCounts(getReadingId)).toEqual(
+      Array(400).fill(3)
+    );
+  });
 
-  const { surveys } = await phone.importContent(
-    formatCsv([
-      createWifiRecord(),
-      createWifiRecord({ ap_id: '02:00:00:00:00:02', rssi: -70 }),
-    ])
-  );
+  test('gives whole scans on a phone that has them under other ids', async () => {
+    await importTransmitterCounts(() => '');
 
-  expect(await phone.listReadings(surveys[0])).toMatchObject([
-    { radioDetails: [{ rssi: -60 }, { rssi: -70 }] },
-  ]);
+    expect(await importTransmitterCounts(getDistinctId)).toEqual(
+      Array(400).fill(3)
+    );
+  });
 });

@@ -1,5 +1,4 @@
 import { range } from 'd3-array';
-import { zipSync } from 'fflate';
 
 import { UserFacingError } from '../../../helpers/errors';
 import {
@@ -9,6 +8,7 @@ import {
   createTransferOptions,
   formatCsv,
 } from '../../surveyFile/__tests__/transferFixture';
+import { createZip } from './zipFixture';
 
 const CSV = formatCsv(createCellularRecords(1200));
 const [HEADER] = CSV.split('\n');
@@ -16,14 +16,6 @@ const [HEADER] = CSV.split('\n');
 /** Offsets in a central directory header. */
 const FLAGS_OFFSET = 8;
 const SIZE_OFFSET = 24;
-
-function createZip(files, level = 6) {
-  const entries = Object.entries(files).map(([name, text]) => [
-    name,
-    Buffer.from(text),
-  ]);
-  return Buffer.from(zipSync(Object.fromEntries(entries), { level }));
-}
 
 function createZipWithDirectoryField(offset, value) {
   const zip = createZip({ 'a.csv': CSV });
@@ -37,7 +29,7 @@ function createZipWithChangedDigit() {
   return zip;
 }
 
-test.each([
+describe.each([
   [
     'a wrong header',
     CSV.replace('lat,lon', 'y,x'),
@@ -65,7 +57,20 @@ test.each([
     Buffer.from(CSV.replace('Northlink', 'Télécom'), 'latin1'),
     'not UTF-8',
   ],
-  ['UTF-16 text', Buffer.from(`\ufeff${CSV}`, 'utf16le'), 'not UTF-8'],
+  [
+    'UTF-16 without a byte order mark',
+    Buffer.from(CSV, 'utf16le'),
+    'CSV UTF-8',
+  ],
+  ['an unrelated header', 'time,level\n1,2\n', 'Wavetrail opens its own CSV'],
+  [
+    'a ZIP whose second survey is Windows-1252 text',
+    createZip({
+      'a.csv': CSV,
+      'b.csv': Buffer.from(CSV.replace('Northlink', 'Télécom'), 'latin1'),
+    }),
+    'b.csv is not UTF-8',
+  ],
   [
     'an unclosed quote',
     CSV.replace('Northlink', '"Northlink'),
@@ -108,12 +113,12 @@ test.each([
   [
     'a workbook',
     createZip({ 'xl/workbook.xml': '<workbook/>' }),
-    'holds no CSV files',
+    'holds no file with the header row of a survey',
   ],
   [
-    'a ZIP whose second file has a wrong header',
-    createZip({ 'a.csv': CSV, 'b.csv': 'a,b\n' }),
-    'b.csv is missing the columns',
+    'a ZIP whose second survey lacks a column',
+    createZip({ 'a.csv': CSV, 'b.csv': CSV.replace('lat', 'y') }),
+    'b.csv is missing the column lat',
   ],
   [
     'a truncated ZIP',
@@ -145,17 +150,26 @@ test.each([
     createZipWithDirectoryField(FLAGS_OFFSET, 1),
     'has a password',
   ],
-])('refuses %s and creates nothing', async (_, content, expectedMessage) => {
-  const phone = createPhone();
+])('%s', (_, content, expectedMessage) => {
+  let phone;
+  let error;
 
-  const error = await phone.importContent(content).catch(reason => reason);
+  beforeAll(async () => {
+    phone = createPhone();
+    error = await phone.importContent(content).catch(reason => reason);
+  });
 
-  expect(error).toBeInstanceOf(UserFacingError);
-  expect(error.message).toContain(expectedMessage);
-  expect((await phone.dumpTables()).flat()).toEqual([]);
+  test('gives an error that names the cause', () => {
+    expect(error).toBeInstanceOf(UserFacingError);
+    expect(error.message).toContain(expectedMessage);
+  });
+
+  test('creates nothing', async () => {
+    expect((await phone.dumpTables()).flat()).toEqual([]);
+  });
 });
 
-test('refuses a CSV of over 500 MB by its size', async () => {
+test('rejects a CSV of over 500 MB by its size', async () => {
   const { fileStorage, importer } = createPhone();
   fileStorage.setPickedFile('large.csv', CSV);
   const file = { ...(await fileStorage.pickFile()), sizeBytes: 500_000_001 };

@@ -8,7 +8,6 @@ import {
   importReadings,
 } from '../../surveyFile/__tests__/transferFixture';
 import { REQUIRED_COLUMNS } from '../../surveyFile/columns';
-import { parseTimeCandidates } from '../csv/timeParsing';
 import { CHUNK_SIZE_BYTES } from '../files/ByteSource';
 
 const RECORDS = [
@@ -16,6 +15,11 @@ const RECORDS = [
   createWifiRecord({ t: '2026-06-15T10:00:02.000Z', ap_name: 'Café, 1' }),
 ];
 const CLEAN_CSV = formatCsv(RECORDS);
+
+function encodeUnicodeText() {
+  const text = formatCsv(RECORDS, { delimiter: '\t' }).replaceAll('\n', '\r\n');
+  return Buffer.from(`\ufeff${text}`, 'utf16le');
+}
 
 function createLightRecord(overrides) {
   return createCellularRecord({ type: 'light', unit: 'lux', ...overrides });
@@ -36,6 +40,8 @@ test.each([
     'semicolons and decimal commas',
     formatCsv(RECORDS, { delimiter: ';' }).replaceAll('.', ','),
   ],
+  ['tabs in UTF-16LE, as Excel’s “Unicode text”', encodeUnicodeText()],
+  ['tabs in UTF-16BE', encodeUnicodeText().swap16()],
   ['a Unicode minus sign', CLEAN_CSV.replaceAll(',-', ',\u2212')],
   [
     'an upper-case header',
@@ -149,18 +155,3 @@ describe.each([';', ','])(
     });
   }
 );
-
-test.each([
-  '2026-06-15T14:05:09Z',
-  '2026-06-15T16:05:09.000+02:00',
-  '2026-06-15 08:35:09-0530',
-  '2026-06-15 14:05:09',
-  '2026/06/15 14:05:09 UTC',
-  '15.06.2026 14:05:09',
-  '15/06/2026 14:05:09',
-  '6/15/26 2:05:09 PM',
-  '15-Jun-2026 14:05:09',
-  'June 15, 2026 14:05:09',
-])('reads the time %s', text => {
-  expect(parseTimeCandidates(text)).toEqual([Date.UTC(2026, 5, 15, 14, 5, 9)]);
-});

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { zipSync } from 'fflate';
 
 import {
@@ -7,6 +10,7 @@ import {
   formatCsv,
   SURVEY_ID,
 } from '../../surveyFile/__tests__/transferFixture';
+import { createZip } from './zipFixture';
 
 const CSV = Buffer.from(formatCsv(createCellularRecords(600)));
 
@@ -24,6 +28,7 @@ test.each([0, 9])(
     expect(await createPhone().importContent(content)).toMatchObject({
       surveys: [{ name: 'Walk', readingCount: 600 }],
       skippedRowCount: 0,
+      notes: [],
     });
   }
 );
@@ -56,4 +61,75 @@ test('names the entry in which a row was skipped', async () => {
   expect(
     (await createPhone().importContent(content)).skippedRowGroups
   ).toMatchObject([{ fileName: 'Straße.csv', firstLineNumbers: [2] }]);
+});
+
+test('two files that both use survey_id 1 are two surveys', async () => {
+  const content = createZip({
+    'Amsterdam.csv': formatCsv(createCellularRecords(3, { survey_id: 1 })),
+    'Dakar.csv': formatCsv(
+      createCellularRecords(3, { survey_id: 1, lat: 14.6653, lon: -17.43 })
+    ),
+  });
+
+  expect((await createPhone().importContent(content)).surveys).toMatchObject([
+    { name: 'Amsterdam', readingCount: 3 },
+    { name: 'Dakar', readingCount: 3 },
+  ]);
+});
+
+test('two files with one UUID as survey_id are one survey', async () => {
+  const records = createCellularRecords(4);
+  const content = createZip({
+    'a.csv': formatCsv(records.slice(0, 2)),
+    'b.csv': formatCsv(records.slice(2)),
+  });
+
+  expect((await createPhone().importContent(content)).surveys).toMatchObject([
+    { readingCount: 4 },
+  ]);
+});
+
+test.each([
+  ['notes.csv', 'stop,remark\n1,roadworks\n'],
+  ['empty.csv', ''],
+  ['legacy.csv', Buffer.from('arrêt;café\n', 'latin1')],
+  ['mast.jpg', Buffer.from([0xff, 0xd8, 0xff])],
+])('ignores and names the unrelated file %s', async (fileName, fileContent) => {
+  const content = createZip({ 'a.csv': CSV, [fileName]: fileContent });
+
+  expect(await createPhone().importContent(content)).toMatchObject({
+    readingCount: 600,
+    notes: [`${fileName} was ignored, because it is not a survey file.`],
+  });
+});
+
+test('names at most three ignored files', async () => {
+  const content = createZip({
+    'a.csv': CSV,
+    b: '',
+    c: '',
+    d: '',
+    e: '',
+    f: '',
+  });
+
+  expect((await createPhone().importContent(content)).notes).toEqual([
+    'b, c, d and 2 more were ignored, because they are not survey files.',
+  ]);
+});
+
+test('reads a survey that was saved as .txt', async () => {
+  const content = createZip({ 'Walk.txt': CSV });
+
+  expect((await createPhone().importContent(content)).readingCount).toBe(600);
+});
+
+test('reads a ZIP64 archive', async () => {
+  // Written by `zip -fz zip64.zip a.csv b.csv`. Each file has two readings.
+  const content = readFileSync(join(__dirname, 'fixtures/zip64.zip'));
+
+  expect((await createPhone().importContent(content)).surveys).toMatchObject([
+    { name: 'a', readingCount: 2 },
+    { name: 'b', readingCount: 2 },
+  ]);
 });

@@ -1,103 +1,86 @@
-// Finds the header row of a CSV file, and from it the file's dialect.
+// A line of a CSV file read as its header: the dialect and the column indexes.
 import { greatest } from 'd3-array';
 import Papa from 'papaparse';
 
 import { UserFacingError } from '../../../helpers/errors';
-import {
-  CSV_COLUMNS,
-  REQUIRED_COLUMNS,
-  type CsvColumn,
-} from '../../surveyFile/columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** The header may follow a title, notes and empty rows. */
 const MAX_HEADER_LINE_NUMBER = 50;
 
-export interface CsvHeader {
-  fileName: string;
-  delimiter: string;
-  /** A CRLF file is split at LF, so that mixed line endings work too. */
-  newline: '\n' | '\r';
-  columnCount: number;
-  columnIndexes: Map<CsvColumn, number>;
-  lineNumber: number;
-  /** The index of the first character after the header's line. */
-  endIndex: number;
-}
-
-interface HeaderCandidate {
-  delimiter: string;
-  columnNames: string[];
-  missingColumns: CsvColumn[];
-}
-
 /** Makes `Accuracy (m)`, `accuracyM` and `accuracy_m` equal. */
-export function normalizeColumnName(name: string): string {
+function normalizeColumnName(name: string): string {
   return name.toLowerCase().replace(/[\s_()"-]/g, '');
 }
 
-function parseCandidate(line: string): HeaderCandidate {
-  const delimiter =
-    greatest(DELIMITERS, character => line.split(character).length) ?? ',';
-  const [fields = []] = Papa.parse<string[]>(line, { delimiter }).data;
-  const columnNames = fields.map(normalizeColumnName);
-  const missingColumns = REQUIRED_COLUMNS.filter(
-    column => !columnNames.includes(normalizeColumnName(column))
-  );
-  return { delimiter, columnNames, missingColumns };
-}
+export class CsvHeader {
+  readonly delimiter: string;
+  /** A CRLF file is split at LF, so that mixed line endings work too. */
+  readonly newline: '\n' | '\r';
+  private readonly columnNames: string[];
+  private readonly indexesByColumn = new Map<string, number>();
 
-function indexColumns(
-  fileName: string,
-  columnNames: string[]
-): Map<CsvColumn, number> {
-  const columnIndexes = new Map<CsvColumn, number>();
-  for (const column of CSV_COLUMNS) {
+  constructor(
+    readonly fileName: string,
+    line: string,
+    readonly lineNumber: number,
+    /** The index in the file's text of the first character after `line`. */
+    readonly endIndex: number
+  ) {
+    const delimiter =
+      greatest(DELIMITERS, character => line.split(character).length) ?? ',';
+    const [fields = []] = Papa.parse<string[]>(line, { delimiter }).data;
+    this.delimiter = delimiter;
+    this.newline = line.endsWith('\r') ? '\r' : '\n';
+    this.columnNames = fields.map(normalizeColumnName);
+  }
+
+  get columnCount(): number {
+    return this.columnNames.length;
+  }
+
+  hasColumn(column: string): boolean {
+    return this.columnNames.includes(normalizeColumnName(column));
+  }
+
+  /** Returns -1 if `column` is absent, and rejects the file if it is repeated. */
+  findColumnIndex(column: string): number {
+    const cachedIndex = this.indexesByColumn.get(column);
+    if (cachedIndex !== undefined) {
+      return cachedIndex;
+    }
     const name = normalizeColumnName(column);
-    const index = columnNames.indexOf(name);
-    if (index !== columnNames.lastIndexOf(name)) {
+    const index = this.columnNames.indexOf(name);
+    if (index !== this.columnNames.lastIndexOf(name)) {
       throw new UserFacingError(
-        `${fileName} has two columns named ${column}. Remove or rename one of them.`
+        `${this.fileName} has two columns named ${column}. Remove or rename one of them.`
       );
     }
-    if (index !== -1) {
-      columnIndexes.set(column, index);
-    }
+    this.indexesByColumn.set(column, index);
+    return index;
   }
-  return columnIndexes;
+
+  /** True if `fields` starts as this header does, as in two joined files. */
+  isRepeatedBy([firstField, secondField = '']: string[]): boolean {
+    return (
+      normalizeColumnName(secondField) === this.columnNames[1] &&
+      normalizeColumnName(firstField) === this.columnNames[0]
+    );
+  }
 }
 
-/** `text` is the start of the file. */
-export function findCsvHeader(fileName: string, text: string): CsvHeader {
-  if (text.trim() === '') {
-    throw new UserFacingError(`${fileName} is empty. Choose another file.`);
-  }
+/** Yields each line that could be the header. `text` is the start of the file. */
+export function* listHeaderCandidates(
+  fileName: string,
+  text: string
+): Iterable<CsvHeader> {
   const lines = text.match(/[^\r\n]*(\r{0,2}\n|\r|$)/g) ?? [];
-  let fewestMissingColumns: readonly CsvColumn[] = REQUIRED_COLUMNS;
+  let lineNumber = 0;
   let endIndex = 0;
-  for (const [index, line] of lines
-    .slice(0, MAX_HEADER_LINE_NUMBER)
-    .entries()) {
-    const { delimiter, columnNames, missingColumns } = parseCandidate(line);
+  for (const line of lines.slice(0, MAX_HEADER_LINE_NUMBER)) {
+    lineNumber += 1;
     endIndex += line.length;
-    if (missingColumns.length === 0) {
-      return {
-        fileName,
-        delimiter,
-        newline: line.endsWith('\r') ? '\r' : '\n',
-        columnCount: columnNames.length,
-        columnIndexes: indexColumns(fileName, columnNames),
-        lineNumber: index + 1,
-        endIndex,
-      };
-    }
-    if (missingColumns.length < fewestMissingColumns.length) {
-      fewestMissingColumns = missingColumns;
-    }
+    yield new CsvHeader(fileName, line, lineNumber, endIndex);
   }
-  const noun = fewestMissingColumns.length === 1 ? 'column' : 'columns';
-  throw new UserFacingError(
-    `${fileName} is missing the ${noun} ${fewestMissingColumns.join(', ')}. Check its header row, or choose a file exported by Wavetrail.`
-  );
 }

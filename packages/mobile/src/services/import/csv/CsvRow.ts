@@ -1,12 +1,8 @@
 // One row of a CSV file, with typed access to its fields by column name.
 import { UserFacingError } from '../../../helpers/errors';
-import type { CsvColumn } from '../../surveyFile/columns';
-import {
-  MISSING_VALUE_PATTERN,
-  unescapeText,
-} from '../../surveyFile/textEscaping';
+import { isMissingValue } from '../../surveyFile/textEscaping';
 import { InvalidRowError } from '../SkippedRows';
-import { normalizeColumnName, type CsvHeader } from './CsvHeader';
+import type { CsvHeader } from './CsvHeader';
 import { parseNumber, type DecimalSeparator } from './numberParsing';
 import { parseTimeCandidates } from './timeParsing';
 
@@ -14,27 +10,15 @@ function isBlank(field: string): boolean {
   return field.trim() === '';
 }
 
-/** These have no thousands, so any separator in them is the decimal one. */
-const UNGROUPED_COLUMNS: CsvColumn[] = [
-  'lat',
-  'lon',
-  'light_calibration_factor',
-  'sound_calibration_offset_db',
-];
-
-export class CsvRow {
-  /** Null if neither this row nor an earlier one shows it. */
-  readonly decimalSeparator: DecimalSeparator | null;
-
+export class CsvRow<Column extends string = string> {
   constructor(
-    private readonly header: CsvHeader,
+    readonly header: CsvHeader,
     private readonly fields: string[],
     readonly lineNumber: number,
     private readonly hasLineEnding: boolean,
-    previousSeparator: DecimalSeparator | null
-  ) {
-    this.decimalSeparator = this.findDecimalSeparator() ?? previousSeparator;
-  }
+    /** Null if neither this row nor an earlier one shows it. */
+    private readonly decimalSeparator: DecimalSeparator | null
+  ) {}
 
   get fileName(): string {
     return this.header.fileName;
@@ -42,10 +26,9 @@ export class CsvRow {
 
   /** False for an empty row, and for the second header of two joined files. */
   hasData(): boolean {
-    const isHeader =
-      this.getToken('t').length === 1 &&
-      normalizeColumnName(this.getToken('survey_id')) === 'surveyid';
-    return !isHeader && !this.fields.every(isBlank);
+    return (
+      !this.fields.every(isBlank) && !this.header.isRepeatedBy(this.fields)
+    );
   }
 
   /** Spreadsheets omit empty fields at the end of a row, so a short row is valid. */
@@ -59,22 +42,20 @@ export class CsvRow {
     }
   }
 
+  /** Returns a field with its surrounding spaces, or '' if it is missing. */
+  getField(column: Column): string {
+    const index = this.header.findColumnIndex(column);
+    const field = index === -1 ? '' : this.fields[index];
+    return !field || isMissingValue(field) ? '' : field;
+  }
+
   /** Returns a keyword, id or number as trimmed text, or '' if it is missing. */
-  getToken(column: CsvColumn): string {
+  getToken(column: Column): string {
     return this.getField(column).trim();
   }
 
-  /** Returns a name exactly as it was before export, or null if it is missing. */
-  getText(column: CsvColumn): string | null {
-    const field = this.getField(column);
-    if (isBlank(field)) {
-      return null;
-    }
-    return unescapeText(this.hasPadding() ? field.trim() : field);
-  }
-
   /** Returns null if the field is missing, and NaN if it is not a number. */
-  getNumberOrNaN(column: CsvColumn): number | null {
+  getNumberOrNaN(column: Column): number | null {
     const token = this.getToken(column);
     if (token === '') {
       return null;
@@ -97,7 +78,7 @@ export class CsvRow {
   }
 
   /** Returns null if the field is missing. */
-  getNumber(column: CsvColumn): number | null {
+  getNumber(column: Column): number | null {
     const value = this.getNumberOrNaN(column);
     if (value !== null && !Number.isFinite(value)) {
       throw new InvalidRowError(`The ${column} column is not a number`);
@@ -106,7 +87,7 @@ export class CsvRow {
   }
 
   /** Returns epoch milliseconds, or null if the field is not a time. */
-  getTime(column: CsvColumn): number | null {
+  getTime(column: Column): number | null {
     const token = this.getToken(column);
     const timesMs = parseTimeCandidates(token);
     if (timesMs.length > 1) {
@@ -115,26 +96,5 @@ export class CsvRow {
       );
     }
     return timesMs[0] ?? null;
-  }
-
-  private getField(column: CsvColumn): string {
-    const index = this.header.columnIndexes.get(column);
-    const field = index === undefined ? '' : this.fields[index];
-    return !field || MISSING_VALUE_PATTERN.test(field) ? '' : field;
-  }
-
-  /** Spaces around a name are part of it, unless the keywords have them too. */
-  private hasPadding(): boolean {
-    return (this.getField('type') + this.getField('unit')).includes(' ');
-  }
-
-  private findDecimalSeparator(): DecimalSeparator | null {
-    for (const column of UNGROUPED_COLUMNS) {
-      const field = this.getField(column);
-      if (/[.,]/.test(field)) {
-        return field.includes(',') ? ',' : '.';
-      }
-    }
-    return null;
   }
 }

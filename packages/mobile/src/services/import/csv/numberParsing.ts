@@ -9,6 +9,21 @@ const GROUPED_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^[1-9]\d{0,2}([.\s'’]\d{3})+(,\d+)?$/,
 };
 
+/** `fields` are numbers without thousands. Returns null if all are integers. */
+export function findDecimalSeparator(
+  fields: (string | undefined)[]
+): DecimalSeparator | null {
+  for (const field of fields) {
+    if (field?.includes(',')) {
+      return ',';
+    }
+    if (field?.includes('.')) {
+      return '.';
+    }
+  }
+  return null;
+}
+
 /** Returns `text` without digit grouping and with a decimal point. */
 function normalizeNumber(
   text: string,

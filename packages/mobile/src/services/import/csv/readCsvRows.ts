@@ -3,9 +3,9 @@ import Papa from 'papaparse';
 
 import { UserFacingError } from '../../../helpers/errors';
 import { stripByteOrderMark, type TextReader } from '../files/textDecoding';
-import { findCsvHeader, type CsvHeader } from './CsvHeader';
+import type { CsvHeader } from './CsvHeader';
 import { CsvRow } from './CsvRow';
-import type { DecimalSeparator } from './numberParsing';
+import { findDecimalSeparator, type DecimalSeparator } from './numberParsing';
 
 /** A row of an export has about 250 characters. */
 const MAX_ROW_LENGTH = 64_000;
@@ -38,7 +38,7 @@ function splitRows(text: string, { delimiter, newline }: CsvHeader): RawRow[] {
   return rawRows;
 }
 
-/** A stray quotation mark swallows the rows after it, so it refuses the file. */
+/** An unclosed quotation mark joins all later rows, so the file is rejected. */
 function assertRowBoundary(
   rawRow: RawRow,
   { fileName }: CsvHeader,
@@ -56,32 +56,44 @@ function assertRowBoundary(
   }
 }
 
-/** Passes the rows below the header to `onRows`, one chunk of text at a time. */
+/**
+ * Passes the rows below `header` that have data to `onRows`, one chunk of text
+ * at a time. `decimalColumns` show the decimal separator.
+ */
 export async function readCsvRows(
-  fileName: string,
+  header: CsvHeader,
+  decimalColumns: readonly string[],
   readText: TextReader,
   onRows: (rows: CsvRow[]) => Promise<void>
 ): Promise<void> {
-  const firstText = (await readText()) ?? '';
-  const header = findCsvHeader(fileName, firstText);
+  const decimalIndexes = decimalColumns
+    .map(column => header.findColumnIndex(column))
+    .filter(index => index !== -1);
   let lineNumber = header.lineNumber + 1;
   let decimalSeparator: DecimalSeparator | null = null;
 
   function createRow(rawRow: RawRow): CsvRow {
     assertRowBoundary(rawRow, header, lineNumber);
-    const hasLineEnding = rawRow.text.endsWith(header.newline);
+    const { fields, text } = rawRow;
+    decimalSeparator =
+      findDecimalSeparator(decimalIndexes.map(index => fields[index])) ??
+      decimalSeparator;
     const row = new CsvRow(
       header,
-      rawRow.fields,
+      fields,
       lineNumber,
-      hasLineEnding,
+      text.endsWith(header.newline),
       decimalSeparator
     );
-    decimalSeparator = row.decimalSeparator;
-    lineNumber += rawRow.text.split(header.newline).length - 1;
+    lineNumber += text.split(header.newline).length - 1;
     return row;
   }
 
+  function emitRows(rawRows: RawRow[]): Promise<void> {
+    return onRows(rawRows.map(createRow).filter(row => row.hasData()));
+  }
+
+  const firstText = (await readText()) ?? '';
   // The last row of a chunk may be incomplete, so it is parsed again with the next.
   let lastRow: RawRow | undefined;
   let text: string | null = firstText.slice(header.endIndex);
@@ -92,13 +104,13 @@ export async function readCsvRows(
       header
     );
     lastRow = rawRows.pop();
-    await onRows(rawRows.map(createRow));
+    await emitRows(rawRows);
     if (lastRow && lastRow.text.length > MAX_ROW_LENGTH) {
       assertRowBoundary(lastRow, header, lineNumber);
     }
     text = await readText();
   }
   if (lastRow?.text) {
-    await onRows([createRow(lastRow)]);
+    await emitRows([lastRow]);
   }
 }

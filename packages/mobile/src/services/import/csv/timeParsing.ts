@@ -1,9 +1,10 @@
 // Parses ISO 8601 times, and the spellings that spreadsheets give them.
+import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
-/** Date, hours, minutes, seconds, fraction, AM or PM, and offset from UTC. */
+/** Date, hours and minutes, seconds, AM or PM, and offset from UTC. */
 const TIME_PATTERN =
-  /^(.{5,30}?\d)(?:T|,?\s+)(\d\d?):([0-5]\d):([0-5]\d)(?:[.,](\d+))?\s?([AP]M)?\s?(?:Z|UTC|GMT)?(?:([+-])([01]\d):?([0-5]\d)?)?$/i;
+  /^(.{5,30}?\d)(?:T|,?\s+)(\d\d?:\d\d):([0-5]\d(?:[.,]\d+)?)\s?([AP]M)?\s?(?:Z|UTC|GMT)?([+-][01]\d(?::?[0-5]\d)?)?$/i;
 
 /** A space stands for a slash, hyphen or comma too. */
 const DATE_FORMATS = [
@@ -20,43 +21,56 @@ const DATE_FORMATS = [
   'MMMM d yyyy',
 ];
 
+/** XXX reads `Z` and `+05:30`, and X reads `+05` and `+0530`. */
+const CLOCK_FORMATS = ['H:mmXXX', 'H:mmX', 'h:mmaXXX', 'h:mmaX'];
+
 /** Makes date-fns read a two-digit year as 2000 to 2099. */
-const REFERENCE_DATE = new Date(2050, 0, 1);
+const REFERENCE_YEAR = 2050;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2099;
 
-/** Trying every format is slow, and a file has few distinct dates. */
-const dateCache = new Map<string, number[]>();
-const MAX_DATE_CACHE_SIZE = 5000;
+const MAX_CACHE_SIZE = 5000;
+
+type Parser = (text: string) => number[];
+
+/** date-fns is too slow to call for every row, and rows share dates and minutes. */
+function memoizeParser(parseText: Parser): Parser {
+  const cache = new Map<string, number[]>();
+  return text => {
+    let results = cache.get(text);
+    if (results === undefined) {
+      if (cache.size === MAX_CACHE_SIZE) {
+        cache.clear();
+      }
+      results = [...new Set(parseText(text))];
+      cache.set(text, results);
+    }
+    return results;
+  };
+}
+
+/** Returns the result of each of `formats` that `text` matches. */
+function parseFormats(text: string, formats: string[]): Date[] {
+  return formats
+    .map(format => parse(text, format, new Date(REFERENCE_YEAR, 0)))
+    .filter(isValid);
+}
 
 /** Returns midnight UTC of each date that `text` can mean. */
-function parseDate(text: string): number[] {
-  const normalizedText = text.replace(/[\s/,-]+/g, ' ');
-  const timesMs = DATE_FORMATS.map(format =>
-    parse(normalizedText, format, REFERENCE_DATE)
-  )
+const parseDate = memoizeParser(text =>
+  parseFormats(text.replace(/[\s/,-]+/g, ' '), DATE_FORMATS)
     .filter(
       date => date.getFullYear() >= MIN_YEAR && date.getFullYear() <= MAX_YEAR
     )
-    .map(date => Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
-  return [...new Set(timesMs)];
-}
+    .map(date => Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
+);
 
-function parseCachedDate(text: string): number[] {
-  if (dateCache.size > MAX_DATE_CACHE_SIZE) {
-    dateCache.clear();
-  }
-  const timesMs = dateCache.get(text) ?? parseDate(text);
-  dateCache.set(text, timesMs);
-  return timesMs;
-}
-
-function getHourOfDay(hours: number, meridiem: string | undefined): number {
-  if (meridiem === undefined) {
-    return hours;
-  }
-  return (hours % 12) + (meridiem.toUpperCase() === 'PM' ? 12 : 0);
-}
+/** Returns the milliseconds from midnight UTC to a time such as `2:05PM+01`. */
+const parseClockTime = memoizeParser(text =>
+  parseFormats(text, CLOCK_FORMATS).map(
+    date => date.getTime() - Date.UTC(REFERENCE_YEAR, 0)
+  )
+);
 
 /**
  * Returns each time in epoch milliseconds that `text` can mean: none if it is
@@ -67,17 +81,11 @@ export function parseTimeCandidates(text: string): number[] {
   if (!match) {
     return [];
   }
-  const [, date, hours, minutes, seconds, fraction = '0', meridiem] = match;
-  const [offsetSign, offsetHours = '0', offsetMinutes = '0'] = match.slice(7);
-  if (Number(hours) > (meridiem ? 12 : 23)) {
+  const [, date, clockTime, seconds, meridiem = '', offset = 'Z'] = match;
+  const [minuteMs] = parseClockTime(clockTime + meridiem + offset);
+  if (minuteMs === undefined) {
     return [];
   }
-  const offsetMin =
-    (offsetSign === '-' ? -1 : 1) *
-    (Number(offsetHours) * 60 + Number(offsetMinutes));
-  const minuteOfDay =
-    getHourOfDay(Number(hours), meridiem) * 60 + Number(minutes) - offsetMin;
-  const timeOfDayMs =
-    minuteOfDay * 60_000 + Math.round(Number(`${seconds}.${fraction}`) * 1000);
-  return parseCachedDate(date).map(midnightMs => midnightMs + timeOfDayMs);
+  const secondsMs = Math.round(Number(seconds.replace(',', '.')) * 1000);
+  return parseDate(date).map(midnightMs => midnightMs + minuteMs + secondsMs);
 }

@@ -1,76 +1,52 @@
-// Finds the CSV files and the manifest in a picked file, and refuses one that
-// exceeds a limit before anything is stored.
+// Finds the survey files and the manifest in a picked file, and rejects one that
+// has no survey or exceeds the size limit.
 import { sum } from 'd3-array';
 import { strFromU8 } from 'fflate';
 
 import { UserFacingError } from '../../../helpers/errors';
 import type { FileStorage, PickedFile } from '../../../platform/FileStorage';
-import {
-  assertSupportedVersion,
-  assertWithinLimit,
-  BYTES_PER_MB,
-} from '../../surveyFile/limits';
+import { assertWithinLimit, BYTES_PER_MB } from '../../surveyFile/limits';
 import {
   MANIFEST_FILE_NAME,
-  manifestSchema,
-  type Manifest,
+  type ManifestSurvey,
 } from '../../surveyFile/manifest';
 import { assertNotCancelled } from '../../surveyFile/transfer';
+import { IMPORT_FORMATS } from '../formats/importFormats';
 import { createRangeReader, type ByteSource } from './ByteSource';
-import { assertSampledRowCount } from './rowCounting';
-import { createTextReader } from './textDecoding';
+import { detectFormat, type CsvFile } from './detectFormat';
+import { readManifestSurveys } from './readManifestSurveys';
+import { readLeadingText } from './textDecoding';
 import { listZipEntries, type ZipEntry } from './zipDirectory';
 import { getEntryName, openZipEntry } from './zipEntrySource';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-/** Room for the most surveys that an import takes, at 1 kB each. */
-const MAX_MANIFEST_SIZE_BYTES = 5_000_000;
+/** The entries of a ZIP whose header is examined. */
+const TEXT_FILE_PATTERN = /\.(csv|tsv|txt)$/i;
 
 export interface ImportFile {
-  csvSources: ByteSource[];
-  /** The unpacked size of `csvSources`. */
-  sizeBytes: number;
-  manifestSurveys: Manifest['surveys'];
+  csvFiles: CsvFile[];
+  manifestSurveys: ManifestSurvey[];
+  /** The entries of a ZIP that no format matches. */
+  ignoredFileNames: string[];
 }
 
-class DamagedManifestError extends UserFacingError {
-  constructor() {
-    super(
-      `The ${MANIFEST_FILE_NAME} in this ZIP file is damaged. Unpack the ZIP and import the CSV files.`
-    );
-  }
+/** Returns the unpacked size of `csvFiles`. */
+export function getTotalSizeBytes(csvFiles: CsvFile[]): number {
+  return sum(csvFiles, ({ source }) => source.sizeBytes);
 }
 
-function parseManifest(text: string): Manifest {
-  try {
-    return manifestSchema.parse(JSON.parse(text));
-  } catch {
-    throw new DamagedManifestError();
-  }
+function describeFormats(): string {
+  const descriptions = IMPORT_FORMATS.map(format => format.description);
+  return `Wavetrail opens ${descriptions.join(', ')}. If this is a spreadsheet, save it as “CSV UTF-8” and import that.`;
 }
 
-async function readManifestSurveys(
-  source: ByteSource,
-  signal: AbortSignal
-): Promise<Manifest['surveys']> {
-  if (source.sizeBytes > MAX_MANIFEST_SIZE_BYTES) {
-    throw new DamagedManifestError();
-  }
-  const readText = createTextReader(source);
-  let json = '';
-  for (let text = await readText(); text !== null; text = await readText()) {
-    json += text;
-    assertNotCancelled(signal);
-  }
-  const manifest = parseManifest(json);
-  assertSupportedVersion(manifest.formatVersion);
-  return manifest.surveys;
+/** False for a directory, and for metadata such as macOS's `._NAME` files. */
+function isVisibleFile(entry: ZipEntry): boolean {
+  return /^[^.]/.test(getEntryName(entry));
 }
 
-/** macOS adds a `._NAME` file of metadata for each file, under `__MACOSX/`. */
-function isCsvEntry(entry: ZipEntry): boolean {
-  const name = getEntryName(entry).toLowerCase();
-  return name.endsWith('.csv') && !name.startsWith('._');
+function isManifest(entry: ZipEntry): boolean {
+  return getEntryName(entry).toLowerCase() === MANIFEST_FILE_NAME;
 }
 
 async function openZipFile(
@@ -78,31 +54,39 @@ async function openZipFile(
   file: PickedFile,
   signal: AbortSignal
 ): Promise<ImportFile> {
-  const entries = await listZipEntries(fileStorage, file);
-  const csvEntries = entries.filter(isCsvEntry);
-  const manifestEntry = entries.find(
-    entry => getEntryName(entry).toLowerCase() === MANIFEST_FILE_NAME
+  const openEntry = (entry: ZipEntry): Promise<ByteSource> =>
+    openZipEntry(fileStorage, file, entry);
+  const entries = (await listZipEntries(fileStorage, file)).filter(
+    isVisibleFile
   );
-  // The version is checked first, because a newer format may hold no CSV file.
-  const manifestSurveys = manifestEntry
-    ? await readManifestSurveys(
-        await openZipEntry(fileStorage, file, manifestEntry),
-        signal
-      )
-    : [];
-  if (csvEntries.length === 0) {
+  // The version is checked first, because a newer format may have other columns.
+  let manifestSurveys: ManifestSurvey[] = [];
+  for (const entry of entries.filter(isManifest)) {
+    manifestSurveys = manifestSurveys.concat(
+      await readManifestSurveys(await openEntry(entry), signal)
+    );
+    assertWithinLimit('surveyCount', manifestSurveys.length);
+  }
+  const csvFiles: CsvFile[] = [];
+  const ignoredFileNames: string[] = [];
+  for (const entry of entries.filter(other => !isManifest(other))) {
+    const csvFile = TEXT_FILE_PATTERN.test(entry.path)
+      ? await detectFormat(await openEntry(entry), IMPORT_FORMATS)
+      : null;
+    if (csvFile) {
+      csvFiles.push(csvFile);
+    } else {
+      ignoredFileNames.push(getEntryName(entry));
+    }
+    assertWithinLimit('surveyCount', csvFiles.length);
+    assertNotCancelled(signal);
+  }
+  if (csvFiles.length === 0) {
     throw new UserFacingError(
-      `${file.name} holds no CSV files. If it is a spreadsheet, save it as “CSV UTF-8” and import that.`
+      `${file.name} holds no file with the header row of a survey. ${describeFormats()}`
     );
   }
-  assertWithinLimit('surveyCount', csvEntries.length);
-  const sizeBytes = sum(csvEntries, entry => entry.sizeBytes);
-  assertWithinLimit('unpackedSizeMb', sizeBytes / BYTES_PER_MB);
-  const csvSources: ByteSource[] = [];
-  for (const entry of csvEntries) {
-    csvSources.push(await openZipEntry(fileStorage, file, entry));
-  }
-  return { csvSources, sizeBytes, manifestSurveys };
+  return { csvFiles, manifestSurveys, ignoredFileNames };
 }
 
 async function openCsvFile(
@@ -110,15 +94,22 @@ async function openCsvFile(
   file: PickedFile
 ): Promise<ImportFile> {
   const { name, sizeBytes } = file;
-  assertWithinLimit('unpackedSizeMb', sizeBytes / BYTES_PER_MB);
-  await assertSampledRowCount(fileStorage, file);
   const source: ByteSource = {
     name,
     sizeBytes,
     createReader: maxChunkSizeBytes =>
       createRangeReader(fileStorage, file, [0, sizeBytes], maxChunkSizeBytes),
   };
-  return { csvSources: [source], sizeBytes, manifestSurveys: [] };
+  const csvFile = await detectFormat(source, IMPORT_FORMATS);
+  if (csvFile) {
+    return { csvFiles: [csvFile], manifestSurveys: [], ignoredFileNames: [] };
+  }
+  const isEmpty = (await readLeadingText(source)).trim() === '';
+  throw new UserFacingError(
+    isEmpty
+      ? `${name} is empty. Choose another file.`
+      : `${name} does not have the header row of a survey. ${describeFormats()}`
+  );
 }
 
 /** Goes by content, because pickers and mail apps change names and types. */
@@ -138,7 +129,12 @@ export async function openImportFile(
   file: PickedFile,
   signal: AbortSignal
 ): Promise<ImportFile> {
-  return (await isZipFile(fileStorage, file))
-    ? openZipFile(fileStorage, file, signal)
-    : openCsvFile(fileStorage, file);
+  const importFile = (await isZipFile(fileStorage, file))
+    ? await openZipFile(fileStorage, file, signal)
+    : await openCsvFile(fileStorage, file);
+  assertWithinLimit(
+    'unpackedSizeMb',
+    getTotalSizeBytes(importFile.csvFiles) / BYTES_PER_MB
+  );
+  return importFile;
 }

@@ -1,12 +1,15 @@
-// Lists a ZIP archive from its central directory (PKWARE APPNOTE, section 4.3).
-// fflate's unzipSync needs the whole file in memory. Its streaming Unzip skips
-// the directory, so it verifies no checksum and knows no size in advance.
+// Reads from a ZIP's central directory (PKWARE APPNOTE, section 4.3) what fflate
+// does not check: each entry's checksum, sizes and byte range. Its unzipSync
+// needs the whole file in memory, and its streaming Unzip ends an entry of
+// unknown size at any four bytes of data that equal a record signature.
 import { strFromU8 } from 'fflate';
 
 import { UserFacingError } from '../../../helpers/errors';
 import type { FileStorage, PickedFile } from '../../../platform/FileStorage';
 
 const END_RECORD = { signature: 0x06054b50, sizeBytes: 22 };
+const ZIP64_LOCATOR = { signature: 0x07064b50, sizeBytes: 20 };
+const ZIP64_END_RECORD_SIZE_BYTES = 56;
 const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 };
 const LOCAL_HEADER = { signature: 0x04034b50, sizeBytes: 30 };
 
@@ -15,6 +18,7 @@ const MAX_COMMENT_SIZE_BYTES = 0xffff;
 const MAX_DIRECTORY_SIZE_BYTES = 2_000_000;
 /** Stands in for a size or an offset that is stored in a ZIP64 record. */
 const ZIP64_MARKER = 0xffffffff;
+const ZIP64_EXTRA_FIELD_ID = 0x0001;
 const ENCRYPTED_FLAG = 0x0001;
 const UTF8_PATH_FLAG = 0x0800;
 
@@ -63,66 +67,107 @@ function hasRecord(
   record: typeof END_RECORD
 ): boolean {
   return (
+    offset >= 0 &&
     offset + record.sizeBytes <= view.byteLength &&
     view.getUint32(offset, true) === record.signature
   );
+}
+
+function sliceView(view: DataView, offset: number, length: number): DataView {
+  if (offset + length > view.byteLength) {
+    throw new DamagedZipError();
+  }
+  return new DataView(view.buffer, view.byteOffset + offset, length);
+}
+
+function getUint64(view: DataView, offset: number): number {
+  return Number(sliceView(view, offset, 8).getBigUint64(0, true));
 }
 
 async function readDirectory(
   fileStorage: FileStorage,
   file: PickedFile
 ): Promise<DataView> {
+  const readRange = (offset: number, length: number): Promise<DataView> =>
+    readView(fileStorage, file, offset, length);
   const tailLength = Math.min(
     file.sizeBytes,
-    END_RECORD.sizeBytes + MAX_COMMENT_SIZE_BYTES
+    ZIP64_LOCATOR.sizeBytes + END_RECORD.sizeBytes + MAX_COMMENT_SIZE_BYTES
   );
-  const tail = await readView(
-    fileStorage,
-    file,
-    file.sizeBytes - tailLength,
-    tailLength
-  );
-  for (
-    let offset = tailLength - END_RECORD.sizeBytes;
-    offset >= 0;
-    offset -= 1
-  ) {
-    if (hasRecord(tail, offset, END_RECORD)) {
-      const sizeBytes = tail.getUint32(offset + 12, true);
-      const directoryOffset = tail.getUint32(offset + 16, true);
-      if (
-        sizeBytes > MAX_DIRECTORY_SIZE_BYTES ||
-        directoryOffset === ZIP64_MARKER
-      ) {
-        throw new UnsupportedZipError();
-      }
-      return readView(fileStorage, file, directoryOffset, sizeBytes);
+  const tail = await readRange(file.sizeBytes - tailLength, tailLength);
+  let endOffset = tailLength - END_RECORD.sizeBytes;
+  while (!hasRecord(tail, endOffset, END_RECORD)) {
+    if (endOffset <= 0) {
+      throw new DamagedZipError();
     }
+    endOffset -= 1;
   }
-  throw new DamagedZipError();
-}
-
-function parseEntry(directory: DataView, offset: number): ZipEntry {
-  const pathBytes = new Uint8Array(
-    directory.buffer,
-    directory.byteOffset + offset + DIRECTORY_HEADER.sizeBytes,
-    directory.getUint16(offset + 28, true)
-  );
-  const flags = directory.getUint16(offset + 8, true);
-  const isLegacyEncoding = (flags & UTF8_PATH_FLAG) === 0;
-  const entry = {
-    path: strFromU8(pathBytes, isLegacyEncoding),
-    isEncrypted: (flags & ENCRYPTED_FLAG) !== 0,
-    compressionMethod: directory.getUint16(offset + 10, true),
-    crc: directory.getInt32(offset + 16, true),
-    compressedSizeBytes: directory.getUint32(offset + 20, true),
-    sizeBytes: directory.getUint32(offset + 24, true),
-    headerOffset: directory.getUint32(offset + 42, true),
-  };
-  if (entry.sizeBytes === ZIP64_MARKER || entry.headerOffset === ZIP64_MARKER) {
+  let sizeBytes = tail.getUint32(endOffset + 12, true);
+  let directoryOffset = tail.getUint32(endOffset + 16, true);
+  const locatorOffset = endOffset - ZIP64_LOCATOR.sizeBytes;
+  if (hasRecord(tail, locatorOffset, ZIP64_LOCATOR)) {
+    const zip64EndRecord = await readRange(
+      getUint64(tail, locatorOffset + 8),
+      ZIP64_END_RECORD_SIZE_BYTES
+    );
+    sizeBytes = getUint64(zip64EndRecord, 40);
+    directoryOffset = getUint64(zip64EndRecord, 48);
+  }
+  if (sizeBytes > MAX_DIRECTORY_SIZE_BYTES) {
     throw new UnsupportedZipError();
   }
-  return entry;
+  return readRange(directoryOffset, sizeBytes);
+}
+
+function findZip64Field(extraFields: DataView): DataView {
+  let offset = 0;
+  while (true) {
+    const fieldHeader = sliceView(extraFields, offset, 4);
+    const length = fieldHeader.getUint16(2, true);
+    if (fieldHeader.getUint16(0, true) === ZIP64_EXTRA_FIELD_ID) {
+      return sliceView(extraFields, offset + 4, length);
+    }
+    offset += 4 + length;
+  }
+}
+
+/** Replaces each ZIP64_MARKER in `values` with the next value of the ZIP64 field. */
+function resolveZip64Values(values: number[], extraFields: DataView): number[] {
+  let markerCount = 0;
+  return values.map(value =>
+    value === ZIP64_MARKER
+      ? getUint64(findZip64Field(extraFields), 8 * markerCount++)
+      : value
+  );
+}
+
+/** `header` is one record of the directory, with its path and extra fields. */
+function parseEntry(header: DataView): ZipEntry {
+  const flags = header.getUint16(8, true);
+  const pathBytes = new Uint8Array(
+    header.buffer,
+    header.byteOffset + DIRECTORY_HEADER.sizeBytes,
+    header.getUint16(28, true)
+  );
+  const extraFields = sliceView(
+    header,
+    DIRECTORY_HEADER.sizeBytes + pathBytes.length,
+    header.getUint16(30, true)
+  );
+  const [sizeBytes, compressedSizeBytes, headerOffset] = resolveZip64Values(
+    [24, 20, 42].map(offset => header.getUint32(offset, true)),
+    extraFields
+  );
+  const isLegacyEncoding = (flags & UTF8_PATH_FLAG) === 0;
+  return {
+    path: strFromU8(pathBytes, isLegacyEncoding),
+    isEncrypted: (flags & ENCRYPTED_FLAG) !== 0,
+    compressionMethod: header.getUint16(10, true),
+    crc: header.getInt32(16, true),
+    compressedSizeBytes,
+    sizeBytes,
+    headerOffset,
+  };
 }
 
 export async function listZipEntries(
@@ -139,17 +184,10 @@ export async function listZipEntries(
     const pathLength = directory.getUint16(offset + 28, true);
     const extraLength = directory.getUint16(offset + 30, true);
     const commentLength = directory.getUint16(offset + 32, true);
-    const endOffset =
-      offset +
-      DIRECTORY_HEADER.sizeBytes +
-      pathLength +
-      extraLength +
-      commentLength;
-    if (endOffset > directory.byteLength) {
-      throw new DamagedZipError();
-    }
-    entries.push(parseEntry(directory, offset));
-    offset = endOffset;
+    const length =
+      DIRECTORY_HEADER.sizeBytes + pathLength + extraLength + commentLength;
+    entries.push(parseEntry(sliceView(directory, offset, length)));
+    offset += length;
   }
   return entries;
 }

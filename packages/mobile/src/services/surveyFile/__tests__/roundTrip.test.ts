@@ -9,6 +9,7 @@ import {
   createScanReading,
   START_TIME_MS,
 } from '../../../../test/factories';
+import { copyReadingLinks } from '../../database/readingWrites';
 import { createSurveyArbitrary, SURVEY_TYPES } from './surveyArbitraries';
 import {
   createPhone,
@@ -49,7 +50,7 @@ describe.each(['csv', 'zip'])('%s', format => {
               await source.exportContent([survey], format)
             );
 
-            expect(result.skippedRowGroups).toEqual([]);
+            expect(result).toMatchObject({ skippedRowGroups: [], notes: [] });
             expect(result.surveys).toEqual([
               { ...survey, status: 'imported', source: 'import' },
             ]);
@@ -67,23 +68,35 @@ describe.each(['csv', 'zip'])('%s', format => {
     }
   );
 
-  test('keeps a snapshot and its survey sharing their readings', async () => {
-    const [source, target] = [createPhone(), createPhone()];
-    const survey = await source.storeSurvey([createCellularReading()]);
-    const {
-      surveys: [copy],
-    } = await source.importContent(await source.exportContent([survey]));
+  describe('a snapshot and its survey', () => {
+    async function importWithSnapshot() {
+      const [source, target] = [createPhone(), createPhone()];
+      const survey = await source.storeSurvey([createCellularReading()]);
+      const snapshot = await source.storeSurvey([]);
+      await source.context.database.runTransaction(transaction =>
+        copyReadingLinks(transaction, survey.id, snapshot.id)
+      );
+      const result = await target.importContent(
+        await source.exportContent([survey, snapshot], format)
+      );
+      return { database: target.context.database, result };
+    }
 
-    const result = await target.importContent(
-      await source.exportContent([survey, copy], format)
-    );
+    test('each keep their readings', async () => {
+      const { result } = await importWithSnapshot();
 
-    expect(result.surveys.map(({ readingCount }) => readingCount)).toEqual([
-      1, 1,
-    ]);
-    expect(
-      await target.context.database.execute('SELECT id FROM readings')
-    ).toHaveLength(1);
+      expect(result.surveys.map(survey => survey.readingCount)).toEqual([1, 1]);
+    });
+
+    test('still share their stored readings', async () => {
+      const { database } = await importWithSnapshot();
+
+      expect(await database.execute('SELECT id FROM readings')).toHaveLength(1);
+    });
+
+    test('are not reported as already on the phone', async () => {
+      expect((await importWithSnapshot()).result.notes).toEqual([]);
+    });
   });
 
   test('preserves a survey that spans many chunks', async () => {

@@ -124,6 +124,33 @@ const position = createRecord({
   speedMps: fc.option(createDouble({ min: 0, max: 100 })),
 }).filter(({ lat, lon }) => lat !== 0 || lon !== 0);
 
+/** Each variation leaves a reading's time, position and value as they are. */
+function createVariationArbitrary(reading) {
+  const variations = [{}, { accuracyM: 1 }, { readingStatus: 'stale' }];
+  if (reading.cellDetail) {
+    variations.push({ cellDetail: { ...reading.cellDetail, cellId: '222' } });
+  }
+  if (reading.radioDetails) {
+    variations.push({ radioDetails: reading.radioDetails.slice(0, 1) });
+  }
+  return fc
+    .tuple(fc.noBias(fc.uuid()), fc.constantFrom(...variations))
+    .map(([id, variation]) => ({ ...reading, ...variation, id }));
+}
+
+/** Generates groups of up to four readings that share time, position and value. */
+function createReadingsArbitrary(type) {
+  const readingGroup = fc
+    .tuple(time, MEASUREMENT_FIELDS[type], position)
+    .chain(([t, fields, located]) =>
+      fc.array(createVariationArbitrary({ type, t, ...fields, ...located }), {
+        minLength: 1,
+        maxLength: 4,
+      })
+    );
+  return fc.array(readingGroup, { maxLength: 5 }).map(groups => groups.flat());
+}
+
 export const SURVEY_TYPES = [...SIGNAL_TYPES, 'background'];
 
 export function createSurveyArbitrary(surveyType) {
@@ -131,9 +158,6 @@ export function createSurveyArbitrary(surveyType) {
   const measurement = fc
     .tuple(time, MEASUREMENT_FIELDS[type])
     .map(([t, fields]) => ({ type, t, ...fields }));
-  const reading = fc
-    .tuple(fc.uuid(), measurement, position)
-    .map(([id, measured, located]) => ({ id, ...measured, ...located }));
   return createRecord({
     details: createRecord({
       name,
@@ -149,11 +173,7 @@ export function createSurveyArbitrary(surveyType) {
         endedAt: details.startedAt + durationMs,
       }))
     ),
-    readings: fc.uniqueArray(reading, {
-      maxLength: 8,
-      comparator: (first, second) =>
-        first.t === second.t || first.id === second.id,
-    }),
+    readings: createReadingsArbitrary(type),
     pointMeasurements: fc.uniqueArray(
       createRecord({
         id: fc.uuid(),

@@ -1,11 +1,6 @@
 // Reads the cellular columns of a row. An identifier whose digits a spreadsheet
 // has lost becomes unknown; it is never guessed.
-import {
-  getValidValue,
-  MAX_CARRIER_LENGTH,
-  NETWORK_TYPES,
-  type NetworkType,
-} from '@wavetrail/shared';
+import { NETWORK_TYPES, type NetworkType } from '@wavetrail/shared';
 
 import {
   buildCellDetail,
@@ -14,9 +9,8 @@ import {
   type CellDetailValue,
 } from '../../../../models/cellDetail';
 import { PLMN_SEPARATOR, type CsvColumn } from '../../../surveyFile/columns';
-import type { CsvRow } from '../../csv/CsvRow';
-import { sanitizeText } from '../../sanitizeText';
 import { InvalidRowError } from '../../SkippedRows';
+import { parseText, type WavetrailRow } from './parseText';
 
 const NETWORK_TYPES_BY_NAME = new Map<string, NetworkType>([
   ...NETWORK_TYPES.map(type => [type.toLowerCase(), type] as const),
@@ -30,7 +24,7 @@ const SCIENTIFIC_PATTERN = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
 const FORMATTED_INTEGER_PATTERN =
   /^(\d{1,3}(?:[.,\s'’]\d{3})+|\d+)(?:[.,]0+)?$/;
 
-function parseIdentifier(row: CsvRow, column: CsvColumn): string {
+function parseIdentifier(row: WavetrailRow, column: CsvColumn): string {
   const token = row.getToken(column);
   const integerMatch = FORMATTED_INTEGER_PATTERN.exec(token);
   if (integerMatch) {
@@ -41,22 +35,11 @@ function parseIdentifier(row: CsvRow, column: CsvColumn): string {
     const [, firstDigit, decimals = '', exponent] = scientificMatch;
     return decimals.length === Number(exponent) ? firstDigit + decimals : '';
   }
-  return row.getText(column) ?? '';
-}
-
-/** Returns null unless the field is a whole number of zero or more. */
-export function parseUnsignedInteger(
-  row: CsvRow,
-  column: CsvColumn
-): number | null {
-  const value = row.getNumber(column);
-  return value !== null && Number.isSafeInteger(value) && value >= 0
-    ? value
-    : null;
+  return parseText(row, column) ?? '';
 }
 
 /** Takes the leading zeros from `plmn`, unless the column has been edited. */
-function restoreCode(row: CsvRow, column: 'mcc' | 'mnc'): string {
+function restoreCode(row: WavetrailRow, column: 'mcc' | 'mnc'): string {
   const [mcc, mnc = ''] = row.getToken('plmn').split(PLMN_SEPARATOR);
   const plmnPart = column === 'mcc' ? mcc : mnc;
   return plmnPart !== '' && Number(plmnPart) === row.getNumberOrNaN(column)
@@ -64,18 +47,7 @@ function restoreCode(row: CsvRow, column: 'mcc' | 'mnc'): string {
     : row.getToken(column);
 }
 
-function parseMcc(row: CsvRow): string {
-  const mcc = restoreCode(row, 'mcc');
-  return /^\d{1,3}$/.test(mcc) ? mcc.padStart(3, '0') : '';
-}
-
-/** An MNC is not padded as an MCC is, because 1 may have been 01 or 001. */
-function parseMnc(row: CsvRow): string {
-  const mnc = restoreCode(row, 'mnc');
-  return /^\d{2,3}$/.test(mnc) ? mnc : '';
-}
-
-function parseNetworkType(row: CsvRow): NetworkType {
+function parseNetworkType(row: WavetrailRow): NetworkType {
   const networkType = NETWORK_TYPES_BY_NAME.get(
     row.getToken('network_type').toLowerCase()
   );
@@ -88,31 +60,28 @@ function parseNetworkType(row: CsvRow): NetworkType {
 }
 
 function parseCellField(
-  row: CsvRow,
+  row: WavetrailRow,
   field: CellDetailField,
   networkType: NetworkType
 ): CellDetailValue {
   switch (field.kind) {
     case 'name':
-      return sanitizeText(row.getText(field.csvColumn), MAX_CARRIER_LENGTH);
+      return parseText(row, field.csvColumn) ?? '';
     case 'mcc':
-      return parseMcc(row);
     case 'mnc':
-      return parseMnc(row);
+      return restoreCode(row, field.csvColumn);
     case 'networkType':
       return networkType;
     case 'identifier':
       return parseIdentifier(row, field.csvColumn);
     case 'unsignedInteger':
-      return parseUnsignedInteger(row, field.csvColumn);
+      return row.getNumber(field.csvColumn);
     case 'metric':
-      return networkType === 'none'
-        ? null
-        : getValidValue(field.metric, row.getNumber(field.csvColumn));
+      return networkType === 'none' ? null : row.getNumber(field.csvColumn);
   }
 }
 
-export function parseCellDetail(row: CsvRow): CellDetail {
+export function parseCellDetail(row: WavetrailRow): CellDetail {
   const networkType = parseNetworkType(row);
   return buildCellDetail(field => parseCellField(row, field, networkType));
 }

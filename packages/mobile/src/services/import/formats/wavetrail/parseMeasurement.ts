@@ -1,31 +1,20 @@
-// Reads the measurement in a row, and applies the valid ranges to it.
-import {
-  getPrimaryMetric,
-  getSignalStrengthRange,
-  getValidValue,
-  isInRange,
-  METRIC_DEFINITIONS,
-  SIGNAL_TYPES,
-  type SignalType,
-  type Unit,
-  type ValueRange,
-} from '@wavetrail/shared';
+// Reads the measurement in a row.
+import { SIGNAL_TYPES, type SignalType, type Unit } from '@wavetrail/shared';
 
 import {
   READING_STATUSES,
-  type CellDetail,
   type Measurement,
   type RadioDetail,
   type ReadingStatus,
 } from '../../../../models/reading';
 import type { CsvColumn } from '../../../surveyFile/columns';
-import type { CsvRow } from '../../csv/CsvRow';
 import { InvalidRowError } from '../../SkippedRows';
-import { parseCellDetail, parseUnsignedInteger } from './parseCellDetail';
+import { parseCellDetail } from './parseCellDetail';
+import { parseText, type WavetrailRow } from './parseText';
 
 /** Returns the one of `keywords` that the field holds, in any letter case. */
 function parseKeyword<Keyword extends string>(
-  row: CsvRow,
+  row: WavetrailRow,
   column: CsvColumn,
   keywords: readonly Keyword[]
 ): Keyword {
@@ -39,13 +28,16 @@ function parseKeyword<Keyword extends string>(
 }
 
 function parseUnit<Expected extends Unit>(
-  row: CsvRow,
+  row: WavetrailRow,
   ...units: Expected[]
 ): Expected {
   return parseKeyword(row, 'unit', units);
 }
 
-function parseReadingStatus(row: CsvRow, type: SignalType): ReadingStatus {
+function parseReadingStatus(
+  row: WavetrailRow,
+  type: SignalType
+): ReadingStatus {
   if (row.getToken('reading_status') === '') {
     return 'fresh';
   }
@@ -56,45 +48,23 @@ function parseReadingStatus(row: CsvRow, type: SignalType): ReadingStatus {
   );
 }
 
-function parseValue(row: CsvRow, range: ValueRange): number {
-  const value = row.getNumber('value');
-  if (value === null) {
-    throw new InvalidRowError('The value is missing');
-  }
-  if (!isInRange(value, range)) {
-    throw new InvalidRowError('The value is outside the valid range');
-  }
-  return value;
-}
-
-function parseSignalStrength(
-  row: CsvRow,
-  { networkType }: CellDetail
-): number | null {
-  if (networkType !== 'none') {
-    return parseValue(row, getSignalStrengthRange(networkType));
-  }
-  if (row.getNumber('value') !== null) {
-    throw new InvalidRowError('The row has a value although it had no service');
-  }
-  return null;
-}
-
 /** Returns the row's one transmitter, or none for an empty scan. */
-function parseRadioDetails(row: CsvRow, type: 'wifi' | 'ble'): RadioDetail[] {
-  const transmitterId = row.getText('ap_id')?.trim();
+function parseRadioDetails(row: WavetrailRow): RadioDetail[] {
+  const transmitterId = parseText(row, 'ap_id')?.trim();
   if (transmitterId === undefined) {
     return [];
   }
-  const rssi = getValidValue(type, row.getNumber('rssi'));
-  if (rssi === null) {
-    throw new InvalidRowError('The RSSI is missing or outside the valid range');
-  }
-  const frequencyMHz = parseUnsignedInteger(row, 'frequency_mhz');
-  return [{ transmitterId, name: row.getText('ap_name'), rssi, frequencyMHz }];
+  return [
+    {
+      transmitterId,
+      name: parseText(row, 'ap_name'),
+      rssi: row.getNumber('rssi') ?? NaN,
+      frequencyMHz: row.getNumber('frequency_mhz'),
+    },
+  ];
 }
 
-export function parseMeasurement(row: CsvRow): Measurement {
+export function parseMeasurement(row: WavetrailRow): Measurement {
   const t = row.getTime('t');
   if (t === null) {
     throw new InvalidRowError(
@@ -103,29 +73,26 @@ export function parseMeasurement(row: CsvRow): Measurement {
   }
   const type = parseKeyword(row, 'type', SIGNAL_TYPES);
   const readingStatus = parseReadingStatus(row, type);
-  const { range } = METRIC_DEFINITIONS[getPrimaryMetric(type)];
+  const value = row.getNumber('value');
   switch (type) {
     case 'cellular': {
       const cellDetail = parseCellDetail(row);
-      const value = parseSignalStrength(row, cellDetail);
       const unit = value === null ? 'dBm' : parseUnit(row, 'dBm');
       return { type, t, readingStatus, value, unit, cellDetail };
     }
     case 'wifi':
     case 'ble': {
-      const radioDetails = parseRadioDetails(row, type);
-      const isEmpty = radioDetails.length === 0 && row.getToken('value') === '';
-      const value = isEmpty ? null : parseValue(row, range);
+      const radioDetails = parseRadioDetails(row);
       const unit = parseUnit(row, 'dBm');
       return { type, t, readingStatus, value, unit, radioDetails };
     }
     case 'sound': {
       const unit = parseUnit(row, 'dB', 'dBA');
-      return { type, t, readingStatus, value: parseValue(row, range), unit };
+      return { type, t, readingStatus, value: value ?? NaN, unit };
     }
     case 'light': {
       const unit = parseUnit(row, 'lux');
-      return { type, t, readingStatus, value: parseValue(row, range), unit };
+      return { type, t, readingStatus, value: value ?? NaN, unit };
     }
   }
 }

@@ -1,0 +1,76 @@
+// What a file format declares, and the records that it turns rows into. A format
+// only translates: validateRecord applies the ranges, and ReadingWriter stores.
+import type { SignalType } from '@wavetrail/shared';
+
+import type { Measurement, Position } from '../../models/reading';
+import type { SurveyDetails } from '../surveyFile/manifest';
+import type { CsvHeader } from './csv/CsvHeader';
+import type { CsvRow } from './csv/CsvRow';
+
+/**
+ * Returns a sentence for the import's result. `rowCount` is the number of
+ * imported records that had this same function among their notes.
+ */
+export type RowNote = (rowCount: number, firstRow: CsvRow) => string;
+
+/** A field that the row lacks is null. */
+export type RawPosition = Record<keyof Position, number | null>;
+
+export interface SurveyRecord {
+  /** The row whose line number a message about this record gives. */
+  row: CsvRow;
+  /**
+   * A UUID names one survey across the files of a ZIP. Any other text names one
+   * within its file, and is not stored.
+   */
+  surveyId: string;
+  /** Defaults to the name of the file. */
+  surveyName?: string | null;
+}
+
+interface MeasurementRecord extends SurveyRecord {
+  /** Anything but a UUID is replaced by an id that import chooses. */
+  id?: string;
+  /**
+   * A missing number is null, or NaN where the type has no null. Records of a
+   * scan that differ only in `radioDetails` are merged.
+   */
+  measurement: Measurement;
+  position: RawPosition;
+  notes?: RowNote[];
+}
+
+export interface ReadingRecord extends MeasurementRecord {
+  kind: 'reading';
+}
+
+export interface PointMeasurementRecord extends MeasurementRecord {
+  kind: 'pointMeasurement';
+  label: string;
+  roomName: string | null;
+}
+
+export type ImportRecord =
+  | ReadingRecord
+  | PointMeasurementRecord
+  | (SurveyRecord & { kind: 'surveyDetails'; details: SurveyDetails })
+  | (SurveyRecord & { kind: 'emptySurvey'; signalType: SignalType })
+  | { kind: 'skippedRow'; row: CsvRow; reason: string };
+
+export interface ImportFormat {
+  /** Names the format in the error for a file that no format matches. */
+  description: string;
+  /** Columns without thousands, whose separator is therefore the decimal one. */
+  decimalColumns: readonly string[];
+  /** Called with each of a file's first lines, until it returns true. */
+  matchesHeader(header: CsvHeader): boolean;
+  /** A file whose header matches but lacks one of these is rejected. */
+  requiredColumns: readonly string[];
+  /** Consecutive rows with an equal key are passed to readRecords together. */
+  getGroupKey?(row: CsvRow): string;
+  /**
+   * Translates one row, or one group if getGroupKey is defined. Throwing
+   * InvalidRowError counts all of `rows` as skipped.
+   */
+  readRecords(rows: CsvRow[]): Iterable<ImportRecord>;
+}

@@ -1,0 +1,24 @@
+// Counts the imported rows that have each note, so that it is shown once.
+import type { CsvRow } from './csv/CsvRow';
+import type { RowNote } from './ImportFormat';
+
+export class RowNoteCounter {
+  private readonly rowsByNote = new Map<
+    RowNote,
+    { firstRow: CsvRow; rowCount: number }
+  >();
+
+  addNotes(row: CsvRow, notes: RowNote[] = []): void {
+    for (const note of notes) {
+      const rows = this.rowsByNote.get(note) ?? { firstRow: row, rowCount: 0 };
+      rows.rowCount += 1;
+      this.rowsByNote.set(note, rows);
+    }
+  }
+
+  listNotes(): string[] {
+    return [...this.rowsByNote].map(([formatNote, { rowCount, firstRow }]) =>
+      formatNote(rowCount, firstRow)
+    );
+  }
+}

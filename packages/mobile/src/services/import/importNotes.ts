@@ -1,0 +1,107 @@
+// The sentences of an import's result about whole files and surveys. Each kind
+// gives at most one note, however many surveys the import has.
+import { sum } from 'd3-array';
+
+import { formatCount, formatNumber } from '../../helpers/formatNumber';
+import type { DuplicateCounts } from './ReadingWriter';
+import type { CompletedDraft } from './SurveyDraft';
+
+const MAX_LISTED_ITEM_COUNT = 3;
+
+interface ImportFindings {
+  drafts: CompletedDraft[];
+  duplicateCounts: DuplicateCounts;
+  /** The surveys that a manifest lists and of which no row was imported. */
+  missingSurveyNames: string[];
+  ignoredFileNames: string[];
+}
+
+/** Returns "a", "a and b" or "a, b, c and 4 more". */
+function formatList(items: string[]): string {
+  const listedItems = items.slice(0, MAX_LISTED_ITEM_COUNT);
+  if (items.length > listedItems.length) {
+    listedItems.push(`${formatNumber(items.length - listedItems.length)} more`);
+  }
+  return [listedItems.slice(0, -1).join(', '), listedItems.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+function describeExistingReadings(
+  drafts: CompletedDraft[],
+  { existingReadingCount, editedReadingCount }: DuplicateCounts
+): string | null {
+  if (existingReadingCount === 0) {
+    return null;
+  }
+  const readingCount = sum(drafts, ({ survey }) => survey.readingCount);
+  const subject =
+    existingReadingCount === readingCount
+      ? 'every reading in this file'
+      : `${formatNumber(existingReadingCount)} of these ${formatCount(readingCount, 'reading')}`;
+  const note = `This phone already had ${subject}. The heatmap counts each reading once.`;
+  return editedReadingCount === 0
+    ? note
+    : `${note} Where the file differs (${formatCount(editedReadingCount, 'reading')}), the heatmap keeps the earlier values until you delete the earlier survey.`;
+}
+
+function describeNumberedNames(drafts: CompletedDraft[]): string | null {
+  const copies = drafts.filter(draft => draft.survey.name !== draft.nameInFile);
+  if (copies.length === 0) {
+    return null;
+  }
+  const [{ survey, nameInFile }] = copies;
+  return copies.length === 1
+    ? `“${nameInFile}” is already in your Archive, so this one is named “${survey.name}”.`
+    : `${formatCount(copies.length, 'survey')} are already in your Archive, so the new ones are numbered, as in “${survey.name}”.`;
+}
+
+function describeMissingData(
+  drafts: CompletedDraft[],
+  missingSurveyNames: string[]
+): string | null {
+  const missingRows = drafts.flatMap(({ survey, countComparison: counts }) =>
+    counts && counts.missingCount > 0
+      ? `${formatNumber(counts.missingCount)} of ${formatCount(counts.exportedCount, counts.unit)} in “${survey.name}”`
+      : []
+  );
+  const missingParts = missingSurveyNames
+    .map(name => `the survey “${name}”`)
+    .concat(missingRows);
+  return missingParts.length === 0
+    ? null
+    : `Part of the export is missing: ${formatList(missingParts)}. If you did not remove it, import the original file.`;
+}
+
+function describeIgnoredFiles(fileNames: string[]): string | null {
+  if (fileNames.length === 0) {
+    return null;
+  }
+  return fileNames.length === 1
+    ? `${fileNames[0]} was ignored, because it is not a survey file.`
+    : `${formatList(fileNames)} were ignored, because they are not survey files.`;
+}
+
+function describeRepeatedRows(rowCount: number): string | null {
+  return rowCount === 0
+    ? null
+    : `The file repeats ${formatCount(rowCount, 'row')} exactly. Each reading was imported once.`;
+}
+
+export function listImportNotes({
+  drafts,
+  duplicateCounts,
+  missingSurveyNames,
+  ignoredFileNames,
+}: ImportFindings): string[] {
+  const duplicateNotes = [
+    describeNumberedNames(drafts),
+    describeExistingReadings(drafts, duplicateCounts),
+  ];
+  return [
+    describeMissingData(drafts, missingSurveyNames),
+    duplicateNotes.filter(Boolean).join(' ') || null,
+    describeRepeatedRows(duplicateCounts.repeatedRowCount),
+    describeIgnoredFiles(ignoredFileNames),
+  ].filter(note => note !== null);
+}

@@ -1,0 +1,79 @@
+// Turns a record of any import format into a reading or a point measurement.
+// Each function throws InvalidRowError for a record that must be skipped.
+import { z } from 'zod';
+
+import {
+  MAX_ACCURACY_M,
+  type Position,
+  type Reading,
+} from '../../models/reading';
+import { MAX_LABEL_LENGTH, type PointMeasurement } from '../../models/survey';
+import type {
+  PointMeasurementRecord,
+  RawPosition,
+  ReadingRecord,
+} from './ImportFormat';
+import { sanitizeText } from './sanitizeText';
+import { InvalidRowError } from './SkippedRows';
+import { validateMeasurement } from './validateMeasurement';
+
+function validatePosition(position: RawPosition): Position | null {
+  const { lat, lon, accuracyM, speedMps } = position;
+  // A receiver without a fix reports 0,0.
+  if (!lat && !lon) {
+    return null;
+  }
+  if (
+    lat === null ||
+    lon === null ||
+    Math.abs(lat) > 90 ||
+    Math.abs(lon) > 180
+  ) {
+    throw new InvalidRowError('The latitude or longitude is not valid');
+  }
+  if (accuracyM === null || accuracyM < 0) {
+    throw new InvalidRowError('The GPS accuracy is missing or negative');
+  }
+  return {
+    lat,
+    lon,
+    accuracyM,
+    speedMps: speedMps !== null && speedMps >= 0 ? speedMps : null,
+  };
+}
+
+/** Returns '' unless `id` is one that the fleet API would accept. */
+function validateId(id: string = ''): string {
+  return z.regexes.guid.test(id) ? id.toLowerCase() : '';
+}
+
+/** The id is '' if the record has none. */
+export function validateReading(record: ReadingRecord): Reading {
+  validateMeasurement(record.measurement);
+  const position = validatePosition(record.position);
+  if (position === null) {
+    throw new InvalidRowError('The position is missing');
+  }
+  if (position.accuracyM > MAX_ACCURACY_M) {
+    throw new InvalidRowError(
+      `The GPS accuracy is worse than ${MAX_ACCURACY_M} m`
+    );
+  }
+  return Object.assign(record.measurement, position, {
+    id: validateId(record.id),
+  });
+}
+
+/** The id is '' if the record has none. */
+export function validatePointMeasurement(
+  record: PointMeasurementRecord
+): PointMeasurement {
+  validateMeasurement(record.measurement);
+  return {
+    id: validateId(record.id),
+    label: sanitizeText(record.label, MAX_LABEL_LENGTH),
+    roomName: sanitizeText(record.roomName, MAX_LABEL_LENGTH) || null,
+    position: validatePosition(record.position),
+    measurement: record.measurement,
+  };
+}
