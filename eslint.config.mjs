@@ -143,6 +143,21 @@ export default defineConfig(
     },
   },
   {
+    files: ['packages/mobile/src/services/**'],
+    // HttpClient's timer runs only during a request, which keeps timers running.
+    ignores: [...TEST_FILES, '**/HttpClient.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.name=/^set(Timeout|Interval)$/]',
+          message:
+            'JavaScript timers stop in the background on Android. Use startTimeout or clock.startTicker.',
+        },
+      ],
+    },
+  },
+  {
     // Hermes lacks these, although Node and the browser preview have them.
     files: ['packages/{mobile,shared}/src/**'],
     ignores: TEST_FILES,

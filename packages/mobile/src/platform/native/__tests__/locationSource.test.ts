@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 
@@ -113,4 +115,12 @@ test('stopping a watch twice leaves the next watch running', async () => {
   await jest.runAllTimersAsync();
   expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
   expect(Geolocation.clearWatch).toHaveBeenCalledTimes(1);
+});
+
+test('the installed library is patched not to pause updates on iOS', () => {
+  const sourcePath =
+    require.resolve('@react-native-community/geolocation/ios/RNCGeolocation.mm');
+  expect(readFileSync(sourcePath, 'utf8')).toContain(
+    'pausesLocationUpdatesAutomatically = NO'
+  );
 });
