@@ -2,6 +2,7 @@
 import type { DaylightPeriod, Metric } from '@wavetrail/shared';
 
 import type { Calibration } from '../models/calibration';
+import type { ReadingStatus } from '../models/reading';
 import type { SeriesReducer, SignalSample } from '../models/series';
 import type { Platform } from '../platform/Platform';
 import type { CellularSummary } from './cellular/CellularSummarizer';
@@ -34,6 +35,7 @@ export interface SignalDefinition {
   metrics: readonly Metric[];
   /** The metric that the live heatmap and Survey Detail open with. */
   defaultMetric: Metric;
+  readingStatuses: readonly ReadingStatus[];
   /** The chart's label for values that the statistics leave out. */
   unusableValueLabel: string;
   worstHeatCellsTitle: string;

@@ -2,8 +2,8 @@
 import type { SignalType } from '@wavetrail/shared';
 
 import { isScan, type Reading } from '../../models/reading';
+import type { TimeRange } from '../../models/timeRange';
 import type { SqlConnection } from '../../platform/Storage';
-import type { TimeRange } from '../recording/recordingQueries';
 import {
   parseSelectedReading,
   READING_SELECTION,

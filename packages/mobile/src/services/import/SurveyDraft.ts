@@ -5,10 +5,10 @@ import { v4 as createUuid } from 'uuid';
 
 import { isScan, type Reading } from '../../models/reading';
 import type { PointMeasurement, Survey } from '../../models/survey';
+import type { TimeRange } from '../../models/timeRange';
 import type { Database } from '../database/Database';
 import { upsertPointMeasurements } from '../database/pointMeasurements';
 import { findSurvey, insertSurvey } from '../database/surveys';
-import type { TimeRange } from '../recording/recordingQueries';
 import type { SurveyDetails } from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
 import { createReadingIdDeriver } from './derivedIds';

@@ -3,7 +3,7 @@
 import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
 
 import { getRecordedSignalType, type Survey } from '../../models/survey';
-import type { TimeRange } from '../recording/recordingQueries';
+import type { TimeRange } from '../../models/timeRange';
 import type { SurveyDetails } from '../surveyFile/manifest';
 import { sanitizeText } from './sanitizeText';
 

@@ -1,10 +1,8 @@
 // The statements that only recording needs.
+import type { TimeRange } from '../../models/timeRange';
 import type { SqlConnection } from '../../platform/Storage';
 import { SURVEY_KEY } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
-
-/** Epoch milliseconds. Both ends are included. */
-export type TimeRange = [startMs: number, endMs: number];
 
 const BACKGROUND_SURVEYS_IN_RANGE = `surveys
   WHERE signalType = 'background' AND status = 'saved' AND source = 'local'

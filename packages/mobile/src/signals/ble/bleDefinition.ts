@@ -16,6 +16,7 @@ export const BLE_DEFINITION: ScanDefinition = {
   description: 'Nearby devices and their strength',
   metrics: ['ble'],
   defaultMetric: 'ble',
+  readingStatuses: ['fresh', 'stale'],
   unusableValueLabel: 'Stale',
   worstHeatCellsTitle: 'Weakest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',

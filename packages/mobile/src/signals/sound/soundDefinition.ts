@@ -27,6 +27,7 @@ export const SOUND_DEFINITION: AmbientDefinition = {
   description: 'Ambient noise level',
   metrics: ['sound'],
   defaultMetric: 'sound',
+  readingStatuses: ['fresh', 'stale'],
   unusableValueLabel: 'Stale',
   worstHeatCellsTitle: 'Loudest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',

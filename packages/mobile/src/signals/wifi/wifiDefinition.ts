@@ -16,6 +16,7 @@ export const WIFI_DEFINITION: ScanDefinition = {
   description: 'Access points, levels and channels',
   metrics: ['wifi'],
   defaultMetric: 'wifi',
+  readingStatuses: ['fresh', 'stale'],
   unusableValueLabel: 'Stale',
   worstHeatCellsTitle: 'Weakest spots',
   pointMeasurementMessage: 'Waiting for a fresh scan…',

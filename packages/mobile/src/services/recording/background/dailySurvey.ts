@@ -2,6 +2,7 @@
 // for each reading, so deleting it only makes the next reading start another.
 import { endOfDay, startOfDay } from 'date-fns';
 
+import type { TimeRange } from '../../../models/timeRange';
 import { insertSurvey } from '../../database/surveys';
 import type { Transaction } from '../../database/transaction';
 import type { ServiceContext } from '../../ServiceContext';
@@ -10,7 +11,6 @@ import {
   countBackgroundReadings,
   extendSurveyPeriod,
   findBackgroundSurveyId,
-  type TimeRange,
 } from '../recordingQueries';
 
 /**

@@ -1,12 +1,12 @@
 // Reads the measurement in a row.
 import { SIGNAL_TYPES, type SignalType, type Unit } from '@wavetrail/shared';
 
-import {
-  READING_STATUSES,
-  type Measurement,
-  type RadioDetail,
-  type ReadingStatus,
+import type {
+  Measurement,
+  RadioDetail,
+  ReadingStatus,
 } from '../../../../models/reading';
+import { SIGNAL_DEFINITIONS } from '../../../../signals/signalDefinitions';
 import type { CsvColumn } from '../../../surveyFile/columns';
 import { InvalidRowError } from '../../SkippedRows';
 import { parseCellDetail } from './parseCellDetail';
@@ -44,7 +44,7 @@ function parseReadingStatus(
   return parseKeyword(
     row,
     'reading_status',
-    type === 'light' ? READING_STATUSES : ['fresh', 'stale']
+    SIGNAL_DEFINITIONS[type].readingStatuses
   );
 }
 
