@@ -27,7 +27,7 @@ import {
   type SeriesSelection,
 } from './surveySeries';
 
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 1000;
 
 export class SurveyReader {
   constructor(private readonly database: Database) {}
