@@ -36,6 +36,7 @@ export function createHeatCell(entries, column = 0) {
     min: value,
     max: value,
     sampleCount: 1,
+    hasFreshSamples: true,
     lastMeasuredAt: 0,
   }));
   return buildHeatCells(aggregates)[0];

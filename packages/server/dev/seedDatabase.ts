@@ -9,7 +9,7 @@ import { createFleet } from '../src/services/fleets/fleets';
 import { joinFleet } from '../src/services/fleets/joinFleet';
 import { uploadSurvey } from '../src/services/fleets/uploads';
 import {
-  createCommunityCells,
+  createCommunityTotals,
   createStableId,
   createTownSurvey,
   measureCellular,
@@ -114,12 +114,10 @@ export async function seedDatabase(pool: Pool): Promise<void> {
     await seedFleet(pool, ownerId, memberId);
   }
   for (const [index, operator] of CARRIERS.entries()) {
-    await addCommunityBatch(pool, {
-      batchId: createStableId(operator.plmn),
-      heatCells: createCommunityCells(
-        CELLULAR_SURVEYS[index].readings,
-        operator
-      ),
-    });
+    await addCommunityBatch(
+      pool,
+      createStableId(operator.plmn),
+      createCommunityTotals(CELLULAR_SURVEYS[index].readings, operator)
+    );
   }
 }

@@ -4,7 +4,8 @@ import {
   encodeGeohash7,
   getDaylightPeriod,
   getValidValue,
-  type CommunityCell,
+  mergeTotals,
+  type CommunityTotal,
   type UploadedReading,
   type UploadRequest,
 } from '@wavetrail/shared';
@@ -28,7 +29,7 @@ import { hashLookupKey } from '../src/services/hashing';
 const READING_SPACING_M = 10;
 const READING_INTERVAL_MS = 2000;
 
-type Measurement = Pick<UploadedReading, 'carrier' | 'networkType' | 'values'>;
+type Measurement = Omit<UploadedReading, 'id' | 'geohash7' | 't'>;
 type SurveyDetails = Omit<UploadRequest['survey'], 'id'>;
 
 /** The same `name` gives the same id, so seeding again adds nothing. */
@@ -41,8 +42,9 @@ export function createStableId(name: string): string {
 
 export function measureCellular(point: Point, operator: Operator): Measurement {
   const [servingCell] = getModemReport(point, operator).cells;
+  const carrier = { carrier: operator.name, carrierCode: operator.plmn };
   if (!servingCell) {
-    return { carrier: operator.name, networkType: 'none', values: {} };
+    return { ...carrier, networkType: 'none', values: {} };
   }
   const rawValues = { ...servingCell, signalStrength: servingCell.dbm };
   const values: Measurement['values'] = {};
@@ -50,7 +52,7 @@ export function measureCellular(point: Point, operator: Operator): Measurement {
     values[metric] = getValidValue(metric, rawValues[metric]) ?? undefined;
   }
   return {
-    carrier: operator.name,
+    ...carrier,
     networkType: servingCell.networkType,
     values,
   };
@@ -83,12 +85,12 @@ export function createTownSurvey(
   return { survey: { id: createStableId(details.name), ...details }, readings };
 }
 
-/** Returns one cell for each value; the server adds up those with equal keys. */
-export function createCommunityCells(
+export function createCommunityTotals(
   readings: UploadedReading[],
   { plmn }: Operator
-): CommunityCell[] {
-  return readings.flatMap(({ geohash7, networkType, t, values }) => {
+): CommunityTotal[] {
+  const counts = { count: 1, freshSampleCount: 1, sampleCount: 1 };
+  const totals = readings.flatMap(({ geohash7, networkType, t, values }) => {
     const key = {
       geohash7,
       carrier: plmn,
@@ -98,7 +100,8 @@ export function createCommunityCells(
     const sums = networkType === 'none' ? { signalStrength: 0 } : values;
     return CELLULAR_METRICS.flatMap(metric => {
       const sum = sums[metric];
-      return sum === undefined ? [] : [{ ...key, metric, sum, count: 1 }];
+      return sum === undefined ? [] : [{ ...key, ...counts, metric, sum }];
     });
   });
+  return mergeTotals(totals);
 }

@@ -4,12 +4,17 @@ import { randomUUID } from 'node:crypto';
 import {
   createFleetResponseSchema,
   fleetSurveyListResponseSchema,
+  heatPageResponseSchema,
   heatResponseSchema,
   sessionResponseSchema,
+  uploadResponseSchema,
+  type HeatPage,
   type SessionResponse,
+  type UploadedReading,
+  type UploadRequest,
 } from '@wavetrail/shared';
 
-import { VIEWPORT } from './factories';
+import { createReading, createUpload, VIEWPORT } from './factories';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -85,8 +90,36 @@ export class TestClient {
     return heatResponseSchema.parse(body);
   }
 
-  async listSurveys(fleetPath: string) {
-    const { body } = await this.get(`${fleetPath}/surveys`);
+  /** Follows the cursor to the last page. */
+  async listHeatPages(fleetPath: string, query: Record<string, string> = {}) {
+    const parameters = new URLSearchParams({ metric: 'rsrp', ...query });
+    const pages: HeatPage[] = [];
+    for (;;) {
+      const { body } = await this.get(`${fleetPath}/cells?${parameters}`);
+      const page = heatPageResponseSchema.parse(body);
+      pages.push(page);
+      if (page.nextCursor === null) {
+        return pages;
+      }
+      parameters.set('cursor', page.nextCursor);
+    }
+  }
+
+  /** Returns the uploaded survey. `readings` and `survey` override defaults. */
+  async uploadSurvey(
+    fleetPath: string,
+    readings: Partial<UploadedReading>[],
+    survey?: Partial<UploadRequest['survey']>
+  ) {
+    const upload = createUpload(readings.map(createReading), survey);
+    const { body } = await this.post(`${fleetPath}/readings`, upload);
+    uploadResponseSchema.parse(body);
+    return upload.survey;
+  }
+
+  async listSurveys(fleetPath: string, query: Record<string, string> = {}) {
+    const parameters = new URLSearchParams(query);
+    const { body } = await this.get(`${fleetPath}/surveys?${parameters}`);
     return fleetSurveyListResponseSchema.parse(body).surveys;
   }
 

@@ -14,6 +14,13 @@ export const NEARBY_GEOHASH = encodeGeohash7({ lat: 51.502, lon: -0.122 });
 export const VIEWPORT = '-0.13,51.49,-0.11,51.51';
 export const NOON = '2026-03-20T12:00:00.000Z';
 
+/** The fields of a community entry for samples without service. */
+export const NO_SERVICE_FIELDS = {
+  metric: 'signalStrength',
+  networkType: 'none',
+  sum: 0,
+} as const;
+
 export function createReading(
   overrides: Partial<UploadedReading> = {}
 ): UploadedReading {

@@ -10,6 +10,7 @@ const TABLES = [
   'community_batches',
   'community_cells',
   'community_heat_aggregates',
+  'fleet_daily_aggregates',
   'fleet_heat_aggregates',
   'fleet_upload_readings',
   'fleet_readings',

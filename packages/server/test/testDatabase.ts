@@ -7,10 +7,8 @@ import {
   loadDevelopmentSettings,
   replaceDatabaseName,
 } from '../dev/localDatabase';
-import { createLogger } from '../src/config/logger';
-import { migrateDatabase } from '../src/services/database/migrateDatabase';
 
-interface TestDatabase {
+export interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }
@@ -20,10 +18,4 @@ export async function createEmptyDatabase(): Promise<TestDatabase> {
   const url = replaceDatabaseName(loadDevelopmentSettings().databaseUrl, name);
   await createDatabaseIfMissing(url);
   return { url, drop: () => dropDatabase(url) };
-}
-
-export async function createTestDatabase(): Promise<TestDatabase> {
-  const database = await createEmptyDatabase();
-  await migrateDatabase(database.url, createLogger('silent'));
-  return database;
 }

@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 import { createLogger } from '../src/config/logger';
 import { parseSettings } from '../src/config/settings';
 import { startServer } from '../src/startServer';
-import { createTestDatabase } from './testDatabase';
+import { createEmptyDatabase, type TestDatabase } from './testDatabase';
 
 export interface TestServer {
   url: string;
@@ -17,9 +17,10 @@ export interface TestServer {
 
 /** `variables` are settings, such as PORT. The default port is ephemeral. */
 export async function startTestServer(
-  variables: NodeJS.ProcessEnv = {}
+  variables: NodeJS.ProcessEnv = {},
+  existingDatabase?: TestDatabase
 ): Promise<TestServer> {
-  const database = await createTestDatabase();
+  const database = existingDatabase ?? (await createEmptyDatabase());
   const logLines: string[] = [];
   try {
     const server = await startServer(

@@ -12,6 +12,8 @@ interface HeatBreakdownEntry {
   count: number;
   /** Number of samples, including stale ones and those without the metric. */
   sampleCount: number;
+  /** False if every sample was stale. One without service is never stale. */
+  hasFreshSamples: boolean;
 }
 
 /** All three are null when unknown, as on the community layer. */
@@ -87,8 +89,10 @@ function createEmptyHeatCell({ row, column }: GridCell): HeatCell {
 
 function addToBreakdown(
   breakdown: HeatBreakdownEntry[],
-  { carrier, networkType, sum, count, sampleCount }: HeatAggregate
+  aggregate: HeatAggregate
 ): void {
+  const { carrier, networkType, sum, count, sampleCount, hasFreshSamples } =
+    aggregate;
   const entry = breakdown.find(
     other => other.networkType === networkType && other.carrier === carrier
   );
@@ -96,8 +100,16 @@ function addToBreakdown(
     entry.sum += sum;
     entry.count += count;
     entry.sampleCount += sampleCount;
+    entry.hasFreshSamples ||= hasFreshSamples;
   } else {
-    breakdown.push({ carrier, networkType, sum, count, sampleCount });
+    breakdown.push({
+      carrier,
+      networkType,
+      sum,
+      count,
+      sampleCount,
+      hasFreshSamples,
+    });
   }
 }
 
@@ -117,8 +129,8 @@ function addAggregate(heatCell: HeatCell, aggregate: HeatAggregate): void {
   addToBreakdown(heatCell.breakdown, aggregate);
 }
 
-/** Groups `aggregates` by grid cell and omits cells of the kind `empty`. */
-export function combineAggregates(aggregates: HeatAggregate[]): HeatCell[] {
+/** Groups `aggregates` by grid cell and omits all-stale and `empty` cells. */
+export function buildHeatCells(aggregates: HeatAggregate[]): HeatCell[] {
   const heatCellsByKey = new Map<string, HeatCell>();
   let heatCell: HeatCell | undefined;
   for (const aggregate of aggregates) {
@@ -134,16 +146,8 @@ export function combineAggregates(aggregates: HeatAggregate[]): HeatCell[] {
     addAggregate(heatCell, aggregate);
   }
   return [...heatCellsByKey.values()].filter(
-    heatCell => classifyHeatCell(heatCell) !== 'empty'
-  );
-}
-
-/**
- * Also omits cells whose samples were all stale. It is for aggregates of
- * readings: the community layer has neither such cells nor `lastMeasuredAt`.
- */
-export function buildHeatCells(aggregates: HeatAggregate[]): HeatCell[] {
-  return combineAggregates(aggregates).filter(
-    heatCell => heatCell.lastMeasuredAt !== null
+    heatCell =>
+      heatCell.breakdown.some(entry => entry.hasFreshSamples) &&
+      classifyHeatCell(heatCell) !== 'empty'
   );
 }

@@ -1,6 +1,7 @@
 // Rules that the app and the server both apply.
 export * from './boundingBox';
 export * from './CarrierDirectory';
+export * from './communityTotals';
 export * from './daylightPeriod';
 export * from './heatCells';
 export * from './heatGrid';
@@ -8,10 +9,13 @@ export * from './heatSamples';
 export * from './metrics';
 export * from './signalTypes';
 export * from './uploadBounds';
+export * from './utcDate';
 export * from './zoomLevel';
 export * from './api/accounts';
+export * from './api/carrierFilter';
 export * from './api/community';
 export * from './api/errors';
+export * from './api/fleetCoverage';
 export * from './api/fleets';
 export * from './api/fleetUploads';
 export * from './api/heat';

@@ -5,6 +5,7 @@ import { API_ERROR_STATUSES, type ApiErrorCode } from '@wavetrail/shared';
 
 import { accountRoutes } from './accountRoutes';
 import { communityRoutes } from './communityRoutes';
+import { coverageRoutes } from './coverageRoutes';
 import { fleetRoutes } from './fleetRoutes';
 import { RouteError, type FakeRequest, type RouteResult } from './routing';
 import { FakeApiState } from './state';
@@ -19,6 +20,7 @@ const ROUTES = Object.entries({
   ...accountRoutes,
   ...fleetRoutes,
   ...uploadRoutes,
+  ...coverageRoutes,
   ...communityRoutes,
 }).map(([route, handleRequest]) => ({
   pattern: new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`),

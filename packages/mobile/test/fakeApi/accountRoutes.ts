@@ -9,7 +9,7 @@ import {
 } from '@wavetrail/shared';
 
 import { parseInput, requireAccount, RouteError, type Routes } from './routing';
-import type { FakeApiState, StoredAccount } from './state';
+import { deleteUploads, type FakeApiState, type StoredAccount } from './state';
 
 function createSession(
   state: FakeApiState,
@@ -90,9 +90,7 @@ export const accountRoutes: Routes = {
     );
     for (const fleet of state.fleets) {
       fleet.members = fleet.members.filter(({ uid }) => uid !== userId);
-      fleet.uploads = fleet.uploads.filter(
-        ({ uploadedBy }) => uploadedBy.uid !== userId
-      );
+      deleteUploads(fleet, { uploadedBy: userId });
     }
     return { status: 204 };
   },

@@ -1,45 +1,34 @@
-// The fake API's /community routes. A carrier is shown as its MCC and MNC,
-// because the fake has no list of names.
+// The fake API's /community routes. The fake has no quota and no list of
+// networks, so it accepts every MCC and names each carrier by its code.
 import {
-  combineAggregates,
+  buildBatchTotals,
   communityBatchSchema,
   communityHeatRequestSchema,
-  MIN_COMMUNITY_SAMPLE_COUNT,
-  type CommunityCell,
+  getPublishedTotals,
+  type CommunityTotal,
   type Metric,
 } from '@wavetrail/shared';
-import { groups, sum } from 'd3-array';
+import { groups } from 'd3-array';
 
-import { buildHeatResult, type HeatSample } from './heat';
+import { FakeHeatLayer, type GeohashAggregate } from './heat';
 import { parseInput, requireAccount, type Routes } from './routing';
 
-/** Returns zeros while the count of `metric` is too low to publish. */
-function getVisibleTotals(
-  cells: CommunityCell[],
+/** All of `totals` have the same geohash, carrier and network type. */
+function createAggregate(
+  totals: CommunityTotal[],
   metric: Metric
-): Pick<HeatSample, 'sum' | 'count' | 'sampleCount'> {
-  const matches = cells.filter(cell => cell.metric === metric);
-  const isVisible =
-    sum(matches, cell => cell.count) >= MIN_COMMUNITY_SAMPLE_COUNT;
-  const visibleCells = isVisible ? matches : [];
-  return {
-    sum: sum(visibleCells, cell => cell.sum),
-    count: sum(visibleCells, cell => cell.count),
-    sampleCount: sum(visibleCells, cell => cell.sampleCount ?? cell.count),
-  };
-}
-
-/** All of `cells` have the same geohash, carrier and network type. */
-function createSample(cells: CommunityCell[], metric: Metric): HeatSample {
-  const [{ geohash7, carrier, networkType }] = cells;
-  const totals = getVisibleTotals(networkType === 'none' ? [] : cells, metric);
-  const strengthTotals = getVisibleTotals(cells, 'signalStrength');
+): GeohashAggregate {
+  const [{ geohash7, carrier, networkType }] = totals;
+  const metricTotal = totals.find(total => total.metric === metric);
   return {
     geohash7,
-    carrier,
+    code: carrier,
+    name: '',
     networkType,
-    ...totals,
-    sampleCount: Math.max(totals.sampleCount, strengthTotals.sampleCount),
+    sum: metricTotal?.sum ?? 0,
+    count: metricTotal?.count ?? 0,
+    sampleCount: Math.max(...totals.map(total => total.sampleCount)),
+    hasFreshSamples: totals.some(total => total.freshSampleCount > 0),
     min: null,
     max: null,
     lastMeasuredAt: null,
@@ -53,7 +42,7 @@ export const communityRoutes: Routes = {
     const { batchId, heatCells } = parseInput(communityBatchSchema, body);
     if (!state.communityBatchIds.has(batchId)) {
       state.communityBatchIds.add(batchId);
-      state.communityCells.push(...heatCells);
+      state.communityCells.push(...buildBatchTotals(heatCells, Date.now()));
     }
     return { status: 204 };
   },
@@ -61,12 +50,11 @@ export const communityRoutes: Routes = {
   'GET /community/heat': async context => {
     requireAccount(context);
     const request = parseInput(communityHeatRequestSchema, context.query);
-    const samples = groups(context.state.communityCells, cell =>
-      [cell.geohash7, cell.carrier, cell.networkType].join()
-    )
-      .map(([, cells]) => createSample(cells, request.metric))
-      .filter(sample => sample.sampleCount > 0);
-    const body = await buildHeatResult(samples, request, combineAggregates);
-    return { status: 200, body };
+    const aggregates = groups(
+      getPublishedTotals(context.state.communityCells),
+      total => [total.geohash7, total.carrier, total.networkType].join()
+    ).map(([, totals]) => createAggregate(totals, request.metric));
+    const layer = new FakeHeatLayer(aggregates, aggregates);
+    return { status: 200, body: await layer.queryViewport(request) };
   },
 };

@@ -8,6 +8,7 @@ import {
   joinFleetRequestSchema,
   MAX_FLEET_MEMBER_COUNT,
   MAX_JOIN_FAILURE_COUNT,
+  memberRemovalRequestSchema,
   PIN_LENGTH,
   regeneratePinRequestSchema,
   type Fleet,
@@ -23,7 +24,7 @@ import {
   type RouteContext,
   type Routes,
 } from './routing';
-import type { StoredFleet } from './state';
+import { deleteUploads, getMemberActivity, type StoredFleet } from './state';
 
 function generateCode(alphabet: string, length: number): string {
   const getCharacter = (): string => alphabet[randomInt(alphabet.length)];
@@ -143,7 +144,11 @@ export const fleetRoutes: Routes = {
   },
 
   'GET /fleets/:fleetId/members': context => {
-    const { members } = requireOwner(context).fleet;
+    const { fleet } = requireOwner(context);
+    const members = fleet.members.map(member => ({
+      ...member,
+      ...getMemberActivity(fleet, member.uid),
+    }));
     return { status: 200, body: { members } };
   },
 
@@ -153,6 +158,10 @@ export const fleetRoutes: Routes = {
     const { fleet, member } = isLeaving
       ? requireMember(context)
       : requireOwner(context);
+    const { withdrawUploads } = parseInput(
+      memberRemovalRequestSchema,
+      context.query
+    );
     if (isLeaving && member.role === 'owner') {
       throw new RouteError('ownerCannotLeave', 'Delete the fleet instead.');
     }
@@ -160,6 +169,9 @@ export const fleetRoutes: Routes = {
       throw new RouteError('notFound', 'This person is not in the fleet.');
     }
     fleet.members = fleet.members.filter(other => other.uid !== uid);
+    if (withdrawUploads) {
+      deleteUploads(fleet, { uploadedBy: uid });
+    }
     if (isLeaving) {
       return { status: 204 };
     }

@@ -1,79 +1,121 @@
-// Answers a heat request from samples, by the shared heat rules.
+// Answers a heat request from geohash-7 aggregates, by the shared heat rules.
 import {
+  buildHeatCells,
+  CarrierDirectory,
   decodeGeohash7,
+  GEOHASH_ZOOM_LEVEL,
   getGridCell,
   getGridCellKey,
   getGridRanges,
-  NETWORK_TYPES,
+  listFilterValues,
+  matchesCarrierParameter,
   selectZoomLevel,
-  type BoundingBox,
+  type GridCell,
+  type GridRange,
   type HeatAggregate,
-  type HeatCell,
+  type HeatPage,
+  type HeatPageRequest,
   type HeatRequest,
+  type HeatRequestFilter,
   type HeatResult,
+  type NetworkReport,
+  type ReportedCarrier,
 } from '@wavetrail/shared';
-import { groups, max, min, sum } from 'd3-array';
+import { groups } from 'd3-array';
 
-export type HeatSample = Omit<HeatAggregate, 'row' | 'column'> & {
-  geohash7: string;
-};
+export type GeohashAggregate = Omit<HeatAggregate, keyof GridCell | 'carrier'> &
+  ReportedCarrier & { geohash7: string };
 
-function aggregateSamples(
-  samples: HeatSample[],
-  bounds: BoundingBox,
-  zoomLevel: number
-): HeatAggregate[] {
-  const gridRanges = getGridRanges(bounds, zoomLevel);
-  const visibleSamples = samples
-    .map(sample => ({
-      ...sample,
-      ...getGridCell(decodeGeohash7(sample.geohash7), zoomLevel),
-    }))
-    .filter(({ row, column }) =>
-      gridRanges.some(
-        range =>
-          row >= range.minRow &&
-          row <= range.maxRow &&
-          column >= range.minColumn &&
-          column <= range.maxColumn
-      )
-    );
-  return groups(visibleSamples, sample =>
-    [getGridCellKey(sample), sample.networkType, sample.carrier].join()
-  ).map(([, group]) => ({
-    ...group[0],
-    sum: sum(group, sample => sample.sum),
-    count: sum(group, sample => sample.count),
-    sampleCount: sum(group, sample => sample.sampleCount),
-    min: min(group, sample => sample.min) ?? null,
-    max: max(group, sample => sample.max) ?? null,
-    lastMeasuredAt: max(group, sample => sample.lastMeasuredAt) ?? null,
-  }));
+function compareGridCells(first: GridCell, second: GridCell): number {
+  return first.row - second.row || first.column - second.column;
 }
 
-export async function buildHeatResult(
-  samples: HeatSample[],
-  { bbox, maxZoomLevel, carrier, networkType }: HeatRequest,
-  buildCells: (aggregates: HeatAggregate[]) => HeatCell[]
-): Promise<HeatResult> {
-  const matches = samples.filter(
-    sample =>
-      (!carrier || sample.carrier === carrier) &&
-      (!networkType || sample.networkType === networkType)
+function isInGridRange({ row, column }: GridCell, range: GridRange): boolean {
+  return (
+    row >= range.minRow &&
+    row <= range.maxRow &&
+    column >= range.minColumn &&
+    column <= range.maxColumn
   );
-  const zoomLevel = await selectZoomLevel(
-    bbox,
-    maxZoomLevel,
-    async level =>
-      new Set(aggregateSamples(matches, bbox, level).map(getGridCellKey)).size
-  );
-  const carriers = new Set(samples.flatMap(sample => sample.carrier ?? []));
-  return {
-    zoomLevel,
-    heatCells: buildCells(aggregateSamples(matches, bbox, zoomLevel)),
-    carriers: [...carriers].sort(),
-    networkTypes: NETWORK_TYPES.filter(type =>
-      samples.some(sample => sample.networkType === type)
-    ),
-  };
+}
+
+export class FakeHeatLayer {
+  private readonly reports: NetworkReport[];
+  private readonly directory: CarrierDirectory;
+
+  constructor(
+    private readonly aggregates: GeohashAggregate[],
+    /** Every cellular sample of the layer, whatever the request selects. */
+    cellularAggregates: GeohashAggregate[]
+  ) {
+    this.reports = cellularAggregates.map(aggregate => ({
+      ...aggregate,
+      isInService: aggregate.networkType !== 'none',
+    }));
+    this.directory = new CarrierDirectory(this.reports);
+  }
+
+  async queryViewport(request: HeatRequest): Promise<HeatResult> {
+    const listVisibleAggregates = (zoomLevel: number): HeatAggregate[] => {
+      const ranges = getGridRanges(request.bbox, zoomLevel);
+      return this.listAggregates(request, zoomLevel).filter(aggregate =>
+        ranges.some(range => isInGridRange(aggregate, range))
+      );
+    };
+    const zoomLevel = await selectZoomLevel(
+      request.bbox,
+      request.maxZoomLevel,
+      async level =>
+        new Set(listVisibleAggregates(level).map(getGridCellKey)).size
+    );
+    return this.buildResult(listVisibleAggregates(zoomLevel), zoomLevel);
+  }
+
+  queryPage(request: HeatPageRequest): HeatPage {
+    const { cursor, pageSize } = request;
+    const aggregates = this.listAggregates(request, GEOHASH_ZOOM_LEVEL).filter(
+      aggregate => !cursor || compareGridCells(aggregate, cursor) > 0
+    );
+    const cells = groups(aggregates, getGridCellKey);
+    const pageAggregates = cells
+      .slice(0, pageSize)
+      .flatMap(([, cellAggregates]) => cellAggregates);
+    return {
+      ...this.buildResult(pageAggregates, GEOHASH_ZOOM_LEVEL),
+      nextCursor: cells.length > pageSize ? cells[pageSize - 1][0] : null,
+      pageCount: cursor
+        ? undefined
+        : Math.max(1, Math.ceil(cells.length / pageSize)),
+    };
+  }
+
+  private listAggregates(
+    { carrier, networkType }: HeatRequestFilter,
+    zoomLevel: number
+  ): HeatAggregate[] {
+    return this.aggregates
+      .filter(
+        aggregate =>
+          (!networkType || aggregate.networkType === networkType) &&
+          (!carrier ||
+            matchesCarrierParameter(this.directory, carrier, aggregate))
+      )
+      .map(aggregate => ({
+        ...aggregate,
+        ...getGridCell(decodeGeohash7(aggregate.geohash7), zoomLevel),
+        carrier: this.directory.getName(aggregate),
+      }))
+      .sort(compareGridCells);
+  }
+
+  private buildResult(
+    aggregates: HeatAggregate[],
+    zoomLevel: number
+  ): HeatResult {
+    return {
+      zoomLevel,
+      heatCells: buildHeatCells(aggregates),
+      ...listFilterValues(this.directory, this.reports),
+    };
+  }
 }

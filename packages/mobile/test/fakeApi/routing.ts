@@ -1,8 +1,13 @@
 // What the fake API's route handlers share: errors, validation and access.
-import type { ApiErrorCode, FleetMember } from '@wavetrail/shared';
+import type { ApiErrorCode } from '@wavetrail/shared';
 import type { z } from 'zod';
 
-import type { FakeApiState, StoredAccount, StoredFleet } from './state';
+import type {
+  FakeApiState,
+  StoredAccount,
+  StoredFleet,
+  StoredMember,
+} from './state';
 
 export interface FakeRequest {
   method: string;
@@ -62,7 +67,7 @@ export function requireAccount(context: RouteContext): StoredAccount {
 
 export interface Membership {
   fleet: StoredFleet;
-  member: FleetMember;
+  member: StoredMember;
 }
 
 export function findMembership(context: RouteContext): Membership | undefined {

@@ -1,13 +1,16 @@
 // The data that the fake API holds in memory.
 import type {
   BoundingBox,
-  CommunityCell,
+  CommunityTotal,
   FleetMember,
+  FleetReadingFilter,
+  MemberActivity,
   SignalType,
   UploadedReading,
   UploadRequest,
   User,
 } from '@wavetrail/shared';
+import { max } from 'd3-array';
 
 export interface StoredAccount {
   user: User;
@@ -18,10 +21,13 @@ export interface StoredAccount {
 
 export type StoredReading = UploadedReading & { signalType: SignalType };
 
-interface StoredUpload {
+export type StoredMember = Omit<FleetMember, keyof MemberActivity>;
+
+export interface StoredUpload {
   survey: UploadRequest['survey'];
   uploadedBy: { uid: string; displayName: string };
-  uploadedAt: string;
+  /** The UTC day of the last request. */
+  uploadDate: string;
   bounds: BoundingBox | null;
   readingsById: Map<string, StoredReading>;
 }
@@ -31,7 +37,8 @@ export interface StoredFleet {
   name: string;
   fleetToken: string;
   pin: string;
-  members: FleetMember[];
+  members: StoredMember[];
+  /** The upload that was created last is first. */
   uploads: StoredUpload[];
 }
 
@@ -39,12 +46,49 @@ export class FakeApiState {
   accounts: StoredAccount[] = [];
   sessions: { sessionToken: string; account: StoredAccount }[] = [];
   fleets: StoredFleet[] = [];
-  communityCells: CommunityCell[] = [];
+  communityCells: CommunityTotal[] = [];
   communityBatchIds = new Set<string>();
 }
 
 /** Returns each reading once, however many uploads hold it. */
-export function listFleetReadings(fleet: StoredFleet): StoredReading[] {
-  const entries = fleet.uploads.flatMap(upload => [...upload.readingsById]);
+export function listFleetReadings({
+  uploads,
+}: Pick<StoredFleet, 'uploads'>): StoredReading[] {
+  const entries = uploads.flatMap(upload => [...upload.readingsById]);
   return [...new Map(entries).values()];
+}
+
+export function selectUploads(
+  fleet: StoredFleet,
+  { uploadedBy, surveyId }: FleetReadingFilter
+): StoredUpload[] {
+  return fleet.uploads.filter(
+    upload =>
+      (!uploadedBy || upload.uploadedBy.uid === uploadedBy) &&
+      (!surveyId || upload.survey.id === surveyId)
+  );
+}
+
+/** Returns the number of deleted uploads. */
+export function deleteUploads(
+  fleet: StoredFleet,
+  filter: FleetReadingFilter
+): number {
+  const deletedUploads = selectUploads(fleet, filter);
+  fleet.uploads = fleet.uploads.filter(
+    upload => !deletedUploads.includes(upload)
+  );
+  return deletedUploads.length;
+}
+
+export function getMemberActivity(
+  fleet: StoredFleet,
+  uid: string
+): MemberActivity {
+  const uploads = selectUploads(fleet, { uploadedBy: uid });
+  return {
+    uploadCount: uploads.length,
+    readingCount: listFleetReadings({ uploads }).length,
+    lastUploadDate: max(uploads, upload => upload.uploadDate) ?? null,
+  };
 }

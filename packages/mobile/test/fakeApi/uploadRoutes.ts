@@ -1,77 +1,44 @@
-// The fake API's routes for a fleet's uploads and heatmap.
+// The fake API's routes that store, list and withdraw uploads.
 import {
-  buildHeatCells,
-  decodeGeohash7,
   extendUploadBounds,
   fleetSurveyListRequestSchema,
-  getDaylightPeriod,
+  formatUtcDate,
   getUploadSignalType,
-  heatRequestSchema,
-  METRIC_DEFINITIONS,
   uploadRequestSchema,
   withdrawalRequestSchema,
-  type HeatRequest,
-  type Metric,
-  type UploadedReading,
+  type FleetReadingFilter,
+  type FleetSurvey,
   type UploadRequest,
 } from '@wavetrail/shared';
-import { index } from 'd3-array';
+import { index, sort } from 'd3-array';
 
-import { buildHeatResult, type HeatSample } from './heat';
 import {
   parseInput,
+  requireAccount,
   requireMember,
   requireOwner,
   RouteError,
   type Membership,
+  type RouteResult,
   type Routes,
 } from './routing';
-import { listFleetReadings, type StoredReading } from './state';
-
-function isSampleOf(reading: StoredReading, request: HeatRequest): boolean {
-  const { metric, daylightPeriod } = request;
-  if (reading.signalType !== METRIC_DEFINITIONS[metric].signalType) {
-    return false;
-  }
-  if (reading.values[metric] === undefined) {
-    return reading.signalType === 'cellular';
-  }
-  return metric !== 'light' || getReadingPeriod(reading) === daylightPeriod;
-}
-
-function getReadingPeriod(reading: UploadedReading): string {
-  return (
-    reading.daylightPeriod ??
-    getDaylightPeriod(Date.parse(reading.t), decodeGeohash7(reading.geohash7))
-  );
-}
-
-function createSample(reading: UploadedReading, metric: Metric): HeatSample {
-  const value = reading.values[metric] ?? null;
-  const isStale =
-    Object.keys(reading.values).length === 0 && reading.networkType !== 'none';
-  return {
-    geohash7: reading.geohash7,
-    carrier: reading.carrier ?? null,
-    networkType: reading.networkType ?? null,
-    sum: value ?? 0,
-    count: value === null ? 0 : 1,
-    sampleCount: 1,
-    min: value,
-    max: value,
-    lastMeasuredAt: isStale ? null : Date.parse(reading.t),
-  };
-}
+import {
+  deleteUploads,
+  listFleetReadings,
+  selectUploads,
+  type StoredFleet,
+  type StoredUpload,
+} from './state';
 
 /** A reading keeps the values that first arrived under its id. */
 function storeUpload(
   { fleet, member }: Membership,
   { survey, readings }: UploadRequest
 ): void {
-  const previousUpload = fleet.uploads.find(
-    upload =>
-      upload.survey.id === survey.id && upload.uploadedBy.uid === member.uid
-  );
+  const previousUpload = selectUploads(fleet, {
+    uploadedBy: member.uid,
+    surveyId: survey.id,
+  }).at(0);
   if (
     previousUpload &&
     previousUpload.survey.signalType !== survey.signalType
@@ -89,14 +56,46 @@ function storeUpload(
     const storedReading = fleetReadingsById.get(id) ?? readingsById.get(id);
     readingsById.set(id, storedReading ?? { ...reading, id, signalType });
   }
-  fleet.uploads = fleet.uploads.filter(upload => upload !== previousUpload);
-  fleet.uploads.unshift({
-    survey: { ...survey, startedAt: new Date(survey.startedAt).toISOString() },
+  const { startedAt } = previousUpload?.survey ?? survey;
+  const upload = {
+    survey: { ...survey, startedAt: new Date(startedAt).toISOString() },
     uploadedBy: { uid: member.uid, displayName: member.displayName },
-    uploadedAt: new Date().toISOString(),
+    uploadDate: formatUtcDate(Date.now()),
     bounds: extendUploadBounds(previousUpload?.bounds ?? null, readings),
     readingsById,
-  });
+  };
+  if (previousUpload) {
+    Object.assign(previousUpload, upload);
+  } else {
+    fleet.uploads.unshift(upload);
+  }
+}
+
+function describeUpload(upload: StoredUpload): FleetSurvey {
+  const { survey, uploadedBy, uploadDate, bounds, readingsById } = upload;
+  return {
+    ...survey,
+    uploadedBy,
+    uploadedAt: new Date(uploadDate).toISOString(),
+    bounds,
+    readingCount: readingsById.size,
+  };
+}
+
+function sortLatestFirst<Survey extends FleetSurvey>(
+  surveys: Survey[]
+): Survey[] {
+  return sort(surveys, survey => -Date.parse(survey.startedAt));
+}
+
+function withdrawUploads(
+  fleet: StoredFleet | undefined,
+  filter: FleetReadingFilter
+): RouteResult {
+  if (!fleet || deleteUploads(fleet, filter) === 0) {
+    throw new RouteError('notFound', 'This survey is not in the fleet.');
+  }
+  return { status: 204 };
 }
 
 export const uploadRoutes: Routes = {
@@ -111,47 +110,47 @@ export const uploadRoutes: Routes = {
 
   'GET /fleets/:fleetId/surveys': context => {
     const { fleet } = requireMember(context);
-    const { uploadedBy } = parseInput(
+    const { uploadedBy, signalType } = parseInput(
       fleetSurveyListRequestSchema,
       context.query
     );
-    const surveys = fleet.uploads
-      .filter(upload => !uploadedBy || upload.uploadedBy.uid === uploadedBy)
-      .map(({ survey, readingsById, ...upload }) => ({
-        ...survey,
-        ...upload,
-        readingCount: readingsById.size,
-      }));
+    const uploads = selectUploads(fleet, { uploadedBy }).filter(
+      ({ survey }) =>
+        !signalType ||
+        [survey.signalType, getUploadSignalType(survey)].includes(signalType)
+    );
+    const surveys = sortLatestFirst(uploads.map(describeUpload));
     return { status: 200, body: { surveys } };
   },
 
   'DELETE /fleets/:fleetId/surveys/:surveyId': context => {
     const { fleet, member } = requireMember(context);
-    const { uploadedBy: uid = member.uid } = parseInput(
+    const { surveyId } = context.parameters;
+    const { uploadedBy = member.uid } = parseInput(
       withdrawalRequestSchema,
       context.query
     );
-    if (uid !== member.uid) {
+    if (uploadedBy !== member.uid) {
       requireOwner(context);
     }
-    const upload = fleet.uploads.find(
-      ({ survey, uploadedBy }) =>
-        survey.id === context.parameters.surveyId && uploadedBy.uid === uid
-    );
-    if (!upload) {
-      throw new RouteError('notFound', 'This survey is not in the fleet.');
-    }
-    fleet.uploads = fleet.uploads.filter(other => other !== upload);
-    return { status: 204 };
+    return withdrawUploads(fleet, { uploadedBy, surveyId });
   },
 
-  'GET /fleets/:fleetId/heat': async context => {
-    const { fleet } = requireMember(context);
-    const request = parseInput(heatRequestSchema, context.query);
-    const samples = listFleetReadings(fleet)
-      .filter(reading => isSampleOf(reading, request))
-      .map(reading => createSample(reading, request.metric));
-    const body = await buildHeatResult(samples, request, buildHeatCells);
-    return { status: 200, body };
+  'GET /account/uploads': context => {
+    const uploadedBy = requireAccount(context).user.id;
+    const uploads = context.state.fleets.flatMap(fleet =>
+      selectUploads(fleet, { uploadedBy }).map(upload => ({
+        ...describeUpload(upload),
+        fleet: { id: fleet.id, name: fleet.name },
+      }))
+    );
+    return { status: 200, body: { uploads: sortLatestFirst(uploads) } };
+  },
+
+  'DELETE /account/uploads/:fleetId(/:surveyId)?': context => {
+    const uploadedBy = requireAccount(context).user.id;
+    const { fleetId, surveyId } = context.parameters;
+    const fleet = context.state.fleets.find(({ id }) => id === fleetId);
+    return withdrawUploads(fleet, { uploadedBy, surveyId });
   },
 };

@@ -1,4 +1,4 @@
-// Refuses a request without a session or a membership, before its body is read.
+// Rejects a request without a session or a membership, before its body is read.
 import type { RequestHandler } from 'express';
 import type { Pool } from 'pg';
 

@@ -1,7 +1,8 @@
-// One fleet's uploads and heat.
+// One fleet's uploads, heat and totals.
 import {
+  fleetHeatRequestSchema,
   fleetSurveyListRequestSchema,
-  heatRequestSchema,
+  heatPageRequestSchema,
   uploadRequestSchema,
   withdrawalRequestSchema,
 } from '@wavetrail/shared';
@@ -14,9 +15,11 @@ import {
   parseInput,
   readBatchBody,
 } from '../middleware/validation';
-import { listUploads, uploadSurvey } from '../services/fleets/uploads';
+import { getFleetTotals, listUploaders } from '../services/fleets/statistics';
+import { listFleetUploads } from '../services/fleets/uploadLists';
+import { uploadSurvey } from '../services/fleets/uploads';
 import { withdrawSurvey } from '../services/fleets/withdrawals';
-import { queryFleetHeat } from '../services/heat/fleetHeat';
+import { queryFleetHeat, queryFleetHeatPage } from '../services/heat/fleetHeat';
 
 export function createFleetDataRouter(pool: Pool): Router {
   const router = Router();
@@ -35,11 +38,8 @@ export function createFleetDataRouter(pool: Pool): Router {
 
   router.get('/fleets/:fleetId/surveys', async (request, response) => {
     const { fleetId } = response.locals.caller;
-    const { uploadedBy } = parseInput(
-      fleetSurveyListRequestSchema,
-      request.query
-    );
-    response.json({ surveys: await listUploads(pool, fleetId, uploadedBy) });
+    const filter = parseInput(fleetSurveyListRequestSchema, request.query);
+    response.json({ surveys: await listFleetUploads(pool, fleetId, filter) });
   });
 
   router.delete(
@@ -54,8 +54,23 @@ export function createFleetDataRouter(pool: Pool): Router {
 
   router.get('/fleets/:fleetId/heat', async (request, response) => {
     const { fleetId } = response.locals.caller;
-    const heatRequest = parseInput(heatRequestSchema, request.query);
+    const heatRequest = parseInput(fleetHeatRequestSchema, request.query);
     response.json(await queryFleetHeat(pool, fleetId, heatRequest));
+  });
+
+  router.get('/fleets/:fleetId/cells', async (request, response) => {
+    const { fleetId } = response.locals.caller;
+    const pageRequest = parseInput(heatPageRequestSchema, request.query);
+    response.json(await queryFleetHeatPage(pool, fleetId, pageRequest));
+  });
+
+  router.get('/fleets/:fleetId/totals', async (_request, response) => {
+    response.json(await getFleetTotals(pool, response.locals.caller.fleetId));
+  });
+
+  router.get('/fleets/:fleetId/uploaders', async (_request, response) => {
+    const { fleetId } = response.locals.caller;
+    response.json({ uploaders: await listUploaders(pool, fleetId) });
   });
 
   return router;

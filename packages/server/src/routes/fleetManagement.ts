@@ -1,6 +1,7 @@
 // One fleet's members, invitation and deletion.
 import {
   joinFleetRequestSchema,
+  memberRemovalRequestSchema,
   regeneratePinRequestSchema,
 } from '@wavetrail/shared';
 import { Router } from 'express';
@@ -61,11 +62,12 @@ export function createFleetManagementRouter(pool: Pool): Router {
   router.delete('/fleets/:fleetId/members/:uid', async (request, response) => {
     const { caller } = response.locals;
     const memberId = parseIdParameter(request, 'uid');
+    const options = parseInput(memberRemovalRequestSchema, request.query);
     if (memberId === caller.userId) {
-      await leaveFleet(pool, caller);
+      await leaveFleet(pool, caller, options);
       response.status(204).end();
     } else {
-      response.json(await removeMember(pool, caller, memberId));
+      response.json(await removeMember(pool, caller, memberId, options));
     }
   });
 

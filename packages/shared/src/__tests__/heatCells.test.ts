@@ -1,10 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import {
-  buildHeatCells,
-  classifyHeatCell,
-  combineAggregates,
-} from '../heatCells';
+import { buildHeatCells, classifyHeatCell } from '../heatCells';
 
 function createAggregate(overrides) {
   return {
@@ -15,6 +11,7 @@ function createAggregate(overrides) {
     sum: 0,
     count: 0,
     sampleCount: 1,
+    hasFreshSamples: true,
     min: null,
     max: null,
     lastMeasuredAt: 1000,
@@ -31,7 +28,7 @@ const lte = createAggregate({
 });
 
 function classifyAggregates(aggregates) {
-  return combineAggregates(aggregates).map(classifyHeatCell);
+  return buildHeatCells(aggregates).map(classifyHeatCell);
 }
 
 describe('buildHeatCells', () => {
@@ -55,7 +52,10 @@ describe('buildHeatCells', () => {
   });
 
   test('omits a cell that has only stale 3G samples', () => {
-    const stale = createAggregate({ networkType: '3G', lastMeasuredAt: null });
+    const stale = createAggregate({
+      networkType: '3G',
+      hasFreshSamples: false,
+    });
 
     expect(buildHeatCells([stale])).toEqual([]);
   });

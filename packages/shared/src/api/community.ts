@@ -3,25 +3,17 @@ import { z } from 'zod';
 
 import { CELLULAR_METRICS, getValidValue } from '../metrics';
 import { NETWORK_TYPES } from '../signalTypes';
-import { geohash7Schema, heatRequestSchema } from './heat';
+import { carrierCodeSchema, geohash7Schema, heatRequestSchema } from './heat';
 import { createListSchema, daySchema } from './limits';
 
-const MAX_COMMUNITY_CELL_COUNT = 20_000;
-
-/** A stored aggregate with a lower `count` is part of no response. */
-export const MIN_COMMUNITY_SAMPLE_COUNT = 5;
-
-export const MCC_MNC_PATTERN = /^\d{5,6}$/;
+const MAX_COMMUNITY_CELL_COUNT = 2000;
 
 /** One day at the shortest interval, 1 s. */
 const MAX_DAILY_SAMPLE_COUNT = 86_400;
 
 const communityCellSchema = z.object({
   geohash7: geohash7Schema,
-  /** MCC followed by MNC, such as `302720`. */
-  carrier: z
-    .string()
-    .regex(MCC_MNC_PATTERN, 'Expected MCC and MNC as 5 or 6 digits.'),
+  carrier: carrierCodeSchema,
   networkType: z.enum(NETWORK_TYPES),
   metric: z.enum(CELLULAR_METRICS),
   /** No service is networkType `none`, metric `signalStrength` and sum 0. */
@@ -30,11 +22,21 @@ const communityCellSchema = z.object({
   count: z.int().min(0).max(MAX_DAILY_SAMPLE_COUNT),
   /** `count` plus the samples without a value, such as stale ones. */
   sampleCount: z.int().min(1).max(MAX_DAILY_SAMPLE_COUNT).optional(),
+  /** `count` plus the samples that lack a value but were not stale. */
+  freshSampleCount: z.int().optional(),
   day: daySchema,
 });
 
 function hasValidCount({ count, sampleCount }: CommunityCell): boolean {
   return sampleCount === undefined ? count > 0 : count <= sampleCount;
+}
+
+function hasValidFreshSampleCount({
+  count,
+  sampleCount = count,
+  freshSampleCount = count,
+}: CommunityCell): boolean {
+  return freshSampleCount >= count && freshSampleCount <= sampleCount;
 }
 
 function hasValidSum({
@@ -56,6 +58,10 @@ export const communityBatchSchema = z.object({
       .refine(hasValidCount, {
         path: ['count'],
         error: 'Expected 0 to sampleCount, or at least 1 without sampleCount.',
+      })
+      .refine(hasValidFreshSampleCount, {
+        path: ['freshSampleCount'],
+        error: 'Expected count to sampleCount.',
       })
       .refine(hasValidSum, {
         path: ['sum'],

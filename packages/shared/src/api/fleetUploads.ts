@@ -9,8 +9,13 @@ import {
   type Metric,
 } from '../metrics';
 import { NETWORK_TYPES, SIGNAL_TYPES, type SignalType } from '../signalTypes';
-import { boundingBoxSchema, geohash7Schema, MAX_CARRIER_LENGTH } from './heat';
-import { createListSchema, timestampSchema } from './limits';
+import {
+  boundingBoxSchema,
+  carrierCodeSchema,
+  geohash7Schema,
+  MAX_CARRIER_LENGTH,
+} from './heat';
+import { createListSchema, idParameterSchema, timestampSchema } from './limits';
 import { createTextSchema } from './text';
 
 /** About as many of the shortest readings as fit in the body limit of 2 MB. */
@@ -34,7 +39,11 @@ const uploadedReadingSchema = z.object({
   geohash7: geohash7Schema,
   t: timestampSchema,
   carrier: createTextSchema(MAX_CARRIER_LENGTH).nullish(),
+  /** Without it, the reading joins the carrier that has the name `carrier`. */
+  carrierCode: carrierCodeSchema.nullish(),
   networkType: z.enum(NETWORK_TYPES).nullish(),
+  /** Marks a cellular sample that lacks its main value but was not stale. */
+  readingStatus: z.literal('outOfRange').nullish(),
   /** Light only. The server derives it from `t` and `geohash7` if absent. */
   daylightPeriod: z.enum(DAYLIGHT_PERIODS).nullish(),
   /** Empty for a cellular sample that was stale or had no service. */
@@ -91,13 +100,15 @@ export const uploadRequestSchema = z
 /** The query of DELETE /fleets/{id}/surveys/{surveyId}. */
 export const withdrawalRequestSchema = z.object({
   /** The member whose upload is withdrawn. The default is the caller. */
-  uploadedBy: z.guid().toLowerCase().optional(),
+  uploadedBy: idParameterSchema.optional(),
 });
 
 /** The query of GET /fleets/{id}/surveys. */
 export const fleetSurveyListRequestSchema = z.object({
   /** Lists the uploads of this member only. */
-  uploadedBy: z.guid().toLowerCase().optional(),
+  uploadedBy: idParameterSchema.optional(),
+  /** `cellular` includes `background`. */
+  signalType: uploadedSurveySchema.shape.signalType.optional(),
 });
 
 export const uploadResponseSchema = z.object({
@@ -106,6 +117,7 @@ export const uploadResponseSchema = z.object({
 
 const fleetSurveySchema = uploadedSurveySchema.extend({
   readingCount: z.number(),
+  /** The start of the UTC day, since the time would reveal the survey's end. */
   uploadedAt: z.iso.datetime(),
   uploadedBy: z.object({ uid: z.string(), displayName: z.string() }),
   bounds: boundingBoxSchema.nullable(),
@@ -115,6 +127,19 @@ export const fleetSurveyListResponseSchema = z.object({
   surveys: z.array(fleetSurveySchema),
 });
 
+const accountUploadSchema = fleetSurveySchema.extend({
+  fleet: z.object({ id: z.string(), name: z.string() }),
+});
+
+/** The caller's uploads in their present and former fleets. */
+export const accountUploadListResponseSchema = z.object({
+  uploads: z.array(accountUploadSchema),
+});
+
 export type UploadedReading = z.infer<typeof uploadedReadingSchema>;
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;
 export type FleetSurvey = z.infer<typeof fleetSurveySchema>;
+export type FleetSurveyListRequest = z.infer<
+  typeof fleetSurveyListRequestSchema
+>;
+export type AccountUpload = z.infer<typeof accountUploadSchema>;

@@ -79,7 +79,20 @@ export const pinResponseSchema = z.object({
 /** The request has the fields of `joinFleetRequestSchema`. */
 export const invitationCheckResponseSchema = z.object({ isValid: z.boolean() });
 
-const fleetMemberSchema = z.object({
+/** The query of DELETE /fleets/{id}/members/{uid}. */
+export const memberRemovalRequestSchema = z.object({
+  withdrawUploads: z.stringbool().default(false),
+});
+
+export const memberActivitySchema = z.object({
+  uploadCount: z.number(),
+  /** A reading that several of the member's uploads hold counts once. */
+  readingCount: z.number(),
+  /** The UTC day on which the member last uploaded, or null without uploads. */
+  lastUploadDate: z.iso.date().nullable(),
+});
+
+const fleetMemberSchema = memberActivitySchema.extend({
   uid: z.string(),
   displayName: z.string(),
   joinedAt: z.iso.datetime(),
@@ -94,6 +107,8 @@ export type CreateFleetRequest = z.infer<typeof createFleetRequestSchema>;
 export type CreateFleetResponse = z.infer<typeof createFleetResponseSchema>;
 export type JoinFleetRequest = z.infer<typeof joinFleetRequestSchema>;
 export type RegeneratePinRequest = z.infer<typeof regeneratePinRequestSchema>;
+export type MemberRemovalRequest = z.infer<typeof memberRemovalRequestSchema>;
+export type MemberActivity = z.infer<typeof memberActivitySchema>;
 export type PinResponse = z.infer<typeof pinResponseSchema>;
 export type Fleet = z.infer<typeof fleetSchema>;
 export type FleetMember = z.infer<typeof fleetMemberSchema>;

@@ -10,6 +10,14 @@ import { NETWORK_TYPES } from '../signalTypes';
 import { createTextSchema } from './text';
 
 export const MAX_CARRIER_LENGTH = 100;
+const MAX_CARRIER_PARAMETER_LENGTH = MAX_CARRIER_LENGTH + ' (001-001)'.length;
+
+export const MCC_MNC_PATTERN = /^\d{5,6}$/;
+
+/** MCC followed by MNC, such as `302720`. */
+export const carrierCodeSchema = z
+  .string()
+  .regex(MCC_MNC_PATTERN, 'Expected MCC and MNC as 5 or 6 digits.');
 
 export const geohash7Schema = z
   .string()
@@ -46,20 +54,23 @@ export function formatBboxParameter(bounds: BoundingBox): string {
   return [bounds.west, bounds.south, bounds.east, bounds.north].join(',');
 }
 
-export const heatRequestSchema = z.object({
-  bbox: bboxParameterSchema,
+export const heatFilterSchema = z.object({
   metric: z.enum(METRICS),
+  /** A name from the response's `carriers`, a code, or "Name (MCC-MNC)". */
+  carrier: createTextSchema(MAX_CARRIER_PARAMETER_LENGTH).optional(),
+  networkType: z.enum(NETWORK_TYPES).optional(),
+  /** Applies to the `light` metric. The periods are never combined. */
+  daylightPeriod: z.enum(DAYLIGHT_PERIODS).default('daylight'),
+});
+
+export const heatRequestSchema = heatFilterSchema.extend({
+  bbox: bboxParameterSchema,
   maxZoomLevel: z
     .string()
     .regex(/^\d+$/, `Expected an integer from 0 to ${GEOHASH_ZOOM_LEVEL}.`)
     .transform(Number)
     .pipe(z.number().max(GEOHASH_ZOOM_LEVEL))
     .default(GEOHASH_ZOOM_LEVEL),
-  /** A name from the response's `carriers`. */
-  carrier: createTextSchema(MAX_CARRIER_LENGTH).optional(),
-  networkType: z.enum(NETWORK_TYPES).optional(),
-  /** Applies to the `light` metric. The periods are never combined. */
-  daylightPeriod: z.enum(DAYLIGHT_PERIODS).default('daylight'),
 });
 
 const heatTotalsShape = {
@@ -68,7 +79,7 @@ const heatTotalsShape = {
   sampleCount: z.number(),
 };
 
-export const heatResponseSchema: z.ZodType<HeatResult> = z.object({
+export const heatResponseSchema = z.object({
   zoomLevel: z.number(),
   heatCells: z.array(
     z.object({
@@ -84,12 +95,15 @@ export const heatResponseSchema: z.ZodType<HeatResult> = z.object({
           ...heatTotalsShape,
           carrier: z.string().nullable(),
           networkType: z.enum(NETWORK_TYPES).nullable(),
+          hasFreshSamples: z.boolean(),
         })
       ),
     })
   ),
   carriers: z.array(z.string()),
+  carrierCodes: z.record(z.string(), z.string()).optional(),
   networkTypes: z.array(z.enum(NETWORK_TYPES)),
-});
+}) satisfies z.ZodType<HeatResult>;
 
+export type HeatRequestFilter = z.infer<typeof heatFilterSchema>;
 export type HeatRequest = z.infer<typeof heatRequestSchema>;

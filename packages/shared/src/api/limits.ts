@@ -1,4 +1,4 @@
-// Schemas that keep times and list sizes within what the server can store.
+// Schemas that keep ids, times and list sizes within what the server can store.
 import { z } from 'zod';
 
 const MAX_TIME_MS = Date.parse('9999-12-31T23:59:59.999Z');
@@ -14,6 +14,8 @@ export const timestampSchema = z.iso
   .refine(isInTimeRange, TIME_RANGE_MESSAGE);
 
 export const daySchema = z.iso.date().refine(isInTimeRange, TIME_RANGE_MESSAGE);
+
+export const idParameterSchema = z.guid().toLowerCase();
 
 /**
  * Checks the length first and stops at the first invalid item, so that an

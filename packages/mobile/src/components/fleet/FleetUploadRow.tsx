@@ -65,7 +65,7 @@ export function FleetUploadRow({
     <ListRow
       leading={<IconTile icon={SURVEY_TYPE_ICONS[upload.signalType]} />}
       title={upload.name}
-      subtitle={`${joinDetails(upload.uploadedBy.displayName, formatCount(upload.readingCount, 'reading'))}\n${formatDateTime(Date.parse(upload.uploadedAt))}`}
+      subtitle={`${joinDetails(upload.uploadedBy.displayName, formatCount(upload.readingCount, 'reading'))}\n${formatDateTime(Date.parse(upload.startedAt))}`}
       onPress={bounds ? () => showOnMap(bounds) : undefined}
       accessory={
         canWithdraw && (

@@ -1,11 +1,13 @@
 // The figures of the heat cell that the user tapped.
 import {
+  formatUtcDate,
   getGridCellBounds,
   getGridCellCenter,
   type HeatCell,
   type Metric,
 } from '@wavetrail/shared';
 import { greatest, rollup, sort, sum } from 'd3-array';
+import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import {
@@ -14,9 +16,10 @@ import {
   formatNumber,
   joinDetails,
 } from '../../helpers/formatNumber';
-import { formatDateTime } from '../../helpers/formatTime';
+import { formatDate, formatDateTime } from '../../helpers/formatTime';
 import { getDistanceM } from '../../helpers/geometry';
 import { useFormatter } from '../../hooks/common/useFormatter';
+import type { HeatLayer } from '../../models/heatQuery';
 import {
   getMean,
   type HeatClassifier,
@@ -35,6 +38,7 @@ import { StatisticTiles } from '../common/StatisticTiles';
 
 interface HeatCellDetailsProps {
   heatCell: HeatCell;
+  layer: HeatLayer;
   zoomLevel: number;
   metric: Metric;
   classifier: HeatClassifier;
@@ -53,8 +57,16 @@ function getTopCarrier({ breakdown }: HeatCell): string {
   );
 }
 
+/** The server reports only the UTC day. */
+function formatLastMeasuredAt(timeMs: number, layer: HeatLayer): string {
+  return layer === 'personal'
+    ? formatDateTime(timeMs)
+    : formatDate(parseISO(formatUtcDate(timeMs)).getTime());
+}
+
 export function HeatCellDetails({
   heatCell,
+  layer,
   zoomLevel,
   metric,
   classifier,
@@ -113,7 +125,7 @@ export function HeatCellDetails({
           `${formatNumber(count)} of ${formatNumber(sampleCount)} samples gave a fresh value\n`}
         {`${formatDistance(sizeM)} cell at ${formatCoordinate(getGridCellCenter(heatCell, zoomLevel))}`}
         {lastMeasuredAt !== null &&
-          `\nLast measured ${formatDateTime(lastMeasuredAt)}`}
+          `\nLast measured ${formatLastMeasuredAt(lastMeasuredAt, layer)}`}
       </AppText>
     </>
   );

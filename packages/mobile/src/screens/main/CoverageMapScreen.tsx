@@ -114,6 +114,7 @@ export function CoverageMapScreen(): ReactElement {
         heatmap && selectedHeatCell ? (
           <HeatCellDetails
             heatCell={selectedHeatCell}
+            layer={selection.layer}
             zoomLevel={heatmap.zoomLevel}
             metric={selection.filter.metric}
             classifier={classifier}

@@ -113,6 +113,7 @@ function buildHeatResult(
     min: values[6],
     max: values[7],
     sampleCount: values[8],
+    hasFreshSamples: values[9] !== null,
     lastMeasuredAt: values[9],
   }));
   return {

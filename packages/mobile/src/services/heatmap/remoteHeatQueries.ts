@@ -1,6 +1,6 @@
 // Answers any viewport from the cache of fleet and community heat cells.
 import {
-  combineAggregates,
+  buildHeatCells,
   getGridRanges,
   selectZoomLevel,
   type BoundingBox,
@@ -21,6 +21,10 @@ interface CachedViewport {
   zoomLevel: number;
   gridRanges: string;
   filterValues: string;
+}
+
+interface CachedAggregate extends Omit<HeatAggregate, 'hasFreshSamples'> {
+  hasFreshSamples: 0 | 1;
 }
 
 function countCommonCells(first: GridRange, second: GridRange): number {
@@ -75,7 +79,8 @@ function buildCachedAggregation(
       SELECT gridRow >> ${shift} AS "row", gridColumn >> ${shift} AS "column",
         carrier, networkType, total(valueSum) AS sum, sum(valueCount) AS count,
         min(minValue) AS min, max(maxValue) AS max,
-        sum(sampleCount) AS sampleCount, max(lastMeasuredAt) AS lastMeasuredAt
+        sum(sampleCount) AS sampleCount, max(lastMeasuredAt) AS lastMeasuredAt,
+        max(hasFreshSamples) AS hasFreshSamples
       FROM remoteHeatAggregates
       WHERE ${IN_CACHED_LEVEL} AND (${rangeConditions.join(' OR ')})
       GROUP BY "row", "column", carrier, networkType`,
@@ -122,8 +127,12 @@ export async function queryCachedHeat(
     }
   );
   const source = buildCachedAggregation(layerId, query, cachedLevel, zoomLevel);
-  const heatCells = combineAggregates(
-    await connection.execute<HeatAggregate>(source.sql, source.parameters)
+  const rows = await connection.execute<CachedAggregate>(
+    source.sql,
+    source.parameters
+  );
+  const heatCells = buildHeatCells(
+    rows.map(row => ({ ...row, hasFreshSamples: row.hasFreshSamples === 1 }))
   );
   return { zoomLevel, heatCells, ...JSON.parse(viewports[0].filterValues) };
 }

@@ -48,7 +48,8 @@ export async function cacheRemoteHeat(
        entry.value ->> 'carrier', entry.value ->> 'networkType',
        entry.value ->> 'sum', entry.value ->> 'count',
        cell.value ->> 'min', cell.value ->> 'max',
-       entry.value ->> 'sampleCount', cell.value ->> 'lastMeasuredAt'
+       entry.value ->> 'sampleCount', cell.value ->> 'lastMeasuredAt',
+       entry.value ->> 'hasFreshSamples'
      FROM json_each(?) AS cell, json_each(cell.value, '$.breakdown') AS entry`,
     [viewportKey, JSON.stringify(heatCells)]
   );

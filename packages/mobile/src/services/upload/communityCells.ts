@@ -11,7 +11,7 @@ import { formatISO } from 'date-fns';
 import { getHeatSample } from '../../models/reading';
 import type { CellularReading } from './communityBatches';
 
-/** With 5 metrics each, about 50 kB of JSON before compression. */
+/** With 5 metrics each, 400 of the API's 2,000 entries: about 50 kB of JSON. */
 const MAX_BATCH_GROUP_COUNT = 80;
 
 type GroupFields = Omit<CommunityCell, 'metric' | 'sum' | 'count'>;
@@ -68,7 +68,10 @@ function buildGroupCells(group: CellularReading[]): CommunityCell[] {
     };
     // This metric carries the samples that have no value.
     if (metric === 'signalStrength') {
-      return [{ ...heatCell, sampleCount }];
+      const freshSampleCount = samples.filter(
+        sample => sample.isMeasured
+      ).length;
+      return [{ ...heatCell, sampleCount, freshSampleCount }];
     }
     return values.length > 0 ? [heatCell] : [];
   });

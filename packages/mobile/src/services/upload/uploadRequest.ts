@@ -1,9 +1,11 @@
 // Decides exactly what a fleet receives of a survey and its readings.
 import {
   encodeGeohash7,
+  getCarrierCode,
   getDaylightPeriod,
   MAX_CARRIER_LENGTH,
   MAX_SURVEY_NAME_LENGTH,
+  MCC_MNC_PATTERN,
   type UploadedReading,
   type UploadRequest,
 } from '@wavetrail/shared';
@@ -30,6 +32,10 @@ function createUploadedReading(reading: Reading): UploadedReading {
   };
   if (reading.type === 'cellular') {
     const { carrier, networkType } = reading.cellDetail;
+    const carrierCode = getCarrierCode(reading.cellDetail);
+    uploadedReading.carrierCode = MCC_MNC_PATTERN.test(carrierCode)
+      ? carrierCode
+      : null;
     uploadedReading.carrier = sanitizeText(carrier, MAX_CARRIER_LENGTH) || null;
     uploadedReading.networkType = networkType;
   }

@@ -1,91 +1,118 @@
-// Adds a batch of anonymous aggregates to the community layer.
+// Adds a batch of anonymous totals to the community layer.
 import {
   decodeGeohash7,
   GEOHASH_ZOOM_LEVEL,
   getGridCell,
-  MIN_COMMUNITY_SAMPLE_COUNT,
-  type CommunityBatch,
-  type CommunityCell,
+  getPublishedTotals,
+  mergeTotals,
+  type CommunityTotal,
 } from '@wavetrail/shared';
 import type { Pool } from 'pg';
 
-import { runInTransaction } from '../database/transaction';
+import { runInTransaction, type Transaction } from '../database/transaction';
 
 const DIMENSIONS = 'carrier_code, network_type, metric';
-const CELL_KEY = `grid_row, grid_column, ${DIMENSIONS}`;
-const TOTALS = 'value_sum, value_count, sample_count';
-const SUMMED_TOTALS = `sum(value_sum) AS value_sum,
-  sum(value_count) AS value_count, sum(sample_count) AS sample_count`;
-const TOTAL_ASSIGNMENTS = `
-  value_sum = stored.value_sum + excluded.value_sum,
-  value_count = stored.value_count + excluded.value_count,
-  sample_count = stored.sample_count + excluded.sample_count`;
+const KEY_COLUMNS = `grid_row, grid_column, ${DIMENSIONS}`;
+const SUM_COLUMNS = [
+  'value_sum',
+  'value_count',
+  'fresh_sample_count',
+  'sample_count',
+];
+const SUM_ASSIGNMENTS = SUM_COLUMNS.map(
+  name => `${name} = stored.${name} + excluded.${name}`
+).join();
 
-/**
- * A total whose value_count is below the threshold ($2) is added to no zoom
- * level, so no difference between levels or filters reveals it. It is published
- * whole on reaching the threshold, and by increments after that.
- */
-const CONTRIBUTION_STATEMENT = `
-  WITH
-    increments AS (
-      SELECT ${CELL_KEY}, ${SUMMED_TOTALS},
-        max(last_measured_on) AS last_measured_on
-      FROM json_populate_recordset(NULL::community_cells, $1)
-      GROUP BY ${CELL_KEY}
-    ),
-    totals AS (
-      INSERT INTO community_cells AS stored
-        (${CELL_KEY}, ${TOTALS}, last_measured_on)
-      SELECT * FROM increments
-      ON CONFLICT (${CELL_KEY}) DO UPDATE SET ${TOTAL_ASSIGNMENTS},
-        last_measured_on =
-          greatest(stored.last_measured_on, excluded.last_measured_on)
-      RETURNING *
-    ),
-    published AS (
-      SELECT ${CELL_KEY}, additions.*
-      FROM totals JOIN increments USING (${CELL_KEY}), LATERAL (
-        SELECT totals.value_sum, totals.value_count, totals.sample_count
-        WHERE totals.value_count - increments.value_count < $2
-        UNION ALL
-        SELECT
-          increments.value_sum, increments.value_count, increments.sample_count
-        WHERE totals.value_count - increments.value_count >= $2
-      ) AS additions
-      WHERE totals.value_count >= $2
-    )
+/** Selects every stored total of the carriers and heat cells in $1. */
+const STORED_TOTALS_QUERY = `
+  SELECT geohash7, carrier_code AS carrier, network_type AS "networkType",
+    metric, value_sum AS sum, value_count::float8 AS count,
+    fresh_sample_count::float8 AS "freshSampleCount",
+    sample_count::float8 AS "sampleCount", to_json(last_measured_on) AS day
+  FROM community_cells JOIN (
+    SELECT DISTINCT * FROM json_to_recordset($1) AS totals
+      (geohash7 text, grid_row integer, grid_column integer, carrier_code text)
+  ) AS batch USING (grid_row, grid_column, carrier_code)`;
+
+const STORAGE_STATEMENT = `
+  INSERT INTO community_cells AS stored
+  SELECT * FROM json_populate_recordset(NULL::community_cells, $1)
+  ON CONFLICT (${KEY_COLUMNS}) DO UPDATE SET ${SUM_ASSIGNMENTS},
+    last_measured_on =
+      greatest(stored.last_measured_on, excluded.last_measured_on)`;
+
+const PUBLICATION_STATEMENT = `
   INSERT INTO community_heat_aggregates AS stored
-    (zoom_level, ${CELL_KEY}, ${TOTALS})
+    (zoom_level, ${KEY_COLUMNS}, ${SUM_COLUMNS.join()})
   SELECT ${GEOHASH_ZOOM_LEVEL} - shift, grid_row >> shift, grid_column >> shift,
-    ${DIMENSIONS}, ${SUMMED_TOTALS}
-  FROM published, generate_series(0, ${GEOHASH_ZOOM_LEVEL}) AS shift
+    ${DIMENSIONS}, ${SUM_COLUMNS.map(name => `sum(${name})`).join()}
+  FROM json_populate_recordset(NULL::community_cells, $1),
+    generate_series(0, ${GEOHASH_ZOOM_LEVEL}) AS shift
   GROUP BY shift, grid_row >> shift, grid_column >> shift, ${DIMENSIONS}
-  ON CONFLICT (zoom_level, ${CELL_KEY}) DO UPDATE SET ${TOTAL_ASSIGNMENTS}`;
+  ON CONFLICT (zoom_level, ${KEY_COLUMNS}) DO UPDATE SET ${SUM_ASSIGNMENTS}`;
 
-function createCellRow(heatCell: CommunityCell): object {
-  const coordinate = decodeGeohash7(heatCell.geohash7);
+function createTotalRow(total: CommunityTotal): object {
+  const coordinate = decodeGeohash7(total.geohash7);
   const { row, column } = getGridCell(coordinate, GEOHASH_ZOOM_LEVEL);
   return {
+    geohash7: total.geohash7,
     grid_row: row,
     grid_column: column,
-    carrier_code: heatCell.carrier,
-    network_type: heatCell.networkType,
-    metric: heatCell.metric,
-    value_sum: heatCell.sum,
-    value_count: heatCell.count,
-    sample_count: heatCell.sampleCount ?? heatCell.count,
-    last_measured_on: heatCell.day,
+    carrier_code: total.carrier,
+    network_type: total.networkType,
+    metric: total.metric,
+    value_sum: total.sum,
+    value_count: total.count,
+    fresh_sample_count: total.freshSampleCount,
+    sample_count: total.sampleCount,
+    last_measured_on: total.day,
   };
 }
 
-/** A `batchId` that was already received changes nothing. */
-export function addCommunityBatch(
-  pool: Pool,
-  { batchId, heatCells }: CommunityBatch
+function negateTotal(total: CommunityTotal): CommunityTotal {
+  return {
+    ...total,
+    sum: -total.sum,
+    count: -total.count,
+    freshSampleCount: -total.freshSampleCount,
+    sampleCount: -total.sampleCount,
+  };
+}
+
+/**
+ * The zoom levels receive only the growth of the published totals, so no
+ * difference between levels or filters reveals an unpublished one.
+ */
+async function addTotals(
+  transaction: Transaction,
+  totals: CommunityTotal[]
 ): Promise<void> {
-  const cellRowsJson = JSON.stringify(heatCells.map(createCellRow));
-  return runInTransaction(pool, ['community'], async transaction => {
+  const totalsJson = JSON.stringify(totals.map(createTotalRow));
+  const { rows: storedTotals } = await transaction.query<CommunityTotal>(
+    STORED_TOTALS_QUERY,
+    [totalsJson]
+  );
+  const publishedIncrements = mergeTotals([
+    ...getPublishedTotals([...storedTotals, ...totals]),
+    ...getPublishedTotals(storedTotals).map(negateTotal),
+  ]).filter(increment => increment.sampleCount > 0);
+  await transaction.query(STORAGE_STATEMENT, [totalsJson]);
+  await transaction.query(PUBLICATION_STATEMENT, [
+    JSON.stringify(publishedIncrements.map(createTotalRow)),
+  ]);
+}
+
+/** A `batchId` that was already received changes nothing. */
+export async function addCommunityBatch(
+  pool: Pool,
+  batchId: string,
+  totals: CommunityTotal[]
+): Promise<void> {
+  // An empty batch uses no quota, so it must not store its id either.
+  if (totals.length === 0) {
+    return;
+  }
+  await runInTransaction(pool, ['community'], async transaction => {
     // Batches share their coarse rows, and would deadlock if run in parallel.
     await transaction.query(
       `SELECT pg_advisory_xact_lock('community_cells'::regclass::bigint)`
@@ -95,10 +122,7 @@ export function addCommunityBatch(
       [batchId]
     );
     if (rowCount === 1) {
-      await transaction.query(CONTRIBUTION_STATEMENT, [
-        cellRowsJson,
-        MIN_COMMUNITY_SAMPLE_COUNT,
-      ]);
+      await addTotals(transaction, totals);
     }
   });
 }

@@ -61,6 +61,7 @@ export async function deleteFleetRows(
      DELETE FROM fleet_readings
      WHERE reading_key = ANY(ARRAY(SELECT reading_key FROM links))`,
     'DELETE FROM fleet_heat_aggregates WHERE fleet_id = $1',
+    'DELETE FROM fleet_daily_aggregates WHERE fleet_id = $1',
     'DELETE FROM fleet_uploads WHERE fleet_id = $1',
     'DELETE FROM fleets WHERE id = $1',
   ];

@@ -1,5 +1,9 @@
 // Adds, lists and removes the members of a fleet.
-import type { FleetMember, PinResponse } from '@wavetrail/shared';
+import type {
+  FleetMember,
+  MemberRemovalRequest,
+  PinResponse,
+} from '@wavetrail/shared';
 import type { Pool } from 'pg';
 
 import { ApiError } from '../ApiError';
@@ -13,6 +17,8 @@ import {
   type FleetUser,
 } from './access';
 import { replacePin } from './invitations';
+import { MEMBER_ACTIVITY_QUERY } from './statistics';
+import { deleteUserUploads } from './withdrawals';
 
 type MemberRow = Omit<FleetMember, 'joinedAt'> & { joinedAt: Date };
 
@@ -41,8 +47,11 @@ export async function listMembers(
   requireOwner(await requireMember(database, caller));
   const { rows } = await database.query<MemberRow>(
     `SELECT id AS uid, display_name AS "displayName",
-       joined_at AS "joinedAt", role
+       joined_at AS "joinedAt", role, "lastUploadDate",
+       coalesce("uploadCount", 0) AS "uploadCount",
+       coalesce("readingCount", 0) AS "readingCount"
      FROM fleet_members JOIN users ON id = user_id
+       LEFT JOIN (${MEMBER_ACTIVITY_QUERY}) AS activity ON uid = id
      WHERE fleet_id = $1 ORDER BY joined_at, id`,
     [caller.fleetId]
   );
@@ -51,18 +60,26 @@ export async function listMembers(
 
 async function deleteMember(
   transaction: Transaction,
-  { fleetId, userId }: FleetUser
+  member: FleetUser,
+  { withdrawUploads }: MemberRemovalRequest
 ): Promise<void> {
   const { rowCount } = await transaction.query(
     'DELETE FROM fleet_members WHERE fleet_id = $1 AND user_id = $2',
-    [fleetId, userId]
+    [member.fleetId, member.userId]
   );
   if (rowCount === 0) {
     throw new ApiError('notFound', 'This person is no longer in the fleet.');
   }
+  if (withdrawUploads) {
+    await deleteUserUploads(transaction, member);
+  }
 }
 
-export function leaveFleet(pool: Pool, caller: FleetUser): Promise<void> {
+export function leaveFleet(
+  pool: Pool,
+  caller: FleetUser,
+  options: MemberRemovalRequest
+): Promise<void> {
   return runAsMember(pool, caller, async (transaction, role) => {
     if (role === 'owner') {
       throw new ApiError(
@@ -70,7 +87,7 @@ export function leaveFleet(pool: Pool, caller: FleetUser): Promise<void> {
         'The owner cannot leave. Delete the fleet instead.'
       );
     }
-    await deleteMember(transaction, caller);
+    await deleteMember(transaction, caller, options);
   });
 }
 
@@ -78,12 +95,13 @@ export function leaveFleet(pool: Pool, caller: FleetUser): Promise<void> {
 export function removeMember(
   pool: Pool,
   caller: FleetUser,
-  memberId: string
+  memberId: string,
+  options: MemberRemovalRequest
 ): Promise<PinResponse> {
   const { fleetId } = caller;
   return runAsMember(pool, caller, async (transaction, role) => {
     requireOwner(role);
-    await deleteMember(transaction, { fleetId, userId: memberId });
+    await deleteMember(transaction, { fleetId, userId: memberId }, options);
     return { pin: await replacePin(transaction, fleetId) };
   });
 }

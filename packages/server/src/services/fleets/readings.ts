@@ -13,13 +13,19 @@ import {
 } from '@wavetrail/shared';
 
 import type { Transaction } from '../database/transaction';
+import { DIMENSIONS } from '../heat/aggregateColumns';
+import {
+  buildDailyAggregateInsertion,
+  rebuildDailyAggregates,
+  removeUploadsFromDailyAggregates,
+} from '../heat/dailyAggregates';
 import {
   buildAggregateIncrement,
   rebuildAggregates,
 } from '../heat/fleetAggregates';
 
 const READING_COLUMNS = `id, t, grid_row, grid_column, value, rsrp, rsrq, rssi,
-  sinr, signal_type, carrier, network_type, daylight_period`;
+  sinr, is_out_of_range, ${DIMENSIONS}`;
 
 function createReadingRow(
   reading: UploadedReading,
@@ -41,8 +47,10 @@ function createReadingRow(
     rsrq: values.rsrq,
     rssi: values.rssi,
     sinr: values.sinr,
+    is_out_of_range: reading.readingStatus === 'outOfRange',
     signal_type: signalType,
     carrier: isCellular ? (carrier ?? '') : '',
+    carrier_code: isCellular ? (reading.carrierCode ?? '') : '',
     network_type: isCellular ? (networkType ?? '') : '',
     daylight_period:
       signalType === 'light'
@@ -67,13 +75,15 @@ async function insertMissingReadings(
          INSERT INTO fleet_readings (fleet_id, ${READING_COLUMNS})
          SELECT $1, ${READING_COLUMNS}
          FROM json_populate_recordset(NULL::fleet_readings, $2)
-         ON CONFLICT (id, fleet_id) DO NOTHING RETURNING *
+         ON CONFLICT (id, fleet_id) DO NOTHING
+         RETURNING *, ARRAY[$3::bigint] AS upload_ids
        ),
        linked AS (
          INSERT INTO fleet_upload_readings (upload_id, reading_key)
          SELECT $3, reading_key FROM inserted
        ),
-       aggregated AS (${buildAggregateIncrement('inserted')})
+       aggregated AS (${buildAggregateIncrement('inserted')}),
+       aggregated_daily AS (${buildDailyAggregateInsertion('inserted')})
      SELECT count(*)::integer FROM inserted`,
     [fleetId, JSON.stringify(readingRows), uploadId]
   );
@@ -86,14 +96,18 @@ async function linkStoredReadings(
   uploadId: string,
   readings: UploadedReading[]
 ): Promise<number> {
-  const { rowCount } = await transaction.query(
+  const { rows } = await transaction.query<{ readingKey: string }>(
     `INSERT INTO fleet_upload_readings (upload_id, reading_key)
      SELECT $2, reading_key FROM fleet_readings
      WHERE fleet_id = $1 AND id = ANY($3) ORDER BY reading_key
-     ON CONFLICT DO NOTHING`,
+     ON CONFLICT DO NOTHING RETURNING reading_key AS "readingKey"`,
     [fleetId, uploadId, readings.map(({ id }) => id)]
   );
-  return rowCount ?? 0;
+  if (rows.length > 0) {
+    const readingKeys = rows.map(row => row.readingKey);
+    await rebuildDailyAggregates(transaction, fleetId, readingKeys);
+  }
+  return rows.length;
 }
 
 /** `addedCount` readings were new to the fleet, `linkedCount` to the upload. */
@@ -121,7 +135,10 @@ export async function addReadings(
   return { addedCount, linkedCount };
 }
 
-/** Also deletes the readings that no other upload holds, from the heat too. */
+/**
+ * Unlinks the readings of the deleted uploads `uploadIds`, and deletes those
+ * that no other upload holds, from the heat too.
+ */
 export async function unlinkReadings(
   transaction: Transaction,
   fleetId: string,
@@ -145,5 +162,6 @@ export async function unlinkReadings(
     'DELETE FROM fleet_upload_readings WHERE upload_id = ANY($1)',
     [uploadIds]
   );
+  await removeUploadsFromDailyAggregates(transaction, uploadIds);
   await rebuildAggregates(transaction, fleetId, gridCells);
 }

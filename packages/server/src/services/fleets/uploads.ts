@@ -1,22 +1,15 @@
-// Receives and lists uploads. An upload is one member's copy of one survey.
+// Receives uploads. An upload is one member's copy of one survey.
 import {
   extendUploadBounds,
   type BoundingBox,
-  type FleetSurvey,
   type UploadRequest,
 } from '@wavetrail/shared';
 import type { Pool } from 'pg';
 
 import { ApiError } from '../ApiError';
-import type { Queryable } from '../database/pool';
 import type { Transaction } from '../database/transaction';
 import { runAsMember, type FleetUser } from './access';
 import { addReadings } from './readings';
-
-interface UploadRow extends Omit<FleetSurvey, 'startedAt' | 'uploadedAt'> {
-  startedAt: Date;
-  uploadedAt: Date;
-}
 
 interface StoredUpload {
   id: string;
@@ -73,28 +66,4 @@ export function uploadSurvey(
     );
     return addedCount;
   });
-}
-
-/** Lists the uploads of `uploaderId`, or of every member, newest first. */
-export async function listUploads(
-  database: Queryable,
-  fleetId: string,
-  uploaderId?: string
-): Promise<FleetSurvey[]> {
-  const { rows } = await database.query<UploadRow>(
-    `SELECT survey_id AS id, name, signal_type AS "signalType",
-       started_at AS "startedAt", uploaded_at AS "uploadedAt",
-       reading_count AS "readingCount", bounds,
-       json_build_object('uid', user_id, 'displayName', display_name)
-         AS "uploadedBy"
-     FROM fleet_uploads JOIN users ON users.id = user_id
-     WHERE fleet_id = $1 AND ($2::uuid IS NULL OR user_id = $2)
-     ORDER BY uploaded_at DESC, fleet_uploads.id DESC`,
-    [fleetId, uploaderId]
-  );
-  return rows.map(row => ({
-    ...row,
-    startedAt: row.startedAt.toISOString(),
-    uploadedAt: row.uploadedAt.toISOString(),
-  }));
 }

@@ -3,7 +3,12 @@ import type { Pool } from 'pg';
 
 import { ApiError } from '../ApiError';
 import type { Transaction } from '../database/transaction';
-import { requireOwner, runAsMember, type FleetUser } from './access';
+import {
+  requireOwner,
+  runAsMember,
+  runWithFleetLock,
+  type FleetUser,
+} from './access';
 import { unlinkReadings } from './readings';
 
 /** Deletes the user's upload of `surveyId`, or all, and returns how many. */
@@ -26,13 +31,17 @@ export async function deleteUserUploads(
   return uploads.length;
 }
 
+function createMissingUploadError(): ApiError {
+  return new ApiError('notFound', 'This survey is no longer in the fleet.');
+}
+
 async function deleteExistingUploads(
   transaction: Transaction,
   uploader: FleetUser,
   surveyId?: string
 ): Promise<void> {
   if ((await deleteUserUploads(transaction, uploader, surveyId)) === 0) {
-    throw new ApiError('notFound', 'This survey is no longer in the fleet.');
+    throw createMissingUploadError();
   }
 }
 
@@ -50,4 +59,23 @@ export function withdrawSurvey(
     const uploader = { fleetId: caller.fleetId, userId: uploaderId };
     await deleteExistingUploads(transaction, uploader, surveyId);
   });
+}
+
+/** Withdraws the caller's upload of `surveyId`, or all. It needs no membership. */
+export async function withdrawOwnUploads(
+  pool: Pool,
+  caller: FleetUser,
+  surveyId?: string
+): Promise<void> {
+  // Without this check, anyone who knows a fleet's id could occupy its lock.
+  const { rowCount } = await pool.query(
+    'SELECT FROM fleet_uploads WHERE fleet_id = $1 AND user_id = $2 LIMIT 1',
+    [caller.fleetId, caller.userId]
+  );
+  if (rowCount === 0) {
+    throw createMissingUploadError();
+  }
+  await runWithFleetLock(pool, caller.fleetId, transaction =>
+    deleteExistingUploads(transaction, caller, surveyId)
+  );
 }

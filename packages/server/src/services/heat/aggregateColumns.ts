@@ -1,5 +1,5 @@
-// The statistics in a row of fleet_heat_aggregates, as SQL fragments.
-import type { Metric } from '@wavetrail/shared';
+// The dimensions and statistics of a fleet's aggregates, as SQL fragments.
+import { buildHeatSampleSql, VALUE_COLUMNS } from '@wavetrail/shared';
 
 interface StatisticColumn {
   name: string;
@@ -9,17 +9,23 @@ interface StatisticColumn {
   combiner: 'sum' | 'min' | 'max';
 }
 
-const VALUE_COLUMNS = ['value', 'rsrp', 'rsrq', 'rssi', 'sinr'];
+export const DIMENSIONS =
+  'signal_type, carrier, carrier_code, network_type, daylight_period';
 
-/** A reading with service but without any value was stale. */
-const IS_MEASURED = `network_type = 'none'
-  OR coalesce(${VALUE_COLUMNS.join(', ')}) IS NOT NULL`;
+/** Phones upload a stale reading without its values, so stored values all count. */
+const HEAT_SAMPLE_SQL = buildHeatSampleSql({
+  signalType: 'signal_type',
+  networkType: 'network_type',
+  isUsable: `is_out_of_range OR coalesce(${VALUE_COLUMNS.join()}) IS NOT NULL`,
+});
+
+export const IS_SAMPLE = HEAT_SAMPLE_SQL.isSample;
 
 const STATISTIC_COLUMNS: StatisticColumn[] = [
   { name: 'sample_count', expression: 'count(*)', combiner: 'sum' },
   {
     name: 'last_measured_at',
-    expression: `max(t) FILTER (WHERE ${IS_MEASURED})`,
+    expression: `max(t) FILTER (WHERE ${HEAT_SAMPLE_SQL.isMeasured})`,
     combiner: 'max',
   },
   ...VALUE_COLUMNS.flatMap((column): StatisticColumn[] => [
@@ -61,8 +67,3 @@ export const STATISTIC_ASSIGNMENTS = formatColumns(({ name, combiner }) => {
   };
   return `${name} = ${expressions[combiner]}`;
 });
-
-/** The primary metric of every signal type is stored in the column `value`. */
-export function getValueColumn(metric: Metric): string {
-  return VALUE_COLUMNS.includes(metric) ? metric : 'value';
-}

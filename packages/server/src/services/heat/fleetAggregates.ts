@@ -8,17 +8,15 @@ import {
 
 import type { Transaction } from '../database/transaction';
 import {
+  DIMENSIONS,
+  IS_SAMPLE,
   STATISTIC_ASSIGNMENTS,
   STATISTIC_NAMES,
   STATISTICS_OF_AGGREGATES,
   STATISTICS_OF_READINGS,
 } from './aggregateColumns';
 
-const DIMENSIONS = 'signal_type, carrier, network_type, daylight_period';
 const KEY_COLUMNS = `fleet_id, zoom_level, grid_row, grid_column, ${DIMENSIONS}`;
-
-/** Every cellular reading is a sample, even if stale or without service. */
-const IS_SAMPLE = `(signal_type = 'cellular' OR value IS NOT NULL)`;
 
 const CELL_FROM_READINGS = `
   SELECT ${DIMENSIONS}, ${STATISTICS_OF_READINGS} FROM fleet_readings

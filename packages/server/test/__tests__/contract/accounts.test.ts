@@ -73,6 +73,8 @@ describe.each(IMPLEMENTATIONS)('accounts on the $name', ({ test }) => {
     ['GET', '/community/heat'],
     ['POST', '/community/cells'],
     ['POST', '/account/password'],
+    ['GET', '/account/uploads'],
+    ['DELETE', '/account/uploads/any'],
     ['DELETE', '/account'],
     ['POST', '/auth/logout'],
   ])('%s %s requires a session', async ([method, path], { api }) => {
@@ -148,14 +150,18 @@ describe.each(IMPLEMENTATIONS)('accounts on the $name', ({ test }) => {
     expect(body).toEqual({ isDeleted: true });
   });
 
-  test('account deletion removes the membership and the uploads', async ({
-    api,
-  }) => {
+  test('account deletion removes the membership', async ({ api }) => {
+    const { owner, addMember } = await api.createFleet();
+    const member = await addMember();
+    expect((await member.delete('/account')).status).toBe(204);
+    expect((await owner.get('/fleets')).body.fleets[0].memberCount).toBe(1);
+  });
+
+  test('account deletion removes the uploads', async ({ api }) => {
     const { owner, path, addMember } = await api.createFleet();
     const member = await addMember();
     await member.post(`${path}/readings`, createUpload(createReadings(3)));
-    expect((await member.delete('/account')).status).toBe(204);
-    expect((await owner.get('/fleets')).body.fleets[0].memberCount).toBe(1);
+    await member.delete('/account');
     expect(await owner.listSurveys(path)).toEqual([]);
     expect((await owner.getHeat(path)).heatCells).toEqual([]);
   });

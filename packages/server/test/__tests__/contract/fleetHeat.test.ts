@@ -5,16 +5,13 @@ import {
 } from '@wavetrail/shared';
 import { describe, expect } from 'vitest';
 
-import { createReading, createUpload, NOON, POSITION } from '../../factories';
+import { createReading, createUpload, POSITION } from '../../factories';
 import { IMPLEMENTATIONS } from './implementations';
 
 /** Uploads `readings` to a new fleet, and returns a function that queries it. */
 async function createLayer(api, readings, signalType = 'cellular') {
   const { owner, path } = await api.createFleet();
-  await owner.post(
-    `${path}/readings`,
-    createUpload(readings.map(createReading), { signalType })
-  );
+  await owner.uploadSurvey(path, readings, { signalType });
   return (query = {}) => owner.getHeat(path, query);
 }
 
@@ -31,6 +28,7 @@ describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
     expect(await member.getHeat(path)).toEqual({
       zoomLevel: 17,
       carriers: ['Northlink'],
+      carrierCodes: {},
       networkTypes: ['LTE'],
       heatCells: [
         {
@@ -39,8 +37,15 @@ describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
           min: -105,
           max: -95,
           noServiceCount: 0,
-          lastMeasuredAt: Date.parse(NOON),
-          breakdown: [{ carrier: 'Northlink', networkType: 'LTE', ...totals }],
+          lastMeasuredAt: Date.parse('2026-03-20'),
+          breakdown: [
+            {
+              carrier: 'Northlink',
+              networkType: 'LTE',
+              hasFreshSamples: true,
+              ...totals,
+            },
+          ],
         },
       ],
     });
@@ -62,6 +67,39 @@ describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
     );
     expect((await getHeat()).heatCells).toMatchObject([
       { count: 1, sampleCount: 3, noServiceCount: 1 },
+    ]);
+  });
+
+  test('an out-of-range reading is a fresh sample without a value', async ({
+    api,
+  }) => {
+    const getHeat = await createLayer(api, [
+      { networkType: '3G', readingStatus: 'outOfRange', values: {} },
+    ]);
+    expect((await getHeat()).heatCells).toMatchObject([
+      { count: 0, sampleCount: 1, breakdown: [{ hasFreshSamples: true }] },
+    ]);
+  });
+
+  test('the breakdown marks a carrier that has only stale samples', async ({
+    api,
+  }) => {
+    const getHeat = await createLayer(api, [
+      {},
+      { carrier: 'Skylark', values: {} },
+    ]);
+    const [{ breakdown }] = (await getHeat()).heatCells;
+    expect(breakdown.filter(entry => !entry.hasFreshSamples)).toMatchObject([
+      { carrier: 'Skylark' },
+    ]);
+  });
+
+  test('lastMeasuredAt is the start of the UTC day', async ({ api }) => {
+    const getHeat = await createLayer(api, [
+      { t: '2026-03-21T01:59:59.999+02:00' },
+    ]);
+    expect((await getHeat()).heatCells).toMatchObject([
+      { lastMeasuredAt: Date.parse('2026-03-20') },
     ]);
   });
 
@@ -149,7 +187,7 @@ describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
   });
 
   test.for(['', '-1', '1.5', '18'])(
-    'maxZoomLevel=%s is refused',
+    'maxZoomLevel=%s is rejected',
     async (maxZoomLevel, { api }) => {
       const { owner, path } = await api.createFleet();
       const { body } = await owner.get(
@@ -160,7 +198,7 @@ describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
   );
 
   test.for(['', '1,2,3', 'a,b,c,d', '0,10,1,5', '0,0,181,1'])(
-    'bbox=%s is refused',
+    'bbox=%s is rejected',
     async (bbox, { api }) => {
       const { owner, path } = await api.createFleet();
       const { body } = await owner.get(`${path}/heat?metric=rsrp&bbox=${bbox}`);
@@ -170,4 +208,96 @@ describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
       });
     }
   );
+});
+
+describe.each(IMPLEMENTATIONS)('fleet carriers on the $name', ({ test }) => {
+  const northlink = { carrier: 'Northlink', carrierCode: '00101' };
+  const skylark = { carrier: 'Skylark', carrierCode: '00102' };
+
+  test("a reseller's outages belong to the network of the same code", async ({
+    api,
+  }) => {
+    const outage = {
+      ...northlink,
+      carrier: 'Budgetfon',
+      networkType: 'none',
+      values: {},
+    };
+    const getHeat = await createLayer(api, [
+      northlink,
+      ...Array(15).fill(outage),
+    ]);
+    expect(await getHeat({ carrier: 'Northlink' })).toMatchObject({
+      carriers: ['Northlink'],
+      heatCells: [{ sampleCount: 16, noServiceCount: 15 }],
+    });
+  });
+
+  test('two names of one code are one carrier', async ({ api }) => {
+    const getHeat = await createLayer(api, [
+      northlink,
+      { ...northlink, carrier: 'NORTHLINK WiFi Calling' },
+    ]);
+    expect((await getHeat()).heatCells).toMatchObject([
+      { breakdown: [{ carrier: 'Northlink', count: 2 }] },
+    ]);
+  });
+
+  test('two codes with one name are two carriers', async ({ api }) => {
+    const getHeat = await createLayer(api, [
+      northlink,
+      { ...northlink, carrierCode: '00102' },
+    ]);
+    expect((await getHeat()).carriers).toEqual([
+      'Northlink (001-01)',
+      'Northlink (001-02)',
+    ]);
+  });
+
+  test('a reading with only a name joins the carrier of that name, in any case', async ({
+    api,
+  }) => {
+    const getHeat = await createLayer(api, [
+      { carrier: 'NORTHLINK' },
+      northlink,
+    ]);
+    expect((await getHeat({ carrier: '00101' })).heatCells).toMatchObject([
+      { breakdown: [{ carrier: 'Northlink', count: 2 }] },
+    ]);
+  });
+
+  test('the response gives the code of each carrier that has one', async ({
+    api,
+  }) => {
+    const getHeat = await createLayer(api, [northlink, { carrier: 'Skylark' }]);
+    expect((await getHeat()).carrierCodes).toEqual({ Northlink: '00101' });
+  });
+
+  test.for(['northlink', '00101', 'Another name (001-01)'])(
+    'carrier=%s selects the carrier',
+    async (carrier, { api }) => {
+      const getHeat = await createLayer(api, [northlink, skylark]);
+      expect((await getHeat({ carrier })).heatCells).toMatchObject([
+        { breakdown: [{ carrier: 'Northlink' }] },
+      ]);
+    }
+  );
+
+  test('a name with a code selects a carrier that is known only by that name', async ({
+    api,
+  }) => {
+    const getHeat = await createLayer(api, [{ carrier: 'Northlink' }, skylark]);
+    expect(
+      (await getHeat({ carrier: 'Northlink (001-01)' })).heatCells
+    ).toMatchObject([{ count: 1 }]);
+  });
+
+  test('a name with a code does not select another code of that name', async ({
+    api,
+  }) => {
+    const getHeat = await createLayer(api, [northlink]);
+    expect(
+      (await getHeat({ carrier: 'Northlink (001-09)' })).heatCells
+    ).toEqual([]);
+  });
 });

@@ -93,7 +93,7 @@ describe.each(IMPLEMENTATIONS)('fleets on the $name', ({ test }) => {
     expect(lockDurationsMin.sort()).toEqual([0, 0, 0, 0, 15]);
   });
 
-  test('the 51st member is refused', async ({ api }) => {
+  test('the 51st member is rejected', async ({ api }) => {
     const { invitation, addMember } = await api.createFleet();
     await runConcurrently(49, addMember);
     const client = await api.signUp();
@@ -105,12 +105,16 @@ describe.each(IMPLEMENTATIONS)('fleets on the $name', ({ test }) => {
     });
   });
 
-  test('an account is in one fleet at a time', async ({ api }) => {
+  test('an account in a fleet cannot join another', async ({ api }) => {
     const { owner } = await api.createFleet();
     const { invitation } = await api.createFleet();
     expect((await owner.post('/fleets/join', invitation)).errorCode).toBe(
       'alreadyInFleet'
     );
+  });
+
+  test('an account in a fleet cannot create another', async ({ api }) => {
+    const { owner } = await api.createFleet();
     expect((await owner.post('/fleets', { name: 'Second' })).errorCode).toBe(
       'alreadyInFleet'
     );
@@ -130,11 +134,14 @@ describe.each(IMPLEMENTATIONS)('fleets on the $name', ({ test }) => {
     ['GET', '/members'],
     ['GET', '/surveys'],
     ['GET', '/heat'],
+    ['GET', '/cells'],
+    ['GET', '/totals'],
+    ['GET', '/uploaders'],
     ['POST', '/readings'],
     ['POST', '/pin'],
     ['DELETE', ''],
   ])(
-    '%s /fleets/{id}%s refuses a non-member',
+    '%s /fleets/{id}%s rejects a non-member',
     async ([method, suffix], { api }) => {
       const { path } = await api.createFleet();
       const { owner: otherOwner } = await api.createFleet();

@@ -9,4 +9,7 @@ export const ADDED_COLUMNS: string[] = [
   'ALTER TABLE readings ADD COLUMN originalId TEXT',
   `CREATE INDEX readingsByOriginal ON readings (originalId)
    WHERE originalId IS NOT NULL`,
+  // 0 if all samples of a cached breakdown entry were stale.
+  `ALTER TABLE remoteHeatAggregates
+   ADD COLUMN hasFreshSamples INTEGER NOT NULL DEFAULT 1`,
 ];

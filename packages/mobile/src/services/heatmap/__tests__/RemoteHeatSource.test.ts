@@ -107,7 +107,7 @@ test('sends the same bbox for two positions in one cell', async () => {
 test('passes a carrier name with URL syntax as text', async () => {
   const carrier = 'A&T + #1';
   await uploadReadings([
-    createCellularReading({ value: -70, cellDetail: { carrier } }),
+    createCellularReading({ value: -70, cellDetail: { carrier, mnc: '02' } }),
   ]);
   expect((await queryHeat({ carrier })).heatCells).toMatchObject([
     { sum: -70 },
@@ -154,6 +154,8 @@ describe('offline', () => {
         metric,
         sum: -450,
         count: 5,
+        freshSampleCount: 5,
+        sampleCount: 5,
       });
       await queryHeat({}, 'community');
       await expectCacheToMatchServer({}, 'community');

@@ -123,6 +123,7 @@ function createAggregates(reading, { metric, daylightPeriod }, zoomLevel) {
       min: value,
       max: value,
       sampleCount: 1,
+      hasFreshSamples: sample.isMeasured,
       lastMeasuredAt: sample.isMeasured ? reading.t : null,
     },
   ];

@@ -114,7 +114,7 @@ describe('with contribution on', () => {
     };
     expect(listBatches()[0].heatCells).toEqual([
       { ...fields, metric: 'rsrp', sum: -190, count: 2 },
-      { ...fields, sum: -190, count: 2, sampleCount: 3 },
+      { ...fields, sum: -190, count: 2, sampleCount: 3, freshSampleCount: 2 },
       { ...fields, networkType: 'none', sum: 0, count: 1, sampleCount: 1 },
     ]);
   });
@@ -251,6 +251,24 @@ describe('with contribution on', () => {
     api.failNextRequest('invalidRequest');
     await runSurvey(createCellularReadings(3));
     await runSurvey(createCellularReadings(2));
+    expect(countContributedReadings()).toBe(2);
+  });
+
+  test('a batch past the daily quota is sent once Retry-After has passed', async () => {
+    api.failNextRequest('rateLimited');
+    await runSurvey();
+    await jest.advanceTimersByTimeAsync(50_000);
+    expect(countContributedReadings()).toBe(0);
+
+    await runRetries();
+    expect(countContributedReadings()).toBe(5);
+  });
+
+  test('a reading with a future day does not block the rest of its batch', async () => {
+    await runSurvey([
+      createCellularReading({ t: addDays(Date.now(), 30).getTime() }),
+      ...createCellularReadings(2),
+    ]);
     expect(countContributedReadings()).toBe(2);
   });
 
