@@ -30,7 +30,8 @@ const GROUP_KEYS_OF_READING = `
     AS daylightPeriodKey`;
 
 const HEAT_SAMPLE_SQL = buildHeatSampleSql({
-  signalType: 'type',
+  // The unary plus keeps SQLite from scanning readingsByTime for this term.
+  signalType: '+type',
   networkType: 'networkType',
   isUsable: `readingStatus IN ('${USABLE_READING_STATUSES.join("','")}')`,
 });
