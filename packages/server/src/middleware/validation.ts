@@ -15,7 +15,7 @@ function createBodyReader(limit: string): RequestHandler {
 export const readJsonBody = createBodyReader('16kb');
 /**
  * Parsing blocks the process, and can take 30 times the body's size in memory.
- * The app's largest request has about 130 kB.
+ * The app's requests have at most about 260 kB.
  */
 export const readBatchBody = createBodyReader('2mb');
 

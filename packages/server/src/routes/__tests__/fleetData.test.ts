@@ -46,6 +46,21 @@ test('more than 20,000 readings are rejected by their count', async ({
   );
 });
 
+test("an upload with a fleet's 251st carrier is rejected whole", async ({
+  api,
+}) => {
+  const { owner, path } = await api.createFleet();
+  const readings = Array.from({ length: 251 }, (_, index) =>
+    createReading({ carrier: `Carrier ${index}` })
+  );
+  const { status } = await owner.post(
+    `${path}/readings`,
+    createUpload(readings)
+  );
+  expect(status).toBe(400);
+  expect((await owner.getHeat(path)).carriers).toEqual([]);
+});
+
 test('two 24 h surveys in requests of 500 readings are not rate-limited', async ({
   api,
 }) => {

@@ -11,6 +11,9 @@ import type { Transaction } from '../database/transaction';
 import { runAsMember, type FleetUser } from './access';
 import { addReadings } from './readings';
 
+/** Every heat request resolves and lists all of a fleet's carriers. */
+const MAX_REPORTED_CARRIER_COUNT = 250;
+
 interface StoredUpload {
   id: string;
   bounds: BoundingBox | null;
@@ -40,6 +43,24 @@ async function upsertUpload(
   return rows[0];
 }
 
+async function enforceCarrierLimit(
+  transaction: Transaction,
+  fleetId: string
+): Promise<void> {
+  const { rows } = await transaction.query<{ count: number }>(
+    `SELECT count(DISTINCT (carrier_code, carrier))::integer
+     FROM fleet_heat_aggregates
+     WHERE fleet_id = $1 AND zoom_level = 0 AND signal_type = 'cellular'`,
+    [fleetId]
+  );
+  if (rows[0].count > MAX_REPORTED_CARRIER_COUNT) {
+    throw new ApiError(
+      'invalidRequest',
+      `readings: Expected at most ${MAX_REPORTED_CARRIER_COUNT} pairs of carrier and carrierCode in a fleet.`
+    );
+  }
+}
+
 /** Adds to the caller's upload, and returns how many readings the fleet lacked. */
 export function uploadSurvey(
   pool: Pool,
@@ -59,6 +80,7 @@ export function uploadSurvey(
       id,
       upload
     );
+    await enforceCarrierLimit(transaction, fleetId);
     await transaction.query(
       `UPDATE fleet_uploads SET reading_count = reading_count + $2, bounds = $3
        WHERE id = $1`,
