@@ -9,11 +9,14 @@ export interface HeatmapRequest {
   query: HeatQuery;
 }
 
+/** `offline`: no response arrived. `serverError`: a transient error did. */
+export type FetchFailure = 'offline' | 'serverError';
+
 export interface Heatmap extends HeatResult {
   /** The request that these cells answer. */
   request: HeatmapRequest;
-  /** True if the server could not be reached and the cells are cached ones. */
-  isOffline: boolean;
+  /** Why the cells come from the cache, or null if they are current. */
+  fetchFailure: FetchFailure | null;
 }
 
 interface HeatmapState {

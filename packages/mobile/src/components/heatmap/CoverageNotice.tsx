@@ -8,7 +8,7 @@ import type { CoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
 import { useFormerFleetName } from '../../hooks/heatmap/useFormerFleetName';
 import type { HeatSelection } from '../../hooks/heatmap/useHeatSelection';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
-import type { Heatmap } from '../../stores/heatmapStore';
+import type { FetchFailure, Heatmap } from '../../stores/heatmapStore';
 import { AccountDeletedNotice } from '../account/AccountDeletedNotice';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { Notice } from '../common/Notice';
@@ -20,6 +20,11 @@ export interface CoverageNoticeProps {
   heatmap: Heatmap | null;
   errorMessage: string | null;
 }
+
+const FETCH_FAILURE_MESSAGES: Record<FetchFailure, string> = {
+  offline: 'You’re offline. This is what was loaded earlier.',
+  serverError: 'The server has a problem. This is what was loaded earlier.',
+};
 
 function getEmptyMessage(
   signalType: SignalType,
@@ -86,11 +91,11 @@ export function CoverageNotice({
       <Notice tone="info" message="Loading the map…" />
     );
   }
-  if (heatmap.isOffline) {
+  if (heatmap.fetchFailure) {
     return (
       <Notice
         tone="warning"
-        message="You’re offline. Only cells that were loaded earlier are shown."
+        message={FETCH_FAILURE_MESSAGES[heatmap.fetchFailure]}
         action={retryAction}
       />
     );

@@ -122,3 +122,12 @@ test('offline, the community layer has a note', async () => {
 
   expect(screen.getByText(/offline/)).toBeOnTheScreen();
 });
+
+test('a 500 on a map layer is reported as a server problem', async () => {
+  const { api } = await renderSignedInApp();
+  api.failNextRequest('internalError', '/heat');
+
+  await pressControl('Community', 'radio');
+
+  expect(screen.getByText(/^The server has a problem/)).toBeOnTheScreen();
+});

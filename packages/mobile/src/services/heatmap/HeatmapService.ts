@@ -171,7 +171,7 @@ export class HeatmapService {
       signal
     );
     const result = await queryPersonalHeat(connection, query);
-    return { ...result, request, isOffline: false };
+    return { ...result, request, fetchFailure: null };
   }
 
   private async loadRemoteHeatmap(

@@ -3,8 +3,9 @@ import { GEOHASH_ZOOM_LEVEL, type HeatResult } from '@wavetrail/shared';
 
 import type { HeatQuery, RemoteHeatLayer } from '../../models/heatQuery';
 import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
+import type { FetchFailure } from '../../stores/heatmapStore';
 import type { SessionManager } from '../account/SessionManager';
-import { isTransientError } from '../api/ApiError';
+import { isNetworkError, isTransientError } from '../api/ApiError';
 import { runInBackground } from '../api/backgroundTask';
 import { fetchCommunityHeat, fetchFleetHeat } from '../api/heatApi';
 import type { FleetMembership } from '../fleet/FleetMembership';
@@ -12,7 +13,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { createEmptyHeatResult, queryCachedHeat } from './remoteHeatQueries';
 import { cacheRemoteHeat, deleteRemoteHeatExcept } from './remoteHeatWrites';
 
-type RemoteHeatResult = HeatResult & { isOffline: boolean };
+type RemoteHeatResult = HeatResult & { fetchFailure: FetchFailure | null };
 
 export class RemoteHeatSource {
   constructor(
@@ -23,7 +24,7 @@ export class RemoteHeatSource {
 
   /**
    * Returns no cells for a layer that the user has no account or fleet for.
-   * Rejects if `signal` aborts the request or the server refuses it.
+   * Rejects if `signal` aborts the request or its error is permanent.
    */
   async queryHeat(
     layer: RemoteHeatLayer,
@@ -41,7 +42,7 @@ export class RemoteHeatSource {
         return result;
       }
     }
-    return { ...createEmptyHeatResult(cappedQuery), isOffline: false };
+    return { ...createEmptyHeatResult(cappedQuery), fetchFailure: null };
   }
 
   /** Deletes the cached cells that the user may no longer see. */
@@ -70,14 +71,15 @@ export class RemoteHeatSource {
   ): Promise<RemoteHeatResult> {
     try {
       const result = await this.fetchHeat(layer, query, signal);
-      return { ...result, isOffline: false };
+      return { ...result, fetchFailure: null };
     } catch (error) {
       if (!isTransientError(error)) {
         throw error;
       }
       const { database } = this.context;
       const result = await queryCachedHeat(database, layerId, query);
-      return { ...result, isOffline: true };
+      const fetchFailure = isNetworkError(error) ? 'offline' : 'serverError';
+      return { ...result, fetchFailure };
     }
   }
 
@@ -101,9 +103,9 @@ export class RemoteHeatSource {
   private async cacheResult(
     layerId: string,
     query: HeatQuery,
-    { isOffline, ...result }: RemoteHeatResult
+    { fetchFailure, ...result }: RemoteHeatResult
   ): Promise<void> {
-    if (!isOffline) {
+    if (fetchFailure === null) {
       await this.context.database.runTransaction(transaction =>
         cacheRemoteHeat(transaction, layerId, query, result)
       );

@@ -15,7 +15,7 @@ const EMPTY_RESULT = {
   heatCells: [],
   carriers: [],
   networkTypes: [],
-  isOffline: false,
+  fetchFailure: null,
 };
 
 function createHeatmap(queryHeat = async () => EMPTY_RESULT) {

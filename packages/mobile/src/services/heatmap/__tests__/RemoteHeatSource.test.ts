@@ -67,7 +67,7 @@ async function expectCacheToMatchServer(overrides, layer) {
   expect(cachedResult.heatCells).not.toEqual([]);
   expect(cachedResult).toEqual({
     ...(await queryHeat(overrides, layer)),
-    isOffline: true,
+    fetchFailure: 'offline',
   });
 }
 
@@ -91,7 +91,7 @@ function createReadingGrid(center) {
 test('never asks for cells finer than geohash-7', async () => {
   expect(await queryHeat({ maxZoomLevel: 19 })).toMatchObject({
     zoomLevel: 17,
-    isOffline: false,
+    fetchFailure: null,
   });
 });
 
@@ -222,7 +222,7 @@ describe('offline', () => {
     await queryHeat();
     expect(await queryOffline({ metric: 'rsrq' })).toMatchObject({
       heatCells: [],
-      isOffline: true,
+      fetchFailure: 'offline',
     });
   });
 });
