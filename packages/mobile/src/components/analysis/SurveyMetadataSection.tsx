@@ -1,7 +1,7 @@
 // When, how and with what a survey was recorded.
 import type { ReactElement } from 'react';
 
-import { formatDateTime } from '../../helpers/formatTime';
+import { formatDate, formatDateTime } from '../../helpers/formatTime';
 import type { Survey } from '../../models/survey';
 import { describeCalibration } from '../../signals/calibrationLabel';
 import {
@@ -39,7 +39,7 @@ export function SurveyMetadataSection({
         />
         {deviceModel !== null && <ListRow title="Device" value={deviceModel} />}
         {fleetUploadedAt !== null && (
-          <ListRow title="Uploaded" value={formatDateTime(fleetUploadedAt)} />
+          <ListRow title="Uploaded" value={formatDate(fleetUploadedAt)} />
         )}
       </ListGroup>
     </Section>

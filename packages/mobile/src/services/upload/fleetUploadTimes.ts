@@ -1,6 +1,7 @@
 // Reads and writes `fleetUploadedAt`, which says that the user's current fleet
 // holds their upload of a survey.
 import type { FleetSurvey } from '@wavetrail/shared';
+import { parseISO } from 'date-fns';
 
 import type { Survey } from '../../models/survey';
 import type { SqlConnection } from '../../platform/Storage';
@@ -9,6 +10,12 @@ import type { ServiceContext } from '../ServiceContext';
 
 export type UploadedSurvey = Pick<Survey, 'id' | 'name'>;
 
+/** The server reports only the UTC date. Returns its start in local time. */
+function parseUploadDate(uploadedAt: string): number {
+  const [date] = uploadedAt.split('T');
+  return parseISO(date).getTime();
+}
+
 /** Marks the surveys of `uploads` and no others. The queue marks its own. */
 export async function storeFleetUploadTimes(
   { database, events }: ServiceContext,
@@ -16,7 +23,7 @@ export async function storeFleetUploadTimes(
 ): Promise<void> {
   const uploadTimesById = JSON.stringify(
     Object.fromEntries(
-      uploads.map(({ id, uploadedAt }) => [id, Date.parse(uploadedAt)])
+      uploads.map(({ id, uploadedAt }) => [id, parseUploadDate(uploadedAt)])
     )
   );
   const changedRowCount = await database.runTransaction(async transaction => {
