@@ -1,9 +1,14 @@
-:root {
+/* A build resolves light-dark() where it is declared: these set color-scheme. */
+.desktop-layout,
+.system-dialog {
   --text: light-dark(#000, #fff);
   --secondary-text: light-dark(#636368, #aeaeb2);
   --border: light-dark(#d8d8dc, #48484a);
   --primary: light-dark(#0761e0, #4da3ff);
   --error: light-dark(#d70015, #ff6961);
+}
+
+:root {
   --status-bar-height: 47px;
   --home-bar-height: 34px;
   --system-font:
