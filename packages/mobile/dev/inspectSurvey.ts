@@ -139,13 +139,17 @@ function copyDatabase(sourcePath: string, targetPath: string): void {
   }
 }
 
-function printImportMessages({ skippedRowGroups, notes }: ImportResult): void {
+function printImportMessages({
+  skippedRowGroups,
+  warnings,
+  notes,
+}: ImportResult): void {
   for (const group of skippedRowGroups) {
     console.error(
       `${group.fileName}: ${group.reason} (${group.rowCount} skipped; first lines: ${group.firstLineNumbers.join(', ')})`
     );
   }
-  notes.forEach(note => console.error(note));
+  [...warnings, ...notes].forEach(text => console.error(text));
 }
 
 async function printReport(

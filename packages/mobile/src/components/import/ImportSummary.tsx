@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount, formatNumber } from '../../helpers/formatNumber';
 import type { ImportResult } from '../../services/import/ImportResult';
+import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -30,8 +31,13 @@ export function ImportSummary({ result }: ImportSummaryProps): ReactElement {
           { label: 'Skipped', value: formatNumber(result.skippedRowCount) },
         ]}
       />
-      {result.notes.map((note, index) => (
-        <Notice key={index} tone="warning" message={note} />
+      {result.warnings.map(warning => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
+      {result.notes.map(note => (
+        <AppText key={note} variant="secondary" color="secondaryText">
+          {note}
+        </AppText>
       ))}
       {skippedRowGroups.length > 0 && (
         <Section title="Skipped rows">

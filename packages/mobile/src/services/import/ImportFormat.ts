@@ -7,11 +7,13 @@ import type { SurveyDetails } from '../surveyFile/manifest';
 import type { CsvHeader } from './csv/CsvHeader';
 import type { CsvRow } from './csv/CsvRow';
 
-/**
- * Returns a sentence for the import's result. `rowCount` is the number of
- * imported records that had this same function among their notes.
- */
-export type RowNote = (rowCount: number, firstRow: CsvRow) => string;
+/** A sentence that the import's result shows once. Declare each as a constant. */
+export interface RowNote {
+  /** `warning` if data was lost, and `info` for an assumption. */
+  severity: 'info' | 'warning';
+  /** `rowCount` is the number of imported records that have this note. */
+  formatText(rowCount: number, firstRow: CsvRow): string;
+}
 
 /** A field that the row lacks is null. */
 export type RawPosition = Record<keyof Position, number | null>;

@@ -18,6 +18,8 @@ export interface ImportResult {
   skippedRowCount: number;
   /** The largest group is first. */
   skippedRowGroups: SkippedRowGroup[];
-  /** What is missing, ignored or already stored. Written for the user. */
+  /** What the file has lost, and what to do. Written for the user. */
+  warnings: string[];
+  /** What was assumed, ignored or already stored. Written for the user. */
   notes: string[];
 }

@@ -15,7 +15,13 @@ import type { CsvRow } from './csv/CsvRow';
 import { deriveId } from './derivedIds';
 import type { ImportFile } from './files/openImportFile';
 import type { ImportRecord, SurveyRecord } from './ImportFormat';
-import { listImportNotes } from './importNotes';
+import {
+  describeExistingReadings,
+  describeIgnoredFiles,
+  describeMissingData,
+  describeNumberedNames,
+  describeRepeatedRows,
+} from './importNotes';
 import { publishSurveys } from './importQueries';
 import type { ImportResult, SkippedRowGroup } from './ImportResult';
 import type { DuplicateCounts } from './ReadingWriter';
@@ -29,7 +35,7 @@ import {
 } from './SurveyDraft';
 import { validatePointMeasurement, validateReading } from './validateRecord';
 
-/** Keeps each transaction short, so that a running survey is not held up. */
+/** Keeps each transaction short, so that a running survey is not blocked. */
 const BATCH_ROW_COUNT = 500;
 
 interface ImportSessionOptions extends DraftContext {
@@ -116,15 +122,17 @@ export class ImportSession {
       ),
       skippedRowCount: sum(skippedRowGroups, group => group.rowCount),
       skippedRowGroups,
+      warnings: [
+        describeMissingData(completedDrafts, this.listMissingSurveyNames()),
+        ...this.rowNotes.formatNotes('warning'),
+      ].filter(text => text !== null),
       notes: [
-        ...listImportNotes({
-          drafts: completedDrafts,
-          duplicateCounts: this.duplicateCounts,
-          missingSurveyNames: this.listMissingSurveyNames(),
-          ignoredFileNames: importFile.ignoredFileNames,
-        }),
-        ...this.rowNotes.listNotes(),
-      ],
+        describeNumberedNames(completedDrafts),
+        describeExistingReadings(completedDrafts, this.duplicateCounts),
+        describeRepeatedRows(this.duplicateCounts.repeatedRowCount),
+        describeIgnoredFiles(importFile.ignoredFileNames),
+        ...this.rowNotes.formatNotes('info'),
+      ].filter(text => text !== null),
     };
   }
 

@@ -16,9 +16,11 @@ export class RowNoteCounter {
     }
   }
 
-  listNotes(): string[] {
-    return [...this.rowsByNote].map(([formatNote, { rowCount, firstRow }]) =>
-      formatNote(rowCount, firstRow)
-    );
+  formatNotes(severity: RowNote['severity']): string[] {
+    return [...this.rowsByNote]
+      .filter(([note]) => note.severity === severity)
+      .map(([note, { rowCount, firstRow }]) =>
+        note.formatText(rowCount, firstRow)
+      );
   }
 }

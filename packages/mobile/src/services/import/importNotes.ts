@@ -1,5 +1,5 @@
-// The sentences of an import's result about whole files and surveys. Each kind
-// gives at most one note, however many surveys the import has.
+// The sentences of an import's result about whole files and surveys. Each
+// function returns one, however many surveys there are, or null if none applies.
 import { sum } from 'd3-array';
 
 import { formatCount, formatNumber } from '../../helpers/formatNumber';
@@ -7,14 +7,6 @@ import type { DuplicateCounts } from './ReadingWriter';
 import type { CompletedDraft } from './SurveyDraft';
 
 const MAX_LISTED_ITEM_COUNT = 3;
-
-interface ImportFindings {
-  drafts: CompletedDraft[];
-  duplicateCounts: DuplicateCounts;
-  /** The surveys that a manifest lists and of which no row was imported. */
-  missingSurveyNames: string[];
-  ignoredFileNames: string[];
-}
 
 /** Returns "a", "a and b" or "a, b, c and 4 more". */
 function formatList(items: string[]): string {
@@ -27,7 +19,7 @@ function formatList(items: string[]): string {
     .join(' and ');
 }
 
-function describeExistingReadings(
+export function describeExistingReadings(
   drafts: CompletedDraft[],
   { existingReadingCount, editedReadingCount }: DuplicateCounts
 ): string | null {
@@ -45,7 +37,7 @@ function describeExistingReadings(
     : `${note} Where the file differs (${formatCount(editedReadingCount, 'reading')}), the heatmap keeps the earlier values until you delete the earlier survey.`;
 }
 
-function describeNumberedNames(drafts: CompletedDraft[]): string | null {
+export function describeNumberedNames(drafts: CompletedDraft[]): string | null {
   const copies = drafts.filter(draft => draft.survey.name !== draft.nameInFile);
   if (copies.length === 0) {
     return null;
@@ -56,7 +48,8 @@ function describeNumberedNames(drafts: CompletedDraft[]): string | null {
     : `${formatCount(copies.length, 'survey')} are already in your Archive, so the new ones are numbered, as in “${survey.name}”.`;
 }
 
-function describeMissingData(
+/** `missingSurveyNames` are in a manifest, but have no imported row. */
+export function describeMissingData(
   drafts: CompletedDraft[],
   missingSurveyNames: string[]
 ): string | null {
@@ -73,7 +66,7 @@ function describeMissingData(
     : `Part of the export is missing: ${formatList(missingParts)}. If you did not remove it, import the original file.`;
 }
 
-function describeIgnoredFiles(fileNames: string[]): string | null {
+export function describeIgnoredFiles(fileNames: string[]): string | null {
   if (fileNames.length === 0) {
     return null;
   }
@@ -82,26 +75,8 @@ function describeIgnoredFiles(fileNames: string[]): string | null {
     : `${formatList(fileNames)} were ignored, because they are not survey files.`;
 }
 
-function describeRepeatedRows(rowCount: number): string | null {
+export function describeRepeatedRows(rowCount: number): string | null {
   return rowCount === 0
     ? null
     : `The file repeats ${formatCount(rowCount, 'row')} exactly. Each reading was imported once.`;
-}
-
-export function listImportNotes({
-  drafts,
-  duplicateCounts,
-  missingSurveyNames,
-  ignoredFileNames,
-}: ImportFindings): string[] {
-  const duplicateNotes = [
-    describeNumberedNames(drafts),
-    describeExistingReadings(drafts, duplicateCounts),
-  ];
-  return [
-    describeMissingData(drafts, missingSurveyNames),
-    duplicateNotes.filter(Boolean).join(' ') || null,
-    describeRepeatedRows(duplicateCounts.repeatedRowCount),
-    describeIgnoredFiles(ignoredFileNames),
-  ].filter(note => note !== null);
 }

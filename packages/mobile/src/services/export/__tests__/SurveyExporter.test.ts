@@ -251,7 +251,7 @@ test('progress reaches 1 before the share sheet opens', async () => {
   expect(reports.at(-1)).toEqual({ fraction: 1, sharedCount: 0 });
 });
 
-test('refuses a survey that has been deleted', async () => {
+test('rejects a survey that has been deleted', async () => {
   await expect(phone.exportContent([{ id: 'missing' }])).rejects.toThrow(
     'has been deleted'
   );

@@ -146,7 +146,7 @@ test('a part stays within the point measurement limit', async () => {
   expect(await exportRowCounts(surveys)).toEqual([2, 2]);
 });
 
-test('refuses a survey that alone exceeds the point measurement limit', async () => {
+test('rejects a survey that alone exceeds the point measurement limit', async () => {
   jest.replaceProperty(IMPORT_LIMITS.pointMeasurementRowCount, 'max', 3);
 
   await expect(exportParts([await storePointMeasurements(4)])).rejects.toThrow(
@@ -155,7 +155,7 @@ test('refuses a survey that alone exceeds the point measurement limit', async ()
 });
 
 test.each(['csv', 'zip'])(
-  'refuses a %s part past the size limit',
+  'rejects a %s part past the size limit',
   async format => {
     jest.replaceProperty(IMPORT_LIMITS.unpackedSizeMb, 'max', 0.001);
 

@@ -37,7 +37,7 @@ test('gives each cell its statistics', async () => {
   ]);
 });
 
-test('draws a cell as a closed counterclockwise ring around its readings', async () => {
+test('draws a cell as a closed ring', async () => {
   const [{ geometry }] = await exportFeatures([createCellularReading()]);
 
   const [[west, south], , [east, north]] = geometry.coordinates[0];
@@ -50,6 +50,12 @@ test('draws a cell as a closed counterclockwise ring around its readings', async
       [west, south],
     ],
   ]);
+});
+
+test('runs the ring of a cell counterclockwise around its readings', async () => {
+  const [{ geometry }] = await exportFeatures([createCellularReading()]);
+
+  const [[west, south], , [east, north]] = geometry.coordinates[0];
   expect(west <= ORIGIN.lon && ORIGIN.lon < east).toBe(true);
   expect(south <= ORIGIN.lat && ORIGIN.lat < north).toBe(true);
 });
@@ -60,6 +66,6 @@ test('gives a cell without service no mean', async () => {
   ]);
 });
 
-test('refuses an empty view', async () => {
+test('rejects an empty view', async () => {
   await expect(exportFeatures([])).rejects.toThrow('no readings in view');
 });

@@ -9,7 +9,10 @@ import {
 } from '../../surveyFile/__tests__/transferFixture';
 import { IMPORT_FORMATS } from '../formats/importFormats';
 
-const ACCURACY_NOTE = rowCount => `${rowCount} readings have 10 m accuracy.`;
+const ACCURACY_NOTE = {
+  severity: 'info',
+  formatText: rowCount => `${rowCount} readings have 10 m accuracy.`,
+};
 
 const LOGGER_FORMAT = {
   description: 'light logs',

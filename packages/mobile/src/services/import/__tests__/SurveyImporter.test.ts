@@ -95,16 +95,26 @@ test.each(['surveysChanged', 'heatChanged'])('emits %s', async eventName => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('reports rising progress that ends at 1', async () => {
+describe('progress', () => {
   const fractions = [];
 
-  await phone.importContent(LARGE_CSV, {
-    onProgress: fraction => fractions.push(fraction),
+  beforeAll(() =>
+    createPhone().importContent(LARGE_CSV, {
+      onProgress: fraction => fractions.push(fraction),
+    })
+  );
+
+  test('is reported in several steps', () => {
+    expect(fractions.length).toBeGreaterThan(5);
   });
 
-  expect(fractions.length).toBeGreaterThan(5);
-  expect(fractions).toEqual([...fractions].sort());
-  expect(fractions.at(-1)).toBe(1);
+  test('never falls', () => {
+    expect(fractions).toEqual([...fractions].sort());
+  });
+
+  test('ends at 1', () => {
+    expect(fractions.at(-1)).toBe(1);
+  });
 });
 
 test.each([

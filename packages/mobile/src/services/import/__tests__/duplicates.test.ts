@@ -122,18 +122,25 @@ test('rows that share one reading id all get an id of their own', async () => {
   expect(new Set(ids).size).toBe(4);
 });
 
-test.each([SURVEY_ID, 'walk 1'])(
-  'two phones derive the same UUIDs for the readings of survey %s',
-  async surveyId => {
+describe.each([SURVEY_ID, 'walk 1'])(
+  'the derived ids of survey %s',
+  surveyId => {
     const records = [
       ...createCellularRecords(3, { survey_id: surveyId }),
       createCellularRecord({ survey_id: surveyId, value: -96 }),
     ];
 
-    const ids = await importReadingIds(records);
+    test('are UUIDs', async () => {
+      expect(
+        z.array(z.guid()).parse(await importReadingIds(records))
+      ).toHaveLength(4);
+    });
 
-    expect(z.array(z.guid()).parse(ids)).toHaveLength(4);
-    expect(await importReadingIds(records)).toEqual(ids);
+    test('are equal on two phones', async () => {
+      expect(await importReadingIds(records)).toEqual(
+        await importReadingIds(records)
+      );
+    });
   }
 );
 

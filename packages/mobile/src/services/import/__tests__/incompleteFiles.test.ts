@@ -84,26 +84,26 @@ test('a CSV without a row count keeps an end that is near its last row', async (
   expect(await importDurationMs(content)).toBe(85_000);
 });
 
-test('a ZIP with 20 of the 40 readings in its manifest gets a note', async () => {
+test('a ZIP with 20 of the 40 readings in its manifest gets a warning', async () => {
   expect(await importContent(createUncountedZip(20))).toMatchObject({
     readingCount: 20,
-    notes: [expect.stringContaining('missing: 20 of 40 readings in “Walk”')],
+    warnings: [expect.stringContaining('missing: 20 of 40 readings in “Walk”')],
   });
 });
 
-test('a CSV with 30 of its 40 rows gets a note', async () => {
-  expect((await importContent(formatCsv(records.slice(0, 30)))).notes).toEqual([
-    expect.stringContaining('missing: 10 of 40 rows in “Walk”'),
-  ]);
+test('a CSV with 30 of its 40 rows gets a warning', async () => {
+  expect(
+    (await importContent(formatCsv(records.slice(0, 30)))).warnings
+  ).toEqual([expect.stringContaining('missing: 10 of 40 rows in “Walk”')]);
 });
 
-test('a survey that only the manifest has gets a note', async () => {
+test('a survey that only the manifest has gets a warning', async () => {
   const content = createZip({
     'Other.csv': formatCsv([{ ...records[1], survey_id: 'other' }]),
     'manifest.json': manifest,
   });
 
-  expect((await importContent(content)).notes).toEqual([
+  expect((await importContent(content)).warnings).toEqual([
     expect.stringContaining('missing: the survey “Walk”'),
   ]);
 });

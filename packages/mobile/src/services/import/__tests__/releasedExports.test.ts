@@ -17,7 +17,7 @@ const CONTENT = readFileSync(join(__dirname, 'fixtures/version-1.0.csv'));
 test('imports whole', async () => {
   expect(await createPhone().importContent(CONTENT)).toMatchObject({
     surveys: [{ name: 'Hall', intervalSec: 1, readingCount: 3 }],
-    notes: [],
+    warnings: [],
   });
 });
 

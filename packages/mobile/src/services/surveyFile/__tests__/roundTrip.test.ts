@@ -50,7 +50,10 @@ describe.each(['csv', 'zip'])('%s', format => {
               await source.exportContent([survey], format)
             );
 
-            expect(result).toMatchObject({ skippedRowGroups: [], notes: [] });
+            expect(result).toMatchObject({
+              skippedRowGroups: [],
+              warnings: [],
+            });
             expect(result.surveys).toEqual([
               { ...survey, status: 'imported', source: 'import' },
             ]);
@@ -113,18 +116,27 @@ describe.each(['csv', 'zip'])('%s', format => {
   });
 });
 
-test('a CSV imported on a second device has the same readings, with source import', async () => {
+describe('a CSV imported on a second device', () => {
   const readings = [
     createCellularReading({ value: -101 }),
     createNoServiceReading({ t: START_TIME_MS + 2000 }),
   ];
-  const phone = createPhone();
 
-  await phone.importContent(await exportReadings(readings));
+  test('has the same readings', async () => {
+    expect(await importReadings(await exportReadings(readings))).toEqual(
+      readings
+    );
+  });
 
-  const [survey] = await phone.archive.listSurveys();
-  expect(survey).toMatchObject({ readingCount: 2, source: 'import' });
-  expect(await phone.listReadings(survey)).toEqual(readings);
+  test('is listed with source import', async () => {
+    const phone = createPhone();
+
+    await phone.importContent(await exportReadings(readings));
+
+    expect(await phone.archive.listSurveys()).toMatchObject([
+      { readingCount: 2, source: 'import' },
+    ]);
+  });
 });
 
 test.each(['=1+1', 'Tag\0\0'])('preserves the SSID %j', async name => {

@@ -7,8 +7,11 @@ import { isValidMnc } from '../../validateMeasurement';
 import type { WavetrailRow } from './parseText';
 
 function createNote(column: CsvColumn, label: string, cause: string): RowNote {
-  return (rowCount, firstRow) =>
-    `The ${label} is unknown in ${formatCount(rowCount, 'row')}, because ${cause} (“${firstRow.getToken(column)}” on line ${firstRow.lineNumber} of ${firstRow.fileName}). To get it back, import the original file.`;
+  return {
+    severity: 'warning',
+    formatText: (rowCount, firstRow) =>
+      `The ${label} is unknown in ${formatCount(rowCount, 'row')}, because ${cause} (“${firstRow.getToken(column)}” on line ${firstRow.lineNumber} of ${firstRow.fileName}). To get it back, import the original file.`,
+  };
 }
 
 const CELL_ID_NOTE = createNote(
