@@ -13,9 +13,10 @@ for (const action of ['Export CSV', 'Share ZIP']) {
     const expectedMean = await sender
       .getLabelled(/^Mean/)
       .getAttribute('aria-label');
+    await sender.tapButton('Share');
     const [download] = await Promise.all([
       sender.page.waitForEvent('download'),
-      sender.tapButton(action),
+      sender.tapButton(new RegExp(`^${action}`)),
     ]);
 
     const receiver = await openPhone({ simulation });

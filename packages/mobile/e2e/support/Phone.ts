@@ -94,7 +94,7 @@ export class Phone {
     await this.startSurvey(signalLabel);
     await this.advanceTime(durationSec);
     await this.tapButton('Stop & Save');
-    await expect(this.getControl('Rename')).toBeVisible();
+    await expect(this.getControl('Share')).toBeVisible();
   }
 
   async measurePoint() {

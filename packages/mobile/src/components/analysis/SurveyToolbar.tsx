@@ -1,12 +1,14 @@
-// The actions on one saved survey.
+// The actions on one saved survey: a row of frequent ones, and a menu of the rest.
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSurveyActions } from '../../hooks/archive/useSurveyActions';
+import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
 import { useFleetUpload } from '../../hooks/upload/useFleetUpload';
 import type { Survey } from '../../models/survey';
 import { describeUploadStatus } from '../../services/upload/uploadStatus';
@@ -27,11 +29,25 @@ export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
     state.items.find(item => item.surveyId === survey.id)
   );
   const upload = useFleetUpload(survey);
-  const { exportActions, deleteAction, transfer } = useSurveyActions(
+  const { shareMenu, deleteAction, transfer } = useSurveyActions(
     [survey.id],
     navigation.goBack
   );
   const [isRenaming, setIsRenaming] = useState(false);
+
+  const rowActions: ToolbarAction[] = [];
+  if (fleet) {
+    rowActions.push({
+      label: 'Upload to fleet',
+      icon: CloudUpload,
+      isPending: upload.isPending,
+      onPress: () => upload.run(fleet.name),
+    });
+  }
+  const menuActions: ToolbarAction[] = [
+    { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
+    deleteAction,
+  ];
 
   return (
     <BottomBar>
@@ -44,19 +60,9 @@ export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
       <ExportToolbar
         transfer={transfer}
         actions={[
-          { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
-          ...exportActions,
-          ...(fleet
-            ? [
-                {
-                  label: 'Upload to fleet',
-                  icon: CloudUpload,
-                  isPending: upload.isPending,
-                  onPress: () => upload.run(fleet.name),
-                },
-              ]
-            : []),
-          deleteAction,
+          ...rowActions,
+          shareMenu,
+          { label: 'More', icon: Ellipsis, actions: menuActions },
         ]}
       />
       {isRenaming && (

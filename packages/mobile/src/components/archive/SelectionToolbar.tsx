@@ -14,7 +14,7 @@ export function SelectionToolbar({
   surveyIds,
   onDelete,
 }: SelectionToolbarProps): ReactElement {
-  const { exportActions, deleteAction, transfer } = useSurveyActions(
+  const { shareMenu, deleteAction, transfer } = useSurveyActions(
     surveyIds,
     onDelete
   );
@@ -22,7 +22,7 @@ export function SelectionToolbar({
     <BottomBar isAboveTabBar>
       <ExportToolbar
         transfer={transfer}
-        actions={[...exportActions, deleteAction].map(action => ({
+        actions={[shareMenu, deleteAction].map(action => ({
           ...action,
           isDisabled: surveyIds.length === 0,
         }))}

@@ -16,12 +16,14 @@ import { SheetHeader } from './SheetHeader';
 
 interface ModalSheetProps extends PropsWithChildren {
   title: string;
+  animationType?: 'fade' | 'none';
   /** Without it, only the sheet's own content can close the sheet. */
   onClose?(): void;
 }
 
 export function ModalSheet({
   title,
+  animationType = 'fade',
   onClose,
   children,
 }: ModalSheetProps): ReactElement {
@@ -32,7 +34,7 @@ export function ModalSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={animationType}
       onRequestClose={() => onClose?.()}
     >
       <KeyboardAvoidingView

@@ -1,20 +1,25 @@
-// A row of labelled icon actions.
-import type { ReactElement } from 'react';
+// A row of labelled icon buttons, each of which runs an action or opens a menu.
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
+import type {
+  ToolbarItem,
+  ToolbarMenu,
+} from '../../hooks/common/ToolbarAction';
 import { SPACING } from '../../theme/layout';
+import { ActionMenu } from './ActionMenu';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TouchTarget } from './TouchTarget';
 
 interface ToolbarProps {
-  actions: ToolbarAction[];
+  actions: ToolbarItem[];
 }
 
 export function Toolbar({ actions }: ToolbarProps): ReactElement {
   const { colors } = useDesignTokens();
+  const [openMenu, setOpenMenu] = useState<ToolbarMenu | null>(null);
   return (
     <View style={styles.toolbar}>
       {actions.map(action => {
@@ -24,7 +29,9 @@ export function Toolbar({ actions }: ToolbarProps): ReactElement {
             key={action.label}
             aria-label={action.label}
             disabled={action.isDisabled || action.isPending}
-            onPress={action.onPress}
+            onPress={
+              'actions' in action ? () => setOpenMenu(action) : action.onPress
+            }
             style={[styles.action, action.isDisabled && styles.disabled]}
           >
             {action.isPending ? (
@@ -43,6 +50,13 @@ export function Toolbar({ actions }: ToolbarProps): ReactElement {
           </TouchTarget>
         );
       })}
+      {openMenu && (
+        <ActionMenu
+          title={openMenu.label}
+          actions={openMenu.actions}
+          onClose={() => setOpenMenu(null)}
+        />
+      )}
     </View>
   );
 }

@@ -3,13 +3,13 @@
 import type { ReactElement } from 'react';
 
 import { formatShare } from '../../helpers/formatNumber';
-import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
+import type { ToolbarItem } from '../../hooks/common/ToolbarAction';
 import type { Transfer } from '../../hooks/common/useTransfer';
 import { Notice } from '../common/Notice';
 import { Toolbar } from '../common/Toolbar';
 
 interface ExportToolbarProps {
-  actions: ToolbarAction[];
+  actions: ToolbarItem[];
   transfer: Transfer;
 }
 

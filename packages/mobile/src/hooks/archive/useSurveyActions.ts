@@ -1,17 +1,19 @@
 // The export and delete actions on one or several saved surveys.
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
-import type { ToolbarAction } from '../common/ToolbarAction';
+import type { ToolbarAction, ToolbarMenu } from '../common/ToolbarAction';
 import { describeDeletion } from '../../services/archive/describeDeletion';
 import { useAction } from '../common/useAction';
 import { useTransfer, type Transfer } from '../common/useTransfer';
 
 interface SurveyActions {
-  exportActions: ToolbarAction[];
+  /** Holds one action for each file format. */
+  shareMenu: ToolbarMenu;
   deleteAction: ToolbarAction;
   transfer: Transfer;
 }
@@ -44,18 +46,24 @@ export function useSurveyActions(
   });
 
   return {
-    exportActions: [
-      {
-        label: 'Export CSV',
-        icon: FileSpreadsheet,
-        onPress: () => exportAction.run('csv'),
-      },
-      {
-        label: 'Share ZIP',
-        icon: Share2,
-        onPress: () => exportAction.run('zip'),
-      },
-    ],
+    shareMenu: {
+      label: 'Share',
+      icon: Share2,
+      actions: [
+        {
+          label: 'Export CSV',
+          description: 'Every reading, for a spreadsheet',
+          icon: FileSpreadsheet,
+          onPress: () => exportAction.run('csv'),
+        },
+        {
+          label: 'Share ZIP',
+          description: 'A complete copy, for another phone',
+          icon: FileArchive,
+          onPress: () => exportAction.run('zip'),
+        },
+      ],
+    },
     deleteAction: {
       label: 'Delete',
       icon: Trash,

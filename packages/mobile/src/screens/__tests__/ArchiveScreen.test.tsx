@@ -85,7 +85,8 @@ test('leaving the selection cancels its export', async () => {
   await pressControl('Select all');
   const unlockDatabase = lockDatabase(database);
 
-  await pressControl('Export CSV');
+  await pressControl('Share');
+  await pressControl(/^Export CSV/);
   await pressControl('Done');
   await unlockDatabase();
 

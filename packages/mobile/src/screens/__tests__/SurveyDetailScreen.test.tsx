@@ -76,7 +76,16 @@ describe('a cellular survey', () => {
     expect(screen.getByLabelText('Mean (dB): 7')).toBeOnTheScreen();
   });
 
+  test('Delete is in the menu, and not in the row of actions', async () => {
+    expect(screen.queryByText('Delete')).toBeNull();
+
+    await pressControl('More');
+
+    expect(screen.getByText('Delete')).toBeOnTheScreen();
+  });
+
   test('an empty name is refused', async () => {
+    await pressControl('More');
     await pressControl('Rename');
     await typeText('Name', '  ');
 

@@ -1,0 +1,43 @@
+// A modal list of actions, which closes when one is chosen.
+import type { ReactElement } from 'react';
+
+import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
+import { ModalSheet } from './ModalSheet';
+
+interface ActionMenuProps {
+  title: string;
+  /** Disabled actions are left out. */
+  actions: ToolbarAction[];
+  onClose(): void;
+}
+
+export function ActionMenu({
+  title,
+  actions,
+  onClose,
+}: ActionMenuProps): ReactElement {
+  return (
+    // iOS cannot present the share sheet while a modal is still fading out.
+    <ModalSheet title={title} animationType="none" onClose={onClose}>
+      <ListGroup isInset>
+        {actions
+          .filter(action => !action.isDisabled)
+          .map(action => (
+            <ListRow
+              key={action.label}
+              icon={action.icon}
+              title={action.label}
+              subtitle={action.description}
+              isDestructive={action.isDestructive}
+              onPress={() => {
+                onClose();
+                action.onPress();
+              }}
+            />
+          ))}
+      </ListGroup>
+    </ModalSheet>
+  );
+}
