@@ -81,7 +81,8 @@ function sliceView(view: DataView, offset: number, length: number): DataView {
 }
 
 function getUint64(view: DataView, offset: number): number {
-  return Number(sliceView(view, offset, 8).getBigUint64(0, true));
+  const field = sliceView(view, offset, 8);
+  return field.getUint32(0, true) + field.getUint32(4, true) * 2 ** 32;
 }
 
 async function readDirectory(
