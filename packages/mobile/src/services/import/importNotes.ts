@@ -44,8 +44,8 @@ export function describeNumberedNames(drafts: CompletedDraft[]): string | null {
   }
   const [{ survey, nameInFile }] = copies;
   return copies.length === 1
-    ? `“${nameInFile}” is already in your Archive, so this one is named “${survey.name}”.`
-    : `${formatCount(copies.length, 'survey')} are already in your Archive, so the new ones are numbered, as in “${survey.name}”.`;
+    ? `Your Archive already has “${nameInFile}” from that time, so this one is named “${survey.name}”.`
+    : `Your Archive already has ${formatCount(copies.length, 'survey')} with these names and times, so the new ones are numbered, as in “${survey.name}”.`;
 }
 
 /** `missingSurveyNames` are in a manifest, but have no imported row. */

@@ -238,7 +238,7 @@ describe('the same file again', () => {
 
   test('says that it was already on the phone', async () => {
     expect((await importExport()).notes).toEqual([
-      '“Walk” is already in your Archive, so this one is named “Walk (2)”.',
+      'Your Archive already has “Walk” from that time, so this one is named “Walk (2)”.',
       'This phone already had every reading in this file. The heatmap counts each reading once.',
     ]);
   });
