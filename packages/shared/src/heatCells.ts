@@ -1,9 +1,11 @@
 // Combines stored aggregates into the cells that a heatmap shows.
+import { groups } from 'd3-array';
+
 import { getGridCellKey, type GridCell } from './heatGrid';
 import { isLegacyNetworkType, type NetworkType } from './signalTypes';
 
 /** One carrier and network type in a cell. Both are null unless cellular. */
-interface HeatBreakdownEntry {
+export interface HeatBreakdownEntry {
   carrier: string | null;
   networkType: NetworkType | null;
   /** Sum of the metric's values. */
@@ -60,6 +62,40 @@ export function classifyHeatCell(heatCell: HeatCell): HeatCellKind {
       networkType === 'none' || isLegacyNetworkType(networkType)
   );
   return hasOnlyLegacyService ? 'legacyOnly' : 'empty';
+}
+
+export type ServiceState = 'inService' | 'mostlyLegacy' | 'noService';
+
+/**
+ * `noService`: at least half of the samples had none. `mostlyLegacy`: at least
+ * half of those with service were 2G or 3G.
+ */
+export function getServiceState(entries: HeatBreakdownEntry[]): ServiceState {
+  let [serviceCount, legacyCount, noServiceCount] = [0, 0, 0];
+  for (const { networkType, sampleCount } of entries) {
+    noServiceCount += networkType === 'none' ? sampleCount : 0;
+    serviceCount += networkType === 'none' ? 0 : sampleCount;
+    legacyCount += isLegacyNetworkType(networkType) ? sampleCount : 0;
+  }
+  if (noServiceCount >= serviceCount) {
+    return 'noService';
+  }
+  return legacyCount * 2 >= serviceCount ? 'mostlyLegacy' : 'inService';
+}
+
+/** Returns the entries of each carrier that has fresh samples in the cell. */
+export function groupByCarrier({
+  breakdown,
+}: HeatCell): HeatBreakdownEntry[][] {
+  return groups(breakdown, entry => entry.carrier)
+    .map(([, entries]) => entries)
+    .filter(entries => entries.some(entry => entry.hasFreshSamples));
+}
+
+function hasOutage(heatCell: HeatCell): boolean {
+  return groupByCarrier(heatCell).some(
+    entries => getServiceState(entries) !== 'inService'
+  );
 }
 
 function combineNullable(
@@ -129,8 +165,14 @@ function addAggregate(heatCell: HeatCell, aggregate: HeatAggregate): void {
   addToBreakdown(heatCell.breakdown, aggregate);
 }
 
-/** Groups `aggregates` by grid cell and omits all-stale and `empty` cells. */
-export function buildHeatCells(aggregates: HeatAggregate[]): HeatCell[] {
+/**
+ * Groups `aggregates` by grid cell and omits all-stale and `empty` cells.
+ * `includeOutages` keeps an `empty` one in which a carrier lacks service or LTE.
+ */
+export function buildHeatCells(
+  aggregates: HeatAggregate[],
+  includeOutages: boolean = true
+): HeatCell[] {
   const heatCellsByKey = new Map<string, HeatCell>();
   let heatCell: HeatCell | undefined;
   for (const aggregate of aggregates) {
@@ -148,6 +190,7 @@ export function buildHeatCells(aggregates: HeatAggregate[]): HeatCell[] {
   return [...heatCellsByKey.values()].filter(
     heatCell =>
       heatCell.breakdown.some(entry => entry.hasFreshSamples) &&
-      classifyHeatCell(heatCell) !== 'empty'
+      (classifyHeatCell(heatCell) !== 'empty' ||
+        (includeOutages && hasOutage(heatCell)))
   );
 }

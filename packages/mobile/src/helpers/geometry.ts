@@ -1,5 +1,7 @@
 // Distances and bounding boxes on the Earth's surface.
 import {
+  getBoundsCenter,
+  getLongitudeSpan,
   normalizeBounds,
   normalizeLongitude,
   type BoundingBox,
@@ -19,6 +21,34 @@ export function getDistanceM(from: Coordinate, to: Coordinate): number {
       Math.cos(to.lat * RADIANS_PER_DEGREE) *
       Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Returns the initial bearing, from 0 up to 360, clockwise from north. */
+export function getBearingDegrees(from: Coordinate, to: Coordinate): number {
+  const fromLat = from.lat * RADIANS_PER_DEGREE;
+  const toLat = to.lat * RADIANS_PER_DEGREE;
+  const lonDifference = (to.lon - from.lon) * RADIANS_PER_DEGREE;
+  const bearing = Math.atan2(
+    Math.sin(lonDifference) * Math.cos(toLat),
+    Math.cos(fromLat) * Math.sin(toLat) -
+      Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lonDifference)
+  );
+  return (bearing / RADIANS_PER_DEGREE + 360) % 360;
+}
+
+/** The width is measured along the middle latitude. */
+export function getBoundsSize(bounds: BoundingBox): {
+  widthM: number;
+  heightM: number;
+} {
+  const { lat } = getBoundsCenter(bounds);
+  return {
+    widthM:
+      getLongitudeSpan(bounds) *
+      METERS_PER_DEGREE *
+      Math.cos(lat * RADIANS_PER_DEGREE),
+    heightM: (bounds.north - bounds.south) * METERS_PER_DEGREE,
+  };
 }
 
 /** Accurate for offsets of up to some tens of kilometres. */

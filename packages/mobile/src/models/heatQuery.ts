@@ -20,6 +20,17 @@ export interface HeatFilter {
   startTimeMs: number | null;
 }
 
+/** Returns a filter that matches every reading of `metric`. */
+export function createHeatFilter(metric: Metric): HeatFilter {
+  return {
+    metric,
+    carrier: null,
+    networkType: null,
+    daylightPeriod: null,
+    startTimeMs: null,
+  };
+}
+
 export interface HeatQuery extends HeatFilter {
   bounds: BoundingBox;
   maxZoomLevel: number;

@@ -68,7 +68,11 @@ export class FakeHeatLayer {
       async level =>
         new Set(listVisibleAggregates(level).map(getGridCellKey)).size
     );
-    return this.buildResult(listVisibleAggregates(zoomLevel), zoomLevel);
+    return this.buildResult(
+      listVisibleAggregates(zoomLevel),
+      zoomLevel,
+      request
+    );
   }
 
   queryPage(request: HeatPageRequest): HeatPage {
@@ -81,7 +85,7 @@ export class FakeHeatLayer {
       .slice(0, pageSize)
       .flatMap(([, cellAggregates]) => cellAggregates);
     return {
-      ...this.buildResult(pageAggregates, GEOHASH_ZOOM_LEVEL),
+      ...this.buildResult(pageAggregates, GEOHASH_ZOOM_LEVEL, request),
       nextCursor: cells.length > pageSize ? cells[pageSize - 1][0] : null,
       pageCount: cursor
         ? undefined
@@ -110,11 +114,12 @@ export class FakeHeatLayer {
 
   private buildResult(
     aggregates: HeatAggregate[],
-    zoomLevel: number
+    zoomLevel: number,
+    { includeOutages }: HeatRequestFilter
   ): HeatResult {
     return {
       zoomLevel,
-      heatCells: buildHeatCells(aggregates),
+      heatCells: buildHeatCells(aggregates, includeOutages),
       ...listFilterValues(this.directory, this.reports),
     };
   }

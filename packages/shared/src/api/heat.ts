@@ -61,6 +61,8 @@ export const heatFilterSchema = z.object({
   networkType: z.enum(NETWORK_TYPES).optional(),
   /** Applies to the `light` metric. The periods are never combined. */
   daylightPeriod: z.enum(DAYLIGHT_PERIODS).default('daylight'),
+  /** Passed to buildHeatCells. Version 1.0 of the app cannot draw those cells. */
+  includeOutages: z.stringbool().default(false),
 });
 
 export const heatRequestSchema = heatFilterSchema.extend({

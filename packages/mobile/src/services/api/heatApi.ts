@@ -38,6 +38,7 @@ function fetchHeat(
     bbox: formatBboxParameter(snapBoundsToGrid(query)),
     metric: query.metric,
     maxZoomLevel: String(query.maxZoomLevel),
+    includeOutages: 'true',
   });
   for (const name of ['carrier', 'networkType', 'daylightPeriod'] as const) {
     const value = query[name];

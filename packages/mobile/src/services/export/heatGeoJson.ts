@@ -56,8 +56,8 @@ export function formatHeatGeoJson(
 ): string {
   return JSON.stringify({
     type: 'FeatureCollection',
-    features: heatCells.map(heatCell =>
-      createFeature(heatCell, zoomLevel, metric)
-    ),
+    features: heatCells
+      .filter(heatCell => classifyHeatCell(heatCell) !== 'empty')
+      .map(heatCell => createFeature(heatCell, zoomLevel, metric)),
   });
 }

@@ -112,14 +112,16 @@ export class HeatLayer {
   private readonly directory: CarrierDirectory;
   /** The values of all placeholders: carrier keys, network type, the source's. */
   private readonly parameters: unknown[];
+  private readonly includeOutages: boolean;
 
   constructor(
     private readonly transaction: Transaction,
     private readonly source: HeatSource,
     /** Every cellular carrier and network type in the layer, in view or not. */
     private readonly reports: KeyedNetworkReport[],
-    { carrier, networkType }: HeatRequestFilter
+    { carrier, networkType, includeOutages }: HeatRequestFilter
   ) {
+    this.includeOutages = includeOutages;
     this.directory = new CarrierDirectory(reports);
     const carrierKeys =
       carrier === undefined
@@ -167,7 +169,7 @@ export class HeatLayer {
     }
     return {
       zoomLevel: selections[0].zoomLevel,
-      heatCells: buildHeatCells(aggregateLists.flat()),
+      heatCells: buildHeatCells(aggregateLists.flat(), this.includeOutages),
       ...listFilterValues(this.directory, this.reports),
     };
   }

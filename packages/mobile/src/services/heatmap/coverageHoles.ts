@@ -1,0 +1,155 @@
+// Finds coverage holes: groups of touching heat cells that a carrier does not
+// cover or, for another signal type, that are in its worst class.
+import {
+  getGridCellCenter,
+  type Coordinate,
+  type GridCell,
+  type HeatCell,
+  type HeatResult,
+} from '@wavetrail/shared';
+import { greatest, groups, least, sort } from 'd3-array';
+
+import { getDistanceM } from '../../helpers/geometry';
+import type { HeatFilter } from '../../models/heatQuery';
+import { getClassShares, type ClassShare } from '../../signals/classShares';
+import {
+  getDefinitionOfMetric,
+  getValueScale,
+} from '../../signals/signalDefinitions';
+import {
+  getValueClass,
+  LEGACY_ONLY_CLASS,
+  NO_SERVICE_CLASS,
+  STRENGTH_COLORS,
+  type ValueClass,
+} from '../../signals/valueClasses';
+import { listCarrierCoverages, type CoverageFailure } from './carrierCoverage';
+import { findGridRegions } from './gridRegions';
+
+/** Worst first. */
+export const FAILURE_CLASSES: Record<CoverageFailure, ValueClass> = {
+  noService: NO_SERVICE_CLASS,
+  legacyOnly: LEGACY_ONLY_CLASS,
+  weakSignal: {
+    label: 'Weak signal',
+    color: STRENGTH_COLORS[1],
+    shape: 'square',
+  },
+};
+
+export interface CoverageHole {
+  /** Null if the carrier is unknown, or the signal type has none. */
+  carrier: string | null;
+  /** The cause in most of its cells. In a tie, the worse one. */
+  cause: ValueClass;
+  /** The share of its cells with each cause, worst first. */
+  causeShares: ClassShare[];
+  gridCells: GridCell[];
+  zoomLevel: number;
+  lengthM: number;
+}
+
+/** One carrier in one heat cell. `cause` is null if it does not fail there. */
+export interface CellVerdict extends GridCell {
+  carrier: string | null;
+  cause: ValueClass | null;
+}
+
+interface CoverageRule {
+  /** Worst first. */
+  causes: ValueClass[];
+  listVerdicts(heatCell: HeatCell): CellVerdict[];
+}
+
+const CELLULAR_RULE: CoverageRule = {
+  causes: Object.values(FAILURE_CLASSES),
+  listVerdicts: heatCell =>
+    listCarrierCoverages(heatCell).flatMap(({ carrier, status }) =>
+      status === 'unknown'
+        ? []
+        : {
+            row: heatCell.row,
+            column: heatCell.column,
+            carrier,
+            cause: status === 'covered' ? null : FAILURE_CLASSES[status],
+          }
+    ),
+};
+
+type CoverageMetric = Pick<HeatFilter, 'metric' | 'daylightPeriod'>;
+
+export function getCoverageRule({
+  metric,
+  daylightPeriod,
+}: CoverageMetric): CoverageRule {
+  if (getDefinitionOfMetric(metric).hasCarriers) {
+    return CELLULAR_RULE;
+  }
+  const scale = getValueScale(metric, daylightPeriod);
+  const worstClass =
+    scale.classes[scale.isLowWorse ? 0 : scale.classes.length - 1];
+  return {
+    causes: [worstClass],
+    listVerdicts: ({ row, column, sum, count }) => {
+      const isWorst = getValueClass(scale, sum / count) === worstClass;
+      return [
+        { row, column, carrier: null, cause: isWorst ? worstClass : null },
+      ];
+    },
+  };
+}
+
+/** Returns the filter whose heat cells rankCarriers and findCoverageHoles need. */
+export function getCoverageFilter<Filter extends HeatFilter>(
+  filter: Filter
+): Filter {
+  return {
+    ...filter,
+    metric: getDefinitionOfMetric(filter.metric).defaultMetric,
+    carrier: null,
+    networkType: null,
+  };
+}
+
+/** Returns the holes with the worst cause first, then the longest. */
+export function findCoverageHoles(
+  { heatCells, zoomLevel }: Pick<HeatResult, 'heatCells' | 'zoomLevel'>,
+  filter: CoverageMetric
+): CoverageHole[] {
+  const { causes, listVerdicts } = getCoverageRule(filter);
+  const failures = heatCells
+    .flatMap(listVerdicts)
+    .filter(
+      (verdict): verdict is CellVerdict & { cause: ValueClass } =>
+        verdict.cause !== null
+    );
+  const holes = groups(failures, failure => failure.carrier)
+    .flatMap(([, sameCarrier]) => findGridRegions(sameCarrier, zoomLevel))
+    .map(({ cells, lengthM }): CoverageHole => {
+      const causeShares = getClassShares(causes, cells, cell => cell.cause);
+      const majority =
+        greatest(causeShares, ({ share }) => share) ?? causeShares[0];
+      return {
+        carrier: cells[0].carrier,
+        cause: majority.valueClass,
+        causeShares,
+        gridCells: cells,
+        zoomLevel,
+        lengthM,
+      };
+    });
+  return sort(
+    holes,
+    hole => causes.indexOf(hole.cause),
+    hole => -hole.lengthM
+  );
+}
+
+/** Returns the centre of the hole's cell that is nearest to `origin`. */
+export function findNearestCoordinate(
+  { gridCells, zoomLevel }: CoverageHole,
+  origin: Coordinate
+): Coordinate {
+  const centers = gridCells.map(cell => getGridCellCenter(cell, zoomLevel));
+  return least(centers, center => getDistanceM(origin, center)) ?? centers[0];
+}
