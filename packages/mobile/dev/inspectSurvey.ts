@@ -9,15 +9,18 @@ import {
   getGridCellCenter,
   getGridRanges,
   METRICS,
+  type HeatCell,
   type Metric,
 } from '@wavetrail/shared';
 import { sort, sum } from 'd3-array';
 
 import { getErrorMessage, UserFacingError } from '../src/helpers/errors';
 import { WORLD_BOUNDS } from '../src/helpers/geometry';
+import { createHeatFilter } from '../src/models/heatQuery';
 import type { Survey } from '../src/models/survey';
 import type { SqlConnection } from '../src/platform/Storage';
 import { SurveyArchive } from '../src/services/archive/SurveyArchive';
+import { rankCarriers } from '../src/services/heatmap/carrierRanking';
 import { queryHeatInRange } from '../src/services/heatmap/heatQueries';
 import { listCarriers } from '../src/services/heatmap/personalCarriers';
 import type { ImportResult } from '../src/services/import/ImportResult';
@@ -56,22 +59,34 @@ function roundMean(mean: number): number {
   return Number(MEAN_FORMAT.format(mean.toFixed(30) as `${number}`));
 }
 
+async function queryAllHeatCells(
+  database: SqlConnection,
+  metric: Metric
+): Promise<HeatCell[]> {
+  const { heatCells } = await queryHeatInRange(
+    database,
+    createHeatFilter(metric),
+    GEOHASH_ZOOM_LEVEL,
+    getGridRanges(WORLD_BOUNDS, GEOHASH_ZOOM_LEVEL)[0]
+  );
+  return heatCells;
+}
+
+async function listCarrierRanking(
+  database: SqlConnection
+): Promise<{ name: string | null; coveredHeatCellShare: number }[]> {
+  const { ranked } = rankCarriers(await queryAllHeatCells(database, 'rsrp'));
+  return ranked.map(({ carrier, shares }) => ({
+    name: carrier,
+    coveredHeatCellShare: shares.covered,
+  }));
+}
+
 async function listMetricHeatCells(
   database: SqlConnection,
   metric: Metric
 ): Promise<HeatCellSummary[]> {
-  const { heatCells } = await queryHeatInRange(
-    database,
-    {
-      metric,
-      carrier: null,
-      networkType: null,
-      daylightPeriod: null,
-      startTimeMs: null,
-    },
-    GEOHASH_ZOOM_LEVEL,
-    getGridRanges(WORLD_BOUNDS, GEOHASH_ZOOM_LEVEL)[0]
-  );
+  const heatCells = await queryAllHeatCells(database, metric);
   return heatCells
     .filter(heatCell => heatCell.count > 0)
     .map(heatCell => ({
@@ -183,6 +198,7 @@ async function printReport(
       surveys.map(survey => summarizeSurvey(archive, survey))
     ),
     carriers: await listCarriers(context.database),
+    carrierRanking: await listCarrierRanking(context.database),
     heatCells: await listHeatCells(context.database),
   };
   console.log(JSON.stringify(report, null, 2));

@@ -19,7 +19,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   StartSurvey: { signalType: SignalType };
   LiveSurvey: undefined;
-  SurveyDetail: { surveyId: string };
+  /** `timeMs` puts the replay marker on the reading of that time. */
+  SurveyDetail: { surveyId: string; timeMs?: number };
   FleetMembers: undefined;
   Calibration: { signalType: 'light' | 'sound' };
   ExclusionZones: undefined;

@@ -34,6 +34,10 @@ export interface UnitFormatter {
   /** A short value for an axis or a legend, such as "30k". */
   formatTick(metric: Metric, value: number): string;
   formatDistance(distanceM: number): string;
+  /** Rounds a short distance to 50 m or 50 ft. */
+  formatApproximateDistance(distanceM: number): string;
+  /** The longest distance up to `maxDistanceM` that is 1, 2 or 5 × 10ⁿ units. */
+  getRoundDistance(maxDistanceM: number): { distanceM: number; label: string };
 }
 
 /** Every other metric is in decibels, which are already logarithmic. */
@@ -107,11 +111,34 @@ export function createUnitFormatter(units: {
     return `${formatNumber(distance, distance < 100 ? 1 : 0)} ${large.symbol}`;
   }
 
+  function formatApproximateDistance(distanceM: number): string {
+    const stepM = 50 * DISTANCE_UNITS[units.distanceUnit].small.sizeM;
+    return formatDistance(Math.max(1, Math.round(distanceM / stepM)) * stepM);
+  }
+
+  function getRoundDistance(maxDistanceM: number): {
+    distanceM: number;
+    label: string;
+  } {
+    const { small, large } = DISTANCE_UNITS[units.distanceUnit];
+    const { sizeM, symbol } = maxDistanceM < large.sizeM ? small : large;
+    const maxCount = maxDistanceM / sizeM;
+    const power = 10 ** Math.floor(Math.log10(maxCount));
+    const count =
+      power * ([5, 2].find(digit => digit * power <= maxCount) ?? 1);
+    return {
+      distanceM: count * sizeM,
+      label: `${formatNumber(count, 1)} ${symbol}`,
+    };
+  }
+
   return {
     getUnitSymbol,
     formatValue,
     formatQuantity,
     formatTick,
     formatDistance,
+    formatApproximateDistance,
+    getRoundDistance,
   };
 }

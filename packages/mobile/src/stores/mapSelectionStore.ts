@@ -21,6 +21,12 @@ export interface MapSelection {
   periodDayCount: number | null;
 }
 
+export const EMPTY_MAP_FILTERS = {
+  carrier: null,
+  networkType: null,
+  periodDayCount: null,
+} satisfies Partial<MapSelection>;
+
 export type MapSelectionStore = StoreApi<MapSelection>;
 
 export function createMapSelectionStore(
@@ -30,8 +36,6 @@ export function createMapSelectionStore(
     layer: 'personal',
     signalType: null,
     cellularView: 'rsrp',
-    carrier: null,
-    networkType: null,
-    periodDayCount: null,
+    ...EMPTY_MAP_FILTERS,
   });
 }

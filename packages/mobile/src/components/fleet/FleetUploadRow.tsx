@@ -1,5 +1,4 @@
 // One uploaded survey: who sent it and when. A tap shows its area on Map.
-import { useNavigation } from '@react-navigation/native';
 import {
   getBoundsCenter,
   getDaylightPeriod,
@@ -13,7 +12,7 @@ import { useServices } from '../../context/ServicesContext';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatDateTime } from '../../helpers/formatTime';
 import { useConfirmedAction } from '../../hooks/common/useAction';
-import { useUpdateMapSelection } from '../../hooks/heatmap/useUpdateMapSelection';
+import { useShowOnMap } from '../../hooks/heatmap/useShowOnMap';
 import { getRecordedSignalType } from '../../models/survey';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -30,8 +29,7 @@ export function FleetUploadRow({
   canWithdraw,
 }: FleetUploadRowProps): ReactElement {
   const { fleetUploadService } = useServices();
-  const updateMapSelection = useUpdateMapSelection();
-  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
   const { bounds } = upload;
   const withdrawal = useConfirmedAction(
     {
@@ -44,20 +42,15 @@ export function FleetUploadRow({
     () => fleetUploadService.withdrawUpload(upload)
   );
 
-  function showOnMap(area: BoundingBox): void {
-    updateMapSelection({
+  function showUpload(area: BoundingBox): void {
+    showOnMap({
       layer: 'fleet',
       signalType: getRecordedSignalType(upload.signalType),
-      carrier: null,
-      networkType: null,
-    });
-    const daylightPeriod = getDaylightPeriod(
-      Date.parse(upload.startedAt),
-      getBoundsCenter(area)
-    );
-    navigation.navigate('Tabs', {
-      screen: 'Map',
-      params: { area, daylightPeriod },
+      area,
+      daylightPeriod: getDaylightPeriod(
+        Date.parse(upload.startedAt),
+        getBoundsCenter(area)
+      ),
     });
   }
 
@@ -66,7 +59,7 @@ export function FleetUploadRow({
       leading={<IconTile icon={SURVEY_TYPE_ICONS[upload.signalType]} />}
       title={upload.name}
       subtitle={`${joinDetails(upload.uploadedBy.displayName, formatCount(upload.readingCount, 'reading'))}\n${formatDateTime(Date.parse(upload.startedAt))}`}
-      onPress={bounds ? () => showOnMap(bounds) : undefined}
+      onPress={bounds ? () => showUpload(bounds) : undefined}
       accessory={
         canWithdraw && (
           <RoundButton

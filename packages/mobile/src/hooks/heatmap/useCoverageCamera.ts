@@ -21,7 +21,7 @@ const OPENING_RADIUS_M = 4000;
 /** An area that another screen asks the Map to show. */
 export interface MapFocus {
   area: BoundingBox;
-  daylightPeriod: DaylightPeriod;
+  daylightPeriod: DaylightPeriod | null;
 }
 
 export interface CoverageCamera extends FollowCamera {

@@ -32,7 +32,7 @@ export interface HeatSelection extends Pick<
   /** This phone's newest reading of `signalType`. Undefined while loading. */
   latestReading: Reading | null | undefined;
   updateSelection(changes: Partial<MapSelection>): void;
-  setDaylightPeriod(daylightPeriod: DaylightPeriod): void;
+  setDaylightPeriod(daylightPeriod: DaylightPeriod | null): void;
 }
 
 function useAvailableLayers(): HeatLayer[] {

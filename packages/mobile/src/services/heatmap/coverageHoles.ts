@@ -2,6 +2,8 @@
 // cover or, for another signal type, that are in its worst class.
 import {
   getGridCellCenter,
+  getGridRanges,
+  type BoundingBox,
   type Coordinate,
   type GridCell,
   type HeatCell,
@@ -9,7 +11,7 @@ import {
 } from '@wavetrail/shared';
 import { greatest, groups, least, sort } from 'd3-array';
 
-import { getDistanceM } from '../../helpers/geometry';
+import { getDistanceM, WORLD_BOUNDS } from '../../helpers/geometry';
 import type { HeatFilter } from '../../models/heatQuery';
 import { getClassShares, type ClassShare } from '../../signals/classShares';
 import {
@@ -25,6 +27,12 @@ import {
 } from '../../signals/valueClasses';
 import { listCarrierCoverages, type CoverageFailure } from './carrierCoverage';
 import { findGridRegions } from './gridRegions';
+
+export const COVERED_CLASS: ValueClass = {
+  label: 'Covered',
+  color: STRENGTH_COLORS[4],
+  shape: 'square',
+};
 
 /** Worst first. */
 export const FAILURE_CLASSES: Record<CoverageFailure, ValueClass> = {
@@ -47,6 +55,8 @@ export interface CoverageHole {
   gridCells: GridCell[];
   zoomLevel: number;
   lengthM: number;
+  /** True if it reaches the edge of the searched area, and so may be longer. */
+  isClipped: boolean;
 }
 
 /** One carrier in one heat cell. `cause` is null if it does not fail there. */
@@ -111,11 +121,21 @@ export function getCoverageFilter<Filter extends HeatFilter>(
   };
 }
 
-/** Returns the holes with the worst cause first, then the longest. */
+/**
+ * Returns the holes with the worst cause first, then the longest. `searchBounds`
+ * is the area that the heat cells were loaded for.
+ */
 export function findCoverageHoles(
   { heatCells, zoomLevel }: Pick<HeatResult, 'heatCells' | 'zoomLevel'>,
-  filter: CoverageMetric
+  filter: CoverageMetric,
+  searchBounds: BoundingBox = WORLD_BOUNDS
 ): CoverageHole[] {
+  const [first, last = first] = getGridRanges(searchBounds, zoomLevel);
+  const isOnEdge = ({ row, column }: GridCell): boolean =>
+    row === first.minRow ||
+    row === last.maxRow ||
+    column === first.minColumn ||
+    column === last.maxColumn;
   const { causes, listVerdicts } = getCoverageRule(filter);
   const failures = heatCells
     .flatMap(listVerdicts)
@@ -136,6 +156,7 @@ export function findCoverageHoles(
         gridCells: cells,
         zoomLevel,
         lengthM,
+        isClipped: cells.some(isOnEdge),
       };
     });
   return sort(

@@ -117,6 +117,20 @@ describe.each(IMPLEMENTATIONS)('fleet heat on the $name', ({ test }) => {
     ]);
   });
 
+  test.for([
+    [{}, 0],
+    [{ includeOutages: 'true' }, 1],
+  ])(
+    'a mostly 3G cell without an RSRP is returned only on request: %j',
+    async ([query, expectedCount], { api }) => {
+      const getHeat = await createLayer(api, [
+        { networkType: '3G', values: { signalStrength: -80 } },
+        { networkType: 'LTE', values: {} },
+      ]);
+      expect((await getHeat(query)).heatCells).toHaveLength(expectedCount);
+    }
+  );
+
   test('each metric returns its own values', async ({ api }) => {
     const values = {
       signalStrength: -90,
