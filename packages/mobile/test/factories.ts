@@ -1,6 +1,8 @@
 // Builds surveys and readings with valid defaults.
 import { randomUUID } from 'node:crypto';
 
+import { UNKNOWN_CELL_DETAIL } from '../src/models/cellDetail';
+
 export const START_TIME_MS = Date.parse('2026-06-15T10:00:00Z');
 export const ORIGIN = { lat: 52.3701, lon: 4.8952 };
 
@@ -45,6 +47,7 @@ export function createCellularReading({
     value,
     unit: 'dBm',
     cellDetail: {
+      ...UNKNOWN_CELL_DETAIL,
       carrier: 'Northlink',
       mcc: '001',
       mnc: '01',
@@ -54,12 +57,6 @@ export function createCellularReading({
       pci: 118,
       arfcn: 1300,
       rsrp: value,
-      rsrq: null,
-      rssi: null,
-      sinr: null,
-      nrRsrp: null,
-      nrRsrq: null,
-      nrSinr: null,
       ...cellDetail,
     },
     ...overrides,

@@ -13,6 +13,7 @@ export function createPoints(entries) {
     value: -90,
     readingStatus: 'fresh',
     hasNoSignal: false,
+    isAboveRange: false,
     isAfterGap: false,
     isHandover: false,
     ...(typeof entry === 'number' ? { value: entry } : entry),

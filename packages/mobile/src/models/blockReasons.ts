@@ -18,7 +18,6 @@ export type BlockReason =
   | 'airplaneMode'
   | 'noSim'
   | 'noServingCell'
-  | 'signalOutOfRange'
   | 'wifiOff'
   | 'waitingForScan'
   | 'bluetoothDenied'
@@ -26,9 +25,7 @@ export type BlockReason =
   | 'scanSuspended'
   | 'microphoneDenied'
   | 'microphoneSilent'
-  | 'soundOutOfRange'
   | 'waitingForLightSensor'
-  | 'lightOutOfRange'
   | 'sensorFailed'
   | 'writeFailed'
   | 'backgroundLocationDenied'
@@ -106,11 +103,6 @@ export const BLOCK_REASON_DESCRIPTIONS: Record<
     message:
       'The phone hasn’t said which cell it is using. If this lasts, switch airplane mode on and off.',
   },
-  signalOutOfRange: {
-    title: 'Signal value out of range',
-    message:
-      'The phone reported a strength outside the valid range, so it wasn’t saved. Recording continues.',
-  },
   wifiOff: {
     title: 'WiFi is switched off',
     message: 'Switch WiFi on to scan. You don’t need to join a network.',
@@ -147,18 +139,9 @@ export const BLOCK_REASON_DESCRIPTIONS: Record<
     message:
       'End any call or recording in another app, and check that the microphone isn’t muted.',
   },
-  soundOutOfRange: {
-    title: 'Sound level out of range',
-    message:
-      'Levels outside 0–130 dB aren’t saved. Check the sound calibration in Settings.',
-  },
   waitingForLightSensor: {
     title: 'Waiting for the light sensor',
     message: 'Keep the screen on and the top of the phone uncovered.',
-  },
-  lightOutOfRange: {
-    title: 'Too bright to record',
-    message: 'Light above 100,000 lx isn’t saved. Move out of direct sunlight.',
   },
   sensorFailed: {
     title: 'The sensor isn’t responding',

@@ -2,6 +2,8 @@
 // derive from CELL_DETAIL_FIELDS.
 import type { CellularMetric, NetworkType } from '@wavetrail/shared';
 
+import type { NeighborCell } from './neighborCell';
+
 export interface CellDetail {
   /**
    * The name that the phone reported, which does not identify the carrier.
@@ -23,6 +25,15 @@ export interface CellDetail {
   nrRsrp: number | null;
   nrRsrq: number | null;
   nrSinr: number | null;
+  nrPci: number | null;
+  nrArfcn: number | null;
+  nrBandHint: number | null;
+  /** The band number that the modem gave. Show the result of getBand instead. */
+  bandHint: number | null;
+  /** Counts from 1, as the phone's settings do. */
+  simSlot: number | null;
+  /** The result of selectNeighborCells. They are never uploaded. */
+  neighborCells: readonly NeighborCell[];
 }
 
 /** A field's kind selects how its value is parsed, formatted and averaged. */
@@ -34,6 +45,7 @@ interface ValuesByKind {
   identifier: string;
   unsignedInteger: number | null;
   metric: number | null;
+  neighborCells: readonly NeighborCell[];
 }
 
 type FieldKind = keyof ValuesByKind;
@@ -62,6 +74,12 @@ const FIELD_DEFINITIONS = {
   nrRsrp: { kind: 'metric', csvColumn: 'nr_rsrp', metric: 'rsrp' },
   nrRsrq: { kind: 'metric', csvColumn: 'nr_rsrq', metric: 'rsrq' },
   nrSinr: { kind: 'metric', csvColumn: 'nr_sinr', metric: 'sinr' },
+  nrPci: { kind: 'unsignedInteger', csvColumn: 'nr_pci' },
+  nrArfcn: { kind: 'unsignedInteger', csvColumn: 'nr_arfcn' },
+  nrBandHint: { kind: 'unsignedInteger', csvColumn: 'nr_band_hint' },
+  bandHint: { kind: 'unsignedInteger', csvColumn: 'band_hint' },
+  simSlot: { kind: 'unsignedInteger', csvColumn: 'sim_slot' },
+  neighborCells: { kind: 'neighborCells', csvColumn: 'neighbor_cells' },
 } as const satisfies {
   [Key in keyof CellDetail]-?: FieldDefinition<CellDetail[Key]>;
 };
@@ -96,6 +114,7 @@ const UNKNOWN_VALUES: ValuesByKind = {
   identifier: '',
   unsignedInteger: null,
   metric: null,
+  neighborCells: [],
 };
 
 export const UNKNOWN_CELL_DETAIL: CellDetail = buildCellDetail(

@@ -23,6 +23,8 @@ export const READING_STATUSES = [
   'stale',
   'occluded',
   'saturated',
+  // Measured now, but the main value was outside its valid range and is null.
+  'outOfRange',
 ] as const;
 
 export type ReadingStatus = (typeof READING_STATUSES)[number];
@@ -31,7 +33,12 @@ export type ReadingStatus = (typeof READING_STATUSES)[number];
 export const USABLE_READING_STATUSES: readonly ReadingStatus[] = [
   'fresh',
   'saturated',
+  // Ranges apply per field, so its other metrics and transmitters still count.
+  'outOfRange',
 ];
+
+/** The slot of a reading whose SIM is unknown, or that is not cellular. */
+export const DEFAULT_SIM_SLOT = 1;
 
 export interface Position extends Coordinate {
   accuracyM: number;
@@ -43,7 +50,8 @@ export interface RadioDetail {
   /** The BSSID, or the BLE address or identifier. */
   transmitterId: string;
   name: string | null;
-  rssi: number;
+  /** Null if the transmitter was received above the valid range. */
+  rssi: number | null;
   frequencyMHz: number | null;
 }
 
@@ -57,7 +65,7 @@ interface MeasurementBase {
 
 export interface CellularMeasurement extends MeasurementBase {
   type: 'cellular';
-  /** The serving strength, or null without service. */
+  /** The serving strength, or null without service or out of range. */
   value: number | null;
   unit: 'dBm';
   cellDetail: CellDetail;
@@ -70,22 +78,23 @@ export const BLE_DEVICE_TIMEOUT_SEC = 30;
 
 export interface ScanMeasurement extends MeasurementBase {
   type: ScanType;
-  /** The strongest RSSI, or null when nothing was found. */
+  /** The RSSI of the strongest transmitter, or null when nothing was found. */
   value: number | null;
   unit: 'dBm';
+  /** Strongest first. */
   radioDetails: RadioDetail[];
 }
 
 interface SoundMeasurement extends MeasurementBase {
   type: 'sound';
-  value: number;
+  value: number | null;
   /** The app records `dB`. An imported file can hold `dBA`. */
   unit: 'dB' | 'dBA';
 }
 
 interface LightMeasurement extends MeasurementBase {
   type: 'light';
-  value: number;
+  value: number | null;
   unit: 'lux';
 }
 
@@ -157,4 +166,26 @@ export function getFollowedValue(
     detail => detail.transmitterId === transmitterId
   );
   return radioDetail?.rssi ?? null;
+}
+
+/** True if `transmitterId`, or without one any transmitter, is above the range. */
+export function isAboveRange(
+  measurement: Measurement,
+  transmitterId: string | undefined
+): boolean {
+  return (
+    isScan(measurement) &&
+    measurement.radioDetails.some(
+      detail =>
+        detail.rssi === null &&
+        (transmitterId === undefined || detail.transmitterId === transmitterId)
+    )
+  );
+}
+
+/** Measurements with different slots are never part of one series. */
+export function getSimSlot(measurement: Measurement): number {
+  return measurement.type === 'cellular'
+    ? (measurement.cellDetail.simSlot ?? DEFAULT_SIM_SLOT)
+    : DEFAULT_SIM_SLOT;
 }

@@ -1,8 +1,17 @@
 // One value per reading over time: what charts, paths and statistics work on.
 import type { Coordinate, DaylightPeriod } from '@wavetrail/shared';
 
-import type { CellDetail } from './cellDetail';
-import { isUsable, type Position, type ReadingStatus } from './reading';
+import { UNKNOWN_CELL_DETAIL, type CellDetail } from './cellDetail';
+import { getNeighborRsrp } from './neighborCell';
+import {
+  getFollowedValue,
+  getSimSlot,
+  isAboveRange,
+  isUsable,
+  type Measurement,
+  type Position,
+  type ReadingStatus,
+} from './reading';
 
 export interface SeriesValue {
   t: number;
@@ -12,11 +21,33 @@ export interface SeriesValue {
 }
 
 /** The cell fields have their unknown values unless the signal is cellular. */
-export type SignalSample = SeriesValue &
-  Pick<
-    CellDetail,
-    'carrier' | 'mcc' | 'mnc' | 'networkType' | 'nrRsrp' | 'cellId' | 'pci'
-  >;
+export interface SignalSample
+  extends
+    SeriesValue,
+    Pick<
+      CellDetail,
+      | 'carrier'
+      | 'mcc'
+      | 'mnc'
+      | 'networkType'
+      | 'nrRsrp'
+      | 'cellId'
+      | 'pci'
+      | 'arfcn'
+      | 'bandHint'
+    > {
+  /** True if `value` is null because the transmitter is above the valid range. */
+  isAboveRange: boolean;
+  simSlot: number;
+  /** Of the strongest LTE or NR neighbour. */
+  neighborRsrp: number | null;
+}
+
+/** What one SIM measured at some moment. */
+export interface SimSample {
+  simSlot: number;
+  sample: SignalSample | null;
+}
 
 /** What SeriesBuilder needs of a reading. */
 export interface RouteSample extends SignalSample, Position {
@@ -24,7 +55,8 @@ export interface RouteSample extends SignalSample, Position {
   daylightPeriod: DaylightPeriod | null;
 }
 
-export interface SeriesPoint extends SeriesValue {
+export interface SeriesPoint
+  extends SeriesValue, Pick<SignalSample, 'isAboveRange'> {
   /** No cellular service, or a scan that did not hear its transmitter. */
   hasNoSignal: boolean;
   /** True after a pause or lost fixes. */
@@ -56,8 +88,10 @@ export interface TransmitterSummary {
   transmitterId: string;
   name: string | null;
   frequencyMHz: number | null;
-  bestRssi: number;
-  meanRssi: number;
+  /** Null if it was ever above the valid range. */
+  bestRssi: number | null;
+  /** Of the levels in the valid range. */
+  meanRssi: number | null;
   /** When it was strongest, in epoch milliseconds. */
   strongestAt: number;
 }
@@ -66,4 +100,32 @@ export function hasUsableValue<Point extends SeriesValue>(
   point: Point
 ): point is Point & { value: number } {
   return point.value !== null && isUsable(point);
+}
+
+/** With `transmitterId`, the sample's value is that transmitter's RSSI. */
+export function createSignalSample(
+  measurement: Measurement,
+  transmitterId?: string
+): SignalSample {
+  const cellDetail =
+    measurement.type === 'cellular'
+      ? measurement.cellDetail
+      : UNKNOWN_CELL_DETAIL;
+  return {
+    t: measurement.t,
+    readingStatus: measurement.readingStatus,
+    value: getFollowedValue(measurement, transmitterId),
+    isAboveRange: isAboveRange(measurement, transmitterId),
+    simSlot: getSimSlot(measurement),
+    carrier: cellDetail.carrier,
+    mcc: cellDetail.mcc,
+    mnc: cellDetail.mnc,
+    networkType: cellDetail.networkType,
+    nrRsrp: cellDetail.nrRsrp,
+    cellId: cellDetail.cellId,
+    pci: cellDetail.pci,
+    arfcn: cellDetail.arfcn,
+    bandHint: cellDetail.bandHint,
+    neighborRsrp: getNeighborRsrp(cellDetail.neighborCells),
+  };
 }

@@ -1,5 +1,9 @@
 // Describes a measurement and its transmitters in the user's words.
-import { formatCount, joinDetails } from '../helpers/formatNumber';
+import {
+  formatCount,
+  formatNumber,
+  joinDetails,
+} from '../helpers/formatNumber';
 import {
   isScan,
   type Measurement,
@@ -7,16 +11,22 @@ import {
   type ReadingStatus,
   type ScanType,
 } from '../models/reading';
+import { createSignalSample } from '../models/series';
+import { SCAN_RSSI_RANGE } from '../models/validRange';
 import type { CarrierNameGetter } from './cellular/carrierName';
 import { SIGNAL_DEFINITIONS } from './signalDefinitions';
-import { getNetworkClass } from './valueClasses';
+import { getNetworkClass, type RatedValue } from './valueClasses';
 import { getWifiChannel } from './wifi/wifiChannels';
+
+/** Shown in place of the level of a transmitter above the valid range. */
+export const ABOVE_RANGE_LABEL = `above ${formatNumber(SCAN_RSSI_RANGE.max)} dBm`;
 
 const STATUS_LABELS: Record<ReadingStatus, string | null> = {
   fresh: null,
   stale: 'Stale',
   occluded: 'Sensor covered',
   saturated: 'At the sensor’s limit',
+  outOfRange: 'Value outside the valid range',
 };
 
 export function getTransmitterName(
@@ -67,8 +77,21 @@ export function describeMeasurement(
   measurement: Measurement,
   getCarrierName: CarrierNameGetter
 ): string {
+  const { readingStatus } = measurement;
+  // A scan shows "above" its range in place of the value.
+  const isStatusImplied = readingStatus === 'outOfRange' && isScan(measurement);
   return joinDetails(
     describeSource(measurement, getCarrierName),
-    STATUS_LABELS[measurement.readingStatus]
+    !isStatusImplied && STATUS_LABELS[readingStatus]
   );
+}
+
+/** With `transmitterId`, the value is that transmitter's RSSI. */
+export function getRatedValue(
+  measurement: Measurement,
+  transmitterId?: string
+): RatedValue {
+  const sample = createSignalSample(measurement, transmitterId);
+  const hasNoSignal = SIGNAL_DEFINITIONS[measurement.type].hasNoSignal(sample);
+  return { ...sample, hasNoSignal };
 }

@@ -3,6 +3,7 @@ import type { NetworkType } from '@wavetrail/shared';
 import { bisectRight } from 'd3-array';
 
 import type { CellDetail } from '../models/cellDetail';
+import type { SeriesPoint } from '../models/series';
 import { NETWORK_TYPE_LABELS } from './labels';
 
 export type ClassShape = 'square' | 'cross' | 'diamond';
@@ -140,12 +141,19 @@ export function getValueClass(scale: ValueScale, value: number): ValueClass {
   return scale.classes[bisectRight(scale.breaks, value)];
 }
 
-/** `hasNoSignal` says what a null `value` means. */
+/** A value, and what it means if it is null. */
+export type RatedValue = Pick<
+  SeriesPoint,
+  'value' | 'hasNoSignal' | 'isAboveRange'
+>;
+
 export function getRating(
   scale: ValueScale,
-  value: number | null,
-  hasNoSignal: boolean
+  { value, hasNoSignal, isAboveRange }: RatedValue
 ): ValueClass {
+  if (isAboveRange) {
+    return getValueClass(scale, Infinity);
+  }
   if (value === null) {
     return hasNoSignal ? scale.noSignalClass : NO_VALUE_CLASS;
   }

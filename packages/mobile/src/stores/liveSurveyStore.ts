@@ -2,12 +2,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BlockReason } from '../models/blockReasons';
-import type {
-  Measurement,
-  RadioDetail,
-  TransmitterIdentity,
+import {
+  DEFAULT_SIM_SLOT,
+  type Measurement,
+  type RadioDetail,
+  type TransmitterIdentity,
 } from '../models/reading';
-import type { ChartPoint, RoutePoint } from '../models/series';
+import type { ChartPoint, RoutePoint, SimSample } from '../models/series';
 import type { Survey } from '../models/survey';
 
 export interface LivePathPoint extends RoutePoint {
@@ -37,6 +38,10 @@ export interface LiveSurveyState {
   status: 'idle' | 'recording' | 'paused';
   /** The survey as it was when it started. Null while idle. */
   survey: Survey | null;
+  /** The SIM that the measurement, chart, path and totals below describe. */
+  simSlot: number;
+  /** The latest sample of each SIM that the survey has seen, in slot order. */
+  simSamples: SimSample[];
   /** The latest measurement, saved or not. Null if the source gave none. */
   measurement: Measurement | null;
   /**
@@ -74,6 +79,8 @@ export function createLiveSurveyStore(): LiveSurveyStore {
   return createStore<LiveSurveyState>(() => ({
     status: 'idle',
     survey: null,
+    simSlot: DEFAULT_SIM_SLOT,
+    simSamples: [],
     measurement: null,
     currentValue: null,
     followedTransmitter: null,

@@ -32,8 +32,8 @@ export function ReplayPanel({
   const getCarrierName = useCarrierName();
   const { surveyReader } = useServices();
   const timeMs = useStore(replayStore, state => state.timeMs);
-  const { readingKey, t, value, readingStatus, hasNoSignal } =
-    points[findPointIndex(points, timeMs)];
+  const point = points[findPointIndex(points, timeMs)];
+  const { readingKey, t, value, readingStatus, isAboveRange } = point;
   const { data: reading } = useQuery({
     queryKey: ['reading', readingKey],
     queryFn: () => surveyReader.findReading(readingKey),
@@ -51,9 +51,10 @@ export function ReplayPanel({
           title={`${formatTimeWithSeconds(t)} · ${title}`}
           value={value}
           readingStatus={readingStatus}
+          isAboveRange={isAboveRange}
           classBreaks={scale.breaks}
         >
-          <RatingPill scale={scale} value={value} hasNoSignal={hasNoSignal} />
+          <RatingPill scale={scale} ratedValue={point} />
         </HeadlineValue>
         <AppText variant="secondary" color="headlineText" numberOfLines={1}>
           {reading ? describeMeasurement(reading, getCarrierName) : '\u00a0'}

@@ -23,7 +23,7 @@ interface DarkSegmentSectionProps extends SurveySectionsProps {
 
 export function DarkSegmentSection({
   survey,
-  analysis: { metric, scale, daylightPeriod },
+  analysis: { metric, scale, daylightPeriod, simSlot },
   thresholdLux,
   routeDistanceM,
   onShowTimeRange,
@@ -37,8 +37,9 @@ export function DarkSegmentSection({
       surveyReader.reduceSeries(
         survey,
         { metric, transmitterId: null },
-        new DarkSegmentFinder(thresholdLux, daylightPeriod)
+        () => new DarkSegmentFinder(thresholdLux, daylightPeriod)
       ),
+    select: segmentsBySimSlot => segmentsBySimSlot.get(simSlot) ?? [],
   });
   const segments = query.data;
   if (!segments) {

@@ -6,8 +6,11 @@ import { formatAgainstLimits, joinDetails } from '../../helpers/formatNumber';
 import { formatTime } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
-import { getFollowedValue } from '../../models/reading';
 import type { PointMeasurement } from '../../models/survey';
+import {
+  ABOVE_RANGE_LABEL,
+  getRatedValue,
+} from '../../signals/measurementLabels';
 import {
   getNetworkClass,
   getRating,
@@ -42,7 +45,8 @@ export function PointMeasurementList({
   function renderRow(pointMeasurement: NumberedPointMeasurement): ReactElement {
     const { id, label, roomName, position, measurement, markerNumber } =
       pointMeasurement;
-    const value = getFollowedValue(measurement, followedTransmitterId);
+    const ratedValue = getRatedValue(measurement, followedTransmitterId);
+    const { value, isAboveRange } = ratedValue;
     const isCellular = measurement.type === 'cellular';
     const isSaturated = measurement.readingStatus === 'saturated';
     const isBelowTarget =
@@ -50,7 +54,7 @@ export function PointMeasurementList({
     return (
       <ListRow
         key={id}
-        leading={<ClassSwatch valueClass={getRating(scale, value, true)} />}
+        leading={<ClassSwatch valueClass={getRating(scale, ratedValue)} />}
         title={label}
         subtitle={joinDetails(
           roomName,
@@ -59,12 +63,15 @@ export function PointMeasurementList({
           position ? `Marker ${markerNumber}` : 'No GPS'
         )}
         value={
-          (isSaturated ? '≥' : '') +
-          formatAgainstLimits(
-            value,
-            isBelowTarget ? [shortfallValue] : [],
-            level => formatQuantity(getPrimaryMetric(measurement.type), level)
-          )
+          isAboveRange
+            ? ABOVE_RANGE_LABEL
+            : (isSaturated ? '≥' : '') +
+              formatAgainstLimits(
+                value,
+                isBelowTarget ? [shortfallValue] : [],
+                level =>
+                  formatQuantity(getPrimaryMetric(measurement.type), level)
+              )
         }
         trailing={isBelowTarget && <Badge tone="error" label="Falls short" />}
         hasChevron={!isBelowTarget}

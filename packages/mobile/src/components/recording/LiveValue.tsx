@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
+import { getRatedValue } from '../../signals/measurementLabels';
 import { HeadlineValue } from '../signal/HeadlineValue';
 import { RatingPill } from '../signal/RatingPill';
 import type { LiveView } from './LiveView';
@@ -17,25 +18,22 @@ export function LiveValue({
   scale,
   title,
 }: LiveValueProps): ReactElement {
-  const { status, measurement, currentValue } = useVisibleState(
-    useServices().liveSurveyStore
-  );
+  const { status, measurement, currentValue, followedTransmitter } =
+    useVisibleState(useServices().liveSurveyStore);
   const isPaused = status === 'paused';
+  const ratedValue =
+    measurement &&
+    getRatedValue(measurement, followedTransmitter?.transmitterId);
   return (
     <HeadlineValue
       metric={metric}
       title={isPaused ? 'Paused: last value' : title}
       value={currentValue}
+      isAboveRange={ratedValue?.isAboveRange}
       classBreaks={scale.breaks}
       readingStatus={isPaused ? 'stale' : measurement?.readingStatus}
     >
-      {measurement && (
-        <RatingPill
-          scale={scale}
-          value={currentValue}
-          hasNoSignal={currentValue === null}
-        />
-      )}
+      {ratedValue && <RatingPill scale={scale} ratedValue={ratedValue} />}
     </HeadlineValue>
   );
 }

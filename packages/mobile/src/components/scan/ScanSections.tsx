@@ -52,7 +52,11 @@ export function ScanSections({
               key={transmitter.transmitterId}
               {...followProps}
               radioDetail={{ ...transmitter, rssi: transmitter.bestRssi }}
-              note={`Mean ${formatQuantity(scanType, transmitter.meanRssi)}`}
+              note={
+                transmitter.meanRssi === null
+                  ? undefined
+                  : `Mean ${formatQuantity(scanType, transmitter.meanRssi)}`
+              }
               accessory={
                 <RoundButton
                   icon={MapPin}

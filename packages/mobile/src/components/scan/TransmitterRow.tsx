@@ -9,7 +9,9 @@ import type {
   ScanType,
   TransmitterIdentity,
 } from '../../models/reading';
+import { SCAN_RSSI_RANGE } from '../../models/validRange';
 import {
+  ABOVE_RANGE_LABEL,
   describeTransmitter,
   getTransmitterName,
 } from '../../signals/measurementLabels';
@@ -52,9 +54,9 @@ export function TransmitterRow({
       trailing={
         <View style={styles.level}>
           <AppText variant="secondary" isNumeric style={styles.value}>
-            {formatQuantity(scanType, rssi)}
+            {rssi === null ? ABOVE_RANGE_LABEL : formatQuantity(scanType, rssi)}
           </AppText>
-          <StrengthBar metric={scanType} value={rssi} />
+          <StrengthBar metric={scanType} value={rssi ?? SCAN_RSSI_RANGE.max} />
         </View>
       }
       accessory={accessory}

@@ -1,5 +1,5 @@
 // The large figure on the headline card, with its metric and plain rating.
-import type { Metric } from '@wavetrail/shared';
+import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,8 @@ interface HeadlineValueProps extends PropsWithChildren {
   title?: string;
   value: number | null;
   readingStatus?: ReadingStatus;
+  /** Shows the top of the metric's range in place of `value`. */
+  isAboveRange?: boolean;
   /** The breaks of the rating that is shown beside the value. */
   classBreaks?: number[];
 }
@@ -26,17 +28,22 @@ export function HeadlineValue({
   title = METRIC_DISPLAYS[metric].label,
   value,
   readingStatus = 'fresh',
+  isAboveRange = false,
   classBreaks = [],
   children,
 }: HeadlineValueProps): ReactElement {
   const { formatValue, formatQuantity, getUnitSymbol } = useFormatter();
-  const valueText = formatAgainstLimits(value, classBreaks, level =>
+  const shownValue = isAboveRange
+    ? METRIC_DEFINITIONS[metric].range.max
+    : value;
+  const valueText = formatAgainstLimits(shownValue, classBreaks, level =>
     formatValue(metric, level)
   );
-  const quantityText = formatAgainstLimits(value, classBreaks, level =>
+  const quantityText = formatAgainstLimits(shownValue, classBreaks, level =>
     formatQuantity(metric, level)
   );
-  const prefix = readingStatus === 'saturated' ? 'at least ' : '';
+  const saturationPrefix = readingStatus === 'saturated' ? 'at least ' : '';
+  const prefix = isAboveRange ? 'above ' : saturationPrefix;
   const isMuted = readingStatus === 'stale' || readingStatus === 'occluded';
   return (
     <View style={styles.row}>

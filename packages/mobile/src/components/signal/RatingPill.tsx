@@ -3,23 +3,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import type { SeriesPoint } from '../../models/series';
-import { getRating, type ValueScale } from '../../signals/valueClasses';
+import {
+  getRating,
+  type RatedValue,
+  type ValueScale,
+} from '../../signals/valueClasses';
 import { RADII, SPACING } from '../../theme/layout';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { AppText } from '../common/AppText';
 
-interface RatingPillProps extends Pick<SeriesPoint, 'value' | 'hasNoSignal'> {
+interface RatingPillProps {
+  ratedValue: RatedValue;
   scale: ValueScale;
 }
 
 export function RatingPill({
   scale,
-  value,
-  hasNoSignal,
+  ratedValue,
 }: RatingPillProps): ReactElement {
   const { colors } = useDesignTokens();
-  const rating = getRating(scale, value, hasNoSignal);
+  const rating = getRating(scale, ratedValue);
   return (
     <View style={[styles.pill, { backgroundColor: colors.headlineFill }]}>
       <ClassSwatch valueClass={rating} isOnHeadline />

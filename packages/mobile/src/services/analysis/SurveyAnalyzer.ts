@@ -23,7 +23,16 @@ import { buildPathSections, type PathSection } from './pathSections';
 import { SeriesBuilder } from './SeriesBuilder';
 import type { SeriesRow } from './surveySeries';
 
+export interface SimSeries {
+  simSlot: number;
+  displayPoints: SurveyPoint[];
+}
+
 export interface SurveyAnalysis extends SignalSummary {
+  /** The SIM that every field but `sims` describes. */
+  simSlot: number;
+  /** Each SIM that has readings, in slot order. */
+  sims: SimSeries[];
   metric: Metric;
   readingCount: number;
   distanceM: number;
@@ -49,7 +58,8 @@ export class SurveyAnalyzer {
 
   constructor(
     survey: Survey,
-    private readonly metric: Metric
+    private readonly metric: Metric,
+    readonly simSlot: number
   ) {
     this.builder = new SeriesBuilder(survey, point => this.addPoint(point));
     this.collector = new DisplayPointCollector(survey.readingCount);
@@ -69,12 +79,17 @@ export class SurveyAnalyzer {
     this.builder.addSample(row);
   }
 
+  /** Call it after the last row. */
+  completeSeries(): SimSeries {
+    this.builder.flushPoints();
+    return { simSlot: this.simSlot, displayPoints: this.collector.getResult() };
+  }
+
   /** Yields between its long steps, so that the screen stays responsive. */
-  async completeAnalysis(): Promise<SurveyAnalysis> {
+  async completeAnalysis(sims: SimSeries[]): Promise<SurveyAnalysis> {
     const { builder, metric, daylightPeriod } = this;
-    builder.flushPoints();
+    const { simSlot, displayPoints } = this.completeSeries();
     const scale = getValueScale(metric, daylightPeriod);
-    const displayPoints = this.collector.getResult();
     const chartPoints = downsampleChartPoints(displayPoints);
     await yieldToEventLoop();
     const pathSections = buildPathSections(displayPoints, scale);
@@ -85,6 +100,8 @@ export class SurveyAnalyzer {
       builder.statistics.count > 0 ? builder.statistics : null;
     return {
       ...summary,
+      simSlot,
+      sims,
       metric,
       readingCount: builder.pointCount,
       distanceM: builder.distanceM,

@@ -4,9 +4,10 @@ import {
   type Metric,
   type SignalType,
 } from '@wavetrail/shared';
+import { group, sort } from 'd3-array';
 
 import { yieldToEventLoop } from '../../helpers/eventLoop';
-import type { Reading } from '../../models/reading';
+import { DEFAULT_SIM_SLOT, type Reading } from '../../models/reading';
 import type {
   SeriesReducer,
   SurveyPoint,
@@ -29,17 +30,23 @@ import {
 
 const PAGE_SIZE = 1000;
 
+interface RowConsumer {
+  addRow(row: SeriesRow): void;
+}
+
 export class SurveyReader {
   constructor(private readonly database: Database) {}
 
   /**
    * A null `metric` selects the signal type's default metric, or its primary
-   * one if most readings lack the default.
+   * one if most readings lack the default. If `simSlot` is absent, it analyses
+   * the SIM in the lowest slot.
    */
   async loadAnalysis(
     survey: Survey,
     metric: Metric | null,
-    transmitterId: string | null
+    transmitterId: string | null,
+    simSlot?: number
   ): Promise<SurveyAnalysis> {
     const { defaultMetric } = getDefinitionOfSurvey(survey);
     const primaryMetric = getPrimaryMetric(
@@ -48,40 +55,68 @@ export class SurveyReader {
     const selection = { metric: metric ?? defaultMetric, transmitterId };
     // The analyzer bounds its memory by readingCount, which may have grown.
     const storedSurvey = await findSurvey(this.database, survey.id);
-    const analyzer = new SurveyAnalyzer(
-      storedSurvey ?? survey,
-      selection.metric
+    const createAnalyzer = (slot: number): SurveyAnalyzer =>
+      new SurveyAnalyzer(storedSurvey ?? survey, selection.metric, slot);
+    const analyzersBySimSlot = await this.readRowsBySim(
+      survey.id,
+      selection,
+      createAnalyzer
     );
-    await this.readRows(survey.id, selection, row => analyzer.addRow(row));
+    const analyzers = sort(
+      analyzersBySimSlot.values(),
+      analyzer => analyzer.simSlot
+    );
     if (
       metric === null &&
       defaultMetric !== primaryMetric &&
-      analyzer.isMetricSparse
+      analyzers.some(analyzer => analyzer.isMetricSparse)
     ) {
-      return this.loadAnalysis(survey, primaryMetric, transmitterId);
+      return this.loadAnalysis(survey, primaryMetric, transmitterId, simSlot);
     }
-    return analyzer.completeAnalysis();
+    const selectedSlot =
+      simSlot ?? analyzers.at(0)?.simSlot ?? DEFAULT_SIM_SLOT;
+    const selectedAnalyzer =
+      analyzersBySimSlot.get(selectedSlot) ?? createAnalyzer(selectedSlot);
+    return selectedAnalyzer.completeAnalysis(
+      analyzers.map(analyzer => analyzer.completeSeries())
+    );
   }
 
-  /** Passes every point of a survey to `reducer`, and returns its result. */
+  /**
+   * Passes every point of a survey to a reducer for its SIM. Returns the result
+   * of each SIM that has readings, by slot.
+   */
   async reduceSeries<Result>(
     survey: Survey,
     selection: SeriesSelection,
-    reducer: SeriesReducer<Result, SurveyPoint>
-  ): Promise<Result> {
-    const builder = new SeriesBuilder<SeriesRow>(survey, point =>
-      reducer.addPoint(point)
-    );
-    await this.readRows(survey.id, selection, row => builder.addSample(row));
-    builder.flushPoints();
-    return reducer.getResult();
+    createReducer: (simSlot: number) => SeriesReducer<Result, SurveyPoint>
+  ): Promise<Map<number, Result>> {
+    const series = await this.readRowsBySim(survey.id, selection, simSlot => {
+      const reducer = createReducer(simSlot);
+      const builder = new SeriesBuilder<SeriesRow>(survey, point =>
+        reducer.addPoint(point)
+      );
+      return {
+        reducer,
+        builder,
+        addRow: (row: SeriesRow) => builder.addSample(row),
+      };
+    });
+    const resultsBySimSlot = new Map<number, Result>();
+    for (const [simSlot, { builder, reducer }] of series) {
+      builder.flushPoints();
+      resultsBySimSlot.set(simSlot, reducer.getResult());
+    }
+    return resultsBySimSlot;
   }
 
-  private async readRows(
+  /** Passes each row to the consumer of its SIM. Returns the consumers by slot. */
+  private async readRowsBySim<Consumer extends RowConsumer>(
     surveyId: string,
     selection: SeriesSelection,
-    onRow: (row: SeriesRow) => void
-  ): Promise<void> {
+    createConsumer: (simSlot: number) => Consumer
+  ): Promise<Map<number, Consumer>> {
+    const consumers = new Map<number, Consumer>();
     let rows: SeriesRow[] = [];
     do {
       rows = await querySeriesPage(
@@ -91,9 +126,14 @@ export class SurveyReader {
         rows.at(-1),
         PAGE_SIZE
       );
-      rows.forEach(onRow);
+      for (const [simSlot, simRows] of group(rows, row => row.simSlot)) {
+        const consumer = consumers.get(simSlot) ?? createConsumer(simSlot);
+        consumers.set(simSlot, consumer);
+        simRows.forEach(row => consumer.addRow(row));
+      }
       await yieldToEventLoop();
     } while (rows.length === PAGE_SIZE);
+    return consumers;
   }
 
   findReading(readingKey: number): Promise<Reading | null> {

@@ -3,10 +3,11 @@ import type { Coordinate } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
 import { getDistanceM } from '../../helpers/geometry';
-import { MAX_ACCURACY_M } from '../../models/reading';
+import { isUsable, MAX_ACCURACY_M } from '../../models/reading';
 import { hasUsableValue, type PathPoint } from '../../models/series';
 import type { MapPolyline } from '../../platform/MapCanvas';
 import {
+  getRating,
   getValueClass,
   NO_VALUE_CLASS,
   type ValueClass,
@@ -55,7 +56,13 @@ function findWorstClass(
       worstValue = selectWorse(worstValue ?? point.value, point.value);
     }
   }
-  return worstValue === null ? null : getValueClass(scale, worstValue);
+  if (worstValue !== null) {
+    return getValueClass(scale, worstValue);
+  }
+  const aboveRangePoint = points.find(
+    point => point.isAboveRange && isUsable(point)
+  );
+  return aboveRangePoint ? getRating(scale, aboveRangePoint) : null;
 }
 
 function buildSection(

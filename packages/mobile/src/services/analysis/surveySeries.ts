@@ -1,11 +1,14 @@
 // Reads the few columns of a survey that Survey Detail needs for every reading.
 import { getValueColumn, type Metric } from '@wavetrail/shared';
 
-import type { Reading } from '../../models/reading';
+import { DEFAULT_SIM_SLOT, type Reading } from '../../models/reading';
 import type { SurveyPoint, TransmitterSummary } from '../../models/series';
 import type { SqlConnection } from '../../platform/Storage';
 import {
+  ABOVE_RANGE_RSSI,
+  buildAboveRangeSql,
   parseSelectedReading,
+  RADIO_DETAIL_RSSI,
   READING_SELECTION,
   type SelectedReading,
 } from '../database/readingRows';
@@ -21,6 +24,12 @@ export type SeriesRow = Omit<
   SurveyPoint,
   'hasNoSignal' | 'isAfterGap' | 'isHandover' | 'distanceM'
 >;
+
+/** The SQL for getNeighborRsrp, over an array of NeighborTuple. */
+const NEIGHBOR_RSRP = `CASE WHEN neighborCells IS NOT NULL THEN (
+  SELECT max(tuples.value ->> 3) FROM json_each(neighborCells) AS tuples
+  WHERE tuples.value ->> 0 IN ('LTE', 'NR')
+) END`;
 
 /** Returns up to `pageSize` rows after `previous`, in time order. */
 export async function querySeriesPage(
@@ -39,9 +48,15 @@ export async function querySeriesPage(
        'mcc', coalesce(mcc, ''), 'mnc', coalesce(mnc, ''),
        'daylightPeriod', daylightPeriod, 'nrRsrp', nrRsrp,
        'networkType', coalesce(networkType, 'unknown'),
+       'arfcn', arfcn, 'bandHint', bandHint,
+       'simSlot', coalesce(simSlot, ${DEFAULT_SIM_SLOT}),
+       'neighborRsrp', ${NEIGHBOR_RSRP},
+       'isAboveRange', iif(
+         ${buildAboveRangeSql('page', '?1')}, json('true'), json('false')
+       ),
        'value', CASE
          WHEN ?1 IS NOT NULL THEN (
-           SELECT radioDetails.rssi FROM radioDetails
+           SELECT ${RADIO_DETAIL_RSSI} FROM radioDetails
            WHERE radioDetails.readingKey = page.readingKey AND transmitterId = ?1
          )
          ELSE ${getValueColumn(metric)}
@@ -84,12 +99,12 @@ export function listTransmitters(
   return connection.execute<TransmitterSummary>(
     `SELECT transmitterId, frequencyMHz,
       json_group_array(DISTINCT name) FILTER (WHERE name <> '') ->> 0 AS name,
-       max(radioDetails.rssi) AS bestRssi, avg(radioDetails.rssi) AS meanRssi,
-       readings.t AS strongestAt
+       nullif(max(radioDetails.rssi), ${ABOVE_RANGE_RSSI}) AS bestRssi,
+       avg(${RADIO_DETAIL_RSSI}) AS meanRssi, readings.t AS strongestAt
      FROM surveyReadings
        JOIN readings USING (readingKey) JOIN radioDetails USING (readingKey)
-     WHERE surveyKey = ${SURVEY_KEY} AND readingStatus = 'fresh'
-     GROUP BY transmitterId ORDER BY bestRssi DESC, transmitterId`,
+     WHERE surveyKey = ${SURVEY_KEY} AND readingStatus <> 'stale'
+     GROUP BY transmitterId ORDER BY bestRssi DESC NULLS FIRST, transmitterId`,
     [surveyId]
   );
 }

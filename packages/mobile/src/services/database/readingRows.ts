@@ -5,7 +5,11 @@ import {
   getGridCell,
 } from '@wavetrail/shared';
 
-import { CELL_DETAIL_FIELDS } from '../../models/cellDetail';
+import { CELL_DETAIL_FIELDS, type CellDetail } from '../../models/cellDetail';
+import {
+  decodeNeighborCell,
+  encodeNeighborCell,
+} from '../../models/neighborCell';
 import { isScan, type RadioDetail, type Reading } from '../../models/reading';
 import type { SqlValue } from '../../platform/Storage';
 
@@ -26,17 +30,24 @@ const TEXT_COLUMNS = [
 
 const CELL_DETAIL_COLUMNS = CELL_DETAIL_FIELDS.map(field => field.key);
 
+/** Without `rssi`, which is converted when it is stored. */
 const RADIO_DETAIL_COLUMNS = [
   'transmitterId',
   'name',
-  'rssi',
   'frequencyMHz',
 ] as const satisfies (keyof RadioDetail)[];
 
 export const RADIO_DETAIL_ROW_COLUMNS = [
   'readingKey',
+  'rssi',
   ...RADIO_DETAIL_COLUMNS,
 ] as const;
+
+/** Stored for an RSSI of null, so that it sorts above every valid level. */
+export const ABOVE_RANGE_RSSI = 0;
+
+/** The SQL for RadioDetail.rssi. */
+export const RADIO_DETAIL_RSSI = `nullif(radioDetails.rssi, ${ABOVE_RANGE_RSSI})`;
 
 /** Resolves two rows for one transmitter in one reading. */
 export const KEEP_STRONGER_RSSI =
@@ -59,6 +70,12 @@ type ReadingRow = Partial<Record<(typeof READING_COLUMNS)[number], SqlValue>>;
 /** `originalId` makes it a copy, which the heatmap does not count. */
 export type NewReading = Reading & { originalId?: string };
 
+function createCellColumns(cellDetail: CellDetail): ReadingRow {
+  const tuples = cellDetail.neighborCells.map(encodeNeighborCell);
+  const neighborCells = tuples.length > 0 ? JSON.stringify(tuples) : null;
+  return { ...cellDetail, neighborCells };
+}
+
 export function createReadingRow(
   reading: NewReading,
   readingKey: number
@@ -71,7 +88,9 @@ export function createReadingRow(
     daylightPeriod:
       reading.type === 'light' ? getDaylightPeriod(reading.t, reading) : null,
     ...reading,
-    ...(reading.type === 'cellular' ? reading.cellDetail : {}),
+    ...(reading.type === 'cellular'
+      ? createCellColumns(reading.cellDetail)
+      : {}),
   };
 }
 
@@ -80,8 +99,28 @@ export function createRadioDetailRows(
   readingKey: number
 ): (RadioDetail & { readingKey: number })[] {
   return isScan(reading)
-    ? reading.radioDetails.map(radioDetail => ({ readingKey, ...radioDetail }))
+    ? reading.radioDetails.map(radioDetail => ({
+        readingKey,
+        ...radioDetail,
+        rssi: radioDetail.rssi ?? ABOVE_RANGE_RSSI,
+      }))
     : [];
+}
+
+/**
+ * Returns the SQL for isAboveRange of a row of `table`, which has the columns of
+ * readings. `transmitterId` is an expression that can be null.
+ */
+export function buildAboveRangeSql(
+  table: string,
+  transmitterId: string
+): string {
+  return `(${table}.value IS NULL AND EXISTS (
+    SELECT 1 FROM radioDetails AS details
+    WHERE details.readingKey = ${table}.readingKey
+      AND details.rssi = ${ABOVE_RANGE_RSSI}
+      AND details.transmitterId = coalesce(${transmitterId}, details.transmitterId)
+  ))`;
 }
 
 /** Returns the arguments of json_object for `columns` of `table`. */
@@ -106,7 +145,8 @@ export const READING_SELECTION = `
     )
     WHEN readings.type IN ('wifi', 'ble') THEN (
       SELECT json_object(${TEXT_MEMBERS}, 'radioDetails', json_group_array(
-        json_object(${buildJsonMembers('radioDetails', RADIO_DETAIL_COLUMNS)})
+        json_object('rssi', ${RADIO_DETAIL_RSSI},
+          ${buildJsonMembers('radioDetails', RADIO_DETAIL_COLUMNS)})
         ORDER BY radioDetails.rssi DESC, radioDetails.transmitterId
       ))
       FROM radioDetails WHERE radioDetails.readingKey = readings.readingKey
@@ -122,6 +162,10 @@ export function parseSelectedReading(row: SelectedReading): Reading {
   const reading = JSON.parse(row.partialJson);
   for (const column of NUMBER_COLUMNS) {
     reading[column] = row[column];
+  }
+  if (reading.cellDetail) {
+    const tuples = JSON.parse(reading.cellDetail.neighborCells ?? '[]');
+    reading.cellDetail.neighborCells = tuples.map(decodeNeighborCell);
   }
   return reading;
 }

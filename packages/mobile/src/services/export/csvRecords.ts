@@ -19,6 +19,7 @@ import {
   type CsvColumn,
 } from '../surveyFile/columns';
 import { FORMAT_VERSION } from '../surveyFile/manifest';
+import { formatNeighborCells } from '../surveyFile/neighborCellText';
 import { escapeText } from '../surveyFile/textEscaping';
 
 export type CsvRecord = Partial<Record<CsvColumn, string | number | null>>;
@@ -80,6 +81,8 @@ function formatCellField(
     case 'unsignedInteger':
     case 'metric':
       return cellDetail[key];
+    case 'neighborCells':
+      return formatNeighborCells(cellDetail[key]);
   }
 }
 

@@ -6,6 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import { isScan, type Reading } from '../../models/reading';
 import type { PointMeasurement, Survey } from '../../models/survey';
 import type { TimeRange } from '../../models/timeRange';
+import { sortByStrength } from '../../models/validRange';
 import type { Database } from '../database/Database';
 import { upsertPointMeasurements } from '../database/pointMeasurements';
 import { findSurvey, insertSurvey } from '../database/surveys';
@@ -94,8 +95,9 @@ export class SurveyDraft {
           detail => detail.transmitterId !== added.transmitterId
         )
       );
-      match.radioDetails.push(...addedDetails);
-      match.radioDetails.sort((first, second) => second.rssi - first.rssi);
+      match.radioDetails = sortByStrength(
+        match.radioDetails.concat(addedDetails)
+      );
     }
   }
 

@@ -84,12 +84,14 @@ export async function listFirstReadingTimes(
   surveyId: string,
   maxCount: number
 ): Promise<number[]> {
-  const rows = await connection.execute<{ t: number }>(
-    `SELECT DISTINCT t FROM surveyReadings WHERE surveyKey = ${SURVEY_KEY}
-     ORDER BY t LIMIT ?`,
+  const rows = await connection.execute<{ t: number; simSlot: number | null }>(
+    `SELECT DISTINCT links.t AS t, simSlot
+     FROM surveyReadings AS links JOIN readings USING (readingKey)
+     WHERE surveyKey = ${SURVEY_KEY} ORDER BY links.t LIMIT ?`,
     [surveyId, maxCount]
   );
-  return rows.map(row => row.t);
+  // Two SIMs' readings are interleaved, which would halve the interval.
+  return rows.filter(row => row.simSlot === rows[0].simSlot).map(row => row.t);
 }
 
 /** Adds transmitters to scans that only the importing survey holds. */

@@ -1,13 +1,10 @@
 // Applies the valid ranges to a measurement of any import format. An invalid
 // main value throws InvalidRowError, and any other invalid field becomes unknown.
+// A format that keeps such samples calls applyValueRange first.
 import {
-  getPrimaryMetric,
-  getSignalStrengthRange,
   getValidValue,
   isInRange,
   MAX_CARRIER_LENGTH,
-  METRIC_DEFINITIONS,
-  type ValueRange,
 } from '@wavetrail/shared';
 
 import {
@@ -16,12 +13,15 @@ import {
   type CellDetailField,
   type CellDetailValue,
 } from '../../models/cellDetail';
+import { selectNeighborCells } from '../../models/neighborCell';
 import {
   isScan,
+  isUsable,
   type CellularMeasurement,
   type Measurement,
   type ScanMeasurement,
 } from '../../models/reading';
+import { getValueRange } from '../../models/validRange';
 import { sanitizeText } from './sanitizeText';
 import { InvalidRowError } from './SkippedRows';
 
@@ -36,12 +36,23 @@ function getUnsignedInteger(value: number | null): number | null {
     : null;
 }
 
-function assertValidValue(value: number | null, range: ValueRange): void {
-  if (value === null || Number.isNaN(value)) {
-    throw new InvalidRowError('The value is missing');
-  }
-  if (!isInRange(value, range)) {
+/** A stale or covered sample keeps its status when its value is out of range. */
+function canLackValue(measurement: Measurement): boolean {
+  return measurement.readingStatus === 'outOfRange' || !isUsable(measurement);
+}
+
+function assertValidValue(measurement: Measurement): void {
+  const { value, readingStatus } = measurement;
+  if (value === null) {
+    if (!canLackValue(measurement)) {
+      throw new InvalidRowError('The value is missing');
+    }
+  } else if (!isInRange(value, getValueRange(measurement))) {
     throw new InvalidRowError('The value is outside the valid range');
+  } else if (readingStatus === 'outOfRange') {
+    throw new InvalidRowError(
+      'The row has a value although it was out of range'
+    );
   }
 }
 
@@ -66,13 +77,15 @@ function validateCellField(
       return networkType === 'none'
         ? null
         : getValidValue(field.metric, cellDetail[field.key]);
+    case 'neighborCells':
+      return selectNeighborCells(cellDetail.neighborCells, cellDetail);
   }
 }
 
 function validateCellular(measurement: CellularMeasurement): void {
   const { value, cellDetail } = measurement;
   if (cellDetail.networkType !== 'none') {
-    assertValidValue(value, getSignalStrengthRange(cellDetail.networkType));
+    assertValidValue(measurement);
   } else if (value !== null) {
     throw new InvalidRowError('The row has a value although it had no service');
   }
@@ -81,9 +94,11 @@ function validateCellular(measurement: CellularMeasurement): void {
   );
 }
 
-function validateScan({ type, value, radioDetails }: ScanMeasurement): void {
+function validateScan(scan: ScanMeasurement): void {
+  const { type, value, radioDetails } = scan;
   for (const radioDetail of radioDetails) {
-    if (getValidValue(type, radioDetail.rssi) === null) {
+    const isAboveRange = radioDetail.rssi === null && value === null;
+    if (!isAboveRange && getValidValue(type, radioDetail.rssi) === null) {
       throw new InvalidRowError(
         'The RSSI is missing or outside the valid range'
       );
@@ -92,7 +107,7 @@ function validateScan({ type, value, radioDetails }: ScanMeasurement): void {
   }
   const isEmpty = radioDetails.length === 0 && value === null;
   if (!isEmpty) {
-    assertValidValue(value, METRIC_DEFINITIONS[type].range);
+    assertValidValue(scan);
   }
 }
 
@@ -103,7 +118,6 @@ export function validateMeasurement(measurement: Measurement): void {
   } else if (isScan(measurement)) {
     validateScan(measurement);
   } else {
-    const { range } = METRIC_DEFINITIONS[getPrimaryMetric(measurement.type)];
-    assertValidValue(measurement.value, range);
+    assertValidValue(measurement);
   }
 }

@@ -1,6 +1,8 @@
 // The statements that only recording needs.
+import type { SignalSample } from '../../models/series';
 import type { TimeRange } from '../../models/timeRange';
 import type { SqlConnection } from '../../platform/Storage';
+import { buildAboveRangeSql, RADIO_DETAIL_RSSI } from '../database/readingRows';
 import { SURVEY_KEY } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
 
@@ -58,24 +60,36 @@ export async function extendSurveyPeriod(
   );
 }
 
+export type ScanLevel = Pick<SignalSample, 'value' | 'isAboveRange'>;
+
 /**
- * Maps each reading id in a survey to the RSSI of `transmitterId` in that scan,
- * or to the reading's own value if `transmitterId` is null.
+ * Maps each reading id in a survey to the level of `transmitterId` in that scan,
+ * or of the strongest transmitter if `transmitterId` is null.
  */
-export async function queryScanValues(
+export async function queryScanLevels(
   connection: SqlConnection,
   surveyId: string,
   transmitterId: string | null
-): Promise<Map<string, number | null>> {
-  const valueColumn =
-    transmitterId === null ? 'readings.value' : 'radioDetails.rssi';
-  const rows = await connection.execute<{ id: string; value: number | null }>(
-    `SELECT readings.id AS id, ${valueColumn} AS value
+): Promise<Map<string, ScanLevel>> {
+  const valueSql =
+    transmitterId === null ? 'readings.value' : RADIO_DETAIL_RSSI;
+  const rows = await connection.execute<{
+    id: string;
+    value: number | null;
+    isAboveRange: number;
+  }>(
+    `SELECT readings.id AS id, ${valueSql} AS value,
+       ${buildAboveRangeSql('readings', '?1')} AS isAboveRange
      FROM surveyReadings JOIN readings USING (readingKey)
      LEFT JOIN radioDetails
-       ON radioDetails.readingKey = readings.readingKey AND transmitterId = ?
+       ON radioDetails.readingKey = readings.readingKey AND transmitterId = ?1
      WHERE surveyKey = ${SURVEY_KEY}`,
     [transmitterId, surveyId]
   );
-  return new Map(rows.map(row => [row.id, row.value]));
+  return new Map(
+    rows.map(({ id, value, isAboveRange }) => [
+      id,
+      { value, isAboveRange: isAboveRange === 1 },
+    ])
+  );
 }

@@ -39,7 +39,7 @@ export const CSV_COLUMNS = [
   'spot_label',
   'spot_room',
   'survey_name',
-  // The remaining columns are filled in the first row of each survey only.
+  // These, up to survey_row_count, are filled in the first row of each survey only.
   'survey_type',
   'survey_started_at',
   'survey_ended_at',
@@ -49,6 +49,13 @@ export const CSV_COLUMNS = [
   'sound_calibration_offset_db',
   'format_version',
   'survey_row_count',
+  // Cellular fields.
+  'sim_slot',
+  'band_hint',
+  'nr_pci',
+  'nr_arfcn',
+  'nr_band_hint',
+  'neighbor_cells',
 ] as const;
 
 export type CsvColumn = (typeof CSV_COLUMNS)[number];

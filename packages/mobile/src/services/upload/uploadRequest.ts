@@ -38,6 +38,9 @@ function createUploadedReading(reading: Reading): UploadedReading {
       : null;
     uploadedReading.carrier = sanitizeText(carrier, MAX_CARRIER_LENGTH) || null;
     uploadedReading.networkType = networkType;
+    if (reading.readingStatus === 'outOfRange') {
+      uploadedReading.readingStatus = reading.readingStatus;
+    }
   }
   if (reading.type === 'light') {
     uploadedReading.daylightPeriod = getDaylightPeriod(reading.t, reading);

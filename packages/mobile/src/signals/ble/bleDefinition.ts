@@ -16,7 +16,7 @@ export const BLE_DEFINITION: ScanDefinition = {
   description: 'Nearby devices and their strength',
   metrics: ['ble'],
   defaultMetric: 'ble',
-  readingStatuses: ['fresh', 'stale'],
+  readingStatuses: ['fresh', 'stale', 'outOfRange'],
   unusableValueLabel: 'Stale',
   worstHeatCellsTitle: 'Weakest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',
@@ -26,7 +26,7 @@ export const BLE_DEFINITION: ScanDefinition = {
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
-  hasNoSignal: sample => sample.value === null,
+  hasNoSignal: sample => sample.value === null && !sample.isAboveRange,
   transmitterNoun: 'device',
   unnamedTransmitterLabel: 'Unnamed device',
 };

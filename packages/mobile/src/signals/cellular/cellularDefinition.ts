@@ -10,7 +10,7 @@ export const CELLULAR_DEFINITION: SignalDefinition = {
   description: 'Strength, quality and serving cell',
   metrics: CELLULAR_METRICS,
   defaultMetric: 'rsrp',
-  readingStatuses: ['fresh', 'stale'],
+  readingStatuses: ['fresh', 'stale', 'outOfRange'],
   unusableValueLabel: 'Stale',
   worstHeatCellsTitle: 'Weakest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',

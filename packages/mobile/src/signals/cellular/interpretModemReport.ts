@@ -1,10 +1,5 @@
 // Turns a modem report into the values of a cellular reading.
-import {
-  getSignalStrengthRange,
-  getValidValue,
-  isInRange,
-  isLegacyNetworkType,
-} from '@wavetrail/shared';
+import { getValidValue, isLegacyNetworkType } from '@wavetrail/shared';
 
 import type { BlockReason } from '../../models/blockReasons';
 import { UNKNOWN_CELL_DETAIL, type CellDetail } from '../../models/cellDetail';
@@ -88,12 +83,6 @@ export function interpretModemReport(
   }
   const { networkType, dbm, rsrp, uptimeMs } = servingCells.servingCell;
   const value = isLegacyNetworkType(networkType) ? dbm : rsrp;
-  if (
-    value === null ||
-    !isInRange(value, getSignalStrengthRange(networkType))
-  ) {
-    return { blockReason: 'signalOutOfRange' };
-  }
   const cellDetail = createCellDetail(servingCells, operator);
   return { value, cellDetail, uptimeMs };
 }

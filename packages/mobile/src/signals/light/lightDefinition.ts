@@ -52,7 +52,7 @@ export const LIGHT_DEFINITION: AmbientDefinition = {
   description: 'Street and room lighting',
   metrics: ['light'],
   defaultMetric: 'light',
-  readingStatuses: ['fresh', 'stale', 'occluded', 'saturated'],
+  readingStatuses: ['fresh', 'stale', 'occluded', 'saturated', 'outOfRange'],
   unusableValueLabel: 'Not counted',
   worstHeatCellsTitle: 'Darkest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',

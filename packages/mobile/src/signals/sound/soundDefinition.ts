@@ -27,7 +27,7 @@ export const SOUND_DEFINITION: AmbientDefinition = {
   description: 'Ambient noise level',
   metrics: ['sound'],
   defaultMetric: 'sound',
-  readingStatuses: ['fresh', 'stale'],
+  readingStatuses: ['fresh', 'stale', 'outOfRange'],
   unusableValueLabel: 'Stale',
   worstHeatCellsTitle: 'Loudest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',

@@ -16,7 +16,7 @@ export const WIFI_DEFINITION: ScanDefinition = {
   description: 'Access points, levels and channels',
   metrics: ['wifi'],
   defaultMetric: 'wifi',
-  readingStatuses: ['fresh', 'stale'],
+  readingStatuses: ['fresh', 'stale', 'outOfRange'],
   unusableValueLabel: 'Stale',
   worstHeatCellsTitle: 'Weakest spots',
   pointMeasurementMessage: 'Waiting for a fresh scan…',
@@ -26,7 +26,7 @@ export const WIFI_DEFINITION: ScanDefinition = {
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
-  hasNoSignal: sample => sample.value === null,
+  hasNoSignal: sample => sample.value === null && !sample.isAboveRange,
   transmitterNoun: 'access point',
   unnamedTransmitterLabel: 'Hidden network',
 };

@@ -12,4 +12,12 @@ export const ADDED_COLUMNS: string[] = [
   // 0 if all samples of a cached breakdown entry were stale.
   `ALTER TABLE remoteHeatAggregates
    ADD COLUMN hasFreshSamples INTEGER NOT NULL DEFAULT 1`,
+  // Fields of CellDetail. neighborCells is a JSON array of NeighborTuple, or
+  // null if there are none.
+  'ALTER TABLE readings ADD COLUMN nrPci INTEGER',
+  'ALTER TABLE readings ADD COLUMN nrArfcn INTEGER',
+  'ALTER TABLE readings ADD COLUMN nrBandHint INTEGER',
+  'ALTER TABLE readings ADD COLUMN bandHint INTEGER',
+  'ALTER TABLE readings ADD COLUMN simSlot INTEGER',
+  'ALTER TABLE readings ADD COLUMN neighborCells TEXT',
 ];

@@ -33,7 +33,11 @@ test.each([
   [{ network_type: 'none' }, 'had no service'],
   [{ network_type: 'WiMAX' }, 'network type'],
   [{ type: 'light', value: 50, unit: 'fc' }, 'unit column is not lux'],
-  [{ reading_status: 'occluded' }, 'fresh or stale'],
+  [{ reading_status: 'occluded' }, 'fresh, stale or outOfRange'],
+  [{ reading_status: 'outOfRange' }, 'although it was out of range'],
+  [{ reading_status: 'outOfRange', value: -143 }, 'outside the valid range'],
+  [createWifiRecord({ rssi: '' }), 'RSSI'],
+  [createWifiRecord({ rssi: -22 }), 'RSSI'],
   [createWifiRecord({ rssi: 127 }), 'RSSI'],
 ])('skips a row with %j', async (overrides, expectedReason) => {
   const result = await createPhone().importContent(
@@ -118,6 +122,22 @@ test.each([
   ['2.744.000', '2744000'],
 ])('reads the cell id %s as %j', async (field, expected) => {
   expect((await importCellDetail({ cell_id: field })).cellId).toBe(expected);
+});
+
+test('leaves out a neighbour that is malformed or out of range', async () => {
+  const { neighborCells } = await importCellDetail({
+    neighbor_cells: 'LTE/1300/7/-164/ WiMAX/1/2/-90/ lte/6300//-101/-14',
+  });
+
+  expect(neighborCells).toEqual([
+    {
+      networkType: 'LTE',
+      arfcn: 6300,
+      pci: null,
+      strengthDbm: -101,
+      rsrq: -14,
+    },
+  ]);
 });
 
 test('a one-digit MNC without a plmn is unknown', async () => {

@@ -105,6 +105,11 @@ export class Calibrator {
 
   private getUncalibratedValue(signalType: AmbientType): number {
     const measurement = this.store.getState().uncalibratedMeasurement;
+    if (measurement?.readingStatus === 'outOfRange') {
+      throw new UserFacingError(
+        'This level is outside the range that Wavetrail measures. Calibrate at a moderate level.'
+      );
+    }
     if (measurement?.type !== signalType || measurement.value === null) {
       throw new UserFacingError(
         'This phone has no value yet. Wait for one and try again.'

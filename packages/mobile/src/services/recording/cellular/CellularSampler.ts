@@ -1,5 +1,6 @@
 // Samples the modem, and marks a report that it has already seen as stale.
 import type { Measurement } from '../../../models/reading';
+import { applyValueRange } from '../../../models/validRange';
 import type { CellSource } from '../../../platform/CellSource';
 import { interpretModemReport } from '../../../signals/cellular/interpretModemReport';
 import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
@@ -29,13 +30,13 @@ export class CellularSampler implements SignalSampler {
     }
     const { value, cellDetail, uptimeMs } = observation;
     return {
-      measurement: {
+      measurement: applyValueRange({
         type: 'cellular',
         unit: 'dBm',
         value,
         cellDetail,
         ...this.registerTimestamp(uptimeMs),
-      },
+      }),
     };
   }
 

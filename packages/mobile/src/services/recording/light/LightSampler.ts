@@ -1,9 +1,9 @@
 // Samples light: the time-weighted mean illuminance over one interval.
-import { getValidValue } from '@wavetrail/shared';
 import { sum } from 'd3-array';
 
 import { roundToDecimals } from '../../../helpers/rounding';
 import type { ReadingStatus } from '../../../models/reading';
+import { applyValueRange } from '../../../models/validRange';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
 import type { TimeBase } from '../TimeBase';
@@ -63,21 +63,14 @@ export class LightSampler implements SignalSampler {
       exposures.push({ ...state, lux: state.lux, durationMs: 1 });
     }
     const lux = exposures.length > 0 ? getMeanLux(exposures) : state.lux;
-    const value = getValidValue(
-      'light',
-      roundToDecimals(lux * this.calibrationFactor, 2)
-    );
-    if (value === null) {
-      return { blockReason: 'lightOutOfRange' };
-    }
     return {
-      measurement: {
+      measurement: applyValueRange({
         type: 'light',
         t: this.timeBase.getTimeMs(),
         readingStatus: getReadingStatus(exposures),
-        value,
+        value: roundToDecimals(lux * this.calibrationFactor, 2),
         unit: 'lux',
-      },
+      }),
     };
   }
 

@@ -4,7 +4,12 @@ import type { Measurement } from '../../../models/reading';
 import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
 
 export type SampleResult =
-  | { measurement: Measurement; blockReason?: undefined }
+  | {
+      measurement: Measurement;
+      /** Cellular only: one for each further SIM. */
+      otherSimMeasurements?: Measurement[];
+      blockReason?: undefined;
+    }
   | { measurement?: undefined; blockReason: BlockReason };
 
 export type ScanStatus = Partial<
@@ -21,4 +26,10 @@ export interface SignalSampler {
   /** What the screen shows between samples. */
   getScanStatus?(): ScanStatus;
   stopSampling(): void;
+}
+
+export function listMeasurements(sample: SampleResult): Measurement[] {
+  return sample.blockReason
+    ? []
+    : [sample.measurement, ...(sample.otherSimMeasurements ?? [])];
 }

@@ -1,9 +1,12 @@
 // Samples BLE: a reading holds each device's mean RSSI over one interval.
 import type { BlockReason } from '../../../models/blockReasons';
+import { BLE_DEVICE_TIMEOUT_SEC } from '../../../models/reading';
 import {
-  BLE_DEVICE_TIMEOUT_SEC,
-  type RadioDetail,
-} from '../../../models/reading';
+  createRadioDetails,
+  createScanMeasurement,
+  isReceivedRssi,
+  type RawRadioDetail,
+} from '../../../models/validRange';
 import type { Advertisement, BleSource } from '../../../platform/BleSource';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import type {
@@ -13,22 +16,19 @@ import type {
 } from '../sampling/SignalSampler';
 import type { SupervisedStream } from '../sampling/SupervisedStream';
 import type { TimeBase } from '../TimeBase';
-import {
-  createScanMeasurement,
-  hasValidRssi,
-  normalizeTransmitterName,
-  sortByStrength,
-} from './scanMeasurement';
+import { normalizeTransmitterName } from './transmitterName';
 
 interface DeviceRecord {
   /** Its RSSI is the mean over the last interval in which it was heard. */
-  radioDetail: RadioDetail;
+  radioDetail: RawRadioDetail;
   rssiSum: number;
   advertisementCount: number;
   lastHeardAt: number;
 }
 
-function listRadioDetails(devices: Map<string, DeviceRecord>): RadioDetail[] {
+function listRadioDetails(
+  devices: Map<string, DeviceRecord>
+): RawRadioDetail[] {
   return Array.from(devices.values(), device => device.radioDetail);
 }
 
@@ -77,7 +77,7 @@ export class BleSampler implements SignalSampler {
       }
     }
     return {
-      recentDevices: sortByStrength(listRadioDetails(this.recentDevices)),
+      recentDevices: createRadioDetails(listRadioDetails(this.recentDevices)),
     };
   }
 
@@ -97,7 +97,7 @@ export class BleSampler implements SignalSampler {
   }
 
   private handleAdvertisement(advertisement: Advertisement): void {
-    if (!hasValidRssi(advertisement)) {
+    if (!isReceivedRssi(advertisement.rssi)) {
       return;
     }
     const { deviceId, name, rssi } = advertisement;

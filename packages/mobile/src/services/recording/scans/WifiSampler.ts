@@ -1,5 +1,6 @@
 // Samples WiFi: a scan is fresh once, and stale until the next one arrives.
 import type { ScanMeasurement } from '../../../models/reading';
+import { createScanMeasurement } from '../../../models/validRange';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import type {
   SampleResult,
@@ -7,10 +8,7 @@ import type {
   SignalSampler,
 } from '../sampling/SignalSampler';
 import type { TimeBase } from '../TimeBase';
-import {
-  createScanMeasurement,
-  normalizeTransmitterName,
-} from './scanMeasurement';
+import { normalizeTransmitterName } from './transmitterName';
 import type { WifiScan, WifiScanner } from './WifiScanner';
 
 /** The system's throttle window. It cannot explain a longer wait. */

@@ -1,7 +1,6 @@
 // Samples sound: 20·log10(rms) over one interval, plus the calibration offset.
-import { getValidValue } from '@wavetrail/shared';
-
 import { roundToDecimals } from '../../../helpers/rounding';
+import { applyValueRange } from '../../../models/validRange';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { convertToDecibels } from '../../../signals/sound/soundLevel';
 import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
@@ -32,18 +31,14 @@ export class SoundSampler implements SignalSampler {
       return { blockReason: hasFailed ? 'sensorFailed' : 'microphoneSilent' };
     }
     const levelDb = convertToDecibels(squareSum / sampleCount) + this.offsetDb;
-    const value = getValidValue('sound', roundToDecimals(levelDb, 1));
-    if (value === null) {
-      return { blockReason: 'soundOutOfRange' };
-    }
     return {
-      measurement: {
+      measurement: applyValueRange({
         type: 'sound',
         t: this.timeBase.getTimeMs(),
         readingStatus: 'fresh',
-        value,
+        value: roundToDecimals(levelDb, 1),
         unit: 'dB',
-      },
+      }),
     };
   }
 }

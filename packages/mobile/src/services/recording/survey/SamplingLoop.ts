@@ -1,7 +1,7 @@
 // Samples, positions and saves a survey's readings, from a start or resume
 // until the next pause or stop.
 import type { BlockReason } from '../../../models/blockReasons';
-import type { Measurement } from '../../../models/reading';
+import type { Measurement, Reading } from '../../../models/reading';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
 import { getSurveyBlockReason } from '../../../stores/availabilityStore';
 import {
@@ -9,7 +9,11 @@ import {
   type PositionResult,
 } from '../location/FixBuffer';
 import type { RecordingContext } from '../RecordingContext';
-import type { SampleResult, SignalSampler } from '../sampling/SignalSampler';
+import {
+  listMeasurements,
+  type SampleResult,
+  type SignalSampler,
+} from '../sampling/SignalSampler';
 import { saveReading } from '../saveReading';
 import type { SurveySession } from './SurveySession';
 
@@ -124,13 +128,13 @@ export class SamplingLoop {
   }
 
   private async takeSampleIfDue(): Promise<void> {
-    const { survey, timeBase, trace } = this.session;
+    const { survey, timeBase, traces } = this.session;
     const delayMs = timeBase.getTimeMs() - this.nextSampleTimeMs;
     if (this.isSampling || delayMs < -TICK_INTERVAL_MS / 2) {
       return;
     }
     if (delayMs > MAX_SAMPLE_DELAY_MS) {
-      trace.addUnsavedSample(null);
+      traces.addSample([], []);
     }
     this.nextSampleTimeMs = timeBase.getTimeMs() + survey.intervalSec * 1000;
     this.isSampling = true;
@@ -159,10 +163,12 @@ export class SamplingLoop {
   }
 
   private isAwaitingFix({ sample, tickIndex }: PendingSample): boolean {
-    const blockReason =
-      sample.measurement && this.findPosition(sample.measurement).blockReason;
-    const timeoutMs = (blockReason && POSITION_TIMEOUTS_MS[blockReason]) ?? 0;
-    return (this.tickCount - tickIndex) * TICK_INTERVAL_MS < timeoutMs;
+    const waitedMs = (this.tickCount - tickIndex) * TICK_INTERVAL_MS;
+    return listMeasurements(sample).some(measurement => {
+      const { blockReason } = this.findPosition(measurement);
+      const timeoutMs = (blockReason && POSITION_TIMEOUTS_MS[blockReason]) ?? 0;
+      return waitedMs < timeoutMs;
+    });
   }
 
   private findPosition(measurement: Measurement): PositionResult {
@@ -182,24 +188,36 @@ export class SamplingLoop {
   }
 
   private async saveSample(sample: SampleResult): Promise<void> {
-    const { survey, trace } = this.session;
-    const accessBlockReason = this.getAccessBlockReason();
-    if (accessBlockReason) {
-      return this.rejectSample(accessBlockReason, sample.measurement ?? null);
-    }
-    if (sample.blockReason) {
-      return this.rejectSample(sample.blockReason, null);
-    }
-    const { measurement } = sample;
-    const { position, blockReason } = this.findPosition(measurement);
+    const { survey, traces } = this.session;
+    const measurements = listMeasurements(sample);
+    let blockReason = this.getAccessBlockReason() ?? sample.blockReason;
     if (blockReason) {
-      return this.rejectSample(blockReason, measurement);
+      return this.rejectSample(blockReason, measurements);
     }
-    trace.addReading(
-      await saveReading(this.context, measurement, position, () => survey.id)
-    );
+    const readings: Reading[] = [];
+    const unsavedMeasurements: Measurement[] = [];
+    for (const measurement of measurements) {
+      const result = this.findPosition(measurement);
+      if (result.position) {
+        readings.push(
+          await saveReading(
+            this.context,
+            measurement,
+            result.position,
+            () => survey.id
+          )
+        );
+      } else {
+        unsavedMeasurements.push(measurement);
+        blockReason ??= result.blockReason;
+      }
+    }
+    if (blockReason && readings.length === 0) {
+      return this.rejectSample(blockReason, measurements);
+    }
+    traces.addSample(readings, unsavedMeasurements);
     this.context.liveSurveyStore.setState({
-      ...trace.getState(),
+      ...traces.getState(),
       blockReason: null,
       unsavedSampleCount: 0,
     });
@@ -207,16 +225,16 @@ export class SamplingLoop {
 
   private rejectSample(
     blockReason: BlockReason,
-    measurement: Measurement | null
+    measurements: Measurement[]
   ): void {
-    const { timeBase, trace } = this.session;
+    const { timeBase, traces } = this.session;
     this.nextSampleTimeMs = Math.min(
       this.nextSampleTimeMs,
       timeBase.getTimeMs() + RETRY_DELAY_MS
     );
-    trace.addUnsavedSample(measurement);
+    traces.addSample([], measurements);
     this.context.liveSurveyStore.setState(state => ({
-      ...trace.getState(),
+      ...traces.getState(),
       blockReason,
       unsavedSampleCount: state.unsavedSampleCount + 1,
     }));

@@ -10,7 +10,7 @@ import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
 import { updateSurvey } from '../../database/surveys';
 import { PointMeasurer } from '../points/PointMeasurer';
 import type { RecordingContext } from '../RecordingContext';
-import { queryScanValues } from '../recordingQueries';
+import { queryScanLevels } from '../recordingQueries';
 import { SamplingLoop } from './SamplingLoop';
 import {
   findLastMeasurementTime,
@@ -168,16 +168,24 @@ export class SurveyRecorder {
   ): Promise<void> {
     return this.enqueueTask(async () => {
       if (this.session) {
-        const { survey, trace } = this.session;
-        const values = await queryScanValues(
+        const { survey, traces } = this.session;
+        const levels = await queryScanLevels(
           this.context.database,
           survey.id,
           transmitter?.transmitterId ?? null
         );
-        trace.followTransmitter(transmitter, values);
-        this.context.liveSurveyStore.setState(trace.getState());
+        traces.selectedTrace.followTransmitter(transmitter, levels);
+        this.context.liveSurveyStore.setState(traces.getState());
       }
     });
+  }
+
+  /** Chooses the SIM that the live state describes. Every SIM is recorded. */
+  selectSim(simSlot: number): void {
+    if (this.session) {
+      this.session.traces.selectSim(simSlot);
+      this.context.liveSurveyStore.setState(this.session.traces.getState());
+    }
   }
 
   private closeSession(): void {
@@ -205,9 +213,9 @@ export class SurveyRecorder {
     }
     this.samplingLoop.stopLoop();
     this.samplingLoop = null;
-    this.session.trace.addGap();
+    this.session.traces.addGap();
     this.context.liveSurveyStore.setState({
-      ...this.session.trace.getState(),
+      ...this.session.traces.getState(),
       status: 'paused',
       blockReason,
     });

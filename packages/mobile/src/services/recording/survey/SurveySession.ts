@@ -8,13 +8,13 @@ import { insertSurvey } from '../../database/surveys';
 import type { ServiceContext } from '../../ServiceContext';
 import { createLocalSurvey } from '../createLocalSurvey';
 import { TimeBase } from '../TimeBase';
-import { SurveyTrace } from './SurveyTrace';
+import { SimTraces } from './SimTraces';
 
 export interface SurveySession {
   readonly survey: Survey;
   readonly signalType: SignalType;
   readonly timeBase: TimeBase;
-  readonly trace: SurveyTrace;
+  readonly traces: SimTraces;
   /** The time recorded up to the last pause. */
   recordedMs: number;
   lastSnapshot: { surveyId: string; savedAt: number } | null;
@@ -50,7 +50,7 @@ export async function openSession(
     survey,
     signalType,
     timeBase,
-    trace: new SurveyTrace(survey),
+    traces: new SimTraces(survey),
     recordedMs: 0,
     lastSnapshot: null,
   };

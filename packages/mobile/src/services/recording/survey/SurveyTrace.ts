@@ -3,16 +3,12 @@
 import { getDaylightPeriod } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
-import { UNKNOWN_CELL_DETAIL } from '../../../models/cellDetail';
+import type { Measurement, Reading } from '../../../models/reading';
 import {
-  getFollowedValue,
-  type Measurement,
-  type Reading,
-} from '../../../models/reading';
-import type {
-  ChartPoint,
-  RouteSample,
-  SignalSample,
+  createSignalSample,
+  type ChartPoint,
+  type RouteSample,
+  type SignalSample,
 } from '../../../models/series';
 import { isHandover } from '../../../signals/cellular/handover';
 import type { SignalDefinition } from '../../../signals/SignalDefinition';
@@ -26,6 +22,7 @@ import type {
 } from '../../../stores/liveSurveyStore';
 import { getMaxStepMs, type SamplingPlan } from '../../analysis/gaps';
 import { SeriesBuilder } from '../../analysis/SeriesBuilder';
+import type { ScanLevel } from '../recordingQueries';
 
 const MAX_CHART_POINT_COUNT = 120;
 const MAX_SEGMENT_POINT_COUNT = 100;
@@ -100,10 +97,10 @@ export class SurveyTrace {
     this.builder.addGap();
   }
 
-  /** Rebuilds the series from `values`, which maps each reading id to its value. */
+  /** Rebuilds the series from `levels`, whose keys are reading ids. */
   followTransmitter(
     transmitter: LiveSurveyState['followedTransmitter'],
-    values: Map<string, number | null>
+    levels: Map<string, ScanLevel>
   ): void {
     const builder = new SeriesBuilder<LiveSample>(this.survey);
     // Joined segments share a point, which must be added only once.
@@ -115,8 +112,10 @@ export class SurveyTrace {
         if (point.isAfterGap) {
           builder.addGap();
         }
-        const value = values.get(point.readingId) ?? null;
-        newPoint = builder.addSample({ ...point, value });
+        newPoint = builder.addSample({
+          ...point,
+          ...levels.get(point.readingId),
+        });
         pointsById.set(point.readingId, newPoint);
       }
       return newPoint;
@@ -189,26 +188,9 @@ export class SurveyTrace {
   }
 
   private getSignalSample(measurement: Measurement): SignalSample {
-    const { t, readingStatus } = measurement;
-    const { carrier, mcc, mnc, networkType, nrRsrp, cellId, pci } =
-      measurement.type === 'cellular'
-        ? measurement.cellDetail
-        : UNKNOWN_CELL_DETAIL;
-    const value = getFollowedValue(
+    return createSignalSample(
       measurement,
       this.followedTransmitter?.transmitterId
     );
-    return {
-      t,
-      readingStatus,
-      value,
-      carrier,
-      mcc,
-      mnc,
-      networkType,
-      nrRsrp,
-      cellId,
-      pci,
-    };
   }
 }

@@ -41,6 +41,7 @@ export function buildLivePolylines(
       lon: point.lon,
       value: point.value,
       readingStatus: point.readingStatus,
+      isAboveRange: point.isAboveRange,
       hasNoSignal: point.hasNoSignal,
       isAfterGap: index === 0 && point.readingId !== previousEnd?.readingId,
     }));

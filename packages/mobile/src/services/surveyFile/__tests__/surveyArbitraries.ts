@@ -8,8 +8,12 @@ import {
 } from '@wavetrail/shared';
 import fc from 'fast-check';
 
-import { READING_STATUSES } from '../../../models/reading';
+import {
+  RADIO_NETWORK_TYPES,
+  selectNeighborCells,
+} from '../../../models/neighborCell';
 import { getRecordedSignalType } from '../../../models/survey';
+import { applyValueRange } from '../../../models/validRange';
 
 const SPECIAL_FRAGMENTS = [
   ...'\'"=+-@,; \t\r\n\0\ufeff0',
@@ -43,6 +47,22 @@ function createDouble(range) {
   return fc.double({ ...range, noNaN: true }).map(value => value + 0);
 }
 
+const neighborCell = createRecord({
+  networkType: fc.constantFrom(...RADIO_NETWORK_TYPES),
+  arfcn: fc.option(fc.nat(3_279_165)),
+  pci: fc.option(fc.nat(1007)),
+  strengthDbm: fc.integer({ min: -1200, max: -440 }).map(tenths => tenths / 10),
+  rsrq: fc.option(fc.integer(METRIC_DEFINITIONS.rsrq.range)),
+});
+
+/** Gives one in four of `fields` a value outside the range of `type`. */
+function addOutOfRangeValues(type, fields) {
+  const outOfRange = fields.map(sample =>
+    applyValueRange({ ...sample, type, value: null })
+  );
+  return fc.oneof({ arbitrary: fields, weight: 3 }, outOfRange);
+}
+
 function createCellularFields(networkType) {
   const hasService = networkType !== 'none';
   const createMetric = metric =>
@@ -71,7 +91,16 @@ function createCellularFields(networkType) {
       nrRsrp: createMetric('rsrp'),
       nrRsrq: createMetric('rsrq'),
       nrSinr: createMetric('sinr'),
-    }),
+      nrPci: fc.option(fc.nat(1007)),
+      nrArfcn: fc.option(fc.nat(3_279_165)),
+      nrBandHint: fc.option(fc.nat(261)),
+      bandHint: fc.option(fc.nat(261)),
+      simSlot: fc.constantFrom(null, 1, 2),
+      neighborCells: fc.array(neighborCell, { maxLength: 6 }),
+    }).map(cell => ({
+      ...cell,
+      neighborCells: selectNeighborCells(cell.neighborCells, cell),
+    })),
   });
 }
 
@@ -101,20 +130,39 @@ const scanFields = createRecord({
   radioDetails,
 }).map(scan => ({ ...scan, value: scan.radioDetails[0]?.rssi ?? null }));
 
+const aboveRangeScanFields = scanFields.map(scan => ({
+  ...scan,
+  readingStatus: scan.readingStatus === 'fresh' ? 'outOfRange' : 'stale',
+  value: null,
+  radioDetails: [
+    { transmitterId: 'near', name: null, rssi: null, frequencyMHz: null },
+    ...scan.radioDetails,
+  ],
+}));
+
 const MEASUREMENT_FIELDS = {
-  cellular: fc.constantFrom(...NETWORK_TYPES).chain(createCellularFields),
-  wifi: scanFields,
-  ble: scanFields,
-  sound: createRecord({
-    readingStatus: fc.constant('fresh'),
-    value: createDouble(METRIC_DEFINITIONS.sound.range),
-    unit: fc.constantFrom('dB', 'dBA'),
-  }),
-  light: createRecord({
-    readingStatus: fc.constantFrom(...READING_STATUSES),
-    value: createDouble(METRIC_DEFINITIONS.light.range),
-    unit: fc.constant('lux'),
-  }),
+  cellular: addOutOfRangeValues(
+    'cellular',
+    fc.constantFrom(...NETWORK_TYPES).chain(createCellularFields)
+  ),
+  wifi: fc.oneof(scanFields, aboveRangeScanFields),
+  ble: fc.oneof(scanFields, aboveRangeScanFields),
+  sound: addOutOfRangeValues(
+    'sound',
+    createRecord({
+      readingStatus: fc.constant('fresh'),
+      value: createDouble(METRIC_DEFINITIONS.sound.range),
+      unit: fc.constantFrom('dB', 'dBA'),
+    })
+  ),
+  light: addOutOfRangeValues(
+    'light',
+    createRecord({
+      readingStatus: fc.constantFrom('fresh', 'stale', 'occluded', 'saturated'),
+      value: createDouble(METRIC_DEFINITIONS.light.range),
+      unit: fc.constant('lux'),
+    })
+  ),
 };
 
 const position = createRecord({

@@ -9,6 +9,7 @@ import {
   type CellDetailValue,
 } from '../../../../models/cellDetail';
 import { PLMN_SEPARATOR, type CsvColumn } from '../../../surveyFile/columns';
+import { parseNeighborCells } from '../../../surveyFile/neighborCellText';
 import { InvalidRowError } from '../../SkippedRows';
 import { parseText, type WavetrailRow } from './parseText';
 
@@ -78,6 +79,8 @@ function parseCellField(
       return row.getNumber(field.csvColumn);
     case 'metric':
       return networkType === 'none' ? null : row.getNumber(field.csvColumn);
+    case 'neighborCells':
+      return parseNeighborCells(row.getToken(field.csvColumn));
   }
 }
 

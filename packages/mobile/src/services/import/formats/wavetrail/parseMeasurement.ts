@@ -58,7 +58,7 @@ function parseRadioDetails(row: WavetrailRow): RadioDetail[] {
     {
       transmitterId,
       name: parseText(row, 'ap_name'),
-      rssi: row.getNumber('rssi') ?? NaN,
+      rssi: row.getNumber('rssi'),
       frequencyMHz: row.getNumber('frequency_mhz'),
     },
   ];
@@ -88,11 +88,11 @@ export function parseMeasurement(row: WavetrailRow): Measurement {
     }
     case 'sound': {
       const unit = parseUnit(row, 'dB', 'dBA');
-      return { type, t, readingStatus, value: value ?? NaN, unit };
+      return { type, t, readingStatus, value, unit };
     }
     case 'light': {
       const unit = parseUnit(row, 'lux');
-      return { type, t, readingStatus, value: value ?? NaN, unit };
+      return { type, t, readingStatus, value, unit };
     }
   }
 }

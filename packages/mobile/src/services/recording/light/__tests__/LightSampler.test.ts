@@ -53,13 +53,12 @@ describe('readings', () => {
     expect(app.getLiveState().blockReason).toBe('waitingForLightSensor');
   });
 
-  it('are dropped above 100,000 lx', async () => {
+  it('have no value above 100,000 lx', async () => {
     const { app } = await launchLightSurvey(100_001);
 
-    expect(app.getLiveState()).toMatchObject({
-      readingCount: 0,
-      blockReason: 'lightOutOfRange',
-    });
+    expect(await app.listReadings()).toMatchObject([
+      { value: null, readingStatus: 'outOfRange' },
+    ]);
   });
 
   it.each([

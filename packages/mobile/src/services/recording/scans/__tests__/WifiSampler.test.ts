@@ -77,12 +77,19 @@ describe('results', () => {
     ]);
   });
 
-  it('drop an access point at −22 dBm and take the next strongest', async () => {
+  it('keep an access point at −22 dBm without a level, and have no value', async () => {
     const app = await launchSurvey('wifi');
-    await recordScans(app, { A: -22, B: -60 });
+    await recordScans(app, { A: -22, B: -56 });
 
     expect(await app.listReadings()).toMatchObject([
-      { value: -60, radioDetails: [{ transmitterId: 'B', name: null }] },
+      {
+        value: null,
+        readingStatus: 'outOfRange',
+        radioDetails: [
+          { transmitterId: 'A', rssi: null },
+          { transmitterId: 'B', rssi: -56, name: null },
+        ],
+      },
     ]);
   });
 

@@ -54,14 +54,13 @@ it('leaves the muted end of a chunk out of its level', async () => {
   expect(app.getLiveState().currentValue).toBe(72);
 });
 
-it('drops a level below 0 dB', async () => {
+it('keeps a sample below 0 dB without a value', async () => {
   const app = await launchSurvey('sound');
   await recordInterval(app, -5);
 
-  expect(app.getLiveState()).toMatchObject({
-    readingCount: 0,
-    blockReason: 'soundOutOfRange',
-  });
+  expect(await app.listReadings()).toMatchObject([
+    { value: null, readingStatus: 'outOfRange' },
+  ]);
 });
 
 it('releases the microphone on pause', async () => {
