@@ -1,0 +1,98 @@
+// The plan of an indoor survey. Lengths are metres from its top left corner.
+import type { ValueRange } from '@wavetrail/shared';
+import { extent, least } from 'd3-array';
+
+export interface PlanPosition {
+  xM: number;
+  yM: number;
+}
+
+export interface PlanSize {
+  widthM: number;
+  heightM: number;
+}
+
+/** The position is that of the top left corner. */
+export type PlanRectangle = PlanPosition & PlanSize;
+
+export interface Room extends PlanRectangle {
+  name: string;
+}
+
+/** Each survey holds its own copy, so editing a room changes no other survey. */
+export interface FloorPlan extends PlanSize {
+  /** Positions on plans with the same id can be compared. */
+  id: string;
+  name: string;
+  /** The picture in ImageStorage that fills the plan, or null for a blank plan. */
+  imageId: string | null;
+  rooms: Room[];
+}
+
+/** A position that the app leads the user to. */
+export interface PlannedPoint {
+  planPosition: PlanPosition;
+  /** Defaults to the next free "Spot n". */
+  label?: string;
+}
+
+export const PLAN_SIDE_RANGE_M: ValueRange = { min: 0.5, max: 2000 };
+
+export function getPlanDistanceM(from: PlanPosition, to: PlanPosition): number {
+  return Math.hypot(to.xM - from.xM, to.yM - from.yM);
+}
+
+export function getPlanRectangle({ widthM, heightM }: PlanSize): PlanRectangle {
+  return { xM: 0, yM: 0, widthM, heightM };
+}
+
+/** Returns the top left and the bottom right corner. */
+export function getOppositeCorners({
+  xM,
+  yM,
+  widthM,
+  heightM,
+}: PlanRectangle): [PlanPosition, PlanPosition] {
+  return [
+    { xM, yM },
+    { xM: xM + widthM, yM: yM + heightM },
+  ];
+}
+
+export function getBoundingRectangle(
+  positions: PlanPosition[],
+  paddingM: number = 0
+): PlanRectangle {
+  const [leftM = 0, rightM = 0] = extent(positions, ({ xM }) => xM);
+  const [topM = 0, bottomM = 0] = extent(positions, ({ yM }) => yM);
+  return {
+    xM: leftM - paddingM,
+    yM: topM - paddingM,
+    widthM: rightM - leftM + 2 * paddingM,
+    heightM: bottomM - topM + 2 * paddingM,
+  };
+}
+
+export function containsPosition(
+  rectangle: PlanRectangle,
+  { xM, yM }: PlanPosition
+): boolean {
+  const [start, end] = getOppositeCorners(rectangle);
+  return xM >= start.xM && xM <= end.xM && yM >= start.yM && yM <= end.yM;
+}
+
+export function clampToPlan(
+  { widthM, heightM }: PlanSize,
+  { xM, yM }: PlanPosition
+): PlanPosition {
+  return {
+    xM: Math.max(0, Math.min(xM, widthM)),
+    yM: Math.max(0, Math.min(yM, heightM)),
+  };
+}
+
+/** Of overlapping rooms, the smallest holds the position. */
+export function findRoom(rooms: Room[], position: PlanPosition): Room | null {
+  const candidates = rooms.filter(room => containsPosition(room, position));
+  return least(candidates, room => room.widthM * room.heightM) ?? null;
+}
