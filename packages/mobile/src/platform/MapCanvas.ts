@@ -27,6 +27,7 @@ export interface MapPolyline {
   coordinates: Coordinate[];
   color: string;
   width: number;
+  isDashed?: boolean;
   /** Draws it above the other polylines. */
   isRaised?: boolean;
 }

@@ -63,6 +63,7 @@ export function createPolylineLayer(polyline: MapPolyline): OverlayLayer {
   return Leaflet.polyline(polyline.coordinates.map(toLatLng), {
     color: polyline.color,
     weight: polyline.width,
+    ...(polyline.isDashed && { dashArray: [6, 5], lineCap: 'butt' }),
     interactive: false,
     className: 'map-polyline',
     pane: polyline.isRaised ? 'raisedPolylines' : 'polylines',

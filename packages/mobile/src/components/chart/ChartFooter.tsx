@@ -47,6 +47,8 @@ export function ChartFooter({
     <View style={styles.footer}>
       {renderCaption(formatTick(startTimeMs))}
       <View style={styles.key}>
+        {geometry.targetPath !== '' &&
+          renderCaption('╌ Target', 'headlineSuccess')}
         {geometry.handoverPath !== '' &&
           renderCaption('▾ Handover', 'headlineWarning')}
         {geometry.noSignalPath !== '' &&
@@ -58,6 +60,7 @@ export function ChartFooter({
           renderCaption(
             `• ${getDefinitionOfMetric(metric).unusableValueLabel}`
           )}
+        {geometry.idlePath !== '' && renderCaption('¦ Idle time skipped')}
       </View>
       {renderCaption(formatTick(endTimeMs))}
     </View>

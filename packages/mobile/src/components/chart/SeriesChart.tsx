@@ -2,19 +2,24 @@
 import type { Metric } from '@wavetrail/shared';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { formatCount } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import type { ChartPoint } from '../../models/series';
-import { buildChartGeometry } from '../../services/analysis/chartGeometry';
+import type { TimeRange } from '../../models/timeRange';
+import {
+  buildChartGeometry,
+  type ChartOptions,
+} from '../../services/analysis/chartGeometry';
 import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
 import { AppText } from '../common/AppText';
 import { ChartFooter } from './ChartFooter';
+import { SeekArea } from './SeekArea';
 
-interface SeriesChartProps {
+interface SeriesChartProps extends ChartOptions {
   points: ChartPoint[];
   metric: Metric;
   /** The time that labels the left end of the axis. */
@@ -22,6 +27,10 @@ interface SeriesChartProps {
   endTimeMs: number;
   /** The moment to highlight, with its value if it has one. */
   cursor: { t: number; value: number | null } | null;
+  /** Periods to shade, such as those that a trim would cut. */
+  shadedRanges?: TimeRange[];
+  /** Called with the time under a tap or a drag. */
+  onSeek?(timeMs: number): void;
 }
 
 const MARGINS_PT = { left: 36, right: 5, top: 8, bottom: 6 };
@@ -34,6 +43,10 @@ export function SeriesChart({
   startTimeMs,
   endTimeMs,
   cursor,
+  idlePeriods,
+  targetValue,
+  shadedRanges,
+  onSeek,
 }: SeriesChartProps): ReactElement {
   const { colors } = useDesignTokens();
   const { formatTick } = useFormatter();
@@ -44,17 +57,33 @@ export function SeriesChart({
   const bottom = height - MARGINS_PT.bottom;
   const geometry = useMemo(
     () =>
-      buildChartGeometry(points, metric, [points[0]?.t ?? 0, endTimeMs], {
-        left,
-        right,
-        top,
-        bottom,
-      }),
-    [points, metric, endTimeMs, left, right, top, bottom]
+      buildChartGeometry(
+        points,
+        metric,
+        [points[0]?.t ?? 0, endTimeMs],
+        {
+          left,
+          right,
+          top,
+          bottom,
+        },
+        { idlePeriods, targetValue }
+      ),
+    [
+      points,
+      metric,
+      endTimeMs,
+      idlePeriods,
+      targetValue,
+      left,
+      right,
+      top,
+      bottom,
+    ]
   );
   const { getX, getY, valueTicks } = geometry;
 
-  return (
+  const chart = (
     <View
       accessible
       role="img"
@@ -97,6 +126,28 @@ export function SeriesChart({
           strokeLinecap="round"
           strokeLinejoin="round"
         />
+        <Path
+          d={geometry.idlePath}
+          stroke={colors.headlineSecondaryText}
+          strokeDasharray={[2, 3]}
+        />
+        <Path
+          d={geometry.targetPath}
+          stroke={colors.headlineSuccess}
+          strokeWidth={1.3}
+          strokeDasharray={[5, 4]}
+        />
+        {shadedRanges?.map(([fromMs, toMs], index) => (
+          <Rect
+            key={index}
+            x={getX(fromMs)}
+            y={top}
+            width={Math.max(0, getX(toMs) - getX(fromMs))}
+            height={bottom - top}
+            fill={colors.headlineError}
+            fillOpacity={0.35}
+          />
+        ))}
         {cursor && (
           <Line
             x1={getX(cursor.t)}
@@ -134,6 +185,11 @@ export function SeriesChart({
         endTimeMs={endTimeMs}
       />
     </View>
+  );
+  return onSeek ? (
+    <SeekArea onSeek={xPt => onSeek(getX.invert(xPt))}>{chart}</SeekArea>
+  ) : (
+    chart
   );
 }
 

@@ -1,6 +1,6 @@
 // Lays out a time series as SVG paths, with its axes.
 import type { Metric } from '@wavetrail/shared';
-import { extent, range } from 'd3-array';
+import { bisectRight, extent, range } from 'd3-array';
 import {
   scaleLinear,
   scaleSymlog,
@@ -10,8 +10,10 @@ import { area, line } from 'd3-shape';
 
 import { isUsable } from '../../models/reading';
 import { hasUsableValue, type ChartPoint } from '../../models/series';
+import type { TimeRange } from '../../models/timeRange';
 import { getValueScale } from '../../signals/signalDefinitions';
 import { isIlluminance } from '../../signals/unitFormatter';
+import { createTimeScale } from './timeAxis';
 
 interface PlotArea {
   left: number;
@@ -20,6 +22,14 @@ interface PlotArea {
   bottom: number;
 }
 
+export interface ChartOptions {
+  /** The periods without readings that the time axis shortens. */
+  idlePeriods?: TimeRange[];
+  /** Drawn as a line, which the value axis always includes. */
+  targetValue?: number | null;
+}
+
+type LinePoint = { t: number; value: number };
 type Scale = ScaleContinuousNumeric<number, number>;
 type Vertex = [x: number, y: number];
 
@@ -32,12 +42,16 @@ export interface ChartGeometry {
   areaPath: string;
   unusablePath: string;
   noSignalPath: string;
+  /** Also empty if the marks would run together. */
   handoverPath: string;
+  idlePath: string;
+  targetPath: string;
 }
 
 /** Keeps a steady signal from filling the chart with its noise. */
 const VALUE_MARGIN_DB = 2;
 const MAX_LOG_TICK_COUNT = 3;
+const MAX_HANDOVER_MARK_COUNT = 24;
 
 /** The scale is logarithmic above 1 lx and linear below, so it can show 0. */
 function createLightAxis(minLux: number, maxLux: number): [Scale, number[]] {
@@ -57,13 +71,16 @@ function createLightAxis(minLux: number, maxLux: number): [Scale, number[]] {
 
 function createValueAxis(
   points: ChartPoint[],
-  metric: Metric
+  metric: Metric,
+  targetValue: number | null
 ): [Scale, number[]] {
   const { breaks } = getValueScale(metric);
-  const [min = breaks[0], max = breaks[breaks.length - 1]] = extent(
+  const [minValue = breaks[0], maxValue = breaks[breaks.length - 1]] = extent(
     points,
     point => point.value
   );
+  const min = Math.min(minValue, targetValue ?? minValue);
+  const max = Math.max(maxValue, targetValue ?? maxValue);
   if (isIlluminance(metric)) {
     return createLightAxis(min, max);
   }
@@ -73,37 +90,52 @@ function createValueAxis(
   return [scale, scale.ticks(3)];
 }
 
-/** A line skips stale points, and ends at a gap or any other unusable point. */
+/**
+ * A line ends at a gap, an idle period or an unusable point. It continues past
+ * stale points, except for light, which is stale when the sensor is off.
+ */
 function splitIntoLines(
   points: ChartPoint[],
-  getX: Scale,
-  getY: Scale
-): Vertex[][] {
-  const lines: Vertex[][] = [[]];
+  metric: Metric,
+  idlePeriods: TimeRange[]
+): LinePoint[][] {
+  const isStaleSkipped = !isIlluminance(metric);
+  const idleEndsMs = idlePeriods.map(([, endMs]) => endMs);
+  const lines: LinePoint[][] = [[]];
+  let previousIdleCount = 0;
   for (const point of points) {
+    const idleCount = bisectRight(idleEndsMs, point.t);
+    const isSkipped = isStaleSkipped && point.readingStatus === 'stale';
     if (
       point.isAfterGap ||
-      (!hasUsableValue(point) && point.readingStatus !== 'stale')
+      idleCount > previousIdleCount ||
+      (!hasUsableValue(point) && !isSkipped)
     ) {
       lines.push([]);
     }
     if (hasUsableValue(point)) {
-      lines[lines.length - 1].push([getX(point.t), getY(point.value)]);
+      lines[lines.length - 1].push(point);
     }
+    previousIdleCount = idleCount;
   }
-  return lines.filter(vertices => vertices.length > 0);
+  return lines.filter(linePoints => linePoints.length > 0);
 }
 
 export function buildChartGeometry(
   points: ChartPoint[],
   metric: Metric,
-  timeDomain: [number, number],
-  { left, right, top, bottom }: PlotArea
+  timeRange: TimeRange,
+  { left, right, top, bottom }: PlotArea,
+  { idlePeriods = [], targetValue = null }: ChartOptions = {}
 ): ChartGeometry {
-  const getX = scaleLinear(timeDomain, [left, right]).clamp(true);
-  const [valueScale, valueTicks] = createValueAxis(points, metric);
+  const getX = createTimeScale(timeRange, idlePeriods, [left, right]);
+  const [valueScale, valueTicks] = createValueAxis(points, metric, targetValue);
   const getY = valueScale.range([bottom, top]);
-  const lines = splitIntoLines(points, getX, getY);
+  const lines = splitIntoLines(points, metric, idlePeriods).map(linePoints =>
+    linePoints.map(({ t, value }): Vertex => [getX(t), getY(value)])
+  );
+  const hasFewHandovers =
+    points.filter(point => point.isHandover).length <= MAX_HANDOVER_MARK_COUNT;
 
   function drawMarks(
     drawMark: (point: ChartPoint, x: number) => string | false
@@ -127,7 +159,15 @@ export function buildChartGeometry(
       (point, x) => point.hasNoSignal && `M${x},${bottom}v-6`
     ),
     handoverPath: drawMarks(
-      (point, x) => point.isHandover && `M${x - 3},${top - 7}h6l-3,5z`
+      (point, x) =>
+        hasFewHandovers && point.isHandover && `M${x - 3},${top - 7}h6l-3,5z`
     ),
+    idlePath: idlePeriods
+      .map(
+        ([startMs, endMs]) => `M${getX((startMs + endMs) / 2)},${top}V${bottom}`
+      )
+      .join(''),
+    targetPath:
+      targetValue === null ? '' : `M${left},${getY(targetValue)}H${right}`,
   };
 }

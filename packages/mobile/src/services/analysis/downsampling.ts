@@ -5,6 +5,8 @@ import type {
   SeriesReducer,
   SurveyPoint,
 } from '../../models/series';
+import type { TimeRange } from '../../models/timeRange';
+import { createTimeScale } from './timeAxis';
 
 /** About one bucket for every 2 pt of a phone's chart. */
 const BUCKET_COUNT = 160;
@@ -58,20 +60,30 @@ function downsampleBucket<Point extends ChartPoint>(bucket: Point[]): Point[] {
   return keptPoints;
 }
 
-function splitIntoBuckets(points: ChartPoint[]): ChartPoint[][] {
-  const startMs = points[0].t;
-  const bucketMs = (points[points.length - 1].t - startMs + 1) / BUCKET_COUNT;
+/** The buckets are equally wide on a chart that shortens `idlePeriods`. */
+function splitIntoBuckets(
+  points: ChartPoint[],
+  idlePeriods: TimeRange[]
+): ChartPoint[][] {
+  const getPosition = createTimeScale(
+    [points[0].t, points[points.length - 1].t],
+    idlePeriods,
+    [0, BUCKET_COUNT - 1]
+  );
   const buckets = Array.from({ length: BUCKET_COUNT }, (): ChartPoint[] => []);
   for (const point of points) {
-    buckets[Math.floor((point.t - startMs) / bucketMs)].push(point);
+    buckets[Math.round(getPosition(point.t))].push(point);
   }
   return buckets;
 }
 
-export function downsampleChartPoints(points: ChartPoint[]): ChartPoint[] {
+export function downsampleChartPoints(
+  points: ChartPoint[],
+  idlePeriods: TimeRange[] = []
+): ChartPoint[] {
   return points.length <= 2 * BUCKET_COUNT
     ? points
-    : splitIntoBuckets(points).flatMap(downsampleBucket);
+    : splitIntoBuckets(points, idlePeriods).flatMap(downsampleBucket);
 }
 
 /** Keeps every point of a series, or a bounded selection of a very long one. */

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 
+import { offsetCoordinate } from '../../../helpers/geometry';
 import { OverlayLayers } from '../map/OverlayLayers';
 
 jest.mock('react-native-maps', () => jest.requireActual('./mockMaps'));
@@ -74,6 +75,22 @@ test('draws polylines above circles, and raised polylines above both', () => {
   const [raisedLine, line] = getProps('Polyline');
   expect(line.zIndex).toBeGreaterThan(getProps('Circle')[0].zIndex);
   expect(raisedLine.zIndex).toBeGreaterThan(line.zIndex);
+});
+
+test.each([
+  ['android', 'pixels', 18],
+  ['ios', 'metres', 50],
+])('on %s, a dash of a 1,200 m line at 3x is in %s', (os, _unit, expected) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+  const coordinates = [
+    COORDINATES[0],
+    offsetCoordinate(COORDINATES[0], 0, 1200),
+  ];
+  render(
+    <OverlayLayers polylines={[{ id: 'a', coordinates, isDashed: true }]} />
+  );
+  expect(getProps('Polyline')[0].lineDashPattern[0]).toBeCloseTo(expected);
 });
 
 test.each([

@@ -1,10 +1,11 @@
 // Draws polygons, circles, polylines and markers. Each is memoised, so only an
 // overlay whose object changed is rendered again.
-import { sort } from 'd3-array';
+import { pairs, sort, sum } from 'd3-array';
 import { memo, type ReactElement } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 
+import { getDistanceM } from '../../../helpers/geometry';
 import type {
   MapCircle,
   MapOverlays,
@@ -71,6 +72,23 @@ const CircleOverlay = memo(function CircleOverlay({
   );
 });
 
+const ANDROID_DASH_LENGTH_PT = 6;
+const IOS_MIN_DASH_LENGTH_M = 4;
+const IOS_MAX_DASH_COUNT = 12;
+
+/** Android measures a dash in pixels, and Google Maps on iOS in metres. */
+function getDashPattern({ coordinates }: MapPolyline): number[] {
+  if (Platform.OS === 'android') {
+    const lengthPx = ANDROID_DASH_LENGTH_PT * PixelRatio.get();
+    return [lengthPx, lengthPx];
+  }
+  const lengthM = Math.max(
+    IOS_MIN_DASH_LENGTH_M,
+    sum(pairs(coordinates, getDistanceM)) / (2 * IOS_MAX_DASH_COUNT)
+  );
+  return [lengthM, lengthM];
+}
+
 const PolylineOverlay = memo(function PolylineOverlay({
   polyline,
 }: {
@@ -81,7 +99,9 @@ const PolylineOverlay = memo(function PolylineOverlay({
       coordinates={polyline.coordinates.map(convertToLatLng)}
       strokeColor={polyline.color}
       strokeWidth={polyline.width}
-      lineCap="round"
+      lineDashPattern={polyline.isDashed ? getDashPattern(polyline) : undefined}
+      // With round caps, Android draws dots in place of dashes.
+      lineCap={polyline.isDashed ? 'butt' : 'round'}
       lineJoin="round"
       tappable={false}
       zIndex={polyline.isRaised ? Z_INDEX.raisedPolyline : Z_INDEX.polyline}
@@ -106,8 +126,12 @@ export const OverlayLayers = memo(function OverlayLayers({
       {circles?.map(circle => (
         <CircleOverlay key={circle.id} circle={circle} />
       ))}
+      {/* Neither platform removes a dash pattern from an existing line. */}
       {polylines?.map(polyline => (
-        <PolylineOverlay key={polyline.id} polyline={polyline} />
+        <PolylineOverlay
+          key={`${polyline.id}/${polyline.isDashed}`}
+          polyline={polyline}
+        />
       ))}
       {/* A marker is a bitmap of its view, so a new look needs a new marker. */}
       {markers?.map(marker => (

@@ -19,6 +19,16 @@ test('the chart of an 8 h series has under 1,000 points', () => {
   );
 });
 
+test('idle hours cost the chart no detail', () => {
+  const points = createLongSeries(3600);
+  const lastPoint = { ...points.at(-1), t: 24 * 3_600_000 };
+  const idlePeriods = [[points.at(-1).t, lastPoint.t]];
+
+  expect(
+    downsampleChartPoints([...points, lastPoint], idlePeriods).length
+  ).toBeGreaterThan(0.9 * downsampleChartPoints(points).length);
+});
+
 test('an 8 h series keeps every point for replay', () => {
   expect(collectDisplayPoints(createLongSeries(28_800))).toHaveLength(28_800);
 });
