@@ -4,6 +4,7 @@ import {
   copyFile,
   mkdtemp,
   open,
+  readFile,
   rm,
   stat,
   writeFile,
@@ -31,6 +32,10 @@ export class NodeFileStorage implements FileStorage {
   /** A command line has no picker, which is the same as cancelling one. */
   async pickFile(): Promise<null> {
     return null;
+  }
+
+  readFile(path: string): Promise<Uint8Array> {
+    return readFile(path);
   }
 
   async readChunk(

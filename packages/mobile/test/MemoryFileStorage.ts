@@ -21,6 +21,10 @@ export class MemoryFileStorage implements FileStorage, ShareSheet {
     return { name, path: `/picked/${name}`, sizeBytes: content.length };
   }
 
+  async readFile(path) {
+    return this.files.get(path);
+  }
+
   async readChunk(path, offset, length) {
     const content = this.files.get(path);
     if (offset + length > content.length) {

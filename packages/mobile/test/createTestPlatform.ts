@@ -8,6 +8,7 @@ import {
 } from '../dev/fakes/FakeCellSource';
 import { FakeDevice } from '../dev/fakes/FakeDevice';
 import { FakeForegroundService } from '../dev/fakes/FakeForegroundService';
+import { FakeImageStorage } from '../dev/fakes/FakeImageStorage';
 import { FakeLightSource } from '../dev/fakes/FakeLightSource';
 import { FakeLocationSource } from '../dev/fakes/FakeLocationSource';
 import { FakePermissions } from '../dev/fakes/FakePermissions';
@@ -81,6 +82,7 @@ export function createTestPlatform(overrides = {}) {
     secureStore: createSecureStore(),
     storageReserve: new FakeStorageReserve(),
     fileStorage,
+    imageStorage: new FakeImageStorage(fileStorage),
     shareSheet: fileStorage,
     showConfirmation: async () => true,
     MapCanvas: () => null,

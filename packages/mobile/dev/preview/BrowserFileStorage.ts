@@ -73,17 +73,17 @@ export class BrowserFileStorage implements FileStorage, ShareSheet {
     }
   }
 
-  private addFile(file: File): string {
-    const path = `/${crypto.randomUUID()}/${file.name}`;
-    this.files.set(path, file);
-    return path;
-  }
-
-  private getFile(path: string): File {
+  getFile(path: string): File {
     const file = this.files.get(path);
     if (!file) {
       throw new Error(`No temporary file has the path "${path}".`);
     }
     return file;
+  }
+
+  private addFile(file: File): string {
+    const path = `/${crypto.randomUUID()}/${file.name}`;
+    this.files.set(path, file);
+    return path;
   }
 }

@@ -11,6 +11,7 @@ import {
 } from '../simulation/simulationStore';
 import { FakeStorageReserve } from '../fakes/FakeStorageReserve';
 import { BrowserFileStorage } from './BrowserFileStorage';
+import { BrowserImageStorage } from './BrowserImageStorage';
 import { DatePickerDialog } from './dialogs/DatePickerDialog';
 import { showConfirmation } from './dialogs/showConfirmation';
 import { LeafletMapCanvas } from './map/LeafletMapCanvas';
@@ -99,6 +100,7 @@ export function createPreviewPlatform(simulator: Simulator): Platform {
     secureStore,
     storageReserve: new FakeStorageReserve(),
     fileStorage,
+    imageStorage: new BrowserImageStorage(fileStorage),
     shareSheet: fileStorage,
     showConfirmation,
     MapCanvas: LeafletMapCanvas,

@@ -9,6 +9,7 @@ import type { DatePickerProps } from './DatePicker';
 import type { Device } from './Device';
 import type { FileStorage, ShareSheet } from './FileStorage';
 import type { ForegroundService } from './ForegroundService';
+import type { ImageStorage } from './ImageStorage';
 import type { LightSource } from './LightSource';
 import type { LocationSource } from './LocationSource';
 import type { MapCanvasProps } from './MapCanvas';
@@ -52,6 +53,7 @@ export interface Platform {
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   fileStorage: FileStorage;
+  imageStorage: ImageStorage;
   shareSheet: ShareSheet;
 
   /** Resolves to true if confirmed, and false if cancelled or dismissed. */

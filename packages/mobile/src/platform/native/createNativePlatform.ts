@@ -11,6 +11,7 @@ import { DatePicker } from './DatePicker';
 import { createDevice } from './device';
 import { fileStorage } from './fileStorage';
 import { createForegroundService } from './foregroundService';
+import { imageStorage } from './imageStorage';
 import { iosPermissions } from './iosPermissions';
 import { createKeyValueStore } from './keyValueStore';
 import { createLightSource } from './lightSource';
@@ -48,6 +49,7 @@ export function createNativePlatform(): Platform {
     secureStore,
     storageReserve,
     fileStorage,
+    imageStorage,
     shareSheet,
     showConfirmation,
     MapCanvas,

@@ -21,7 +21,7 @@ import {
 import { fromByteArray, toByteArray } from 'base64-js';
 import { v4 as createUuid } from 'uuid';
 
-import type { FileStorage } from '../FileStorage';
+import type { FileStorage, PickedFile } from '../FileStorage';
 
 /** react-native-share can expose only files under the cache directory. */
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/survey-files`;
@@ -41,7 +41,7 @@ async function createTemporaryFile(name: string): Promise<string> {
   return path;
 }
 
-async function deletePath(path: string): Promise<void> {
+export async function deletePath(path: string): Promise<void> {
   if (await exists(path)) {
     await unlink(path);
   }
@@ -70,28 +70,34 @@ async function copyDocument({
   return path;
 }
 
-export const fileStorage: FileStorage = {
-  async pickFile() {
-    try {
-      // Providers label CSV with many MIME types, so import checks the content.
-      const [pickedDocument] = await pick({ type: [types.allFiles] });
-      const path = await copyDocument(pickedDocument);
-      const { size } = await stat(path);
-      return {
-        name: pickedDocument.name ?? 'Imported survey',
-        path,
-        sizeBytes: size,
-      };
-    } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
-        return null;
-      }
-      throw error;
+/** `fileType` is a MIME type on Android and a uniform type identifier on iOS. */
+export async function pickDocument(
+  fileType: string,
+  fallbackName: string
+): Promise<PickedFile | null> {
+  try {
+    const [pickedDocument] = await pick({ type: [fileType] });
+    const path = await copyDocument(pickedDocument);
+    const { size } = await stat(path);
+    return {
+      name: pickedDocument.name ?? fallbackName,
+      path,
+      sizeBytes: size,
+    };
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return null;
     }
-  },
+    throw error;
+  }
+}
+
+export const fileStorage: FileStorage = {
+  // Providers label CSV with many MIME types, so import checks the content.
+  pickFile: () => pickDocument(types.allFiles, 'Imported survey'),
   async readChunk(path, offset, length) {
     // On iOS, a length of 0 reads to the end of the file.
     return length === 0

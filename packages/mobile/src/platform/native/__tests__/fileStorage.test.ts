@@ -13,30 +13,12 @@ import { keepLocalCopy, pick } from '@react-native-documents/picker';
 
 import { fileStorage } from '../fileStorage';
 
-jest.mock('@dr.pogodin/react-native-fs', () => {
-  const fs = jest.requireActual('node:fs');
-  const { tmpdir } = jest.requireActual('node:os');
-  return {
-    // The space makes file URLs differ from paths.
-    CachesDirectoryPath: fs.mkdtempSync(`${tmpdir()}/wavetrail cache-`),
-    appendFile: fs.promises.appendFile,
-    exists: async path => fs.existsSync(path),
-    mkdir: path => fs.promises.mkdir(path, { recursive: true }),
-    moveFile: fs.promises.rename,
-    read: async (path, length, position, encoding) =>
-      fs.readFileSync(path).toString(encoding, position, position + length),
-    stat: fs.promises.stat,
-    unlink: path => fs.promises.rm(path, { recursive: true }),
-    writeFile: fs.promises.writeFile,
-  };
-});
-jest.mock('@react-native-documents/picker', () => ({
-  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
-  isErrorWithCode: error => 'code' in error,
-  types: { allFiles: '*/*' },
-  keepLocalCopy: jest.fn(),
-  pick: jest.fn(),
-}));
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  jest.requireActual('./mockFileSystem')
+);
+jest.mock('@react-native-documents/picker', () =>
+  jest.requireActual('./mockDocumentPicker')
+);
 
 function mockPickedFile(content) {
   const copyPath = `${CachesDirectoryPath}/picker/copy`;

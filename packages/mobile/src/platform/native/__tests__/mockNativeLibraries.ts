@@ -59,6 +59,7 @@ jest.mock('../specs/NativeDevice', () => ({
   isScreenOn: () => true,
   setKeepScreenOn: jest.fn(),
 }));
+jest.mock('../specs/NativeImage', () => ({}));
 
 jest.requireActual('react-native').NativeModules.RNDeviceInfo = {
   addListener() {},
