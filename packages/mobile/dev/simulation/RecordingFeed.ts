@@ -40,7 +40,7 @@ export class RecordingFeed {
     csv: string
   ) {
     this.readings = parseRecording(csv);
-    hardware.setModemReport(null);
+    hardware.setModemReports([]);
   }
 
   getProgress(): ReplayProgress {

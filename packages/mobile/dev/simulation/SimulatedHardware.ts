@@ -5,7 +5,11 @@ import type { ModemReport } from '../../src/platform/CellSource';
 import type { Clock } from '../../src/platform/Clock';
 import type { RawAccessPoint } from '../../src/platform/WifiSource';
 import { FakeBleSource } from '../fakes/FakeBleSource';
-import { createModemReport, FakeCellSource } from '../fakes/FakeCellSource';
+import {
+  createModemReport,
+  createSim,
+  FakeCellSource,
+} from '../fakes/FakeCellSource';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { FakeLocationSource } from '../fakes/FakeLocationSource';
 import { FakeSoundSource } from '../fakes/FakeSoundSource';
@@ -18,12 +22,14 @@ export const POOR_ACCURACY_M = 120;
 export class SimulatedHardware {
   readonly device = new FakeDevice();
   readonly locationSource = new FakeLocationSource();
-  readonly cellSource = new FakeCellSource(() => this.getModemReport());
+  readonly cellSource = new FakeCellSource(simSlot =>
+    this.getModemReport(simSlot)
+  );
   readonly wifiSource = new FakeWifiSource();
   readonly bleSource = new FakeBleSource(this.device);
   readonly soundSource = new FakeSoundSource();
   readonly lightSensor: SimulatedLightSensor;
-  private modemReport: ModemReport | null = null;
+  private modemReports: ModemReport[] = [];
 
   constructor(
     private readonly clock: Clock,
@@ -48,10 +54,16 @@ export class SimulatedHardware {
     }
   }
 
-  /** While `report` is null, reading the modem fails. */
-  setModemReport(report: ModemReport | null): void {
-    if (!this.hasFault('frozenModem') || !this.modemReport) {
-      this.modemReport = report;
+  /** `reports` are in slot order. While there are none, reading the modem fails. */
+  setModemReports(reports: ModemReport[]): void {
+    if (this.hasFault('frozenModem') && this.modemReports.length > 0) {
+      return;
+    }
+    this.modemReports = reports;
+    if (reports.length > 0) {
+      this.cellSource.sims = reports.map((report, index) =>
+        createSim(index + 1, report.networkOperator.plmn)
+      );
     }
   }
 
@@ -73,14 +85,17 @@ export class SimulatedHardware {
     this.soundSource.emitLevel(isMuted ? -Infinity : levelDb);
   }
 
-  private getModemReport(): ModemReport {
+  private getModemReport(simSlot: number): ModemReport {
     if (this.hasFault('airplaneMode')) {
       return createModemReport({ serviceState: 'powerOff' });
     }
-    if (!this.modemReport) {
-      throw new Error('The simulated modem has no report.');
+    const report = this.modemReports.at(simSlot - 1);
+    if (!report) {
+      throw new Error(
+        `The simulated modem has no report for simSlot ${simSlot}.`
+      );
     }
-    return this.modemReport;
+    return report;
   }
 
   private applyFaults(): void {

@@ -12,7 +12,7 @@ import {
   type SimulationStore,
 } from './simulationStore';
 import { getIlluminanceLux, getSoundLevelDb } from './town/ambient';
-import { CARRIERS, getModemReport } from './town/cellular';
+import { getModemReport, SIM_CARRIERS } from './town/cellular';
 import { toCoordinate, TOWN_CENTER, type Point } from './town/plane';
 import { getRoutePoint, ROUTE_LENGTH_M } from './town/route';
 import {
@@ -28,6 +28,8 @@ const SPEEDS_MPS: Record<Movement, number> = {
   drive: 13,
 };
 const CROWD_DEVICE_COUNT = 300;
+/** With late handovers, the tower is the one that was best this far back. */
+const HANDOVER_LAG_M = 450;
 /** On each lap, the first fix in this part of the route is a spike. */
 export const SPIKE_SEGMENT = { startM: 600, endM: 650 };
 const SPIKE_OFFSET_M = 8000;
@@ -71,6 +73,7 @@ export class TownFeed {
     const point = getRoutePoint(distanceM);
 
     this.emitFixIfDue(point, distanceM, speedMps);
+    this.emitModemReports(distanceM);
     this.emitRadioSignals(point);
     this.emitAmbientLevels(point);
   }
@@ -106,11 +109,25 @@ export class TownFeed {
     };
   }
 
+  private emitModemReports(distanceM: number): void {
+    const { carrierIndex, secondCarrierIndex } = this.store.getState();
+    const lagM = hasFault(this.store, 'lateHandover') ? HANDOVER_LAG_M : 0;
+    const reports = [carrierIndex, secondCarrierIndex]
+      .filter(index => index !== null)
+      .map(index =>
+        getModemReport(
+          getRoutePoint(distanceM),
+          SIM_CARRIERS[index],
+          this.clock.getUptimeMs(),
+          getRoutePoint(Math.max(0, distanceM - lagM))
+        )
+      );
+    this.hardware.setModemReports(reports);
+  }
+
   private emitRadioSignals(point: Point): void {
     const { hardware, store } = this;
     const uptimeMs = this.clock.getUptimeMs();
-    const carrier = CARRIERS[store.getState().carrierIndex];
-    hardware.setModemReport(getModemReport(point, carrier, uptimeMs));
     hardware.emitAdvertisements(
       hasFault(store, 'manyBleDevices')
         ? listCrowdAdvertisements(point, CROWD_DEVICE_COUNT)

@@ -62,7 +62,7 @@ export function emitRecordedReading(
 ): void {
   const [{ type, value }] = rows;
   if (type === 'cellular') {
-    hardware.setModemReport(toModemReport(rows[0], uptimeMs));
+    hardware.setModemReports([toModemReport(rows[0], uptimeMs)]);
   } else if (type === 'wifi') {
     hardware.emitWifiScan(toAccessPoints(rows, uptimeMs));
   } else if (type === 'ble') {

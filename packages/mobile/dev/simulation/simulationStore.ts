@@ -21,6 +21,7 @@ export type Fault =
   | 'locationOff'
   | 'airplaneMode'
   | 'frozenModem'
+  | 'lateHandover'
   | 'screenOff'
   | 'lowBattery'
   | 'radiosOff'
@@ -38,8 +39,10 @@ export interface SimulationSettings {
   /** The period that the clock is kept in. Null leaves the clock alone. */
   daylightPeriod: DaylightPeriod | null;
   operatingSystem: 'android' | 'ios';
-  /** The SIM's carrier, as an index into CARRIERS. */
+  /** The data SIM's carrier, as an index into SIM_CARRIERS. */
   carrierIndex: number;
+  /** Null if the second slot is empty. */
+  secondCarrierIndex: number | null;
   /** A permission that is absent is granted. */
   permissions: Partial<Record<PermissionName, PermissionStatus>>;
   faults: Fault[];
@@ -54,6 +57,7 @@ const DEFAULT_SETTINGS: SimulationSettings = {
   daylightPeriod: null,
   operatingSystem: 'android',
   carrierIndex: 0,
+  secondCarrierIndex: null,
   permissions: {},
   faults: [],
   luxOverride: null,

@@ -1,5 +1,6 @@
-// The modem's uncorrected report for the data SIM. A field that the platform
+// The modem's uncorrected report for each SIM. A field that the platform
 // marks as unavailable is null.
+import type { RadioNetworkType } from '../models/neighborCell';
 
 export interface RawSignal {
   rsrp: number | null;
@@ -8,7 +9,7 @@ export interface RawSignal {
 }
 
 export interface RawCell extends RawSignal {
-  networkType: '2G' | '3G' | 'LTE' | 'NR';
+  networkType: RadioNetworkType;
   isRegistered: boolean;
   connectionStatus: 'primary' | 'secondary' | 'none' | 'unknown';
   /** When the modem measured, on the base of Clock.getUptimeMs. */
@@ -21,6 +22,8 @@ export interface RawCell extends RawSignal {
   /** The BSIC on 2G and the PSC on 3G. */
   pci: number | null;
   arfcn: number | null;
+  /** LTE or NR band numbers. Empty when unknown, as on Android 10. */
+  bands: number[];
   /** The platform's strength: RSSI on 2G, RSCP on 3G, otherwise RSRP. */
   dbm: number | null;
   rssi: number | null;
@@ -41,11 +44,31 @@ export interface ModemReport {
   networkOperator: Operator;
   /** Serving and neighbouring cells. Some phones include the other SIM's. */
   cells: RawCell[];
-  /** The NR part of the subscription's signal strength, if it has one. */
+  /** The cell in this SIM's registration. Null on Android 10. */
+  registeredCell: Pick<RawCell, 'cellId' | 'tac'> | null;
+  /** The parts of the subscription's cached signal strength. */
+  lteSignal: RawSignal | null;
   nrSignal: RawSignal | null;
+  /** When the modem measured those two. Null on Android 10. */
+  signalUptimeMs: number | null;
+}
+
+export interface Sim {
+  /** Stays the same for a SIM across launches and slots. */
+  subscriptionId: number;
+  /** Counts from 1. */
+  simSlot: number;
+  isDataSim: boolean;
+  /** The network on which it is registered. Empty when there is none. */
+  networkPlmn: string;
 }
 
 export interface CellSource {
+  /**
+   * The active SIMs in slot order. Without any it gives one placeholder, whose
+   * report tells airplane mode from a missing SIM.
+   */
+  listSims(): Promise<Sim[]>;
   /** Requests an update from the modem. Rejects on an error or a timeout. */
-  readModemReport(): Promise<ModemReport>;
+  readModemReport(subscriptionId: number): Promise<ModemReport>;
 }

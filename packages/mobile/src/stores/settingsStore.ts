@@ -22,6 +22,8 @@ export interface Settings {
   isBackgroundLoggingEnabled: boolean;
   backgroundIntervalSec: number;
   distanceFilterM: number;
+  /** If false, every active SIM is recorded. */
+  isDataSimOnly: boolean;
   isCommunityContributionEnabled: boolean;
   /** Multiplies the light sensor's value. Null until calibrated. */
   lightCalibrationFactor: number | null;
@@ -38,6 +40,7 @@ const DEFAULT_SETTINGS: Settings = {
   isBackgroundLoggingEnabled: false,
   backgroundIntervalSec: 30,
   distanceFilterM: 25,
+  isDataSimOnly: false,
   isCommunityContributionEnabled: false,
   lightCalibrationFactor: null,
   soundCalibrationOffsetDb: null,

@@ -47,10 +47,16 @@ function EnvironmentSection({ store }: SectionProps): ReactNode {
         onChange={operatingSystem => store.setState({ operatingSystem })}
       />
       <SegmentedControl
-        label="SIM"
-        options={options.SIM_CARRIERS}
+        label="SIM 1"
+        options={options.FIRST_SIMS}
         value={settings.carrierIndex}
         onChange={carrierIndex => store.setState({ carrierIndex })}
+      />
+      <SegmentedControl
+        label="SIM 2"
+        options={options.SECOND_SIMS}
+        value={settings.secondCarrierIndex}
+        onChange={secondCarrierIndex => store.setState({ secondCarrierIndex })}
       />
       <label className="panel-row">
         <span>Fixed lux</span>

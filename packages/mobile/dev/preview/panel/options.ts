@@ -10,7 +10,7 @@ import type {
   Movement,
   SimulationSettings,
 } from '../../simulation/simulationStore';
-import { CARRIERS } from '../../simulation/town/cellular';
+import { SIM_CARRIERS } from '../../simulation/town/cellular';
 import type { Option } from './SegmentedControl';
 
 export const MOVEMENTS: Option<Movement>[] = [
@@ -38,10 +38,14 @@ export const OPERATING_SYSTEMS: Option<
   ['ios', 'iOS'],
 ];
 
-export const SIM_CARRIERS = CARRIERS.map(({ name }, index): Option<number> => [
-  index,
-  name,
-]);
+export const FIRST_SIMS = SIM_CARRIERS.map(
+  ({ name }, index): Option<number> => [index, name]
+);
+
+export const SECOND_SIMS: Option<number | null>[] = [
+  [null, 'None'],
+  ...FIRST_SIMS.slice(1),
+];
 
 export const PERMISSIONS: Option<PermissionName>[] = [
   ['location', 'Location'],
@@ -69,6 +73,7 @@ export const FAULTS: Option<Fault>[] = [
   ['locationOff', 'Location off'],
   ['airplaneMode', 'Airplane mode'],
   ['frozenModem', 'Frozen modem'],
+  ['lateHandover', 'Late handovers'],
   ['radiosOff', 'WiFi and BLE off'],
   ['screenOff', 'Screen off'],
   ['lowBattery', 'Low battery'],

@@ -18,6 +18,38 @@ test('the route passes through 5G NSA, LTE, 3G and a dead zone', () => {
   expect(new Set(networkTypes)).toEqual(new Set(['NSA', 'LTE', '3G', 'none']));
 });
 
+test('the reseller’s SIM is recorded under its host, beside a second SIM', async () => {
+  const app = await startSimulatedSurvey('cellular', {
+    carrierIndex: 3,
+    secondCarrierIndex: 1,
+  });
+
+  await app.clock.advanceTime(1000);
+
+  expect(await app.listSavedReadings()).toMatchObject([
+    { cellDetail: { simSlot: 1, carrier: 'Northlink', mnc: '01' } },
+    { cellDetail: { simSlot: 2, carrier: 'Skylark', mnc: '02' } },
+  ]);
+});
+
+test.each([
+  [[], false],
+  [['lateHandover'], true],
+])(
+  'with the faults %j, a neighbour is 6 dB stronger: %s',
+  async (faults, expected) => {
+    const app = await startSimulatedSurvey('cellular', { faults });
+
+    await app.clock.advanceTime(45_000);
+
+    const maxLeadDb = max(
+      await app.listSavedReadings(),
+      ({ value, cellDetail }) => cellDetail.neighborCells[0].strengthDbm - value
+    );
+    expect(maxLeadDb >= 6).toBe(expected);
+  }
+);
+
 test('after dark, only the unlit segment is below 1 lx', () => {
   const darkDistancesM = DISTANCES_M.filter(
     distanceM => getIlluminanceLux(getRoutePoint(distanceM), 'afterDark') < 1

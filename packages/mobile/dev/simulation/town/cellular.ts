@@ -5,7 +5,11 @@ import type {
   RawCell,
   RawSignal,
 } from '../../../src/platform/CellSource';
-import { createModemReport, createRawCell } from '../../fakes/FakeCellSource';
+import {
+  createModemReport,
+  createRawCell,
+  createRawNeighbor,
+} from '../../fakes/FakeCellSource';
 import { toPoint, type GridPosition } from './grid';
 import { getPlaneDistanceM, getSmoothNoise, type Point } from './plane';
 
@@ -15,6 +19,12 @@ export const CARRIERS: Operator[] = [
   { name: 'Skylark', plmn: '00102' },
   { name: 'Meridian', plmn: '00103' },
 ];
+
+/** A reseller has a name and a code on its SIMs, and no towers. */
+const RESELLER = { name: 'Budgetfon', plmn: '00107' };
+const RESELLER_HOST = CARRIERS[0];
+
+export const SIM_CARRIERS: Operator[] = [...CARRIERS, RESELLER];
 
 interface Tower {
   id: number;
@@ -39,6 +49,10 @@ const TOWERS: Tower[] = [
 const DEAD_ZONE = { center: toPoint([9, 5]), radiusM: 260, lossDb: 45 };
 const MIN_SERVING_STRENGTH_DBM = -124;
 const MIN_NR_ANCHOR_STRENGTH_DBM = -92;
+/** B3, B20 and B28. The last digit of a tower's id selects one. */
+const EARFCNS = [1300, 6300, 9610];
+/** How much weaker a tower's other two sectors are than the serving one. */
+const SECTOR_LOSSES_DB = [7, 13];
 
 /** Log-distance path loss, with shadowing and fast fading. */
 function getStrengthDbm(tower: Tower, point: Point): number {
@@ -64,42 +78,95 @@ function createSignal(strengthDbm: number, point: Point): RawSignal {
   };
 }
 
-function createServingCell(tower: Tower, point: Point): RawCell {
-  const dbm = Math.round(getStrengthDbm(tower, point));
-  const cell = createRawCell({
-    ...createSignal(dbm, point),
-    mnc: tower.plmn.slice(3),
-    cellId: String((10_700 + tower.id) * 256 + 1),
-    pci: tower.id * 13,
-    dbm,
-    rssi: dbm + 25,
-  });
-  const noLteSignal = { rsrp: null, rsrq: null, rssi: null, sinr: null };
-  return tower.technology === '3G'
-    ? { ...cell, ...noLteSignal, networkType: '3G', arfcn: 10_612 }
-    : cell;
+function getRadioFields(
+  tower: Tower,
+  point: Point,
+  lossDb: number = 0
+): Partial<RawCell> & { pci: number; dbm: number } {
+  const dbm = Math.round(getStrengthDbm(tower, point) - lossDb);
+  const pci = tower.id * 13;
+  if (tower.technology === '3G') {
+    const noLteSignal = { rsrp: null, rsrq: null, rssi: null, sinr: null };
+    return { ...noLteSignal, networkType: '3G', arfcn: 10_612, pci, dbm };
+  }
+  const arfcn = EARFCNS[(tower.id % 10) - 1];
+  return { ...createSignal(dbm, point), rssi: dbm + 25, arfcn, pci, dbm };
 }
 
-/** `cells` holds the serving cell, or nothing where there is no service. */
+function createServingCell(tower: Tower, point: Point): RawCell {
+  return createRawCell({
+    ...getRadioFields(tower, point),
+    mnc: tower.plmn.slice(3),
+    cellId: String((10_700 + tower.id) * 256 + 1),
+  });
+}
+
+function createNrLeg(tower: Tower, signal: RawSignal): RawCell {
+  return createRawNeighbor({
+    ...signal,
+    networkType: 'NR',
+    connectionStatus: 'secondary',
+    pci: 500 + tower.id,
+    arfcn: 632_000,
+    bands: [78],
+    rssi: null,
+  });
+}
+
+function listNeighbors(
+  servingTower: Tower,
+  otherTowers: Tower[],
+  point: Point
+): RawCell[] {
+  const sectors = SECTOR_LOSSES_DB.map((lossDb, index) => {
+    const fadingDb = 4 * getSmoothNoise(point, 80, index);
+    const fields = getRadioFields(servingTower, point, lossDb + fadingDb);
+    return { ...fields, pci: fields.pci + index + 1 };
+  });
+  return [...sectors, ...otherTowers.map(tower => getRadioFields(tower, point))]
+    .filter(({ dbm }) => dbm >= MIN_SERVING_STRENGTH_DBM)
+    .map(createRawNeighbor);
+}
+
+/**
+ * The serving cell is the first of `cells`, which is empty without service. Its
+ * tower is the strongest at `selectionPoint` of those in range at `point`.
+ */
 export function getModemReport(
   point: Point,
-  carrier: Operator,
-  uptimeMs = 0
+  simOperator: Operator,
+  uptimeMs: number = 0,
+  selectionPoint: Point = point
 ): ModemReport {
-  const [tower] = TOWERS.filter(({ plmn }) => plmn === carrier.plmn).sort(
-    (a, b) => getStrengthDbm(b, point) - getStrengthDbm(a, point)
+  const networkOperator =
+    simOperator === RESELLER ? RESELLER_HOST : simOperator;
+  const [tower, ...otherTowers] = TOWERS.filter(
+    candidate =>
+      candidate.plmn === networkOperator.plmn &&
+      getStrengthDbm(candidate, point) >= MIN_SERVING_STRENGTH_DBM
+  ).sort(
+    (first, second) =>
+      getStrengthDbm(second, selectionPoint) -
+      getStrengthDbm(first, selectionPoint)
   );
-  const strengthDbm = getStrengthDbm(tower, point);
-  if (strengthDbm < MIN_SERVING_STRENGTH_DBM) {
-    return createNoServiceReport(carrier);
+  if (!tower) {
+    return createNoServiceReport(simOperator);
   }
+  const strengthDbm = getStrengthDbm(tower, point);
   const hasNrLeg =
     tower.technology === 'NSA' && strengthDbm > MIN_NR_ANCHOR_STRENGTH_DBM;
+  const nrSignal = hasNrLeg ? createSignal(strengthDbm - 6, point) : null;
+  const cells = [
+    createServingCell(tower, point),
+    ...(nrSignal ? [createNrLeg(tower, nrSignal)] : []),
+    ...listNeighbors(tower, otherTowers, point),
+  ];
   return createModemReport({
-    simOperator: carrier,
-    networkOperator: carrier,
-    cells: [{ ...createServingCell(tower, point), uptimeMs }],
-    nrSignal: hasNrLeg ? createSignal(strengthDbm - 6, point) : null,
+    simOperator,
+    networkOperator,
+    cells: cells.map(cell => ({ ...cell, uptimeMs })),
+    nrSignal,
+    signalUptimeMs: uptimeMs,
   });
 }
 

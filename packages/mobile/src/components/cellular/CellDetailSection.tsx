@@ -1,67 +1,71 @@
-// The further radio details of the serving cell.
+// The signal and identity of a measurement's serving cell, and its neighbours.
 import type { ReactElement } from 'react';
 
-import { MISSING_VALUE } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import type { CellDetail } from '../../models/reading';
+import type { CellularMeasurement } from '../../models/reading';
+import { listIdentityRows } from '../../signals/cellular/cellLabels';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
+import { NeighborCellSection } from './NeighborCellSection';
 
 interface CellDetailSectionProps {
-  cellDetail: CellDetail;
+  title: string;
+  measurement: CellularMeasurement;
 }
 
 export function CellDetailSection({
-  cellDetail,
+  title,
+  measurement,
 }: CellDetailSectionProps): ReactElement {
   const { formatValue } = useFormatter();
-  const { mcc, mnc, tac, pci, arfcn } = cellDetail;
-  const identifiers = [
-    ['MCC and MNC', 'Country and network code', mcc ? `${mcc}-${mnc}` : null],
-    ['TAC', 'Tracking or location area', tac],
-    ['PCI', 'The cell’s code on the air', pci],
-    ['ARFCN', 'Radio channel number', arfcn],
-  ] as const;
+  const { cellDetail } = measurement;
+  if (cellDetail.networkType === 'none') {
+    return <Section title={title} note="No cell served the phone here." />;
+  }
   return (
-    <Section title="Serving cell">
-      <StatisticTiles
-        statistics={[
-          { label: 'RSRP (dBm)', value: formatValue('rsrp', cellDetail.rsrp) },
-          { label: 'RSRQ (dB)', value: formatValue('rsrq', cellDetail.rsrq) },
-          { label: 'RSSI (dBm)', value: formatValue('rssi', cellDetail.rssi) },
-          { label: 'SINR (dB)', value: formatValue('sinr', cellDetail.sinr) },
-        ]}
-      />
-      {cellDetail.nrRsrp !== null && (
+    <>
+      <Section title={title}>
         <StatisticTiles
           statistics={[
             {
-              label: '5G RSRP (dBm)',
-              value: formatValue('rsrp', cellDetail.nrRsrp),
+              label: 'RSRP (dBm)',
+              value: formatValue('rsrp', cellDetail.rsrp),
             },
+            { label: 'RSRQ (dB)', value: formatValue('rsrq', cellDetail.rsrq) },
             {
-              label: '5G RSRQ (dB)',
-              value: formatValue('rsrq', cellDetail.nrRsrq),
+              label: 'RSSI (dBm)',
+              value: formatValue('rssi', cellDetail.rssi),
             },
-            {
-              label: '5G SINR (dB)',
-              value: formatValue('sinr', cellDetail.nrSinr),
-            },
+            { label: 'SINR (dB)', value: formatValue('sinr', cellDetail.sinr) },
           ]}
         />
-      )}
-      <ListGroup>
-        {identifiers.map(([title, subtitle, value]) => (
-          <ListRow
-            key={title}
-            title={title}
-            subtitle={subtitle}
-            value={String(value ?? MISSING_VALUE)}
+        {cellDetail.nrRsrp !== null && (
+          <StatisticTiles
+            statistics={[
+              {
+                label: '5G RSRP (dBm)',
+                value: formatValue('rsrp', cellDetail.nrRsrp),
+              },
+              {
+                label: '5G RSRQ (dB)',
+                value: formatValue('rsrq', cellDetail.nrRsrq),
+              },
+              {
+                label: '5G SINR (dB)',
+                value: formatValue('sinr', cellDetail.nrSinr),
+              },
+            ]}
           />
-        ))}
-      </ListGroup>
-    </Section>
+        )}
+        <ListGroup>
+          {listIdentityRows(cellDetail).map(row => (
+            <ListRow key={row.title} {...row} />
+          ))}
+        </ListGroup>
+      </Section>
+      <NeighborCellSection measurement={measurement} />
+    </>
   );
 }

@@ -7,9 +7,11 @@ import { STRENGTH_LABELS } from '../../signals/cellular/cellularMetrics';
 import { LiveValue } from '../recording/LiveValue';
 import type { LiveView } from '../recording/LiveView';
 import { MeasurementCaption } from '../recording/MeasurementCaption';
+import { SimSwitch } from './SimSwitch';
 
 export function CellularHeadline(view: LiveView): ReactElement {
-  const { measurement } = useVisibleState(useServices().liveSurveyStore);
+  const { liveSurveyStore, surveyRecorder } = useServices();
+  const { measurement, simSlot, simSamples } = useVisibleState(liveSurveyStore);
   const title =
     measurement?.type === 'cellular'
       ? STRENGTH_LABELS[measurement.cellDetail.networkType]
@@ -18,6 +20,12 @@ export function CellularHeadline(view: LiveView): ReactElement {
     <>
       <LiveValue {...view} title={title} />
       <MeasurementCaption measurement={measurement} maxLineCount={2} />
+      <SimSwitch
+        simSamples={simSamples}
+        metric={view.metric}
+        selectedSimSlot={simSlot}
+        onSelect={slot => surveyRecorder.selectSim(slot)}
+      />
     </>
   );
 }

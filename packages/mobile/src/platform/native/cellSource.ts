@@ -1,5 +1,5 @@
 // Modem reports from the app's Android telephony module.
-import type { CellSource, ModemReport, RawCell } from '../CellSource';
+import type { CellSource, ModemReport, RawCell, Sim } from '../CellSource';
 import type { Clock } from '../Clock';
 import { startTimeout } from '../startTimeout';
 import NativeCell, { type Spec } from './specs/NativeCellAndroid';
@@ -17,13 +17,17 @@ interface RawSubscriptionState extends Omit<SubscriptionState, 'serviceState'> {
   isCellularRegistered: boolean | null;
 }
 
-function requestCells(modem: Spec, clock: Clock): Promise<RawCell[]> {
+function requestCells(
+  modem: Spec,
+  subscriptionId: number,
+  clock: Clock
+): Promise<RawCell[]> {
   return new Promise((resolve, reject) => {
     const cancelTimeout = startTimeout(clock, MODEM_TIMEOUT_MS, () =>
       reject(new Error(`requestCells timed out after ${MODEM_TIMEOUT_MS} ms.`))
     );
     modem
-      .requestCells()
+      .requestCells(subscriptionId)
       .then(cells => resolve(cells as RawCell[]), reject)
       .finally(cancelTimeout);
   });
@@ -43,13 +47,18 @@ function resolveServiceState(
   return isCellularRegistered ? 'inService' : 'outOfService';
 }
 
-async function getSubscriptionState(modem: Spec): Promise<SubscriptionState> {
+async function getSubscriptionState(
+  modem: Spec,
+  subscriptionId: number
+): Promise<SubscriptionState> {
   const {
     voiceServiceState,
     isCellularRegistered,
     isAirplaneModeOn,
     ...state
-  } = (await modem.getSubscriptionState()) as RawSubscriptionState;
+  } = (await modem.getSubscriptionState(
+    subscriptionId
+  )) as RawSubscriptionState;
   // WiFi calling stays in service in airplane mode too.
   const serviceState = isAirplaneModeOn
     ? 'powerOff'
@@ -72,18 +81,21 @@ export function createCellSource(clock: Clock): CellSource | null {
     return null;
   }
   return {
-    async readModemReport() {
-      const cells = await requestCells(modem, clock).catch(
+    listSims: () => modem.listSims() as Promise<Sim[]>,
+    async readModemReport(subscriptionId) {
+      const cells = await requestCells(modem, subscriptionId, clock).catch(
         async (error: unknown) => {
           // In airplane mode or without coverage, the modem can answer with an
           // error. That state is a result, and is reported without cells.
-          if (canHaveService(await getSubscriptionState(modem))) {
+          if (
+            canHaveService(await getSubscriptionState(modem, subscriptionId))
+          ) {
             throw error;
           }
           return [];
         }
       );
-      return { ...(await getSubscriptionState(modem)), cells };
+      return { ...(await getSubscriptionState(modem, subscriptionId)), cells };
     },
   };
 }

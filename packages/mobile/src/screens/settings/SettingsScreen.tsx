@@ -13,6 +13,7 @@ import { CalibrationSettings } from '../../components/settings/CalibrationSettin
 import { DataSettings } from '../../components/settings/DataSettings';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
 import { SharingSettings } from '../../components/settings/SharingSettings';
+import { SimSettings } from '../../components/settings/SimSettings';
 import { useServices } from '../../context/ServicesContext';
 
 export function SettingsScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
         <AccountDeletedNotice />
         <AccountSettings user={user} />
         {platform.cellSource && <BackgroundSettings />}
+        <SimSettings />
         <DisplaySettings />
         <CalibrationSettings />
         <SharingSettings hasAccount={user !== null} />

@@ -63,7 +63,7 @@ export function createRecordingServices(
     availabilityMonitor,
     locationTracker,
     liveSurveyStore,
-    startSampler: createSamplerFactory(platform, lightState => {
+    startSampler: createSamplerFactory(serviceContext, lightState => {
       const factor = liveSurveyStore.getState().survey?.lightCalibrationFactor;
       lightMeterStore.setState(getLightMeterState(lightState, factor ?? 1));
     }),

@@ -1,18 +1,26 @@
 // Undoes known vendor defects in a modem's report of a cell.
-import type { RawCell } from '../../platform/CellSource';
+import { isLegacyNetworkType } from '@wavetrail/shared';
 
-type ModemCorrection = (cell: RawCell, deviceModel: string) => RawCell;
+import type { ModemReport, RawCell } from '../../platform/CellSource';
+import { isConnectedCell } from './servingCell';
+
+interface CorrectionContext extends Pick<ModemReport, 'registeredCell'> {
+  deviceModel: string;
+}
+
+type ModemCorrection = (cell: RawCell, context: CorrectionContext) => RawCell;
 
 /** Zero, and all ones in 28, 31 and 36 bits. */
 const PLACEHOLDER_CELL_IDS = ['0', '268435455', '2147483647', '68719476735'];
 /** An area code has 24 bits on NR and 16 otherwise. All ones means unknown. */
 const NR_TAC_LIMIT = 0xff_ffff;
 const TAC_LIMIT = 0xffff;
+const PLACEHOLDER_NEIGHBOR_DBM = -51;
 
 /**
- * Sony, Huawei, Samsung and Asus phones report LTE values in tenths. Each limit
+ * Sony, Huawei and Samsung phones report LTE values in tenths. Each limit
  * lies beyond Android's range for the field, and for RSRP beyond the sentinels
- * such as −164 too.
+ * such as −164 too. SinrScaler deals with SINR.
  */
 function scaleTenths(cell: RawCell): RawCell {
   const scaleValue = (value: number | null, limit: number): number | null =>
@@ -22,7 +30,6 @@ function scaleTenths(cell: RawCell): RawCell {
         ...cell,
         rsrp: scaleValue(cell.rsrp, 439),
         rsrq: scaleValue(cell.rsrq, 34),
-        sinr: scaleValue(cell.sinr, 30),
       }
     : cell;
 }
@@ -75,10 +82,51 @@ function clearCopiedRssi(cell: RawCell): RawCell {
 }
 
 /** Samsung reports an unavailable LTE SINR as 0, which is valid elsewhere. */
-function clearSamsungZeroSinr(cell: RawCell, deviceModel: string): RawCell {
+function clearSamsungZeroSinr(
+  cell: RawCell,
+  { deviceModel }: CorrectionContext
+): RawCell {
   const isSamsung = /samsung|\bSM-/i.test(deviceModel);
   return isSamsung && cell.networkType === 'LTE' && cell.sinr === 0
     ? { ...cell, sinr: null }
+    : cell;
+}
+
+/** Some Samsung phones swap a TAC's bytes, but not in the registration. */
+function restoreTacByteOrder(
+  cell: RawCell,
+  { registeredCell }: CorrectionContext
+): RawCell {
+  if (cell.tac === null || cell.networkType === 'NR') {
+    return cell;
+  }
+  const swappedTac = (cell.tac % 256) * 256 + Math.floor(cell.tac / 256);
+  return swappedTac === registeredCell?.tac
+    ? { ...cell, tac: swappedTac }
+    : cell;
+}
+
+/** Samsung reports a 2G or 3G neighbour that it has not measured at −51 dBm. */
+function clearPlaceholderNeighborLevel(cell: RawCell): RawCell {
+  const isPlaceholder =
+    isLegacyNetworkType(cell.networkType) &&
+    !isConnectedCell(cell) &&
+    cell.dbm === PLACEHOLDER_NEIGHBOR_DBM;
+  return isPlaceholder ? { ...cell, dbm: null } : cell;
+}
+
+/** Tensor Pixels list a GSM neighbour as LTE, with only a PCI and an RSRP. */
+function relabelGsmNeighbor(
+  cell: RawCell,
+  { deviceModel }: CorrectionContext
+): RawCell {
+  const isMislabelled =
+    cell.networkType === 'LTE' &&
+    !isConnectedCell(cell) &&
+    [cell.arfcn, cell.rsrq, cell.rssi].every(field => field === null) &&
+    /\bPixel\b/.test(deviceModel);
+  return isMislabelled
+    ? { ...cell, networkType: '2G', dbm: cell.rsrp, rsrp: null }
     : cell;
 }
 
@@ -90,13 +138,19 @@ const MODEM_CORRECTIONS: ModemCorrection[] = [
   clearPlaceholderCellId,
   clearPlaceholderNrSignal,
   clearPlaceholderTac,
+  restoreTacByteOrder,
   clearCopiedRssi,
   clearSamsungZeroSinr,
+  clearPlaceholderNeighborLevel,
+  relabelGsmNeighbor,
 ];
 
-export function correctCell(rawCell: RawCell, deviceModel: string): RawCell {
+export function correctCell(
+  rawCell: RawCell,
+  context: CorrectionContext
+): RawCell {
   return MODEM_CORRECTIONS.reduce(
-    (cell, applyCorrection) => applyCorrection(cell, deviceModel),
+    (cell, applyCorrection) => applyCorrection(cell, context),
     rawCell
   );
 }

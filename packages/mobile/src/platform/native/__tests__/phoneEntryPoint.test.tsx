@@ -13,6 +13,7 @@ import { Appearance, AppRegistry } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import { loadSqliteModule } from '../../../../test/sqliteConnection';
+import { listReadings } from '../../../../test/storage';
 import { createSettingsStore } from '../../../stores/settingsStore';
 import { registerApplication } from '../../../registerApplication';
 import { createNativePlatform } from '../createNativePlatform';
@@ -21,14 +22,29 @@ import NativeService from '../specs/NativeRecordingServiceAndroid';
 import { mapCommands } from './mockMaps';
 
 jest.mock('../specs/NativeCellAndroid', () => {
-  const { createModemReport, createRawCell } = jest.requireActual(
+  const { createModemReport, createRawCell, createSim } = jest.requireActual(
     '../../../../dev/fakes/FakeCellSource'
   );
+  // The keys are subscription ids, which differ from the slots.
+  const subscriptions = {
+    7: { name: 'Northlink', mnc: '01', rsrp: -95 },
+    4: { name: 'Skylark', mnc: '02', rsrp: -71 },
+  };
   return {
     hasModem: () => true,
-    requestCells: async () => [createRawCell({ uptimeMs: performance.now() })],
-    getSubscriptionState: async () => ({
+    listSims: async () => [
+      { ...createSim(1, '00101'), subscriptionId: 7 },
+      { ...createSim(2, '00102'), subscriptionId: 4 },
+    ],
+    requestCells: async id => [
+      createRawCell({ ...subscriptions[id], uptimeMs: performance.now() }),
+    ],
+    getSubscriptionState: async id => ({
       ...createModemReport(),
+      networkOperator: {
+        name: subscriptions[id].name,
+        plmn: `001${subscriptions[id].mnc}`,
+      },
       voiceServiceState: 'inService',
       isCellularRegistered: true,
     }),
@@ -110,7 +126,7 @@ beforeEach(() => {
   createMMKV().clearAll();
 });
 
-test('a survey draws its heat cells on the map view', async () => {
+async function startSurveyFromEntryPoint() {
   createSettingsStore(createKeyValueStore()).setState({
     hasCompletedOnboarding: true,
   });
@@ -122,12 +138,28 @@ test('a survey draws its heat cells on the map view', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Start Survey' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
   await screen.findByRole('button', { name: 'Stop & Save' });
+  return Root().props.services;
+}
+
+test('a survey records both SIMs and draws its heat cells on the map view', async () => {
+  const { database, liveSurveyStore } = await startSurveyFromEntryPoint();
   await act(() => emitPositions(10));
   emitMapReady();
 
   await waitFor(() =>
     expect(screen.UNSAFE_getAllByType('Polygon').length).toBeGreaterThan(1)
   );
+  const readings = await listReadings(
+    database,
+    liveSurveyStore.getState().survey.id
+  );
+  expect(readings.slice(-2)).toMatchObject([
+    { value: -95, cellDetail: { simSlot: 1, carrier: 'Northlink' } },
+    { value: -71, cellDetail: { simSlot: 2, carrier: 'Skylark' } },
+  ]);
+  expect(
+    screen.getByRole('radio', { name: /SIM 2 · Skylark/ })
+  ).toBeOnTheScreen();
 });
 
 test('the headless task stops the service if start-up fails', async () => {

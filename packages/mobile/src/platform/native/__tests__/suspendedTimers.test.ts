@@ -3,6 +3,7 @@
 import {
   createModemReport,
   createRawCell,
+  createSim,
 } from '../../../../dev/fakes/FakeCellSource';
 import { ORIGIN } from '../../../../test/factories';
 import { yieldToEventLoop } from '../../../helpers/eventLoop';
@@ -34,6 +35,7 @@ function createNativeTicker() {
 function createNativeModem() {
   return {
     hasModem: () => true,
+    listSims: async () => [createSim(1)],
     requestCells: jest.fn(async () => [
       createRawCell({ uptimeMs: performance.now() }),
     ]),

@@ -7,10 +7,14 @@ import {
 
 export interface Spec extends TurboModule {
   hasModem(): boolean;
+  /** Resolves to Sim objects. */
+  listSims(): Promise<CodegenTypes.UnsafeObject[]>;
   /** Resolves to RawCell objects. Some modems never answer. */
-  requestCells(): Promise<CodegenTypes.UnsafeObject[]>;
+  requestCells(subscriptionId: number): Promise<CodegenTypes.UnsafeObject[]>;
   /** Resolves to a RawSubscriptionState, declared in cellSource.ts. */
-  getSubscriptionState(): Promise<CodegenTypes.UnsafeObject>;
+  getSubscriptionState(
+    subscriptionId: number
+  ): Promise<CodegenTypes.UnsafeObject>;
 }
 
 export default TurboModuleRegistry.get<Spec>('WavetrailCellAndroid');

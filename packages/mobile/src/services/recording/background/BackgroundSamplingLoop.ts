@@ -1,4 +1,4 @@
-// Takes a cellular reading when a fix arrives. Fixes wake the CPU, so no wake
+// Takes a reading on each SIM when a fix arrives. Fixes wake the CPU, so no wake
 // lock is held between samples.
 import {
   STALLED_INTERVAL_COUNT,
@@ -204,12 +204,16 @@ export class BackgroundSamplingLoop {
     if (sample.blockReason) {
       return sample.blockReason;
     }
-    const { measurement, position } = sample;
-    if (!signal.aborted && this.passesDistanceFilter(position)) {
-      await saveReading(context, measurement, position, transaction =>
-        upsertDailySurvey(context, transaction, measurement.t)
-      );
-      this.lastSavedPosition = position;
+    const movedEntry = sample.entries.find(({ position }) =>
+      this.passesDistanceFilter(position)
+    );
+    if (!signal.aborted && movedEntry) {
+      for (const { measurement, position } of sample.entries) {
+        await saveReading(context, measurement, position, transaction =>
+          upsertDailySurvey(context, transaction, measurement.t)
+        );
+      }
+      this.lastSavedPosition = movedEntry.position;
       // The day's survey is in Archive, and its count and duration changed.
       context.events.emit('surveysChanged');
     }

@@ -2,8 +2,9 @@
 import type { SignalType } from '@wavetrail/shared';
 
 import type { Calibration } from '../../../models/calibration';
-import type { Platform } from '../../../platform/Platform';
+import type { ServiceContext } from '../../ServiceContext';
 import { CellularSampler } from '../cellular/CellularSampler';
+import { Modem } from '../cellular/Modem';
 import { LightSampler } from '../light/LightSampler';
 import { LightSensor, type LightSensorState } from '../light/LightSensor';
 import { BleSampler } from '../scans/BleSampler';
@@ -29,11 +30,12 @@ type SamplerStarter = (
 ) => SignalSampler | null;
 
 export function createSamplerFactory(
-  platform: Platform,
+  { platform, settingsStore }: ServiceContext,
   onLightState: (state: LightSensorState) => void
 ): SamplerFactory {
   const { clock, cellSource, wifiSource, bleSource, soundSource, lightSource } =
     platform;
+  const modem = cellSource && new Modem(cellSource, platform, settingsStore);
   const wifiScanner = wifiSource && new WifiScanner(wifiSource, clock);
   const bleStream = bleSource && createBleStream(bleSource, clock);
   const soundStream = soundSource && createSoundStream(soundSource, clock);
@@ -41,9 +43,7 @@ export function createSamplerFactory(
     lightSource && new LightSensor(lightSource, clock, onLightState);
 
   const starters: Record<SignalType, SamplerStarter> = {
-    cellular: timeBase =>
-      cellSource &&
-      new CellularSampler(cellSource, timeBase, platform.device.model),
+    cellular: timeBase => modem && new CellularSampler(modem, timeBase),
     wifi: timeBase => wifiScanner && new WifiSampler(wifiScanner, timeBase),
     ble: timeBase =>
       bleSource && bleStream && new BleSampler(bleSource, bleStream, timeBase),

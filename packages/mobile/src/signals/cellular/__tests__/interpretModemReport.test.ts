@@ -1,6 +1,7 @@
 import {
   createModemReport,
   createRawCell,
+  createRawNeighbor,
 } from '../../../../dev/fakes/FakeCellSource';
 import { interpretModemReport } from '../interpretModemReport';
 
@@ -11,7 +12,11 @@ function interpretCells(cells, reportOverrides = {}, deviceModel = 'Pixel 7') {
     cells: cells.map(cell => createRawCell(cell)),
     ...reportOverrides,
   });
-  const { cellDetail, ...fields } = interpretModemReport(report, deviceModel);
+  const { cellDetail, ...fields } = interpretModemReport(report, {
+    deviceModel,
+    lastOperator: null,
+    otherSimPlmns: ['00102'],
+  });
   return { ...fields, ...cellDetail };
 }
 
@@ -23,7 +28,6 @@ describe('vendor corrections', () => {
       { value: -102.5 },
     ],
     ['Sony E2003: RSRQ in tenths', { rsrq: -115 }, { rsrq: -11.5 }],
-    ['Asus Z00AD: SINR in tenths', { sinr: 124 }, { sinr: 12.4 }],
     ['any modem that reports RSRP in ASU', { rsrp: 30 }, { value: -110 }],
     [
       'Huawei: NR values without a sign',
@@ -74,6 +78,35 @@ describe('vendor corrections', () => {
     expect(interpretCells([{ sinr: 0 }], {}, deviceModel).sinr).toBe(
       expectedSinr
     );
+  });
+
+  it('ignores Samsung’s SINR of 0 in the signal strength too', () => {
+    const report = {
+      lteSignal: { rsrp: -95, rsrq: -11, sinr: 0 },
+      signalUptimeMs: 0,
+    };
+
+    expect(interpretCells([{ sinr: 9 }], report, 'SM-G991B').sinr).toBe(9);
+  });
+
+  it('reads a Tensor Pixel’s LTE neighbour without a channel as GSM', () => {
+    const neighbor = createRawNeighbor({
+      pci: 33,
+      rsrp: -81,
+      arfcn: null,
+      rsrq: null,
+      rssi: null,
+    });
+
+    expect(interpretCells([{}, neighbor]).neighborCells).toMatchObject([
+      { networkType: '2G', pci: 33, strengthDbm: -81 },
+    ]);
+  });
+
+  it('ignores Samsung’s 3G neighbour at −51 dBm', () => {
+    const neighbor = createRawNeighbor({ networkType: '3G', dbm: -51 });
+
+    expect(interpretCells([{}, neighbor]).neighborCells).toEqual([]);
   });
 
   it('keeps the LTE anchor when a Pixel 7 marks the NR leg as primary', () => {
@@ -134,6 +167,23 @@ describe('5G NSA', () => {
     });
   });
 
+  it('keeps the channel, PCI and band of a listed NR leg', () => {
+    const nrLeg = {
+      ...nrCell,
+      connectionStatus: 'secondary',
+      arfcn: 632_000,
+      pci: 511,
+      bands: [78],
+    };
+
+    expect(interpretCells([{}, nrLeg])).toMatchObject({
+      nrArfcn: 632_000,
+      nrPci: 511,
+      nrBandHint: 78,
+      neighborCells: [],
+    });
+  });
+
   it('falls back to the subscription’s NR signal', () => {
     const nrSignal = { rsrp: -105, rsrq: -12, sinr: 35 };
 
@@ -166,7 +216,7 @@ describe('operators', () => {
     });
   });
 
-  it('records only the data SIM when two share a channel', () => {
+  it('records only this SIM’s cell when two share a channel', () => {
     expect(interpretCells([otherSimCell, { rsrp: -99 }])).toMatchObject({
       value: -99,
       mnc: '01',
