@@ -5,6 +5,13 @@
 export const COMPACT_HEAT_AGGREGATES: string[] = [
   'DROP TABLE heatAggregates',
 
+  // Most readings are cellular, and their index is a third smaller without the
+  // type. SQLite selects the right index for the condition `type = ?`.
+  'DROP INDEX readingsByTime',
+  `CREATE INDEX cellularReadingsByTime ON readings (t) WHERE type = 'cellular'`,
+  `CREATE INDEX readingsByTime ON readings (type, t)
+   WHERE type = 'wifi' OR type = 'ble' OR type = 'sound' OR type = 'light'`,
+
   // Each distinct combination of these three columns in the readings.
   `CREATE TABLE reportedCarriers (
     carrierKey INTEGER PRIMARY KEY,

@@ -1,9 +1,11 @@
+import { SIGNAL_TYPES } from '@wavetrail/shared';
 import { range } from 'd3-array';
 
 import { createCellularReading } from '../../../../test/factories';
 import { openMemoryConnection } from '../../../../test/sqliteConnection';
 import { listHeatCells, storeSurvey } from '../../../../test/storage';
 import { Database } from '../../database/Database';
+import { findLatestReading } from '../../database/readingQueries';
 import { MIN_AGGREGATION_BATCH_SIZE } from '../heatAggregates';
 
 /** Returns the query plan steps of `operation` that read the readings table. */
@@ -47,3 +49,14 @@ test.each([
     )
   ).toEqual([]);
 });
+
+test.each(SIGNAL_TYPES)(
+  '%s readings have an index on time',
+  async signalType => {
+    expect(
+      await listReadingAccesses(database =>
+        findLatestReading(database, signalType)
+      )
+    ).toEqual([expect.stringMatching(/USING INDEX \w+ByTime/)]);
+  }
+);
