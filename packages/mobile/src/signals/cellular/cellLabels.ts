@@ -5,7 +5,13 @@ import { formatNumber, joinDetails } from '../../helpers/formatNumber';
 import type { CellDetail } from '../../models/cellDetail';
 import type { NeighborCell } from '../../models/neighborCell';
 import type { CellularMeasurement } from '../../models/reading';
-import { describeBand, getBand, getNrLegBand, restoreArfcn } from './band';
+import {
+  describeBand,
+  getBand,
+  getNrLegBand,
+  restoreArfcn,
+  type Band,
+} from './band';
 import { describeSite, getSite } from './site';
 
 type IdentifierNames = Record<'tac' | 'pci', string>;
@@ -15,9 +21,9 @@ const LEGACY_IDENTIFIER_NAMES: Partial<Record<NetworkType, IdentifierNames>> = {
   '3G': { tac: 'LAC', pci: 'PSC' },
 };
 
-export interface IdentityRow {
+interface IdentityRow {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   value: string;
 }
 
@@ -25,34 +31,48 @@ export function getIdentifierNames(networkType: NetworkType): IdentifierNames {
   return LEGACY_IDENTIFIER_NAMES[networkType] ?? { tac: 'TAC', pci: 'PCI' };
 }
 
+/** Null if neither the band nor the channel is known. */
+function describeChannelBand(
+  band: Band | null,
+  arfcn: number | null
+): string | null {
+  if (band) {
+    return describeBand(band);
+  }
+  return arfcn === null ? null : 'Unknown';
+}
+
 /** Returns the parts of the serving cell's identity that are known. */
 export function listIdentityRows(cellDetail: CellDetail): IdentityRow[] {
   const { networkType, mcc, mnc, cellId, tac, pci, nrPci, nrArfcn } =
     cellDetail;
   const names = getIdentifierNames(networkType);
-  const band = getBand(cellDetail);
-  const nrBand = getNrLegBand(cellDetail);
+  const arfcn = restoreArfcn(cellDetail);
   const site = getSite(cellDetail);
   const nrIdentity = joinDetails(
-    nrPci !== null && `PCI ${nrPci}`,
-    nrArfcn !== null && `ARFCN ${nrArfcn}`
+    nrArfcn !== null && `ARFCN ${nrArfcn}`,
+    nrPci !== null && `PCI ${nrPci}`
   );
   const rows = [
-    ['Band', 'Frequency band', band && describeBand(band)],
+    [
+      'Band',
+      arfcn !== null && `ARFCN ${arfcn}`,
+      describeChannelBand(getBand(cellDetail), arfcn),
+    ],
     [
       '5G band',
-      nrIdentity || 'Used beside LTE',
-      nrBand && describeBand(nrBand),
+      nrIdentity,
+      describeChannelBand(getNrLegBand(cellDetail), nrArfcn),
     ],
-    ['Site', 'Base station', site && describeSite(site)],
-    ['Cell ID', 'The cell’s number in its network', cellId || null],
+    ['Cell ID', site && describeSite(site), cellId || null],
     [names.pci, 'The cell’s code on the air', pci],
     [names.tac, 'Tracking or location area', tac],
-    ['ARFCN', 'Radio channel number', restoreArfcn(cellDetail)],
     ['MCC and MNC', 'Country and network code', mcc ? `${mcc}-${mnc}` : null],
   ] as const;
   return rows.flatMap(([title, subtitle, value]) =>
-    value === null ? [] : { title, subtitle, value: String(value) }
+    value === null
+      ? []
+      : { title, subtitle: subtitle || undefined, value: String(value) }
   );
 }
 

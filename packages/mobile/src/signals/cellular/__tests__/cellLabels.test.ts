@@ -14,13 +14,20 @@ it('lists the whole identity of a 5G NSA reading', () => {
   ).toEqual({
     Band: 'B20 · 800 MHz',
     '5G band': 'n78 · 3500 MHz',
-    Site: 'eNB 10720 · sector 1',
     'Cell ID': '2744321',
     PCI: '118',
     TAC: '4021',
-    ARFCN: '6300',
     'MCC and MNC': '001-01',
   });
+});
+
+it('puts the channel under the band, and the site under the cell id', () => {
+  const [band, cell] = listIdentityRows(createCellularReading().cellDetail);
+
+  expect([band.subtitle, cell.subtitle]).toEqual([
+    'ARFCN 1300',
+    'eNB 10720 · sector 1',
+  ]);
 });
 
 it('uses the 3G names, and leaves out what is unknown', () => {
