@@ -28,6 +28,9 @@ import { SurveyImporter } from '../src/services/import/SurveyImporter';
 import { createTestContext } from '../test/storage';
 import { NodeFileStorage } from './NodeFileStorage';
 import { openFileConnection } from './openFileConnection';
+import type { SurveyEvaluation } from '../src/models/evaluation';
+import { SurveyEvaluator } from '../src/services/analysis/evaluation/SurveyEvaluator';
+import { migrateLegacyTargets } from '../src/services/archive/targetDefaults';
 
 interface HeatCellSummary {
   metric: string;
@@ -38,14 +41,19 @@ interface HeatCellSummary {
   max: number | null;
 }
 
-interface SurveySummary extends Pick<
-  Survey,
-  'name' | 'signalType' | 'readingCount'
-> {
+type SimResult = Pick<
+  SurveyEvaluation,
+  'simSlot' | 'coverageShare' | 'unmeasuredShare' | 'verdict'
+>;
+
+/** Its own result is the first SIM's. */
+interface SurveySummary
+  extends
+    Pick<Survey, 'name' | 'signalType' | 'readingCount'>,
+    Omit<SimResult, 'simSlot'> {
   pointMeasurementCount: number;
-  coverageShare: number | null;
-  unmeasuredShare: number | null;
-  verdict: string | null;
+  /** Only with several SIMs. */
+  sims?: SimResult[];
 }
 
 const MEAN_FORMAT = new Intl.NumberFormat('en', {
@@ -123,16 +131,28 @@ async function countNoServiceReadings(
 
 async function summarizeSurvey(
   archive: SurveyArchive,
-  { id, name, signalType, readingCount }: Survey
+  evaluator: SurveyEvaluator,
+  survey: Survey
 ): Promise<SurveySummary> {
+  const { id, name, signalType, readingCount } = survey;
+  const sims = (await evaluator.evaluateSurvey(survey)).map(
+    ({ simSlot, coverageShare, unmeasuredShare, verdict }) => ({
+      simSlot,
+      coverageShare,
+      unmeasuredShare,
+      verdict,
+    })
+  );
+  const [{ coverageShare, unmeasuredShare, verdict }] = sims;
   return {
     name,
     signalType,
     readingCount,
     pointMeasurementCount: (await archive.listPointMeasurements(id)).length,
-    coverageShare: null,
-    unmeasuredShare: null,
-    verdict: null,
+    coverageShare,
+    unmeasuredShare,
+    verdict,
+    ...(sims.length > 1 && { sims }),
   };
 }
 
@@ -178,7 +198,9 @@ async function printReport(
   });
   const archive = new SurveyArchive(context);
   const importer = new SurveyImporter(context, archive);
+  const evaluator = new SurveyEvaluator(context.database);
   await archive.deleteHiddenSurveys();
+  await migrateLegacyTargets(context);
   const surveys = await archive.listSurveys();
   let skippedRowCount = 0;
   for (const path of importPaths) {
@@ -195,7 +217,7 @@ async function printReport(
     skippedRowCount,
     noServiceCount: await countNoServiceReadings(context.database),
     surveys: await Promise.all(
-      surveys.map(survey => summarizeSurvey(archive, survey))
+      surveys.map(survey => summarizeSurvey(archive, evaluator, survey))
     ),
     carriers: await listCarriers(context.database),
     carrierRanking: await listCarrierRanking(context.database),

@@ -9,8 +9,9 @@ test('a ride after dark finds the unlit path segment', async ({
 
   await phone.recordSurvey('Light', 90);
 
-  await expect(phone.getText('1 stretch falls short')).toBeVisible();
-  await expect(phone.getText(/^1[4-8]\d m stretch$/)).toBeVisible();
+  await expect(
+    phone.getText(/^1 stretch falls short · 1[4-8]\d m$/)
+  ).toBeVisible();
 });
 
 test('point measurements of 400, 500 and 600 lx with no fix meet the office target', async ({
@@ -31,6 +32,6 @@ test('point measurements of 400, 500 and 600 lx with no fix meet the office targ
   await expect(phone.getLabelled('Mean (lx): 500')).toBeVisible();
   await expect(phone.getLabelled('U0 (min ÷ mean): 0.80')).toBeVisible();
   await expect(
-    phone.getControl('Office or classroom Target met')
+    phone.getText(/^Target met: .*Office or classroom/)
   ).toBeVisible();
 });

@@ -2,15 +2,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { UNKNOWN_CELL_DETAIL } from '../src/models/cellDetail';
+import { getDefinitionOfSurvey } from '../src/signals/signalDefinitions';
 
 export const START_TIME_MS = Date.parse('2026-06-15T10:00:00Z');
 export const ORIGIN = { lat: 52.3701, lon: 4.8952 };
 
-export function createSurvey(overrides = {}) {
+export function createSurvey({ signalType = 'cellular', ...overrides } = {}) {
   return {
     id: randomUUID(),
     name: 'Harbour walk',
-    signalType: 'cellular',
+    signalType,
     status: 'saved',
     source: 'local',
     startedAt: START_TIME_MS,
@@ -21,6 +22,12 @@ export function createSurvey(overrides = {}) {
     lightCalibrationFactor: null,
     soundCalibrationOffsetDb: null,
     fleetUploadedAt: null,
+    routeTarget: getDefinitionOfSurvey({ signalType }).targets.defaultTarget,
+    roomTargets: [],
+    pauses: [],
+    note: '',
+    followedSource: null,
+    importNotes: [],
     ...overrides,
   };
 }

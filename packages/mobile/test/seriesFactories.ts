@@ -10,6 +10,7 @@ export function createPoints(entries) {
     t: index * 1000,
     ...offsetCoordinate(ORIGIN, index * 10, 0),
     distanceM: 10,
+    durationMs: 1000,
     value: -90,
     readingStatus: 'fresh',
     hasNoSignal: false,

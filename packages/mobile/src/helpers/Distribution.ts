@@ -27,8 +27,8 @@ export class Distribution {
   min = Infinity;
   max = -Infinity;
   private weightedSum = 0;
-  private readonly closedChunks: SortedChunk[] = [];
-  private readonly openWeights = new Map<number, number>();
+  private closedChunks: SortedChunk[] = [];
+  private openWeights = new Map<number, number>();
   /** Caches `openWeights` in sorted form until the next value is added. */
   private openChunk: SortedChunk | null = null;
 
@@ -48,6 +48,14 @@ export class Distribution {
       this.closedChunks.push(sortChunk(this.openWeights));
       this.openWeights.clear();
     }
+  }
+
+  /** Later values of either distribution do not affect the other. */
+  copyFrom(source: this): this {
+    Object.assign(this, source);
+    this.closedChunks = [...source.closedChunks];
+    this.openWeights = new Map(source.openWeights);
+    return this;
   }
 
   /**
@@ -74,12 +82,17 @@ export class Distribution {
 
   /** Equals the ordinary median when all weights are equal. */
   getWeightedMedian(): number {
-    const halfWeight = this.sumWeights(this.max, bisectRight) / 2;
-    const lower = this.findValue(weight => weight >= halfWeight);
+    return this.getWeightedQuantile(0.5);
+  }
+
+  /** Returns the value below which `share` of the weight lies. */
+  getWeightedQuantile(share: number): number {
+    const limit = this.sumWeights(this.max, bisectRight) * share;
+    const lower = this.findValue(weight => weight >= limit);
     const upper =
-      this.sumWeights(lower, bisectRight) > halfWeight
+      this.sumWeights(lower, bisectRight) > limit
         ? lower
-        : this.findValue(weight => weight > halfWeight);
+        : this.findValue(weight => weight > limit);
     return lower + (upper - lower) / 2;
   }
 

@@ -12,6 +12,8 @@ import {
 } from '@wavetrail/shared';
 
 import type { CellDetail } from './cellDetail';
+import { greatest } from 'd3-array';
+import { isFollowed, type FollowedSource } from './followedSource';
 
 export type { CellDetail };
 
@@ -54,8 +56,6 @@ export interface RadioDetail {
   rssi: number | null;
   frequencyMHz: number | null;
 }
-
-export type TransmitterIdentity = Pick<RadioDetail, 'transmitterId' | 'name'>;
 
 interface MeasurementBase {
   /** When the value was measured, in epoch milliseconds. */
@@ -154,32 +154,37 @@ export function getHeatSample(measurement: Measurement): HeatSample | null {
   });
 }
 
-/** Returns the RSSI of `transmitterId` if one is followed, or else the value. */
-export function getFollowedValue(
-  measurement: Measurement,
-  transmitterId: string | undefined
-): number | null {
-  if (transmitterId === undefined || !isScan(measurement)) {
-    return measurement.value;
-  }
-  const radioDetail = measurement.radioDetails.find(
-    detail => detail.transmitterId === transmitterId
+/** Returns the strongest transmitter of `source`, or without one of the scan. */
+export function findShownTransmitter(
+  { radioDetails }: ScanMeasurement,
+  source: FollowedSource | null
+): RadioDetail | undefined {
+  return greatest(
+    source
+      ? radioDetails.filter(detail => isFollowed(detail, source))
+      : radioDetails,
+    ({ rssi }) => rssi ?? Infinity
   );
-  return radioDetail?.rssi ?? null;
 }
 
-/** True if `transmitterId`, or without one any transmitter, is above the range. */
+/** Returns the RSSI of `source` if one is followed, or else the value. */
+export function getFollowedValue(
+  measurement: Measurement,
+  source: FollowedSource | null
+): number | null {
+  return source && isScan(measurement)
+    ? (findShownTransmitter(measurement, source)?.rssi ?? null)
+    : measurement.value;
+}
+
+/** True if `source`, or without one any transmitter, is above the range. */
 export function isAboveRange(
   measurement: Measurement,
-  transmitterId: string | undefined
+  source: FollowedSource | null
 ): boolean {
   return (
     isScan(measurement) &&
-    measurement.radioDetails.some(
-      detail =>
-        detail.rssi === null &&
-        (transmitterId === undefined || detail.transmitterId === transmitterId)
-    )
+    findShownTransmitter(measurement, source)?.rssi === null
   );
 }
 

@@ -12,6 +12,7 @@ import {
   type Position,
   type ReadingStatus,
 } from './reading';
+import type { FollowedSource } from './followedSource';
 
 export interface SeriesValue {
   t: number;
@@ -30,6 +31,7 @@ export interface SignalSample
       | 'mcc'
       | 'mnc'
       | 'networkType'
+      | 'sinr'
       | 'nrRsrp'
       | 'cellId'
       | 'pci'
@@ -70,6 +72,8 @@ export type PathPoint = SeriesPoint & Coordinate;
 export interface RoutePoint extends RouteSample, ChartPoint {
   /** This point's part of the distance travelled. */
   distanceM: number;
+  /** The time that this point stands for, which ends at `t`. */
+  durationMs: number;
 }
 
 /** A point of a saved survey. */
@@ -102,10 +106,10 @@ export function hasUsableValue<Point extends SeriesValue>(
   return point.value !== null && isUsable(point);
 }
 
-/** With `transmitterId`, the sample's value is that transmitter's RSSI. */
+/** With `followedSource`, the sample's value is its RSSI. */
 export function createSignalSample(
   measurement: Measurement,
-  transmitterId?: string
+  followedSource: FollowedSource | null = null
 ): SignalSample {
   const cellDetail =
     measurement.type === 'cellular'
@@ -114,13 +118,14 @@ export function createSignalSample(
   return {
     t: measurement.t,
     readingStatus: measurement.readingStatus,
-    value: getFollowedValue(measurement, transmitterId),
-    isAboveRange: isAboveRange(measurement, transmitterId),
+    value: getFollowedValue(measurement, followedSource),
+    isAboveRange: isAboveRange(measurement, followedSource),
     simSlot: getSimSlot(measurement),
     carrier: cellDetail.carrier,
     mcc: cellDetail.mcc,
     mnc: cellDetail.mnc,
     networkType: cellDetail.networkType,
+    sinr: cellDetail.sinr,
     nrRsrp: cellDetail.nrRsrp,
     cellId: cellDetail.cellId,
     pci: cellDetail.pci,

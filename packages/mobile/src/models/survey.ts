@@ -1,7 +1,14 @@
 // A survey: a named set of readings and point measurements.
-import type { SignalType } from '@wavetrail/shared';
+import {
+  getPrimaryMetric,
+  type Metric,
+  type SignalType,
+} from '@wavetrail/shared';
 
+import type { FollowedSource } from './followedSource';
 import type { Measurement, Position } from './reading';
+import type { SurveyTargets } from './target';
+import type { TimeRange } from './timeRange';
 
 /** A `background` survey holds one local day of cellular readings. */
 export type SurveyType = SignalType | 'background';
@@ -11,7 +18,7 @@ export type SurveyStatus =
   'recording' | 'paused' | 'saved' | 'imported' | 'importing' | 'deleting';
 
 /** Times are epoch milliseconds. */
-export interface Survey {
+export interface Survey extends SurveyTargets {
   id: string;
   name: string;
   signalType: SurveyType;
@@ -27,9 +34,17 @@ export interface Survey {
   /** The offset applied to sound levels, or null if uncalibrated. */
   soundCalibrationOffsetDb: number | null;
   fleetUploadedAt: number | null;
+  /** When the user paused, oldest first. Null if that was not recorded. */
+  pauses: TimeRange[] | null;
+  /** The user's own text, or empty. It can have several lines. */
+  note: string;
+  followedSource: FollowedSource | null;
+  /** What an import skipped or found missing. Written for the user. */
+  importNotes: string[];
 }
 
 export const MAX_LABEL_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 2000;
 
 /** A labelled measurement, shown as a "spot". It needs no position. */
 export interface PointMeasurement {
@@ -42,6 +57,13 @@ export interface PointMeasurement {
 
 export function getRecordedSignalType(surveyType: SurveyType): SignalType {
   return surveyType === 'background' ? 'cellular' : surveyType;
+}
+
+/** Returns the metric that a survey's targets apply to. */
+export function getPrimaryMetricOfSurvey({
+  signalType,
+}: Pick<Survey, 'signalType'>): Metric {
+  return getPrimaryMetric(getRecordedSignalType(signalType));
 }
 
 export function getSurveyDurationMs({ startedAt, endedAt }: Survey): number {

@@ -20,7 +20,7 @@ export type StackParamList = {
   StartSurvey: { signalType: SignalType };
   LiveSurvey: undefined;
   /** `timeMs` puts the replay marker on the reading of that time. */
-  SurveyDetail: { surveyId: string; timeMs?: number };
+  SurveyDetail: { surveyId: string; timeMs?: number; isJustSaved?: boolean };
   FleetMembers: undefined;
   Calibration: { signalType: 'light' | 'sound' };
   ExclusionZones: undefined;

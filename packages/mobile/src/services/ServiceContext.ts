@@ -12,6 +12,7 @@ import {
   type SettingsStore,
 } from '../stores/settingsStore';
 import { Database } from './database/Database';
+import { createTargetStore, type TargetStore } from '../stores/targetStore';
 
 /** Each event is emitted after its change has been committed. */
 export interface DataEvents {
@@ -29,6 +30,7 @@ export interface ServiceContext {
   events: Emitter<DataEvents>;
   migrationStore: MigrationStore;
   settingsStore: SettingsStore;
+  targetStore: TargetStore;
 }
 
 export function createServiceContext(platform: Platform): ServiceContext {
@@ -41,5 +43,6 @@ export function createServiceContext(platform: Platform): ServiceContext {
     events: createNanoEvents<DataEvents>(),
     migrationStore,
     settingsStore: createSettingsStore(platform.keyValueStore),
+    targetStore: createTargetStore(platform.keyValueStore),
   };
 }

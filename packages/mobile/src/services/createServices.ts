@@ -3,10 +3,6 @@ import type { Platform } from '../platform/Platform';
 import { createCarrierStore, type CarrierStore } from '../stores/carrierStore';
 import { createHeatmapStore, type HeatmapStore } from '../stores/heatmapStore';
 import {
-  createLightTargetStore,
-  type LightTargetStore,
-} from '../stores/lightTargetStore';
-import {
   createMapSelectionStore,
   type MapSelectionStore,
 } from '../stores/mapSelectionStore';
@@ -26,18 +22,20 @@ import {
   type RecordingServices,
 } from './recording/createRecordingServices';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
+import { migrateLegacyTargets } from './archive/targetDefaults';
+import { SurveyEvaluator } from './analysis/evaluation/SurveyEvaluator';
 
 export interface Services
   extends ServiceContext, RecordingServices, SharingServices {
   surveyArchive: SurveyArchive;
   surveyReader: SurveyReader;
+  surveyEvaluator: SurveyEvaluator;
   surveyImporter: SurveyImporter;
   surveyExporter: SurveyExporter;
   heatmapService: HeatmapService;
   heatmapStore: HeatmapStore;
   carrierStore: CarrierStore;
   mapSelectionStore: MapSelectionStore;
-  lightTargetStore: LightTargetStore;
   /**
    * Migrates, cleans up and resumes. Every call shares the first one's result,
    * unless that failed.
@@ -55,13 +53,13 @@ export function createServices(platform: Platform): Services {
   const carrierStore = createCarrierStore();
   const carrierTracker = new CarrierTracker(context, carrierStore);
   const heatmapStore = createHeatmapStore();
-  const lightTargetStore = createLightTargetStore(platform.keyValueStore);
   let startup: Promise<void> | null = null;
 
   async function runStartup(): Promise<void> {
     // Clean-up can be long, or fail on a full disk. The app starts regardless.
     runInBackground(surveyArchive.deleteHiddenSurveys());
     runInBackground(platform.fileStorage.deleteTemporaryFiles());
+    await migrateLegacyTargets(context);
     await carrierTracker.loadCarriers();
     runInBackground(platform.storageReserve.reserveSpace());
     await sharing.startSharingServices();
@@ -74,6 +72,7 @@ export function createServices(platform: Platform): Services {
     ...sharing,
     surveyArchive,
     surveyReader: new SurveyReader(context.database),
+    surveyEvaluator: new SurveyEvaluator(context.database),
     surveyImporter: new SurveyImporter(context, surveyArchive),
     surveyExporter: new SurveyExporter(context),
     heatmapService: new HeatmapService(
@@ -84,7 +83,6 @@ export function createServices(platform: Platform): Services {
     heatmapStore,
     carrierStore,
     mapSelectionStore: createMapSelectionStore(platform.keyValueStore),
-    lightTargetStore,
     startServices() {
       startup ??= runStartup().catch(error => {
         startup = null;

@@ -7,10 +7,10 @@ import type { SeriesReducer, SignalSample } from '../models/series';
 import type { Platform } from '../platform/Platform';
 import type { CellularSummary } from './cellular/CellularSummarizer';
 import type { Gauge } from './gauge';
-import type { LightSummary } from './light/LightSummarizer';
 import type { SoundSummary } from './sound/SoundSummarizer';
 import type { UnitFormatter } from './unitFormatter';
 import type { ValueClass, ValueScale } from './valueClasses';
+import type { Target } from '../models/target';
 
 /** How one metric is named, explained and coloured. */
 export interface MetricDisplay {
@@ -22,9 +22,26 @@ export interface MetricDisplay {
 }
 
 /** The figures of a survey that only one signal type has. */
-export type SignalSummary = Partial<
-  CellularSummary & LightSummary & SoundSummary
->;
+export type SignalSummary = Partial<CellularSummary & SoundSummary>;
+
+export interface TargetPreset {
+  target: Target;
+  /** Completes "61% of 4.7 km …" in the result of a level target. */
+  resultPhrase?: string;
+  /** The standard that the limits follow. */
+  standard?: string;
+}
+
+export interface TargetDefinition {
+  kind: Target['kind'];
+  presets: TargetPreset[];
+  /** Names a path segment whose level misses the target. */
+  levelFailureLabel: string;
+  /** If null, a survey has no target until the user sets one. */
+  defaultTarget: Target | null;
+  /** Returns null if `routeTarget` suits a room as well. */
+  getDefaultRoomTarget?(routeTarget: Target | null): Target | null;
+}
 
 export interface SignalDefinition {
   label: string;
@@ -43,6 +60,8 @@ export interface SignalDefinition {
   pointMeasurementMessage: string;
   /** False if a sample is a single moment, not a mean since the last sample. */
   isSampleAveraged: boolean;
+  /** False if the signal changes too fast for a stale value to enter a result. */
+  isStaleValueContinued: boolean;
   usesMicrophone: boolean;
   /** True if readings have a carrier and a network type. */
   hasCarriers: boolean;
@@ -50,6 +69,9 @@ export interface SignalDefinition {
   hasDaylightPeriods: boolean;
   hasBackgroundLogging: boolean;
   hasCommunityLayer: boolean;
+  targets: TargetDefinition;
+  /** Replaces the arithmetic mean on Live Survey. */
+  liveMean?: { label: string; createReducer(): SeriesReducer<number | null> };
   calibration?: CalibrationDefinition;
   /** True if the signal was absent, as opposed to not measured. */
   hasNoSignal(sample: SignalSample): boolean;
@@ -79,7 +101,11 @@ export interface CalibrationDefinition {
     correction: number,
     defaultCorrection: number
   ): number;
-  describeCorrection(correction: number): string;
+  /** `defaultCorrection` is null if it is unknown. */
+  describeCorrection(
+    correction: number,
+    defaultCorrection: number | null
+  ): string;
   describeSensor?(platform: Platform, formatter: UnitFormatter): string | null;
 }
 

@@ -17,6 +17,7 @@ import type { CarrierNameGetter } from './cellular/carrierName';
 import { SIGNAL_DEFINITIONS } from './signalDefinitions';
 import { getNetworkClass, type RatedValue } from './valueClasses';
 import { getWifiChannel } from './wifi/wifiChannels';
+import type { FollowedSource } from '../models/followedSource';
 
 /** Shown in place of the level of a transmitter above the valid range. */
 export const ABOVE_RANGE_LABEL = `above ${formatNumber(SCAN_RSSI_RANGE.max)} dBm`;
@@ -86,12 +87,12 @@ export function describeMeasurement(
   );
 }
 
-/** With `transmitterId`, the value is that transmitter's RSSI. */
+/** With `followedSource`, the value is its RSSI. */
 export function getRatedValue(
   measurement: Measurement,
-  transmitterId?: string
+  followedSource: FollowedSource | null = null
 ): RatedValue {
-  const sample = createSignalSample(measurement, transmitterId);
+  const sample = createSignalSample(measurement, followedSource);
   const hasNoSignal = SIGNAL_DEFINITIONS[measurement.type].hasNoSignal(sample);
   return { ...sample, hasNoSignal };
 }

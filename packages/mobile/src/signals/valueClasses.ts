@@ -95,6 +95,8 @@ export const NO_VALUE_CLASS: ValueClass = {
   shape: 'square',
 };
 
+const COVERED_CLASS: ValueClass = { ...NO_VALUE_CLASS, label: 'Not counted' };
+
 function createNetworkClass(
   networkType: NetworkType,
   color: string
@@ -144,13 +146,16 @@ export function getValueClass(scale: ValueScale, value: number): ValueClass {
 /** A value, and what it means if it is null. */
 export type RatedValue = Pick<
   SeriesPoint,
-  'value' | 'hasNoSignal' | 'isAboveRange'
+  'value' | 'readingStatus' | 'hasNoSignal' | 'isAboveRange'
 >;
 
 export function getRating(
   scale: ValueScale,
-  { value, hasNoSignal, isAboveRange }: RatedValue
+  { value, readingStatus, hasNoSignal, isAboveRange }: RatedValue
 ): ValueClass {
+  if (readingStatus === 'occluded') {
+    return COVERED_CLASS;
+  }
   if (isAboveRange) {
     return getValueClass(scale, Infinity);
   }

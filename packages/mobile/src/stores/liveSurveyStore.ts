@@ -6,10 +6,11 @@ import {
   DEFAULT_SIM_SLOT,
   type Measurement,
   type RadioDetail,
-  type TransmitterIdentity,
 } from '../models/reading';
 import type { ChartPoint, RoutePoint, SimSample } from '../models/series';
 import type { Survey } from '../models/survey';
+import type { FollowedSource } from '../models/followedSource';
+import type { RouteEvaluation } from '../models/evaluation';
 
 export interface LivePathPoint extends RoutePoint {
   readingId: string;
@@ -49,7 +50,7 @@ export interface LiveSurveyState {
    * service, for an empty scan, and when that transmitter was not heard.
    */
   currentValue: number | null;
-  followedTransmitter: TransmitterIdentity | null;
+  followedSource: FollowedSource | null;
   /** Why the latest sample was not saved, or why the survey paused itself. */
   blockReason: BlockReason | null;
   /** The number of consecutive samples that were not saved. */
@@ -65,6 +66,8 @@ export interface LiveSurveyState {
   readingCount: number;
   /** Of the saved readings' usable values. Null until there is one. */
   statistics: RunningStatistics | null;
+  /** Null until a reading is saved. */
+  routeEvaluation: RouteEvaluation | null;
   isMeasuringPoint: boolean;
   /** WiFi only. The age is null until the first scan. */
   scanAgeSec: number | null;
@@ -83,7 +86,7 @@ export function createLiveSurveyStore(): LiveSurveyStore {
     simSamples: [],
     measurement: null,
     currentValue: null,
-    followedTransmitter: null,
+    followedSource: null,
     blockReason: null,
     unsavedSampleCount: 0,
     chartPoints: [],
@@ -93,6 +96,7 @@ export function createLiveSurveyStore(): LiveSurveyStore {
     distanceM: 0,
     readingCount: 0,
     statistics: null,
+    routeEvaluation: null,
     isMeasuringPoint: false,
     scanAgeSec: null,
     nextScanDelaySec: null,

@@ -15,9 +15,12 @@ interface DistributionSectionProps {
 
 export function DistributionSection({
   analysis: { metric, readingCount, distribution, classShares },
-}: DistributionSectionProps): ReactElement {
+}: DistributionSectionProps): ReactElement | null {
   const { formatValue, getUnitSymbol } = useFormatter();
   const title = METRIC_DISPLAYS[metric].label;
+  if (readingCount === 0) {
+    return null;
+  }
   if (!distribution) {
     return (
       <Section

@@ -8,6 +8,7 @@ import { BaseMap } from '../map/BaseMap';
 import { MapFrame } from '../map/MapFrame';
 import { SurveySections } from './SurveySections';
 import type { SurveySectionsProps } from './SurveySectionsProps';
+import { SurveyResult } from '../evaluation/SurveyResult';
 
 interface PointMeasurementLayoutProps extends Omit<
   SurveySectionsProps,
@@ -26,6 +27,7 @@ export function PointMeasurementLayout({
   }, [markers]);
   return (
     <ScrollScreen>
+      <SurveyResult {...sectionProps} />
       {camera && (
         <MapFrame>
           <BaseMap camera={camera} markers={markers} bottomInsetPt={0} />

@@ -26,7 +26,7 @@ export function RenameSheet({
     formSchema,
     { name: survey.name },
     async ({ name }) => {
-      await surveyArchive.renameSurvey(survey.id, name);
+      await surveyArchive.editSurvey(survey.id, { name });
       onClose();
     }
   );

@@ -11,6 +11,7 @@ import {
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { useServices } from '../../context/ServicesContext';
 
 interface SurveyMetadataSectionProps {
   survey: Survey;
@@ -20,6 +21,7 @@ export function SurveyMetadataSection({
   survey,
 }: SurveyMetadataSectionProps): ReactElement {
   const { signalType, deviceModel, fleetUploadedAt } = survey;
+  const { platform } = useServices();
   const { calibration } = getDefinitionOfSurvey(survey);
   return (
     <Section title="About this survey">
@@ -30,7 +32,11 @@ export function SurveyMetadataSection({
         {calibration && (
           <ListRow
             title="Calibration"
-            value={describeCalibration(calibration, survey)}
+            value={describeCalibration(
+              calibration,
+              survey,
+              survey.source === 'local' ? platform : null
+            )}
           />
         )}
         <ListRow

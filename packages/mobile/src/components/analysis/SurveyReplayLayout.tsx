@@ -26,6 +26,7 @@ import { ReplayMap } from './ReplayMap';
 import { ReplayPanel } from './ReplayPanel';
 import { SurveySections } from './SurveySections';
 import type { SurveySectionsProps } from './SurveySectionsProps';
+import { SurveyResult } from '../evaluation/SurveyResult';
 
 interface SurveyReplayLayoutProps extends Omit<
   SurveySectionsProps,
@@ -42,15 +43,17 @@ export function SurveyReplayLayout({
   onMetricChange,
   ...sectionProps
 }: SurveyReplayLayoutProps): ReactElement {
-  const { analysis, followedTransmitter } = sectionProps;
+  const { survey, analysis, evaluation } = sectionProps;
+  const { followedSource } = survey;
   const { metric, displayPoints } = analysis;
   const { metrics } = getDefinitionOfMetric(metric);
   const replayStore = useReplay(displayPoints);
   const sheetRef = useRef<MapSheetControls>(null);
   const [camera, setCamera] = useState({ bounds });
-  const title = followedTransmitter
-    ? followedTransmitter.name || followedTransmitter.transmitterId
-    : METRIC_DISPLAYS[metric].label;
+  const title =
+    followedSource?.kind === 'transmitter'
+      ? followedSource.name || followedSource.transmitterId
+      : (followedSource?.name ?? METRIC_DISPLAYS[metric].label);
 
   function showTimeRange(
     startTimeMs: number,
@@ -104,11 +107,14 @@ export function SurveyReplayLayout({
       ref={sheetRef}
       renderMap={renderMap}
       summary={
-        <ReplayPanel
-          title={title}
-          analysis={analysis}
-          replayStore={replayStore}
-        />
+        <>
+          <SurveyResult survey={survey} evaluation={evaluation} />
+          <ReplayPanel
+            title={title}
+            analysis={analysis}
+            replayStore={replayStore}
+          />
+        </>
       }
     >
       <SurveySections {...sectionProps} onShowTimeRange={showTimeRange} />

@@ -13,6 +13,7 @@ import { MetricGlossary } from '../signal/MetricGlossary';
 import { SIGNAL_VIEWS } from '../signalViews';
 import { SurveyMetadataSection } from './SurveyMetadataSection';
 import type { SurveySectionsProps } from './SurveySectionsProps';
+import { ResultSections } from '../evaluation/ResultSections';
 
 export function SurveySections(props: SurveySectionsProps): ReactElement {
   const { survey, analysis } = props;
@@ -23,6 +24,7 @@ export function SurveySections(props: SurveySectionsProps): ReactElement {
   const hasReadings = analysis.readingCount > 0;
   return (
     <>
+      <ResultSections {...props} />
       {hasReadings && (
         <StatisticTiles
           statistics={[

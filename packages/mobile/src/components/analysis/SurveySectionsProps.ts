@@ -1,15 +1,17 @@
 // What every section of Survey Detail is given.
 import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
-import type { TransmitterIdentity } from '../../models/reading';
+import type { FollowedSource } from '../../models/followedSource';
+import type { SurveyEvaluation } from '../../models/evaluation';
 import type { Survey } from '../../models/survey';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 
 export interface SurveySectionsProps {
   survey: Survey;
   analysis: SurveyAnalysis;
+  /** For the SIM of `analysis`. */
+  evaluation: SurveyEvaluation;
   pointMeasurements: NumberedPointMeasurement[];
-  followedTransmitter: TransmitterIdentity | null;
-  onFollow(transmitter: TransmitterIdentity | null): void;
+  onFollow(source: FollowedSource | null): void;
   /** Moves the map to that part of the path, and the replay to its start. */
   onShowTimeRange?(startTimeMs: number, endTimeMs?: number): void;
 }

@@ -1,5 +1,5 @@
 // The cellular parts of the shared screens.
-import { ValueSections } from '../analysis/ValueSections';
+import { DistributionSection } from '../analysis/DistributionSection';
 import type { SignalViews } from '../signal/SignalViews';
 import { CellularHeadline } from './CellularHeadline';
 import { CellularHeatFilters } from './CellularHeatFilters';
@@ -9,7 +9,7 @@ import { LiveCellSection } from './LiveCellSection';
 export const CELLULAR_VIEWS: SignalViews = {
   LiveHeadline: CellularHeadline,
   LiveSourceSection: LiveCellSection,
-  SurveyValueSections: ValueSections,
+  SurveyValueSections: DistributionSection,
   SurveySourceSections: CellularSections,
   HeatFilters: CellularHeatFilters,
 };

@@ -11,7 +11,7 @@ import { useFormatter } from '../../hooks/common/useFormatter';
 import type {
   IlluminanceSummary,
   UniformityWithheldReason,
-} from '../../signals/light/illuminance';
+} from '../../models/evaluation';
 import { getValueClass, type ValueScale } from '../../signals/valueClasses';
 import { Histogram } from '../chart/Histogram';
 import { ScaleBreaks } from '../chart/ScaleBreaks';

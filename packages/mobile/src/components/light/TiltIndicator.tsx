@@ -6,13 +6,13 @@ import Svg, { Circle } from 'react-native-svg';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import type { GravityVector } from '../../platform/LightSource';
 import { AppText } from '../common/AppText';
+import { MAX_TILT_DEGREES } from '../../signals/light/lightCalibration';
 
 interface TiltIndicatorProps {
   gravity: GravityVector;
   tiltDegrees: number;
 }
 
-const MAX_TILT_DEGREES = 10;
 /** The bubble moves 1 pt a degree, up to the rim. */
 const MAX_BUBBLE_OFFSET_PT = 16;
 

@@ -13,6 +13,8 @@ import { Button } from '../common/Button';
 import { FormField } from '../form/FormField';
 import { FormSheet } from '../form/FormSheet';
 import { SubmitButton } from '../form/SubmitButton';
+import { useController } from 'react-hook-form';
+import { RoomSuggestions } from './RoomSuggestions';
 
 interface PointMeasurementEditorProps {
   surveyId: string;
@@ -48,6 +50,10 @@ export function PointMeasurementEditor({
       onClose();
     }
   );
+  const { field: roomField } = useController({
+    control: form.control,
+    name: 'roomName',
+  });
   const deletion = useConfirmedAction(
     {
       title: `Delete “${label}”?`,
@@ -72,6 +78,11 @@ export function PointMeasurementEditor({
         label="Room"
         hint="Optional. A new spot starts in the same room as the last one."
         onSubmitEditing={form.submitForm}
+      />
+      <RoomSuggestions
+        surveyId={surveyId}
+        text={roomField.value}
+        onSelect={roomField.onChange}
       />
       <SubmitButton form={form} label="Save" />
       <Button

@@ -1,80 +1,63 @@
 // A survey's point measurements. A tap opens one for renaming or deleting.
-import { getPrimaryMetric } from '@wavetrail/shared';
 import { useState, type ReactElement } from 'react';
 
-import { formatAgainstLimits, joinDetails } from '../../helpers/formatNumber';
+import { joinDetails } from '../../helpers/formatNumber';
 import { formatTime } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
-import type { PointMeasurement } from '../../models/survey';
+import type { RoomEvaluation } from '../../models/evaluation';
+import type { PointMeasurement, Survey } from '../../models/survey';
+import { getRatedValue } from '../../signals/measurementLabels';
 import {
-  ABOVE_RANGE_LABEL,
-  getRatedValue,
-} from '../../signals/measurementLabels';
-import {
-  getNetworkClass,
-  getRating,
-  type ValueScale,
-} from '../../signals/valueClasses';
+  describePointSource,
+  formatPointValue,
+} from '../../signals/pointMeasurementLabels';
+import { getRating, type ValueScale } from '../../signals/valueClasses';
 import { ClassSwatch } from '../chart/ClassSwatch';
-import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
-import { PagedList } from '../common/PagedList';
+import { SearchableList } from '../common/SearchableList';
+import { VerdictBadge } from '../evaluation/VerdictBadge';
 import { PointMeasurementEditor } from './PointMeasurementEditor';
 
-export interface PointMeasurementListProps {
-  surveyId: string;
+interface PointMeasurementListProps {
+  survey: Survey;
+  room: RoomEvaluation;
   pointMeasurements: NumberedPointMeasurement[];
   scale: ValueScale;
-  followedTransmitterId?: string;
-  /** A measurement below this value is marked as falling short. */
-  shortfallValue?: number;
 }
 
 export function PointMeasurementList({
-  surveyId,
+  survey,
+  room,
   pointMeasurements,
   scale,
-  followedTransmitterId,
-  shortfallValue = -Infinity,
 }: PointMeasurementListProps): ReactElement {
-  const { formatQuantity } = useFormatter();
+  const { followedSource } = survey;
+  const formatter = useFormatter();
   const [editedMeasurement, setEditedMeasurement] =
     useState<PointMeasurement | null>(null);
 
   function renderRow(pointMeasurement: NumberedPointMeasurement): ReactElement {
-    const { id, label, roomName, position, measurement, markerNumber } =
-      pointMeasurement;
-    const ratedValue = getRatedValue(measurement, followedTransmitterId);
-    const { value, isAboveRange } = ratedValue;
-    const isCellular = measurement.type === 'cellular';
-    const isSaturated = measurement.readingStatus === 'saturated';
-    const isBelowTarget =
-      value !== null && value < shortfallValue && !isSaturated;
+    const { id, label, position, measurement, markerNumber } = pointMeasurement;
+    const rating = getRating(scale, getRatedValue(measurement, followedSource));
+    const isFailing = room.failingPointMeasurementIds.includes(id);
     return (
       <ListRow
-        key={id}
-        leading={<ClassSwatch valueClass={getRating(scale, ratedValue)} />}
+        leading={<ClassSwatch valueClass={rating} />}
         title={label}
         subtitle={joinDetails(
-          roomName,
+          describePointSource(measurement, followedSource),
           formatTime(measurement.t),
-          isCellular && getNetworkClass(measurement.cellDetail).label,
           position ? `Marker ${markerNumber}` : 'No GPS'
         )}
-        value={
-          isAboveRange
-            ? ABOVE_RANGE_LABEL
-            : (isSaturated ? '≥' : '') +
-              formatAgainstLimits(
-                value,
-                isBelowTarget ? [shortfallValue] : [],
-                level =>
-                  formatQuantity(getPrimaryMetric(measurement.type), level)
-              )
-        }
-        trailing={isBelowTarget && <Badge tone="error" label="Falls short" />}
-        hasChevron={!isBelowTarget}
+        value={formatPointValue(
+          measurement,
+          followedSource,
+          formatter,
+          room.lighting?.shortfallLux
+        )}
+        trailing={isFailing && <VerdictBadge verdict="notMet" />}
+        hasChevron={!isFailing}
         onPress={() => setEditedMeasurement(pointMeasurement)}
       />
     );
@@ -82,10 +65,17 @@ export function PointMeasurementList({
 
   return (
     <>
-      <PagedList items={pointMeasurements} renderRow={renderRow} />
+      <SearchableList
+        title="Spots"
+        searchPlaceholder="Name"
+        getKey={item => item.id}
+        getSearchText={item => item.label}
+        items={pointMeasurements}
+        renderRow={renderRow}
+      />
       {editedMeasurement && (
         <PointMeasurementEditor
-          surveyId={surveyId}
+          surveyId={survey.id}
           pointMeasurement={editedMeasurement}
           onClose={() => setEditedMeasurement(null)}
         />

@@ -1,20 +1,20 @@
 // The actions on the survey in progress.
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { getPrimaryMetric } from '@wavetrail/shared';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Save from 'lucide-react-native/icons/save';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useAction, useConfirmedAction } from '../../hooks/common/useAction';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import { getFollowedValue } from '../../models/reading';
+import { formatPointValue } from '../../signals/pointMeasurementLabels';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
@@ -26,7 +26,7 @@ export function LiveControls(): ReactElement {
   const { surveyRecorder, liveSurveyStore } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { formatQuantity } = useFormatter();
+  const formatter = useFormatter();
   const status = useStore(liveSurveyStore, state => state.status);
   const isPaused = status === 'paused';
   const isMeasuringPoint = useStore(
@@ -40,21 +40,22 @@ export function LiveControls(): ReactElement {
   );
   const survey = useStore(liveSurveyStore, state => state.survey);
 
-  const pauseToggle = useAction(() =>
-    isPaused ? surveyRecorder.resumeSurvey() : surveyRecorder.pauseSurvey()
-  );
+  const [pauseTapCount, setPauseTapCount] = useState(0);
+  const pauseToggle = useAction(() => {
+    setPauseTapCount(count => count + 1);
+    return isPaused
+      ? surveyRecorder.resumeSurvey()
+      : surveyRecorder.pauseSurvey();
+  });
 
   const pointMeasuring = useAction(async () => {
     const pointMeasurement = await surveyRecorder.measurePoint();
     if (pointMeasurement) {
       const { label, measurement } = pointMeasurement;
-      const value = getFollowedValue(
-        measurement,
-        liveSurveyStore.getState().followedTransmitter?.transmitterId
-      );
+      const { followedSource } = liveSurveyStore.getState();
       showToast({
         tone: 'success',
-        text: `${label} saved: ${formatQuantity(getPrimaryMetric(measurement.type), value)}`,
+        text: `${label} saved: ${formatPointValue(measurement, followedSource, formatter)}`,
       });
     }
   });
@@ -72,7 +73,9 @@ export function LiveControls(): ReactElement {
         text: 'The survey had no readings or spots, so there was nothing to save.',
       });
     } else if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('SurveyDetail', { surveyId }));
+      navigation.dispatch(
+        StackActions.replace('SurveyDetail', { surveyId, isJustSaved: true })
+      );
     }
   });
 
@@ -90,43 +93,45 @@ export function LiveControls(): ReactElement {
 
   return (
     <BottomBar>
-      {survey && isMeasuringPoint ? (
-        <Notice
-          tone="info"
-          message={getDefinitionOfSurvey(survey).pointMeasurementMessage}
-          action={{
-            label: 'Cancel',
-            onPress: () => surveyRecorder.cancelPointMeasurement(),
-          }}
-        />
-      ) : (
-        <Toolbar
-          actions={[
-            {
-              label: isPaused ? 'Resume' : 'Pause',
-              icon: isPaused ? Play : Pause,
-              onPress: pauseToggle.run,
-            },
-            {
-              label: 'Mark spot',
-              icon: MapPinPlus,
-              onPress: pointMeasuring.run,
-            },
-            {
-              label: 'Save snapshot',
-              icon: Save,
-              isPending: snapshot.isPending,
-              onPress: snapshot.run,
-            },
-            {
-              label: 'Discard',
-              icon: Trash,
-              isDestructive: true,
-              onPress: discard.run,
-            },
-          ]}
-        />
-      )}
+      <DoubleTapGuard tapCount={pauseTapCount}>
+        {survey && isMeasuringPoint ? (
+          <Notice
+            tone="info"
+            message={getDefinitionOfSurvey(survey).pointMeasurementMessage}
+            action={{
+              label: 'Cancel',
+              onPress: () => surveyRecorder.cancelPointMeasurement(),
+            }}
+          />
+        ) : (
+          <Toolbar
+            actions={[
+              {
+                label: isPaused ? 'Resume' : 'Pause',
+                icon: isPaused ? Play : Pause,
+                onPress: pauseToggle.run,
+              },
+              {
+                label: 'Mark spot',
+                icon: MapPinPlus,
+                onPress: pointMeasuring.run,
+              },
+              {
+                label: 'Save snapshot',
+                icon: Save,
+                isPending: snapshot.isPending,
+                onPress: snapshot.run,
+              },
+              {
+                label: 'Discard',
+                icon: Trash,
+                isDestructive: true,
+                onPress: discard.run,
+              },
+            ]}
+          />
+        )}
+      </DoubleTapGuard>
       <Button
         label="Stop & Save"
         icon={Square}

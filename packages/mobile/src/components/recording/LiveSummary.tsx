@@ -1,4 +1,4 @@
-// The headline card of Live Survey: the live value and its chart.
+// The headline card of Live Survey: the live value, its chart and the result.
 import { useMemo, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -8,6 +8,7 @@ import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { SIGNAL_VIEWS } from '../signalViews';
 import type { LiveView } from './LiveView';
+import { LiveResult } from '../evaluation/LiveResult';
 
 /** The chart starts this many intervals wide, so that it fills from the left. */
 const MIN_CHART_INTERVAL_COUNT = 30;
@@ -36,6 +37,7 @@ export function LiveSummary(view: LiveView): ReactElement {
         endTimeMs={Math.max(minEndTimeMs, lastPoint?.t ?? 0)}
         cursor={lastPoint}
       />
+      <LiveResult survey={survey} />
     </HeadlineCard>
   );
 }

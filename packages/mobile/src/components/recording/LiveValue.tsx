@@ -18,12 +18,11 @@ export function LiveValue({
   scale,
   title,
 }: LiveValueProps): ReactElement {
-  const { status, measurement, currentValue, followedTransmitter } =
-    useVisibleState(useServices().liveSurveyStore);
+  const { status, measurement, currentValue, followedSource } = useVisibleState(
+    useServices().liveSurveyStore
+  );
   const isPaused = status === 'paused';
-  const ratedValue =
-    measurement &&
-    getRatedValue(measurement, followedTransmitter?.transmitterId);
+  const ratedValue = measurement && getRatedValue(measurement, followedSource);
   return (
     <HeadlineValue
       metric={metric}

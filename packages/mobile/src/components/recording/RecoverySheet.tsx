@@ -17,18 +17,27 @@ import { ModalSheet } from '../common/ModalSheet';
 import { Notice } from '../common/Notice';
 import { SURVEY_TYPE_ICONS } from '../signal/surveyTypeIcons';
 import { DISCARD_SURVEY_CONFIRMATION } from './discardConfirmation';
+import { useToast } from '../../context/ToastContext';
 
 export function RecoverySheet(): ReactElement | null {
   const { recoveryStore, surveyRecovery } = useServices();
   const [survey] = useStore(recoveryStore, state => state.interruptedSurveys);
+  const showToast = useToast();
+
+  async function recoverSurvey(): Promise<void> {
+    await surveyRecovery.recoverSurvey(survey.id);
+    showToast({
+      tone: 'success',
+      text: `“${survey.name}” is saved in Archive.`,
+    });
+  }
+
   // A toast would be hidden behind this modal, so a failure shows inside it.
   const resolution = useMutation({
     networkMode: 'always',
     gcTime: 0,
     mutationFn: (shouldRecover: boolean) =>
-      shouldRecover
-        ? surveyRecovery.recoverSurvey(survey.id)
-        : surveyRecovery.discardSurvey(survey.id),
+      shouldRecover ? recoverSurvey() : surveyRecovery.discardSurvey(survey.id),
   });
   const discard = useConfirmedAction(DISCARD_SURVEY_CONFIRMATION, async () =>
     resolution.mutate(false)
@@ -44,7 +53,7 @@ export function RecoverySheet(): ReactElement | null {
     >
       <AppText color="secondaryText">
         Wavetrail closed before this survey was saved. Everything it had
-        recorded is still here.
+        recorded is still here, and Recover saves it to Archive.
       </AppText>
       <ListRow
         leading={<IconTile icon={SURVEY_TYPE_ICONS[survey.signalType]} />}

@@ -1,23 +1,24 @@
 // Says which transmitter is followed, or how to follow one.
 import type { ReactElement } from 'react';
 
-import type { ScanType, TransmitterIdentity } from '../../models/reading';
+import type { ScanType } from '../../models/reading';
 import { getTransmitterName } from '../../signals/measurementLabels';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
+import type { FollowedSource } from '../../models/followedSource';
 
 interface FollowNoticeProps {
   scanType: ScanType;
-  followedTransmitter: TransmitterIdentity | null;
-  onFollow(transmitter: null): void;
+  followedSource: FollowedSource | null;
+  onFollow(source: null): void;
 }
 
 export function FollowNotice({
   scanType,
-  followedTransmitter,
+  followedSource,
   onFollow,
 }: FollowNoticeProps): ReactElement {
-  if (!followedTransmitter) {
+  if (!followedSource) {
     return (
       <AppText variant="secondary" color="secondaryText">
         Tap one to follow it instead of the strongest.
@@ -27,7 +28,7 @@ export function FollowNotice({
   return (
     <Notice
       tone="info"
-      message={`The value, chart and path show ${getTransmitterName(scanType, followedTransmitter.name)}.`}
+      message={`The value, chart and path show ${getTransmitterName(scanType, followedSource.name)}.`}
       action={{ label: 'Show strongest', onPress: () => onFollow(null) }}
     />
   );

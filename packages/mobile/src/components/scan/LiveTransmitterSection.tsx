@@ -6,16 +6,13 @@ import { formatCount } from '../../helpers/formatNumber';
 import { useAction } from '../../hooks/common/useAction';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { useStableOrder } from '../../hooks/scan/useStableOrder';
-import type {
-  RadioDetail,
-  ScanType,
-  TransmitterIdentity,
-} from '../../models/reading';
+import type { RadioDetail, ScanType } from '../../models/reading';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
 import { FollowNotice } from './FollowNotice';
 import { TransmitterRow } from './TransmitterRow';
+import type { FollowedSource } from '../../models/followedSource';
 
 interface LiveTransmitterSectionProps {
   scanType: ScanType;
@@ -33,21 +30,21 @@ export function LiveTransmitterSection({
   titleSuffix,
 }: LiveTransmitterSectionProps): ReactElement {
   const { liveSurveyStore, surveyRecorder } = useServices();
-  const { followedTransmitter } = useVisibleState(liveSurveyStore);
-  const following = useAction((transmitter: TransmitterIdentity | null) =>
-    surveyRecorder.followTransmitter(transmitter)
+  const { followedSource } = useVisibleState(liveSurveyStore);
+  const following = useAction((source: FollowedSource | null) =>
+    surveyRecorder.followSource(source)
   );
   const orderedDetails = useStableOrder(radioDetails, orderKey);
   const followProps = {
     scanType,
-    followedTransmitter,
+    followedSource,
     onFollow: following.run,
   };
   return (
     <Section
       title={`${formatCount(radioDetails.length, SIGNAL_DEFINITIONS[scanType].transmitterNoun)} ${titleSuffix}`}
     >
-      {(radioDetails.length > 0 || followedTransmitter) && (
+      {(radioDetails.length > 0 || followedSource) && (
         <FollowNotice {...followProps} />
       )}
       <PagedList

@@ -19,11 +19,11 @@ export function ScanHeadline({
   scanType,
   ...view
 }: ScanHeadlineProps): ReactElement {
-  const { measurement, followedTransmitter, scanAgeSec, nextScanDelaySec } =
+  const { measurement, followedSource, scanAgeSec, nextScanDelaySec } =
     useVisibleState(useServices().liveSurveyStore);
   const title =
-    measurement && followedTransmitter
-      ? `Following ${getTransmitterName(scanType, followedTransmitter.name)}`
+    measurement && followedSource
+      ? `Following ${getTransmitterName(scanType, followedSource.name)}`
       : undefined;
   return (
     <>

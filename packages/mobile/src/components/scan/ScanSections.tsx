@@ -25,7 +25,6 @@ interface ScanSectionsProps extends SurveySectionsProps {
 export function ScanSections({
   scanType,
   survey,
-  followedTransmitter,
   onFollow,
   onShowTimeRange,
 }: ScanSectionsProps): ReactElement {
@@ -38,7 +37,11 @@ export function ScanSections({
   if (!query.data) {
     return <QueryFallback query={query} errorTitle="The list didn’t load" />;
   }
-  const followProps = { scanType, followedTransmitter, onFollow };
+  const followProps = {
+    scanType,
+    followedSource: survey.followedSource,
+    onFollow,
+  };
   return (
     <>
       <Section
@@ -62,7 +65,8 @@ export function ScanSections({
                   icon={MapPin}
                   label={`Show where ${getTransmitterName(scanType, transmitter.name)} was strongest`}
                   onPress={() => {
-                    onFollow(transmitter);
+                    const { transmitterId, name } = transmitter;
+                    onFollow({ kind: 'transmitter', transmitterId, name });
                     onShowTimeRange?.(transmitter.strongestAt);
                   }}
                 />

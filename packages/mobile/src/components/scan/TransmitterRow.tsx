@@ -4,11 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/common/useFormatter';
-import type {
-  RadioDetail,
-  ScanType,
-  TransmitterIdentity,
-} from '../../models/reading';
+import type { RadioDetail, ScanType } from '../../models/reading';
 import { SCAN_RSSI_RANGE } from '../../models/validRange';
 import {
   ABOVE_RANGE_LABEL,
@@ -19,14 +15,15 @@ import { SPACING } from '../../theme/layout';
 import { StrengthBar } from '../chart/StrengthBar';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
+import type { FollowedSource } from '../../models/followedSource';
 
 interface TransmitterRowProps {
   scanType: ScanType;
   radioDetail: RadioDetail;
   note?: string;
   accessory?: ReactNode;
-  followedTransmitter: TransmitterIdentity | null;
-  onFollow(transmitter: TransmitterIdentity | null): void;
+  followedSource: FollowedSource | null;
+  onFollow(source: FollowedSource | null): void;
 }
 
 export function TransmitterRow({
@@ -34,12 +31,14 @@ export function TransmitterRow({
   radioDetail,
   note,
   accessory,
-  followedTransmitter,
+  followedSource,
   onFollow,
 }: TransmitterRowProps): ReactElement {
   const { formatQuantity } = useFormatter();
   const { transmitterId, name, rssi } = radioDetail;
-  const isFollowed = transmitterId === followedTransmitter?.transmitterId;
+  const isFollowed =
+    followedSource?.kind === 'transmitter' &&
+    followedSource.transmitterId === transmitterId;
   return (
     <ListRow
       icon={isFollowed ? Eye : undefined}
@@ -60,7 +59,11 @@ export function TransmitterRow({
         </View>
       }
       accessory={accessory}
-      onPress={() => onFollow(isFollowed ? null : { transmitterId, name })}
+      onPress={() =>
+        onFollow(
+          isFollowed ? null : { kind: 'transmitter', transmitterId, name }
+        )
+      }
     />
   );
 }

@@ -1,6 +1,6 @@
 // The WiFi and Bluetooth parts of the shared screens.
 import type { ScanType } from '../../models/reading';
-import { ValueSections } from '../analysis/ValueSections';
+import { DistributionSection } from '../analysis/DistributionSection';
 import type { SignalViews } from '../signal/SignalViews';
 import { LiveAccessPointSection } from './LiveAccessPointSection';
 import { LiveDeviceSection } from './LiveDeviceSection';
@@ -14,7 +14,7 @@ function createScanViews(
   return {
     LiveHeadline: view => <ScanHeadline {...view} scanType={scanType} />,
     LiveList,
-    SurveyValueSections: ValueSections,
+    SurveyValueSections: DistributionSection,
     SurveySourceSections: props => (
       <ScanSections {...props} scanType={scanType} />
     ),

@@ -31,7 +31,8 @@ export function CalibrationSettings(): ReactElement {
               ? {
                   value: describeCalibration(
                     SIGNAL_DEFINITIONS[signalType].calibration,
-                    settings
+                    settings,
+                    platform
                   ),
                   hasChevron: true,
                   onPress: () =>

@@ -12,7 +12,7 @@ export interface SignalViews {
   LiveList?: ComponentType<LiveView>;
   /** Live Survey, after the point measurements. */
   LiveSourceSection?: ComponentType<LiveView>;
-  /** Survey Detail: the statistics and the point measurements. */
+  /** Survey Detail: the statistics of the readings. */
   SurveyValueSections: ComponentType<SurveySectionsProps>;
   /** Survey Detail of a survey with readings: its cells or transmitters. */
   SurveySourceSections?: ComponentType<SurveySectionsProps>;

@@ -100,7 +100,7 @@ describe('a survey that changes while the display is off', () => {
     const [survey] = await surveyArchive.listSurveys();
     await setAppState('background');
     const listSurveys = jest.spyOn(surveyArchive, 'listSurveys');
-    await act(() => surveyArchive.renameSurvey(survey.id, 'Renamed'));
+    await act(() => surveyArchive.editSurvey(survey.id, { name: 'Renamed' }));
     await flushUpdates();
     return listSurveys;
   }

@@ -21,6 +21,8 @@ import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import type { StackScreenProps } from '../../navigation/routes';
 import { describeCalibration } from '../../signals/calibrationLabel';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
+import { TiltIndicator } from '../../components/light/TiltIndicator';
+import { useConfirmedAction } from '../../hooks/common/useAction';
 
 const formSchema = z.object({
   reference: z.string().trim().min(1, 'Enter the value on the meter.'),
@@ -31,13 +33,19 @@ export function CalibrationScreen({
 }: StackScreenProps<'Calibration'>): ReactElement {
   const { signalType } = route.params;
   const { calibration } = SIGNAL_DEFINITIONS[signalType];
-  const { calibrator, calibrationStore, settingsStore, platform } =
-    useServices();
+  const {
+    calibrator,
+    calibrationStore,
+    lightMeterStore,
+    settingsStore,
+    platform,
+  } = useServices();
   const formatter = useFormatter();
   const { formatQuantity, getUnitSymbol } = formatter;
   const showToast = useToast();
   const settings = useStore(settingsStore);
   const { uncalibratedMeasurement, blockReason } = useStore(calibrationStore);
+  const { gravity, tiltDegrees } = useStore(lightMeterStore);
   const isVisible = useIsVisible();
   useEffect(
     () => (isVisible ? calibrator.startLiveValue(signalType) : undefined),
@@ -56,6 +64,17 @@ export function CalibrationScreen({
     }
   );
 
+  const reset = useConfirmedAction(
+    {
+      title: 'Reset the calibration?',
+      message:
+        'New surveys will be uncalibrated until you calibrate with a meter again. Saved surveys keep theirs.',
+      confirmLabel: 'Reset',
+      isDestructive: true,
+    },
+    async () => calibrator.resetCalibration(signalType)
+  );
+
   const uncalibratedValue = uncalibratedMeasurement?.value ?? null;
   const value =
     uncalibratedValue === null
@@ -72,10 +91,14 @@ export function CalibrationScreen({
           title="This phone reads"
           value={value}
           readingStatus={uncalibratedMeasurement?.readingStatus}
-        />
+        >
+          {signalType === 'light' && gravity && tiltDegrees !== null && (
+            <TiltIndicator gravity={gravity} tiltDegrees={tiltDegrees} />
+          )}
+        </HeadlineValue>
         <AppText variant="secondary" color="headlineText">
           {joinDetails(
-            describeCalibration(calibration, settings),
+            describeCalibration(calibration, settings, platform),
             isCalibrated &&
               `Uncalibrated ${formatQuantity(signalType, uncalibratedValue)}`
           )}
@@ -93,11 +116,7 @@ export function CalibrationScreen({
       />
       <SubmitButton form={form} label="Calibrate" />
       {isCalibrated && (
-        <Button
-          label="Reset calibration"
-          variant="plain"
-          onPress={() => calibrator.resetCalibration(signalType)}
-        />
+        <Button label="Reset calibration" variant="plain" onPress={reset.run} />
       )}
       {sensorDescription && (
         <AppText variant="secondary" color="secondaryText" isCentered>

@@ -1,5 +1,10 @@
-// Start Survey: the choice of signal type and interval.
-import { SIGNAL_TYPES, type SignalType } from '@wavetrail/shared';
+// Start Survey: the choice of signal type, target, interval and name.
+import {
+  SIGNAL_TYPES,
+  surveyNameSchema,
+  getPrimaryMetric,
+  type SignalType,
+} from '@wavetrail/shared';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -24,16 +29,35 @@ import { BLOCK_REASON_DESCRIPTIONS } from '../../models/blockReasons';
 import type { StackScreenProps } from '../../navigation/routes';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../stores/settingsStore';
+import { z } from 'zod';
+import { TargetPanel } from '../../components/evaluation/TargetPanel';
+import { FormField } from '../../components/form/FormField';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useDefaultTarget } from '../../hooks/evaluation/useDefaultTarget';
 
 /** Quick settings switch a radio without the app leaving the foreground. */
 const AVAILABILITY_POLL_MS = 2000;
+
+/** An empty name leaves the survey its default one. */
+const formSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .transform(text => text || undefined)
+    .pipe(surveyNameSchema.optional()),
+});
 
 export function StartSurveyScreen({
   navigation,
   route,
 }: StackScreenProps<'StartSurvey'>): ReactElement {
-  const { surveyRecorder, availabilityMonitor, availabilityStore } =
-    useServices();
+  const {
+    surveyRecorder,
+    availabilityMonitor,
+    availabilityStore,
+    liveSurveyStore,
+  } = useServices();
   const updateMapSelection = useUpdateMapSelection();
   const { signalBlockReasons, locationBlockReason } =
     useStore(availabilityStore);
@@ -43,6 +67,8 @@ export function StartSurveyScreen({
   const selectedType = [preferredType, ...SIGNAL_TYPES].find(
     type => !signalBlockReasons[type]
   );
+  const shownType = selectedType ?? preferredType;
+  const [target, setTarget] = useDefaultTarget(shownType);
 
   const isVisible = useIsVisible();
   useEffect(() => {
@@ -56,10 +82,11 @@ export function StartSurveyScreen({
     return () => clearInterval(timer);
   }, [availabilityMonitor, isVisible]);
 
-  const start = useAction(async (signalType: SignalType) => {
+  const start = useAction(async (signalType: SignalType, name?: string) => {
     const blockReason = await surveyRecorder.startSurvey(
       signalType,
-      intervalSec
+      intervalSec,
+      { name }
     );
     if (blockReason) {
       await explainBlockReason(blockReason);
@@ -71,6 +98,14 @@ export function StartSurveyScreen({
       }
     }
   });
+
+  const form = useValidatedForm(
+    formSchema,
+    { name: '' },
+    ({ name }) => selectedType && start.run(selectedType, name)
+  );
+  const isIdle = useStore(liveSurveyStore, state => state.status === 'idle');
+  useDiscardGuard(form.isDirty && isIdle && !form.isSubmitting);
 
   function renderOption(signalType: SignalType): ReactElement {
     const { label, description } = SIGNAL_DEFINITIONS[signalType];
@@ -105,6 +140,13 @@ export function StartSurveyScreen({
       <ScrollScreen>
         <BlockReasonNotice blockReason={locationBlockReason} />
         <Section title="Signal type">{SIGNAL_TYPES.map(renderOption)}</Section>
+        <Section title="Target">
+          <TargetPanel
+            metric={getPrimaryMetric(shownType)}
+            target={target}
+            onChange={setTarget}
+          />
+        </Section>
         <Section
           title="Time between readings"
           note="2 s suits walking and 1 s suits driving."
@@ -121,6 +163,13 @@ export function StartSurveyScreen({
             />
           </ListGroup>
         </Section>
+        <FormField
+          control={form.control}
+          name="name"
+          label="Name (optional)"
+          placeholder="Such as the site or the client"
+          returnKeyType="done"
+        />
       </ScrollScreen>
       <BottomBar>
         <Button
@@ -128,7 +177,7 @@ export function StartSurveyScreen({
           icon={Play}
           isDisabled={!selectedType}
           isPending={start.isPending}
-          onPress={() => selectedType && start.run(selectedType)}
+          onPress={form.submitForm}
         />
       </BottomBar>
     </>

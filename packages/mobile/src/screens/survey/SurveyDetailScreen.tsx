@@ -11,19 +11,22 @@ import { useServices } from '../../context/ServicesContext';
 import { UserFacingError } from '../../helpers/errors';
 import { useDataQuery } from '../../hooks/common/useDataQuery';
 import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasurements';
-import type { TransmitterIdentity } from '../../models/reading';
+import type { FollowedSource } from '../../models/followedSource';
 import type { StackScreenProps } from '../../navigation/routes';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
+import { useAction } from '../../hooks/common/useAction';
+import { useSurveyEvaluations } from '../../hooks/evaluation/useSurveyEvaluations';
 
 export function SurveyDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'SurveyDetail'>): ReactElement {
-  const { surveyId } = route.params;
+  const { surveyId, isJustSaved } = route.params;
   const { surveyArchive, surveyReader } = useServices();
   const [metric, setMetric] = useState<Metric | null>(null);
-  const [followedTransmitter, setFollowedTransmitter] =
-    useState<TransmitterIdentity | null>(null);
-  const transmitterId = followedTransmitter?.transmitterId ?? null;
+  const following = useAction((followedSource: FollowedSource | null) =>
+    surveyArchive.editSurvey(surveyId, { followedSource })
+  );
 
   const surveyQuery = useDataQuery(
     ['survey', surveyId],
@@ -45,15 +48,27 @@ export function SurveyDetailScreen({
     markers,
   } = usePointMeasurements(surveyId);
   const analysisQuery = useQuery({
-    queryKey: ['surveyAnalysis', surveyId, metric, transmitterId],
+    // Today's background log grows while it is open.
+    queryKey: [
+      'surveyAnalysis',
+      surveyId,
+      metric,
+      survey?.followedSource,
+      survey?.readingCount,
+    ],
     queryFn: survey
-      ? () => surveyReader.loadAnalysis(survey, metric, transmitterId)
+      ? () => surveyReader.loadAnalysis(survey, metric)
       : skipToken,
     placeholderData: keepPreviousData,
     // Comparing tens of thousands of points costs more than it saves.
     structuralSharing: false,
   });
   const analysis = analysisQuery.data;
+  const evaluationQuery = useSurveyEvaluations(survey, pointQuery.data);
+  const evaluation =
+    evaluationQuery.data?.find(
+      ({ simSlot }) => simSlot === analysis?.simSlot
+    ) ?? evaluationQuery.data?.[0];
 
   useEffect(() => {
     if (survey) {
@@ -62,8 +77,10 @@ export function SurveyDetailScreen({
   }, [navigation, survey]);
 
   function renderContent(): ReactElement {
-    if (!survey || !analysis || !pointQuery.data) {
-      const failedQuery = [surveyQuery, pointQuery].find(query => query.error);
+    if (!survey || !analysis || !evaluation) {
+      const failedQuery = [surveyQuery, pointQuery, evaluationQuery].find(
+        query => query.error
+      );
       return (
         <QueryFallback
           query={failedQuery ?? analysisQuery}
@@ -76,8 +93,8 @@ export function SurveyDetailScreen({
       analysis,
       pointMeasurements,
       markers,
-      followedTransmitter,
-      onFollow: setFollowedTransmitter,
+      evaluation,
+      onFollow: following.run,
     };
     return analysis.bounds ? (
       <SurveyReplayLayout
@@ -93,7 +110,10 @@ export function SurveyDetailScreen({
   return (
     <>
       {renderContent()}
-      {survey && <SurveyToolbar survey={survey} />}
+      {/* The toolbar appears where Stop & Save was. */}
+      <DoubleTapGuard tapCount={isJustSaved ? 1 : 0}>
+        {survey && <SurveyToolbar survey={survey} />}
+      </DoubleTapGuard>
     </>
   );
 }

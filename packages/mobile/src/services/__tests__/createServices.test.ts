@@ -30,11 +30,11 @@ describe('clearing local data', () => {
 
   it('keeps the remembered lighting targets', async () => {
     const app = await launchApp();
-    const routeTarget = { id: 'custom', meanLux: 5 };
-    app.lightTargetStore.setState({ routeTarget });
+    const light = { routeTarget: { meanLux: 5 }, roomTargets: [] };
+    app.targetStore.setState({ light });
     await app.clearLocalData();
 
-    expect(app.lightTargetStore.getState()).toMatchObject({ routeTarget });
+    expect(app.targetStore.getState()).toMatchObject({ light });
   });
 
   it('deletes the files of earlier exports', async () => {

@@ -5,7 +5,7 @@ import { isHandover } from '../../signals/cellular/handover';
 import type { SignalDefinition } from '../../signals/SignalDefinition';
 import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { ValueStatistics } from '../../signals/ValueStatistics';
-import { isGap, type SamplingPlan } from './gaps';
+import { getFirstSampleDurationMs, isGap, type SamplingPlan } from './gaps';
 import { Odometer } from './odometer';
 
 /** Bounds memory during a long stop, whose earlier points get no distance. */
@@ -15,7 +15,7 @@ export class SeriesBuilder<Sample extends RouteSample> {
   readonly statistics = new ValueStatistics();
   pointCount = 0;
   private readonly definition: SignalDefinition;
-  private readonly odometer = new Odometer();
+  private odometer = new Odometer();
   /** The newest sample since the last gap. */
   private latestSample: Sample | null = null;
   /** The points since the last movement, which share the next one's distance. */
@@ -57,6 +57,9 @@ export class SeriesBuilder<Sample extends RouteSample> {
       isAfterGap: this.isInGap,
       isHandover: previous !== null && isHandover(previous, sample),
       distanceM: 0,
+      durationMs: this.latestSample
+        ? Math.max(0, sample.t - this.latestSample.t)
+        : getFirstSampleDurationMs(sample.t, this.survey),
     });
     this.pointCount += 1;
     this.statistics.addPoint(point);
@@ -77,6 +80,19 @@ export class SeriesBuilder<Sample extends RouteSample> {
   /** Finalises the pending points. Call it after the last sample. */
   flushPoints(): void {
     this.distributeDistance(0);
+  }
+
+  /** Returns a builder that continues this route, with empty `statistics`. */
+  fork(
+    onFinalPoint: (point: Sample & RoutePoint) => void
+  ): SeriesBuilder<Sample> {
+    const copy = new SeriesBuilder(this.survey, onFinalPoint);
+    copy.pointCount = this.pointCount;
+    copy.odometer = this.odometer.clone();
+    copy.latestSample = this.latestSample;
+    // The points are shared. Each builder sets `distanceM` as it passes one on.
+    copy.pendingPoints = [...this.pendingPoints];
+    return copy;
   }
 
   private advanceRoute(sample: Sample): void {

@@ -25,7 +25,6 @@ import {
   listTransmitters,
   querySeriesPage,
   type SeriesRow,
-  type SeriesSelection,
 } from './surveySeries';
 
 const PAGE_SIZE = 1000;
@@ -45,21 +44,20 @@ export class SurveyReader {
   async loadAnalysis(
     survey: Survey,
     metric: Metric | null,
-    transmitterId: string | null,
     simSlot?: number
   ): Promise<SurveyAnalysis> {
     const { defaultMetric } = getDefinitionOfSurvey(survey);
     const primaryMetric = getPrimaryMetric(
       getRecordedSignalType(survey.signalType)
     );
-    const selection = { metric: metric ?? defaultMetric, transmitterId };
+    const selectedMetric = metric ?? defaultMetric;
     // The analyzer bounds its memory by readingCount, which may have grown.
     const storedSurvey = await findSurvey(this.database, survey.id);
     const createAnalyzer = (slot: number): SurveyAnalyzer =>
-      new SurveyAnalyzer(storedSurvey ?? survey, selection.metric, slot);
+      new SurveyAnalyzer(storedSurvey ?? survey, selectedMetric, slot);
     const analyzersBySimSlot = await this.readRowsBySim(
-      survey.id,
-      selection,
+      survey,
+      selectedMetric,
       createAnalyzer
     );
     const analyzers = sort(
@@ -71,7 +69,7 @@ export class SurveyReader {
       defaultMetric !== primaryMetric &&
       analyzers.some(analyzer => analyzer.isMetricSparse)
     ) {
-      return this.loadAnalysis(survey, primaryMetric, transmitterId, simSlot);
+      return this.loadAnalysis(survey, primaryMetric, simSlot);
     }
     const selectedSlot =
       simSlot ?? analyzers.at(0)?.simSlot ?? DEFAULT_SIM_SLOT;
@@ -88,10 +86,10 @@ export class SurveyReader {
    */
   async reduceSeries<Result>(
     survey: Survey,
-    selection: SeriesSelection,
+    metric: Metric,
     createReducer: (simSlot: number) => SeriesReducer<Result, SurveyPoint>
   ): Promise<Map<number, Result>> {
-    const series = await this.readRowsBySim(survey.id, selection, simSlot => {
+    const series = await this.readRowsBySim(survey, metric, simSlot => {
       const reducer = createReducer(simSlot);
       const builder = new SeriesBuilder<SeriesRow>(survey, point =>
         reducer.addPoint(point)
@@ -112,8 +110,8 @@ export class SurveyReader {
 
   /** Passes each row to the consumer of its SIM. Returns the consumers by slot. */
   private async readRowsBySim<Consumer extends RowConsumer>(
-    surveyId: string,
-    selection: SeriesSelection,
+    survey: Survey,
+    metric: Metric,
     createConsumer: (simSlot: number) => Consumer
   ): Promise<Map<number, Consumer>> {
     const consumers = new Map<number, Consumer>();
@@ -121,8 +119,8 @@ export class SurveyReader {
     do {
       rows = await querySeriesPage(
         this.database,
-        surveyId,
-        selection,
+        survey,
+        metric,
         rows.at(-1),
         PAGE_SIZE
       );

@@ -1,9 +1,12 @@
 // Decides where a survey's chart, path and distance are interrupted.
 import type { Coordinate } from '@wavetrail/shared';
+import { bisector, sum } from 'd3-array';
 
 import { getDistanceM } from '../../helpers/geometry';
-import { MAX_ACCURACY_M } from '../../models/reading';
+import { MAX_ACCURACY_M, type Position } from '../../models/reading';
 import type { Survey } from '../../models/survey';
+import type { TimeRange } from '../../models/timeRange';
+import { hasMoved } from './odometer';
 
 const GAP_INTERVAL_COUNT = 3;
 /** With the screen off a modem reports every 10 s, whatever the interval. */
@@ -13,7 +16,10 @@ const MAX_SPEED_MPS = 150;
 /** Twice the largest distance filter of background logging. */
 const MAX_BACKGROUND_STEP_M = 500;
 
-export type SamplingPlan = Pick<Survey, 'signalType' | 'intervalSec'>;
+export type SamplingPlan = Pick<
+  Survey,
+  'signalType' | 'intervalSec' | 'startedAt' | 'pauses'
+>;
 type TimedCoordinate = Coordinate & { t: number };
 
 /** Returns the longest time between two readings that is not a gap. */
@@ -21,20 +27,85 @@ export function getMaxStepMs(intervalSec: number): number {
   return Math.max(GAP_INTERVAL_COUNT * intervalSec * 1000, MIN_GAP_MS);
 }
 
+const findPauseIndex = bisector(([startMs]: TimeRange) => startMs).left;
+
+/** Returns the pauses that start at or after `fromMs` and before `toMs`. */
+function listPausesBetween(
+  fromMs: number,
+  toMs: number,
+  { pauses }: SamplingPlan
+): TimeRange[] {
+  return (
+    pauses?.slice(
+      findPauseIndex(pauses, fromMs),
+      findPauseIndex(pauses, toMs)
+    ) ?? []
+  );
+}
+
+function isImpossibleStep(distanceM: number, elapsedMs: number): boolean {
+  return (
+    distanceM >
+    MAX_SPEED_MPS * Math.max(elapsedMs / 1000, 1) + 2 * MAX_ACCURACY_M
+  );
+}
+
 export function isGap(
   previous: TimedCoordinate,
   next: TimedCoordinate,
-  { signalType, intervalSec }: SamplingPlan
+  survey: SamplingPlan
 ): boolean {
   const elapsedMs = next.t - previous.t;
   const distanceM = getDistanceM(previous, next);
-  const maxDistanceM =
-    MAX_SPEED_MPS * Math.max(elapsedMs / 1000, 1) + 2 * MAX_ACCURACY_M;
   // Background logging saves nothing until the phone has moved far enough.
   const isDistanceFiltered =
-    signalType === 'background' && distanceM <= MAX_BACKGROUND_STEP_M;
+    survey.signalType === 'background' && distanceM <= MAX_BACKGROUND_STEP_M;
   return (
-    distanceM > maxDistanceM ||
-    (elapsedMs > getMaxStepMs(intervalSec) && !isDistanceFiltered)
+    isImpossibleStep(distanceM, elapsedMs) ||
+    (elapsedMs > getMaxStepMs(survey.intervalSec) && !isDistanceFiltered) ||
+    listPausesBetween(previous.t, next.t, survey).length > 0
   );
+}
+
+/**
+ * Returns how much of the route a gap hides, in a straight line. A gap that is
+ * mostly paused hides none: the rest of it is the wait for a fix or a scan.
+ */
+export function measureUnpausedGap(
+  previous: TimedCoordinate & Position,
+  next: TimedCoordinate & Position,
+  survey: SamplingPlan
+): { distanceM: number; durationMs: number } {
+  const elapsedMs = next.t - previous.t;
+  const distanceM = hasMoved(previous, next) ? getDistanceM(previous, next) : 0;
+  const pausedMs = sum(
+    listPausesBetween(previous.t, next.t, survey),
+    ([startMs, endMs]) => endMs - startMs
+  );
+  const unpausedMs = elapsedMs - pausedMs;
+  if (
+    isImpossibleStep(distanceM, elapsedMs) ||
+    unpausedMs <= Math.max(pausedMs, getMaxStepMs(survey.intervalSec))
+  ) {
+    return { distanceM: 0, durationMs: 0 };
+  }
+  return {
+    distanceM: (distanceM * unpausedMs) / elapsedMs,
+    // The sample after the gap stands for its last interval.
+    durationMs: unpausedMs - survey.intervalSec * 1000,
+  };
+}
+
+/**
+ * Returns the time that the first sample of a series, or one after a gap, stands
+ * for: an interval, or less if recording started or resumed more recently.
+ */
+export function getFirstSampleDurationMs(
+  timeMs: number,
+  survey: SamplingPlan
+): number {
+  const intervalMs = survey.intervalSec * 1000;
+  const lastPause = listPausesBetween(-Infinity, timeMs, survey).at(-1);
+  const recordedMs = timeMs - (lastPause?.[1] ?? survey.startedAt);
+  return recordedMs > 0 ? Math.min(recordedMs, intervalMs) : intervalMs;
 }

@@ -31,6 +31,10 @@ export class Odometer {
     return stepM;
   }
 
+  clone(): Odometer {
+    return Object.assign(new Odometer(), this);
+  }
+
   /** Leaves the distance to the next position out of the total. */
   skipToNextPosition(): void {
     this.lastPosition = null;

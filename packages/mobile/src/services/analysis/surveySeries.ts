@@ -6,23 +6,18 @@ import type { SurveyPoint, TransmitterSummary } from '../../models/series';
 import type { SqlConnection } from '../../platform/Storage';
 import {
   ABOVE_RANGE_RSSI,
-  buildAboveRangeSql,
+  buildScanLevelSql,
   parseSelectedReading,
   RADIO_DETAIL_RSSI,
   READING_SELECTION,
   type SelectedReading,
 } from '../database/readingRows';
 import { SURVEY_KEY } from '../database/surveys';
-
-/** With `transmitterId`, the value is that transmitter's RSSI. */
-export interface SeriesSelection {
-  metric: Metric;
-  transmitterId: string | null;
-}
+import type { Survey } from '../../models/survey';
 
 export type SeriesRow = Omit<
   SurveyPoint,
-  'hasNoSignal' | 'isAfterGap' | 'isHandover' | 'distanceM'
+  'hasNoSignal' | 'isAfterGap' | 'isHandover' | 'distanceM' | 'durationMs'
 >;
 
 /** The SQL for getNeighborRsrp, over an array of NeighborTuple. */
@@ -34,11 +29,12 @@ const NEIGHBOR_RSRP = `CASE WHEN neighborCells IS NOT NULL THEN (
 /** Returns up to `pageSize` rows after `previous`, in time order. */
 export async function querySeriesPage(
   connection: SqlConnection,
-  surveyId: string,
-  { metric, transmitterId }: SeriesSelection,
+  { id: surveyId, followedSource }: Survey,
+  metric: Metric,
   previous: SeriesRow | undefined,
   pageSize: number
 ): Promise<SeriesRow[]> {
+  const levelSql = buildScanLevelSql('page', followedSource);
   const [{ pageJson }] = await connection.execute<{ pageJson: string }>(
     `SELECT json_group_array(json_object(
        'readingKey', readingKey, 't', t, 'lat', lat, 'lon', lon,
@@ -48,19 +44,13 @@ export async function querySeriesPage(
        'mcc', coalesce(mcc, ''), 'mnc', coalesce(mnc, ''),
        'daylightPeriod', daylightPeriod, 'nrRsrp', nrRsrp,
        'networkType', coalesce(networkType, 'unknown'),
-       'arfcn', arfcn, 'bandHint', bandHint,
+       'sinr', sinr, 'arfcn', arfcn, 'bandHint', bandHint,
        'simSlot', coalesce(simSlot, ${DEFAULT_SIM_SLOT}),
        'neighborRsrp', ${NEIGHBOR_RSRP},
        'isAboveRange', iif(
-         ${buildAboveRangeSql('page', '?1')}, json('true'), json('false')
+         ${levelSql.isAboveRange}, json('true'), json('false')
        ),
-       'value', CASE
-         WHEN ?1 IS NOT NULL THEN (
-           SELECT ${RADIO_DETAIL_RSSI} FROM radioDetails
-           WHERE radioDetails.readingKey = page.readingKey AND transmitterId = ?1
-         )
-         ELSE ${getValueColumn(metric)}
-       END
+       'value', ${followedSource ? levelSql.followedValue : getValueColumn(metric)}
      ) ORDER BY t, readingKey) AS pageJson
      FROM (
        SELECT readings.*
@@ -69,7 +59,7 @@ export async function querySeriesPage(
        ORDER BY links.t, links.readingKey LIMIT ?
      ) AS page`,
     [
-      transmitterId,
+      levelSql.parameter,
       surveyId,
       previous?.t ?? Number.MIN_SAFE_INTEGER,
       previous?.readingKey ?? 0,

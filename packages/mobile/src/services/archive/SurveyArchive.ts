@@ -4,6 +4,7 @@ import { runInBackground } from '../api/backgroundTask';
 import { truncateLog } from '../database/erasure';
 import {
   deletePointMeasurement,
+  listOtherRoomNames,
   listPointMeasurements,
   upsertPointMeasurements,
 } from '../database/pointMeasurements';
@@ -12,13 +13,24 @@ import {
   deleteEmptySurvey,
   findSurvey,
   listSurveys,
+  modifySurvey,
   updateSurvey,
 } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
 import type { ServiceContext } from '../ServiceContext';
+import { isSameRoom } from '../../models/room';
+import type { Target } from '../../models/target';
+import { replaceRoomTarget } from '../../signals/surveyTargets';
+import {
+  addRememberedRoomTarget,
+  rememberTargets,
+  type TargetEdit,
+} from './targetDefaults';
 
 /** Keeps each transaction short, so that a running survey is not held up. */
 const DELETE_BATCH_SIZE = 2000;
+
+type SurveyEdit = Partial<Pick<Survey, 'name' | 'note' | 'followedSource'>>;
 
 export class SurveyArchive {
   constructor(private readonly context: ServiceContext) {}
@@ -32,24 +44,54 @@ export class SurveyArchive {
     return findSurvey(this.context.database, surveyId);
   }
 
-  renameSurvey(surveyId: string, name: string): Promise<void> {
+  editSurvey(surveyId: string, changes: SurveyEdit): Promise<void> {
     return this.commitChange(transaction =>
-      updateSurvey(transaction, surveyId, { name })
+      updateSurvey(transaction, surveyId, changes)
     );
+  }
+
+  /** Also makes `routeTarget` the next survey's default. */
+  setRouteTarget(survey: Survey, routeTarget: Target | null): Promise<void> {
+    return this.editTargets(survey, () => ({ routeTarget }));
+  }
+
+  /** Also makes `target` the default for the next room of that name. */
+  setRoomTarget(
+    survey: Survey,
+    roomName: string | null,
+    target: Target | null
+  ): Promise<void> {
+    return this.editTargets(survey, ({ roomTargets }) => ({
+      roomTargets: replaceRoomTarget(roomTargets, { roomName, target }),
+    }));
   }
 
   listPointMeasurements(surveyId: string): Promise<PointMeasurement[]> {
     return listPointMeasurements(this.context.database, surveyId);
   }
 
-  /** Adds a point measurement, or updates its label and room. */
+  /**
+   * Adds a point measurement, or updates its label and room. A room keeps its
+   * first spelling, and a new one gets the target remembered for its name.
+   */
   savePointMeasurement(
     surveyId: string,
     pointMeasurement: PointMeasurement
   ): Promise<void> {
-    return this.commitChange(transaction =>
-      upsertPointMeasurements(transaction, surveyId, [pointMeasurement])
-    );
+    return this.commitChange(async transaction => {
+      const { id, roomName } = pointMeasurement;
+      const roomNames = await listOtherRoomNames(transaction, surveyId, id);
+      const existingName = roomNames.find(name => isSameRoom(name, roomName));
+      await upsertPointMeasurements(transaction, surveyId, [
+        { ...pointMeasurement, roomName: existingName ?? roomName },
+      ]);
+      if (existingName === undefined) {
+        const remembered = this.context.targetStore.getState();
+        await modifySurvey(transaction, surveyId, survey => ({
+          roomTargets: addRememberedRoomTarget(remembered, survey, roomName),
+        }));
+      }
+    });
   }
 
   deletePointMeasurement(
@@ -101,6 +143,13 @@ export class SurveyArchive {
     if (surveys.length > 0) {
       await this.deleteSurveys(surveys.map(survey => survey.id));
     }
+  }
+
+  private async editTargets(survey: Survey, edit: TargetEdit): Promise<void> {
+    await this.commitChange(transaction =>
+      modifySurvey(transaction, survey.id, edit)
+    );
+    rememberTargets(this.context.targetStore, survey, edit);
   }
 
   private async purgeSurvey(surveyId: string): Promise<void> {

@@ -69,3 +69,16 @@ export async function listPointMeasurements(
     measurement: parseMeasurement(row.measurement),
   }));
 }
+
+/** Returns the rooms of a survey's point measurements but `pointMeasurementId`. */
+export async function listOtherRoomNames(
+  connection: SqlConnection,
+  surveyId: string,
+  pointMeasurementId: string
+): Promise<(string | null)[]> {
+  const rows = await connection.execute<{ roomName: string | null }>(
+    'SELECT DISTINCT roomName FROM pointMeasurements WHERE surveyId = ? AND id <> ?',
+    [surveyId, pointMeasurementId]
+  );
+  return rows.map(row => row.roomName);
+}

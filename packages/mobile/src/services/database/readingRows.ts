@@ -12,6 +12,7 @@ import {
 } from '../../models/neighborCell';
 import { isScan, type RadioDetail, type Reading } from '../../models/reading';
 import type { SqlValue } from '../../platform/Storage';
+import type { FollowedSource } from '../../models/followedSource';
 
 const NUMBER_COLUMNS = [
   't',
@@ -108,19 +109,27 @@ export function createRadioDetailRows(
 }
 
 /**
- * Returns the SQL for isAboveRange of a row of `table`, which has the columns of
- * readings. `transmitterId` is an expression that can be null.
+ * Returns the SQL for getFollowedValue and isAboveRange of a row of `table`,
+ * which has the columns of readings. Bind `parameter` to ?1.
  */
-export function buildAboveRangeSql(
+export function buildScanLevelSql(
   table: string,
-  transmitterId: string
-): string {
-  return `(${table}.value IS NULL AND EXISTS (
-    SELECT 1 FROM radioDetails AS details
+  source: FollowedSource | null
+): { followedValue: string; isAboveRange: string; parameter: string | null } {
+  const [column, parameter] =
+    source?.kind === 'network'
+      ? ['name', source.name]
+      : ['transmitterId', source?.transmitterId ?? null];
+  const strongestRssi = `(
+    SELECT max(details.rssi) FROM radioDetails AS details
     WHERE details.readingKey = ${table}.readingKey
-      AND details.rssi = ${ABOVE_RANGE_RSSI}
-      AND details.transmitterId = coalesce(${transmitterId}, details.transmitterId)
-  ))`;
+      AND (?1 IS NULL OR details.${column} = ?1)
+  )`;
+  return {
+    followedValue: `nullif(${strongestRssi}, ${ABOVE_RANGE_RSSI})`,
+    isAboveRange: `(${table}.value IS NULL AND ${strongestRssi} IS ${ABOVE_RANGE_RSSI})`,
+    parameter,
+  };
 }
 
 /** Returns the arguments of json_object for `columns` of `table`. */

@@ -57,6 +57,15 @@ export function formatIsoTime(timeMs: number | null): string | null {
   return timeMs === null ? null : new Date(timeMs).toISOString();
 }
 
+export function formatPauses({ pauses }: Survey): (string | null)[][] | null {
+  return pauses && pauses.map(pause => pause.map(formatIsoTime));
+}
+
+/** An object or an array starts with a bracket, so it is never a formula. */
+function formatJson(value: object | null): string | null {
+  return value && JSON.stringify(value);
+}
+
 function formatText(text: string | null): string | null {
   return text === null ? null : escapeText(text);
 }
@@ -169,5 +178,11 @@ export function createSurveyDetailFields(
     sound_calibration_offset_db: survey.soundCalibrationOffsetDb,
     format_version: FORMAT_VERSION,
     survey_row_count: rowCount,
+    survey_note: formatText(survey.note || null),
+    survey_target: formatJson(survey.routeTarget),
+    survey_room_targets: formatJson(survey.roomTargets),
+    survey_pauses: formatJson(formatPauses(survey)),
+    survey_followed_source: formatJson(survey.followedSource),
+    survey_import_notes: formatJson(survey.importNotes),
   };
 }

@@ -2,7 +2,7 @@
 import type { Survey } from '../../models/survey';
 import type { Device } from '../../platform/Device';
 import { FORMAT_VERSION } from '../surveyFile/manifest';
-import { formatIsoTime } from './csvRecords';
+import { formatIsoTime, formatPauses } from './csvRecords';
 
 /** `fileNames` holds the name of each survey's CSV file, in the same order. */
 export function formatManifest(
@@ -26,6 +26,12 @@ export function formatManifest(
       deviceModel: survey.deviceModel,
       lightCalibrationFactor: survey.lightCalibrationFactor,
       soundCalibrationOffsetDb: survey.soundCalibrationOffsetDb,
+      note: survey.note,
+      routeTarget: survey.routeTarget,
+      roomTargets: survey.roomTargets,
+      pauses: formatPauses(survey),
+      followedSource: survey.followedSource,
+      importNotes: survey.importNotes,
     })),
   };
   return JSON.stringify(manifest, null, 2);

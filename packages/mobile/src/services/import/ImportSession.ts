@@ -21,6 +21,7 @@ import {
   describeMissingData,
   describeNumberedNames,
   describeRepeatedRows,
+  listStoredNotes,
 } from './importNotes';
 import { publishSurveys } from './importQueries';
 import type { ImportResult, SkippedRowGroup } from './ImportResult';
@@ -47,6 +48,7 @@ interface SourceSurvey {
   sourceId: string;
   preferredId: string;
   details: SurveyDetails | null;
+  fileNames: Set<string>;
   drafts: Map<SignalType, SurveyDraft>;
 }
 
@@ -104,8 +106,13 @@ export class ImportSession {
     const completedDrafts: CompletedDraft[] = [];
     for (const sourceSurvey of this.sourceSurveys.values()) {
       const details = this.getDetails(sourceSurvey);
+      const ownGroups = skippedRowGroups.filter(group =>
+        sourceSurvey.fileNames.has(group.fileName)
+      );
       for (const draft of sourceSurvey.drafts.values()) {
-        completedDrafts.push(await draft.completeDraft(details));
+        const completed = await draft.completeDraft(details);
+        completed.survey.importNotes = listStoredNotes(completed, ownGroups);
+        completedDrafts.push(completed);
         assertNotCancelled(signal);
       }
     }
@@ -203,6 +210,7 @@ export class ImportSession {
         sourceId,
         preferredId: isUuid ? sourceId : deriveId(sourceId, source.sizeBytes),
         details: null,
+        fileNames: new Set(),
         drafts: new Map(),
       };
       this.sourceSurveys.set(key, sourceSurvey);
@@ -216,7 +224,11 @@ export class ImportSession {
     { surveyId, surveyName, row }: SurveyRecord,
     signalType: SignalType
   ): SurveyDraft {
-    const { preferredId, drafts } = this.getSourceSurvey(fileIndex, surveyId);
+    const { preferredId, drafts, fileNames } = this.getSourceSurvey(
+      fileIndex,
+      surveyId
+    );
+    fileNames.add(row.fileName);
     let draft = drafts.get(signalType);
     if (!draft) {
       draft = new SurveyDraft(

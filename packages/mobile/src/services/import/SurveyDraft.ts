@@ -190,6 +190,12 @@ export class SurveyDraft {
         lightCalibrationFactor: null,
         soundCalibrationOffsetDb: null,
         fleetUploadedAt: null,
+        routeTarget: null,
+        roomTargets: [],
+        pauses: null,
+        note: '',
+        followedSource: null,
+        importNotes: [],
       });
       return id;
     });

@@ -5,8 +5,12 @@ import { sum } from 'd3-array';
 import { formatCount, formatNumber } from '../../helpers/formatNumber';
 import type { DuplicateCounts } from './ReadingWriter';
 import type { CompletedDraft } from './SurveyDraft';
+import { sanitizeText } from './sanitizeText';
+import type { SkippedRowGroup } from './ImportResult';
 
 const MAX_LISTED_ITEM_COUNT = 3;
+const MAX_STORED_NOTE_COUNT = 10;
+const MAX_STORED_NOTE_LENGTH = 500;
 
 /** Returns "a", "a and b" or "a, b, c and 4 more". */
 function formatList(items: string[]): string {
@@ -79,4 +83,39 @@ export function describeRepeatedRows(rowCount: number): string | null {
   return rowCount === 0
     ? null
     : `The file repeats ${formatCount(rowCount, 'row')} exactly. Each reading was imported once.`;
+}
+
+/** A skipped row may name no survey, so it is counted for its whole file. */
+function describeSkippedRows(groups: SkippedRowGroup[]): string | null {
+  if (groups.length === 0) {
+    return null;
+  }
+  const rowCount = sum(groups, group => group.rowCount);
+  const reasons = groups
+    .slice(0, MAX_LISTED_ITEM_COUNT)
+    .map(group =>
+      groups.length === 1
+        ? `${group.reason}.`
+        : `${group.reason} (${formatNumber(group.rowCount)}).`
+    );
+  return `Import skipped ${formatCount(rowCount, 'row')} of this survey’s file. ${reasons.join(' ')}`;
+}
+
+/** Returns the notes that a survey keeps, after those of its earlier imports. */
+export function listStoredNotes(
+  { survey, countComparison: counts }: CompletedDraft,
+  skippedRowGroups: SkippedRowGroup[]
+): string[] {
+  const missingNote =
+    counts && counts.missingCount > 0
+      ? `The import lacked ${formatNumber(counts.missingCount)} of the ${formatCount(counts.exportedCount, counts.unit)} exported.`
+      : null;
+  return [
+    ...survey.importNotes,
+    describeSkippedRows(skippedRowGroups),
+    missingNote,
+  ]
+    .map(note => sanitizeText(note, MAX_STORED_NOTE_LENGTH))
+    .filter(note => note !== '')
+    .slice(-MAX_STORED_NOTE_COUNT);
 }

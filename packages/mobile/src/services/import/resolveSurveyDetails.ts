@@ -2,10 +2,16 @@
 // its file states and from the rows that the file really holds.
 import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
 
-import { getRecordedSignalType, type Survey } from '../../models/survey';
+import {
+  getRecordedSignalType,
+  MAX_NOTE_LENGTH,
+  type Survey,
+} from '../../models/survey';
 import type { TimeRange } from '../../models/timeRange';
 import type { SurveyDetails } from '../surveyFile/manifest';
-import { sanitizeText } from './sanitizeText';
+import { sanitizeMultilineText, sanitizeText } from './sanitizeText';
+import { isScanType } from '../../models/reading';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 
 export const DEFAULT_SURVEY_NAME = 'Imported survey';
 
@@ -91,6 +97,26 @@ function resolveTimeRange(
     : content.timeRange;
 }
 
+/** A target that is missing, or does not suit the signal type, is the default. */
+function resolveTargets(
+  details: SurveyDetails,
+  content: SurveyContent
+): Partial<Survey> {
+  const { kind, defaultTarget } =
+    SIGNAL_DEFINITIONS[content.signalType].targets;
+  if (!hasStatedType(details, content)) {
+    return { routeTarget: defaultTarget };
+  }
+  const { routeTarget, roomTargets, followedSource } = details;
+  return {
+    routeTarget: routeTarget?.kind === kind ? routeTarget : defaultTarget,
+    roomTargets: (roomTargets ?? []).filter(({ target }) =>
+      target ? target.kind === kind : defaultTarget === null
+    ),
+    followedSource: isScanType(content.signalType) ? followedSource : null,
+  };
+}
+
 export function resolveSurveyDetails(
   details: SurveyDetails,
   content: SurveyContent
@@ -114,6 +140,10 @@ export function resolveSurveyDetails(
       sanitizeText(details.deviceModel, MAX_SURVEY_NAME_LENGTH) || null,
     lightCalibrationFactor: details.lightCalibrationFactor,
     soundCalibrationOffsetDb: details.soundCalibrationOffsetDb,
+    pauses: details.pauses,
+    note: sanitizeMultilineText(details.note, MAX_NOTE_LENGTH),
+    importNotes: details.importNotes ?? [],
+    ...resolveTargets(details, content),
   };
 }
 

@@ -8,3 +8,15 @@ export function sanitizeText(text: string | null, maxLength: number): string {
     .replace(/[\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 }
+
+/** Like sanitizeText, but keeps line breaks and indentation. */
+export function sanitizeMultilineText(
+  text: string | null,
+  maxLength: number
+): string {
+  return (text ?? '')
+    .replace(/\r\n?/g, '\n')
+    .slice(0, maxLength)
+    .replace(/(?![\n\t])[\p{Cc}\p{Cs}]/gu, ' ')
+    .trim();
+}

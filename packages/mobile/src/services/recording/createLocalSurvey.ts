@@ -8,6 +8,7 @@ import {
   SIGNAL_DEFINITIONS,
 } from '../../signals/signalDefinitions';
 import type { ServiceContext } from '../ServiceContext';
+import { getRememberedTargets } from '../archive/targetDefaults';
 
 const DAY_PARTS = [
   { name: 'Morning', startHour: 5, endHour: 12 },
@@ -27,7 +28,7 @@ function getDefaultName(surveyType: SurveyType, startedAt: number): string {
 }
 
 export function createLocalSurvey(
-  { platform, settingsStore }: ServiceContext,
+  { platform, settingsStore, targetStore }: ServiceContext,
   fields: Pick<Survey, 'signalType' | 'startedAt' | 'intervalSec'>
 ): Survey {
   const settings = settingsStore.getState();
@@ -45,5 +46,12 @@ export function createLocalSurvey(
     soundCalibrationOffsetDb: null,
     ...(calibration && { [calibration.field]: settings[calibration.field] }),
     fleetUploadedAt: null,
+    routeTarget: getRememberedTargets(targetStore.getState(), fields)
+      .routeTarget,
+    roomTargets: [],
+    pauses: [],
+    note: '',
+    followedSource: null,
+    importNotes: [],
   };
 }

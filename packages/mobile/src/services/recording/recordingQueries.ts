@@ -2,9 +2,10 @@
 import type { SignalSample } from '../../models/series';
 import type { TimeRange } from '../../models/timeRange';
 import type { SqlConnection } from '../../platform/Storage';
-import { buildAboveRangeSql, RADIO_DETAIL_RSSI } from '../database/readingRows';
+import { buildScanLevelSql } from '../database/readingRows';
 import { SURVEY_KEY } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
+import type { FollowedSource } from '../../models/followedSource';
 
 const BACKGROUND_SURVEYS_IN_RANGE = `surveys
   WHERE signalType = 'background' AND status = 'saved' AND source = 'local'
@@ -63,28 +64,25 @@ export async function extendSurveyPeriod(
 export type ScanLevel = Pick<SignalSample, 'value' | 'isAboveRange'>;
 
 /**
- * Maps each reading id in a survey to the level of `transmitterId` in that scan,
- * or of the strongest transmitter if `transmitterId` is null.
+ * Maps each reading id in a survey to the level of `source` in that scan,
+ * or of the strongest transmitter if `source` is null.
  */
 export async function queryScanLevels(
   connection: SqlConnection,
   surveyId: string,
-  transmitterId: string | null
+  source: FollowedSource | null
 ): Promise<Map<string, ScanLevel>> {
-  const valueSql =
-    transmitterId === null ? 'readings.value' : RADIO_DETAIL_RSSI;
+  const levelSql = buildScanLevelSql('readings', source);
   const rows = await connection.execute<{
     id: string;
     value: number | null;
     isAboveRange: number;
   }>(
-    `SELECT readings.id AS id, ${valueSql} AS value,
-       ${buildAboveRangeSql('readings', '?1')} AS isAboveRange
+    `SELECT readings.id AS id, ${source ? levelSql.followedValue : 'value'} AS value,
+       ${levelSql.isAboveRange} AS isAboveRange
      FROM surveyReadings JOIN readings USING (readingKey)
-     LEFT JOIN radioDetails
-       ON radioDetails.readingKey = readings.readingKey AND transmitterId = ?1
      WHERE surveyKey = ${SURVEY_KEY}`,
-    [transmitterId, surveyId]
+    [levelSql.parameter, surveyId]
   );
   return new Map(
     rows.map(({ id, value, isAboveRange }) => [

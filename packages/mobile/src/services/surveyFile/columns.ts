@@ -56,6 +56,13 @@ export const CSV_COLUMNS = [
   'nr_arfcn',
   'nr_band_hint',
   'neighbor_cells',
+  // Filled in the first row of each survey only. All but the note are JSON.
+  'survey_note',
+  'survey_target',
+  'survey_room_targets',
+  'survey_pauses',
+  'survey_followed_source',
+  'survey_import_notes',
 ] as const;
 
 export type CsvColumn = (typeof CSV_COLUMNS)[number];

@@ -1,6 +1,9 @@
 // The manifest of a ZIP export, and the survey details that files carry.
 import { SIGNAL_TYPES } from '@wavetrail/shared';
+import { sort } from 'd3-array';
 import { z } from 'zod';
+
+import { MAX_LABEL_LENGTH } from '../../models/survey';
 
 /** Increase it only for a change that older apps would misread. */
 export const FORMAT_VERSION = 1;
@@ -15,6 +18,45 @@ function ignoreInvalid<Schema extends z.ZodType>(
 
 const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
 
+const luxSchema = z.number().positive();
+
+const targetSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.enum(['minimum', 'maximum']),
+    label: z.string().max(MAX_LABEL_LENGTH),
+    level: z.number(),
+    isLteRequired: z.boolean(),
+    requiredShare: z.number().positive().max(1),
+  }),
+  z.object({
+    kind: z.literal('lighting'),
+    label: z.string().max(MAX_LABEL_LENGTH),
+    meanLux: luxSchema,
+    minLux: luxSchema.nullable(),
+    minUniformity: z.number().positive().max(1).nullable(),
+  }),
+]);
+
+const roomTargetSchema = z.object({
+  roomName: z.string().nullable(),
+  target: targetSchema.nullable(),
+});
+
+const pausesSchema = z
+  .array(
+    z.tuple([timeSchema, timeSchema]).refine(([start, end]) => start <= end)
+  )
+  .transform(pauses => sort(pauses, ([startMs]) => startMs));
+
+const followedSourceSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('transmitter'),
+    transmitterId: z.string(),
+    name: z.string().nullable(),
+  }),
+  z.object({ kind: z.literal('network'), name: z.string() }),
+]);
+
 /** A missing or invalid detail is null, and import derives it from the rows. */
 export const surveyDetailsSchema = z.object({
   name: ignoreInvalid(z.string()),
@@ -25,6 +67,12 @@ export const surveyDetailsSchema = z.object({
   deviceModel: ignoreInvalid(z.string()),
   lightCalibrationFactor: ignoreInvalid(z.number().positive()),
   soundCalibrationOffsetDb: ignoreInvalid(z.number()),
+  note: ignoreInvalid(z.string()),
+  routeTarget: ignoreInvalid(targetSchema),
+  roomTargets: ignoreInvalid(z.array(roomTargetSchema)),
+  pauses: ignoreInvalid(pausesSchema),
+  followedSource: ignoreInvalid(followedSourceSchema),
+  importNotes: ignoreInvalid(z.array(z.string())),
   // What was exported: a manifest counts readings, and a CSV file counts rows.
   readingCount: ignoreInvalid(z.int().nonnegative()),
   rowCount: ignoreInvalid(z.int().nonnegative()),

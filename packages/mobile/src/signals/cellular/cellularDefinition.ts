@@ -3,6 +3,7 @@ import { CELLULAR_METRICS } from '@wavetrail/shared';
 
 import type { SignalDefinition } from '../SignalDefinition';
 import { CellularSummarizer } from './CellularSummarizer';
+import { CELLULAR_TARGETS } from './cellularTargets';
 
 export const CELLULAR_DEFINITION: SignalDefinition = {
   label: 'Cellular',
@@ -15,11 +16,13 @@ export const CELLULAR_DEFINITION: SignalDefinition = {
   worstHeatCellsTitle: 'Weakest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',
   isSampleAveraged: false,
+  isStaleValueContinued: true,
   usesMicrophone: false,
   hasCarriers: true,
   hasDaylightPeriods: false,
   hasBackgroundLogging: true,
   hasCommunityLayer: true,
+  targets: CELLULAR_TARGETS,
   hasNoSignal: sample => sample.networkType === 'none',
   createSummarizer: () => new CellularSummarizer(),
 };

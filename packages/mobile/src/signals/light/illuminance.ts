@@ -1,30 +1,16 @@
 // Statistics of light along a route or over a room's point measurements.
 import { ticks } from 'd3-array';
 
-import type { PointMeasurement } from '../../models/survey';
-import { ValueStatistics } from '../ValueStatistics';
+import type {
+  IlluminanceSummary,
+  UniformityWithheldReason,
+} from '../../models/evaluation';
+import type { ValueStatistics } from '../ValueStatistics';
 
 const MIN_UNIFORMITY_SAMPLE_COUNT = 3;
 const LOGARITHMIC_BREAKS_LUX = [
   1, 3, 10, 30, 100, 300, 1000, 3000, 10_000, 30_000,
 ];
-
-export type UniformityWithheldReason =
-  'tooFewSamples' | 'zeroMean' | 'saturated';
-
-export interface IlluminanceSummary {
-  meanLux: number;
-  medianLux: number;
-  minLux: number;
-  maxLux: number;
-  /** If true, the mean and the maximum are lower limits. */
-  isSaturated: boolean;
-  /** U0 = min / mean. Null if there is a `withheldReason`. */
-  uniformity: number | null;
-  withheldReason: UniformityWithheldReason | null;
-  /** `shares` has one entry more than `breaks`. */
-  histogram: { breaks: number[]; shares: number[] };
-}
 
 function findWithheldReason(
   sampleCount: number,
@@ -60,7 +46,7 @@ export function summarizeIlluminance(
     max: maxLux,
     isSaturated,
   } = statistics;
-  if (count === 0) {
+  if (statistics.totalWeight === 0) {
     return null;
   }
   const breaks = getHistogramBreaks(minLux, maxLux);
@@ -75,14 +61,4 @@ export function summarizeIlluminance(
     withheldReason,
     histogram: { breaks, shares: statistics.getShares(breaks) },
   };
-}
-
-export function summarizeRoomIlluminance(
-  pointMeasurements: PointMeasurement[]
-): IlluminanceSummary | null {
-  const statistics = new ValueStatistics();
-  for (const { measurement } of pointMeasurements) {
-    statistics.addPoint(measurement);
-  }
-  return summarizeIlluminance(statistics);
 }

@@ -11,6 +11,18 @@ const LIGHT_FACTOR_RANGE: ValueRange = { min: 0.1, max: 10 };
 /** Many sensors count in whole lux, so a lower value gives no usable ratio. */
 const MIN_UNCALIBRATED_LUX = 1;
 
+/** At a greater tilt, light from above reads noticeably low. */
+export const MAX_TILT_DEGREES = 10;
+
+/** `tiltDegrees` is null on a phone without a gravity sensor. */
+export function assertPhoneLevel(tiltDegrees: number | null): void {
+  if (tiltDegrees !== null && tiltDegrees > MAX_TILT_DEGREES) {
+    throw new UserFacingError(
+      `The phone is tilted ${Math.round(tiltDegrees)}°. Lay it flat, face up, beside the meter and try again.`
+    );
+  }
+}
+
 export function calculateLightFactor(
   referenceLux: number,
   uncalibratedLux: number

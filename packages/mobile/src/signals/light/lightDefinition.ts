@@ -6,7 +6,7 @@ import { interpolatePlasma } from 'd3-scale-chromatic';
 import type { AmbientDefinition, MetricDisplay } from '../SignalDefinition';
 import { createScale, type ValueScale } from '../valueClasses';
 import { LIGHT_CALIBRATION } from './lightCalibration';
-import { LightSummarizer } from './LightSummarizer';
+import { LIGHT_TARGETS } from './lightTargets';
 
 // Each class spans half a decade. Each period uses the whole colour ramp, so that
 // 1 and 30 lx differ as clearly after dark as 1,000 and 30,000 lx in daylight.
@@ -57,13 +57,14 @@ export const LIGHT_DEFINITION: AmbientDefinition = {
   worstHeatCellsTitle: 'Darkest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',
   isSampleAveraged: true,
+  isStaleValueContinued: false,
   usesMicrophone: false,
   hasCarriers: false,
   hasDaylightPeriods: true,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
+  targets: LIGHT_TARGETS,
   hasNoSignal: () => false,
-  createSummarizer: () => new LightSummarizer(),
   sensorLabel: 'Ambient light sensor',
   gauge: {
     referenceLevels: [

@@ -1,13 +1,27 @@
 // Lighting targets, and the comparison of measured light with them.
-import type { LightTarget } from '../../models/lightTarget';
-import type { IlluminanceSummary } from './illuminance';
+import type {
+  IlluminanceSummary,
+  LightingAssessment,
+  LightingCheck,
+  Verdict,
+} from '../../models/evaluation';
+import {
+  createMinimumTarget,
+  isSameTarget,
+  type LevelTarget,
+  type LightTarget,
+  type Target,
+} from '../../models/target';
+import type { TargetDefinition } from '../SignalDefinition';
+import type { ValueStatistics } from '../ValueStatistics';
+import { summarizeIlluminance } from './illuminance';
 
 function createIndoorTarget(
   label: string,
   meanLux: number,
   minUniformity: number
 ): LightTarget {
-  return { label, meanLux, minLux: null, minUniformity };
+  return { kind: 'lighting', label, meanLux, minLux: null, minUniformity };
 }
 
 function createStreetTarget(
@@ -15,7 +29,7 @@ function createStreetTarget(
   meanLux: number,
   minLux: number
 ): LightTarget {
-  return { label, meanLux, minLux, minUniformity: null };
+  return { kind: 'lighting', label, meanLux, minLux, minUniformity: null };
 }
 
 /** After EN 12464-1. */
@@ -39,23 +53,25 @@ export const STREET_TARGETS = [
 ];
 
 export const DEFAULT_ROOM_TARGET = INDOOR_TARGETS[0];
-export const DEFAULT_ROUTE_TARGET = STREET_TARGETS[3];
 
-type Verdict = 'met' | 'missed' | 'undetermined';
+/** EN 13201-2 allows a mean of up to this multiple of a street class's. */
+export const MAX_STREET_MEAN_RATIO = 1.5;
 
-export interface TargetCheck {
-  quantity: 'mean' | 'minimum' | 'uniformity';
-  required: number;
-  actual: number | null;
-  verdict: Verdict;
+export function isStreetClass(target: Target | null): target is LightTarget {
+  return STREET_TARGETS.some(preset => isSameTarget(preset, target));
 }
 
-export interface TargetAssessment {
-  verdict: Verdict;
-  checks: TargetCheck[];
-  /** A point measurement or path segment below this level falls short. */
-  shortfallLux: number;
-}
+export const LIGHT_TARGETS: TargetDefinition = {
+  kind: 'lighting',
+  levelFailureLabel: 'Too dark',
+  presets: [
+    ...STREET_TARGETS.map(target => ({ target, standard: 'EN 13201-2' })),
+    ...INDOOR_TARGETS.map(target => ({ target, standard: 'EN 12464-1' })),
+  ],
+  defaultTarget: STREET_TARGETS[3],
+  getDefaultRoomTarget: routeTarget =>
+    isStreetClass(routeTarget) ? DEFAULT_ROOM_TARGET : null,
+};
 
 /** Absorbs floating-point error in a mean that is exactly on target. */
 const TOLERANCE = 1e-9;
@@ -68,7 +84,7 @@ function getVerdict(
   if (actual !== null && actual >= required - TOLERANCE) {
     return 'met';
   }
-  return actual === null || isLowerLimit ? 'undetermined' : 'missed';
+  return actual === null || isLowerLimit ? 'incomplete' : 'notMet';
 }
 
 /** The level that the target's minimum, or else its mean and U0, call for. */
@@ -86,17 +102,22 @@ function getShortfallLux(
     : target.meanLux;
 }
 
-export function assessTarget(
-  summary: IlluminanceSummary,
+/** Returns null if `statistics` holds no value. */
+export function assessLighting(
+  statistics: ValueStatistics,
   target: LightTarget
-): TargetAssessment {
+): LightingAssessment | null {
+  const summary = summarizeIlluminance(statistics);
+  if (!summary) {
+    return null;
+  }
   const limits = [
     ['mean', target.meanLux, summary.meanLux],
     ['minimum', target.minLux, summary.minLux],
     ['uniformity', target.minUniformity, summary.uniformity],
   ] as const;
   const checks = limits.flatMap(
-    ([quantity, required, actual]): TargetCheck[] => {
+    ([quantity, required, actual]): LightingCheck[] => {
       if (required === null) {
         return [];
       }
@@ -111,13 +132,16 @@ export function assessTarget(
       ];
     }
   );
-  const verdict =
-    (['missed', 'undetermined'] as const).find(candidate =>
-      checks.some(check => check.verdict === candidate)
-    ) ?? 'met';
   return {
-    verdict,
+    illuminance: summary,
     checks,
     shortfallLux: getShortfallLux(summary, target) - TOLERANCE,
   };
+}
+
+/** Returns the limit that a single reading or point measurement must keep. */
+export function createShortfallTarget({
+  shortfallLux,
+}: LightingAssessment): LevelTarget {
+  return createMinimumTarget('Shortfall', shortfallLux);
 }

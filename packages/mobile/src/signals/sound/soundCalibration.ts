@@ -27,6 +27,18 @@ export function calculateSoundOffsetDb(
   return roundToDecimals(defaultOffsetDb + correctionDb, 1);
 }
 
+/** An offset includes the microphone's own, which means nothing to the user. */
+function describeSoundOffset(
+  offsetDb: number,
+  defaultOffsetDb: number | null
+): string {
+  if (defaultOffsetDb === null) {
+    return 'Calibrated';
+  }
+  const correctionDb = offsetDb - defaultOffsetDb;
+  return `Correction ${correctionDb > 0 ? '+' : ''}${formatNumber(correctionDb, 1)} dB`;
+}
+
 export const SOUND_CALIBRATION: CalibrationDefinition = {
   field: 'soundCalibrationOffsetDb',
   instructions:
@@ -35,5 +47,5 @@ export const SOUND_CALIBRATION: CalibrationDefinition = {
   calculateCorrection: calculateSoundOffsetDb,
   applyCorrection: (uncalibratedDb, offsetDb, defaultOffsetDb) =>
     uncalibratedDb - defaultOffsetDb + offsetDb,
-  describeCorrection: offsetDb => `Offset ${formatNumber(offsetDb, 1)} dB`,
+  describeCorrection: describeSoundOffset,
 };

@@ -4,7 +4,7 @@ import { scaleLinear } from 'd3-scale';
 import type { AmbientDefinition, MetricDisplay } from '../SignalDefinition';
 import { createScale, STRENGTH_COLORS } from '../valueClasses';
 import { SOUND_CALIBRATION } from './soundCalibration';
-import { SoundSummarizer } from './SoundSummarizer';
+import { EquivalentLevelReducer, SoundSummarizer } from './SoundSummarizer';
 
 const SOUND_SCALE = createScale(
   [45, 55, 65, 75, 85],
@@ -32,11 +32,22 @@ export const SOUND_DEFINITION: AmbientDefinition = {
   worstHeatCellsTitle: 'Loudest spots',
   pointMeasurementMessage: 'Measuring. Hold still…',
   isSampleAveraged: true,
+  isStaleValueContinued: true,
   usesMicrophone: true,
   hasCarriers: false,
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
+  targets: {
+    kind: 'maximum',
+    presets: [],
+    defaultTarget: null,
+    levelFailureLabel: 'Too loud',
+  },
+  liveMean: {
+    label: 'Average (Leq)',
+    createReducer: () => new EquivalentLevelReducer(),
+  },
   hasNoSignal: () => false,
   createSummarizer: () => new SoundSummarizer(),
   sensorLabel: 'Microphone',

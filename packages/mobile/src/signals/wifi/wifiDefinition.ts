@@ -1,6 +1,7 @@
 // The WiFi signal type.
 import type { MetricDisplay, ScanDefinition } from '../SignalDefinition';
 import { SCAN_SCALE } from '../valueClasses';
+import { WIFI_TARGETS } from './wifiTargets';
 
 export const WIFI_METRIC_DISPLAY: MetricDisplay = {
   label: 'WiFi strength',
@@ -21,11 +22,13 @@ export const WIFI_DEFINITION: ScanDefinition = {
   worstHeatCellsTitle: 'Weakest spots',
   pointMeasurementMessage: 'Waiting for a fresh scan…',
   isSampleAveraged: false,
+  isStaleValueContinued: true,
   usesMicrophone: false,
   hasCarriers: false,
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,
+  targets: WIFI_TARGETS,
   hasNoSignal: sample => sample.value === null && !sample.isAboveRange,
   transmitterNoun: 'access point',
   unnamedTransmitterLabel: 'Hidden network',

@@ -20,4 +20,11 @@ export const ADDED_COLUMNS: string[] = [
   'ALTER TABLE readings ADD COLUMN bandHint INTEGER',
   'ALTER TABLE readings ADD COLUMN simSlot INTEGER',
   'ALTER TABLE readings ADD COLUMN neighborCells TEXT',
+  `ALTER TABLE surveys ADD COLUMN note TEXT NOT NULL DEFAULT ''`,
+  // These five are JSON. migrateLegacyTargets fills a routeTarget that is NULL.
+  'ALTER TABLE surveys ADD COLUMN routeTarget TEXT',
+  `ALTER TABLE surveys ADD COLUMN roomTargets TEXT NOT NULL DEFAULT '[]'`,
+  `ALTER TABLE surveys ADD COLUMN pauses TEXT NOT NULL DEFAULT 'null'`,
+  `ALTER TABLE surveys ADD COLUMN followedSource TEXT NOT NULL DEFAULT 'null'`,
+  `ALTER TABLE surveys ADD COLUMN importNotes TEXT NOT NULL DEFAULT '[]'`,
 ];

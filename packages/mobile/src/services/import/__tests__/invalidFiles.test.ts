@@ -83,7 +83,7 @@ describe.each([
   ],
   [
     'an endless line',
-    CSV + 'x'.repeat(200_000),
+    CSV + 'x'.repeat(300_000),
     'Line 1202 of drive.csv is too long',
   ],
   [

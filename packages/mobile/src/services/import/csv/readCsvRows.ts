@@ -7,8 +7,8 @@ import type { CsvHeader } from './CsvHeader';
 import { CsvRow } from './CsvRow';
 import { findDecimalSeparator, type DecimalSeparator } from './numberParsing';
 
-/** A row of an export has about 250 characters. */
-const MAX_ROW_LENGTH = 64_000;
+/** A survey's first row lists its pauses and rooms. Others have 250 characters. */
+const MAX_ROW_LENGTH = 256_000;
 
 interface RawRow {
   fields: string[];

@@ -21,6 +21,8 @@ export type ScanStatus = Partial<
  * type can run at once, each with its own interval, on one shared sensor.
  */
 export interface SignalSampler {
+  /** True if a pause or stop saves the part of an interval that has passed. */
+  readonly isPartialSampleSaved?: boolean;
   /** Measures the time since the previous call. Never rejects. */
   takeSample(): Promise<SampleResult>;
   /** What the screen shows between samples. */

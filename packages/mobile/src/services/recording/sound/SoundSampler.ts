@@ -9,6 +9,7 @@ import type { TimeBase } from '../TimeBase';
 import type { SoundEnergy } from './createSoundStream';
 
 export class SoundSampler implements SignalSampler {
+  readonly isPartialSampleSaved = true;
   readonly stopSampling: Unsubscribe;
   private energy: SoundEnergy = { squareSum: 0, sampleCount: 0 };
 

@@ -50,6 +50,7 @@ export class SamplingLoop {
   private readonly releaseWatch: Unsubscribe;
   private readonly stopTicker: Unsubscribe;
   private readonly startTimeMs: number;
+  private lastSampleTimeMs: number;
   private nextSampleTimeMs: number;
   private readonly pendingSamples: PendingSample[] = [];
   private tickCount = 0;
@@ -63,12 +64,23 @@ export class SamplingLoop {
   ) {
     const { signalType, timeBase, survey } = session;
     this.startTimeMs = timeBase.getTimeMs();
+    this.lastSampleTimeMs = this.startTimeMs;
     this.nextSampleTimeMs = this.startTimeMs;
     this.sampler = context.startSampler(signalType, timeBase, survey);
     this.releaseWatch = context.locationTracker.acquireWatch();
     this.stopTicker = context.platform.clock.startTicker(TICK_INTERVAL_MS, () =>
       this.handleTick()
     );
+  }
+
+  /** Saves what a sampler has gathered since its last sample. Never rejects. */
+  async savePartialSample(): Promise<void> {
+    const elapsedMs = this.session.timeBase.getTimeMs() - this.lastSampleTimeMs;
+    if (this.sampler.isPartialSampleSaved && elapsedMs > TICK_INTERVAL_MS) {
+      const sample = await this.sampler.takeSample();
+      // A failed write must not prevent the pause or stop that follows.
+      await this.saveSample(sample).catch(() => undefined);
+    }
   }
 
   stopLoop(): void {
@@ -136,7 +148,8 @@ export class SamplingLoop {
     if (delayMs > MAX_SAMPLE_DELAY_MS) {
       traces.addSample([], []);
     }
-    this.nextSampleTimeMs = timeBase.getTimeMs() + survey.intervalSec * 1000;
+    this.lastSampleTimeMs = timeBase.getTimeMs();
+    this.nextSampleTimeMs = this.lastSampleTimeMs + survey.intervalSec * 1000;
     this.isSampling = true;
     try {
       const sample = await this.sampler.takeSample();

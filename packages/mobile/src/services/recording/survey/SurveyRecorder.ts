@@ -6,7 +6,7 @@ import { UserFacingError } from '../../../helpers/errors';
 import { createSerialQueue } from '../../../helpers/serialQueue';
 import type { BlockReason } from '../../../models/blockReasons';
 import type { PointMeasurement } from '../../../models/survey';
-import type { LiveSurveyState } from '../../../stores/liveSurveyStore';
+import type { FollowedSource } from '../../../models/followedSource';
 import { updateSurvey } from '../../database/surveys';
 import { PointMeasurer } from '../points/PointMeasurer';
 import type { RecordingContext } from '../RecordingContext';
@@ -17,7 +17,12 @@ import {
   insertSnapshot,
   markSurveySaved,
 } from './surveyCompletion';
-import { openSession, type SurveySession } from './SurveySession';
+import {
+  endPause,
+  openSession,
+  type SurveyOptions,
+  type SurveySession,
+} from './SurveySession';
 
 /** A second snapshot within this time is a double tap. */
 const SNAPSHOT_DEBOUNCE_MS = 1000;
@@ -28,6 +33,8 @@ export class SurveyRecorder {
   private session: SurveySession | null = null;
   /** Null unless the survey is recording. */
   private samplingLoop: SamplingLoop | null = null;
+  private pendingPointMeasurement: Promise<PointMeasurement | null> | null =
+    null;
   private lastSavedSurveyId: string | null = null;
 
   constructor(private readonly context: RecordingContext) {
@@ -37,7 +44,8 @@ export class SurveyRecorder {
   /** Requests permissions. Resolves to why it cannot start, or to null. */
   startSurvey(
     signalType: SignalType,
-    intervalSec: number
+    intervalSec: number,
+    options: SurveyOptions = {}
   ): Promise<BlockReason | null> {
     return this.enqueueTask(async () => {
       if (this.session) {
@@ -55,7 +63,8 @@ export class SurveyRecorder {
         const session = await openSession(
           this.context,
           signalType,
-          intervalSec
+          intervalSec,
+          options
         );
         this.startSampling(session);
         this.session = session;
@@ -66,12 +75,18 @@ export class SurveyRecorder {
   }
 
   pauseSurvey(): Promise<void> {
-    return this.enqueueTask(() => this.pauseSampling(null));
+    return this.enqueueTask(async () => {
+      if (this.session && this.samplingLoop) {
+        await this.pauseSampling(null);
+        this.session.pausedAt = this.session.timeBase.getTimeMs();
+      }
+    });
   }
 
   resumeSurvey(): Promise<void> {
     return this.enqueueTask(async () => {
       if (this.session && !this.samplingLoop) {
+        endPause(this.session);
         this.startSampling(this.session);
         await this.storeStatus(this.session, 'recording');
       }
@@ -103,18 +118,27 @@ export class SurveyRecorder {
 
   /**
    * Resolves to the survey's id, or to null if it held no data and was dropped.
-   * If the write fails, it rejects and the survey stays paused.
+   * If the write fails, it rejects and the survey stays paused. A point
+   * measurement in progress is finished first.
    */
-  stopAndSaveSurvey(): Promise<string | null> {
+  async stopAndSaveSurvey(): Promise<string | null> {
+    if (this.pendingPointMeasurement) {
+      // It waits outside the queue, so that the measurement can be cancelled.
+      await Promise.allSettled([this.pendingPointMeasurement]);
+    }
     return this.enqueueTask(async () => {
       const { session, context } = this;
       if (session) {
         await this.stopMeasuring();
-        const { survey, timeBase } = session;
+        endPause(session);
+        const { survey, timeBase, pauses } = session;
         if (await this.isEmpty(session)) {
           await context.surveyArchive.deleteSurveys([survey.id]);
         } else {
-          await markSurveySaved(context, survey.id, timeBase.getTimeMs());
+          await markSurveySaved(context, survey.id, {
+            endedAt: timeBase.getTimeMs(),
+            pauses,
+          });
           this.lastSavedSurveyId = survey.id;
         }
         this.closeSession();
@@ -151,11 +175,16 @@ export class SurveyRecorder {
    */
   measurePoint(): Promise<PointMeasurement | null> {
     // The queue only starts it, so that readings are saved in the meantime.
-    return new Promise(resolve => {
-      this.enqueueTask(async () =>
-        resolve(this.session && this.pointMeasurer.measurePoint(this.session))
-      );
+    this.pendingPointMeasurement = new Promise<PointMeasurement | null>(
+      resolve => {
+        this.enqueueTask(async () =>
+          resolve(this.session && this.pointMeasurer.measurePoint(this.session))
+        );
+      }
+    ).finally(() => {
+      this.pendingPointMeasurement = null;
     });
+    return this.pendingPointMeasurement;
   }
 
   cancelPointMeasurement(): Promise<void> {
@@ -163,18 +192,19 @@ export class SurveyRecorder {
   }
 
   /** Null returns to the strongest transmitter of each scan. */
-  followTransmitter(
-    transmitter: LiveSurveyState['followedTransmitter']
-  ): Promise<void> {
+  followSource(followedSource: FollowedSource | null): Promise<void> {
     return this.enqueueTask(async () => {
       if (this.session) {
         const { survey, traces } = this.session;
+        await this.context.surveyArchive.editSurvey(survey.id, {
+          followedSource,
+        });
         const levels = await queryScanLevels(
           this.context.database,
           survey.id,
-          transmitter?.transmitterId ?? null
+          followedSource
         );
-        traces.selectedTrace.followTransmitter(transmitter, levels);
+        traces.selectedTrace.followSource(followedSource, levels);
         this.context.liveSurveyStore.setState(traces.getState());
       }
     });
@@ -211,6 +241,9 @@ export class SurveyRecorder {
     if (!this.session || !this.samplingLoop) {
       return;
     }
+    if (!blockReason) {
+      await this.samplingLoop.savePartialSample();
+    }
     this.samplingLoop.stopLoop();
     this.samplingLoop = null;
     this.session.traces.addGap();
@@ -229,12 +262,12 @@ export class SurveyRecorder {
 
   /** A failure loses nothing, because recovery treats both statuses alike. */
   private storeStatus(
-    { survey }: SurveySession,
+    { survey, pauses }: SurveySession,
     status: 'recording' | 'paused'
   ): Promise<void> {
     return this.context.database
       .runTransaction(transaction =>
-        updateSurvey(transaction, survey.id, { status })
+        updateSurvey(transaction, survey.id, { status, pauses })
       )
       .catch(() => undefined);
   }

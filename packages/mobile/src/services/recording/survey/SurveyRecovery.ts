@@ -32,7 +32,9 @@ export class SurveyRecovery {
     return this.resolveSurvey(surveyId, async ({ startedAt }) => {
       const { database } = this.context;
       const endedAt = await findLastMeasurementTime(database, surveyId);
-      await markSurveySaved(this.context, surveyId, endedAt ?? startedAt);
+      await markSurveySaved(this.context, surveyId, {
+        endedAt: endedAt ?? startedAt,
+      });
     });
   }
 

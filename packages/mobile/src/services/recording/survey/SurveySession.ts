@@ -9,15 +9,25 @@ import type { ServiceContext } from '../../ServiceContext';
 import { createLocalSurvey } from '../createLocalSurvey';
 import { TimeBase } from '../TimeBase';
 import { SimTraces } from './SimTraces';
+import type { TimeRange } from '../../../models/timeRange';
 
 export interface SurveySession {
   readonly survey: Survey;
   readonly signalType: SignalType;
   readonly timeBase: TimeBase;
   readonly traces: SimTraces;
+  /** The array in `survey.pauses`. A pause joins it as it ends. */
+  readonly pauses: TimeRange[];
+  /** Null unless the user has paused. */
+  pausedAt: number | null;
   /** The time recorded up to the last pause. */
   recordedMs: number;
   lastSnapshot: { surveyId: string; savedAt: number } | null;
+}
+
+export interface SurveyOptions {
+  /** Defaults to a name from the time of day. */
+  name?: string;
 }
 
 function validateInterval(intervalSec: number): void {
@@ -33,16 +43,19 @@ function validateInterval(intervalSec: number): void {
 export async function openSession(
   context: ServiceContext,
   signalType: SignalType,
-  intervalSec: number
+  intervalSec: number,
+  { name }: SurveyOptions
 ): Promise<SurveySession> {
   validateInterval(intervalSec);
   context.settingsStore.setState({ surveyIntervalSec: intervalSec });
   const timeBase = new TimeBase(context.platform.clock);
-  const survey = createLocalSurvey(context, {
+  const defaults = createLocalSurvey(context, {
     signalType,
     intervalSec,
     startedAt: timeBase.getTimeMs(),
   });
+  const pauses: TimeRange[] = [];
+  const survey: Survey = { ...defaults, name: name ?? defaults.name, pauses };
   await context.database.runTransaction(transaction =>
     insertSurvey(transaction, survey)
   );
@@ -51,7 +64,16 @@ export async function openSession(
     signalType,
     timeBase,
     traces: new SimTraces(survey),
+    pauses,
+    pausedAt: null,
     recordedMs: 0,
     lastSnapshot: null,
   };
+}
+
+export function endPause(session: SurveySession): void {
+  if (session.pausedAt !== null) {
+    session.pauses.push([session.pausedAt, session.timeBase.getTimeMs()]);
+    session.pausedAt = null;
+  }
 }

@@ -8,21 +8,25 @@ import {
   createSignalSample,
   type ChartPoint,
   type RouteSample,
+  type SeriesReducer,
   type SignalSample,
 } from '../../../models/series';
 import { isHandover } from '../../../signals/cellular/handover';
 import type { SignalDefinition } from '../../../signals/SignalDefinition';
 import { getDefinitionOfSurvey } from '../../../signals/signalDefinitions';
-import type { ValueStatistics } from '../../../signals/ValueStatistics';
 import type {
   LivePathPoint,
   LivePathSegment,
   LiveSurveyState,
   RunningStatistics,
 } from '../../../stores/liveSurveyStore';
-import { getMaxStepMs, type SamplingPlan } from '../../analysis/gaps';
+import { getMaxStepMs } from '../../analysis/gaps';
 import { SeriesBuilder } from '../../analysis/SeriesBuilder';
 import type { ScanLevel } from '../recordingQueries';
+import type { RouteEvaluation } from '../../../models/evaluation';
+import { LiveRouteEvaluator } from '../../analysis/evaluation/LiveRouteEvaluator';
+import type { RoutePlan } from '../../analysis/evaluation/RouteEvaluator';
+import type { FollowedSource } from '../../../models/followedSource';
 
 const MAX_CHART_POINT_COUNT = 120;
 const MAX_SEGMENT_POINT_COUNT = 100;
@@ -37,28 +41,22 @@ function insertByTime<Item extends { t: number }>(
   return sort([...items, item], ({ t }) => t);
 }
 
-function getRunningStatistics({
-  min,
-  mean,
-  max,
-  count,
-  isSaturated,
-}: ValueStatistics): RunningStatistics | null {
-  return count > 0 ? { min, mean, max, count, isSaturated } : null;
-}
-
 export class SurveyTrace {
-  private followedTransmitter: LiveSurveyState['followedTransmitter'] = null;
+  private followedSource: FollowedSource | null = null;
   private measurement: Measurement | null = null;
   private recentMeasurements: Measurement[] = [];
   private closedSegments: LivePathSegment[] = [];
   private openSegment: LivePathSegment = { index: 0, points: [] };
   private readonly definition: SignalDefinition;
+  private readonly meanReducer: SeriesReducer<number | null> | undefined;
   private builder: SeriesBuilder<LiveSample>;
+  private evaluator: LiveRouteEvaluator;
 
-  constructor(private readonly survey: SamplingPlan) {
+  constructor(private readonly survey: RoutePlan) {
     this.definition = getDefinitionOfSurvey(survey);
+    this.meanReducer = this.definition.liveMean?.createReducer();
     this.builder = new SeriesBuilder(survey);
+    this.evaluator = new LiveRouteEvaluator(survey);
   }
 
   /** A sample that was not saved is charted, and leaves a gap in the path. */
@@ -80,6 +78,8 @@ export class SurveyTrace {
         ? getDaylightPeriod(t, reading)
         : null,
     });
+    this.evaluator.addSample(point);
+    this.meanReducer?.addPoint(point);
     if (point.isAfterGap) {
       this.closeSegment([]);
     } else if (this.openSegment.points.length >= MAX_SEGMENT_POINT_COUNT) {
@@ -98,11 +98,12 @@ export class SurveyTrace {
   }
 
   /** Rebuilds the series from `levels`, whose keys are reading ids. */
-  followTransmitter(
-    transmitter: LiveSurveyState['followedTransmitter'],
+  followSource(
+    source: FollowedSource | null,
     levels: Map<string, ScanLevel>
   ): void {
     const builder = new SeriesBuilder<LiveSample>(this.survey);
+    const evaluator = new LiveRouteEvaluator(this.survey);
     // Joined segments share a point, which must be added only once.
     const pointsById = new Map<string, LivePathPoint>();
 
@@ -116,6 +117,7 @@ export class SurveyTrace {
           ...point,
           ...levels.get(point.readingId),
         });
+        evaluator.addSample(newPoint);
         pointsById.set(point.readingId, newPoint);
       }
       return newPoint;
@@ -131,22 +133,41 @@ export class SurveyTrace {
       builder.addGap();
     }
     this.builder = builder;
-    this.followedTransmitter = transmitter;
+    this.evaluator = evaluator;
+    this.followedSource = source;
   }
 
   getState(): Partial<LiveSurveyState> {
     const { measurement, builder } = this;
+    const routeEvaluation = this.evaluator.getResult();
     return {
       measurement,
       currentValue: measurement && this.getSignalSample(measurement).value,
-      followedTransmitter: this.followedTransmitter,
+      followedSource: this.followedSource,
       chartPoints: this.getChartPoints(),
       closedPathSegments: this.closedSegments,
       openPathSegment: this.openSegment,
-      statistics: getRunningStatistics(builder.statistics),
+      statistics: this.getStatistics(routeEvaluation),
+      routeEvaluation,
       readingCount: builder.pointCount,
       distanceM: builder.distanceM,
     };
+  }
+
+  /** The figures are those that Survey Detail gives for the signal type. */
+  private getStatistics(
+    route: RouteEvaluation | null
+  ): RunningStatistics | null {
+    const { min, mean, max, count } = this.builder.statistics;
+    if (route?.lighting) {
+      const { minLux, meanLux, maxLux, isSaturated } =
+        route.lighting.illuminance;
+      return { min: minLux, mean: meanLux, max: maxLux, count, isSaturated };
+    }
+    const shownMean = this.meanReducer?.getResult() ?? mean;
+    return count > 0
+      ? { min, mean: shownMean, max, count, isSaturated: false }
+      : null;
   }
 
   private addMeasurement(measurement: Measurement | null): void {
@@ -188,9 +209,6 @@ export class SurveyTrace {
   }
 
   private getSignalSample(measurement: Measurement): SignalSample {
-    return createSignalSample(
-      measurement,
-      this.followedTransmitter?.transmitterId
-    );
+    return createSignalSample(measurement, this.followedSource);
   }
 }

@@ -11,7 +11,7 @@ import {
 } from '../../database/pointMeasurements';
 import { findLastReadingTime } from '../../database/readingQueries';
 import { copyReadingLinks } from '../../database/readingWrites';
-import { insertSurvey, updateSurvey } from '../../database/surveys';
+import { findSurvey, insertSurvey, updateSurvey } from '../../database/surveys';
 import type { ServiceContext } from '../../ServiceContext';
 
 /** Covers readings and point measurements. Null if the survey has neither. */
@@ -30,10 +30,10 @@ export async function findLastMeasurementTime(
 export async function markSurveySaved(
   { database, events }: ServiceContext,
   surveyId: string,
-  endedAt: number
+  changes: Pick<Survey, 'endedAt'> & Partial<Survey>
 ): Promise<void> {
   await database.runTransaction(transaction =>
-    updateSurvey(transaction, surveyId, { status: 'saved', endedAt })
+    updateSurvey(transaction, surveyId, { ...changes, status: 'saved' })
   );
   events.emit('surveysChanged');
 }
@@ -46,6 +46,8 @@ export async function insertSnapshot(
 ): Promise<string> {
   const snapshot: Survey = {
     ...survey,
+    // Its room targets and followed source can have changed since the start.
+    ...(await findSurvey(database, survey.id)),
     id: createUuid(),
     name: `${survey.name} (snapshot ${format(endedAt, 'HH:mm')})`,
     status: 'saved',

@@ -14,6 +14,7 @@ import {
 } from '../../../models/neighborCell';
 import { getRecordedSignalType } from '../../../models/survey';
 import { applyValueRange } from '../../../models/validRange';
+import { isScanType } from '../../../models/reading';
 
 const SPECIAL_FRAGMENTS = [
   ...'\'"=+-@,; \t\r\n\0\ufeff0',
@@ -199,6 +200,39 @@ function createReadingsArbitrary(type) {
   return fc.array(readingGroup, { maxLength: 5 }).map(groups => groups.flat());
 }
 
+function createTargetArbitrary(type) {
+  if (type === 'light') {
+    return createRecord({
+      kind: fc.constant('lighting'),
+      label: name,
+      meanLux: createDouble({ min: 1, max: 1000 }),
+      minLux: fc.option(createDouble({ min: 0.1, max: 1 })),
+      minUniformity: fc.option(createDouble({ min: 0.1, max: 1 })),
+    });
+  }
+  const target = createRecord({
+    kind: fc.constant(type === 'sound' ? 'maximum' : 'minimum'),
+    label: name,
+    level: createDouble({ min: -120, max: 120 }),
+    isLteRequired: fc.boolean(),
+    requiredShare: createDouble({ min: 0.1, max: 1 }),
+  });
+  return ['ble', 'sound'].includes(type) ? fc.option(target) : target;
+}
+
+const followedSource = fc.oneof(
+  createRecord({ kind: fc.constant('network'), name: anyText }),
+  createRecord({
+    kind: fc.constant('transmitter'),
+    transmitterId: fc.uuid(),
+    name: fc.option(anyText),
+  })
+);
+
+const pauses = fc
+  .array(time, { maxLength: 3 })
+  .map(times => times.sort().map(startMs => [startMs, startMs + 5000]));
+
 export const SURVEY_TYPES = [...SIGNAL_TYPES, 'background'];
 
 export function createSurveyArbitrary(surveyType) {
@@ -215,6 +249,20 @@ export function createSurveyArbitrary(surveyType) {
       deviceModel: fc.option(name),
       lightCalibrationFactor: fc.option(createDouble({ min: 0.1, max: 10 })),
       soundCalibrationOffsetDb: fc.option(createDouble({ min: 0, max: 130 })),
+      routeTarget: createTargetArbitrary(type),
+      roomTargets: fc.array(
+        createRecord({
+          roomName: fc.option(name),
+          target: createTargetArbitrary(type),
+        }),
+        { maxLength: 2 }
+      ),
+      pauses: fc.option(pauses),
+      note: fc.array(name, { maxLength: 3 }).map(lines => lines.join('\n')),
+      followedSource: isScanType(type)
+        ? fc.option(followedSource)
+        : fc.constant(null),
+      importNotes: fc.array(name, { maxLength: 2 }),
     }).chain(details =>
       fc.nat(86_400_000).map(durationMs => ({
         ...details,

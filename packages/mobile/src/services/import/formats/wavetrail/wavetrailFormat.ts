@@ -18,6 +18,15 @@ import { listInvalidIdentifierNotes } from './invalidIdentifierNotes';
 import { parseMeasurement } from './parseMeasurement';
 import { parseText, type WavetrailRow } from './parseText';
 
+/** Returns null if the field is empty or is not JSON. */
+function parseJson(row: WavetrailRow, column: CsvColumn): unknown {
+  try {
+    return JSON.parse(row.getField(column) || 'null');
+  } catch {
+    return null;
+  }
+}
+
 /** Returns null unless this is the row that holds its survey's details. */
 function parseSurveyDetails(row: WavetrailRow): SurveyDetails | null {
   const signalType = row.getToken('survey_type').toLowerCase();
@@ -37,6 +46,12 @@ function parseSurveyDetails(row: WavetrailRow): SurveyDetails | null {
     lightCalibrationFactor: row.getNumberOrNaN('light_calibration_factor'),
     soundCalibrationOffsetDb: row.getNumberOrNaN('sound_calibration_offset_db'),
     rowCount: row.getNumberOrNaN('survey_row_count'),
+    note: parseText(row, 'survey_note'),
+    routeTarget: parseJson(row, 'survey_target'),
+    roomTargets: parseJson(row, 'survey_room_targets'),
+    pauses: parseJson(row, 'survey_pauses'),
+    followedSource: parseJson(row, 'survey_followed_source'),
+    importNotes: parseJson(row, 'survey_import_notes'),
   });
 }
 

@@ -142,7 +142,8 @@ describe('following an access point', () => {
   async function launchAndFollow() {
     const app = await launchSurvey('wifi');
     await recordScans(app, { A: -40, B: -70 }, { A: -50 });
-    await app.surveyRecorder.followTransmitter({
+    await app.surveyRecorder.followSource({
+      kind: 'transmitter',
       transmitterId: 'B',
       name: null,
     });
@@ -163,7 +164,7 @@ describe('following an access point', () => {
 
   it('shows the strongest again afterwards', async () => {
     const app = await launchAndFollow();
-    await app.surveyRecorder.followTransmitter(null);
+    await app.surveyRecorder.followSource(null);
 
     const values = [-40, -50, -60];
     expect(getShownValues(app)).toEqual({

@@ -12,12 +12,12 @@ async function recordInterval(app, ...levelsDb) {
   await simulateTravel(app.platform, 2);
 }
 
-it('gives readings of 40 and 80 dB a mean of 60 dB', async () => {
+it('gives 1 s of 40 dB and 2 s of 80 dB a live Leq of 78.2 dB', async () => {
   const app = await launchSurvey('sound');
   await recordInterval(app, 40);
   await recordInterval(app, 80);
 
-  expect(app.getLiveState().statistics.mean).toBe(60);
+  expect(app.getLiveState().statistics.mean).toBeCloseTo(78.2, 1);
 });
 
 it('averages energy within an interval', async () => {

@@ -107,7 +107,10 @@ it('counts a point that two segments share once when following', () => {
   const values = new Map(
     Array.from({ length: 250 }, (_, index) => [String(index), -70])
   );
-  trace.followTransmitter({ transmitterId: 'A', name: null }, values);
+  trace.followSource(
+    { kind: 'transmitter', transmitterId: 'A', name: null },
+    values
+  );
 
   expect(trace.getState().statistics.count).toBe(250);
 });
@@ -130,7 +133,10 @@ it('charts a change of serving cell as a handover only without a gap before it',
 it('leaves a pause out of the distance when a transmitter is followed during it', () => {
   const trace = createTrace(1);
   trace.addGap();
-  trace.followTransmitter({ transmitterId: 'A', name: null }, new Map());
+  trace.followSource(
+    { kind: 'transmitter', transmitterId: 'A', name: null },
+    new Map()
+  );
   trace.addReading(
     createCellularReading({ t: 5000, ...offsetCoordinate(ORIGIN, 100, 0) })
   );

@@ -1,0 +1,65 @@
+// The running result of the survey in progress, on its headline card.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { useLiveEvaluation } from '../../hooks/evaluation/useLiveEvaluation';
+import type { Verdict } from '../../models/evaluation';
+import type { Survey } from '../../models/survey';
+import { describeEvaluation } from '../../signals/evaluationSentence';
+import { SPACING } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { VERDICT_STYLES } from './verdictStyles';
+
+const RUNNING_VERDICT_LABELS: Record<Verdict, string> = {
+  met: 'Met so far',
+  notMet: 'Not met so far',
+  incomplete: 'Incomplete',
+};
+
+interface LiveResultProps {
+  survey: Survey;
+}
+
+export function LiveResult({ survey }: LiveResultProps): ReactElement | null {
+  const formatter = useFormatter();
+  const { evaluation } = useLiveEvaluation(survey);
+  const { verdict, coverageShare } = evaluation;
+  if (!survey.routeTarget && coverageShare === null) {
+    return null;
+  }
+  const hasResult = coverageShare !== null;
+  const { icon, headlineText } =
+    VERDICT_STYLES[(hasResult && verdict) || 'none'];
+  const { title, statement } = hasResult
+    ? describeEvaluation(evaluation, survey, formatter, RUNNING_VERDICT_LABELS)
+    : {
+        title: survey.routeTarget?.label,
+        statement: 'the result appears with the first fresh reading or spot',
+      };
+  return (
+    <View accessible style={styles.row}>
+      <Icon glyph={icon} color={headlineText} size={18} />
+      <AppText variant="secondary" color="headlineText" isNumeric>
+        <AppText
+          variant="secondary"
+          color={headlineText}
+          style={styles.title}
+        >{`${title}:`}</AppText>
+        {` ${statement}.`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two lines high, so that the sheet stays still as the sentence changes.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.s,
+    minHeight: 36,
+  },
+  title: { fontWeight: '700' },
+});

@@ -1,0 +1,47 @@
+// A target with its limits. A tap opens the picker.
+import TargetIcon from 'lucide-react-native/icons/target';
+import { useState, type ReactElement } from 'react';
+
+import { useFormatter } from '../../hooks/common/useFormatter';
+import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
+import { describeTargetLimits } from '../../signals/targetLabels';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { TargetPicker, type TargetChoice } from './TargetPicker';
+
+export function TargetPanel({
+  onChange,
+  ...choice
+}: TargetChoice): ReactElement {
+  const { metric, target } = choice;
+  const formatter = useFormatter();
+  const [isPicking, setIsPicking] = useState(false);
+
+  return (
+    <>
+      <ListGroup isInset>
+        <ListRow
+          icon={TargetIcon}
+          title={target?.label ?? 'No target'}
+          subtitle={
+            target
+              ? describeTargetLimits(target, metric, formatter)
+              : `Set a ${getDefinitionOfMetric(metric).targets.kind} to get a result`
+          }
+          hasChevron
+          onPress={() => setIsPicking(true)}
+        />
+      </ListGroup>
+      {isPicking && (
+        <TargetPicker
+          {...choice}
+          onClose={() => setIsPicking(false)}
+          onChange={selectedTarget => {
+            setIsPicking(false);
+            onChange(selectedTarget);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,411 @@
+import {
+  createRoute,
+  evaluateContent,
+  evaluateStoredSurvey,
+  storeMeasuredSurvey,
+} from '../../../../../test/evaluation';
+import {
+  createCellularReading,
+  createNoServiceReading,
+  createRadioDetail,
+  createScanReading,
+  createSoundReading,
+  START_TIME_MS,
+} from '../../../../../test/factories';
+import { createTestContext } from '../../../../../test/storage';
+import { createMinimumTarget } from '../../../../models/target';
+
+const ANY_NETWORK_TARGET = createMinimumTarget('Calls and texts', -115);
+
+function bindCellular(value, cellDetail = {}, readingStatus = 'fresh') {
+  return () => createCellularReading({ value, cellDetail, readingStatus });
+}
+
+function bindScan(...radioDetails) {
+  return () =>
+    createScanReading({ radioDetails: radioDetails.map(createRadioDetail) });
+}
+
+const STRONG = bindCellular(-90);
+const WEAK = bindCellular(-112);
+const STALE = bindCellular(-90, {}, 'stale');
+const ON_3G = bindCellular(-80, { networkType: '3G', rsrp: null });
+const NO_SERVICE = createNoServiceReading;
+
+function evaluateRoute(parts, overrides = {}) {
+  return evaluateContent({ readings: createRoute(parts), ...overrides });
+}
+
+describe('the share that meets the target', () => {
+  test('is stated with the distance and the share needed', async () => {
+    expect(
+      (
+        await evaluateRoute([
+          [61, STRONG],
+          [39, WEAK],
+        ])
+      ).sentence
+    ).toBe('Target not met: 61% of 2 km had reliable data; 95% needed');
+  });
+
+  test('is met exactly on the level and the share', async () => {
+    expect(
+      (
+        await evaluateRoute([
+          [19, bindCellular(-105)],
+          [1, WEAK],
+        ])
+      ).verdict
+    ).toBe('met');
+  });
+
+  test('is not rounded up to the share needed', async () => {
+    expect(
+      (
+        await evaluateRoute([
+          [18, STRONG],
+          [1, WEAK],
+        ])
+      ).sentence
+    ).toMatch(/^Target not met: 94\.7% /);
+  });
+
+  test('is not raised by a long stop in good signal', async () => {
+    const readings = createRoute([
+      [10, WEAK],
+      [10, STRONG],
+    ]);
+    const { lat, t } = readings.at(-1);
+    const stop = createRoute([[200, STRONG]], { startTimeMs: t + 2000 }).map(
+      reading => ({ ...reading, lat })
+    );
+
+    const { coverageShare } = await evaluateContent({
+      readings: [...readings, ...stop],
+    });
+
+    expect(coverageShare).toBeCloseTo(0.5);
+  });
+
+  test('is of time under 50 m of travel', async () => {
+    const readings = createRoute(
+      [
+        [14, STRONG],
+        [5, WEAK],
+      ],
+      { stepM: 2 }
+    );
+
+    expect((await evaluateContent({ readings })).sentence).toMatch(
+      '75% of 40 s'
+    );
+  });
+
+  test.each([
+    ['no service', NO_SERVICE],
+    ['3G at any level', ON_3G],
+    [
+      '3G without a value',
+      bindCellular(null, { networkType: '3G' }, 'outOfRange'),
+    ],
+  ])('counts %s as failing', async (_name, createReading) => {
+    const result = await evaluateRoute([
+      [15, STRONG],
+      [5, createReading],
+    ]);
+
+    expect(result).toMatchObject({
+      coverageShare: expect.closeTo(0.75),
+      unmeasuredShare: 0,
+    });
+  });
+
+  test('can be found for another target', async () => {
+    const readings = createRoute([
+      [10, WEAK],
+      [10, ON_3G],
+    ]);
+
+    expect(
+      (await evaluateContent({ readings }, ANY_NETWORK_TARGET)).sentence
+    ).toBe('Target met: 100% of 400 m supported calls and texts; 95% needed');
+  });
+
+  test('is found for each SIM', async () => {
+    const { database } = createTestContext();
+    const { id } = await storeMeasuredSurvey(database, {
+      readings: [
+        ...createRoute([[10, bindCellular(-112, { simSlot: 2 })]]),
+        ...createRoute([[10, bindCellular(-90, { simSlot: 1 })]]),
+      ],
+    });
+
+    expect(await evaluateStoredSurvey(database, id)).toMatchObject([
+      { simSlot: 1, coverageShare: 1 },
+      { simSlot: 2, coverageShare: 0 },
+    ]);
+  });
+
+  test('gives a background log no verdict', async () => {
+    expect(
+      await evaluateRoute([[10, STRONG]], { signalType: 'background' })
+    ).toMatchObject({
+      verdict: null,
+      sentence: 'Background log: 100% of 200 m had reliable data',
+    });
+  });
+});
+
+describe('what was not measured', () => {
+  const ROUTE_WITH_GAP = [[10, STRONG], [19], [11, STRONG]];
+
+  test('includes stale readings from 40 s after the last fresh one', async () => {
+    expect(
+      (
+        await evaluateRoute([
+          [10, STRONG],
+          [30, STALE],
+        ])
+      ).notes
+    ).toEqual(['200 m not measured (25%): stale values.']);
+  });
+
+  test.each([
+    ['no valid level', bindCellular(null, {}, 'outOfRange')],
+    ['unknown network type', bindCellular(-80, { networkType: 'unknown' })],
+  ])('includes readings with %s', async (reason, createReading) => {
+    expect(
+      (
+        await evaluateRoute([
+          [15, STRONG],
+          [5, createReading],
+        ])
+      ).notes
+    ).toEqual([`100 m not measured (25%): ${reason}.`]);
+  });
+
+  test('includes a loss of GPS, which makes the result incomplete', async () => {
+    expect(await evaluateRoute(ROUTE_WITH_GAP)).toMatchObject({
+      verdict: 'incomplete',
+      unmeasuredShare: expect.closeTo(0.5),
+    });
+  });
+
+  test('excludes a pause', async () => {
+    const pauses = [[START_TIME_MS + 21_000, START_TIME_MS + 55_000]];
+
+    expect(await evaluateRoute(ROUTE_WITH_GAP, { pauses })).toMatchObject({
+      verdict: 'met',
+      unmeasuredShare: 0,
+    });
+  });
+
+  test('includes the rest of a long gap that holds a short pause', async () => {
+    const pauses = [[START_TIME_MS + 50_000, START_TIME_MS + 54_000]];
+
+    expect(
+      (await evaluateRoute(ROUTE_WITH_GAP, { pauses })).unmeasuredAmount
+    ).toBeCloseTo(360, 0);
+  });
+
+  test('does not make a survey without a record of its pauses incomplete', async () => {
+    expect(await evaluateRoute(ROUTE_WITH_GAP, { pauses: null })).toMatchObject(
+      {
+        verdict: 'met',
+        notes: ['400 m not measured (50%): pauses or lost GPS.'],
+      }
+    );
+  });
+
+  test('does not hide a measured failure', async () => {
+    expect(
+      (await evaluateRoute([[10, STRONG], [19], [11, WEAK]])).verdict
+    ).toBe('notMet');
+  });
+});
+
+describe('failing path segments', () => {
+  test('are listed longest first, with their length and worst level', async () => {
+    const { failing } = await evaluateRoute([
+      [2, STRONG],
+      [2, NO_SERVICE],
+      [2, STRONG],
+      [4, WEAK],
+      [1, bindCellular(-120)],
+    ]);
+
+    expect(failing.segments).toMatchObject([
+      {
+        cause: 'level',
+        lengthM: expect.closeTo(100, 0),
+        worstValue: -120,
+        startTimeMs: START_TIME_MS + 14_000,
+      },
+      { cause: 'noService', lengthM: expect.closeTo(40, 0), worstValue: null },
+    ]);
+  });
+
+  test.each([
+    [
+      'noService',
+      [
+        [3, NO_SERVICE],
+        [2, ON_3G],
+      ],
+    ],
+    [
+      'legacyNetwork',
+      [
+        [1, NO_SERVICE],
+        [3, ON_3G],
+        [1, WEAK],
+      ],
+    ],
+    [
+      'level',
+      [
+        [1, NO_SERVICE],
+        [4, WEAK],
+      ],
+    ],
+  ])('have the cause %s if it holds for most of one', async (cause, parts) => {
+    expect(
+      (await evaluateRoute([[2, STRONG], ...parts])).failing.segments
+    ).toMatchObject([{ cause }]);
+  });
+
+  test.each([
+    [-106, 'weakerCell'],
+    [-107, 'level'],
+  ])(
+    'at −112 dBm beside a neighbour at %d dBm have the cause %s',
+    async (value, cause) => {
+      const neighborCells = [
+        {
+          networkType: 'LTE',
+          pci: 7,
+          arfcn: 1300,
+          strengthDbm: value,
+          rsrq: null,
+        },
+      ];
+
+      const { failing } = await evaluateRoute([
+        [5, bindCellular(-112, { neighborCells })],
+      ]);
+
+      expect(failing.segments).toMatchObject([{ cause }]);
+    }
+  );
+
+  test('are not joined across a gap', async () => {
+    expect(
+      (await evaluateRoute([[5, WEAK], [20], [5, WEAK]])).failing.totalCount
+    ).toBe(2);
+  });
+
+  test('are all counted, although only the 500 longest are kept', async () => {
+    const flickers = Array(1100)
+      .fill([
+        [1, WEAK],
+        [1, STRONG],
+      ])
+      .flat();
+
+    const { failing } = await evaluateRoute([
+      [3, NO_SERVICE],
+      [1, STRONG],
+      ...flickers,
+    ]);
+
+    expect([
+      failing.totalCount,
+      failing.segments.length,
+      failing.segments[0].cause,
+    ]).toEqual([1101, 500, 'noService']);
+  });
+
+  test('exclude interference, which is listed apart', async () => {
+    expect(
+      await evaluateRoute([
+        [5, STRONG],
+        [5, bindCellular(-90, { sinr: -4 })],
+      ])
+    ).toMatchObject({
+      verdict: 'met',
+      failing: { segments: [] },
+      interference: {
+        segments: [{ lengthM: expect.closeTo(100, 0), worstValue: -4 }],
+      },
+    });
+  });
+});
+
+describe('a WiFi route', () => {
+  const GUEST = { transmitterId: 'c', name: 'Guest', rssi: -40 };
+  const ROUTE = [
+    [
+      5,
+      bindScan(
+        GUEST,
+        { transmitterId: 'a', rssi: -60 },
+        { transmitterId: 'b', rssi: -80 }
+      ),
+    ],
+    [10, bindScan(GUEST, { transmitterId: 'b', rssi: -60 })],
+    [5, bindScan(GUEST)],
+  ];
+
+  test.each([
+    ['the strongest access point', null, 1],
+    ['a network', { kind: 'network', name: 'Office' }, 0.75],
+    [
+      'an access point',
+      { kind: 'transmitter', transmitterId: 'a', name: 'Office' },
+      0.25,
+    ],
+  ])('can be judged on %s', async (_name, followedSource, expectedShare) => {
+    expect(
+      (await evaluateRoute(ROUTE, { followedSource })).coverageShare
+    ).toBeCloseTo(expectedShare);
+  });
+
+  test.each([null, { kind: 'network', name: 'Office' }])(
+    'meets the target above the valid range, following %j',
+    async followedSource => {
+      const scan = bindScan(
+        { transmitterId: 'a', rssi: null },
+        { transmitterId: 'b', rssi: -80 }
+      );
+
+      expect(
+        (await evaluateRoute([[5, scan]], { followedSource })).verdict
+      ).toBe('met');
+    }
+  );
+});
+
+describe('a sound route', () => {
+  const ROUTE = [
+    [15, createSoundReading],
+    [5, () => createSoundReading({ value: 80 })],
+  ];
+
+  test('has no verdict until it has a target', async () => {
+    expect(await evaluateRoute(ROUTE)).toMatchObject({
+      verdict: null,
+      coverageShare: null,
+    });
+  });
+
+  test('fails above its maximum', async () => {
+    const routeTarget = {
+      ...createMinimumTarget('Custom target', 65),
+      kind: 'maximum',
+    };
+
+    expect((await evaluateRoute(ROUTE, { routeTarget })).sentence).toBe(
+      'Target not met: 75% of 400 m stayed within 65 dB; 95% needed'
+    );
+  });
+});

@@ -1,0 +1,145 @@
+// Words what qualifies a result, and the path segments behind it.
+import type { Metric } from '@wavetrail/shared';
+import { sort } from 'd3-array';
+
+import {
+  formatCount,
+  formatNumber,
+  formatShare,
+  joinDetails,
+} from '../helpers/formatNumber';
+import { formatDuration, formatTimeWithSeconds } from '../helpers/formatTime';
+import {
+  UNMEASURED_REASONS,
+  type CombinedEvaluation,
+  type Evaluation,
+  type PathSegment,
+  type UnmeasuredReason,
+} from '../models/evaluation';
+import type { Survey } from '../models/survey';
+import { formatAmount } from './evaluationSentence';
+import { isStreetClass, MAX_STREET_MEAN_RATIO } from './light/lightTargets';
+import {
+  getDefinitionOfMetric,
+  getDefinitionOfSurvey,
+} from './signalDefinitions';
+import type { UnitFormatter } from './unitFormatter';
+
+/** Most surveys begin with a stale reading, which is not worth a sentence. */
+const MIN_REPORTED_SHARE = 0.005;
+
+const CAUSE_LABELS: Record<Exclude<PathSegment['cause'], 'level'>, string> = {
+  noService: 'No service',
+  legacyNetwork: 'Fell back to 2G or 3G',
+  weakerCell: 'Stayed on a weaker cell',
+  notHeard: 'Out of range',
+  interference: 'Likely interference',
+};
+
+function getReasonLabel(reason: UnmeasuredReason, survey: Survey): string {
+  const labels: Record<UnmeasuredReason, string> = {
+    gap: survey.pauses ? 'no GPS or no readings' : 'pauses or lost GPS',
+    stale: getDefinitionOfSurvey(survey).isStaleValueContinued
+      ? 'stale values'
+      : 'sensor or screen off',
+    occluded: 'sensor covered',
+    unknownNetwork: 'unknown network type',
+    noValue: 'no valid level',
+  };
+  return labels[reason];
+}
+
+/** Returns how much was not measured and why, or null if next to nothing. */
+export function describeUnmeasured(
+  { amounts, basis, unmeasuredAmount, unmeasuredShare }: Evaluation,
+  survey: Survey,
+  formatter: UnitFormatter
+): string | null {
+  if (unmeasuredShare === null || unmeasuredShare < MIN_REPORTED_SHARE) {
+    return null;
+  }
+  const reasons = sort(
+    UNMEASURED_REASONS.filter(reason => amounts[reason] > 0),
+    reason => -amounts[reason]
+  );
+  const reasonTexts = reasons.map(reason =>
+    reasons.length === 1
+      ? getReasonLabel(reason, survey)
+      : `${getReasonLabel(reason, survey)} (${formatAmount(amounts[reason], basis, formatter)})`
+  );
+  return `${formatAmount(unmeasuredAmount, basis, formatter)} not measured (${formatShare(unmeasuredShare)}): ${reasonTexts.join(', ')}.`;
+}
+
+function describeExcessLight({
+  target,
+  verdict,
+  lighting,
+}: Evaluation): string | null {
+  const isExcessive =
+    verdict !== null &&
+    lighting !== null &&
+    isStreetClass(target) &&
+    lighting.illuminance.meanLux > MAX_STREET_MEAN_RATIO * target.meanLux;
+  return isExcessive
+    ? `The mean exceeds ${formatNumber(MAX_STREET_MEAN_RATIO, 1)} times the class, so this may be overlit.`
+    : null;
+}
+
+/** A route's verdict does not cover the point measurements beside it. */
+function describeFailingRooms({
+  basis,
+  rooms = [],
+}: Evaluation & Partial<CombinedEvaluation>): string | null {
+  const failingCount = rooms.filter(room => room.verdict === 'notMet').length;
+  if (basis === 'pointMeasurements' || failingCount === 0) {
+    return null;
+  }
+  if (rooms.length > 1) {
+    return `${formatNumber(failingCount)} of ${formatCount(rooms.length, 'room')} fell short.`;
+  }
+  const [{ roomName, target }] = rooms;
+  return `${roomName ?? 'The marked spots'} fell short of “${target?.label}”.`;
+}
+
+function describeFollowedSource({ followedSource }: Survey): string | null {
+  if (followedSource?.kind !== 'transmitter') {
+    return followedSource && `For the network “${followedSource.name}”.`;
+  }
+  const { name, transmitterId } = followedSource;
+  return `For ${name ? `“${name}” (${transmitterId})` : transmitterId}.`;
+}
+
+/** Returns the sentences that follow describeEvaluation's. */
+export function listEvaluationNotes(
+  evaluation: Evaluation & Partial<CombinedEvaluation>,
+  survey: Survey,
+  formatter: UnitFormatter
+): string[] {
+  return [
+    describeFollowedSource(survey),
+    describeUnmeasured(evaluation, survey, formatter),
+    describeExcessLight(evaluation),
+    describeFailingRooms(evaluation),
+  ].filter(note => note !== null);
+}
+
+/** `extent` is a duration if the phone stood still. */
+export function describePathSegment(
+  { cause, lengthM, durationMs, worstValue, startTimeMs }: PathSegment,
+  metric: Metric,
+  { formatDistance, formatQuantity }: UnitFormatter
+): Record<'cause' | 'extent' | 'details', string> {
+  const { kind, levelFailureLabel } = getDefinitionOfMetric(metric).targets;
+  const worstText =
+    cause === 'interference'
+      ? `SINR down to ${formatQuantity('sinr', worstValue)}`
+      : `${kind === 'maximum' ? 'Up' : 'Down'} to ${formatQuantity(metric, worstValue)}`;
+  return {
+    cause: cause === 'level' ? levelFailureLabel : CAUSE_LABELS[cause],
+    extent: lengthM >= 1 ? formatDistance(lengthM) : formatDuration(durationMs),
+    details: joinDetails(
+      worstValue !== null && worstText,
+      `From ${formatTimeWithSeconds(startTimeMs)}`
+    ),
+  };
+}
