@@ -1,10 +1,20 @@
-// Moves the phone along the town's route and emits what it measures there.
+// Moves the phone along the town's route, or puts it in the building, and emits
+// what it measures there.
 import { getDaylightPeriod } from '@wavetrail/shared';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { PlanPosition } from '../../src/models/floorPlan';
 import type { Clock } from '../../src/platform/Clock';
 import type { KeyValueStore } from '../../src/platform/Storage';
+import type { RawAccessPoint } from '../../src/platform/WifiSource';
 import { createPersistedStore } from '../../src/stores/createPersistedStore';
+import {
+  getCellularLossDb,
+  getIndoorIlluminanceLux,
+  getIndoorSoundLevelDb,
+  listIndoorAccessPoints,
+  listIndoorAdvertisements,
+} from './building/signals';
 import type { SimulatedHardware } from './SimulatedHardware';
 import {
   hasFault,
@@ -27,6 +37,7 @@ const SPEEDS_MPS: Record<Movement, number> = {
   cycle: 5,
   drive: 13,
 };
+const BUILDING_POINT = getRoutePoint(0);
 const CROWD_DEVICE_COUNT = 300;
 /** With late handovers, the tower is the one that was best this far back. */
 const HANDOVER_LAG_M = 450;
@@ -44,6 +55,8 @@ function isInSpikeSegment(distanceM: number): boolean {
 }
 
 export class TownFeed {
+  /** Null while the phone is outdoors. */
+  indoorPosition: PlanPosition | null = null;
   private readonly routeStore: StoreApi<{ distanceM: number }>;
   private answeredScanCount = 0;
   private lastFixUptimeMs = -Infinity;
@@ -66,14 +79,42 @@ export class TownFeed {
   }
 
   runStep(durationMs: number): void {
+    if (this.indoorPosition) {
+      this.emitIndoorSignals(this.indoorPosition);
+    } else {
+      this.moveAlongRoute(durationMs);
+    }
+  }
+
+  /** No GPS fix reaches the building. */
+  private emitIndoorSignals(position: PlanPosition): void {
+    const { hardware, clock } = this;
+    const point = {
+      ...BUILDING_POINT,
+      wallLossDb: getCellularLossDb(position),
+    };
+    const period = getDaylightPeriod(clock.getTimeMs(), TOWN_CENTER);
+    this.emitModemReports(point, point);
+    this.answerWifiScan(() =>
+      listIndoorAccessPoints(position, clock.getUptimeMs())
+    );
+    hardware.emitAdvertisements(listIndoorAdvertisements(position));
+    hardware.lightSensor.emitIlluminance(
+      getIndoorIlluminanceLux(position, period === 'daylight')
+    );
+    hardware.emitSoundLevel(getIndoorSoundLevelDb(position));
+  }
+
+  private moveAlongRoute(durationMs: number): void {
     const speedMps = SPEEDS_MPS[this.store.getState().movement];
     const distanceM =
       this.routeStore.getState().distanceM + (speedMps * durationMs) / 1000;
     this.routeStore.setState({ distanceM });
     const point = getRoutePoint(distanceM);
+    const lagM = hasFault(this.store, 'lateHandover') ? HANDOVER_LAG_M : 0;
 
     this.emitFixIfDue(point, distanceM, speedMps);
-    this.emitModemReports(distanceM);
+    this.emitModemReports(point, getRoutePoint(Math.max(0, distanceM - lagM)));
     this.emitRadioSignals(point);
     this.emitAmbientLevels(point);
   }
@@ -109,17 +150,16 @@ export class TownFeed {
     };
   }
 
-  private emitModemReports(distanceM: number): void {
+  private emitModemReports(point: Point, selectionPoint: Point): void {
     const { carrierIndex, secondCarrierIndex } = this.store.getState();
-    const lagM = hasFault(this.store, 'lateHandover') ? HANDOVER_LAG_M : 0;
     const reports = [carrierIndex, secondCarrierIndex]
       .filter(index => index !== null)
       .map(index =>
         getModemReport(
-          getRoutePoint(distanceM),
+          point,
           SIM_CARRIERS[index],
           this.clock.getUptimeMs(),
-          getRoutePoint(Math.max(0, distanceM - lagM))
+          selectionPoint
         )
       );
     this.hardware.setModemReports(reports);
@@ -133,9 +173,14 @@ export class TownFeed {
         ? listCrowdAdvertisements(point, CROWD_DEVICE_COUNT)
         : listAdvertisements(point)
     );
+    this.answerWifiScan(() => listAccessPoints(point, uptimeMs));
+  }
+
+  private answerWifiScan(listResults: () => RawAccessPoint[]): void {
+    const { hardware } = this;
     if (hardware.wifiSource.scanRequestCount > this.answeredScanCount) {
       this.answeredScanCount = hardware.wifiSource.scanRequestCount;
-      hardware.emitWifiScan(listAccessPoints(point, uptimeMs));
+      hardware.emitWifiScan(listResults());
     }
   }
 

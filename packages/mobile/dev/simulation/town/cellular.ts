@@ -61,6 +61,7 @@ function getStrengthDbm(tower: Tower, point: Point): number {
     getPlaneDistanceM(DEAD_ZONE.center, point) / DEAD_ZONE.radiusM;
   return (
     -62 -
+    (point.wallLossDb ?? 0) -
     48 * Math.log10(Math.max(1, distanceM / 60)) -
     DEAD_ZONE.lossDb * Math.exp(-(deadZoneRatio ** 2)) +
     5 * getSmoothNoise(point, 55, Number(tower.plmn)) +

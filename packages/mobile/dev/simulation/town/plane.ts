@@ -7,6 +7,8 @@ import { offsetCoordinate } from '../../../src/helpers/geometry';
 export interface Point {
   x: number;
   y: number;
+  /** Indoors: what walls take from a cellular signal. */
+  wallLossDb?: number;
 }
 
 /** Has daylight at 12:00 UTC and darkness at 00:00 UTC in every season. */
