@@ -56,7 +56,7 @@ export const BLOCK_REASON_DESCRIPTIONS: Record<
   locationDenied: {
     title: 'Location access is off',
     message:
-      'Each reading needs a position. Allow location for Wavetrail in system settings.',
+      'Surveys need it, indoors too. Allow location for Wavetrail in system settings.',
     settingsPage: 'application',
   },
   locationApproximate: {
@@ -67,13 +67,14 @@ export const BLOCK_REASON_DESCRIPTIONS: Record<
   },
   locationOff: {
     title: 'Location is switched off',
-    message: 'Each reading needs a position. Switch location on to record.',
+    message:
+      'The phone then gives no position and no radio scans. Switch location on to record.',
     settingsPage: 'location',
   },
   waitingForFix: {
     title: 'Waiting for GPS',
     message:
-      'Nothing is saved without a position. Go outdoors or near a window, and check that battery saver is off.',
+      'Find open sky, and check that battery saver is off. In a building, use Mark spot or start an Indoors survey.',
   },
   fixInaccurate: {
     title: 'Weak GPS signal',

@@ -71,3 +71,12 @@ export const COLORS: Record<ColorScheme, Colors> = {
   light: LIGHT_COLORS,
   dark: DARK_COLORS,
 };
+
+/** A floor plan is a sheet of paper in both themes. */
+export const PLAN_COLORS = {
+  paper: LIGHT_COLORS.card,
+  ink: LIGHT_COLORS.text,
+  accent: LIGHT_COLORS.primary,
+  failure: LIGHT_COLORS.errorText,
+  gridLine: 'rgba(0, 0, 0, 0.12)',
+};

@@ -2,12 +2,14 @@
 import type { ReactElement } from 'react';
 
 import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
+import { AppText } from './AppText';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 import { ModalSheet } from './ModalSheet';
 
 interface ActionMenuProps {
   title: string;
+  description?: string;
   /** Disabled actions are left out. */
   actions: ToolbarAction[];
   onClose(): void;
@@ -15,12 +17,16 @@ interface ActionMenuProps {
 
 export function ActionMenu({
   title,
+  description,
   actions,
   onClose,
 }: ActionMenuProps): ReactElement {
   return (
     // iOS cannot present the share sheet while a modal is still fading out.
     <ModalSheet title={title} animationType="none" onClose={onClose}>
+      {description !== undefined && (
+        <AppText color="secondaryText">{description}</AppText>
+      )}
       <ListGroup isInset>
         {actions
           .filter(action => !action.isDisabled)

@@ -29,6 +29,8 @@ interface NoticeProps {
   title?: string;
   message: string;
   action?: LabelledAction;
+  /** Keeps the action beside the message in a narrow space. */
+  isCompact?: boolean;
   onDismiss?(): void;
 }
 
@@ -37,6 +39,7 @@ export function Notice({
   title,
   message,
   action,
+  isCompact,
   onDismiss,
 }: NoticeProps): ReactElement {
   const { colors } = useDesignTokens();
@@ -47,7 +50,11 @@ export function Notice({
   ].filter(entry => entry !== undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <View accessible aria-live="polite" style={styles.message}>
+      <View
+        accessible
+        aria-live="polite"
+        style={[styles.message, isCompact && styles.compactMessage]}
+      >
         <Icon glyph={icon} color={text} />
         <View style={styles.text}>
           {title !== undefined && <AppText variant="body">{title}</AppText>}
@@ -87,6 +94,7 @@ const styles = StyleSheet.create({
     gap: SPACING.m,
     paddingVertical: SPACING.m,
   },
+  compactMessage: { flexBasis: 0 },
   text: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.l },
   action: { fontWeight: '700', textAlign: 'right' },

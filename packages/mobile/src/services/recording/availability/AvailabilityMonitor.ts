@@ -6,6 +6,7 @@ import type { BlockReason } from '../../../models/blockReasons';
 import type { PermissionName } from '../../../platform/Permissions';
 import type { Platform } from '../../../platform/Platform';
 import { createAvailabilityStore } from '../../../stores/availabilityStore';
+import { getIndoorBlockReason } from './indoorAccess';
 import { readAvailability } from './readAvailability';
 
 const SIGNAL_PERMISSIONS: Partial<Record<SignalType, PermissionName>> = {
@@ -52,11 +53,15 @@ export class AvailabilityMonitor {
 
   /** Requests all that recording needs, and stops at the first refusal. */
   async requestRecordingAccess(
-    signalType: SignalType
+    signalType: SignalType,
+    isIndoor: boolean = false
   ): Promise<BlockReason | null> {
-    const blockReason =
+    const outdoorBlockReason =
       (await this.requestSignalAccess(signalType)) ??
       (await this.requestLocationAccess());
+    const blockReason = isIndoor
+      ? getIndoorBlockReason(this.store.getState(), signalType)
+      : outdoorBlockReason;
     if (!blockReason) {
       await this.requestNotificationsOnce();
     }

@@ -16,17 +16,24 @@ import { SoundSampler } from '../sound/SoundSampler';
 import type { TimeBase } from '../TimeBase';
 import type { SignalSampler } from './SignalSampler';
 
+interface SamplerOptions {
+  /** If true, the sampler requests no WiFi scan while scans are throttled. */
+  isPassive: boolean;
+}
+
 /** Without `calibration`, light and sound values are uncalibrated. */
 export type SamplerFactory = (
   signalType: SignalType,
   timeBase: TimeBase,
-  calibration?: Calibration
+  calibration?: Calibration,
+  options?: SamplerOptions
 ) => SignalSampler;
 
 /** Returns null if the phone has no source for the signal type. */
 type SamplerStarter = (
   timeBase: TimeBase,
-  calibration?: Calibration
+  calibration?: Calibration,
+  options?: SamplerOptions
 ) => SignalSampler | null;
 
 export function createSamplerFactory(
@@ -44,7 +51,8 @@ export function createSamplerFactory(
 
   const starters: Record<SignalType, SamplerStarter> = {
     cellular: timeBase => modem && new CellularSampler(modem, timeBase),
-    wifi: timeBase => wifiScanner && new WifiSampler(wifiScanner, timeBase),
+    wifi: (timeBase, _calibration, options) =>
+      wifiScanner && new WifiSampler(wifiScanner, timeBase, options?.isPassive),
     ble: timeBase =>
       bleSource && bleStream && new BleSampler(bleSource, bleStream, timeBase),
     sound: (timeBase, calibration) =>
@@ -64,8 +72,8 @@ export function createSamplerFactory(
       ),
   };
 
-  return (signalType, timeBase, calibration) => {
-    const sampler = starters[signalType](timeBase, calibration);
+  return (signalType, ...parameters) => {
+    const sampler = starters[signalType](...parameters);
     if (!sampler) {
       throw new Error(
         `The platform has no source for signalType ${signalType}.`

@@ -22,10 +22,14 @@ export class WifiSampler implements SignalSampler {
 
   constructor(
     private readonly scanner: WifiScanner,
-    private readonly timeBase: TimeBase
+    private readonly timeBase: TimeBase,
+    isPassive: boolean = false
   ) {
     this.startTimeMs = timeBase.getTimeMs();
-    this.stopSampling = scanner.addListener(scan => this.handleScan(scan));
+    this.stopSampling = scanner.addListener(
+      scan => this.handleScan(scan),
+      isPassive
+    );
   }
 
   async takeSample(): Promise<SampleResult> {

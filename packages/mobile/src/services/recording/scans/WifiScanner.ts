@@ -28,14 +28,39 @@ export class WifiScanner {
   private scanIntervalMs = THROTTLED_SCAN_INTERVAL_MS;
   private lastRequestUptimeMs = -Infinity;
   private lastScanUptimeMs = -Infinity;
+  private readonly activeListeners = new Set<unknown>();
 
   constructor(
     private readonly wifiSource: WifiSource,
     private readonly clock: Clock
   ) {}
 
-  addListener(listener: (scan: WifiScan) => void): Unsubscribe {
-    return this.sensor.addListener(listener);
+  /** A passive listener uses up none of the scans that throttling allows. */
+  addListener(
+    listener: (scan: WifiScan) => void,
+    isPassive: boolean
+  ): Unsubscribe {
+    if (!isPassive) {
+      this.activeListeners.add(listener);
+    }
+    const removeListener = this.sensor.addListener(listener);
+    return () => {
+      this.activeListeners.delete(listener);
+      removeListener();
+    };
+  }
+
+  /** True while no scan is running and throttling delays the next one. */
+  isThrottled(): boolean {
+    const isScanRunning =
+      this.lastScanUptimeMs < this.lastRequestUptimeMs &&
+      this.clock.getUptimeMs() - this.lastRequestUptimeMs <
+        MAX_SCAN_DURATION_MS;
+    return (
+      this.scanIntervalMs === THROTTLED_SCAN_INTERVAL_MS &&
+      this.getNextScanDelayMs() > 0 &&
+      !isScanRunning
+    );
   }
 
   getNextScanDelayMs(): number {
@@ -64,7 +89,13 @@ export class WifiScanner {
       this.scanIntervalMs = state.isThrottleEnabled
         ? THROTTLED_SCAN_INTERVAL_MS
         : UNTHROTTLED_SCAN_INTERVAL_MS;
-      if (state.isScanAvailable && this.getNextScanDelayMs() === 0) {
+      const isScanNeeded =
+        !state.isThrottleEnabled || this.activeListeners.size > 0;
+      if (
+        state.isScanAvailable &&
+        isScanNeeded &&
+        this.getNextScanDelayMs() === 0
+      ) {
         // A refused request counts too, and the last result is reused.
         this.lastRequestUptimeMs = this.clock.getUptimeMs();
         await this.wifiSource.requestScan();
