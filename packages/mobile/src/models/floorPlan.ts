@@ -1,6 +1,8 @@
 // The plan of an indoor survey. Lengths are metres from its top left corner.
-import type { ValueRange } from '@wavetrail/shared';
+import { isInRange, type ValueRange } from '@wavetrail/shared';
 import { extent, least } from 'd3-array';
+
+import { roundToDecimals } from '../helpers/rounding';
 
 export interface PlanPosition {
   xM: number;
@@ -37,6 +39,10 @@ export interface PlannedPoint {
 }
 
 export const PLAN_SIDE_RANGE_M: ValueRange = { min: 0.5, max: 2000 };
+
+export function hasValidSize({ widthM, heightM }: PlanSize): boolean {
+  return [widthM, heightM].every(sideM => isInRange(sideM, PLAN_SIDE_RANGE_M));
+}
 
 export function getPlanDistanceM(from: PlanPosition, to: PlanPosition): number {
   return Math.hypot(to.xM - from.xM, to.yM - from.yM);
@@ -91,8 +97,22 @@ export function clampToPlan(
   };
 }
 
+/** Returns the nearest position on the plan, to the centimetre. */
+export function snapToPlan(
+  size: PlanSize,
+  { xM, yM }: PlanPosition
+): PlanPosition {
+  return clampToPlan(size, {
+    xM: roundToDecimals(xM, 2),
+    yM: roundToDecimals(yM, 2),
+  });
+}
+
 /** Of overlapping rooms, the smallest holds the position. */
-export function findRoom(rooms: Room[], position: PlanPosition): Room | null {
+export function findRoom<R extends Room>(
+  rooms: R[],
+  position: PlanPosition
+): R | null {
   const candidates = rooms.filter(room => containsPosition(room, position));
   return least(candidates, room => room.widthM * room.heightM) ?? null;
 }
