@@ -3,6 +3,8 @@ import type { Target } from './target';
 
 /** Lamps stand 30 to 50 m apart, so a longer step can miss the dark between. */
 export const MAX_LIGHT_STEP_M = 50;
+/** How long a stale reading continues a value. Throttled WiFi scans are 30 s apart. */
+export const MAX_STALE_AGE_MS = 40_000;
 
 /** `interference` meets the target, but with a SINR below 0 dB. */
 export const PASSING_OUTCOMES = ['met', 'interference'] as const;

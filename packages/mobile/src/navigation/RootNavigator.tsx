@@ -22,6 +22,7 @@ import { ExclusionZonesScreen } from '../screens/settings/ExclusionZonesScreen';
 import { LiveSurveyScreen } from '../screens/survey/LiveSurveyScreen';
 import { StartSurveyScreen } from '../screens/survey/StartSurveyScreen';
 import { SurveyDetailScreen } from '../screens/survey/SurveyDetailScreen';
+import { TrimSurveyScreen } from '../screens/survey/TrimSurveyScreen';
 import { COLORS, type ColorScheme } from '../theme/colors';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -87,6 +88,11 @@ export function RootNavigator(): ReactElement {
               name="SurveyDetail"
               component={SurveyDetailScreen}
               options={{ title: 'Survey' }}
+            />
+            <Stack.Screen
+              name="TrimSurvey"
+              component={TrimSurveyScreen}
+              options={{ title: 'Trim survey' }}
             />
             <Stack.Screen
               name="FleetMembers"

@@ -5,6 +5,7 @@ import type { SignalType } from '@wavetrail/shared';
 
 import type { MapFocus } from '../hooks/heatmap/useCoverageCamera';
 import type { ExclusionZone } from '../models/exclusionZone';
+import type { Survey } from '../models/survey';
 
 export type TabParamList = {
   Map: MapFocus | undefined;
@@ -21,6 +22,7 @@ export type StackParamList = {
   LiveSurvey: undefined;
   /** `timeMs` puts the replay marker on the reading of that time. */
   SurveyDetail: { surveyId: string; timeMs?: number; isJustSaved?: boolean };
+  TrimSurvey: { survey: Survey };
   FleetMembers: undefined;
   Calibration: { signalType: 'light' | 'sound' };
   ExclusionZones: undefined;

@@ -37,6 +37,13 @@ export function getTransmitterName(
   return name || SIGNAL_DEFINITIONS[scanType].unnamedTransmitterLabel;
 }
 
+/** A transmitter without a name goes by its address. */
+export function getSourceLabel(source: FollowedSource): string {
+  return source.kind === 'network'
+    ? source.name
+    : source.name || source.transmitterId;
+}
+
 export function describeTransmitter({
   transmitterId,
   frequencyMHz,
@@ -48,7 +55,7 @@ export function describeTransmitter({
   );
 }
 
-function describeSource(
+export function describeSource(
   measurement: Measurement,
   getCarrierName: CarrierNameGetter
 ): string {
@@ -74,16 +81,21 @@ function describeSource(
   return SIGNAL_DEFINITIONS[measurement.type].sensorLabel;
 }
 
+/** Returns null for an ordinary measurement. */
+export function describeStatus(measurement: Measurement): string | null {
+  const { readingStatus } = measurement;
+  // A scan shows "above" its range in place of the value.
+  const isStatusImplied = readingStatus === 'outOfRange' && isScan(measurement);
+  return isStatusImplied ? null : STATUS_LABELS[readingStatus];
+}
+
 export function describeMeasurement(
   measurement: Measurement,
   getCarrierName: CarrierNameGetter
 ): string {
-  const { readingStatus } = measurement;
-  // A scan shows "above" its range in place of the value.
-  const isStatusImplied = readingStatus === 'outOfRange' && isScan(measurement);
   return joinDetails(
     describeSource(measurement, getCarrierName),
-    !isStatusImplied && STATUS_LABELS[readingStatus]
+    describeStatus(measurement)
   );
 }
 

@@ -1,11 +1,13 @@
 // Play and pause, the scrubber and the replay speed.
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
+import type { TimeRange } from '../../models/timeRange';
+import { createTimeScale } from '../../services/analysis/timeAxis';
 import { SPACING } from '../../theme/layout';
 import { RoundButton } from '../common/RoundButton';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -15,6 +17,7 @@ interface ReplayControlsProps {
   replayStore: ReplayStore;
   startTimeMs: number;
   endTimeMs: number;
+  idlePeriods: TimeRange[];
 }
 
 const SPEED_OPTIONS = [1, 4, 16].map(value => ({ value, label: `${value}×` }));
@@ -23,10 +26,14 @@ export function ReplayControls({
   replayStore,
   startTimeMs,
   endTimeMs,
+  idlePeriods,
 }: ReplayControlsProps): ReactElement {
   const replay = useStore(replayStore);
   const { timeMs, isPlaying, speed } = replay;
-  const durationMs = Math.max(1, endTimeMs - startTimeMs);
+  const getFraction = useMemo(
+    () => createTimeScale([startTimeMs, endTimeMs], idlePeriods),
+    [startTimeMs, endTimeMs, idlePeriods]
+  );
 
   function togglePlayback(): void {
     if (isPlaying) {
@@ -50,11 +57,11 @@ export function ReplayControls({
           tapToSeek
           // Without a step, Android's slider has only 128 positions.
           step={0.001}
-          value={(timeMs - startTimeMs) / durationMs}
+          value={getFraction(timeMs)}
           onSlidingStart={replay.pausePlayback}
           onValueChange={fraction => {
             if (!replayStore.getState().isPlaying) {
-              replay.seekToTime(startTimeMs + fraction * durationMs);
+              replay.seekToTime(getFraction.invert(fraction));
             }
           }}
         />

@@ -1,44 +1,99 @@
-// A survey's path coloured by value, with its markers and the replay position.
-import { useMemo, type ReactElement } from 'react';
+// A survey's path with its markers. A tap on it moves the replay's marker.
+import { getLongitudeSpan, type Coordinate } from '@wavetrail/shared';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
+import { getDistanceM } from '../../helpers/geometry';
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
-import type { MapCamera, MapMarker } from '../../platform/MapCanvas';
-import { createPathPolylines } from '../../services/analysis/pathSections';
-import { getReplayCoordinate } from '../../services/analysis/replay';
-import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
+import { useReplayFollowing } from '../../hooks/analysis/useReplayFollowing';
+import type { FollowCamera } from '../../hooks/map/useFollowCamera';
+import { useResolvedCamera } from '../../hooks/map/useResolvedCamera';
+import type { SurveyPoint } from '../../models/series';
+import type { MapMarker, MapViewport } from '../../platform/MapCanvas';
+import {
+  createPathPolylines,
+  type PathSection,
+} from '../../services/analysis/pathSections';
+import {
+  findNearestTime,
+  getReplayCoordinate,
+} from '../../services/analysis/replay';
+import { TOUCH_TARGET_PT } from '../../theme/layout';
 import { BaseMap } from '../map/BaseMap';
 
 interface ReplayMapProps {
-  analysis: SurveyAnalysis;
-  replayStore: ReplayStore;
-  camera: MapCamera;
+  points: SurveyPoint[];
+  sections: PathSection[];
   markers: MapMarker[];
+  replayStore: ReplayStore;
+  followCamera: FollowCamera;
+  /** The map's height, including the parts that the legend and sheet cover. */
+  heightPt: number;
   bottomInsetPt: number;
 }
 
+const LEGEND_INSET_PT = 40;
+
 export function ReplayMap({
-  analysis: { displayPoints, pathSections },
-  replayStore,
+  points,
+  sections,
   markers,
-  ...mapProps
+  replayStore,
+  followCamera,
+  heightPt,
+  bottomInsetPt,
 }: ReplayMapProps): ReactElement {
   const { colors } = useDesignTokens();
-  const timeMs = useStore(replayStore, state => state.timeMs);
+  const { timeMs, isFollowed, seekToTime, setIsFollowed } =
+    useStore(replayStore);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
   const polylines = useMemo(
-    () => createPathPolylines(pathSections, 'path'),
-    [pathSections]
+    () => createPathPolylines(sections, 'path'),
+    [sections]
   );
-  const coordinate = getReplayCoordinate(displayPoints, timeMs);
+  const coordinate = useMemo(
+    () => getReplayCoordinate(points, timeMs),
+    [points, timeMs]
+  );
+  const camera = useResolvedCamera(
+    followCamera,
+    null,
+    viewport,
+    LEGEND_INSET_PT,
+    heightPt - bottomInsetPt
+  );
+  useReplayFollowing(isFollowed ? coordinate : null, viewport, followCamera);
+
+  function seekToCoordinate({ lat, lon }: Coordinate): void {
+    if (!viewport) {
+      return;
+    }
+    const degreesPerPt = getLongitudeSpan(viewport.bounds) / viewport.widthPt;
+    const maxDistanceM = getDistanceM(
+      { lat, lon },
+      { lat, lon: lon + (degreesPerPt * TOUCH_TARGET_PT) / 2 }
+    );
+    const nearestTimeMs = findNearestTime(points, { lat, lon }, maxDistanceM);
+    if (nearestTimeMs !== null) {
+      seekToTime(nearestTimeMs);
+      // The place under the finger is in view already.
+      setIsFollowed(false);
+    }
+  }
+
   return (
     <BaseMap
-      {...mapProps}
+      camera={camera}
+      bottomInsetPt={bottomInsetPt}
       polylines={polylines}
       markers={[
         ...markers,
         { id: 'replay', coordinate, color: colors.primary },
       ]}
+      onViewportChange={setViewport}
+      onUserPan={() => setIsFollowed(false)}
+      onPress={seekToCoordinate}
     />
   );
 }

@@ -6,30 +6,29 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
-import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
+import type { Survey } from '../../models/survey';
 import { findPointIndex } from '../../services/analysis/replay';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
-import { describeMeasurement } from '../../signals/measurementLabels';
+import { getSourceLabel } from '../../signals/measurementLabels';
+import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
 import { SeriesChart } from '../chart/SeriesChart';
-import { AppText } from '../common/AppText';
 import { HeadlineCard } from '../common/HeadlineCard';
+import { MeasurementCaption } from '../recording/MeasurementCaption';
 import { HeadlineValue } from '../signal/HeadlineValue';
 import { RatingPill } from '../signal/RatingPill';
 import { ReplayControls } from './ReplayControls';
 
 interface ReplayPanelProps {
-  /** The name of the metric or of the followed transmitter. */
-  title: string;
+  survey: Survey;
   analysis: SurveyAnalysis;
   replayStore: ReplayStore;
 }
 
 export function ReplayPanel({
-  title,
-  analysis: { displayPoints: points, chartPoints, metric, scale },
+  survey,
+  analysis: { displayPoints: points, chartPoints, idlePeriods, metric, scale },
   replayStore,
 }: ReplayPanelProps): ReactElement {
-  const getCarrierName = useCarrierName();
   const { surveyReader } = useServices();
   const timeMs = useStore(replayStore, state => state.timeMs);
   const point = points[findPointIndex(points, timeMs)];
@@ -39,13 +38,17 @@ export function ReplayPanel({
     queryFn: () => surveyReader.findReading(readingKey),
     placeholderData: keepPreviousData,
   });
-  const timeRange = {
+  const title = survey.followedSource
+    ? getSourceLabel(survey.followedSource)
+    : METRIC_DISPLAYS[metric].label;
+  const timeAxis = {
+    idlePeriods,
     startTimeMs: points[0].t,
     endTimeMs: points[points.length - 1].t,
   };
   return (
     <>
-      <HeadlineCard>
+      <HeadlineCard isCompact>
         <HeadlineValue
           metric={metric}
           title={`${formatTimeWithSeconds(t)} · ${title}`}
@@ -53,20 +56,25 @@ export function ReplayPanel({
           readingStatus={readingStatus}
           isAboveRange={isAboveRange}
           classBreaks={scale.breaks}
+          isCompact
         >
           <RatingPill scale={scale} ratedValue={point} />
         </HeadlineValue>
-        <AppText variant="secondary" color="headlineText" numberOfLines={1}>
-          {reading ? describeMeasurement(reading, getCarrierName) : '\u00a0'}
-        </AppText>
+        <MeasurementCaption
+          measurement={reading ?? null}
+          maxLineCount={1}
+          placeholder={'\u00a0'}
+        />
         <SeriesChart
           points={chartPoints}
           metric={metric}
-          {...timeRange}
+          {...timeAxis}
           cursor={{ t: timeMs, value }}
+          onSeek={replayStore.getState().seekToTime}
+          isCompact
         />
       </HeadlineCard>
-      <ReplayControls replayStore={replayStore} {...timeRange} />
+      <ReplayControls replayStore={replayStore} {...timeAxis} />
     </>
   );
 }

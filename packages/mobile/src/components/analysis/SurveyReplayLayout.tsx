@@ -1,59 +1,74 @@
 // Survey Detail for a survey with a path: the map, the replay and the sections.
 import type { BoundingBox, Metric } from '@wavetrail/shared';
 import Scan from 'lucide-react-native/icons/scan';
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPaddedBounds } from '../../helpers/geometry';
+import { usePathColoring } from '../../hooks/analysis/usePathColoring';
 import { useReplay } from '../../hooks/analysis/useReplay';
+import { useLayoutSize } from '../../hooks/common/useLayoutSize';
+import { useFollowCamera } from '../../hooks/map/useFollowCamera';
+import type { SurveyPoint } from '../../models/series';
 import type { MapMarker } from '../../platform/MapCanvas';
 import { findPointIndex } from '../../services/analysis/replay';
 import {
-  getDefinitionOfMetric,
-  METRIC_DISPLAYS,
-} from '../../signals/signalDefinitions';
+  getServingCellKey,
+  type ServingCellSummary,
+} from '../../signals/cellular/CellularSummarizer';
 import { SPACING } from '../../theme/layout';
-import { OptionChip } from '../common/OptionChip';
 import { RoundButton } from '../common/RoundButton';
+import { SurveyResult } from '../evaluation/SurveyResult';
 import { MapButtons } from '../map/MapButtons';
 import {
   HEADLINE_LOWERED_HEIGHT_PT,
   MapSheetLayout,
   type MapSheetControls,
 } from '../map/MapSheetLayout';
-import { getMetricOptions } from '../signal/metricOptions';
+import { PathColorControl } from './PathColorControl';
+import { ReplayFollowButton } from './ReplayFollowButton';
 import { ReplayMap } from './ReplayMap';
 import { ReplayPanel } from './ReplayPanel';
 import { SurveySections } from './SurveySections';
 import type { SurveySectionsProps } from './SurveySectionsProps';
-import { SurveyResult } from '../evaluation/SurveyResult';
 
-interface SurveyReplayLayoutProps extends Omit<
-  SurveySectionsProps,
-  'onShowTimeRange'
-> {
+interface SurveyReplayLayoutProps extends SurveySectionsProps {
   bounds: BoundingBox;
   markers: MapMarker[];
+  /** Opens the map and the replay at this time, not on the whole path. */
+  focusTimeMs?: number;
   onMetricChange(metric: Metric): void;
 }
 
 export function SurveyReplayLayout({
   bounds,
   markers,
+  focusTimeMs,
   onMetricChange,
   ...sectionProps
 }: SurveyReplayLayoutProps): ReactElement {
   const { survey, analysis, evaluation } = sectionProps;
-  const { followedSource } = survey;
-  const { metric, displayPoints } = analysis;
-  const { metrics } = getDefinitionOfMetric(metric);
-  const replayStore = useReplay(displayPoints);
+  const { displayPoints } = analysis;
+  const replayStore = useReplay(analysis);
+  const path = usePathColoring(survey, analysis);
   const sheetRef = useRef<MapSheetControls>(null);
-  const [camera, setCamera] = useState({ bounds });
-  const title =
-    followedSource?.kind === 'transmitter'
-      ? followedSource.name || followedSource.transmitterId
-      : (followedSource?.name ?? METRIC_DISPLAYS[metric].label);
+  const { height, onLayout } = useLayoutSize();
+  const [initialCamera] = useState({ bounds });
+  const followCamera = useFollowCamera(false);
+  const requestedCamera = followCamera.requestedCamera ?? initialCamera;
+
+  /** Fits the map to `points`, and moves the replay to `timeMs`. */
+  function showPoints(points: SurveyPoint[], timeMs: number): void {
+    followCamera.moveCamera({ bounds: getPaddedBounds(points) ?? bounds });
+    replayStore.getState().seekToTime(timeMs);
+    sheetRef.current?.collapseSheet();
+  }
 
   function showTimeRange(
     startTimeMs: number,
@@ -63,38 +78,53 @@ export function SurveyReplayLayout({
       findPointIndex(displayPoints, startTimeMs),
       findPointIndex(displayPoints, endTimeMs) + 1
     );
-    setCamera({ bounds: getPaddedBounds(points) ?? bounds });
-    replayStore.getState().seekToTime(points[0].t);
-    sheetRef.current?.collapseSheet();
+    showPoints(points, points[0].t);
   }
+
+  function highlightServingCell({
+    key,
+    firstServedAt,
+  }: ServingCellSummary): void {
+    path.highlightCell(key);
+    showPoints(
+      displayPoints.filter(point => getServingCellKey(point) === key),
+      firstServedAt
+    );
+  }
+
+  const showFocusTime = useEffectEvent(showTimeRange);
+  useEffect(() => {
+    if (focusTimeMs !== undefined) {
+      showFocusTime(focusTimeMs);
+    }
+  }, [focusTimeMs]);
 
   function renderMap(bottomInsetPt: number): ReactElement {
     return (
       <>
         <ReplayMap
-          analysis={analysis}
-          replayStore={replayStore}
-          camera={camera}
+          points={displayPoints}
+          sections={path.sections}
           markers={markers}
+          replayStore={replayStore}
+          followCamera={{ ...followCamera, requestedCamera }}
+          heightPt={height}
           bottomInsetPt={bottomInsetPt}
         />
-        {metrics.length > 1 && (
-          <View style={styles.metric}>
-            <OptionChip
-              title="Metric"
-              options={getMetricOptions(metrics)}
-              value={metric}
-              onChange={onMetricChange}
-              isFloating
-            />
-          </View>
-        )}
+        <View style={styles.legend}>
+          <PathColorControl
+            analysis={analysis}
+            path={path}
+            onMetricChange={onMetricChange}
+          />
+        </View>
         <MapButtons bottomInsetPt={bottomInsetPt}>
+          <ReplayFollowButton replayStore={replayStore} />
           <RoundButton
             icon={Scan}
             label="Show the whole path"
             isFloating
-            onPress={() => setCamera({ bounds })}
+            onPress={() => followCamera.moveCamera({ bounds })}
           />
         </MapButtons>
       </>
@@ -102,26 +132,40 @@ export function SurveyReplayLayout({
   }
 
   return (
-    <MapSheetLayout
-      loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
-      ref={sheetRef}
-      renderMap={renderMap}
-      summary={
-        <>
-          <SurveyResult survey={survey} evaluation={evaluation} />
-          <ReplayPanel
-            title={title}
-            analysis={analysis}
-            replayStore={replayStore}
-          />
-        </>
-      }
-    >
-      <SurveySections {...sectionProps} onShowTimeRange={showTimeRange} />
-    </MapSheetLayout>
+    <View style={styles.container} onLayout={onLayout}>
+      <MapSheetLayout
+        loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
+        ref={sheetRef}
+        renderMap={renderMap}
+        summary={
+          <>
+            <SurveyResult survey={survey} evaluation={evaluation} />
+            <ReplayPanel
+              survey={survey}
+              analysis={analysis}
+              replayStore={replayStore}
+            />
+          </>
+        }
+      >
+        <SurveySections
+          {...sectionProps}
+          onShowTimeRange={showTimeRange}
+          onHighlightServingCell={highlightServingCell}
+        />
+      </MapSheetLayout>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  metric: { position: 'absolute', top: SPACING.xs, left: SPACING.l },
+  container: { flex: 1 },
+  legend: {
+    position: 'absolute',
+    top: SPACING.s,
+    left: SPACING.l,
+    right: SPACING.l,
+    alignItems: 'flex-start',
+    pointerEvents: 'box-none',
+  },
 });

@@ -8,6 +8,8 @@ import {
   getRecordedSignalType,
   getSurveyDurationMs,
 } from '../../models/survey';
+import { AppText } from '../common/AppText';
+import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
 import { MetricGlossary } from '../signal/MetricGlossary';
 import { SIGNAL_VIEWS } from '../signalViews';
@@ -24,6 +26,11 @@ export function SurveySections(props: SurveySectionsProps): ReactElement {
   const hasReadings = analysis.readingCount > 0;
   return (
     <>
+      {survey.note !== '' && (
+        <Section title="Note">
+          <AppText selectable>{survey.note}</AppText>
+        </Section>
+      )}
       <ResultSections {...props} />
       {hasReadings && (
         <StatisticTiles

@@ -4,6 +4,7 @@ import type { FollowedSource } from '../../models/followedSource';
 import type { SurveyEvaluation } from '../../models/evaluation';
 import type { Survey } from '../../models/survey';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
+import type { ServingCellSummary } from '../../signals/cellular/CellularSummarizer';
 
 export interface SurveySectionsProps {
   survey: Survey;
@@ -14,4 +15,5 @@ export interface SurveySectionsProps {
   onFollow(source: FollowedSource | null): void;
   /** Moves the map to that part of the path, and the replay to its start. */
   onShowTimeRange?(startTimeMs: number, endTimeMs?: number): void;
+  onHighlightServingCell?(servingCell: ServingCellSummary): void;
 }

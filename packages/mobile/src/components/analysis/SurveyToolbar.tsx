@@ -2,7 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,6 +17,7 @@ import { describeUploadStatus } from '../../services/upload/uploadStatus';
 import { BottomBar } from '../common/BottomBar';
 import { Notice } from '../common/Notice';
 import { ExportToolbar } from '../export/ExportToolbar';
+import { NoteSheet } from './NoteSheet';
 import { RenameSheet } from './RenameSheet';
 
 interface SurveyToolbarProps {
@@ -33,7 +36,8 @@ export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
     [survey.id],
     navigation.goBack
   );
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [editedField, setEditedField] = useState<'name' | 'note' | null>(null);
+  const sheetProps = { survey, onClose: () => setEditedField(null) };
 
   const rowActions: ToolbarAction[] = [];
   if (fleet) {
@@ -45,7 +49,18 @@ export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
     });
   }
   const menuActions: ToolbarAction[] = [
-    { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
+    { label: 'Rename', icon: Pencil, onPress: () => setEditedField('name') },
+    {
+      label: survey.note === '' ? 'Add note' : 'Edit note',
+      icon: NotebookPen,
+      onPress: () => setEditedField('note'),
+    },
+    {
+      label: 'Trim start or end',
+      icon: Scissors,
+      isDisabled: survey.readingCount < 2,
+      onPress: () => navigation.navigate('TrimSurvey', { survey }),
+    },
     deleteAction,
   ];
 
@@ -65,9 +80,8 @@ export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
           { label: 'More', icon: Ellipsis, actions: menuActions },
         ]}
       />
-      {isRenaming && (
-        <RenameSheet survey={survey} onClose={() => setIsRenaming(false)} />
-      )}
+      {editedField === 'name' && <RenameSheet {...sheetProps} />}
+      {editedField === 'note' && <NoteSheet {...sheetProps} />}
     </BottomBar>
   );
 }

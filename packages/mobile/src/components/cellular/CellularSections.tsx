@@ -1,44 +1,26 @@
-// The cellular part of Survey Detail: network types and serving cells.
-import { sum } from 'd3-array';
+// The cellular part of Survey Detail: network types, serving cells and handovers.
 import type { ReactElement } from 'react';
 
-import {
-  formatCount,
-  formatNumber,
-  formatShare,
-  joinDetails,
-} from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/common/useFormatter';
-import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
-import { getMean } from '../../services/heatmap/heatClassifier';
-import type { ServingCellSummary } from '../../signals/cellular/CellularSummarizer';
-import { NETWORK_TYPE_LABELS } from '../../signals/labels';
-import {
-  NETWORK_TYPE_CLASSES,
-  NO_SERVICE_CLASS,
-} from '../../signals/valueClasses';
+import { formatNumber, formatShare } from '../../helpers/formatNumber';
+import { NO_SERVICE_CLASS } from '../../signals/valueClasses';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
-import { ClassSwatch } from '../chart/ClassSwatch';
 import { ShareBar } from '../chart/ShareBar';
-import { ListRow } from '../common/ListRow';
-import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
-
-function getServingCellTitle({ cellId, pci }: ServingCellSummary): string {
-  if (cellId !== '') {
-    return `Cell ${cellId}`;
-  }
-  return pci === null ? 'Unidentified cell' : `Cell with PCI ${pci}`;
-}
+import { HandoverList } from './HandoverList';
+import { ServingCellList } from './ServingCellList';
 
 export function CellularSections({
   analysis,
   onShowTimeRange,
+  onHighlightServingCell,
 }: SurveySectionsProps): ReactElement {
-  const getCarrierName = useCarrierName();
-  const { formatQuantity } = useFormatter();
-  const { metric, networkTypeShares = [], servingCells = [] } = analysis;
+  const {
+    metric,
+    networkTypeShares = [],
+    servingCells = [],
+    handovers = [],
+  } = analysis;
   const noServiceShare =
     networkTypeShares.find(({ valueClass }) => valueClass === NO_SERVICE_CLASS)
       ?.share ?? 0;
@@ -52,41 +34,25 @@ export function CellularSections({
               label: 'Serving cells',
               value: formatNumber(servingCells.length),
             },
-            {
-              label: 'Handovers',
-              value: formatNumber(
-                sum(servingCells, servingCell => servingCell.handoverCount)
-              ),
-            },
+            { label: 'Handovers', value: formatNumber(handovers.length) },
           ]}
         />
         <ShareBar shares={networkTypeShares} />
       </Section>
       {servingCells.length > 0 && (
-        <Section title="Serving cells">
-          <PagedList
-            items={servingCells}
-            renderRow={servingCell => (
-              <ListRow
-                key={servingCell.key}
-                leading={
-                  <ClassSwatch
-                    valueClass={NETWORK_TYPE_CLASSES[servingCell.networkType]}
-                  />
-                }
-                title={getServingCellTitle(servingCell)}
-                subtitle={`${getCarrierName(servingCell)} ${NETWORK_TYPE_LABELS[servingCell.networkType]}\n${joinDetails(
-                  formatCount(servingCell.readingCount, 'reading'),
-                  servingCell.handoverCount > 0 &&
-                    formatCount(servingCell.handoverCount, 'handover')
-                )}`}
-                value={formatQuantity(metric, getMean(servingCell))}
-                hasChevron
-                onPress={() => onShowTimeRange?.(servingCell.firstServedAt)}
-              />
-            )}
-          />
-        </Section>
+        <ServingCellList
+          servingCells={servingCells}
+          handovers={handovers}
+          metric={metric}
+          onSelect={onHighlightServingCell}
+        />
+      )}
+      {handovers.length > 0 && (
+        <HandoverList
+          handovers={handovers}
+          metric={metric}
+          onShowTime={onShowTimeRange}
+        />
       )}
     </>
   );

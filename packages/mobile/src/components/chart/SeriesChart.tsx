@@ -29,6 +29,7 @@ interface SeriesChartProps extends ChartOptions {
   cursor: { t: number; value: number | null } | null;
   /** Periods to shade, such as those that a trim would cut. */
   shadedRanges?: TimeRange[];
+  isCompact?: boolean;
   /** Called with the time under a tap or a drag. */
   onSeek?(timeMs: number): void;
 }
@@ -46,12 +47,14 @@ export function SeriesChart({
   idlePeriods,
   targetValue,
   shadedRanges,
+  isCompact,
   onSeek,
 }: SeriesChartProps): ReactElement {
   const { colors } = useDesignTokens();
   const { formatTick } = useFormatter();
   const { width, onLayout } = useLayoutSize();
-  const height = useWindowDimensions().height < MIN_TALL_WINDOW_PT ? 68 : 96;
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_PT;
+  const height = isCompact || isWindowShort ? 68 : 96;
   const { left, top } = MARGINS_PT;
   const right = width - MARGINS_PT.right;
   const bottom = height - MARGINS_PT.bottom;

@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 const TONES = {
   neutral: { fill: 'grouped', text: 'secondaryText' },
   success: { fill: 'successTint', text: 'successText' },
+  warning: { fill: 'warningTint', text: 'warningText' },
   error: { fill: 'errorTint', text: 'errorText' },
 } as const;
 

@@ -6,11 +6,25 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { RADII, SPACING } from '../../theme/layout';
 
-export function HeadlineCard({ children }: PropsWithChildren): ReactElement {
+interface HeadlineCardProps extends PropsWithChildren {
+  /** For a card that shares a resting sheet with a result. */
+  isCompact?: boolean;
+}
+
+export function HeadlineCard({
+  isCompact,
+  children,
+}: HeadlineCardProps): ReactElement {
   const { colors } = useDesignTokens();
   const gradientId = useId();
   return (
-    <View style={[styles.card, { borderColor: colors.headlineBorder }]}>
+    <View
+      style={[
+        styles.card,
+        isCompact && styles.compact,
+        { borderColor: colors.headlineBorder },
+      ]}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg
           width="100%"
@@ -40,4 +54,5 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
+  compact: { gap: SPACING.xs, paddingVertical: SPACING.m },
 });

@@ -11,6 +11,8 @@ import { TouchTarget } from './TouchTarget';
 
 interface ListRowProps {
   title: string;
+  /** Shown at the right of the title. */
+  titleBadge?: ReactNode;
   subtitle?: string;
   value?: string;
   icon?: LucideIcon;
@@ -28,6 +30,7 @@ const MAX_INLINE_FONT_SCALE = 1.4;
 
 export function ListRow({
   title,
+  titleBadge,
   subtitle,
   value,
   icon,
@@ -59,13 +62,16 @@ export function ListRow({
       )}
       {leading}
       <View style={styles.text}>
-        <AppText
-          variant="list"
-          color={isDestructive ? 'errorText' : 'text'}
-          numberOfLines={3}
-        >
-          {title}
-        </AppText>
+        <View style={styles.row}>
+          <AppText
+            variant="list"
+            color={isDestructive ? 'errorText' : 'text'}
+            numberOfLines={3}
+          >
+            {title}
+          </AppText>
+          {titleBadge}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="secondary" color="secondaryText">
             {subtitle}

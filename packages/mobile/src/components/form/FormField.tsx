@@ -49,6 +49,7 @@ export function FormField<Input extends FieldValues, Output>({
         placeholderTextColor={colors.secondaryText}
         style={[
           styles.input,
+          inputProps.multiline && styles.multilineInput,
           { color: colors.text, backgroundColor: colors.grouped },
           { borderColor: errorMessage ? colors.errorText : validBorderColor },
         ]}
@@ -77,4 +78,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADII.m,
   },
+  multilineInput: { height: 120, textAlignVertical: 'top' },
 });

@@ -15,7 +15,7 @@ export function LiveAccessPointSection(): ReactElement {
   return (
     <LiveTransmitterSection
       scanType="wifi"
-      radioDetails={accessPoints}
+      transmitters={accessPoints}
       orderKey={accessPoints}
       titleSuffix="in range"
     />

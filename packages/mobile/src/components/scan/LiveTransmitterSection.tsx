@@ -6,17 +6,16 @@ import { formatCount } from '../../helpers/formatNumber';
 import { useAction } from '../../hooks/common/useAction';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { useStableOrder } from '../../hooks/scan/useStableOrder';
-import type { RadioDetail, ScanType } from '../../models/reading';
+import type { ScanType } from '../../models/reading';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
-import { PagedList } from '../common/PagedList';
 import { Section } from '../common/Section';
-import { FollowNotice } from './FollowNotice';
-import { TransmitterRow } from './TransmitterRow';
+import { TransmitterList } from './TransmitterList';
+import type { ListedTransmitter } from './TransmitterRow';
 import type { FollowedSource } from '../../models/followedSource';
 
 interface LiveTransmitterSectionProps {
   scanType: ScanType;
-  radioDetails: RadioDetail[];
+  transmitters: ListedTransmitter[];
   /** The rows are sorted again whenever this value changes. */
   orderKey: unknown;
   /** Follows the number of transmitters in the title. */
@@ -25,7 +24,7 @@ interface LiveTransmitterSectionProps {
 
 export function LiveTransmitterSection({
   scanType,
-  radioDetails,
+  transmitters,
   orderKey,
   titleSuffix,
 }: LiveTransmitterSectionProps): ReactElement {
@@ -34,28 +33,16 @@ export function LiveTransmitterSection({
   const following = useAction((source: FollowedSource | null) =>
     surveyRecorder.followSource(source)
   );
-  const orderedDetails = useStableOrder(radioDetails, orderKey);
-  const followProps = {
-    scanType,
-    followedSource,
-    onFollow: following.run,
-  };
+  const orderedTransmitters = useStableOrder(transmitters, orderKey);
   return (
     <Section
-      title={`${formatCount(radioDetails.length, SIGNAL_DEFINITIONS[scanType].transmitterNoun)} ${titleSuffix}`}
+      title={`${formatCount(transmitters.length, SIGNAL_DEFINITIONS[scanType].transmitterNoun)} ${titleSuffix}`}
     >
-      {(radioDetails.length > 0 || followedSource) && (
-        <FollowNotice {...followProps} />
-      )}
-      <PagedList
-        items={orderedDetails}
-        renderRow={radioDetail => (
-          <TransmitterRow
-            key={radioDetail.transmitterId}
-            radioDetail={radioDetail}
-            {...followProps}
-          />
-        )}
+      <TransmitterList
+        scanType={scanType}
+        transmitters={orderedTransmitters}
+        followedSource={followedSource}
+        onFollow={following.run}
       />
     </Section>
   );

@@ -1,22 +1,16 @@
 // The WiFi or Bluetooth part of Survey Detail: every transmitter that was seen.
 import { useQuery } from '@tanstack/react-query';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/common/useFormatter';
 import type { ScanType } from '../../models/reading';
-import { getTransmitterName } from '../../signals/measurementLabels';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
-import { PagedList } from '../common/PagedList';
 import { QueryFallback } from '../common/QueryFallback';
-import { RoundButton } from '../common/RoundButton';
 import { Section } from '../common/Section';
 import { ChannelSection } from './ChannelSection';
-import { FollowNotice } from './FollowNotice';
-import { TransmitterRow } from './TransmitterRow';
+import { TransmitterList } from './TransmitterList';
 
 interface ScanSectionsProps extends SurveySectionsProps {
   scanType: ScanType;
@@ -29,53 +23,32 @@ export function ScanSections({
   onShowTimeRange,
 }: ScanSectionsProps): ReactElement {
   const { surveyReader } = useServices();
-  const { formatQuantity } = useFormatter();
   const query = useQuery({
-    queryKey: ['transmitters', survey.id],
+    // A trim changes the reading count.
+    queryKey: ['transmitters', survey.id, survey.readingCount],
     queryFn: () => surveyReader.listTransmitters(survey.id),
   });
-  if (!query.data) {
+  const transmitters = useMemo(
+    () => query.data?.map(summary => ({ ...summary, rssi: summary.bestRssi })),
+    [query.data]
+  );
+  if (!transmitters) {
     return <QueryFallback query={query} errorTitle="The list didn’t load" />;
   }
-  const followProps = {
-    scanType,
-    followedSource: survey.followedSource,
-    onFollow,
-  };
   return (
     <>
       <Section
-        title={`${formatCount(query.data.length, SIGNAL_DEFINITIONS[scanType].transmitterNoun)} seen, by best RSSI`}
+        title={`${formatCount(transmitters.length, SIGNAL_DEFINITIONS[scanType].transmitterNoun)} seen, by best RSSI`}
       >
-        {query.data.length > 0 && <FollowNotice {...followProps} />}
-        <PagedList
-          items={query.data}
-          renderRow={transmitter => (
-            <TransmitterRow
-              key={transmitter.transmitterId}
-              {...followProps}
-              radioDetail={{ ...transmitter, rssi: transmitter.bestRssi }}
-              note={
-                transmitter.meanRssi === null
-                  ? undefined
-                  : `Mean ${formatQuantity(scanType, transmitter.meanRssi)}`
-              }
-              accessory={
-                <RoundButton
-                  icon={MapPin}
-                  label={`Show where ${getTransmitterName(scanType, transmitter.name)} was strongest`}
-                  onPress={() => {
-                    const { transmitterId, name } = transmitter;
-                    onFollow({ kind: 'transmitter', transmitterId, name });
-                    onShowTimeRange?.(transmitter.strongestAt);
-                  }}
-                />
-              }
-            />
-          )}
+        <TransmitterList
+          scanType={scanType}
+          transmitters={transmitters}
+          followedSource={survey.followedSource}
+          onFollow={onFollow}
+          onShowTime={onShowTimeRange}
         />
       </Section>
-      <ChannelSection accessPoints={query.data} />
+      <ChannelSection accessPoints={transmitters} />
     </>
   );
 }

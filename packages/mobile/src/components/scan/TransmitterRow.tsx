@@ -1,74 +1,79 @@
-// One access point or device. A tap follows it, and another tap stops.
-import Eye from 'lucide-react-native/icons/eye';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+// One access point or device, with its address.
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
 
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { RadioDetail, ScanType } from '../../models/reading';
-import { SCAN_RSSI_RANGE } from '../../models/validRange';
+import type { TransmitterSummary } from '../../models/series';
 import {
-  ABOVE_RANGE_LABEL,
   describeTransmitter,
   getTransmitterName,
 } from '../../signals/measurementLabels';
-import { SPACING } from '../../theme/layout';
-import { StrengthBar } from '../chart/StrengthBar';
-import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
-import type { FollowedSource } from '../../models/followedSource';
+import { RoundButton } from '../common/RoundButton';
+import { SourceRow, type FollowProps } from './SourceRow';
 
-interface TransmitterRowProps {
-  scanType: ScanType;
-  radioDetail: RadioDetail;
-  note?: string;
-  accessory?: ReactNode;
-  followedSource: FollowedSource | null;
-  onFollow(source: FollowedSource | null): void;
+/** In a saved survey, `rssi` is its best level. */
+export interface ListedTransmitter
+  extends
+    RadioDetail,
+    Partial<Pick<TransmitterSummary, 'meanRssi' | 'strongestAt'>> {
+  /** True for a recently heard device that the latest reading lacks. */
+  isAbsent?: boolean;
+}
+
+export interface TransmitterActions extends FollowProps {
+  onShowTime?(timeMs: number): void;
+}
+
+interface TransmitterRowProps extends TransmitterActions {
+  transmitter: ListedTransmitter;
+}
+
+export function getTransmitterSearchText(
+  scanType: ScanType,
+  transmitter: RadioDetail
+): string {
+  return `${getTransmitterName(scanType, transmitter.name)} ${transmitter.transmitterId}`;
 }
 
 export function TransmitterRow({
-  scanType,
-  radioDetail,
-  note,
-  accessory,
-  followedSource,
-  onFollow,
+  transmitter,
+  onShowTime,
+  ...followProps
 }: TransmitterRowProps): ReactElement {
   const { formatQuantity } = useFormatter();
-  const { transmitterId, name, rssi } = radioDetail;
-  const isFollowed =
-    followedSource?.kind === 'transmitter' &&
-    followedSource.transmitterId === transmitterId;
+  const { scanType, onFollow } = followProps;
+  const {
+    transmitterId,
+    name,
+    rssi,
+    meanRssi = null,
+    strongestAt,
+    isAbsent,
+  } = transmitter;
+  const source = { kind: 'transmitter', transmitterId, name } as const;
   return (
-    <ListRow
-      icon={isFollowed ? Eye : undefined}
-      title={getTransmitterName(scanType, name)}
-      subtitle={[
-        describeTransmitter(radioDetail),
-        note,
-        isFollowed && 'Following',
-      ]
-        .filter(Boolean)
-        .join('\n')}
-      trailing={
-        <View style={styles.level}>
-          <AppText variant="secondary" isNumeric style={styles.value}>
-            {rssi === null ? ABOVE_RANGE_LABEL : formatQuantity(scanType, rssi)}
-          </AppText>
-          <StrengthBar metric={scanType} value={rssi ?? SCAN_RSSI_RANGE.max} />
-        </View>
-      }
-      accessory={accessory}
-      onPress={() =>
-        onFollow(
-          isFollowed ? null : { kind: 'transmitter', transmitterId, name }
+    <SourceRow
+      {...followProps}
+      source={source}
+      detailLines={[
+        describeTransmitter(transmitter),
+        meanRssi !== null && `Mean ${formatQuantity(scanType, meanRssi)}`,
+        isAbsent && 'Not in the latest reading',
+      ]}
+      rssi={isAbsent ? undefined : rssi}
+      accessory={
+        strongestAt !== undefined && (
+          <RoundButton
+            icon={MapPin}
+            label={`Show where ${getTransmitterName(scanType, name)} was strongest`}
+            onPress={() => {
+              onFollow(source);
+              onShowTime?.(strongestAt);
+            }}
+          />
         )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  level: { minWidth: 64, gap: SPACING.xs },
-  value: { textAlign: 'right' },
-});

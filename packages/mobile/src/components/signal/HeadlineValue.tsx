@@ -20,6 +20,7 @@ interface HeadlineValueProps extends PropsWithChildren {
   isAboveRange?: boolean;
   /** The breaks of the rating that is shown beside the value. */
   classBreaks?: number[];
+  isCompact?: boolean;
 }
 
 /** `children` are placed at the right of the figure. */
@@ -30,6 +31,7 @@ export function HeadlineValue({
   readingStatus = 'fresh',
   isAboveRange = false,
   classBreaks = [],
+  isCompact,
   children,
 }: HeadlineValueProps): ReactElement {
   const { formatValue, formatQuantity, getUnitSymbol } = useFormatter();
@@ -60,7 +62,7 @@ export function HeadlineValue({
           {title}
         </AppText>
         <AppText
-          variant="headline"
+          variant={isCompact ? 'title' : 'headline'}
           color={isMuted ? 'headlineSecondaryText' : 'headlineText'}
           isNumeric
           numberOfLines={1}

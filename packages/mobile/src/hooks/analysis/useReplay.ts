@@ -3,8 +3,9 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import type { SurveyPoint } from '../../models/series';
 import { advanceReplayTime } from '../../services/analysis/replay';
+import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
+import { skipIdlePeriod } from '../../services/analysis/timeAxis';
 import { useIsVisible } from '../common/useIsVisible';
 
 const FRAME_INTERVAL_MS = 40;
@@ -15,11 +16,14 @@ interface ReplayState {
   timeMs: number;
   isPlaying: boolean;
   speed: number;
+  /** True from playing or seeking until the user moves the map. */
+  isFollowed: boolean;
   startPlayback(timeMs: number): void;
   pausePlayback(): void;
   /** Pauses playback at `timeMs`. */
   seekToTime(timeMs: number): void;
   setSpeed(speed: number): void;
+  setIsFollowed(isFollowed: boolean): void;
 }
 
 export type ReplayStore = StoreApi<ReplayState>;
@@ -29,18 +33,33 @@ function createReplayStore(startTimeMs: number): ReplayStore {
     timeMs: startTimeMs,
     isPlaying: false,
     speed: 1,
-    startPlayback: timeMs => setState({ timeMs, isPlaying: true }),
+    isFollowed: false,
+    startPlayback: timeMs =>
+      setState({ timeMs, isPlaying: true, isFollowed: true }),
     pausePlayback: () => setState({ isPlaying: false }),
-    seekToTime: timeMs => setState({ timeMs, isPlaying: false }),
+    seekToTime: timeMs =>
+      setState({ timeMs, isPlaying: false, isFollowed: true }),
     setSpeed: speed => setState({ speed }),
+    setIsFollowed: isFollowed => setState({ isFollowed }),
   }));
 }
 
-/** `points` must not be empty. */
-export function useReplay(points: SurveyPoint[]): ReplayStore {
+/** `displayPoints` must not be empty. */
+export function useReplay({
+  displayPoints: points,
+  idlePeriods,
+}: SurveyAnalysis): ReplayStore {
   const [store] = useState(() => createReplayStore(points[0].t));
   const isPlaying = useStore(store, state => state.isPlaying);
   const isVisible = useIsVisible();
+
+  // A trim can cut off the part that the replay is in.
+  useEffect(() => {
+    const endTimeMs = points[points.length - 1].t;
+    store.setState(({ timeMs }) => ({
+      timeMs: Math.min(Math.max(timeMs, points[0].t), endTimeMs),
+    }));
+  }, [store, points]);
 
   useEffect(() => {
     if (!isPlaying || !isVisible) {
@@ -55,10 +74,9 @@ export function useReplay(points: SurveyPoint[]): ReplayStore {
       );
       lastFrameAt = frameAt;
       const state = store.getState();
-      const timeMs = advanceReplayTime(
-        points,
-        state.timeMs,
-        elapsedMs * state.speed
+      const timeMs = skipIdlePeriod(
+        advanceReplayTime(points, state.timeMs, elapsedMs * state.speed),
+        idlePeriods
       );
       store.setState({
         timeMs,
@@ -66,7 +84,7 @@ export function useReplay(points: SurveyPoint[]): ReplayStore {
       });
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [store, points, isPlaying, isVisible]);
+  }, [store, points, idlePeriods, isPlaying, isVisible]);
 
   return store;
 }

@@ -5,10 +5,10 @@ import { useState } from 'react';
 import type { RadioDetail } from '../../models/reading';
 
 /** Returns `radioDetails` in the order they had when `orderKey` last changed. */
-export function useStableOrder(
-  radioDetails: RadioDetail[],
+export function useStableOrder<Detail extends RadioDetail>(
+  radioDetails: Detail[],
   orderKey: unknown
-): RadioDetail[] {
+): Detail[] {
   const [ordering, setOrdering] = useState({ orderKey, radioDetails });
   const isFirstList =
     ordering.radioDetails.length === 0 && radioDetails.length > 0;

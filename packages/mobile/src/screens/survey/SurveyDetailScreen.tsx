@@ -21,7 +21,7 @@ export function SurveyDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'SurveyDetail'>): ReactElement {
-  const { surveyId, isJustSaved } = route.params;
+  const { surveyId, timeMs, isJustSaved } = route.params;
   const { surveyArchive, surveyReader } = useServices();
   const [metric, setMetric] = useState<Metric | null>(null);
   const following = useAction((followedSource: FollowedSource | null) =>
@@ -100,6 +100,7 @@ export function SurveyDetailScreen({
       <SurveyReplayLayout
         {...layoutProps}
         bounds={analysis.bounds}
+        focusTimeMs={timeMs}
         onMetricChange={setMetric}
       />
     ) : (

@@ -1,5 +1,6 @@
 import { flushTasks, installFakeTimers } from '../../../test/fakeApi/testPhone';
 import { advanceSeconds } from '../../../test/movement';
+import { listReadings } from '../../../test/storage';
 import {
   createCellularRecords,
   createTransferOptions,
@@ -126,6 +127,27 @@ it('deletes a whole survey or nothing, and keeps its snapshot', () =>
       const readingCounts = await listArchivedReadingCounts(app);
       expect([[1], [1, 3]]).toContainEqual(readingCounts);
       await expectStoredReadingCount(app, readingCounts.at(-1));
+    },
+  }));
+
+it('trims a survey wholly or not at all', () =>
+  runAtEachKillPoint({
+    async prepareApp(app) {
+      const surveyId = await recordSurvey(app, 4);
+      return { surveyId, readings: await listReadings(app.database, surveyId) };
+    },
+    async runAction(app, { surveyId, readings }) {
+      app.surveyArchive.trimSurvey(surveyId, [readings[1].t, readings[2].t]);
+      await flushTasks();
+    },
+    async checkApp(app) {
+      const [{ readingCount, startedAt, endedAt }] =
+        await app.surveyArchive.listSurveys();
+      expect([
+        [4, 4000],
+        [2, 1000],
+      ]).toContainEqual([readingCount, endedAt - startedAt]);
+      await expectStoredReadingCount(app, readingCount);
     },
   }));
 

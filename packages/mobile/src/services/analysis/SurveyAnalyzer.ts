@@ -11,7 +11,12 @@ import type {
   SurveyPoint,
 } from '../../models/series';
 import type { Survey } from '../../models/survey';
+import type { TimeRange } from '../../models/timeRange';
 import { getValueShares, type ClassShare } from '../../signals/classShares';
+import {
+  createValueColoring,
+  type PathColoring,
+} from '../../signals/pathColoring';
 import type { SignalSummary } from '../../signals/SignalDefinition';
 import {
   getDefinitionOfSurvey,
@@ -22,6 +27,7 @@ import { DisplayPointCollector, downsampleChartPoints } from './downsampling';
 import { buildPathSections, type PathSection } from './pathSections';
 import { SeriesBuilder } from './SeriesBuilder';
 import type { SeriesRow } from './surveySeries';
+import { IdlePeriodFinder } from './timeAxis';
 
 export interface SimSeries {
   simSlot: number;
@@ -45,6 +51,10 @@ export interface SurveyAnalysis extends SignalSummary {
   /** For drawing and replay, never for figures: it can omit readings. */
   displayPoints: SurveyPoint[];
   chartPoints: ChartPoint[];
+  /** The long periods without readings, which the chart and replay skip. */
+  idlePeriods: TimeRange[];
+  /** The colouring by value, from which `pathSections` is built. */
+  pathColoring: PathColoring;
   pathSections: PathSection[];
   bounds: BoundingBox | null;
 }
@@ -53,11 +63,12 @@ export class SurveyAnalyzer {
   private readonly builder: SeriesBuilder<SeriesRow>;
   private readonly collector: DisplayPointCollector;
   private readonly summarizer: SeriesReducer<SignalSummary> | undefined;
+  private readonly idlePeriodFinder = new IdlePeriodFinder();
   private daylightPeriod: DaylightPeriod | null = null;
   private valueCount = 0;
 
   constructor(
-    survey: Survey,
+    private readonly survey: Survey,
     private readonly metric: Metric,
     readonly simSlot: number
   ) {
@@ -90,9 +101,18 @@ export class SurveyAnalyzer {
     const { builder, metric, daylightPeriod } = this;
     const { simSlot, displayPoints } = this.completeSeries();
     const scale = getValueScale(metric, daylightPeriod);
-    const chartPoints = downsampleChartPoints(displayPoints);
+    const idlePeriods = this.idlePeriodFinder.getResult();
+    const chartPoints = downsampleChartPoints(displayPoints, idlePeriods);
     await yieldToEventLoop();
-    const pathSections = buildPathSections(displayPoints, scale);
+    const pathColoring = createValueColoring(
+      scale,
+      getDefinitionOfSurvey(this.survey).isStaleValueContinued
+    );
+    const pathSections = buildPathSections(
+      displayPoints,
+      pathColoring,
+      this.survey
+    );
     await yieldToEventLoop();
     const summary = this.summarizer?.getResult();
     await yieldToEventLoop();
@@ -111,6 +131,8 @@ export class SurveyAnalyzer {
       classShares: distribution ? getValueShares(scale, distribution) : [],
       displayPoints,
       chartPoints,
+      idlePeriods,
+      pathColoring,
       pathSections,
       bounds: getPaddedBounds(
         pathSections.flat().flatMap(run => run.coordinates)
@@ -120,6 +142,7 @@ export class SurveyAnalyzer {
 
   private addPoint(point: SurveyPoint): void {
     this.collector.addPoint(point);
+    this.idlePeriodFinder.addPoint(point);
     this.summarizer?.addPoint(point);
   }
 }

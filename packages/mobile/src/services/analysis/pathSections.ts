@@ -1,133 +1,195 @@
 // Turns a survey's points into a bounded number of coloured map lines.
 import type { Coordinate } from '@wavetrail/shared';
-import { sort } from 'd3-array';
+import { groupSort, pairs, range, sort } from 'd3-array';
 
 import { getDistanceM } from '../../helpers/geometry';
-import { isUsable, MAX_ACCURACY_M } from '../../models/reading';
-import { hasUsableValue, type PathPoint } from '../../models/series';
+import { MAX_STALE_AGE_MS } from '../../models/evaluation';
+import type { RoutePoint } from '../../models/series';
 import type { MapPolyline } from '../../platform/MapCanvas';
-import {
-  getRating,
-  getValueClass,
-  NO_VALUE_CLASS,
-  type ValueClass,
-  type ValueScale,
-} from '../../signals/valueClasses';
+import type { PathColoring } from '../../signals/pathColoring';
+import { NO_VALUE_CLASS, type ValueClass } from '../../signals/valueClasses';
+import { measureUnpausedGap, type SamplingPlan } from './gaps';
 
 // Each polyline is a native view, and a map lags with thousands of them.
-const MAX_SECTION_COUNT = 150;
-const MAX_BUCKET_COUNT = 300;
+const MAX_GAP_COUNT = 250;
+const MAX_RUN_COUNT = 300;
+const MAX_CASING_COUNT = 150;
 const MAX_VERTEX_COUNT = 4000;
 
 interface ColorRun {
+  /** NO_VALUE_CLASS where nothing was measured, which is drawn dashed. */
   valueClass: ValueClass;
   coordinates: Coordinate[];
 }
 
-/** A part of the path without gaps. Each run starts where the last one ends. */
+/** A connected part of the path. Each run starts where the last one ends. */
 export type PathSection = ColorRun[];
 
-/** Keeps the longest sections if there are too many. */
-function splitAtGaps(points: PathPoint[]): PathPoint[][] {
-  const sections: PathPoint[][] = [];
-  for (const point of points) {
-    if (point.isAfterGap || sections.length === 0) {
-      sections.push([]);
+function classifyPoints(
+  points: RoutePoint[],
+  coloring: PathColoring
+): ValueClass[] {
+  let lastClass = NO_VALUE_CLASS;
+  let lastMeasuredAt = -Infinity;
+  return points.map(point => {
+    const valueClass = coloring.getClass(point);
+    if (point.readingStatus !== 'stale') {
+      lastClass = valueClass ?? NO_VALUE_CLASS;
+      lastMeasuredAt = point.t;
+      return lastClass;
     }
-    sections[sections.length - 1].push(point);
-  }
-  return sections.length > MAX_SECTION_COUNT
-    ? sort(sections, section => -section.length).slice(0, MAX_SECTION_COUNT)
-    : sections;
+    const isContinued =
+      coloring.isStaleValueContinued &&
+      point.t - lastMeasuredAt <= MAX_STALE_AGE_MS;
+    return valueClass ?? (isContinued ? lastClass : NO_VALUE_CLASS);
+  });
 }
 
-/** Returns the class of the worst point, so that a dip survives downsampling. */
-function findWorstClass(
-  points: PathPoint[],
-  scale: ValueScale
-): ValueClass | null {
-  const selectWorse = scale.isLowWorse ? Math.min : Math.max;
-  let worstValue: number | null = null;
-  for (const point of points) {
-    if (point.hasNoSignal) {
-      return scale.noSignalClass;
-    }
-    if (hasUsableValue(point)) {
-      worstValue = selectWorse(worstValue ?? point.value, point.value);
-    }
-  }
-  if (worstValue !== null) {
-    return getValueClass(scale, worstValue);
-  }
-  const aboveRangePoint = points.find(
-    point => point.isAboveRange && isUsable(point)
+/** Of too many gaps, the shortest are left out, so the path runs through them. */
+function listGapIndexes(points: RoutePoint[]): number[] {
+  const indexes = range(1, points.length).filter(
+    index => points[index].isAfterGap
   );
-  return aboveRangePoint ? getRating(scale, aboveRangePoint) : null;
+  const longestFirst = sort(
+    indexes,
+    index => -getDistanceM(points[index - 1], points[index])
+  );
+  return sort(longestFirst.slice(0, MAX_GAP_COUNT));
 }
 
-function buildSection(
-  points: PathPoint[],
-  scale: ValueScale,
-  totalPointCount: number
-): PathSection {
-  const bucketSize = Math.ceil(totalPointCount / MAX_BUCKET_COUNT);
-  const vertexStride = Math.ceil(totalPointCount / MAX_VERTEX_COUNT);
-  const runs: ColorRun[] = [];
-  let lastMeasured = { valueClass: NO_VALUE_CLASS, point: points[0] };
+/** Returns how many consecutive points must share a class to bound the runs. */
+function getBucketSize(classes: ValueClass[]): number {
+  const runCount = classes.filter(
+    (valueClass, index) => valueClass !== classes[index - 1]
+  ).length;
+  return runCount <= MAX_RUN_COUNT
+    ? 1
+    : Math.ceil(classes.length / MAX_RUN_COUNT);
+}
 
-  for (let start = 0; start < points.length; start += bucketSize) {
-    const bucket = points.slice(start, start + bucketSize);
-    const point = bucket[bucket.length - 1];
-    const worstClass = findWorstClass(bucket, scale);
-    if (worstClass || point.readingStatus !== 'stale') {
-      lastMeasured = { valueClass: worstClass ?? NO_VALUE_CLASS, point };
-    }
-    // A stale value keeps its colour only near the place where it was measured.
-    const valueClass =
-      getDistanceM(lastMeasured.point, point) <= MAX_ACCURACY_M
-        ? lastMeasured.valueClass
-        : NO_VALUE_CLASS;
-    if (runs.at(-1)?.valueClass !== valueClass) {
-      runs.push({ valueClass, coordinates: [points[Math.max(0, start - 1)]] });
-    }
-    runs[runs.length - 1].coordinates.push(
-      ...bucket.filter(
-        (_, index) => (bucket.length - 1 - index) % vertexStride === 0
-      )
-    );
+/** Gives each bucket of `classes` a single class. */
+function mergeBuckets(
+  classes: ValueClass[],
+  bucketSize: number,
+  { priorityClasses }: PathColoring
+): ValueClass[] {
+  if (bucketSize === 1) {
+    return classes;
   }
+  return range(0, classes.length, bucketSize).flatMap(startIndex => {
+    const bucket = classes.slice(startIndex, startIndex + bucketSize);
+    const measuredClasses = bucket.filter(
+      valueClass => valueClass !== NO_VALUE_CLASS
+    );
+    return bucket.fill(
+      priorityClasses.find(valueClass => bucket.includes(valueClass)) ??
+        findMostFrequent(measuredClasses) ??
+        NO_VALUE_CLASS
+    );
+  });
+}
+
+function findMostFrequent(classes: ValueClass[]): ValueClass | undefined {
+  return groupSort(
+    classes,
+    group => -group.length,
+    valueClass => valueClass
+  ).at(0);
+}
+
+/** A point's class colours the step that leads to it. */
+function buildSection(
+  points: RoutePoint[],
+  classes: ValueClass[],
+  vertexStride: number
+): PathSection {
+  const runs: ColorRun[] = [];
+  points.forEach((point, index) => {
+    const valueClass = classes[index];
+    if (valueClass !== classes[index - 1]) {
+      runs.push({ valueClass, coordinates: [points[Math.max(0, index - 1)]] });
+    }
+    if (index % vertexStride === 0 || valueClass !== classes[index + 1]) {
+      runs[runs.length - 1].coordinates.push(point);
+    }
+  });
   return runs;
 }
 
+/** With `survey`, each gap that its result counts as not measured is a section. */
 export function buildPathSections(
-  points: PathPoint[],
-  scale: ValueScale
+  points: RoutePoint[],
+  coloring: PathColoring,
+  survey?: SamplingPlan
 ): PathSection[] {
-  return splitAtGaps(points).map(section =>
-    buildSection(section, scale, points.length)
-  );
+  if (points.length === 0) {
+    return [];
+  }
+  const classes = classifyPoints(points, coloring);
+  const bucketSize = getBucketSize(classes);
+  const vertexStride = Math.ceil(points.length / MAX_VERTEX_COUNT);
+  const sections: PathSection[] = [];
+  for (const [startIndex, endIndex] of pairs([
+    0,
+    ...listGapIndexes(points),
+    points.length,
+  ])) {
+    const [previous, next] = [points[startIndex - 1], points[startIndex]];
+    if (
+      survey &&
+      previous &&
+      measureUnpausedGap(previous, next, survey).distanceM > 0
+    ) {
+      sections.push([
+        { valueClass: NO_VALUE_CLASS, coordinates: [previous, next] },
+      ]);
+    }
+    sections.push(
+      buildSection(
+        points.slice(startIndex, endIndex),
+        mergeBuckets(classes.slice(startIndex, endIndex), bucketSize, coloring),
+        vertexStride
+      )
+    );
+  }
+  return sections;
 }
 
 /** Contrasts with the heat cells and with the light and dark base maps. */
-const CASING_COLOR = 'rgb(255, 255, 255)';
+export const PATH_CASING_COLOR = 'rgb(255, 255, 255)';
+
+/** Returns the coordinates of each series of runs that has no dashed one. */
+function listSolidLines(runs: PathSection): Coordinate[][] {
+  const lines: Coordinate[][] = [[]];
+  for (const { valueClass, coordinates } of runs) {
+    if (valueClass === NO_VALUE_CLASS) {
+      lines.push([]);
+    } else {
+      lines[lines.length - 1].push(...coordinates);
+    }
+  }
+  return lines.filter(coordinates => coordinates.length > 0);
+}
 
 export function createPathPolylines(
   sections: PathSection[],
   idPrefix: string
 ): MapPolyline[] {
-  return sections.flatMap((runs, sectionIndex) => [
-    {
-      id: `${idPrefix}/${sectionIndex}`,
-      coordinates: runs.flatMap(run => run.coordinates),
-      color: CASING_COLOR,
-      width: 7,
-    },
-    ...runs.map(({ valueClass, coordinates }, runIndex) => ({
-      id: `${idPrefix}/${sectionIndex}/${runIndex}`,
+  const casings = sections
+    .flatMap(listSolidLines)
+    .map((coordinates, index) => ({
+      id: `${idPrefix}/casing/${index}`,
       coordinates,
-      color: valueClass.color,
-      width: 4.5,
-      isRaised: true,
-    })),
-  ]);
+      color: PATH_CASING_COLOR,
+      width: 7,
+    }));
+  const runs = sections.flat().map(({ valueClass, coordinates }, index) => ({
+    id: `${idPrefix}/run/${index}`,
+    coordinates,
+    color: valueClass.color,
+    ...(valueClass === NO_VALUE_CLASS
+      ? { width: 3, isDashed: true }
+      : { width: 4.5, isRaised: true }),
+  }));
+  return casings.length > MAX_CASING_COUNT ? runs : [...casings, ...runs];
 }

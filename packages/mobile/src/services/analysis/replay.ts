@@ -1,8 +1,8 @@
-// Where a survey's replay is at a given time.
-import type { Coordinate } from '@wavetrail/shared';
+// Converts between a time of a survey's replay and a place on its path.
+import { normalizeLongitude, type Coordinate } from '@wavetrail/shared';
 import { bisector } from 'd3-array';
 
-import { interpolateCoordinate } from '../../helpers/geometry';
+import { getDistanceM, interpolateCoordinate } from '../../helpers/geometry';
 import type { PathPoint } from '../../models/series';
 
 const timeBisector = bisector((point: PathPoint) => point.t);
@@ -28,6 +28,46 @@ export function getReplayCoordinate(
     next,
     (timeMs - point.t) / (next.t - point.t)
   );
+}
+
+/**
+ * Returns the time at which the path was nearest to `coordinate`, or null if it
+ * never came within `maxDistanceM`.
+ */
+export function findNearestTime(
+  points: PathPoint[],
+  coordinate: Coordinate,
+  maxDistanceM: number
+): number | null {
+  // The search works on a plane with `coordinate` as its origin.
+  const lonScale = Math.cos((coordinate.lat * Math.PI) / 180);
+  const getX = ({ lon }: Coordinate): number =>
+    normalizeLongitude(lon - coordinate.lon) * lonScale;
+  const getY = ({ lat }: Coordinate): number => lat - coordinate.lat;
+  let nearest = { distance: Infinity, timeMs: points[0].t };
+  points.forEach((point, index) => {
+    const previous =
+      index === 0 || point.isAfterGap ? point : points[index - 1];
+    const x = getX(previous);
+    const y = getY(previous);
+    const stepX = getX(point) - x;
+    const stepY = getY(point) - y;
+    const projection =
+      -(x * stepX + y * stepY) / (stepX ** 2 + stepY ** 2 || 1);
+    const fraction = Math.min(1, Math.max(0, projection));
+    const distance = Math.hypot(x + fraction * stepX, y + fraction * stepY);
+    if (distance < nearest.distance) {
+      nearest = {
+        distance,
+        timeMs: previous.t + fraction * (point.t - previous.t),
+      };
+    }
+  });
+  const distanceM = getDistanceM(
+    coordinate,
+    getReplayCoordinate(points, nearest.timeMs)
+  );
+  return distanceM <= maxDistanceM ? nearest.timeMs : null;
 }
 
 /** Moves `timeMs` forwards, skipping gaps and stopping at the last point. */

@@ -1,5 +1,6 @@
 // The saved surveys: listing, editing and deleting them.
 import type { PointMeasurement, Survey } from '../../models/survey';
+import type { TimeRange } from '../../models/timeRange';
 import { runInBackground } from '../api/backgroundTask';
 import { truncateLog } from '../database/erasure';
 import {
@@ -26,6 +27,7 @@ import {
   rememberTargets,
   type TargetEdit,
 } from './targetDefaults';
+import { detachCutReadings } from './trimming';
 
 /** Keeps each transaction short, so that a running survey is not held up. */
 const DELETE_BATCH_SIZE = 2000;
@@ -101,6 +103,19 @@ export class SurveyArchive {
     return this.commitChange(transaction =>
       deletePointMeasurement(transaction, surveyId, pointMeasurementId)
     );
+  }
+
+  /** Removes the readings and point measurements outside `keptRange`. */
+  async trimSurvey(surveyId: string, keptRange: TimeRange): Promise<void> {
+    const hiddenSurveyId = await this.context.database.runTransaction(
+      async transaction => {
+        const survey = await findSurvey(transaction, surveyId);
+        return survey && detachCutReadings(transaction, survey, keptRange);
+      }
+    );
+    if (hiddenSurveyId !== null) {
+      await this.deleteSurveys([hiddenSurveyId]);
+    }
   }
 
   /** Hides the surveys at once, then removes their readings in batches. */

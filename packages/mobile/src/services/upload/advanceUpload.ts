@@ -64,9 +64,10 @@ export async function advanceUpload(
     return completeUpload(context, upload);
   }
   const zones = await listUploadZones(database, upload.uploadKey);
-  if (upload.processedReadingCount === 0 && zones.length > 0) {
+  const mayHaveShrunk = zones.length > 0 || upload.fleetUploadedAt !== null;
+  if (upload.processedReadingCount === 0 && mayHaveShrunk) {
     // The server only adds to an upload, and an earlier one of this survey can
-    // hold readings that a zone now covers.
+    // hold readings that a zone now covers or that a trim has cut.
     const { fleetId, surveyId, userId } = upload;
     await deleteFleetSurvey(client, fleetId, surveyId, userId);
   }

@@ -1,4 +1,5 @@
-// Summarises which network types and cells served the phone during a survey.
+// Summarises which network types and cells served the phone during a survey,
+// and the handovers between them.
 import { getCarrierCode } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
@@ -13,41 +14,69 @@ import {
   READING_NETWORK_CLASSES,
   type ValueClass,
 } from '../valueClasses';
+import { isHandover } from './handover';
+
+/** A return to the previous cell within this time is a ping-pong. */
+export const MAX_PING_PONG_SEC = 10;
 
 export interface ServingCellSummary extends Pick<
   RoutePoint,
-  'carrier' | 'mcc' | 'mnc' | 'networkType' | 'cellId' | 'pci'
+  | 'carrier'
+  | 'mcc'
+  | 'mnc'
+  | 'networkType'
+  | 'cellId'
+  | 'pci'
+  | 'arfcn'
+  | 'bandHint'
 > {
   key: string;
   firstServedAt: number;
   readingCount: number;
-  /** Handovers into this cell. */
-  handoverCount: number;
   /** Sum and number of the usable values. */
   sum: number;
   count: number;
+}
+
+export interface Handover {
+  /** The time of the first reading on the new cell. */
+  t: number;
+  fromCell: ServingCellSummary;
+  toCell: ServingCellSummary;
+  /** The last value on `fromCell`, and the first one on `toCell`. */
+  fromValue: number | null;
+  toValue: number | null;
+  isPingPong: boolean;
 }
 
 export interface CellularSummary {
   networkTypeShares: ClassShare[];
   /** The cells with the most readings come first. */
   servingCells: ServingCellSummary[];
+  /** Oldest first. */
+  handovers: Handover[];
+}
+
+/** A cell without an id is known by its PCI, which is unique only on a channel. */
+export function getServingCellKey(point: RoutePoint): string {
+  const network = getCarrierCode(point) || point.carrier.toLowerCase();
+  return `${network}/${point.networkType}/${point.cellId || `pci${point.pci}/${point.arfcn}`}`;
 }
 
 function createSummary(point: RoutePoint): ServingCellSummary {
   const { carrier, mcc, mnc, networkType, cellId, pci } = point;
-  const network = getCarrierCode(point) || carrier.toLowerCase();
   return {
-    key: `${network}/${networkType}/${cellId || `pci${pci}`}`,
+    key: getServingCellKey(point),
     carrier,
     mcc,
     mnc,
     networkType,
     cellId,
     pci,
+    arfcn: null,
+    bandHint: null,
     firstServedAt: point.t,
     readingCount: 0,
-    handoverCount: 0,
     sum: 0,
     count: 0,
   };
@@ -60,6 +89,7 @@ function hasSameIdentifiers(
   return (
     summary.cellId === point.cellId &&
     summary.pci === point.pci &&
+    summary.arfcn === point.arfcn &&
     summary.networkType === point.networkType &&
     summary.carrier === point.carrier &&
     summary.mcc === point.mcc &&
@@ -70,7 +100,9 @@ function hasSameIdentifiers(
 export class CellularSummarizer implements SeriesReducer<CellularSummary> {
   private readonly countsByNetworkClass = new Map<ValueClass, number>();
   private readonly summariesByKey = new Map<string, ServingCellSummary>();
+  private readonly handovers: Handover[] = [];
   private lastSummary: ServingCellSummary | null = null;
+  private lastValue: number | null = null;
 
   addPoint(point: RoutePoint): void {
     const networkClass = getNetworkClass(point);
@@ -79,9 +111,16 @@ export class CellularSummarizer implements SeriesReducer<CellularSummary> {
     if (point.hasNoSignal) {
       return;
     }
+    const previousSummary = this.lastSummary;
     const summary = this.getCellSummary(point);
+    if (point.isHandover && previousSummary) {
+      this.addHandover(point, previousSummary, summary);
+    }
+    this.lastValue = point.value;
+    // A modem can leave the channel out of a cell's first reports.
+    summary.arfcn ??= point.arfcn;
+    summary.bandHint ??= point.bandHint;
     summary.readingCount += 1;
-    summary.handoverCount += point.isHandover ? 1 : 0;
     if (hasUsableValue(point)) {
       summary.sum += point.value;
       summary.count += 1;
@@ -100,7 +139,27 @@ export class CellularSummarizer implements SeriesReducer<CellularSummary> {
         this.summariesByKey.values(),
         ({ readingCount }) => -readingCount
       ),
+      handovers: this.handovers,
     };
+  }
+
+  private addHandover(
+    { t, value }: RoutePoint,
+    fromCell: ServingCellSummary,
+    toCell: ServingCellSummary
+  ): void {
+    const previous = this.handovers.at(-1);
+    this.handovers.push({
+      t,
+      fromCell,
+      toCell,
+      fromValue: this.lastValue,
+      toValue: value,
+      isPingPong:
+        previous !== undefined &&
+        t - previous.t <= MAX_PING_PONG_SEC * 1000 &&
+        !isHandover(previous.fromCell, toCell),
+    });
   }
 
   private getCellSummary(point: RoutePoint): ServingCellSummary {

@@ -1,13 +1,40 @@
-import { createPoints } from '../../../../test/seriesFactories';
-import { getValueScale } from '../../../signals/signalDefinitions';
-import { buildPathSections } from '../pathSections';
+import { pairs } from 'd3-array';
 
-function getRunLabels(entries) {
-  const sections = buildPathSections(
-    createPoints(entries),
-    getValueScale('rsrp')
+import { createSurvey } from '../../../../test/factories';
+import { createPoints } from '../../../../test/seriesFactories';
+import { createValueColoring } from '../../../signals/pathColoring';
+import {
+  getDefinitionOfMetric,
+  getValueScale,
+} from '../../../signals/signalDefinitions';
+import { buildPathSections, createPathPolylines } from '../pathSections';
+
+function buildSections(entries, { metric = 'rsrp', survey } = {}) {
+  const points = createPoints(entries).map(point => ({
+    ...point,
+    accuracyM: 1,
+  }));
+  return buildPathSections(
+    points,
+    createValueColoring(
+      getValueScale(metric),
+      getDefinitionOfMetric(metric).isStaleValueContinued
+    ),
+    survey
   );
-  return sections.map(runs => runs.map(run => run.valueClass.label));
+}
+
+function getRunLabels(entries, options) {
+  return buildSections(entries, options).map(runs =>
+    runs.map(run => run.valueClass.label)
+  );
+}
+
+/** Each part has two points. */
+function createGappedEntries(gapCount) {
+  return Array.from({ length: 2 * (gapCount + 1) }, (_, index) => ({
+    isAfterGap: index > 0 && index % 2 === 0,
+  }));
 }
 
 test('consecutive points of one class form one run', () => {
@@ -16,34 +43,95 @@ test('consecutive points of one class form one run', () => {
   ]);
 });
 
-test('a gap starts a new section', () => {
-  expect(getRunLabels([-90, { isAfterGap: true }])).toEqual([
-    ['Good'],
-    ['Good'],
+test('3G on an LTE metric is drawn as 3G, and not as unmeasured', () => {
+  expect(getRunLabels([-90, { value: null, networkType: '3G' }])).toEqual([
+    ['Good', '2G/3G only'],
   ]);
 });
 
-test('a stale value loses its colour 50 m from where it was measured', () => {
-  const staleEntries = Array(10).fill({ readingStatus: 'stale' });
+describe('a gap of one minute', () => {
+  const ENTRIES = [-90, { t: 60_000, isAfterGap: true }];
 
-  expect(getRunLabels([-90, ...staleEntries])).toEqual([['Good', 'No value']]);
+  function countDashedLines(pauses) {
+    const sections = buildSections(ENTRIES, {
+      survey: createSurvey({ pauses }),
+    });
+    return createPathPolylines(sections, 'path').filter(
+      polyline => polyline.isDashed
+    ).length;
+  }
+
+  test('starts a new section', () => {
+    expect(getRunLabels(ENTRIES)).toEqual([['Good'], ['Good']]);
+  });
+
+  test('is dashed', () => {
+    expect(countDashedLines([])).toBe(1);
+  });
+
+  test('is not drawn if it was a pause', () => {
+    expect(countDashedLines([[1000, 59_000]])).toBe(0);
+  });
 });
 
-test('one weak reading in 8 h is still drawn', () => {
+test('a stale value keeps its colour for 40 s', () => {
+  const [[measuredRun]] = buildSections([
+    -90,
+    ...Array(60).fill({ readingStatus: 'stale' }),
+  ]);
+
+  expect(measuredRun.coordinates.at(-1).t).toBe(40_000);
+});
+
+test.each(['stale', 'occluded'])(
+  'a %s light reading is dashed at once, without a casing',
+  readingStatus => {
+    const sections = buildSections([9, { value: 9, readingStatus }], {
+      metric: 'light',
+    });
+
+    const polylines = createPathPolylines(sections, 'path').filter(
+      ({ coordinates }) => coordinates.at(-1).t === 1000
+    );
+
+    expect(polylines).toMatchObject([{ isDashed: true }]);
+  }
+);
+
+test.each([200, 5000])('a path with %d gaps has no part left out', gapCount => {
+  const entries = createGappedEntries(gapCount);
+
+  const drawnTimesMs = buildSections(entries)
+    .flat()
+    .flatMap(run => run.coordinates.map(({ t }) => t));
+
+  const stepsMs = pairs(
+    [0, ...drawnTimesMs, (entries.length - 1) * 1000],
+    (from, to) => to - from
+  );
+  expect(Math.max(...stepsMs)).toBeLessThanOrEqual(3000);
+});
+
+test('a path with 200 gaps keeps every gap', () => {
+  expect(buildSections(createGappedEntries(200))).toHaveLength(201);
+});
+
+test('a path with 5,000 gaps needs under 1,000 lines', () => {
+  expect(
+    createPathPolylines(buildSections(createGappedEntries(5000)), 'path').length
+  ).toBeLessThan(1000);
+});
+
+describe('a noisy 8 h path', () => {
   const entries = Array.from({ length: 28_800 }, (_, index) =>
-    index === 9001 ? -130 : -70
+    index === 9001 ? -130 : -90 + 20 * Math.sin(index / 40)
   );
 
-  expect(getRunLabels(entries)).toEqual([
-    ['Excellent', 'Very poor', 'Excellent'],
-  ]);
-});
+  test('has at most 300 runs', () => {
+    expect(getRunLabels(entries)[0].length).toBeLessThanOrEqual(300);
+  });
 
-test('a noisy 8 h path has at most 300 runs', () => {
-  const entries = Array.from(
-    { length: 28_800 },
-    (_, index) => -95 + 30 * Math.sin(index / 40)
-  );
-
-  expect(getRunLabels(entries)[0].length).toBeLessThanOrEqual(300);
+  test('still shows its one very weak reading', () => {
+    expect(getRunLabels(entries)[0]).toContain('Very poor');
+  });
 });

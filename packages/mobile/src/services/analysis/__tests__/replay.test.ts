@@ -1,6 +1,10 @@
 import { createPoints } from '../../../../test/seriesFactories';
-import { getDistanceM } from '../../../helpers/geometry';
-import { advanceReplayTime, getReplayCoordinate } from '../replay';
+import { getDistanceM, offsetCoordinate } from '../../../helpers/geometry';
+import {
+  advanceReplayTime,
+  findNearestTime,
+  getReplayCoordinate,
+} from '../replay';
 
 const points = createPoints([
   -90,
@@ -17,6 +21,21 @@ test('the marker is interpolated between two readings', () => {
 
 test('the marker does not travel across a gap', () => {
   expect(getReplayCoordinate(points, 300_000)).toBe(points[1]);
+});
+
+test.each([
+  ['beside the path finds the time between two readings', 4, 3, 400],
+  ['on a gap finds the nearer reading', 18, 0, 600_000],
+])('a tap %s', (_name, eastM, northM, expectedMs) => {
+  expect(
+    findNearestTime(points, offsetCoordinate(points[0], eastM, northM), 5)
+  ).toBeCloseTo(expectedMs);
+});
+
+test('a tap far from the path finds nothing', () => {
+  expect(
+    findNearestTime(points, offsetCoordinate(points[0], 4, 6), 5)
+  ).toBeNull();
 });
 
 test('playback skips a gap', () => {

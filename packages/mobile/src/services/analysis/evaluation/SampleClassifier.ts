@@ -1,7 +1,7 @@
 // Compares the samples of one series with a level target, in time order.
 import { isLegacyNetworkType } from '@wavetrail/shared';
 
-import type { Outcome } from '../../../models/evaluation';
+import { MAX_STALE_AGE_MS, type Outcome } from '../../../models/evaluation';
 import type { SignalSample } from '../../../models/series';
 import type { LevelTarget } from '../../../models/target';
 import type { SignalDefinition } from '../../../signals/SignalDefinition';
@@ -9,8 +9,6 @@ import type { SignalDefinition } from '../../../signals/SignalDefinition';
 /** A network normally hands over to a neighbour that is this much stronger. */
 const STRONGER_NEIGHBOR_MARGIN_DB = 6;
 const INTERFERENCE_SINR_DB = 0;
-/** Covers the 30 s between throttled WiFi scans. */
-const MAX_STALE_AGE_MS = 40_000;
 
 function compareLevel(
   { readingStatus, networkType, sinr, neighborRsrp }: SignalSample,

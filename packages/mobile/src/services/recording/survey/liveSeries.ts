@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 
 import type { ChartPoint } from '../../../models/series';
 import type { MapPolyline } from '../../../platform/MapCanvas';
+import { createValueColoring } from '../../../signals/pathColoring';
 import type { ValueScale } from '../../../signals/valueClasses';
 import type { LivePathSegment } from '../../../stores/liveSurveyStore';
 import { getMaxStepMs } from '../../analysis/gaps';
@@ -36,15 +37,11 @@ export function buildLivePolylines(
   const points = segments.flatMap((segment, segmentIndex) => {
     const previousEnd = segments[segmentIndex - 1]?.points.at(-1);
     return segment.points.map((point, index) => ({
-      t: point.t,
-      lat: point.lat,
-      lon: point.lon,
-      value: point.value,
-      readingStatus: point.readingStatus,
-      isAboveRange: point.isAboveRange,
-      hasNoSignal: point.hasNoSignal,
+      ...point,
       isAfterGap: index === 0 && point.readingId !== previousEnd?.readingId,
     }));
   });
-  return createPathPolylines(buildPathSections(points, scale), idPrefix);
+  // Only light has daylight periods, and it continues no stale value.
+  const coloring = createValueColoring(scale, !points[0]?.daylightPeriod);
+  return createPathPolylines(buildPathSections(points, coloring), idPrefix);
 }

@@ -4,6 +4,7 @@ import {
   createNoServiceReading,
   createScanReading,
   ORIGIN,
+  START_TIME_MS,
 } from '../../../../test/factories';
 import { FakeApi } from '../../../../test/fakeApi/FakeApi';
 import { listFleetReadings } from '../../../../test/fakeApi/state';
@@ -167,6 +168,21 @@ test('uploading a background survey again adds its new readings', async () => {
   expect(await phone.fleetUploadService.listUploads()).toMatchObject([
     { readingCount: 10 },
   ]);
+});
+
+test('uploading a trimmed survey again takes the cut readings out', async () => {
+  const readings = [0, 1000, 2000].map(offsetMs =>
+    createCellularReading({ t: START_TIME_MS + offsetMs })
+  );
+  const survey = await uploadReadings(readings);
+  await new SurveyArchive(phone).trimSurvey(survey.id, [
+    readings[0].t,
+    readings[1].t,
+  ]);
+
+  await uploadSurvey(survey);
+
+  expect(getFleetReadings()).toHaveLength(2);
 });
 
 test('a withdrawn survey is no longer marked as uploaded', async () => {
