@@ -9,6 +9,7 @@ import {
 import { SurveyReader } from './analysis/SurveyReader';
 import { runInBackground } from './api/backgroundTask';
 import { SurveyArchive } from './archive/SurveyArchive';
+import { SurveyPreviewLoader } from './archive/SurveyPreviewLoader';
 import {
   createSharingServices,
   type SharingServices,
@@ -30,6 +31,7 @@ export interface Services
   surveyArchive: SurveyArchive;
   surveyReader: SurveyReader;
   surveyEvaluator: SurveyEvaluator;
+  surveyPreviewLoader: SurveyPreviewLoader;
   surveyImporter: SurveyImporter;
   surveyExporter: SurveyExporter;
   heatmapService: HeatmapService;
@@ -48,6 +50,8 @@ export interface Services
 export function createServices(platform: Platform): Services {
   const context = createServiceContext(platform);
   const surveyArchive = new SurveyArchive(context);
+  const surveyReader = new SurveyReader(context.database);
+  const surveyEvaluator = new SurveyEvaluator(context.database);
   const recording = createRecordingServices(context, surveyArchive);
   const sharing = createSharingServices(context);
   const carrierStore = createCarrierStore();
@@ -71,8 +75,13 @@ export function createServices(platform: Platform): Services {
     ...recording,
     ...sharing,
     surveyArchive,
-    surveyReader: new SurveyReader(context.database),
-    surveyEvaluator: new SurveyEvaluator(context.database),
+    surveyReader,
+    surveyEvaluator,
+    surveyPreviewLoader: new SurveyPreviewLoader(
+      context.database,
+      surveyReader,
+      surveyEvaluator
+    ),
     surveyImporter: new SurveyImporter(context, surveyArchive),
     surveyExporter: new SurveyExporter(context),
     heatmapService: new HeatmapService(

@@ -33,6 +33,10 @@ export function SurveyList({
       sections={sections}
       extraData={selectedIds}
       keyExtractor={survey => survey.id}
+      // Each mounted row loads its preview, so few are mounted off screen.
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Hairline}
       renderSectionHeader={({ section }) => (

@@ -1,12 +1,14 @@
 // One survey in the archive list.
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { keepPreviousData } from '@tanstack/react-query';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '../../context/ServicesContext';
 import { joinDetails } from '../../helpers/formatNumber';
 import { formatDuration, formatTime } from '../../helpers/formatTime';
+import { useDataQuery } from '../../hooks/common/useDataQuery';
 import { getSurveyDurationMs, type Survey } from '../../models/survey';
 import { describeSurveySize } from '../../signals/labels';
 import { getSurveyTypeLabel } from '../../signals/signalDefinitions';
@@ -14,9 +16,9 @@ import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
 import { TouchTarget } from '../common/TouchTarget';
-import { SURVEY_TYPE_ICONS } from '../signal/surveyTypeIcons';
+import { SurveyResultLines } from './SurveyResultLines';
+import { SurveyThumbnail } from './SurveyThumbnail';
 
 interface SurveyRowProps {
   survey: Survey;
@@ -32,6 +34,14 @@ export const SurveyRow = memo(function SurveyRow({
   onPress,
   onLongPress,
 }: SurveyRowProps): ReactElement {
+  const { surveyPreviewLoader } = useServices();
+  // While a changed survey loads, it keeps its drawing but not its result.
+  const { data: preview, isPlaceholderData } = useDataQuery(
+    ['surveyPreview', survey],
+    ({ signal }) => surveyPreviewLoader.loadPreview(survey.id, signal),
+    'surveysChanged',
+    { placeholderData: keepPreviousData }
+  );
   const isImported = survey.source === 'import';
   const isUploaded = survey.fleetUploadedAt !== null;
   return (
@@ -42,11 +52,18 @@ export const SurveyRow = memo(function SurveyRow({
       onLongPress={() => onLongPress(survey.id)}
       style={styles.row}
     >
-      <IconTile icon={SURVEY_TYPE_ICONS[survey.signalType]} size={44} />
+      <SurveyThumbnail
+        surveyType={survey.signalType}
+        layers={preview?.thumbnail}
+      />
       <View style={styles.text}>
         <AppText variant="body" numberOfLines={2}>
           {survey.name}
         </AppText>
+        <SurveyResultLines
+          survey={survey}
+          preview={isPlaceholderData ? null : preview}
+        />
         <AppText variant="secondary" color="secondaryText">
           {joinDetails(
             formatTime(survey.startedAt),
@@ -62,9 +79,7 @@ export const SurveyRow = memo(function SurveyRow({
           </View>
         )}
       </View>
-      {isSelected === undefined ? (
-        <Icon glyph={ChevronRight} color="control" size={18} />
-      ) : (
+      {isSelected !== undefined && (
         <Icon
           glyph={isSelected ? CircleCheck : Circle}
           color={isSelected ? 'primaryText' : 'secondaryText'}

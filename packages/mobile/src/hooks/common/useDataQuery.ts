@@ -3,7 +3,9 @@
 import {
   useQuery,
   useQueryClient,
+  type QueryFunction,
   type QueryKey,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
@@ -13,14 +15,20 @@ import { useIsVisible } from './useIsVisible';
 
 export function useDataQuery<Data>(
   queryKey: QueryKey,
-  loadData: () => Promise<Data>,
-  changeEvent: 'surveysChanged' | 'heatChanged'
+  loadData: QueryFunction<Data>,
+  changeEvent: 'surveysChanged' | 'heatChanged',
+  options?: Pick<UseQueryOptions<Data>, 'placeholderData'>
 ): UseQueryResult<Data> {
   const { events } = useServices();
   const queryClient = useQueryClient();
   const isVisible = useIsVisible();
   // Only `changeEvent` makes the data stale.
-  const query = useQuery({ queryKey, queryFn: loadData, staleTime: Infinity });
+  const query = useQuery({
+    ...options,
+    queryKey,
+    queryFn: loadData,
+    staleTime: Infinity,
+  });
 
   const invalidateQuery = useEffectEvent(() => {
     // A running load may have read the data before the change.

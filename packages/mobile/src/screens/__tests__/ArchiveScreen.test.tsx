@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createScanReading, createSoundReading } from '../../../test/factories';
+import { createRoute, storeMeasuredSurvey } from '../../../test/evaluation';
+import {
+  createCellularReading,
+  createScanReading,
+  createSoundReading,
+} from '../../../test/factories';
 import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
@@ -9,8 +14,10 @@ import {
   pressControl,
   renderApp,
   setAppState,
+  typeText,
 } from '../../../test/renderApp';
 import { storeSurvey } from '../../../test/storage';
+import { createMinimumTarget } from '../../models/target';
 
 installFakeTimers();
 
@@ -29,7 +36,7 @@ async function openArchive(platformOverrides = {}) {
 
 function listSurveyNames() {
   return screen
-    .queryAllByText(/Office WiFi|Street noise/)
+    .queryAllByText(/Office WiFi|Street noise|Harbour walk/)
     .map(element => element.props.children);
 }
 
@@ -40,6 +47,56 @@ test('filtering by sound lists only the sound survey', async () => {
   await pressControl('Sound', 'radio');
 
   expect(listSurveyNames()).toEqual(['Street noise']);
+});
+
+describe('a cellular survey that is weak for half of its route', () => {
+  async function openWithCellularSurvey() {
+    const services = createTestServices();
+    const readings = createRoute([
+      [5, () => createCellularReading({ value: -90 })],
+      [5, () => createCellularReading({ value: -110 })],
+    ]);
+    const survey = await storeMeasuredSurvey(services.database, {
+      readings,
+      note: 'In heavy rain',
+    });
+    await storeSurvey(services.database, [createSoundReading()], {
+      name: 'Street noise',
+    });
+    await renderApp(services);
+    await pressControl(/Archive/);
+    return { ...services, survey };
+  }
+
+  test('is listed with its result and carrier', async () => {
+    await openWithCellularSurvey();
+
+    expect(
+      screen.getByText('Target not met · 50% · Northlink')
+    ).toBeOnTheScreen();
+  });
+
+  test('is listed with the result of a new target', async () => {
+    const { surveyArchive, survey } = await openWithCellularSurvey();
+
+    await act(() =>
+      surveyArchive.setRouteTarget(survey, createMinimumTarget('Low', -115))
+    );
+    await flushUpdates();
+
+    expect(screen.getByText(/^Target met · 100%/)).toBeOnTheScreen();
+  });
+
+  test.each(['harbour', 'rain', 'northlink'])(
+    'is found by "%s"',
+    async query => {
+      await openWithCellularSurvey();
+
+      await typeText('Search', query);
+
+      expect(listSurveyNames()).toEqual(['Harbour walk']);
+    }
+  );
 });
 
 test.each([

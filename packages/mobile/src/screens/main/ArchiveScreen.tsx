@@ -1,11 +1,11 @@
-// Archive: the saved surveys, with filters, import and multi-select actions.
+// Archive: the saved surveys, with search, filters, import and multi-select actions.
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import FileDown from 'lucide-react-native/icons/file-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ArchiveFilterChips } from '../../components/archive/ArchiveFilterChips';
 import { SelectionToolbar } from '../../components/archive/SelectionToolbar';
@@ -14,10 +14,12 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { RoundButton } from '../../components/common/RoundButton';
+import { SearchField } from '../../components/common/SearchField';
 import { TabScreenHeader } from '../../components/common/TabScreenHeader';
 import { ImportSheet } from '../../components/import/ImportSheet';
 import { useServices } from '../../context/ServicesContext';
 import { formatNumber } from '../../helpers/formatNumber';
+import { useSurveySearch } from '../../hooks/archive/useSurveySearch';
 import { useSurveySelection } from '../../hooks/archive/useSurveySelection';
 import { useDataQuery } from '../../hooks/common/useDataQuery';
 import { useSurveyImport } from '../../hooks/import/useSurveyImport';
@@ -39,22 +41,32 @@ export function ArchiveScreen(): ReactElement {
   );
   useUploadTimeRefresh();
   const [filter, setFilter] = useState(EMPTY_ARCHIVE_FILTER);
+  const [searchQuery, setSearchQuery] = useState('');
+  const search = useSurveySearch(query.data, query.dataUpdatedAt, searchQuery);
 
   const surveys = useMemo(
-    () => filterSurveys(query.data ?? [], filter),
-    [query.data, filter]
+    () => filterSurveys(search.matches, filter),
+    [search.matches, filter]
   );
   const hasSurveys = Boolean(query.data?.length);
 
   const { selectedIds, setSelectedIds, toggleSelection, endSelection } =
     useSurveySelection(surveys);
   const openSurvey = useCallback(
-    (surveyId: string) => navigation.navigate('SurveyDetail', { surveyId }),
+    (surveyId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('SurveyDetail', { surveyId });
+    },
     [navigation]
   );
 
+  function clearFilters(): void {
+    setFilter(EMPTY_ARCHIVE_FILTER);
+    setSearchQuery('');
+  }
+
   function renderContent(): ReactElement {
-    if (!query.data) {
+    if (!query.data || (search.isPending && surveys.length === 0)) {
       return (
         <QueryFallback query={query} errorTitle="The archive didn’t open" />
       );
@@ -74,10 +86,10 @@ export function ArchiveScreen(): ReactElement {
         <EmptyState
           icon={SearchX}
           title="No surveys match"
-          message="Try another signal type or a wider range of dates."
+          message="Try other words, another signal type or a wider range of dates."
           action={{
             label: 'Clear filters',
-            onPress: () => setFilter(EMPTY_ARCHIVE_FILTER),
+            onPress: clearFilters,
           }}
         />
       );
@@ -124,6 +136,11 @@ export function ArchiveScreen(): ReactElement {
       )}
       {hasSurveys && !selectedIds && (
         <View style={styles.filters}>
+          <SearchField
+            placeholder="Name, note, carrier or network"
+            query={searchQuery}
+            onChange={setSearchQuery}
+          />
           <ArchiveFilterChips filter={filter} onChange={setFilter} />
         </View>
       )}
@@ -137,6 +154,10 @@ export function ArchiveScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: SPACING.l },
+  filters: {
+    gap: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.l,
+  },
   content: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import {
 } from '../../models/survey';
 import type { TimeRange } from '../../models/timeRange';
 import type { SurveyDetails } from '../surveyFile/manifest';
+import { createNumberedName } from '../archive/surveyNames';
 import { sanitizeMultilineText, sanitizeText } from './sanitizeText';
 import { isScanType } from '../../models/reading';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
@@ -168,12 +169,5 @@ export function createDistinctName(
         other.signalType === survey.signalType && isOverlapping(other, survey)
     )
     .map(other => other.name);
-  let { name } = survey;
-  for (let copyNumber = 2; usedNames.includes(name); copyNumber += 1) {
-    const suffix = ` (${copyNumber})`;
-    name =
-      sanitizeText(survey.name, MAX_SURVEY_NAME_LENGTH - suffix.length) +
-      suffix;
-  }
-  return name;
+  return createNumberedName(survey.name, usedNames);
 }

@@ -27,4 +27,18 @@ export const ADDED_COLUMNS: string[] = [
   `ALTER TABLE surveys ADD COLUMN pauses TEXT NOT NULL DEFAULT 'null'`,
   `ALTER TABLE surveys ADD COLUMN followedSource TEXT NOT NULL DEFAULT 'null'`,
   `ALTER TABLE surveys ADD COLUMN importNotes TEXT NOT NULL DEFAULT '[]'`,
+  // A cache of SurveyPreview as JSON, which is null while it is being derived.
+  // Adding or removing a reading updates its survey, and so fires a trigger too.
+  `CREATE TABLE surveyPreviews (
+    surveyId TEXT PRIMARY KEY REFERENCES surveys (id) ON DELETE CASCADE,
+    preview TEXT
+  )`,
+  `CREATE TRIGGER clearPreviewOnSurveyUpdate AFTER UPDATE ON surveys
+   BEGIN DELETE FROM surveyPreviews WHERE surveyId = new.id; END`,
+  `CREATE TRIGGER clearPreviewOnPointInsert AFTER INSERT ON pointMeasurements
+   BEGIN DELETE FROM surveyPreviews WHERE surveyId = new.surveyId; END`,
+  `CREATE TRIGGER clearPreviewOnPointUpdate AFTER UPDATE ON pointMeasurements
+   BEGIN DELETE FROM surveyPreviews WHERE surveyId = new.surveyId; END`,
+  `CREATE TRIGGER clearPreviewOnPointDelete AFTER DELETE ON pointMeasurements
+   BEGIN DELETE FROM surveyPreviews WHERE surveyId = old.surveyId; END`,
 ];

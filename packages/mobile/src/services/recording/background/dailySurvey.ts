@@ -3,6 +3,7 @@
 import { endOfDay, startOfDay } from 'date-fns';
 
 import type { TimeRange } from '../../../models/timeRange';
+import { createNumberedName, listSurveyNames } from '../../archive/surveyNames';
 import { insertSurvey } from '../../database/surveys';
 import type { Transaction } from '../../database/transaction';
 import type { ServiceContext } from '../../ServiceContext';
@@ -45,6 +46,7 @@ export async function upsertDailySurvey(
   });
   await insertSurvey(transaction, {
     ...survey,
+    name: createNumberedName(survey.name, await listSurveyNames(transaction)),
     status: 'saved',
     endedAt: timeMs,
   });

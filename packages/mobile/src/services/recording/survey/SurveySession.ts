@@ -4,6 +4,7 @@ import { isInRange, type SignalType } from '@wavetrail/shared';
 import { UserFacingError } from '../../../helpers/errors';
 import type { Survey } from '../../../models/survey';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../../stores/settingsStore';
+import { createNumberedName, listSurveyNames } from '../../archive/surveyNames';
 import { insertSurvey } from '../../database/surveys';
 import type { ServiceContext } from '../../ServiceContext';
 import { createLocalSurvey } from '../createLocalSurvey';
@@ -26,7 +27,7 @@ export interface SurveySession {
 }
 
 export interface SurveyOptions {
-  /** Defaults to a name from the time of day. */
+  /** Defaults to the signal type with the date and time. */
   name?: string;
 }
 
@@ -55,7 +56,16 @@ export async function openSession(
     startedAt: timeBase.getTimeMs(),
   });
   const pauses: TimeRange[] = [];
-  const survey: Survey = { ...defaults, name: name ?? defaults.name, pauses };
+  const survey: Survey = {
+    ...defaults,
+    name:
+      name ??
+      createNumberedName(
+        defaults.name,
+        await listSurveyNames(context.database)
+      ),
+    pauses,
+  };
   await context.database.runTransaction(transaction =>
     insertSurvey(transaction, survey)
   );

@@ -1,10 +1,10 @@
 // The ways in which an unfinished survey's data reaches the archive.
 import { max } from 'd3-array';
-import { format } from 'date-fns';
 import { v4 as createUuid } from 'uuid';
 
 import type { Survey } from '../../../models/survey';
 import type { SqlConnection } from '../../../platform/Storage';
+import { createSnapshotName, listSurveyNames } from '../../archive/surveyNames';
 import {
   listPointMeasurements,
   upsertPointMeasurements,
@@ -49,7 +49,7 @@ export async function insertSnapshot(
     // Its room targets and followed source can have changed since the start.
     ...(await findSurvey(database, survey.id)),
     id: createUuid(),
-    name: `${survey.name} (snapshot ${format(endedAt, 'HH:mm')})`,
+    name: createSnapshotName(survey.name, await listSurveyNames(database)),
     status: 'saved',
     endedAt,
     readingCount: 0,

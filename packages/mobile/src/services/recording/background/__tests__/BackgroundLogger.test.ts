@@ -147,8 +147,8 @@ describe('the daily survey', () => {
     await simulateDriveIntervals(app, 5);
 
     expect(await app.surveyArchive.listSurveys()).toMatchObject([
-      { name: 'Tuesday background log', readingCount: 2 },
-      { name: 'Monday background log', readingCount: 3 },
+      { name: 'Background log, 16 Jun 2026', readingCount: 2 },
+      { name: 'Background log, 15 Jun 2026', readingCount: 3 },
     ]);
     expect(getLoggingState(app).todayReadingCount).toBe(2);
   });

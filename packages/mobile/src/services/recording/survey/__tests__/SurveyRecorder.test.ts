@@ -1,3 +1,5 @@
+import { MAX_SURVEY_NAME_LENGTH } from '@wavetrail/shared';
+
 import { advanceSeconds, simulateTravel } from '../../../../../test/movement';
 import {
   callTwice,
@@ -126,13 +128,23 @@ describe('ending', () => {
     expect(await app.surveyArchive.listSurveys()).toMatchObject([
       {
         id,
-        name: 'Morning cellular survey',
+        name: expect.stringMatching(/^Cellular, \d+ \w+ 09:00$/),
         signalType: 'cellular',
         startedAt: LAUNCH_TIME_MS,
         endedAt: LAUNCH_TIME_MS + 60_000,
         readingCount: 30,
       },
     ]);
+  });
+
+  it('numbers a second survey of the same minute', async () => {
+    const app = await launchSurvey();
+    await simulateTravel(app.platform, 4);
+    await app.surveyRecorder.stopAndSaveSurvey();
+
+    await app.surveyRecorder.startSurvey('cellular', 2);
+
+    expect(app.getLiveState().survey.name).toMatch(/09:00 \(2\)$/);
   });
 
   it('drops a survey that has no data', async () => {
@@ -161,12 +173,32 @@ describe('snapshots', () => {
     await simulateTravel(app.platform, 10);
 
     expect(await app.surveyArchive.listSurveys()).toMatchObject([
-      { id, readingCount: 5, name: 'Morning cellular survey (snapshot 09:00)' },
+      {
+        id,
+        readingCount: 5,
+        name: expect.stringMatching(/09:00 \(snapshot 1\)$/),
+      },
     ]);
     expect(app.getLiveState()).toMatchObject({
       status: 'recording',
       readingCount: 10,
     });
+  });
+
+  it('numbers snapshots within the length limit of a name', async () => {
+    const app = await launchSurvey();
+    await app.surveyRecorder.discardSurvey();
+    await app.surveyRecorder.startSurvey('cellular', 2, {
+      name: 'x'.repeat(MAX_SURVEY_NAME_LENGTH),
+    });
+    for (let index = 0; index < 2; index += 1) {
+      await simulateTravel(app.platform, 10);
+      await app.surveyRecorder.saveSnapshot();
+    }
+
+    const [{ name }] = await app.surveyArchive.listSurveys();
+
+    expect(name).toBe(' (snapshot 2)'.padStart(MAX_SURVEY_NAME_LENGTH, 'x'));
   });
 
   it('keeps its readings and point measurements when the survey is discarded', async () => {

@@ -1,0 +1,45 @@
+// What an Archive row shows of a survey, beyond the survey's own fields.
+import type { CellDetail } from './cellDetail';
+import type { SurveyEvaluation } from './evaluation';
+
+/** The width and height of a thumbnail's coordinate space. */
+export const THUMBNAIL_SIZE = 100;
+
+/** Everything that a thumbnail draws in one colour. */
+export interface ThumbnailLayer {
+  color: string;
+  /** SVG path data. */
+  path: string;
+}
+
+export interface SurveyCarrier extends Pick<
+  CellDetail,
+  'carrier' | 'mcc' | 'mnc'
+> {
+  simSlot: number;
+}
+
+/** The carriers or the WiFi network that a survey measured. */
+export interface SurveySources {
+  /** Those with the most readings come first. */
+  carriers: SurveyCarrier[];
+  /** The network that was strongest most often, and its share of the scans. */
+  network: { name: string; share: number } | null;
+}
+
+export interface PreviewResult extends Pick<
+  SurveyEvaluation,
+  'simSlot' | 'target' | 'verdict' | 'coverageShare'
+> {
+  meanLux: number | null;
+}
+
+/** It is cached as JSON, so a change to it needs a migration that empties the cache. */
+export interface SurveyPreview extends SurveySources {
+  /** Empty if nothing in the survey has a position. */
+  thumbnail: ThumbnailLayer[];
+  /** One for each SIM. */
+  results: PreviewResult[];
+  /** Of the first SIM's readings, in the signal type's primary metric. */
+  medianValue: number | null;
+}
