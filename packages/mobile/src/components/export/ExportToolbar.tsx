@@ -2,11 +2,10 @@
 // because iOS cannot present the share sheet while a modal is appearing.
 import type { ReactElement } from 'react';
 
-import { formatShare } from '../../helpers/formatNumber';
 import type { ToolbarItem } from '../../hooks/common/ToolbarAction';
 import type { Transfer } from '../../hooks/common/useTransfer';
-import { Notice } from '../common/Notice';
 import { Toolbar } from '../common/Toolbar';
+import { ExportProgress } from './ExportProgress';
 
 interface ExportToolbarProps {
   actions: ToolbarItem[];
@@ -20,11 +19,5 @@ export function ExportToolbar({
   if (fraction === null) {
     return <Toolbar actions={actions} />;
   }
-  return (
-    <Notice
-      tone="info"
-      message={`Exporting: ${formatShare(fraction)} done`}
-      action={{ label: 'Cancel', onPress: cancelTransfer }}
-    />
-  );
+  return <ExportProgress fraction={fraction} onCancel={cancelTransfer} />;
 }

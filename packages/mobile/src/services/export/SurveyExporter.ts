@@ -26,7 +26,7 @@ const MIME_TYPES = {
   geojson: 'application/geo+json',
 };
 
-interface ExportFile {
+export interface ExportFile {
   name: string;
   writeContent(writeChunk: ChunkWriter): Promise<unknown>;
 }
@@ -65,6 +65,15 @@ export class SurveyExporter {
             : writer.writeZip(part, writeChunk),
       };
     });
+    await this.exportFiles(files, format, { signal, onProgress });
+  }
+
+  /** Writes and shares `files`. After an error or a cancellation, none is left. */
+  async exportFiles(
+    files: ExportFile[],
+    format: keyof typeof MIME_TYPES,
+    { signal, onProgress }: TransferOptions
+  ): Promise<void> {
     const paths = await this.writeFiles(files, signal);
     onProgress(1);
     await this.shareFiles(paths, MIME_TYPES[format]);

@@ -42,15 +42,22 @@ function formatDecimal(value: number): string {
   return /\.\d{3}$/.test(text) ? `${text}0` : text;
 }
 
-function listFields(record: CsvRecord): CsvRecord[CsvColumn][] {
-  return CSV_COLUMNS.map(column => {
-    const field = record[column];
-    return typeof field === 'number' ? formatDecimal(field) : field;
-  });
+/** Text in `records` must be escaped already. */
+export function formatCsvRows<Column extends string>(
+  columns: readonly Column[],
+  records: Partial<Record<Column, string | number | null>>[]
+): string {
+  const rows = records.map(record =>
+    columns.map(column => {
+      const field = record[column];
+      return typeof field === 'number' ? formatDecimal(field) : field;
+    })
+  );
+  return Papa.unparse(rows, UNPARSE_CONFIG) + LINE_ENDING;
 }
 
 export function formatCsvRecords(records: CsvRecord[]): string {
-  return Papa.unparse(records.map(listFields), UNPARSE_CONFIG) + LINE_ENDING;
+  return formatCsvRows(CSV_COLUMNS, records);
 }
 
 export function formatIsoTime(timeMs: number | null): string | null {
