@@ -23,6 +23,8 @@ CREATE TABLE fleet_daily_aggregates (
   uploader_ids uuid[] NOT NULL,
   upload_ids bigint[] NOT NULL,
   measured_on date NOT NULL,
+  -- reading_key / 256. A row is recomputed from the readings of its block alone.
+  reading_block bigint NOT NULL,
   LIKE fleet_heat_aggregates
 );
 
@@ -32,6 +34,7 @@ SELECT
   aggregates.*
 FROM (
   SELECT upload_ids, (t AT TIME ZONE 'UTC')::date AS measured_on,
+    reading_key / 256 AS reading_block,
     fleet_id, 17, grid_row, grid_column,
     signal_type, carrier, network_type, daylight_period,
     count(*),
@@ -50,13 +53,15 @@ FROM (
     FROM fleet_upload_readings GROUP BY reading_key
   ) AS links USING (reading_key)
   WHERE signal_type = 'cellular' OR value IS NOT NULL
-  GROUP BY fleet_id, measured_on, upload_ids, grid_row, grid_column,
+  GROUP BY fleet_id, measured_on, upload_ids, reading_block,
+    grid_row, grid_column,
     signal_type, carrier, carrier_code, network_type, daylight_period
 ) AS aggregates;
 
 CREATE INDEX ON fleet_daily_aggregates
   (fleet_id, measured_on, grid_row, grid_column);
 CREATE INDEX ON fleet_daily_aggregates USING gin (uploader_ids, upload_ids);
+CREATE INDEX ON fleet_daily_aggregates (reading_block);
 ANALYZE fleet_daily_aggregates;
 
 -- value_count plus the samples that lack a value but were not stale.

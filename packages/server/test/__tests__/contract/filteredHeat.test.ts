@@ -20,6 +20,25 @@ describe.each(IMPLEMENTATIONS)('filtered heat on the $name', ({ test }) => {
     expect(heatCells).toMatchObject([{ count: 3 }]);
   });
 
+  test('a copy of part of a long survey leaves the original whole', async ({
+    api,
+  }) => {
+    const { owner, path, addMember } = await api.createFleet();
+    const member = await addMember();
+    const readings = createReadings(1000);
+    await owner.uploadSurvey(path, readings);
+    await member.uploadSurvey(path, readings.slice(300, 700));
+    const results = await Promise.all(
+      [owner, member].map(({ user }) =>
+        owner.getHeat(path, { uploadedBy: user.id })
+      )
+    );
+    expect(results).toMatchObject([
+      { heatCells: [{ count: 1000 }] },
+      { heatCells: [{ count: 400 }] },
+    ]);
+  });
+
   test("surveyId selects nothing of another fleet's upload", async ({
     api,
   }) => {
