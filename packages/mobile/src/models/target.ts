@@ -38,6 +38,8 @@ export interface SurveyTargets {
 
 export const CUSTOM_TARGET_LABEL = 'Custom target';
 export const DEFAULT_REQUIRED_SHARE = 0.95;
+/** With more than this share not measured, no target counts as met. */
+export const MAX_UNMEASURED_SHARE = 0.1;
 
 export function createMinimumTarget(
   label: string,
@@ -62,4 +64,11 @@ export function isSameTarget(
   }
   const keys = Object.keys(first) as (keyof Target)[];
   return keys.every(key => first[key] === second[key]);
+}
+
+/** Returns the level that a chart marks for `target`. */
+export function getTargetLevel(target: Target): number {
+  return target.kind === 'lighting'
+    ? (target.minLux ?? target.meanLux)
+    : target.level;
 }

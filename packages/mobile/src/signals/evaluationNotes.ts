@@ -27,6 +27,8 @@ import type { UnitFormatter } from './unitFormatter';
 
 /** Most surveys begin with a stale reading, which is not worth a sentence. */
 const MIN_REPORTED_SHARE = 0.005;
+/** A reason is named if it explains this much of what was not measured. */
+const MIN_REASON_SHARE = 0.05;
 
 const CAUSE_LABELS: Record<Exclude<PathSegment['cause'], 'level'>, string> = {
   noService: 'No service',
@@ -59,7 +61,9 @@ export function describeUnmeasured(
     return null;
   }
   const reasons = sort(
-    UNMEASURED_REASONS.filter(reason => amounts[reason] > 0),
+    UNMEASURED_REASONS.filter(
+      reason => amounts[reason] >= unmeasuredAmount * MIN_REASON_SHARE
+    ),
     reason => -amounts[reason]
   );
   const reasonTexts = reasons.map(reason =>
@@ -76,12 +80,12 @@ function describeExcessLight({
   lighting,
 }: Evaluation): string | null {
   const isExcessive =
-    verdict !== null &&
+    verdict === 'met' &&
     lighting !== null &&
     isStreetClass(target) &&
     lighting.illuminance.meanLux > MAX_STREET_MEAN_RATIO * target.meanLux;
   return isExcessive
-    ? `The mean exceeds ${formatNumber(MAX_STREET_MEAN_RATIO, 1)} times the class, so this may be overlit.`
+    ? `The mean exceeds ${formatNumber(MAX_STREET_MEAN_RATIO, 1)} times the class: it may be overlit.`
     : null;
 }
 

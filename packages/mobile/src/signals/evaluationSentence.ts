@@ -17,7 +17,11 @@ import {
   type Verdict,
 } from '../models/evaluation';
 import { getPrimaryMetricOfSurvey, type Survey } from '../models/survey';
-import { CUSTOM_TARGET_LABEL, type Target } from '../models/target';
+import {
+  CUSTOM_TARGET_LABEL,
+  MAX_UNMEASURED_SHARE,
+  type Target,
+} from '../models/target';
 import {
   formatLightingCheck,
   formatRequiredShare,
@@ -141,13 +145,9 @@ function describeVerdictReason(
         ? `${measuredText} met the target; at least 3 are needed`
         : 'there are too few readings to judge uniformity';
     case 'unmeasured':
-      if (measuredAmount === 0) {
-        return 'nothing could be measured';
-      }
-      return (
-        lighting &&
-        `the ${measuredText} measured met the target, but too much is missing`
-      );
+      return lighting && measuredAmount > 0
+        ? `the ${measuredText} measured met the target, but too much is missing`
+        : null;
     default:
       return null;
   }
@@ -166,6 +166,9 @@ function getStatement(
   const reason = describeVerdictReason(evaluation, formatter);
   if (reason) {
     return reason;
+  }
+  if (evaluation.measuredAmount === 0) {
+    return 'nothing could be measured';
   }
   if (lighting && target) {
     return describeLighting(lighting, target, formatter);
@@ -186,12 +189,16 @@ export function describeEvaluation(
   formatter: UnitFormatter,
   verdictLabels: Record<Verdict, string> = VERDICT_LABELS
 ): EvaluationSentence {
-  const { verdict, verdictReason } = evaluation;
+  const { verdict, verdictReason, unmeasuredShare } = evaluation;
   const metric = getPrimaryMetricOfSurvey(survey);
+  const title = verdict
+    ? verdictLabels[verdict]
+    : NO_VERDICT_LABELS[verdictReason as NoVerdictReason];
+  // This happens when a survey has long gaps and no record of its pauses.
+  const isPartial =
+    verdict === 'met' && (unmeasuredShare ?? 0) > MAX_UNMEASURED_SHARE;
   return {
-    title: verdict
-      ? verdictLabels[verdict]
-      : NO_VERDICT_LABELS[verdictReason as NoVerdictReason],
+    title: isPartial ? `${title} where measured` : title,
     statement: getStatement(evaluation, metric, formatter),
   };
 }

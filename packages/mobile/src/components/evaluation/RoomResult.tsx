@@ -51,7 +51,7 @@ export function RoomResult({
           onChange={change.run}
         />
       )}
-      {lighting && (
+      {lighting && memberIds.size > 1 && (
         <IlluminanceStatistics summary={lighting.illuminance} scale={scale} />
       )}
       <PointMeasurementList

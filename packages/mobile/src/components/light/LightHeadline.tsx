@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { LiveValue } from '../recording/LiveValue';
 import type { LiveView } from '../recording/LiveView';
-import { ReferenceGauge } from '../signal/ReferenceGauge';
+import { LiveGauge } from '../signal/LiveGauge';
 import { LightMeter } from './LightMeter';
 
 export function LightHeadline(view: LiveView): ReactElement {
@@ -18,7 +18,7 @@ export function LightHeadline(view: LiveView): ReactElement {
   return (
     <>
       <LiveValue {...view} />
-      <ReferenceGauge ambientType="light" value={currentValue} />
+      <LiveGauge ambientType="light" value={currentValue} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useVisibleState } from '../../hooks/common/useVisibleState';
 import type { ReadingStatus } from '../../models/reading';
 import type { LightMeterState } from '../../stores/lightMeterStore';
 import { HeadlineValue } from '../signal/HeadlineValue';
-import { ReferenceGauge } from '../signal/ReferenceGauge';
+import { LiveGauge } from '../signal/LiveGauge';
 import { TiltIndicator } from './TiltIndicator';
 
 function getMeterStatus({
@@ -34,7 +34,7 @@ export function LightMeter(): ReactElement {
           <TiltIndicator gravity={gravity} tiltDegrees={tiltDegrees} />
         )}
       </HeadlineValue>
-      <ReferenceGauge ambientType="light" value={lux} />
+      <LiveGauge ambientType="light" value={lux} />
     </>
   );
 }

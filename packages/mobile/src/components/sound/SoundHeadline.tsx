@@ -5,14 +5,14 @@ import { useServices } from '../../context/ServicesContext';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { LiveValue } from '../recording/LiveValue';
 import type { LiveView } from '../recording/LiveView';
-import { ReferenceGauge } from '../signal/ReferenceGauge';
+import { LiveGauge } from '../signal/LiveGauge';
 
 export function SoundHeadline(view: LiveView): ReactElement {
   const { currentValue } = useVisibleState(useServices().liveSurveyStore);
   return (
     <>
       <LiveValue {...view} />
-      <ReferenceGauge ambientType="sound" value={currentValue} />
+      <LiveGauge ambientType="sound" value={currentValue} />
     </>
   );
 }

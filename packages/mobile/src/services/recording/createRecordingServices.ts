@@ -70,7 +70,7 @@ export function createRecordingServices(
   };
   const surveyRecovery = new SurveyRecovery(context);
   const backgroundLogger = new BackgroundLogger(context);
-  const calibrator = new Calibrator(context);
+  const calibrator = new Calibrator(context, lightMeterStore);
   const coordinator = new ForegroundServiceCoordinator(
     context,
     backgroundLogger

@@ -11,10 +11,10 @@ import {
   type Outcome,
   type OutcomeAmounts,
 } from '../../../models/evaluation';
+import { MAX_UNMEASURED_SHARE } from '../../../models/target';
 
 /** Absorbs floating-point error in a share that is exactly on a limit. */
 const TOLERANCE = 1e-9;
-const MAX_UNMEASURED_SHARE = 0.1;
 
 type Findings = Pick<Evaluation, 'target' | 'basis' | 'amounts' | 'lighting'>;
 type VerdictFields = Pick<Evaluation, 'verdict' | 'verdictReason'>;

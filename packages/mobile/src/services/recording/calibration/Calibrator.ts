@@ -3,9 +3,11 @@
 import { UserFacingError } from '../../../helpers/errors';
 import type { AmbientType } from '../../../models/calibration';
 import type { Unsubscribe } from '../../../platform/Unsubscribe';
+import { assertPhoneLevel } from '../../../signals/light/lightCalibration';
 import { SIGNAL_DEFINITIONS } from '../../../signals/signalDefinitions';
 import { getDisplayUnit } from '../../../signals/unitFormatter';
 import { createCalibrationStore } from '../../../stores/calibrationStore';
+import type { LightMeterStore } from '../../../stores/lightMeterStore';
 import type { RecordingContext } from '../RecordingContext';
 import { TimeBase } from '../TimeBase';
 import { parseReferenceValue } from './parseReferenceValue';
@@ -16,7 +18,10 @@ const LIVE_VALUE_INTERVAL_MS = 1000;
 export class Calibrator {
   readonly store = createCalibrationStore();
 
-  constructor(private readonly context: RecordingContext) {}
+  constructor(
+    private readonly context: RecordingContext,
+    private readonly lightMeterStore: LightMeterStore
+  ) {}
 
   /**
    * Requests any permission needed, and keeps the store's value current until
@@ -119,6 +124,9 @@ export class Calibrator {
       throw new UserFacingError(
         'The light sensor is covered or at its limit. Uncover it, keep out of direct sun and try again.'
       );
+    }
+    if (measurement.type === 'light') {
+      assertPhoneLevel(this.lightMeterStore.getState().tiltDegrees);
     }
     return measurement.value;
   }

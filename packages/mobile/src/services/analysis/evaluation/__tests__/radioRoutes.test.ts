@@ -212,6 +212,7 @@ describe('what was not measured', () => {
     expect(await evaluateRoute(ROUTE_WITH_GAP, { pauses: null })).toMatchObject(
       {
         verdict: 'met',
+        sentence: expect.stringMatching(/^Target met where measured: /),
         notes: ['400 m not measured (50%): pauses or lost GPS.'],
       }
     );

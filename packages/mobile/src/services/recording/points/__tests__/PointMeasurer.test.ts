@@ -147,3 +147,30 @@ it('is cancelled when the survey ends', async () => {
   expect(await result).toBeNull();
   expect(jest.getTimerCount()).toBe(0);
 });
+
+describe('Stop & Save during a measurement', () => {
+  async function stopDuringMeasurement(signalType) {
+    const app = await launchSurvey(signalType);
+    app.setServingCell({ rsrp: -90 });
+    app.surveyRecorder.measurePoint();
+    await advanceSeconds(1);
+    return { app, saving: app.surveyRecorder.stopAndSaveSurvey() };
+  }
+
+  it('finishes it first', async () => {
+    const { app, saving } = await stopDuringMeasurement('cellular');
+    await advanceSeconds(2);
+
+    expect(
+      await app.surveyArchive.listPointMeasurements(await saving)
+    ).toMatchObject([{ measurement: { value: -90 } }]);
+  });
+
+  it('stops waiting for a scan once it is cancelled', async () => {
+    const { app, saving } = await stopDuringMeasurement('wifi');
+    await app.surveyRecorder.cancelPointMeasurement();
+    await saving;
+
+    expect(app.getLiveState().status).toBe('idle');
+  });
+});

@@ -91,3 +91,20 @@ it('retries a capture that failed to start', async () => {
 
   expect(app.getLiveState().readingCount).toBe(1);
 });
+
+it('saves the last 58 s of 119 s at an interval of 60 s', async () => {
+  const app = await launchSurvey('sound', 60);
+  await simulateTravel(app.platform, 119, {
+    onStep: index =>
+      app.platform.soundSource.emitLevel(index === 0 ? 64.8 : 74.3),
+  });
+  const { startedAt } = app.getLiveState().survey;
+
+  const surveyId = await app.surveyRecorder.stopAndSaveSurvey();
+
+  expect(await app.listReadings(surveyId)).toMatchObject([
+    { t: startedAt + 1000, value: 64.8 },
+    { t: startedAt + 61_000, value: 74.3 },
+    { t: startedAt + 119_000, value: 74.3 },
+  ]);
+});
