@@ -1,6 +1,8 @@
 // The live transmitters, statistics, point measurements and radio details.
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { useServices } from '../../context/ServicesContext';
 import { useLiveEvaluation } from '../../hooks/evaluation/useLiveEvaluation';
 import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasurements';
 import { RoomSection } from '../evaluation/RoomSection';
@@ -13,7 +15,11 @@ export function LiveDetails(view: LiveView): ReactElement {
   const { signalType, scale } = view;
   const { LiveList, LiveSourceSection } = SIGNAL_VIEWS[signalType];
   const { survey, evaluation } = useLiveEvaluation(view.survey);
-  const { pointMeasurements } = usePointMeasurements(survey.id);
+  const simSlot = useStore(
+    useServices().liveSurveyStore,
+    state => state.simSlot
+  );
+  const { pointMeasurements } = usePointMeasurements(survey.id, simSlot);
   return (
     <>
       {LiveList && <LiveList {...view} />}

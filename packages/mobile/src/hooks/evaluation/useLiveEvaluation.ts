@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import type { CombinedEvaluation } from '../../models/evaluation';
-import { getSimSlot } from '../../models/reading';
 import type { Survey } from '../../models/survey';
 import { combineEvaluations } from '../../services/analysis/evaluation/combineEvaluations';
 import { evaluateRooms } from '../../services/analysis/evaluation/evaluateRooms';
@@ -20,7 +19,7 @@ interface LiveEvaluation {
 export function useLiveEvaluation(startedSurvey: Survey): LiveEvaluation {
   const { liveSurveyStore, surveyArchive } = useServices();
   const { routeEvaluation, simSlot } = useVisibleState(liveSurveyStore);
-  const { pointMeasurements } = usePointMeasurements(startedSurvey.id);
+  const { pointMeasurements } = usePointMeasurements(startedSurvey.id, simSlot);
   const surveyQuery = useDataQuery(
     ['liveSurvey', startedSurvey.id],
     () => surveyArchive.findSurvey(startedSurvey.id),
@@ -28,14 +27,8 @@ export function useLiveEvaluation(startedSurvey: Survey): LiveEvaluation {
   );
   const survey = surveyQuery.data ?? startedSurvey;
   const rooms = useMemo(
-    () =>
-      evaluateRooms(
-        survey,
-        pointMeasurements.filter(
-          ({ measurement }) => getSimSlot(measurement) === simSlot
-        )
-      ),
-    [survey, pointMeasurements, simSlot]
+    () => evaluateRooms(survey, pointMeasurements),
+    [survey, pointMeasurements]
   );
   return { survey, evaluation: combineEvaluations(routeEvaluation, rooms) };
 }

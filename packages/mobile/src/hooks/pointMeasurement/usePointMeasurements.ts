@@ -1,9 +1,11 @@
-// A survey's point measurements, numbered as on the map, and their markers.
+// One SIM's point measurements, numbered as on the map, and their markers.
 import type { UseQueryResult } from '@tanstack/react-query';
+import { min } from 'd3-array';
 import { useMemo } from 'react';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useServices } from '../../context/ServicesContext';
+import { getSimSlot } from '../../models/reading';
 import type { PointMeasurement } from '../../models/survey';
 import type { MapMarker } from '../../platform/MapCanvas';
 import { useDataQuery } from '../common/useDataQuery';
@@ -16,13 +18,18 @@ export type NumberedPointMeasurement = PointMeasurement & {
 };
 
 interface PointMeasurements {
+  /** Has the point measurements of every SIM. */
   query: UseQueryResult<PointMeasurement[]>;
   /** Both are empty until `query` has data. */
   pointMeasurements: NumberedPointMeasurement[];
   markers: MapMarker[];
 }
 
-export function usePointMeasurements(surveyId: string): PointMeasurements {
+/** `simSlot` defaults to the lowest one that has point measurements. */
+export function usePointMeasurements(
+  surveyId: string,
+  simSlot?: number
+): PointMeasurements {
   const { surveyArchive } = useServices();
   const color = useDesignTokens().colors.headlineEnd;
   const query = useDataQuery(
@@ -31,10 +38,15 @@ export function usePointMeasurements(surveyId: string): PointMeasurements {
     'surveysChanged'
   );
   const numbered = useMemo(() => {
-    const pointMeasurements = (query.data ?? []).map((item, index) => ({
-      ...item,
-      markerNumber: index + 1,
-    }));
+    const items = query.data ?? [];
+    const selectedSlot =
+      simSlot ?? min(items, item => getSimSlot(item.measurement));
+    const pointMeasurements = items
+      .filter(item => getSimSlot(item.measurement) === selectedSlot)
+      .map((item, index) => ({
+        ...item,
+        markerNumber: index + 1,
+      }));
     const markers = pointMeasurements.flatMap(
       ({ id, position, markerNumber }) =>
         position
@@ -42,6 +54,6 @@ export function usePointMeasurements(surveyId: string): PointMeasurements {
           : []
     );
     return { pointMeasurements, markers: markers.slice(0, MAX_MARKER_COUNT) };
-  }, [query.data, color]);
+  }, [query.data, simSlot, color]);
   return { query, ...numbered };
 }

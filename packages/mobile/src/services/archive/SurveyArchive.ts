@@ -7,6 +7,7 @@ import {
   deletePointMeasurement,
   listOtherRoomNames,
   listPointMeasurements,
+  relabelPointMeasurement,
   upsertPointMeasurements,
 } from '../database/pointMeasurements';
 import { unlinkReadings } from '../database/readingWrites';
@@ -84,9 +85,9 @@ export class SurveyArchive {
       const { id, roomName } = pointMeasurement;
       const roomNames = await listOtherRoomNames(transaction, surveyId, id);
       const existingName = roomNames.find(name => isSameRoom(name, roomName));
-      await upsertPointMeasurements(transaction, surveyId, [
-        { ...pointMeasurement, roomName: existingName ?? roomName },
-      ]);
+      const saved = { ...pointMeasurement, roomName: existingName ?? roomName };
+      await upsertPointMeasurements(transaction, surveyId, [saved]);
+      await relabelPointMeasurement(transaction, surveyId, saved);
       if (existingName === undefined) {
         const remembered = this.context.targetStore.getState();
         await modifySurvey(transaction, surveyId, survey => ({

@@ -9,6 +9,18 @@ import type { Transaction } from './transaction';
 type PointMeasurementRow = Omit<PointMeasurement, 'position' | 'measurement'> &
   Record<'position' | 'measurement', string>;
 
+/** Matches point measurement ?2 of survey ?1, and other SIMs' of that time. */
+const ON_EVERY_SIM = `surveyId = ?1 AND id IN (
+  SELECT other.id
+  FROM pointMeasurements AS own JOIN pointMeasurements AS other USING (surveyId)
+  WHERE surveyId = ?1 AND own.id = ?2 AND (
+    other.id = own.id OR
+    other.measurement ->> 't' = own.measurement ->> 't' AND
+    other.measurement ->> '$.cellDetail.simSlot' <>
+      own.measurement ->> '$.cellDetail.simSlot'
+  )
+)`;
+
 /** Inserts point measurements, or updates the label and room of stored ones. */
 export function upsertPointMeasurements(
   transaction: Transaction,
@@ -30,13 +42,26 @@ export function upsertPointMeasurements(
   );
 }
 
+/** Sets the label and room on every SIM's measurement of the spot. */
+export async function relabelPointMeasurement(
+  transaction: Transaction,
+  surveyId: string,
+  { id, label, roomName }: PointMeasurement
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE pointMeasurements SET label = ?3, roomName = ?4 WHERE ${ON_EVERY_SIM}`,
+    [surveyId, id, label, roomName]
+  );
+}
+
+/** Deletes every SIM's measurement of the spot. */
 export async function deletePointMeasurement(
   transaction: Transaction,
   surveyId: string,
   pointMeasurementId: string
 ): Promise<void> {
   await transaction.execute(
-    'DELETE FROM pointMeasurements WHERE surveyId = ? AND id = ?',
+    `DELETE FROM pointMeasurements WHERE ${ON_EVERY_SIM}`,
     [surveyId, pointMeasurementId]
   );
 }

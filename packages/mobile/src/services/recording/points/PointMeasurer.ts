@@ -2,7 +2,11 @@
 import { max } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
-import type { Measurement, Position } from '../../../models/reading';
+import {
+  getSimSlot,
+  type Measurement,
+  type Position,
+} from '../../../models/reading';
 import type { PointMeasurement } from '../../../models/survey';
 import { FIX_CONFIRMATION_TIMEOUT_MS } from '../location/FixBuffer';
 import type { RecordingContext } from '../RecordingContext';
@@ -17,7 +21,10 @@ function getDefaultLabel(existing: PointMeasurement[]): string {
   const highestNumber = max(existing, ({ label }) =>
     Number(/^Spot (\d+)$/.exec(label)?.[1])
   );
-  return `Spot ${Math.max(existing.length, highestNumber ?? 0) + 1}`;
+  // With two SIMs, a spot is two point measurements that have the same time.
+  const spotCount = new Set(existing.map(({ measurement }) => measurement.t))
+    .size;
+  return `Spot ${Math.max(spotCount, highestNumber ?? 0) + 1}`;
 }
 
 interface PendingMeasurement {
@@ -59,14 +66,18 @@ export class PointMeasurer {
     const releaseWatch = locationTracker.acquireWatch();
     liveSurveyStore.setState({ isMeasuringPoint: true });
     try {
-      const measurement = await samplePoint(this.context, session, signal);
-      if (!measurement) {
+      const measurements = await samplePoint(this.context, session, signal);
+      if (measurements.length === 0) {
         return null;
       }
-      const position = await this.waitForPosition(session, measurement, signal);
+      const position = await this.waitForPosition(
+        session,
+        measurements[0],
+        signal
+      );
       return signal.aborted
         ? null
-        : await this.saveMeasurement(session, measurement, position);
+        : await this.saveMeasurements(session, measurements, position);
     } finally {
       releaseWatch();
       liveSurveyStore.setState({ isMeasuringPoint: false });
@@ -93,21 +104,31 @@ export class PointMeasurer {
     return result.position ?? null;
   }
 
-  private async saveMeasurement(
+  /** Saves one point measurement for each SIM, and returns the selected SIM's. */
+  private async saveMeasurements(
     { survey }: SurveySession,
-    measurement: Measurement,
+    measurements: Measurement[],
     position: Position | null
   ): Promise<PointMeasurement> {
-    const { surveyArchive } = this.context;
+    const { surveyArchive, liveSurveyStore } = this.context;
     const existing = await surveyArchive.listPointMeasurements(survey.id);
-    const pointMeasurement: PointMeasurement = {
-      id: createUuid(),
-      label: getDefaultLabel(existing),
-      roomName: existing.at(-1)?.roomName ?? null,
-      position,
-      measurement,
-    };
-    await surveyArchive.savePointMeasurement(survey.id, pointMeasurement);
-    return pointMeasurement;
+    const pointMeasurements = measurements.map(
+      (measurement): PointMeasurement => ({
+        id: createUuid(),
+        label: getDefaultLabel(existing),
+        roomName: existing.at(-1)?.roomName ?? null,
+        position,
+        measurement,
+      })
+    );
+    for (const pointMeasurement of pointMeasurements) {
+      await surveyArchive.savePointMeasurement(survey.id, pointMeasurement);
+    }
+    const { simSlot } = liveSurveyStore.getState();
+    return (
+      pointMeasurements.find(
+        ({ measurement }) => getSimSlot(measurement) === simSlot
+      ) ?? pointMeasurements[0]
+    );
   }
 }

@@ -1,9 +1,13 @@
 // Combines the samples taken for one point measurement.
-import { mean } from 'd3-array';
+import { groups, max, mean } from 'd3-array';
 
 import { roundToDecimals } from '../../../helpers/rounding';
 import { CELL_DETAIL_FIELDS } from '../../../models/cellDetail';
-import type { CellularMeasurement, Measurement } from '../../../models/reading';
+import {
+  getSimSlot,
+  type CellularMeasurement,
+  type Measurement,
+} from '../../../models/reading';
 import { isHandover } from '../../../signals/cellular/handover';
 
 const METRIC_FIELDS = CELL_DETAIL_FIELDS.filter(
@@ -19,7 +23,7 @@ function averageValues(values: (number | null)[]): number | null {
  * Averages the cellular samples from the last serving cell. A sample of any
  * other type covers its whole period, so the last one is the result.
  */
-export function averageMeasurements(measurements: Measurement[]): Measurement {
+function averageSimMeasurements(measurements: Measurement[]): Measurement {
   const last = measurements[measurements.length - 1];
   if (last.type !== 'cellular') {
     return last;
@@ -37,5 +41,17 @@ export function averageMeasurements(measurements: Measurement[]): Measurement {
     );
   }
   const value = averageValues(samples.map(sample => sample.value));
-  return { ...last, value, cellDetail };
+  const readingStatus = value === null ? last.readingStatus : 'fresh';
+  return { ...last, value, readingStatus, cellDetail };
+}
+
+/** Returns one measurement for each SIM. Their equal time makes them one spot. */
+export function averageMeasurements(
+  measurements: Measurement[]
+): Measurement[] {
+  const t = max(measurements, measurement => measurement.t) ?? 0;
+  return groups(measurements, getSimSlot).map(([, simMeasurements]) => ({
+    ...averageSimMeasurements(simMeasurements),
+    t,
+  }));
 }

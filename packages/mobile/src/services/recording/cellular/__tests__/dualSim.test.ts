@@ -103,6 +103,64 @@ describe('a second SIM without service', () => {
   });
 });
 
+describe('a spot', () => {
+  async function measureSpots(spotCount) {
+    const app = await launchSurvey();
+    setModemReports(app.platform, FIRST_SIM, SECOND_SIM);
+    for (let index = 0; index < spotCount; index += 1) {
+      await Promise.all([
+        app.surveyRecorder.measurePoint(),
+        simulateTravel(app.platform, 4),
+      ]);
+    }
+    const surveyId = app.getLiveState().survey.id;
+    return {
+      archive: app.surveyArchive,
+      surveyId,
+      listSpots: () => app.surveyArchive.listPointMeasurements(surveyId),
+    };
+  }
+
+  it('is measured on each SIM under one label', async () => {
+    const { listSpots } = await measureSpots(2);
+
+    expect(
+      (await listSpots()).map(spot => [spot.label, spot.measurement.value])
+    ).toEqual([
+      ['Spot 1', -95],
+      ['Spot 1', -71],
+      ['Spot 2', -95],
+      ['Spot 2', -71],
+    ]);
+  });
+
+  it('is renamed on both SIMs', async () => {
+    const { archive, surveyId, listSpots } = await measureSpots(2);
+    const [, spot] = await listSpots();
+
+    await archive.savePointMeasurement(surveyId, { ...spot, label: 'Desk' });
+
+    expect((await listSpots()).map(({ label }) => label)).toEqual([
+      'Desk',
+      'Desk',
+      'Spot 2',
+      'Spot 2',
+    ]);
+  });
+
+  it('is deleted on both SIMs', async () => {
+    const { archive, surveyId, listSpots } = await measureSpots(2);
+    const [spot] = await listSpots();
+
+    await archive.deletePointMeasurement(surveyId, spot.id);
+
+    expect((await listSpots()).map(({ label }) => label)).toEqual([
+      'Spot 2',
+      'Spot 2',
+    ]);
+  });
+});
+
 it('background logging saves both SIMs at each interval', async () => {
   const app = await launchLogging();
   setModemReports(app.platform, FIRST_SIM, SECOND_SIM);
@@ -173,11 +231,11 @@ describe('a drive with handovers and neighbours', () => {
 
   async function loadSavedFigures(app, simSlot) {
     const survey = await saveSurvey(app);
-    const { distribution, readingCount, distanceM, servingCells } =
+    const { distribution, readingCount, distanceM, servingCells, handovers } =
       await advanceUntilSettled(
-        new SurveyReader(app.database).loadAnalysis(survey, null, null, simSlot)
+        new SurveyReader(app.database).loadAnalysis(survey, null, simSlot)
       );
-    return { distribution, readingCount, distanceM, servingCells };
+    return { distribution, readingCount, distanceM, servingCells, handovers };
   }
 
   describe.each([
