@@ -10,9 +10,9 @@ import {
   type MetricValues,
   type SignalType,
 } from '@wavetrail/shared';
+import { greatest } from 'd3-array';
 
 import type { CellDetail } from './cellDetail';
-import { greatest } from 'd3-array';
 import { isFollowed, type FollowedSource } from './followedSource';
 
 export type { CellDetail };

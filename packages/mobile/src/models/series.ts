@@ -2,6 +2,7 @@
 import type { Coordinate, DaylightPeriod } from '@wavetrail/shared';
 
 import { UNKNOWN_CELL_DETAIL, type CellDetail } from './cellDetail';
+import type { FollowedSource } from './followedSource';
 import { getNeighborRsrp } from './neighborCell';
 import {
   getFollowedValue,
@@ -12,7 +13,6 @@ import {
   type Position,
   type ReadingStatus,
 } from './reading';
-import type { FollowedSource } from './followedSource';
 
 export interface SeriesValue {
   t: number;

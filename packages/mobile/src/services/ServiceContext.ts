@@ -11,8 +11,8 @@ import {
   createSettingsStore,
   type SettingsStore,
 } from '../stores/settingsStore';
-import { Database } from './database/Database';
 import { createTargetStore, type TargetStore } from '../stores/targetStore';
+import { Database } from './database/Database';
 
 /** Each event is emitted after its change has been committed. */
 export interface DataEvents {

@@ -4,6 +4,7 @@ import {
   formatNumber,
   joinDetails,
 } from '../helpers/formatNumber';
+import type { FollowedSource } from '../models/followedSource';
 import {
   isScan,
   type Measurement,
@@ -17,7 +18,6 @@ import type { CarrierNameGetter } from './cellular/carrierName';
 import { SIGNAL_DEFINITIONS } from './signalDefinitions';
 import { getNetworkClass, type RatedValue } from './valueClasses';
 import { getWifiChannel } from './wifi/wifiChannels';
-import type { FollowedSource } from '../models/followedSource';
 
 /** Shown in place of the level of a transmitter above the valid range. */
 export const ABOVE_RANGE_LABEL = `above ${formatNumber(SCAN_RSSI_RANGE.max)} dBm`;

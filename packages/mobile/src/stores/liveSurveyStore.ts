@@ -2,6 +2,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BlockReason } from '../models/blockReasons';
+import type { RouteEvaluation } from '../models/evaluation';
+import type { FollowedSource } from '../models/followedSource';
 import {
   DEFAULT_SIM_SLOT,
   type Measurement,
@@ -9,8 +11,6 @@ import {
 } from '../models/reading';
 import type { ChartPoint, RoutePoint, SimSample } from '../models/series';
 import type { Survey } from '../models/survey';
-import type { FollowedSource } from '../models/followedSource';
-import type { RouteEvaluation } from '../models/evaluation';
 
 export interface LivePathPoint extends RoutePoint {
   readingId: string;

@@ -4,11 +4,11 @@ import { useMemo, type ReactElement } from 'react';
 import { getPaddedBounds } from '../../helpers/geometry';
 import type { MapMarker } from '../../platform/MapCanvas';
 import { ScrollScreen } from '../common/ScrollScreen';
+import { SurveyResult } from '../evaluation/SurveyResult';
 import { BaseMap } from '../map/BaseMap';
 import { MapFrame } from '../map/MapFrame';
 import { SurveySections } from './SurveySections';
 import type { SurveySectionsProps } from './SurveySectionsProps';
-import { SurveyResult } from '../evaluation/SurveyResult';
 
 interface PointMeasurementLayoutProps extends Omit<
   SurveySectionsProps,

@@ -1,6 +1,7 @@
 // When, how and with what a survey was recorded.
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { formatDate, formatDateTime } from '../../helpers/formatTime';
 import type { Survey } from '../../models/survey';
 import { describeCalibration } from '../../signals/calibrationLabel';
@@ -11,7 +12,6 @@ import {
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
-import { useServices } from '../../context/ServicesContext';
 
 interface SurveyMetadataSectionProps {
   survey: Survey;

@@ -11,11 +11,11 @@ import {
 import { AppText } from '../common/AppText';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
+import { ResultSections } from '../evaluation/ResultSections';
 import { MetricGlossary } from '../signal/MetricGlossary';
 import { SIGNAL_VIEWS } from '../signalViews';
 import { SurveyMetadataSection } from './SurveyMetadataSection';
 import type { SurveySectionsProps } from './SurveySectionsProps';
-import { ResultSections } from '../evaluation/ResultSections';
 
 export function SurveySections(props: SurveySectionsProps): ReactElement {
   const { survey, analysis } = props;

@@ -1,7 +1,7 @@
 // What every section of Survey Detail is given.
 import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
-import type { FollowedSource } from '../../models/followedSource';
 import type { SurveyEvaluation } from '../../models/evaluation';
+import type { FollowedSource } from '../../models/followedSource';
 import type { Survey } from '../../models/survey';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import type { ServingCellSummary } from '../../signals/cellular/CellularSummarizer';

@@ -1,7 +1,7 @@
 // The rooms of a survey. Of several, a tap on one opens its details.
+import { sort } from 'd3-array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { sort } from 'd3-array';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -5,8 +5,8 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import type { GravityVector } from '../../platform/LightSource';
-import { AppText } from '../common/AppText';
 import { MAX_TILT_DEGREES } from '../../signals/light/lightCalibration';
+import { AppText } from '../common/AppText';
 
 interface TiltIndicatorProps {
   gravity: GravityVector;

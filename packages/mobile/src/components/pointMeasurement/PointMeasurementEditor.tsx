@@ -1,5 +1,6 @@
 // Renames a point measurement, assigns it to a room, or deletes it.
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useServices } from '../../context/ServicesContext';
@@ -13,7 +14,6 @@ import { Button } from '../common/Button';
 import { FormField } from '../form/FormField';
 import { FormSheet } from '../form/FormSheet';
 import { SubmitButton } from '../form/SubmitButton';
-import { useController } from 'react-hook-form';
 import { RoomSuggestions } from './RoomSuggestions';
 
 interface PointMeasurementEditorProps {

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
 import { getErrorMessage } from '../../helpers/errors';
 import { joinDetails } from '../../helpers/formatNumber';
 import { formatDateTime } from '../../helpers/formatTime';
@@ -17,7 +18,6 @@ import { ModalSheet } from '../common/ModalSheet';
 import { Notice } from '../common/Notice';
 import { SURVEY_TYPE_ICONS } from '../signal/surveyTypeIcons';
 import { DISCARD_SURVEY_CONFIRMATION } from './discardConfirmation';
-import { useToast } from '../../context/ToastContext';
 
 export function RecoverySheet(): ReactElement | null {
   const { recoveryStore, surveyRecovery } = useServices();

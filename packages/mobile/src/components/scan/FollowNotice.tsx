@@ -1,11 +1,11 @@
 // Says which transmitter is followed, or how to follow one.
 import type { ReactElement } from 'react';
 
+import type { FollowedSource } from '../../models/followedSource';
 import type { ScanType } from '../../models/reading';
 import { getTransmitterName } from '../../signals/measurementLabels';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
-import type { FollowedSource } from '../../models/followedSource';
 
 interface FollowNoticeProps {
   scanType: ScanType;

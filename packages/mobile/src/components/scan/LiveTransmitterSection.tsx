@@ -6,12 +6,12 @@ import { formatCount } from '../../helpers/formatNumber';
 import { useAction } from '../../hooks/common/useAction';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { useStableOrder } from '../../hooks/scan/useStableOrder';
+import type { FollowedSource } from '../../models/followedSource';
 import type { ScanType } from '../../models/reading';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { Section } from '../common/Section';
 import { TransmitterList } from './TransmitterList';
 import type { ListedTransmitter } from './TransmitterRow';
-import type { FollowedSource } from '../../models/followedSource';
 
 interface LiveTransmitterSectionProps {
   scanType: ScanType;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { NIGHT_TIME_MS } from '../../../test/evaluation';
 import {
   createCellularReading,
   createLightReading,
@@ -18,7 +19,6 @@ import {
 } from '../../../test/renderApp';
 import { storeSurvey } from '../../../test/storage';
 import { getDistanceM, offsetCoordinate } from '../../helpers/geometry';
-import { NIGHT_TIME_MS } from '../../../test/evaluation';
 
 installFakeTimers();
 

@@ -9,20 +9,20 @@ import { HeadlineCard } from '../../components/common/HeadlineCard';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { FormField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
+import { TiltIndicator } from '../../components/light/TiltIndicator';
 import { BlockReasonNotice } from '../../components/recording/BlockReasonNotice';
 import { HeadlineValue } from '../../components/signal/HeadlineValue';
 import { ReferenceGauge } from '../../components/signal/ReferenceGauge';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { joinDetails } from '../../helpers/formatNumber';
+import { useConfirmedAction } from '../../hooks/common/useAction';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { useIsVisible } from '../../hooks/common/useIsVisible';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import type { StackScreenProps } from '../../navigation/routes';
 import { describeCalibration } from '../../signals/calibrationLabel';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
-import { TiltIndicator } from '../../components/light/TiltIndicator';
-import { useConfirmedAction } from '../../hooks/common/useAction';
 
 const formSchema = z.object({
   reference: z.string().trim().min(1, 'Enter the value on the meter.'),

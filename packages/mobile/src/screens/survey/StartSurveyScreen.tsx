@@ -8,6 +8,7 @@ import {
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState, type ReactElement } from 'react';
+import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { BottomBar } from '../../components/common/BottomBar';
@@ -17,24 +18,23 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { Section } from '../../components/common/Section';
 import { SelectableCard } from '../../components/common/SelectableCard';
 import { SliderRow } from '../../components/common/SliderRow';
+import { TargetPanel } from '../../components/evaluation/TargetPanel';
+import { FormField } from '../../components/form/FormField';
 import { BlockReasonNotice } from '../../components/recording/BlockReasonNotice';
 import { SURVEY_TYPE_ICONS } from '../../components/signal/surveyTypeIcons';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/common/useAction';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useIsVisible } from '../../hooks/common/useIsVisible';
 import { useSetting } from '../../hooks/common/useSetting';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useDefaultTarget } from '../../hooks/evaluation/useDefaultTarget';
 import { useUpdateMapSelection } from '../../hooks/heatmap/useUpdateMapSelection';
 import { useSystemSettings } from '../../hooks/recording/useSystemSettings';
 import { BLOCK_REASON_DESCRIPTIONS } from '../../models/blockReasons';
 import type { StackScreenProps } from '../../navigation/routes';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../stores/settingsStore';
-import { z } from 'zod';
-import { TargetPanel } from '../../components/evaluation/TargetPanel';
-import { FormField } from '../../components/form/FormField';
-import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
-import { useValidatedForm } from '../../hooks/common/useValidatedForm';
-import { useDefaultTarget } from '../../hooks/evaluation/useDefaultTarget';
 
 /** Quick settings switch a radio without the app leaving the foreground. */
 const AVAILABILITY_POLL_MS = 2000;

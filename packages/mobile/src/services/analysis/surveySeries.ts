@@ -3,6 +3,7 @@ import { getValueColumn, type Metric } from '@wavetrail/shared';
 
 import { DEFAULT_SIM_SLOT, type Reading } from '../../models/reading';
 import type { SurveyPoint, TransmitterSummary } from '../../models/series';
+import type { Survey } from '../../models/survey';
 import type { SqlConnection } from '../../platform/Storage';
 import {
   ABOVE_RANGE_RSSI,
@@ -13,7 +14,6 @@ import {
   type SelectedReading,
 } from '../database/readingRows';
 import { SURVEY_KEY } from '../database/surveys';
-import type { Survey } from '../../models/survey';
 
 export type SeriesRow = Omit<
   SurveyPoint,

@@ -6,13 +6,13 @@ import {
 } from '@wavetrail/shared';
 
 import { CELL_DETAIL_FIELDS, type CellDetail } from '../../models/cellDetail';
+import type { FollowedSource } from '../../models/followedSource';
 import {
   decodeNeighborCell,
   encodeNeighborCell,
 } from '../../models/neighborCell';
 import { isScan, type RadioDetail, type Reading } from '../../models/reading';
 import type { SqlValue } from '../../platform/Storage';
-import type { FollowedSource } from '../../models/followedSource';
 
 const NUMBER_COLUMNS = [
   't',

@@ -2,17 +2,17 @@
 // its file states and from the rows that the file really holds.
 import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
 
+import { isScanType } from '../../models/reading';
 import {
   getRecordedSignalType,
   MAX_NOTE_LENGTH,
   type Survey,
 } from '../../models/survey';
 import type { TimeRange } from '../../models/timeRange';
-import type { SurveyDetails } from '../surveyFile/manifest';
-import { createNumberedName } from '../archive/surveyNames';
-import { sanitizeMultilineText, sanitizeText } from './sanitizeText';
-import { isScanType } from '../../models/reading';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
+import { createNumberedName } from '../archive/surveyNames';
+import type { SurveyDetails } from '../surveyFile/manifest';
+import { sanitizeMultilineText, sanitizeText } from './sanitizeText';
 
 export const DEFAULT_SURVEY_NAME = 'Imported survey';
 

@@ -4,8 +4,8 @@ import { v4 as createUuid } from 'uuid';
 import type { Survey } from '../../models/survey';
 import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { getDefaultName } from '../archive/surveyNames';
-import type { ServiceContext } from '../ServiceContext';
 import { getRememberedTargets } from '../archive/targetDefaults';
+import type { ServiceContext } from '../ServiceContext';
 
 export function createLocalSurvey(
   { platform, settingsStore, targetStore }: ServiceContext,

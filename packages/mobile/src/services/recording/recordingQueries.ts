@@ -1,11 +1,11 @@
 // The statements that only recording needs.
+import type { FollowedSource } from '../../models/followedSource';
 import type { SignalSample } from '../../models/series';
 import type { TimeRange } from '../../models/timeRange';
 import type { SqlConnection } from '../../platform/Storage';
 import { buildScanLevelSql } from '../database/readingRows';
 import { SURVEY_KEY } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
-import type { FollowedSource } from '../../models/followedSource';
 
 const BACKGROUND_SURVEYS_IN_RANGE = `surveys
   WHERE signalType = 'background' AND status = 'saved' AND source = 'local'

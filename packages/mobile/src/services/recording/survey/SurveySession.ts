@@ -3,6 +3,7 @@ import { isInRange, type SignalType } from '@wavetrail/shared';
 
 import { UserFacingError } from '../../../helpers/errors';
 import type { Survey } from '../../../models/survey';
+import type { TimeRange } from '../../../models/timeRange';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../../stores/settingsStore';
 import { createNumberedName, listSurveyNames } from '../../archive/surveyNames';
 import { insertSurvey } from '../../database/surveys';
@@ -10,7 +11,6 @@ import type { ServiceContext } from '../../ServiceContext';
 import { createLocalSurvey } from '../createLocalSurvey';
 import { TimeBase } from '../TimeBase';
 import { SimTraces } from './SimTraces';
-import type { TimeRange } from '../../../models/timeRange';
 
 export interface SurveySession {
   readonly survey: Survey;

@@ -3,6 +3,8 @@
 import { getDaylightPeriod } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
+import type { RouteEvaluation } from '../../../models/evaluation';
+import type { FollowedSource } from '../../../models/followedSource';
 import type { Measurement, Reading } from '../../../models/reading';
 import {
   createSignalSample,
@@ -20,13 +22,11 @@ import type {
   LiveSurveyState,
   RunningStatistics,
 } from '../../../stores/liveSurveyStore';
+import { LiveRouteEvaluator } from '../../analysis/evaluation/LiveRouteEvaluator';
+import type { RoutePlan } from '../../analysis/evaluation/RouteEvaluator';
 import { getMaxStepMs } from '../../analysis/gaps';
 import { SeriesBuilder } from '../../analysis/SeriesBuilder';
 import type { ScanLevel } from '../recordingQueries';
-import type { RouteEvaluation } from '../../../models/evaluation';
-import { LiveRouteEvaluator } from '../../analysis/evaluation/LiveRouteEvaluator';
-import type { RoutePlan } from '../../analysis/evaluation/RouteEvaluator';
-import type { FollowedSource } from '../../../models/followedSource';
 
 const MAX_CHART_POINT_COUNT = 120;
 const MAX_SEGMENT_POINT_COUNT = 100;

@@ -12,9 +12,9 @@ import {
   RADIO_NETWORK_TYPES,
   selectNeighborCells,
 } from '../../../models/neighborCell';
+import { isScanType } from '../../../models/reading';
 import { getRecordedSignalType } from '../../../models/survey';
 import { applyValueRange } from '../../../models/validRange';
-import { isScanType } from '../../../models/reading';
 
 const SPECIAL_FRAGMENTS = [
   ...'\'"=+-@,; \t\r\n\0\ufeff0',
