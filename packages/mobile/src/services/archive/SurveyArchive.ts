@@ -2,7 +2,7 @@
 import type { PointMeasurement, Survey } from '../../models/survey';
 import type { TimeRange } from '../../models/timeRange';
 import { runInBackground } from '../api/backgroundTask';
-import { truncateLog } from '../database/erasure';
+import { requestCompaction } from '../database/erasure';
 import {
   deletePointMeasurement,
   listOtherRoomNames,
@@ -130,7 +130,7 @@ export class SurveyArchive {
       for (const surveyId of surveyIds) {
         await this.purgeSurvey(surveyId);
       }
-      await truncateLog(this.context.database);
+      await this.context.database.eraseDeletedRows();
     } finally {
       this.context.events.emit('heatChanged');
     }
@@ -175,9 +175,10 @@ export class SurveyArchive {
         unlinkReadings(transaction, surveyId, DELETE_BATCH_SIZE)
       );
     } while (unlinkedCount === DELETE_BATCH_SIZE);
-    await this.context.database.runTransaction(transaction =>
-      deleteEmptySurvey(transaction, surveyId)
-    );
+    await this.context.database.runTransaction(async transaction => {
+      await deleteEmptySurvey(transaction, surveyId);
+      await requestCompaction(transaction);
+    });
   }
 
   private async commitChange(

@@ -3,7 +3,7 @@
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { SqlConnection, SqlValue } from '../../platform/Storage';
 import { aggregateBacklog } from '../heatmap/heatAggregates';
-import { clearTables, compactIfDue, truncateLog } from './erasure';
+import { attemptCompaction, clearTables, eraseDeletedRows } from './erasure';
 import { migrateDatabase } from './migrateDatabase';
 import { executeTransaction, type Transaction } from './transaction';
 
@@ -41,6 +41,12 @@ export class Database implements SqlConnection {
     );
   }
 
+  eraseDeletedRows(): Promise<void> {
+    return this.enqueueTask(async () =>
+      eraseDeletedRows(await this.getConnection())
+    );
+  }
+
   /** Deletes everything but the exclusion zones, and shrinks the file. */
   clearTables(): Promise<void> {
     return this.enqueueTask(async () =>
@@ -64,11 +70,7 @@ export class Database implements SqlConnection {
     }
     await migrateDatabase(connection);
     await aggregateBacklog(connection, this.onMigrationProgress);
-    // Compaction fails on a full disk, and the next launch tries again. The
-    // app works without it, but needs the space that it has taken in the log.
-    await compactIfDue(connection)
-      .catch(() => truncateLog(connection))
-      .catch(() => undefined);
+    await attemptCompaction(connection);
     // Set last, because a migration would otherwise log every page it frees.
     await connection.execute('PRAGMA secure_delete = ON');
   }

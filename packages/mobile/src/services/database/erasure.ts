@@ -1,37 +1,94 @@
 // Removes deleted data from the database file and its write-ahead log.
+// `secure_delete` overwrites a deleted row, but not a copy that an earlier page
+// split left behind. Only VACUUM removes those.
 import type { SqlConnection } from '../../platform/Storage';
 import { JSON_LIST } from './sql';
-import { executeTransaction } from './transaction';
+import { executeTransaction, type Transaction } from './transaction';
 
 /** clearTables empties every other table, including any that is added later. */
 const RETAINED_TABLES = ['exclusionZones', 'storageState'];
 
 /** VACUUM builds its copy of the data in memory, because of `temp_store`. */
-const MAX_COMPACTED_SIZE_BYTES = 256_000_000;
+const MAX_VACUUM_SIZE_BYTES = 256_000_000;
+
+/** A larger VACUUM would delay a running survey, so it waits for the launch. */
+const MAX_IMMEDIATE_VACUUM_SIZE_BYTES = 32_000_000;
+
+/** Keeps the log of one statement in overwriteFreePages near 4 MB. */
+const MAX_OVERWRITTEN_PAGE_COUNT = 1000;
 
 /** The log holds earlier versions of pages until it is truncated. */
 export async function truncateLog(connection: SqlConnection): Promise<void> {
   await connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
-/**
- * Rewrites the file without its free pages if rows were deleted while
- * `secure_delete` was off. It stays due until it succeeds.
- */
-export async function compactIfDue(connection: SqlConnection): Promise<void> {
-  const [{ shouldCompact }] = await connection.execute<{
-    shouldCompact: 0 | 1;
-  }>(
-    `SELECT isCompactionDue AND (page_count - freelist_count) * page_size <= ?
-       AS shouldCompact
-     FROM storageState, pragma_page_count, pragma_freelist_count, pragma_page_size`,
-    [MAX_COMPACTED_SIZE_BYTES]
+async function getDataSizeBytes(connection: SqlConnection): Promise<number> {
+  const [{ sizeBytes }] = await connection.execute<{ sizeBytes: number }>(
+    `SELECT (page_count - freelist_count) * page_size AS sizeBytes
+     FROM pragma_page_count, pragma_freelist_count, pragma_page_size`
   );
-  if (shouldCompact) {
-    await connection.execute('VACUUM');
+  return sizeBytes;
+}
+
+/** Fills the free pages with zeros. The file keeps them, for reuse. */
+export async function overwriteFreePages(
+  connection: SqlConnection
+): Promise<void> {
+  await connection.execute('CREATE TABLE IF NOT EXISTS zeroPages (zeros BLOB)');
+  let insertedRows: unknown[];
+  do {
+    insertedRows = await connection.execute(
+      `INSERT INTO zeroPages SELECT zeroblob(min(freelist_count, ?) * page_size)
+       FROM pragma_freelist_count, pragma_page_size WHERE freelist_count > 0
+       RETURNING rowid`,
+      [MAX_OVERWRITTEN_PAGE_COUNT]
+    );
+  } while (insertedRows.length > 0);
+  await connection.execute('DROP TABLE zeroPages');
+}
+
+/** The request is stored, so it outlasts a kill. */
+export async function requestCompaction(
+  transaction: Transaction
+): Promise<void> {
+  await transaction.execute('UPDATE storageState SET isCompactionDue = 1');
+}
+
+async function compactIfDue(connection: SqlConnection): Promise<void> {
+  const [{ isCompactionDue }] = await connection.execute(
+    'SELECT isCompactionDue FROM storageState'
+  );
+  if (isCompactionDue) {
+    if ((await getDataSizeBytes(connection)) <= MAX_VACUUM_SIZE_BYTES) {
+      await connection.execute('VACUUM');
+    } else {
+      await overwriteFreePages(connection);
+    }
     await connection.execute('UPDATE storageState SET isCompactionDue = 0');
   }
   await truncateLog(connection);
+}
+
+/** Never rejects: on a full disk, the compaction stays due for the next launch. */
+export async function attemptCompaction(
+  connection: SqlConnection
+): Promise<void> {
+  try {
+    await compactIfDue(connection);
+  } catch {
+    // Returns the space that the failed attempt has taken.
+    await truncateLog(connection).catch(() => undefined);
+  }
+}
+
+/** Call this after the last transaction of a deletion. */
+export async function eraseDeletedRows(
+  connection: SqlConnection
+): Promise<void> {
+  await truncateLog(connection);
+  if ((await getDataSizeBytes(connection)) <= MAX_IMMEDIATE_VACUUM_SIZE_BYTES) {
+    await attemptCompaction(connection);
+  }
 }
 
 /** Empties every table but RETAINED_TABLES in one transaction, then compacts. */
@@ -51,8 +108,9 @@ export async function clearTables(connection: SqlConnection): Promise<void> {
         await transaction.execute(`DELETE FROM ${name}`);
       }
       await transaction.execute(
-        'UPDATE storageState SET aggregatedReadingKey = 0, isCompactionDue = 1'
+        'UPDATE storageState SET aggregatedReadingKey = 0'
       );
+      await requestCompaction(transaction);
     });
     await compactIfDue(connection);
   } finally {

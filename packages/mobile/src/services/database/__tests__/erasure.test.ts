@@ -16,7 +16,7 @@ import {
 import { createTestContext, storeSurvey } from '../../../../test/storage';
 import { offsetCoordinate } from '../../../helpers/geometry';
 import { SurveyArchive } from '../../archive/SurveyArchive';
-import { truncateLog } from '../erasure';
+import { overwriteFreePages, truncateLog } from '../erasure';
 import { openReleasedDatabase } from './releasedDatabase';
 
 let directory;
@@ -37,6 +37,12 @@ function launchArchive(execute = connection.execute) {
     openDatabase: async () => ({ execute }),
   });
   return { archive: new SurveyArchive(context), database: context.database };
+}
+
+function executeExceptVacuum(sql, parameters) {
+  return sql === 'VACUUM'
+    ? Promise.reject(new Error('interrupted'))
+    : connection.execute(sql, parameters);
 }
 
 /** Returns the content of the database file and its log. */
@@ -66,18 +72,24 @@ function countPositionsInFiles(readings) {
 }
 
 describe('deleting a survey', () => {
-  test('leaves none of its positions in the files', async () => {
-    const { archive, database } = launchArchive();
-    const readings = createWalk(200, 1000);
-    await storeSurvey(database, createWalk(200, 0));
-    const survey = await storeSurvey(database, readings);
-    await storeSurvey(database, createWalk(200, 2000));
-    expect(countPositionsInFiles(readings)).toBe(200);
+  test.each([
+    ['with', undefined],
+    ['without', executeExceptVacuum],
+  ])(
+    'leaves none of its positions in the files, %s compaction',
+    async (_name, execute) => {
+      const { archive, database } = launchArchive(execute);
+      const readings = createWalk(200, 1000);
+      await storeSurvey(database, createWalk(200, 0));
+      const survey = await storeSurvey(database, readings);
+      await storeSurvey(database, createWalk(200, 2000));
+      expect(countPositionsInFiles(readings)).toBe(200);
 
-    await archive.deleteSurveys([survey.id]);
+      await archive.deleteSurveys([survey.id]);
 
-    expect(countPositionsInFiles(readings)).toBe(0);
-  });
+      expect(countPositionsInFiles(readings)).toBe(0);
+    }
+  );
 
   test('leaves none of its names in the files', async () => {
     const { archive, database } = launchArchive();
@@ -100,19 +112,28 @@ describe('deleting a survey', () => {
     expect(readDatabaseFiles().includes(name)).toBe(false);
   });
 
-  test('lets the next survey reuse its space', async () => {
+  test('returns its space', async () => {
     const { archive, database } = launchArchive();
-    const readings = createWalk(1000, 0);
-    async function storeAndDelete() {
-      await archive.deleteSurveys([(await storeSurvey(database, readings)).id]);
-      return readDatabaseFiles().length;
-    }
+    await archive.listSurveys();
+    const emptySizeBytes = readDatabaseFiles().length;
+    const survey = await storeSurvey(database, createWalk(1000, 0));
 
-    const firstSizeBytes = await storeAndDelete();
+    await archive.deleteSurveys([survey.id]);
 
-    // The second survey has greater keys, which can take another page.
-    expect(await storeAndDelete()).toBeLessThan(1.05 * firstSizeBytes);
+    expect(readDatabaseFiles().length).toBe(emptySizeBytes);
   });
+});
+
+test('overwriteFreePages erases a dropped table', async () => {
+  await connection.execute('CREATE TABLE dropped AS SELECT ?', [
+    'Clinic'.repeat(1_000_000),
+  ]);
+  await connection.execute('DROP TABLE dropped');
+  expect(readDatabaseFiles().includes('Clinic')).toBe(true);
+
+  await overwriteFreePages(connection);
+
+  expect(readDatabaseFiles().includes('Clinic')).toBe(false);
 });
 
 test('migration erases what release 1.0.0 left in free pages', async () => {
@@ -164,11 +185,7 @@ describe('deleting all surveys', () => {
   test('is completed by the next launch if it ends before the compaction', async () => {
     const readings = createWalk(200, 0);
     await storeSurvey(launchArchive().database, readings);
-    const interrupted = launchArchive((sql, parameters) =>
-      sql === 'VACUUM'
-        ? Promise.reject(new Error('interrupted'))
-        : connection.execute(sql, parameters)
-    );
+    const interrupted = launchArchive(executeExceptVacuum);
     await expect(interrupted.archive.deleteAllSurveys()).rejects.toThrow(
       'interrupted'
     );
