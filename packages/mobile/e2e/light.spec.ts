@@ -9,9 +9,8 @@ test('a ride after dark finds the unlit path segment', async ({
 
   await phone.recordSurvey('Light', 90);
 
-  await expect(
-    phone.getText(/^1 stretch falls short · 1[4-8]\d m$/)
-  ).toBeVisible();
+  await expect(phone.getText('1 stretch falls short')).toBeVisible();
+  await expect(phone.getControl(/^Too dark .* 1[4-8]\d m$/)).toBeVisible();
 });
 
 test('point measurements of 400, 500 and 600 lx with no fix meet the office target', async ({

@@ -1,5 +1,5 @@
 // The result of comparing a survey with its targets. docs/results.md has the rules.
-import type { Target } from './target';
+import { MAX_UNMEASURED_SHARE, type Target } from './target';
 
 /** Lamps stand 30 to 50 m apart, so a longer step can miss the dark between. */
 export const MAX_LIGHT_STEP_M = 50;
@@ -98,6 +98,7 @@ export interface Evaluation {
 export interface RouteEvaluation extends Evaluation {
   /** Light only: the readings left out because others were taken after dark. */
   daylightReadingCount: number;
+  lastReadingTimeMs: number;
 }
 
 export interface RoomEvaluation extends Evaluation {
@@ -145,4 +146,9 @@ export interface SurveyEvaluation extends CombinedEvaluation, RouteSegments {
 
 export function isFailure(outcome: Outcome): outcome is FailureCause {
   return (FAILURE_CAUSES as readonly Outcome[]).includes(outcome);
+}
+
+/** True for a survey with long gaps that may, for lack of a record, be pauses. */
+export function isPartlyMet({ verdict, unmeasuredShare }: Evaluation): boolean {
+  return verdict === 'met' && (unmeasuredShare ?? 0) > MAX_UNMEASURED_SHARE;
 }

@@ -65,10 +65,3 @@ export function isSameTarget(
   const keys = Object.keys(first) as (keyof Target)[];
   return keys.every(key => first[key] === second[key]);
 }
-
-/** Returns the level that a chart marks for `target`. */
-export function getTargetLevel(target: Target): number {
-  return target.kind === 'lighting'
-    ? (target.minLux ?? target.meanLux)
-    : target.level;
-}

@@ -1,6 +1,6 @@
 // Words what qualifies a result, and the path segments behind it.
 import type { Metric } from '@wavetrail/shared';
-import { sort } from 'd3-array';
+import { greatest, sort, sum } from 'd3-array';
 
 import {
   formatCount,
@@ -10,6 +10,7 @@ import {
 } from '../helpers/formatNumber';
 import { formatDuration, formatTimeWithSeconds } from '../helpers/formatTime';
 import {
+  FAILURE_CAUSES,
   UNMEASURED_REASONS,
   type CombinedEvaluation,
   type Evaluation,
@@ -29,6 +30,8 @@ import type { UnitFormatter } from './unitFormatter';
 const MIN_REPORTED_SHARE = 0.005;
 /** A reason is named if it explains this much of what was not measured. */
 const MIN_REASON_SHARE = 0.05;
+/** Allows for walking indoors before Stop & Save. */
+const MAX_UNREPORTED_END_MS = 60_000;
 
 const CAUSE_LABELS: Record<Exclude<PathSegment['cause'], 'level'>, string> = {
   noService: 'No service',
@@ -39,8 +42,12 @@ const CAUSE_LABELS: Record<Exclude<PathSegment['cause'], 'level'>, string> = {
 };
 
 function getReasonLabel(reason: UnmeasuredReason, survey: Survey): string {
+  const unrecordedGapLabel =
+    survey.importNotes.length > 0
+      ? 'rows not imported, pauses or lost GPS'
+      : 'pauses or lost GPS';
   const labels: Record<UnmeasuredReason, string> = {
-    gap: survey.pauses ? 'no GPS or no readings' : 'pauses or lost GPS',
+    gap: survey.pauses ? 'no GPS or no readings' : unrecordedGapLabel,
     stale: getDefinitionOfSurvey(survey).isStaleValueContinued
       ? 'stale values'
       : 'sensor or screen off',
@@ -72,6 +79,34 @@ export function describeUnmeasured(
       : `${getReasonLabel(reason, survey)} (${formatAmount(amounts[reason], basis, formatter)})`
   );
   return `${formatAmount(unmeasuredAmount, basis, formatter)} not measured (${formatShare(unmeasuredShare)}): ${reasonTexts.join(', ')}.`;
+}
+
+/** Without a later position, this part of the route has no known length. */
+function describeUnrecordedEnd(
+  { basis, route }: Evaluation & Partial<CombinedEvaluation>,
+  { pauses, endedAt }: Survey
+): string | null {
+  if (basis === 'pointMeasurements' || !route || !pauses || endedAt === null) {
+    return null;
+  }
+  const pausedMs = sum(pauses, ([startMs, endMs]) =>
+    startMs >= route.lastReadingTimeMs ? endMs - startMs : 0
+  );
+  const unrecordedMs = endedAt - route.lastReadingTimeMs - pausedMs;
+  return unrecordedMs > MAX_UNREPORTED_END_MS
+    ? `Nothing was recorded in the last ${formatDuration(unrecordedMs)}.`
+    : null;
+}
+
+/** The map's colours already show a level that is too low. */
+function describeMainCause(
+  { verdict, amounts, basis }: Evaluation,
+  formatter: UnitFormatter
+): string | null {
+  const cause = greatest(FAILURE_CAUSES, item => amounts[item]) ?? 'level';
+  return verdict === 'notMet' && cause !== 'level'
+    ? `${CAUSE_LABELS[cause]} ${basis === 'pointMeasurements' ? 'at' : 'for'} ${formatAmount(amounts[cause], basis, formatter)}.`
+    : null;
 }
 
 function describeExcessLight({
@@ -121,7 +156,9 @@ export function listEvaluationNotes(
 ): string[] {
   return [
     describeFollowedSource(survey),
+    describeMainCause(evaluation, formatter),
     describeUnmeasured(evaluation, survey, formatter),
+    describeUnrecordedEnd(evaluation, survey),
     describeExcessLight(evaluation),
     describeFailingRooms(evaluation),
   ].filter(note => note !== null);

@@ -8,6 +8,7 @@ import {
 } from '../helpers/formatNumber';
 import { formatDuration } from '../helpers/formatTime';
 import {
+  isPartlyMet,
   MAX_LIGHT_STEP_M,
   type Evaluation,
   type LightingAssessment,
@@ -17,11 +18,7 @@ import {
   type Verdict,
 } from '../models/evaluation';
 import { getPrimaryMetricOfSurvey, type Survey } from '../models/survey';
-import {
-  CUSTOM_TARGET_LABEL,
-  MAX_UNMEASURED_SHARE,
-  type Target,
-} from '../models/target';
+import { CUSTOM_TARGET_LABEL, type Target } from '../models/target';
 import {
   formatLightingCheck,
   formatRequiredShare,
@@ -189,16 +186,13 @@ export function describeEvaluation(
   formatter: UnitFormatter,
   verdictLabels: Record<Verdict, string> = VERDICT_LABELS
 ): EvaluationSentence {
-  const { verdict, verdictReason, unmeasuredShare } = evaluation;
+  const { verdict, verdictReason } = evaluation;
   const metric = getPrimaryMetricOfSurvey(survey);
   const title = verdict
     ? verdictLabels[verdict]
     : NO_VERDICT_LABELS[verdictReason as NoVerdictReason];
-  // This happens when a survey has long gaps and no record of its pauses.
-  const isPartial =
-    verdict === 'met' && (unmeasuredShare ?? 0) > MAX_UNMEASURED_SHARE;
   return {
-    title: isPartial ? `${title} where measured` : title,
+    title: isPartlyMet(evaluation) ? `${title} where measured` : title,
     statement: getStatement(evaluation, metric, formatter),
   };
 }

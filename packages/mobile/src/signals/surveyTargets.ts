@@ -1,6 +1,9 @@
-// Reads and replaces the targets of a survey's rooms.
+// Reads and replaces the targets of a survey.
+import type { Metric } from '@wavetrail/shared';
+
+import type { Evaluation } from '../models/evaluation';
 import { isSameRoom } from '../models/room';
-import type { Survey } from '../models/survey';
+import { getPrimaryMetricOfSurvey, type Survey } from '../models/survey';
 import type { RoomTarget, SurveyTargets, Target } from '../models/target';
 import { getDefinitionOfSurvey } from './signalDefinitions';
 
@@ -34,4 +37,22 @@ export function replaceRoomTarget(
     ),
     entry,
   ];
+}
+
+/** Returns the level that a chart of `metric` marks, if a target applies to it. */
+export function getChartTargetValue(
+  survey: Survey,
+  evaluation: Evaluation | null,
+  metric: Metric
+): number | null {
+  const target = evaluation?.target ?? survey.routeTarget;
+  const isTargetMetric =
+    metric === getPrimaryMetricOfSurvey(survey) ||
+    metric === getDefinitionOfSurvey(survey).defaultMetric;
+  if (!target || !isTargetMetric || evaluation?.verdictReason === 'daylight') {
+    return null;
+  }
+  return target.kind === 'lighting'
+    ? (target.minLux ?? target.meanLux)
+    : target.level;
 }

@@ -1,12 +1,13 @@
 // A line chart of one metric over time, drawn on the headline card.
 import type { Metric } from '@wavetrail/shared';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { formatCount } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import type { ChartPoint } from '../../models/series';
 import type { TimeRange } from '../../models/timeRange';
@@ -35,8 +36,6 @@ interface SeriesChartProps extends ChartOptions {
 }
 
 const MARGINS_PT = { left: 36, right: 5, top: 8, bottom: 6 };
-/** Below this window height, the chart is shorter to leave room for the map. */
-const MIN_TALL_WINDOW_PT = 740;
 
 export function SeriesChart({
   points,
@@ -53,7 +52,7 @@ export function SeriesChart({
   const { colors } = useDesignTokens();
   const { formatTick } = useFormatter();
   const { width, onLayout } = useLayoutSize();
-  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_PT;
+  const isWindowShort = useIsShortWindow();
   const height = isCompact || isWindowShort ? 68 : 96;
   const { left, top } = MARGINS_PT;
   const right = width - MARGINS_PT.right;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import type { Evaluation } from '../../models/evaluation';
+import { isPartlyMet, type Evaluation } from '../../models/evaluation';
 import type { Survey } from '../../models/survey';
 import { listEvaluationNotes } from '../../signals/evaluationNotes';
 import { describeEvaluation } from '../../signals/evaluationSentence';
@@ -24,7 +24,8 @@ export function ResultCard({
 }: ResultCardProps): ReactElement {
   const { colors } = useDesignTokens();
   const formatter = useFormatter();
-  const { icon, fill, text } = VERDICT_STYLES[evaluation.verdict ?? 'none'];
+  const verdict = isPartlyMet(evaluation) ? 'incomplete' : evaluation.verdict;
+  const { icon, fill, text } = VERDICT_STYLES[verdict ?? 'none'];
   const { title, statement } = describeEvaluation(
     evaluation,
     survey,

@@ -1,9 +1,8 @@
 // The evidence under a survey's result: path segments, target and rooms.
 import type { ReactElement } from 'react';
 
-import { formatCount, joinDetails } from '../../helpers/formatNumber';
+import { formatCount } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import type { PathSegmentList } from '../../models/evaluation';
 import { getPrimaryMetricOfSurvey } from '../../models/survey';
 import { getValueScale } from '../../signals/signalDefinitions';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
@@ -39,16 +38,6 @@ export function ResultSections({
     />
   );
 
-  function formatTitle(
-    title: string,
-    { totalLengthM }: PathSegmentList
-  ): string {
-    return joinDetails(
-      title,
-      totalLengthM >= 1 && formatDistance(totalLengthM)
-    );
-  }
-
   return (
     <>
       {survey.importNotes.length > 0 && (
@@ -57,10 +46,12 @@ export function ResultSections({
       {areRoomsFirst && roomSection}
       <PathSegmentSection
         {...segmentProps}
-        title={formatTitle(
-          `${formatCount(failing.totalCount, 'stretch falls', 'stretches fall')} short`,
-          failing
-        )}
+        title={`${formatCount(failing.totalCount, 'stretch falls', 'stretches fall')} short`}
+        note={
+          failing.totalCount > 1 && failing.totalLengthM >= 1
+            ? `${formatDistance(failing.totalLengthM)} in all, longest first.`
+            : undefined
+        }
         segments={failing.segments}
       />
       {hasTargetSection && (
@@ -74,7 +65,7 @@ export function ResultSections({
       )}
       <PathSegmentSection
         {...segmentProps}
-        title={formatTitle('Interference', interference)}
+        title="Interference"
         note="These stretches meet the target, but their SINR is below 0 dB, so data may still be slow."
         segments={interference.segments}
       />

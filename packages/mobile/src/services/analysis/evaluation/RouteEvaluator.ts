@@ -95,6 +95,7 @@ export class RouteEvaluator implements SeriesReducer<RouteEvaluation | null> {
   private classifier: SampleClassifier;
   private state = createState(null);
   private readingCount = 0;
+  private lastReadingTimeMs = 0;
 
   constructor(private readonly survey: RoutePlan) {
     const { routeTarget } = survey;
@@ -107,6 +108,7 @@ export class RouteEvaluator implements SeriesReducer<RouteEvaluation | null> {
   /** Once a reading is after dark, the readings in daylight are left out. */
   addPoint(point: RoutePoint): void {
     this.readingCount += 1;
+    this.lastReadingTimeMs = point.t;
     if (point.daylightPeriod === this.state.daylightPeriod) {
       this.countPoint(point);
     } else if (this.state.daylightPeriod === 'afterDark') {
@@ -133,6 +135,7 @@ export class RouteEvaluator implements SeriesReducer<RouteEvaluation | null> {
     return {
       ...withholdVerdict(evaluation, this.findNoVerdictReason()),
       daylightReadingCount: readingCount - state.readingCount,
+      lastReadingTimeMs: this.lastReadingTimeMs,
     };
   }
 
@@ -140,6 +143,7 @@ export class RouteEvaluator implements SeriesReducer<RouteEvaluation | null> {
     const copy = new RouteEvaluator(this.survey);
     copy.classifier = this.classifier.clone();
     copy.readingCount = this.readingCount;
+    copy.lastReadingTimeMs = this.lastReadingTimeMs;
     copy.state = {
       ...this.state,
       distance: cloneTotals(this.state.distance),

@@ -120,6 +120,18 @@ describe('the share that meets the target', () => {
     });
   });
 
+  test('is explained by its main cause', async () => {
+    expect(
+      (
+        await evaluateRoute([
+          [5, STRONG],
+          [2, NO_SERVICE],
+          [10, ON_3G],
+        ])
+      ).notes
+    ).toEqual(['Fell back to 2G or 3G for 200 m.']);
+  });
+
   test('can be found for another target', async () => {
     const readings = createRoute([
       [10, WEAK],
@@ -216,6 +228,25 @@ describe('what was not measured', () => {
         notes: ['400 m not measured (50%): pauses or lost GPS.'],
       }
     );
+  });
+
+  test.each([
+    [
+      'is noted if it ends the survey',
+      [],
+      ['Nothing was recorded in the last 3 min.'],
+    ],
+    [
+      'excludes a final pause',
+      [[START_TIME_MS + 21_000, START_TIME_MS + 200_000]],
+      [],
+    ],
+  ])('%s', async (_name, pauses, expectedNotes) => {
+    const endedAt = START_TIME_MS + 200_000;
+
+    expect(
+      (await evaluateRoute([[10, STRONG]], { endedAt, pauses })).notes
+    ).toEqual(expectedNotes);
   });
 
   test('does not hide a measured failure', async () => {
