@@ -30,8 +30,8 @@ export class NodeFileStorage implements FileStorage {
   }
 
   /** A command line has no picker, which is the same as cancelling one. */
-  async pickFile(): Promise<null> {
-    return null;
+  async pickFiles(): Promise<PickedFile[]> {
+    return [];
   }
 
   readFile(path: string): Promise<Uint8Array> {

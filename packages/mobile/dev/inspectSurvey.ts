@@ -204,8 +204,8 @@ async function printReport(
   const surveys = await archive.listSurveys();
   let skippedRowCount = 0;
   for (const path of importPaths) {
-    const result = await importer.importFile(
-      await fileStorage.copyAsPickedFile(path),
+    const result = await importer.importFiles(
+      [await fileStorage.copyAsPickedFile(path)],
       { signal: new AbortController().signal, onProgress: () => undefined }
     );
     printImportMessages(result);

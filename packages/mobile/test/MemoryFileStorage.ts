@@ -5,24 +5,23 @@ export class MemoryFileStorage implements FileStorage, ShareSheet {
   files = new Map<string, Buffer>();
   sharedFiles = [];
   sharedTexts = [];
-  private nextPickedFile = null;
+  private nextPickedFiles: Record<string, string | Uint8Array> = {};
 
   /** Sets the file that the picker returns next. */
   setPickedFile(name: string, content: string | Uint8Array) {
-    this.nextPickedFile = { name, content: Buffer.from(content) };
+    this.setPickedFiles({ [name]: content });
   }
 
-  async pickFile() {
-    if (!this.nextPickedFile) {
-      return null;
-    }
-    const { name, content } = this.nextPickedFile;
-    this.files.set(`/picked/${name}`, content);
-    return { name, path: `/picked/${name}`, sizeBytes: content.length };
+  setPickedFiles(contentsByName: Record<string, string | Uint8Array>) {
+    this.nextPickedFiles = contentsByName;
   }
 
-  async readFile(path) {
-    return this.files.get(path);
+  async pickFiles() {
+    return Object.entries(this.nextPickedFiles).map(([name, content]) => {
+      const bytes = Buffer.from(content);
+      this.files.set(`/picked/${name}`, bytes);
+      return { name, path: `/picked/${name}`, sizeBytes: bytes.length };
+    });
   }
 
   async readChunk(path, offset, length) {

@@ -17,8 +17,9 @@ export class FakeImageStorage implements ImageStorage {
 
   constructor(private readonly fileStorage: ReadableFileStorage) {}
 
-  pickImage(): Promise<PickedFile | null> {
-    return this.fileStorage.pickFile();
+  async pickImage(): Promise<PickedFile | null> {
+    const [file = null] = await this.fileStorage.pickFiles();
+    return file;
   }
 
   async storeImage(

@@ -6,12 +6,13 @@ import type {
 } from '../../src/platform/FileStorage';
 import { showConfirmation } from './dialogs/showConfirmation';
 
-function openFilePicker(): Promise<File | undefined> {
+function openFilePicker(): Promise<File[]> {
   return new Promise(resolve => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.onchange = () => resolve(input.files?.[0]);
-    input.oncancel = () => resolve(undefined);
+    input.multiple = true;
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
     input.click();
   });
 }
@@ -19,11 +20,13 @@ function openFilePicker(): Promise<File | undefined> {
 export class BrowserFileStorage implements FileStorage, ShareSheet {
   private readonly files = new Map<string, File>();
 
-  async pickFile(): Promise<PickedFile | null> {
-    const file = await openFilePicker();
-    return file
-      ? { name: file.name, path: this.addFile(file), sizeBytes: file.size }
-      : null;
+  async pickFiles(): Promise<PickedFile[]> {
+    const files = await openFilePicker();
+    return files.map(file => ({
+      name: file.name,
+      path: this.addFile(file),
+      sizeBytes: file.size,
+    }));
   }
 
   async readChunk(

@@ -25,8 +25,9 @@ function drawOnWhite(bitmap: ImageBitmap, maxSidePx: number): OffscreenCanvas {
 export class BrowserImageStorage implements ImageStorage {
   constructor(private readonly fileStorage: BrowserFileStorage) {}
 
-  pickImage(): Promise<PickedFile | null> {
-    return this.fileStorage.pickFile();
+  async pickImage(): Promise<PickedFile | null> {
+    const [file = null] = await this.fileStorage.pickFiles();
+    return file;
   }
 
   async storeImage(

@@ -9,8 +9,8 @@ export interface PickedFile {
 }
 
 export interface FileStorage {
-  /** Opens the system picker. Resolves to null if the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  /** Opens the system picker. Resolves to no files if the user cancels. */
+  pickFiles(): Promise<PickedFile[]>;
   /** `offset + length` must not exceed the file's size. */
   readChunk(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** Creates an empty temporary file named `name` and returns its path. */

@@ -12,23 +12,32 @@ import { ImportSummary } from './ImportSummary';
 
 interface ImportSheetProps {
   surveyImport: SurveyImport;
+  /** The surveys that Archive's filters or search leave out. */
+  hiddenSurveyIds: Set<string>;
+  onClearFilters(): void;
 }
 
 export function ImportSheet({
   surveyImport: { transfer, outcome, dismissOutcome },
+  hiddenSurveyIds,
+  onClearFilters,
 }: ImportSheetProps): ReactElement | null {
-  if (outcome) {
-    const isImported = outcome.status === 'imported';
+  if (outcome?.status === 'imported') {
     return (
-      <ModalSheet
-        title={isImported ? 'Import finished' : 'Nothing was imported'}
-        onClose={dismissOutcome}
-      >
-        {isImported ? (
-          <ImportSummary result={outcome.result} />
-        ) : (
-          <Notice tone="error" message={outcome.message} />
-        )}
+      <ModalSheet title="Import finished" onClose={dismissOutcome}>
+        <ImportSummary
+          result={outcome.result}
+          hiddenSurveyIds={hiddenSurveyIds}
+          onClearFilters={onClearFilters}
+          onClose={dismissOutcome}
+        />
+      </ModalSheet>
+    );
+  }
+  if (outcome) {
+    return (
+      <ModalSheet title="Nothing was imported" onClose={dismissOutcome}>
+        <Notice tone="error" message={outcome.message} />
         <Button label="Done" onPress={dismissOutcome} />
       </ModalSheet>
     );

@@ -1,4 +1,4 @@
-// Picks a file and imports it.
+// Picks files and imports them.
 import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -24,13 +24,13 @@ export function useSurveyImport(): SurveyImport {
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
 
   const importAction = useAction(async () => {
-    const file = await platform.fileStorage.pickFile();
-    if (!file) {
+    const files = await platform.fileStorage.pickFiles();
+    if (files.length === 0) {
       return;
     }
     try {
       await transfer.runTransfer(async options => {
-        const result = await surveyImporter.importFile(file, options);
+        const result = await surveyImporter.importFiles(files, options);
         setOutcome({ status: 'imported', result });
       });
     } catch (error) {

@@ -70,34 +70,49 @@ async function copyDocument({
   return path;
 }
 
-/** `fileType` is a MIME type on Android and a uniform type identifier on iOS. */
-export async function pickDocument(
-  fileType: string,
+interface PickerOptions {
+  /** A MIME type on Android and a uniform type identifier on iOS. */
+  type: string;
+  allowMultiSelection: boolean;
+}
+
+/** Resolves to no files if the user cancels. */
+export async function pickDocuments(
+  options: PickerOptions,
   fallbackName: string
-): Promise<PickedFile | null> {
+): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
   try {
-    const [pickedDocument] = await pick({ type: [fileType] });
-    const path = await copyDocument(pickedDocument);
-    const { size } = await stat(path);
-    return {
-      name: pickedDocument.name ?? fallbackName,
-      path,
-      sizeBytes: size,
-    };
+    for (const pickedDocument of await pick(options)) {
+      const path = await copyDocument(pickedDocument);
+      const { size } = await stat(path);
+      files.push({
+        name: pickedDocument.name ?? fallbackName,
+        path,
+        sizeBytes: size,
+      });
+    }
+    return files;
   } catch (error) {
     if (
       isErrorWithCode(error) &&
       error.code === errorCodes.OPERATION_CANCELED
     ) {
-      return null;
+      return [];
     }
+    // The usual cause is a full disk, which the earlier copies would keep full.
+    await Promise.all(files.map(({ path }) => deletePath(path)));
     throw error;
   }
 }
 
 export const fileStorage: FileStorage = {
   // Providers label CSV with many MIME types, so import checks the content.
-  pickFile: () => pickDocument(types.allFiles, 'Imported survey'),
+  pickFiles: () =>
+    pickDocuments(
+      { type: types.allFiles, allowMultiSelection: true },
+      'Imported survey'
+    ),
   async readChunk(path, offset, length) {
     // On iOS, a length of 0 reads to the end of the file.
     return length === 0

@@ -4,7 +4,7 @@ import { types } from '@react-native-documents/picker';
 
 import type { ImageStorage } from '../ImageStorage';
 import { DATA_DIRECTORY } from './dataDirectory';
-import { deletePath, pickDocument } from './fileStorage';
+import { deletePath, pickDocuments } from './fileStorage';
 import NativeImage from './specs/NativeImage';
 
 const IMAGE_DIRECTORY = `${DATA_DIRECTORY}/images`;
@@ -15,7 +15,13 @@ function getImagePath(imageId: string): string {
 }
 
 export const imageStorage: ImageStorage = {
-  pickImage: () => pickDocument(types.images, 'Floor plan'),
+  async pickImage() {
+    const [file = null] = await pickDocuments(
+      { type: types.images, allowMultiSelection: false },
+      'Floor plan'
+    );
+    return file;
+  },
   async storeImage(sourcePath, imageId, maxSidePx) {
     await mkdir(IMAGE_DIRECTORY);
     return NativeImage.convertImage(

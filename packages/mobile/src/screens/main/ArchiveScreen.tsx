@@ -1,5 +1,6 @@
 // Archive: the saved surveys, with search, filters, import and multi-select actions.
 import { useNavigation } from '@react-navigation/native';
+import { difference } from 'd3-array';
 import Archive from 'lucide-react-native/icons/archive';
 import FileDown from 'lucide-react-native/icons/file-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -47,6 +48,10 @@ export function ArchiveScreen(): ReactElement {
   const surveys = useMemo(
     () => filterSurveys(search.matches, filter),
     [search.matches, filter]
+  );
+  const hiddenSurveyIds = difference(
+    (query.data ?? []).map(({ id }) => id),
+    surveys.map(({ id }) => id)
   );
   const hasSurveys = Boolean(query.data?.length);
 
@@ -148,7 +153,11 @@ export function ArchiveScreen(): ReactElement {
       {selectedIds && (
         <SelectionToolbar surveyIds={selectedIds} onDelete={endSelection} />
       )}
-      <ImportSheet surveyImport={surveyImport} />
+      <ImportSheet
+        surveyImport={surveyImport}
+        hiddenSurveyIds={hiddenSurveyIds}
+        onClearFilters={clearFilters}
+      />
     </>
   );
 }

@@ -83,9 +83,9 @@ export async function recordSurvey(app, readingCount) {
 
 export async function importContent({ platform, surveyImporter }, content) {
   platform.fileStorage.setPickedFile('drive.csv', content);
-  const file = await platform.fileStorage.pickFile();
+  const files = await platform.fileStorage.pickFiles();
   return advanceUntilSettled(
-    surveyImporter.importFile(file, createTransferOptions())
+    surveyImporter.importFiles(files, createTransferOptions())
   );
 }
 

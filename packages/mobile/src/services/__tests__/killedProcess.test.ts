@@ -98,10 +98,10 @@ it('imports a whole file or nothing', () =>
   runAtEachKillPoint({
     prepareApp({ platform: { fileStorage } }) {
       fileStorage.setPickedFile('a.csv', formatCsv(createCellularRecords(3)));
-      return fileStorage.pickFile();
+      return fileStorage.pickFiles();
     },
-    async runAction(app, file) {
-      app.surveyImporter.importFile(file, createTransferOptions());
+    async runAction(app, files) {
+      app.surveyImporter.importFiles(files, createTransferOptions());
       await flushTasks();
     },
     async checkApp(app) {

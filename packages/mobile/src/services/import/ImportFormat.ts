@@ -9,7 +9,7 @@ import type { CsvRow } from './csv/CsvRow';
 
 /** A sentence that the import's result shows once. Declare each as a constant. */
 export interface RowNote {
-  /** `warning` if data was lost, and `info` for an assumption. */
+  /** `warning` if data was lost. `info` is an assumption, which the survey keeps. */
   severity: 'info' | 'warning';
   /** `rowCount` is the number of imported records that have this note. */
   formatText(rowCount: number, firstRow: CsvRow): string;
@@ -21,9 +21,11 @@ export type RawPosition = Record<keyof Position, number | null>;
 export interface SurveyRecord {
   /** The row whose line number a message about this record gives. */
   row: CsvRow;
+  /** The rows that count as skipped if the record is invalid. Defaults to `row`. */
+  sourceRows?: CsvRow[];
   /**
    * A UUID names one survey across the files of a ZIP. Any other text names one
-   * within its file, and is not stored.
+   * within its log. Its hash is stored, so it must not identify a device.
    */
   surveyId: string;
   /** Defaults to the name of the file. */
@@ -57,22 +59,39 @@ export type ImportRecord =
   | PointMeasurementRecord
   | (SurveyRecord & { kind: 'surveyDetails'; details: SurveyDetails })
   | (SurveyRecord & { kind: 'emptySurvey'; signalType: SignalType })
-  | { kind: 'skippedRow'; row: CsvRow; reason: string };
+  | { kind: 'skippedRow'; row: CsvRow; reason: string }
+  // A redundant row, which the result does not count as skipped.
+  | { kind: 'ignoredRow'; row: CsvRow; note: RowNote };
+
+/** Translates the rows of one log, and can keep state between them. */
+export interface RecordReader {
+  /**
+   * Translates one row, or one group if getGroupKey is defined. Throwing
+   * InvalidRowError counts all of `rows` as skipped.
+   */
+  readRecords(rows: CsvRow[]): Iterable<ImportRecord>;
+  /** Returns the records that were held back. Called after the last row. */
+  flushRecords?(): Iterable<ImportRecord>;
+}
 
 export interface ImportFormat {
-  /** Names the format in the error for a file that no format matches. */
-  description: string;
+  /** The app that writes the format, as its users know it. */
+  appName: string;
   /** Columns without thousands, whose separator is therefore the decimal one. */
   decimalColumns: readonly string[];
   /** Called with each of a file's first lines, until it returns true. */
   matchesHeader(header: CsvHeader): boolean;
   /** A file whose header matches but lacks one of these is rejected. */
   requiredColumns: readonly string[];
-  /** Consecutive rows with an equal key are passed to readRecords together. */
-  getGroupKey?(row: CsvRow): string;
+  /** If true, bytes that are not UTF-8 become U+FFFD and do not reject the file. */
+  allowsInvalidText?: boolean;
   /**
-   * Translates one row, or one group if getGroupKey is defined. Throwing
-   * InvalidRowError counts all of `rows` as skipped.
+   * Files whose first rows are equal in `logIdColumn` are one log. Its rows are
+   * read in the order of the numbers in `sequenceColumn`.
    */
-  readRecords(rows: CsvRow[]): Iterable<ImportRecord>;
+  fileMerging?: { logIdColumn: string; sequenceColumn: string };
+  /** Rows with an equal key are passed to readRecords together. */
+  getGroupKey?(row: CsvRow): string;
+  /** Called once for each log. */
+  createReader(): RecordReader;
 }

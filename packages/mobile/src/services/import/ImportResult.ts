@@ -1,5 +1,6 @@
 // What an import added, and which rows it skipped.
 import type { Survey } from '../../models/survey';
+import type { ImportedArea } from './ImportedAreas';
 
 /** The rows of one file that were skipped for one reason. */
 export interface SkippedRowGroup {
@@ -13,6 +14,10 @@ export interface SkippedRowGroup {
 
 export interface ImportResult {
   surveys: Survey[];
+  /** The apps that wrote the files which gave a survey. */
+  appNames: string[];
+  /** Null if no reading was imported. */
+  importedArea: ImportedArea | null;
   readingCount: number;
   pointMeasurementCount: number;
   skippedRowCount: number;

@@ -1,24 +1,28 @@
 // The state of one import: validates records, sorts them into surveys, stores
 // them in batches, and at the end makes all of the surveys visible together.
-import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
+import type { SignalType } from '@wavetrail/shared';
 import { sum } from 'd3-array';
-import { z } from 'zod';
 
 import { UserFacingError } from '../../helpers/errors';
 import { assertWithinLimit } from '../surveyFile/limits';
-import {
-  surveyDetailsSchema,
-  type SurveyDetails,
-} from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
 import type { CsvRow } from './csv/CsvRow';
-import { deriveId } from './derivedIds';
+import { getSurveyNameOfFile } from './files/fileNames';
+import type { ImportLog } from './files/importLogs';
 import type { ImportFile } from './files/openImportFile';
-import type { ImportRecord, SurveyRecord } from './ImportFormat';
+import { ImportedAreas } from './ImportedAreas';
+import type {
+  ImportRecord,
+  PointMeasurementRecord,
+  ReadingRecord,
+  RecordReader,
+  SurveyRecord,
+} from './ImportFormat';
 import {
   describeExistingReadings,
   describeIgnoredFiles,
   describeMissingData,
+  describeMissingPositions,
   describeNumberedNames,
   describeRepeatedRows,
   listStoredNotes,
@@ -26,30 +30,30 @@ import {
 import { publishSurveys } from './importQueries';
 import type { ImportResult, SkippedRowGroup } from './ImportResult';
 import type { DuplicateCounts } from './ReadingWriter';
+import { readRowGroups } from './readRowGroups';
 import { RowNoteCounter } from './RowNoteCounter';
-import { sanitizeText } from './sanitizeText';
 import { InvalidRowError, SkippedRows } from './SkippedRows';
+import {
+  getSurveyDetails,
+  listAssumptions,
+  SourceSurveys,
+} from './SourceSurveys';
 import {
   SurveyDraft,
   type CompletedDraft,
   type DraftContext,
 } from './SurveyDraft';
-import { validatePointMeasurement, validateReading } from './validateRecord';
+import {
+  MISSING_POSITION_REASON,
+  validatePointMeasurement,
+  validateReading,
+} from './validateRecord';
 
 /** Keeps each transaction short, so that a running survey is not blocked. */
 const BATCH_ROW_COUNT = 500;
 
 interface ImportSessionOptions extends DraftContext {
-  importFile: ImportFile;
-}
-
-/** The rows under one survey id. They give one survey for each signal type. */
-interface SourceSurvey {
-  sourceId: string;
-  preferredId: string;
-  details: SurveyDetails | null;
-  fileNames: Set<string>;
-  drafts: Map<SignalType, SurveyDraft>;
+  importFiles: ImportFile[];
 }
 
 function describeEmptyImport([group]: SkippedRowGroup[]): string {
@@ -59,11 +63,12 @@ function describeEmptyImport([group]: SkippedRowGroup[]): string {
 }
 
 export class ImportSession {
-  private readonly sourceSurveys = new Map<string, SourceSurvey>();
+  private readonly sourceSurveys = new SourceSurveys();
   private readonly drafts: SurveyDraft[] = [];
   private readonly unflushedDrafts = new Set<SurveyDraft>();
   private readonly skippedRows = new SkippedRows();
   private readonly rowNotes = new RowNoteCounter();
+  private readonly importedAreas = new ImportedAreas();
   private readonly duplicateCounts: DuplicateCounts = {
     repeatedRowCount: 0,
     existingReadingCount: 0,
@@ -78,40 +83,49 @@ export class ImportSession {
     return this.drafts.flatMap(draft => draft.storedId ?? []);
   }
 
-  /** `rowGroups` come from the file at `fileIndex` of `importFile.csvFiles`. */
-  async addRowGroups(fileIndex: number, rowGroups: CsvRow[][]): Promise<void> {
-    const { format } = this.options.importFile.csvFiles[fileIndex];
-    for (const rows of rowGroups) {
-      this.skippedRows.skipIfInvalid(rows, () => {
-        for (const record of format.readRecords(rows)) {
-          this.skippedRows.skipIfInvalid([record.row], () =>
-            this.addRecord(fileIndex, record)
-          );
-        }
-      });
-      this.unflushedRowCount += rows.length;
-      if (this.unflushedRowCount >= BATCH_ROW_COUNT) {
-        await this.flushDrafts();
-      }
-    }
+  /** `onBytesRead` cancels by throwing. */
+  async addLog(
+    log: ImportLog,
+    onBytesRead: (byteCount: number) => void
+  ): Promise<void> {
+    const reader = log.format.createReader();
+    await readRowGroups(log, onBytesRead, rowGroups =>
+      this.addRowGroups(log, reader, rowGroups)
+    );
+    this.addRecords(log, reader.flushRecords?.() ?? []);
   }
 
   async finishImport(): Promise<ImportResult> {
-    const { database, signal, importFile } = this.options;
+    const { database, signal, importFiles } = this.options;
     const skippedRowGroups = this.skippedRows.listGroups();
+    const positionWarning = describeMissingPositions(
+      skippedRowGroups
+        .filter(
+          ({ reason, fileName }) =>
+            reason === MISSING_POSITION_REASON &&
+            !this.sourceSurveys.hasRowsOf(fileName)
+        )
+        .map(({ fileName }) => fileName)
+    );
     if (this.drafts.length === 0) {
-      throw new UserFacingError(describeEmptyImport(skippedRowGroups));
+      throw new UserFacingError(
+        positionWarning ?? describeEmptyImport(skippedRowGroups)
+      );
     }
     await this.flushDrafts();
     const completedDrafts: CompletedDraft[] = [];
-    for (const sourceSurvey of this.sourceSurveys.values()) {
-      const details = this.getDetails(sourceSurvey);
+    for (const sourceSurvey of this.sourceSurveys.listSurveys()) {
+      const details = getSurveyDetails(sourceSurvey);
       const ownGroups = skippedRowGroups.filter(group =>
         sourceSurvey.fileNames.has(group.fileName)
       );
       for (const draft of sourceSurvey.drafts.values()) {
         const completed = await draft.completeDraft(details);
-        completed.survey.importNotes = listStoredNotes(completed, ownGroups);
+        completed.survey.importNotes = listStoredNotes(
+          completed,
+          ownGroups,
+          listAssumptions(sourceSurvey)
+        );
         completedDrafts.push(completed);
         assertNotCancelled(signal);
       }
@@ -122,6 +136,8 @@ export class ImportSession {
     );
     return {
       surveys,
+      appNames: this.sourceSurveys.listAppNames(),
+      importedArea: this.importedAreas.getMainArea(),
       readingCount: sum(surveys, survey => survey.readingCount),
       pointMeasurementCount: sum(
         completedDrafts,
@@ -130,27 +146,59 @@ export class ImportSession {
       skippedRowCount: sum(skippedRowGroups, group => group.rowCount),
       skippedRowGroups,
       warnings: [
-        describeMissingData(completedDrafts, this.listMissingSurveyNames()),
+        positionWarning,
+        describeMissingData(
+          completedDrafts,
+          this.sourceSurveys.listMissingSurveyNames(importFiles)
+        ),
         ...this.rowNotes.formatNotes('warning'),
       ].filter(text => text !== null),
       notes: [
         describeNumberedNames(completedDrafts),
         describeExistingReadings(completedDrafts, this.duplicateCounts),
         describeRepeatedRows(this.duplicateCounts.repeatedRowCount),
-        describeIgnoredFiles(importFile.ignoredFileNames),
+        describeIgnoredFiles(
+          importFiles.flatMap(file => file.ignoredFileNames)
+        ),
         ...this.rowNotes.formatNotes('info'),
       ].filter(text => text !== null),
     };
   }
 
-  private addRecord(fileIndex: number, record: ImportRecord): void {
+  private async addRowGroups(
+    log: ImportLog,
+    reader: RecordReader,
+    rowGroups: CsvRow[][]
+  ): Promise<void> {
+    for (const rows of rowGroups) {
+      this.skippedRows.skipIfInvalid(rows, () =>
+        this.addRecords(log, reader.readRecords(rows))
+      );
+      this.unflushedRowCount += rows.length;
+      if (this.unflushedRowCount >= BATCH_ROW_COUNT) {
+        await this.flushDrafts();
+      }
+    }
+  }
+
+  private addRecords(log: ImportLog, records: Iterable<ImportRecord>): void {
+    for (const record of records) {
+      const rows = ('sourceRows' in record && record.sourceRows) || [
+        record.row,
+      ];
+      this.skippedRows.skipIfInvalid(rows, () => this.addRecord(log, record));
+    }
+  }
+
+  private addRecord(log: ImportLog, record: ImportRecord): void {
     switch (record.kind) {
       case 'reading': {
         const reading = validateReading(record);
-        const draft = this.getDraft(fileIndex, record, reading.type);
+        const draft = this.getDraft(log, record, reading.type);
         draft.addReading(reading);
+        this.importedAreas.addReading(reading);
         this.unflushedDrafts.add(draft);
-        this.rowNotes.addNotes(record.row, record.notes);
+        this.addNotes(log, record);
         break;
       }
       case 'pointMeasurement': {
@@ -160,72 +208,43 @@ export class ImportSession {
           'pointMeasurementRowCount',
           this.pointMeasurementRowCount
         );
-        const draft = this.getDraft(fileIndex, record, record.measurement.type);
+        const draft = this.getDraft(log, record, record.measurement.type);
         draft.addPointMeasurement(pointMeasurement);
-        this.rowNotes.addNotes(record.row, record.notes);
+        this.addNotes(log, record);
         break;
       }
       case 'surveyDetails':
-        this.getSourceSurvey(fileIndex, record.surveyId).details ??=
+        this.sourceSurveys.getSurvey(log, record.surveyId).details ??=
           record.details;
         break;
       case 'emptySurvey':
-        this.getDraft(fileIndex, record, record.signalType);
+        this.getDraft(log, record, record.signalType);
+        break;
+      case 'ignoredRow':
+        this.rowNotes.addNotes(record.row, [record.note]);
         break;
       case 'skippedRow':
         throw new InvalidRowError(record.reason);
     }
   }
 
-  private listMissingSurveyNames(): string[] {
-    const importedIds = new Set(
-      [...this.sourceSurveys.values()]
-        .filter(({ drafts }) => drafts.size > 0)
-        .map(({ sourceId }) => sourceId)
-    );
-    return this.options.importFile.manifestSurveys
-      .filter(({ id }) => !importedIds.has(id))
-      .map(({ id, name }) => sanitizeText(name ?? id, MAX_SURVEY_NAME_LENGTH));
-  }
-
-  /** The details in the CSV file take precedence over those in the manifest. */
-  private getDetails({ sourceId, details }: SourceSurvey): SurveyDetails {
-    const manifestDetails =
-      this.options.importFile.manifestSurveys.find(
-        ({ id }) => id === sourceId
-      ) ?? surveyDetailsSchema.parse({});
-    return details
-      ? { ...details, readingCount: manifestDetails.readingCount }
-      : manifestDetails;
-  }
-
-  /** Unrelated files can share an id such as "1", but not a UUID. */
-  private getSourceSurvey(fileIndex: number, sourceId: string): SourceSurvey {
-    const isUuid = z.regexes.guid.test(sourceId);
-    const key = isUuid ? sourceId : `${fileIndex}/${sourceId}`;
-    let sourceSurvey = this.sourceSurveys.get(key);
-    if (!sourceSurvey) {
-      const { source } = this.options.importFile.csvFiles[fileIndex];
-      sourceSurvey = {
-        sourceId,
-        preferredId: isUuid ? sourceId : deriveId(sourceId, source.sizeBytes),
-        details: null,
-        fileNames: new Set(),
-        drafts: new Map(),
-      };
-      this.sourceSurveys.set(key, sourceSurvey);
-      assertWithinLimit('surveyCount', this.sourceSurveys.size);
+  private addNotes(
+    log: ImportLog,
+    { surveyId, row, notes }: ReadingRecord | PointMeasurementRecord
+  ): void {
+    if (notes?.length) {
+      this.rowNotes.addNotes(row, notes);
+      this.sourceSurveys.getSurvey(log, surveyId).rowNotes.addNotes(row, notes);
     }
-    return sourceSurvey;
   }
 
   private getDraft(
-    fileIndex: number,
+    log: ImportLog,
     { surveyId, surveyName, row }: SurveyRecord,
     signalType: SignalType
   ): SurveyDraft {
-    const { preferredId, drafts, fileNames } = this.getSourceSurvey(
-      fileIndex,
+    const { preferredId, drafts, fileNames } = this.sourceSurveys.getSurvey(
+      log,
       surveyId
     );
     fileNames.add(row.fileName);
@@ -236,7 +255,7 @@ export class ImportSession {
         this.duplicateCounts,
         preferredId,
         signalType,
-        surveyName ?? row.fileName.replace(/\.\w+$/, '')
+        surveyName ?? getSurveyNameOfFile(row.fileName)
       );
       drafts.set(signalType, draft);
       this.drafts.push(draft);

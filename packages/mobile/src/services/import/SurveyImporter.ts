@@ -1,4 +1,4 @@
-// Imports a picked CSV or ZIP file: all of its surveys, or none of them.
+// Imports the picked files: all of their surveys, or none of them.
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { PickedFile } from '../../platform/FileStorage';
 import type { SurveyArchive } from '../archive/SurveyArchive';
@@ -9,16 +9,16 @@ import {
   throttleProgress,
   type TransferOptions,
 } from '../surveyFile/transfer';
+import { listImportLogs } from './files/importLogs';
 import {
   getTotalSizeBytes,
-  openImportFile,
+  openImportFiles,
   type ImportFile,
 } from './files/openImportFile';
 import { assertRowCount } from './files/rowCounting';
 import type { ImportResult } from './ImportResult';
 import { getLastReadingKey } from './importQueries';
 import { ImportSession } from './ImportSession';
-import { readRowGroups } from './readRowGroups';
 
 /** The share of the progress bar that counting the rows takes. */
 const COUNTING_PROGRESS_SHARE = 0.05;
@@ -32,36 +32,38 @@ export class SurveyImporter {
     private readonly surveyArchive: SurveyArchive
   ) {}
 
-  /** Deletes `file`, which is a temporary copy, whatever the outcome. */
-  importFile(
-    file: PickedFile,
+  /** Deletes `files`, which are temporary copies, whatever the outcome. */
+  importFiles(
+    files: PickedFile[],
     options: TransferOptions
   ): Promise<ImportResult> {
     const { fileStorage } = this.context.platform;
     return this.enqueueTask(async () => {
       try {
-        const importFile = await openImportFile(
+        const importFiles = await openImportFiles(
           fileStorage,
-          file,
+          files,
           options.signal
         );
-        const result = await this.storeSurveys(importFile, options);
+        const result = await this.storeSurveys(importFiles, options);
         this.context.events.emit('surveysChanged');
         this.context.events.emit('heatChanged');
         options.onProgress(1);
         return result;
       } finally {
-        await discardTemporaryFile(fileStorage, file.path);
+        for (const { path } of files) {
+          await discardTemporaryFile(fileStorage, path);
+        }
       }
     });
   }
 
   private async storeSurveys(
-    importFile: ImportFile,
+    importFiles: ImportFile[],
     { signal, onProgress }: TransferOptions
   ): Promise<ImportResult> {
     const { database } = this.context;
-    const { csvFiles } = importFile;
+    const csvFiles = importFiles.flatMap(importFile => importFile.csvFiles);
     const sizeBytes = getTotalSizeBytes(csvFiles);
     const reportProgress = throttleProgress(onProgress);
     let fraction = 0;
@@ -80,16 +82,14 @@ export class SurveyImporter {
     const session = new ImportSession({
       database,
       signal,
-      importFile,
+      importFiles,
       existingSurveys: await this.surveyArchive.listSurveys(),
       lastExistingKey: await getLastReadingKey(database),
     });
     const onBytesRead = createReadListener(1 - COUNTING_PROGRESS_SHARE);
     try {
-      for (const [fileIndex, csvFile] of csvFiles.entries()) {
-        await readRowGroups(csvFile, onBytesRead, rowGroups =>
-          session.addRowGroups(fileIndex, rowGroups)
-        );
+      for (const log of await listImportLogs(importFiles, signal)) {
+        await session.addLog(log, onBytesRead);
       }
       return await session.finishImport();
     } catch (error) {

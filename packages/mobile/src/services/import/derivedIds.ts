@@ -2,7 +2,11 @@
 // counts a reading once when two members import and upload the same file.
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import type { Reading } from '../../models/reading';
+import {
+  DEFAULT_SIM_SLOT,
+  getSimSlot,
+  type Reading,
+} from '../../models/reading';
 
 /** Chosen at random. Changing it changes every derived id. */
 const ID_NAMESPACE = '3f0b7c52-9d41-4e6a-8b1f-5a27c4e9d063';
@@ -25,7 +29,7 @@ export function getCarrier(reading: Reading): string | null {
 }
 
 /**
- * Returns a function that derives an id from a reading's type, carrier and
+ * Returns a function that derives an id from a reading's type, carrier, SIM and
  * time. SHA-1 for every row is slow under Hermes, so the time is appended to a
  * cached hash. The position is left out, because the id is uploaded.
  */
@@ -34,7 +38,10 @@ export function createReadingIdDeriver(
 ): (reading: Reading) => string {
   const prefixes = new Map<string, string>();
   return reading => {
-    const key = `${reading.type}/${getCarrier(reading)}`;
+    const simSlot = getSimSlot(reading);
+    // The first SIM has no suffix, so that its ids equal those of version 1.0.
+    const simSuffix = simSlot === DEFAULT_SIM_SLOT ? '' : `/${simSlot}`;
+    const key = `${reading.type}/${getCarrier(reading)}${simSuffix}`;
     const prefix =
       prefixes.get(key) ?? deriveId(surveyId, key).slice(0, -TIME_DIGIT_COUNT);
     prefixes.set(key, prefix);

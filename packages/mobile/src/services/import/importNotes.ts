@@ -8,13 +8,18 @@ import type { CompletedDraft } from './SurveyDraft';
 import { sanitizeText } from './sanitizeText';
 import type { SkippedRowGroup } from './ImportResult';
 
+export const OWN_APP_NAME = 'Wavetrail';
+
 const MAX_LISTED_ITEM_COUNT = 3;
 const MAX_STORED_NOTE_COUNT = 10;
 const MAX_STORED_NOTE_LENGTH = 500;
 
 /** Returns "a", "a and b" or "a, b, c and 4 more". */
-function formatList(items: string[]): string {
-  const listedItems = items.slice(0, MAX_LISTED_ITEM_COUNT);
+export function formatList(
+  items: string[],
+  maxItemCount: number = MAX_LISTED_ITEM_COUNT
+): string {
+  const listedItems = items.slice(0, maxItemCount);
   if (items.length > listedItems.length) {
     listedItems.push(`${formatNumber(items.length - listedItems.length)} more`);
   }
@@ -79,6 +84,15 @@ export function describeIgnoredFiles(fileNames: string[]): string | null {
     : `${formatList(fileNames)} were ignored, because they are not survey files.`;
 }
 
+export function describeMissingPositions(fileNames: string[]): string | null {
+  if (fileNames.length === 0) {
+    return null;
+  }
+  const [verb, pronoun] =
+    fileNames.length === 1 ? ['has', 'it'] : ['have', 'them'];
+  return `${formatList(fileNames)} ${verb} no GPS positions, so nothing in ${pronoun} can be mapped. Choose a log that was recorded with location on.`;
+}
+
 export function describeRepeatedRows(rowCount: number): string | null {
   return rowCount === 0
     ? null
@@ -104,7 +118,8 @@ function describeSkippedRows(groups: SkippedRowGroup[]): string | null {
 /** Returns the notes that a survey keeps, after those of its earlier imports. */
 export function listStoredNotes(
   { survey, countComparison: counts }: CompletedDraft,
-  skippedRowGroups: SkippedRowGroup[]
+  skippedRowGroups: SkippedRowGroup[],
+  assumptions: string[]
 ): string[] {
   const missingNote =
     counts && counts.missingCount > 0
@@ -112,6 +127,7 @@ export function listStoredNotes(
       : null;
   return [
     ...survey.importNotes,
+    ...assumptions,
     describeSkippedRows(skippedRowGroups),
     missingNote,
   ]

@@ -17,6 +17,8 @@ import { sanitizeText } from './sanitizeText';
 import { InvalidRowError } from './SkippedRows';
 import { validateMeasurement } from './validateMeasurement';
 
+export const MISSING_POSITION_REASON = 'The position is missing';
+
 function validatePosition(position: RawPosition): Position | null {
   const { lat, lon, accuracyM, speedMps } = position;
   // A receiver without a fix reports 0,0.
@@ -52,7 +54,7 @@ export function validateReading(record: ReadingRecord): Reading {
   validateMeasurement(record.measurement);
   const position = validatePosition(record.position);
   if (position === null) {
-    throw new InvalidRowError('The position is missing');
+    throw new InvalidRowError(MISSING_POSITION_REASON);
   }
   if (position.accuracyM > MAX_ACCURACY_M) {
     throw new InvalidRowError(

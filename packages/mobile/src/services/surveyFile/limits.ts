@@ -12,6 +12,8 @@ export const IMPORT_LIMITS = {
   surveyCount: { max: 5000, description: 'surveys' },
   // Point measurements stay in memory until the import ends.
   pointMeasurementRowCount: { max: 50_000, description: 'rows of spots' },
+  // The files of one log are open together.
+  logFileCount: { max: 200, description: 'files of one log' },
   // Each row is compared with every reading that has the same time.
   simultaneousReadingCount: {
     max: 500,
@@ -30,7 +32,7 @@ export function describeLimit(limitName: LimitName): string {
 export function assertWithinLimit(limitName: LimitName, amount: number): void {
   if (amount > IMPORT_LIMITS[limitName].max) {
     throw new UserFacingError(
-      `This file holds more than ${describeLimit(limitName)}, which is the most that Wavetrail can import. Choose a smaller file.`
+      `That is more than ${describeLimit(limitName)}, which is the most that Wavetrail can import at once. Choose smaller or fewer files.`
     );
   }
 }

@@ -55,29 +55,44 @@ test('keeps two temporary files of the same name apart', async () => {
 
 test('returns a copy of the picked file', async () => {
   mockPickedFile('survey_id');
-  const file = await fileStorage.pickFile();
+  const [file] = await fileStorage.pickFiles();
   expect(file).toMatchObject({ name: 'Walk.csv', sizeBytes: 9 });
   expect(readFileSync(file.path, 'utf8')).toBe('survey_id');
 });
 
-test('returns null when the picker is cancelled', async () => {
+test('lets the user pick several files', async () => {
+  mockCopyError(0, 'No data was copied');
+  pick.mockResolvedValue([
+    { uri: 'content://1', name: 'a.csv', size: 0 },
+    { uri: 'content://2', name: 'b.csv', size: 0 },
+  ]);
+  expect(await fileStorage.pickFiles()).toMatchObject([
+    { name: 'a.csv' },
+    { name: 'b.csv' },
+  ]);
+  expect(pick).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowMultiSelection: true })
+  );
+});
+
+test('returns no files when the picker is cancelled', async () => {
   pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
-  expect(await fileStorage.pickFile()).toBeNull();
+  expect(await fileStorage.pickFiles()).toEqual([]);
 });
 
 test('rejects when the copy fails', async () => {
   mockCopyError(100, 'ENOSPC');
-  await expect(fileStorage.pickFile()).rejects.toThrow('ENOSPC');
+  await expect(fileStorage.pickFiles()).rejects.toThrow('ENOSPC');
 });
 
 test('returns an empty file although the picker cannot copy it', async () => {
   mockCopyError(0, 'No data was copied');
-  expect(await fileStorage.pickFile()).toMatchObject({ sizeBytes: 0 });
+  expect(await fileStorage.pickFiles()).toMatchObject([{ sizeBytes: 0 }]);
 });
 
 test('deletes exports and picked copies together', async () => {
   mockPickedFile('survey_id');
-  await fileStorage.pickFile();
+  await fileStorage.pickFiles();
   await fileStorage.createTemporaryFile('Walk.zip');
   await fileStorage.deleteTemporaryFiles();
   expect(readdirSync(CachesDirectoryPath)).toEqual([]);

@@ -32,7 +32,10 @@ test('the picker offers only images', async () => {
   pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
   expect(await imageStorage.pickImage()).toBeNull();
-  expect(pick).toHaveBeenCalledWith({ type: ['image/*'] });
+  expect(pick).toHaveBeenCalledWith({
+    type: 'image/*',
+    allowMultiSelection: false,
+  });
 });
 
 test('an image is converted into the directory that backups exclude', async () => {

@@ -62,7 +62,11 @@ describe.each([
     Buffer.from(CSV, 'utf16le'),
     'CSV UTF-8',
   ],
-  ['an unrelated header', 'time,level\n1,2\n', 'Wavetrail opens its own CSV'],
+  [
+    'an unrelated header',
+    'time,level\n1,2\n',
+    'You can import files from Wavetrail',
+  ],
   [
     'a ZIP whose second survey is Windows-1252 text',
     createZip({
@@ -172,9 +176,12 @@ describe.each([
 test('rejects a CSV of over 500 MB by its size', async () => {
   const { fileStorage, importer } = createPhone();
   fileStorage.setPickedFile('large.csv', CSV);
-  const file = { ...(await fileStorage.pickFile()), sizeBytes: 500_000_001 };
+  const file = {
+    ...(await fileStorage.pickFiles())[0],
+    sizeBytes: 500_000_001,
+  };
 
   await expect(
-    importer.importFile(file, createTransferOptions())
+    importer.importFiles([file], createTransferOptions())
   ).rejects.toThrow('more than 500 MB');
 });

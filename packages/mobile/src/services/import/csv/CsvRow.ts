@@ -37,7 +37,11 @@ export class CsvRow<Column extends string = string> {
     if (!this.fields.slice(columnCount).every(isBlank)) {
       throw new InvalidRowError('The row has more columns than the header');
     }
-    if (this.fields.length < columnCount && !this.hasLineEnding) {
+    this.assertNotTruncated();
+  }
+
+  assertNotTruncated(): void {
+    if (this.fields.length < this.header.columnCount && !this.hasLineEnding) {
       throw new InvalidRowError('The file ends in the middle of the row');
     }
   }

@@ -2,13 +2,17 @@
 import Papa from 'papaparse';
 
 import { UserFacingError } from '../../../helpers/errors';
-import { stripByteOrderMark, type TextReader } from '../files/textDecoding';
+import type { CsvFile } from '../files/detectFormat';
+import { createTextReader, stripByteOrderMark } from '../files/textDecoding';
 import type { CsvHeader } from './CsvHeader';
 import { CsvRow } from './CsvRow';
 import { findDecimalSeparator, type DecimalSeparator } from './numberParsing';
 
 /** A survey's first row lists its pauses and rooms. Others have 250 characters. */
 const MAX_ROW_LENGTH = 256_000;
+
+/** Resolves to the rows of the next chunk, which can be none, or to null at the end. */
+export type RowReader = () => Promise<CsvRow[] | null>;
 
 interface RawRow {
   fields: string[];
@@ -56,16 +60,13 @@ function assertRowBoundary(
   }
 }
 
-/**
- * Passes the rows below `header` that have data to `onRows`, one chunk of text
- * at a time. `decimalColumns` show the decimal separator.
- */
-export async function readCsvRows(
-  header: CsvHeader,
-  decimalColumns: readonly string[],
-  readText: TextReader,
-  onRows: (rows: CsvRow[]) => Promise<void>
-): Promise<void> {
+/** Reads the rows below the header that have data. */
+export function createRowReader(
+  { source, header, format }: CsvFile,
+  onBytesRead?: (byteCount: number) => void
+): RowReader {
+  const { decimalColumns, allowsInvalidText } = format;
+  const readText = createTextReader(source, { onBytesRead, allowsInvalidText });
   const decimalIndexes = decimalColumns
     .map(column => header.findColumnIndex(column))
     .filter(index => index !== -1);
@@ -89,28 +90,35 @@ export async function readCsvRows(
     return row;
   }
 
-  function emitRows(rawRows: RawRow[]): Promise<void> {
-    return onRows(rawRows.map(createRow).filter(row => row.hasData()));
+  function createRows(rawRows: RawRow[]): CsvRow[] {
+    return rawRows.map(createRow).filter(row => row.hasData());
   }
 
-  const firstText = (await readText()) ?? '';
+  let startIndex = header.endIndex;
   // The last row of a chunk may be incomplete, so it is parsed again with the next.
   let lastRow: RawRow | undefined;
-  let text: string | null = firstText.slice(header.endIndex);
-  while (text !== null) {
+  let isAtEnd = false;
+  return async () => {
+    if (isAtEnd) {
+      return null;
+    }
+    const text = await readText();
+    if (text === null) {
+      isAtEnd = true;
+      return createRows(lastRow?.text ? [lastRow] : []);
+    }
     // Papa Parse would drop a byte order mark without counting it in `cursor`.
     const rawRows = splitRows(
-      stripByteOrderMark((lastRow?.text ?? '') + text),
+      stripByteOrderMark((lastRow?.text ?? '') + text.slice(startIndex)),
       header
     );
+    // The header can end in a later chunk.
+    startIndex = Math.max(0, startIndex - text.length);
     lastRow = rawRows.pop();
-    await emitRows(rawRows);
+    const rows = createRows(rawRows);
     if (lastRow && lastRow.text.length > MAX_ROW_LENGTH) {
       assertRowBoundary(lastRow, header, lineNumber);
     }
-    text = await readText();
-  }
-  if (lastRow?.text) {
-    await emitRows([lastRow]);
-  }
+    return rows;
+  };
 }

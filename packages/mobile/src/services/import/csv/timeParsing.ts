@@ -2,9 +2,10 @@
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
-/** Date, hours and minutes, seconds, AM or PM, and offset from UTC. */
+/** Date, hours, separator, minutes, seconds, AM or PM, and offset from UTC. */
 const TIME_PATTERN =
-  /^(.{5,30}?\d)(?:T|,?\s+)(\d\d?:\d\d):([0-5]\d(?:[.,]\d+)?)\s?([AP]M)?\s?(?:Z|UTC|GMT)?([+-][01]\d(?::?[0-5]\d)?)?$/i;
+  /^(.{5,30}?\d)(?:[T_]|,?\s+)(\d\d?)([:.])(\d\d?)\3([0-5]?\d(?:[.,]\d+)?)\s?([AP]M)?\s?(?:Z|UTC|GMT)?([+-][01]\d(?::?[0-5]\d)?)?$/i;
+const TIME_ZONE_PATTERN = /(Z|UTC|GMT|[+-]\d\d(:?\d\d)?)$/i;
 
 /** A space stands for a slash, hyphen or comma too. */
 const DATE_FORMATS = [
@@ -81,11 +82,17 @@ export function parseTimeCandidates(text: string): number[] {
   if (!match) {
     return [];
   }
-  const [, date, clockTime, seconds, meridiem = '', offset = 'Z'] = match;
-  const [minuteMs] = parseClockTime(clockTime + meridiem + offset);
+  const [, date, hours, , minutes, seconds, meridiem = '', offset = 'Z'] =
+    match;
+  const [minuteMs] = parseClockTime(`${hours}:${minutes}${meridiem}${offset}`);
   if (minuteMs === undefined) {
     return [];
   }
   const secondsMs = Math.round(Number(seconds.replace(',', '.')) * 1000);
   return parseDate(date).map(midnightMs => midnightMs + minuteMs + secondsMs);
+}
+
+/** `text` is a valid time. */
+export function hasTimeZone(text: string): boolean {
+  return TIME_ZONE_PATTERN.test(text);
 }

@@ -1,5 +1,5 @@
-// Finds the survey files and the manifest in a picked file, and rejects one that
-// has no survey or exceeds the size limit.
+// Finds the survey files and the manifests in the picked files, and rejects a
+// selection that has no survey or exceeds the size limit.
 import { sum } from 'd3-array';
 import { strFromU8 } from 'fflate';
 
@@ -12,21 +12,25 @@ import {
 } from '../../surveyFile/manifest';
 import { assertNotCancelled } from '../../surveyFile/transfer';
 import { IMPORT_FORMATS } from '../formats/importFormats';
+import { formatList } from '../importNotes';
 import { createRangeReader, type ByteSource } from './ByteSource';
 import { detectFormat, type CsvFile } from './detectFormat';
+import { openGzipSource } from './gzipSource';
 import { readManifestSurveys } from './readManifestSurveys';
 import { readLeadingText } from './textDecoding';
 import { listZipEntries, type ZipEntry } from './zipDirectory';
 import { getEntryName, openZipEntry } from './zipEntrySource';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const GZIP_SIGNATURE = '\x1f\x8b';
+const SIGNATURE_CHUNK_SIZE_BYTES = 4096;
 /** The entries of a ZIP whose header is examined. */
-const TEXT_FILE_PATTERN = /\.(csv|tsv|txt)$/i;
+const TEXT_FILE_PATTERN = /\.(csv|tsv|txt|log|wiglecsv)(\.gz)?$/i;
 
 export interface ImportFile {
   csvFiles: CsvFile[];
   manifestSurveys: ManifestSurvey[];
-  /** The entries of a ZIP that no format matches. */
+  /** The picked file, or the entries of a ZIP, that no format matches. */
   ignoredFileNames: string[];
 }
 
@@ -36,8 +40,32 @@ export function getTotalSizeBytes(csvFiles: CsvFile[]): number {
 }
 
 function describeFormats(): string {
-  const descriptions = IMPORT_FORMATS.map(format => format.description);
-  return `Wavetrail opens ${descriptions.join(', ')}. If this is a spreadsheet, save it as “CSV UTF-8” and import that.`;
+  const appNames = [...new Set(IMPORT_FORMATS.map(format => format.appName))];
+  return `You can import files from ${formatList(appNames, appNames.length)}, alone or in a ZIP. If this is a spreadsheet, save it as “CSV UTF-8” and import that.`;
+}
+
+/** Goes by content, because pickers and mail apps change names and types. */
+async function hasSignature(
+  source: ByteSource,
+  signature: string
+): Promise<boolean> {
+  const chunk = await source.createReader(SIGNATURE_CHUNK_SIZE_BYTES)();
+  return (
+    chunk !== null &&
+    strFromU8(chunk.subarray(0, signature.length), true) === signature
+  );
+}
+
+/** Returns null if no format matches. */
+async function openTextFile(
+  source: ByteSource,
+  signal: AbortSignal
+): Promise<CsvFile | null> {
+  const isGzip = await hasSignature(source, GZIP_SIGNATURE);
+  return detectFormat(
+    isGzip ? await openGzipSource(source, signal) : source,
+    IMPORT_FORMATS
+  );
 }
 
 /** False for a directory, and for metadata such as macOS's `._NAME` files. */
@@ -71,7 +99,7 @@ async function openZipFile(
   const ignoredFileNames: string[] = [];
   for (const entry of entries.filter(other => !isManifest(other))) {
     const csvFile = TEXT_FILE_PATTERN.test(entry.path)
-      ? await detectFormat(await openEntry(entry), IMPORT_FORMATS)
+      ? await openTextFile(await openEntry(entry), signal)
       : null;
     if (csvFile) {
       csvFiles.push(csvFile);
@@ -81,60 +109,74 @@ async function openZipFile(
     assertWithinLimit('surveyCount', csvFiles.length);
     assertNotCancelled(signal);
   }
-  if (csvFiles.length === 0) {
-    throw new UserFacingError(
-      `${file.name} holds no file with the header row of a survey. ${describeFormats()}`
-    );
-  }
   return { csvFiles, manifestSurveys, ignoredFileNames };
 }
 
-async function openCsvFile(
+function createFileSource(
   fileStorage: FileStorage,
   file: PickedFile
-): Promise<ImportFile> {
+): ByteSource {
   const { name, sizeBytes } = file;
-  const source: ByteSource = {
+  return {
     name,
     sizeBytes,
     createReader: maxChunkSizeBytes =>
       createRangeReader(fileStorage, file, [0, sizeBytes], maxChunkSizeBytes),
   };
-  const csvFile = await detectFormat(source, IMPORT_FORMATS);
-  if (csvFile) {
-    return { csvFiles: [csvFile], manifestSurveys: [], ignoredFileNames: [] };
-  }
-  const isEmpty = (await readLeadingText(source)).trim() === '';
-  throw new UserFacingError(
-    isEmpty
-      ? `${name} is empty. Choose another file.`
-      : `${name} does not have the header row of a survey. ${describeFormats()}`
-  );
 }
 
-/** Goes by content, because pickers and mail apps change names and types. */
-async function isZipFile(
-  fileStorage: FileStorage,
-  file: PickedFile
-): Promise<boolean> {
-  if (file.sizeBytes < ZIP_SIGNATURE.length) {
-    return false;
-  }
-  const bytes = await fileStorage.readChunk(file.path, 0, ZIP_SIGNATURE.length);
-  return strFromU8(bytes, true) === ZIP_SIGNATURE;
-}
-
-export async function openImportFile(
+async function openImportFile(
   fileStorage: FileStorage,
   file: PickedFile,
   signal: AbortSignal
 ): Promise<ImportFile> {
-  const importFile = (await isZipFile(fileStorage, file))
-    ? await openZipFile(fileStorage, file, signal)
-    : await openCsvFile(fileStorage, file);
+  const source = createFileSource(fileStorage, file);
+  if (await hasSignature(source, ZIP_SIGNATURE)) {
+    return openZipFile(fileStorage, file, signal);
+  }
+  const csvFile = await openTextFile(source, signal);
+  return {
+    csvFiles: csvFile ? [csvFile] : [],
+    manifestSurveys: [],
+    ignoredFileNames: csvFile ? [] : [file.name],
+  };
+}
+
+/** Says why none of `sources` is a survey. */
+async function describeRejection(sources: ByteSource[]): Promise<string> {
+  const [source] = sources;
+  if (sources.length > 1) {
+    return `None of these files has the header row of a survey. ${describeFormats()}`;
+  }
+  if (await hasSignature(source, ZIP_SIGNATURE)) {
+    return `${source.name} holds no file with the header row of a survey. ${describeFormats()}`;
+  }
+  return (await readLeadingText(source)).trim() === ''
+    ? `${source.name} is empty. Choose another file.`
+    : `${source.name} does not have the header row of a survey. ${describeFormats()}`;
+}
+
+export async function openImportFiles(
+  fileStorage: FileStorage,
+  files: PickedFile[],
+  signal: AbortSignal
+): Promise<ImportFile[]> {
+  const importFiles: ImportFile[] = [];
+  for (const file of files) {
+    importFiles.push(await openImportFile(fileStorage, file, signal));
+    assertNotCancelled(signal);
+  }
+  const csvFiles = importFiles.flatMap(importFile => importFile.csvFiles);
+  if (csvFiles.length === 0) {
+    throw new UserFacingError(
+      await describeRejection(
+        files.map(file => createFileSource(fileStorage, file))
+      )
+    );
+  }
   assertWithinLimit(
     'unpackedSizeMb',
-    getTotalSizeBytes(importFile.csvFiles) / BYTES_PER_MB
+    getTotalSizeBytes(csvFiles) / BYTES_PER_MB
   );
-  return importFile;
+  return importFiles;
 }

@@ -1,13 +1,12 @@
 // Decodes UTF-8, or the UTF-16 that a byte order mark announces. Hermes has no
 // TextDecoder of its own.
-import {
-  getBOMEncoding,
-  legacyHookDecode,
-  TextDecoder,
-} from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import { UserFacingError } from '../../../helpers/errors';
 import { CHUNK_SIZE_BYTES, type ByteSource } from './ByteSource';
+
+/** Enough for a title and a header of several hundred columns. */
+const MIN_LEADING_TEXT_LENGTH = 8000;
 
 /** Resolves to the next piece of text, or to null at the end. */
 export type TextReader = () => Promise<string | null>;
@@ -16,16 +15,16 @@ export function stripByteOrderMark(text: string): string {
   return text.replace(/^\ufeff+/, '');
 }
 
-/** Returns the text of the first chunk, with U+FFFD for each invalid byte. */
-export async function readLeadingText(source: ByteSource): Promise<string> {
-  const chunk = await source.createReader(CHUNK_SIZE_BYTES)();
-  return chunk === null ? '' : legacyHookDecode(chunk, 'utf-8');
+interface TextReaderOptions {
+  onBytesRead?(byteCount: number): void;
+  /** If true, an invalid byte becomes U+FFFD. */
+  allowsInvalidText?: boolean;
 }
 
-/** Decodes strictly, so that another encoding gives an error, not wrong names. */
+/** Is strict by default, so that another encoding gives an error, not wrong names. */
 export function createTextReader(
   source: ByteSource,
-  onBytesRead?: (byteCount: number) => void
+  { onBytesRead, allowsInvalidText }: TextReaderOptions = {}
 ): TextReader {
   const readChunk = source.createReader(CHUNK_SIZE_BYTES);
   let decoder: InstanceType<typeof TextDecoder> | undefined;
@@ -34,7 +33,7 @@ export function createTextReader(
     if (chunk !== null) {
       onBytesRead?.(chunk.length);
       decoder ??= new TextDecoder(getBOMEncoding(chunk) ?? 'utf-8', {
-        fatal: true,
+        fatal: !allowsInvalidText,
       });
     }
     try {
@@ -48,4 +47,18 @@ export function createTextReader(
       );
     }
   };
+}
+
+/** Returns the start of `source`, with U+FFFD for each invalid byte. */
+export async function readLeadingText(source: ByteSource): Promise<string> {
+  const readText = createTextReader(source, { allowsInvalidText: true });
+  let leadingText = '';
+  while (leadingText.length < MIN_LEADING_TEXT_LENGTH) {
+    const text = await readText();
+    if (text === null) {
+      break;
+    }
+    leadingText += text;
+  }
+  return leadingText;
 }

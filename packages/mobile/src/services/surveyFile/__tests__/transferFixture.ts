@@ -53,6 +53,13 @@ export function createPhone() {
   const archive = new SurveyArchive(context);
   const exporter = new SurveyExporter(context);
   const importer = new SurveyImporter(context, archive);
+  async function importFiles(contentsByName, options = {}) {
+    fileStorage.setPickedFiles(contentsByName);
+    return importer.importFiles(
+      await fileStorage.pickFiles(),
+      createTransferOptions(options)
+    );
+  }
   return {
     context,
     fileStorage,
@@ -83,13 +90,9 @@ export function createPhone() {
       );
       return fileStorage.sharedFiles.at(-1).content;
     },
-    async importContent(content, options = {}) {
-      fileStorage.setPickedFile('drive.csv', content);
-      return importer.importFile(
-        await fileStorage.pickFile(),
-        createTransferOptions(options)
-      );
-    },
+    importFiles,
+    importContent: (content, options = {}) =>
+      importFiles({ 'drive.csv': content }, options),
   };
 }
 

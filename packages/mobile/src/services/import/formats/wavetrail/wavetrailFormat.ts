@@ -13,6 +13,7 @@ import type {
   ImportRecord,
   ReadingRecord,
 } from '../../ImportFormat';
+import { OWN_APP_NAME } from '../../importNotes';
 import { InvalidRowError } from '../../SkippedRows';
 import { listInvalidIdentifierNotes } from './invalidIdentifierNotes';
 import { parseMeasurement } from './parseMeasurement';
@@ -108,8 +109,7 @@ function matchesHeader(header: CsvHeader): boolean {
 }
 
 export const WAVETRAIL_FORMAT: ImportFormat = {
-  description:
-    'its own CSV and ZIP exports (columns survey_id, t, lat, lon, …)',
+  appName: OWN_APP_NAME,
   decimalColumns: [
     'lat',
     'lon',
@@ -118,5 +118,5 @@ export const WAVETRAIL_FORMAT: ImportFormat = {
   ] satisfies CsvColumn[],
   requiredColumns: REQUIRED_COLUMNS,
   matchesHeader,
-  readRecords,
+  createReader: () => ({ readRecords }),
 };

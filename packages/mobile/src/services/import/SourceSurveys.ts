@@ -1,0 +1,130 @@
+// Resolves the survey ids in the logs of one import.
+import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
+import { z } from 'zod';
+
+import { assertWithinLimit } from '../surveyFile/limits';
+import {
+  surveyDetailsSchema,
+  type SurveyDetails,
+} from '../surveyFile/manifest';
+import { deriveId } from './derivedIds';
+import type { ImportLog } from './files/importLogs';
+import { getTotalSizeBytes, type ImportFile } from './files/openImportFile';
+import { OWN_APP_NAME } from './importNotes';
+import { RowNoteCounter } from './RowNoteCounter';
+import { sanitizeText } from './sanitizeText';
+import type { SurveyDraft } from './SurveyDraft';
+
+/** The rows under one survey id. They give one survey for each signal type. */
+export interface SourceSurvey {
+  sourceId: string;
+  preferredId: string;
+  /** The first log that has the id. */
+  log: ImportLog;
+  details: SurveyDetails | null;
+  /** The files from which a row was imported. */
+  fileNames: Set<string>;
+  rowNotes: RowNoteCounter;
+  drafts: Map<SignalType, SurveyDraft>;
+}
+
+/** The details in the CSV file take precedence over those in the manifest. */
+export function getSurveyDetails({
+  sourceId,
+  log,
+  details,
+}: SourceSurvey): SurveyDetails {
+  const manifestDetails =
+    log.importFile.manifestSurveys.find(({ id }) => id === sourceId) ??
+    surveyDetailsSchema.parse({});
+  return details
+    ? { ...details, readingCount: manifestDetails.readingCount }
+    : manifestDetails;
+}
+
+/** Returns the origin of a survey from another app, and what was assumed. */
+export function listAssumptions({ log, rowNotes }: SourceSurvey): string[] {
+  const { appName } = log.format;
+  const origins = appName === OWN_APP_NAME ? [] : [`Recorded with ${appName}.`];
+  return [...origins, ...rowNotes.formatNotes('info')];
+}
+
+export class SourceSurveys {
+  private readonly surveys: SourceSurvey[] = [];
+  private readonly surveysByLog = new Map<
+    ImportLog,
+    Map<string, SourceSurvey>
+  >();
+
+  /** Creates the survey if `sourceId` is new. */
+  getSurvey(log: ImportLog, sourceId: string): SourceSurvey {
+    const surveysById =
+      this.surveysByLog.get(log) ?? new Map<string, SourceSurvey>();
+    let survey = surveysById.get(sourceId);
+    if (!survey) {
+      survey =
+        this.findInOtherLog(log, sourceId) ?? this.createSurvey(log, sourceId);
+      this.surveysByLog.set(log, surveysById.set(sourceId, survey));
+    }
+    return survey;
+  }
+
+  /** Returns those that have an imported row. */
+  listSurveys(): SourceSurvey[] {
+    return this.surveys.filter(({ drafts }) => drafts.size > 0);
+  }
+
+  listAppNames(): string[] {
+    return [
+      ...new Set(this.listSurveys().map(({ log }) => log.format.appName)),
+    ];
+  }
+
+  hasRowsOf(fileName: string): boolean {
+    return this.surveys.some(({ fileNames }) => fileNames.has(fileName));
+  }
+
+  /** Returns the surveys that a manifest lists, but that have no imported row. */
+  listMissingSurveyNames(importFiles: ImportFile[]): string[] {
+    const importedIds = new Set(
+      this.listSurveys().map(({ sourceId }) => sourceId)
+    );
+    return importFiles
+      .flatMap(({ manifestSurveys }) => manifestSurveys)
+      .filter(({ id }) => !importedIds.has(id))
+      .map(({ id, name }) => sanitizeText(name ?? id, MAX_SURVEY_NAME_LENGTH));
+  }
+
+  /**
+   * Unrelated files of a ZIP can share an id such as "1", but not a UUID. Two
+   * picked files with one UUID are two exports, and stay apart.
+   */
+  private findInOtherLog(
+    { importFile }: ImportLog,
+    sourceId: string
+  ): SourceSurvey | undefined {
+    return z.regexes.guid.test(sourceId)
+      ? this.surveys.find(
+          other =>
+            other.sourceId === sourceId && other.log.importFile === importFile
+        )
+      : undefined;
+  }
+
+  private createSurvey(log: ImportLog, sourceId: string): SourceSurvey {
+    const survey: SourceSurvey = {
+      sourceId,
+      preferredId: z.regexes.guid.test(sourceId)
+        ? sourceId
+        : deriveId(sourceId, getTotalSizeBytes(log.csvFiles)),
+      log,
+      details: null,
+      fileNames: new Set(),
+      rowNotes: new RowNoteCounter(),
+      drafts: new Map(),
+    };
+    this.surveys.push(survey);
+    assertWithinLimit('surveyCount', this.surveys.length);
+    return survey;
+  }
+}
