@@ -63,6 +63,7 @@ export async function storeMeasuredSurvey(
   const survey = await storeSurvey(database, readings, {
     signalType: first.type,
     startedAt: first.t,
+    endedAt: (readings.at(-1) ?? first).t,
     ...overrides,
   });
   await database.runTransaction(transaction =>
