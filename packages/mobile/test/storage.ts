@@ -1,5 +1,6 @@
 // Stores and reads test data through the app's own database functions.
 import { getBoundsAround } from '../src/helpers/geometry';
+import { createHeatFilter } from '../src/models/heatQuery';
 import { readSurveyPages } from '../src/services/database/readingQueries';
 import { insertReadings } from '../src/services/database/readingWrites';
 import { findSurvey, insertSurvey } from '../src/services/database/surveys';
@@ -34,11 +35,7 @@ export async function listReadings(database, surveyId) {
 
 export function createHeatQuery(overrides = {}) {
   return {
-    metric: 'rsrp',
-    carrier: null,
-    networkType: null,
-    daylightPeriod: null,
-    startTimeMs: null,
+    ...createHeatFilter('rsrp'),
     bounds: getBoundsAround(ORIGIN, 20_000),
     maxZoomLevel: 17,
     ...overrides,

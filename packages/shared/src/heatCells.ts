@@ -1,6 +1,4 @@
 // Combines stored aggregates into the cells that a heatmap shows.
-import { groups } from 'd3-array';
-
 import { getGridCellKey, type GridCell } from './heatGrid';
 import { isLegacyNetworkType, type NetworkType } from './signalTypes';
 
@@ -71,7 +69,9 @@ export type ServiceState = 'inService' | 'mostlyLegacy' | 'noService';
  * half of those with service were 2G or 3G.
  */
 export function getServiceState(entries: HeatBreakdownEntry[]): ServiceState {
-  let [serviceCount, legacyCount, noServiceCount] = [0, 0, 0];
+  let serviceCount = 0;
+  let legacyCount = 0;
+  let noServiceCount = 0;
   for (const { networkType, sampleCount } of entries) {
     noServiceCount += networkType === 'none' ? sampleCount : 0;
     serviceCount += networkType === 'none' ? 0 : sampleCount;
@@ -87,9 +87,17 @@ export function getServiceState(entries: HeatBreakdownEntry[]): ServiceState {
 export function groupByCarrier({
   breakdown,
 }: HeatCell): HeatBreakdownEntry[][] {
-  return groups(breakdown, entry => entry.carrier)
-    .map(([, entries]) => entries)
-    .filter(entries => entries.some(entry => entry.hasFreshSamples));
+  // A cell has few entries, so a search is several times faster than a Map.
+  const groups: HeatBreakdownEntry[][] = [];
+  for (const entry of breakdown) {
+    const group = groups.find(entries => entries[0].carrier === entry.carrier);
+    if (group) {
+      group.push(entry);
+    } else {
+      groups.push([entry]);
+    }
+  }
+  return groups.filter(entries => entries.some(entry => entry.hasFreshSamples));
 }
 
 function hasOutage(heatCell: HeatCell): boolean {

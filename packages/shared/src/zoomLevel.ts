@@ -13,12 +13,16 @@ export const FINEST_ZOOM_LEVEL = 19;
 export const MAX_HEAT_CELL_COUNT = 500;
 
 const MIN_CELL_WIDTH_PT = 8;
-const MAX_CELL_WIDTH_PT = 100;
+const MAX_CELL_WIDTH_PT = 24;
 
-/** Returns the level that suits a view of `bounds` that is `widthPt` wide. */
+/**
+ * Returns the level that suits a view of `bounds` that is `widthPt` wide. A
+ * geohash-7 cell is split while it is wider than `maxCellWidthPt`.
+ */
 export function getPreferredZoomLevel(
   bounds: BoundingBox,
-  widthPt: number
+  widthPt: number,
+  maxCellWidthPt: number = MAX_CELL_WIDTH_PT
 ): number {
   const pointsPerDegree = widthPt / getLongitudeSpan(bounds);
   const getCellWidthPt = (level: number): number =>
@@ -30,14 +34,14 @@ export function getPreferredZoomLevel(
   }
   while (
     zoomLevel < FINEST_ZOOM_LEVEL &&
-    getCellWidthPt(zoomLevel) > MAX_CELL_WIDTH_PT
+    getCellWidthPt(zoomLevel) > maxCellWidthPt
   ) {
     zoomLevel += 1;
   }
   return zoomLevel;
 }
 
-function countGridCells(bounds: BoundingBox, zoomLevel: number): number {
+export function countGridCells(bounds: BoundingBox, zoomLevel: number): number {
   return getGridRanges(bounds, zoomLevel).reduce(
     (total, { minRow, maxRow, minColumn, maxColumn }) =>
       total + (maxRow - minRow + 1) * (maxColumn - minColumn + 1),

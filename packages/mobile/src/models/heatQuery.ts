@@ -16,8 +16,9 @@ export interface HeatFilter {
   networkType: NetworkType | null;
   /** Set for the `light` metric only. */
   daylightPeriod: DaylightPeriod | null;
-  /** Epoch milliseconds of the oldest reading. Personal layer only. */
+  /** The period, in epoch milliseconds with both ends. Personal layer only. */
   startTimeMs: number | null;
+  endTimeMs: number | null;
 }
 
 /** Returns a filter that matches every reading of `metric`. */
@@ -28,10 +29,13 @@ export function createHeatFilter(metric: Metric): HeatFilter {
     networkType: null,
     daylightPeriod: null,
     startTimeMs: null,
+    endTimeMs: null,
   };
 }
 
 export interface HeatQuery extends HeatFilter {
   bounds: BoundingBox;
   maxZoomLevel: number;
+  /** Raises MAX_HEAT_CELL_COUNT for cells that are not drawn. Personal layer only. */
+  maxHeatCellCount?: number;
 }

@@ -16,6 +16,7 @@ import {
 } from './createSharingServices';
 import { SurveyExporter } from './export/SurveyExporter';
 import { CarrierTracker } from './heatmap/CarrierTracker';
+import { HeatAnalyzer } from './heatmap/HeatAnalyzer';
 import { HeatmapService } from './heatmap/HeatmapService';
 import { SurveyImporter } from './import/SurveyImporter';
 import {
@@ -35,6 +36,7 @@ export interface Services
   surveyImporter: SurveyImporter;
   surveyExporter: SurveyExporter;
   heatmapService: HeatmapService;
+  heatAnalyzer: HeatAnalyzer;
   heatmapStore: HeatmapStore;
   carrierStore: CarrierStore;
   mapSelectionStore: MapSelectionStore;
@@ -57,6 +59,11 @@ export function createServices(platform: Platform): Services {
   const carrierStore = createCarrierStore();
   const carrierTracker = new CarrierTracker(context, carrierStore);
   const heatmapStore = createHeatmapStore();
+  const heatmapService = new HeatmapService(
+    context,
+    heatmapStore,
+    sharing.remoteHeatSource
+  );
   let startup: Promise<void> | null = null;
 
   async function runStartup(): Promise<void> {
@@ -84,11 +91,8 @@ export function createServices(platform: Platform): Services {
     ),
     surveyImporter: new SurveyImporter(context, surveyArchive),
     surveyExporter: new SurveyExporter(context),
-    heatmapService: new HeatmapService(
-      context,
-      heatmapStore,
-      sharing.remoteHeatSource
-    ),
+    heatmapService,
+    heatAnalyzer: new HeatAnalyzer(context.database, heatmapService),
     heatmapStore,
     carrierStore,
     mapSelectionStore: createMapSelectionStore(platform.keyValueStore),

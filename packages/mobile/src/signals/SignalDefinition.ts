@@ -55,7 +55,8 @@ export interface SignalDefinition {
   readingStatuses: readonly ReadingStatus[];
   /** The chart's label for values that the statistics leave out. */
   unusableValueLabel: string;
-  worstHeatCellsTitle: string;
+  /** The user's word for a CoverageHole. */
+  coverageHoleNoun: string;
   /** Shown while a point measurement is being taken. */
   pointMeasurementMessage: string;
   /** False if a sample is a single moment, not a mean since the last sample. */

@@ -1,5 +1,5 @@
-// The outline of each class shape in a unit square. The map and the legend
-// draw the same outlines, so that colour is never the only cue.
+// The outline of each class shape in a unit square, with y upwards. The map and
+// the legend draw the same outlines, so that colour is never the only cue.
 import type { ClassShape } from './valueClasses';
 
 export const SHAPE_VERTICES: Record<ClassShape, [x: number, y: number][]> = {
@@ -7,6 +7,13 @@ export const SHAPE_VERTICES: Record<ClassShape, [x: number, y: number][]> = {
     [0, 0],
     [1, 0],
     [1, 1],
+    [0, 1],
+  ],
+  notchedSquare: [
+    [0, 0],
+    [1, 0],
+    [1, 0.45],
+    [0.45, 1],
     [0, 1],
   ],
   diamond: [

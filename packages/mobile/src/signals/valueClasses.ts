@@ -6,13 +6,15 @@ import type { CellDetail } from '../models/cellDetail';
 import type { SeriesPoint } from '../models/series';
 import { NETWORK_TYPE_LABELS } from './labels';
 
-export type ClassShape = 'square' | 'cross' | 'diamond';
+export type ClassShape = 'square' | 'notchedSquare' | 'cross' | 'diamond';
 
 export interface ValueClass {
   label: string;
   /** In the form `#RRGGBB`. */
   color: string;
   shape: ClassShape;
+  /** What a value of the class means for a person. */
+  meaning?: string;
 }
 
 /** `classes[i]` holds the values from `breaks[i - 1]` up to `breaks[i]`. */
@@ -28,6 +30,7 @@ export const NO_SERVICE_CLASS: ValueClass = {
   label: NETWORK_TYPE_LABELS.none,
   color: '#111114',
   shape: 'cross',
+  meaning: 'No calls, texts or data',
 };
 
 export function createScale(
@@ -42,6 +45,17 @@ export function createScale(
     shape: 'square',
   }));
   return { breaks, classes, isLowWorse, noSignalClass: NO_SERVICE_CLASS };
+}
+
+/** `meanings` has one entry for each of the scale's classes. */
+export function addMeanings(scale: ValueScale, meanings: string[]): ValueScale {
+  return {
+    ...scale,
+    classes: scale.classes.map((valueClass, index) => ({
+      ...valueClass,
+      meaning: meanings[index],
+    })),
+  };
 }
 
 // From ColorBrewer's colour-blind-safe red-yellow-blue ramp, without its pale
@@ -79,13 +93,23 @@ export function createQualityScale(breaks: number[]): ValueScale {
 /** WiFi and Bluetooth levels share their classes. */
 export const SCAN_SCALE: ValueScale = {
   ...createStrengthScale([-90, -80, -70, -60, -50]),
-  noSignalClass: { ...NO_SERVICE_CLASS, label: 'Out of range' },
+  noSignalClass: {
+    ...NO_SERVICE_CLASS,
+    label: 'Out of range',
+    meaning: 'Not heard here',
+  },
 };
 
 export const LEGACY_ONLY_CLASS: ValueClass = {
   label: '2G/3G only',
   color: '#8E70C4',
   shape: 'diamond',
+  meaning: 'For calls and texts; data is slow',
+};
+
+export const MOSTLY_LEGACY_CLASS: ValueClass = {
+  ...LEGACY_ONLY_CLASS,
+  label: 'Mostly 2G/3G',
 };
 
 /** For a reading that is stale or covered, or that lacks the metric. */

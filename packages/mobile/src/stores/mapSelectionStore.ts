@@ -10,21 +10,28 @@ import type { HeatLayer } from '../models/heatQuery';
 import type { KeyValueStore } from '../platform/Storage';
 import { createPersistedStore } from './createPersistedStore';
 
-export interface MapSelection {
+/** At most one field is set. With neither, the map shows every reading. */
+export interface MapPeriod {
+  /** The number of local days to show, ending today. */
+  periodDayCount: number | null;
+  /** Local days in the form `yyyy-MM-dd`. Both are included. */
+  dateRange: { startDate: string; endDate: string } | null;
+}
+
+export interface MapSelection extends MapPeriod {
   layer: HeatLayer;
   /** Null until the user chooses one. */
   signalType: SignalType | null;
-  cellularView: CellularMetric | 'networkType';
+  cellularView: CellularMetric | 'networkType' | 'topCarrier';
   carrier: string | null;
   networkType: NetworkType | null;
-  /** The number of local days to show, ending today. Null shows all. */
-  periodDayCount: number | null;
 }
 
 export const EMPTY_MAP_FILTERS = {
   carrier: null,
   networkType: null,
   periodDayCount: null,
+  dateRange: null,
 } satisfies Partial<MapSelection>;
 
 export type MapSelectionStore = StoreApi<MapSelection>;

@@ -10,8 +10,9 @@ function createBounds(spanDegrees) {
 
 describe('getPreferredZoomLevel', () => {
   test.each([
-    ['a district', createBounds(0.02), 17],
-    ['a street', createBounds(0.002), 19],
+    ['a district', createBounds(0.03), 17],
+    ['a neighbourhood', createBounds(0.02), 18],
+    ['a street', createBounds(0.01), 19],
     ['a city', createBounds(0.3), 14],
     ['the world', WORLD, 4],
   ])('draws %s at its level', (_name, bounds, expectedZoomLevel) => {

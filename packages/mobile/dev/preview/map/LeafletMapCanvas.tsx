@@ -88,7 +88,12 @@ export function LeafletMapCanvas(props: MapCanvasProps): ReactNode {
   useEffect(() => updateView(), [map, camera, bottomInsetPt]);
 
   useEffect(() => {
-    const layer = map && new TownLayer(palette).addTo(map);
+    const layer =
+      map &&
+      Leaflet.layerGroup([
+        new TownLayer(palette, 'ground'),
+        new TownLayer(palette, 'labels'),
+      ]).addTo(map);
     return () => void layer?.remove();
   }, [map, palette]);
 

@@ -20,7 +20,7 @@ export const MAP_PALETTES = {
     street: '#FFFFFF',
     mainRoad: '#FFFFFF',
     roadCasing: '#D0D2D8',
-    label: '#6C6C70',
+    label: '#3A3A3E',
   },
   dark: {
     ground: '#222326',
@@ -30,7 +30,7 @@ export const MAP_PALETTES = {
     street: '#37393E',
     mainRoad: '#4A4D54',
     roadCasing: '#1A1B1D',
-    label: '#9A9CA3',
+    label: '#DCDCE0',
   },
 };
 
@@ -127,8 +127,15 @@ function projectPoint(point: Point, zoom: number): Point {
 }
 
 export class TownLayer extends GridLayer {
-  constructor(private readonly palette: Palette) {
-    super({ maxZoom: MAX_ZOOM });
+  constructor(
+    private readonly palette: Palette,
+    private readonly content: 'ground' | 'labels'
+  ) {
+    // Like Google Maps, it draws labels above every overlay but the markers.
+    super({
+      maxZoom: MAX_ZOOM,
+      pane: content === 'labels' ? 'shadowPane' : 'tilePane',
+    });
   }
 
   protected override createTile({ x, y, z: zoom }: Coords): HTMLElement {
@@ -141,12 +148,11 @@ export class TownLayer extends GridLayer {
     const context = tile.getContext('2d')!;
     context.scale(devicePixelRatio, devicePixelRatio);
     context.translate(origin.x - x * sizePx, origin.y - y * sizePx);
-    context.save();
-    context.scale(pixelsPerMeter, pixelsPerMeter);
-    drawTown(context, this.palette);
-    fadeOutskirts(context);
-    context.restore();
-    if (zoom >= MIN_LABEL_ZOOM) {
+    if (this.content === 'ground') {
+      context.scale(pixelsPerMeter, pixelsPerMeter);
+      drawTown(context, this.palette);
+      fadeOutskirts(context);
+    } else if (zoom >= MIN_LABEL_ZOOM) {
       drawLabels(context, this.palette, pixelsPerMeter);
     }
     return tile;

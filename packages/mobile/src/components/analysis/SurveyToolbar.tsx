@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapIcon from 'lucide-react-native/icons/map';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -11,8 +12,10 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useSurveyActions } from '../../hooks/archive/useSurveyActions';
 import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
+import { useShowOnMap } from '../../hooks/heatmap/useShowOnMap';
 import { useFleetUpload } from '../../hooks/upload/useFleetUpload';
-import type { Survey } from '../../models/survey';
+import { getRecordedSignalType, type Survey } from '../../models/survey';
+import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import { describeUploadStatus } from '../../services/upload/uploadStatus';
 import { BottomBar } from '../common/BottomBar';
 import { Notice } from '../common/Notice';
@@ -22,15 +25,21 @@ import { RenameSheet } from './RenameSheet';
 
 interface SurveyToolbarProps {
   survey: Survey;
+  /** Undefined while it loads. */
+  analysis: SurveyAnalysis | undefined;
 }
 
-export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
+export function SurveyToolbar({
+  survey,
+  analysis,
+}: SurveyToolbarProps): ReactElement {
   const { fleetStore, uploadQueueStore } = useServices();
   const navigation = useNavigation();
   const fleet = useStore(fleetStore, state => state.fleet);
   const queuedUpload = useStore(uploadQueueStore, state =>
     state.items.find(item => item.surveyId === survey.id)
   );
+  const showOnMap = useShowOnMap();
   const upload = useFleetUpload(survey);
   const { shareMenu, deleteAction, transfer } = useSurveyActions(
     [survey.id],
@@ -40,6 +49,16 @@ export function SurveyToolbar({ survey }: SurveyToolbarProps): ReactElement {
   const sheetProps = { survey, onClose: () => setEditedField(null) };
 
   const rowActions: ToolbarAction[] = [];
+  if (analysis?.bounds) {
+    const { bounds: area, daylightPeriod } = analysis;
+    const signalType = getRecordedSignalType(survey.signalType);
+    rowActions.push({
+      label: 'Show on map',
+      icon: MapIcon,
+      onPress: () =>
+        showOnMap({ layer: 'personal', signalType, area, daylightPeriod }),
+    });
+  }
   if (fleet) {
     rowActions.push({
       label: 'Upload to fleet',

@@ -1,12 +1,8 @@
 // The chips that filter the archive by signal type and date range.
 import { SIGNAL_TYPES } from '@wavetrail/shared';
-import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useDesignTokens } from '../../context/DesignTokensContext';
-import { useServices } from '../../context/ServicesContext';
-import { formatDate } from '../../helpers/formatTime';
 import type { SurveyType } from '../../models/survey';
 import {
   EMPTY_ARCHIVE_FILTER,
@@ -15,6 +11,7 @@ import {
 import { getSurveyTypeLabel } from '../../signals/signalDefinitions';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
+import { DateChip } from '../common/DateChip';
 import { OptionChip } from '../common/OptionChip';
 import type { Option } from '../common/OptionPicker';
 
@@ -25,55 +22,6 @@ const TYPE_OPTIONS: Option<SurveyType | null>[] = [
     label: getSurveyTypeLabel(value),
   })),
 ];
-
-interface DateChipProps {
-  label: string;
-  date: Date | null;
-  minimumDate?: Date;
-  maximumDate?: Date;
-  onChange(date: Date): void;
-}
-
-function DateChip({
-  label,
-  date,
-  onChange,
-  ...limits
-}: DateChipProps): ReactElement {
-  const { DatePicker, clock } = useServices().platform;
-  const { colorScheme } = useDesignTokens();
-  const [initialDate, setInitialDate] = useState<Date | null>(null);
-  return (
-    <>
-      <Chip
-        label={date ? `${label} ${formatDate(date.getTime())}` : label}
-        icon={Calendar}
-        isActive={date !== null}
-        onPress={() =>
-          setInitialDate(
-            date ??
-              limits.minimumDate ??
-              limits.maximumDate ??
-              new Date(clock.getTimeMs())
-          )
-        }
-      />
-      {initialDate && (
-        <DatePicker
-          {...limits}
-          title={label}
-          initialDate={initialDate}
-          colorScheme={colorScheme}
-          onDismiss={() => setInitialDate(null)}
-          onSelect={selectedDate => {
-            setInitialDate(null);
-            onChange(selectedDate);
-          }}
-        />
-      )}
-    </>
-  );
-}
 
 interface ArchiveFilterChipsProps {
   filter: ArchiveFilter;

@@ -10,6 +10,11 @@ import type { HeatFilterProps } from '../heatmap/HeatFilterProps';
 import { getMetricOptions } from '../signal/metricOptions';
 
 const VIEW_OPTIONS: Option<MapSelection['cellularView']>[] = [
+  {
+    value: 'topCarrier',
+    label: 'Best carrier',
+    description: 'The carrier with the best coverage in each square.',
+  },
   ...getMetricOptions(CELLULAR_METRICS),
   {
     value: 'networkType',
@@ -57,18 +62,22 @@ export function CellularHeatFilters({
         value={selection.cellularView}
         onChange={cellularView => updateSelection({ cellularView })}
       />
-      <OptionChip
-        title="Carrier"
-        options={carrierOptions}
-        value={filter.carrier}
-        onChange={carrier => updateSelection({ carrier })}
-      />
-      <OptionChip
-        title="Network"
-        options={networkOptions}
-        value={filter.networkType}
-        onChange={networkType => updateSelection({ networkType })}
-      />
+      {selection.cellularView !== 'topCarrier' && (
+        <>
+          <OptionChip
+            title="Carrier"
+            options={carrierOptions}
+            value={filter.carrier}
+            onChange={carrier => updateSelection({ carrier })}
+          />
+          <OptionChip
+            title="Network"
+            options={networkOptions}
+            value={filter.networkType}
+            onChange={networkType => updateSelection({ networkType })}
+          />
+        </>
+      )}
     </>
   );
 }

@@ -1,52 +1,82 @@
 // What the expanded Map sheet adds: the summary, its export and the glossary.
-import type { Coordinate, HeatResult } from '@wavetrail/shared';
+import { GEOHASH_ZOOM_LEVEL, type HeatResult } from '@wavetrail/shared';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { formatCount } from '../../helpers/formatNumber';
 import { useAction } from '../../hooks/common/useAction';
+import type { CoverageHole } from '../../services/heatmap/coverageHoles';
+import { getClassShares } from '../../signals/classShares';
+import { ShareBar } from '../chart/ShareBar';
 import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { MetricGlossary } from '../signal/MetricGlossary';
-import type { CoverageControlsProps } from './CoverageControls';
-import { ViewSummary } from './ViewSummary';
+import { CarrierComparison } from './CarrierComparison';
+import { CoverageHoleSection } from './CoverageHoleSection';
+import type { CoverageView } from './CoverageView';
 
-interface CoverageDetailsProps extends CoverageControlsProps {
-  onHeatCellPress(center: Coordinate): void;
+interface CoverageDetailsProps extends CoverageView {
+  /** Queries of single readings wait until the sheet shows their result. */
+  isExpanded: boolean;
+  onHolePress(hole: CoverageHole): void;
 }
 
 export function CoverageDetails({
   selection,
-  heatResult,
-  classifier,
-  onHeatCellPress,
+  heatmap,
+  summary,
+  classifier: { classes, getClass },
+  isExpanded,
+  onHolePress,
 }: CoverageDetailsProps): ReactElement {
   const { surveyExporter } = useServices();
-  const { metric } = selection.filter;
+  const { layer, filter } = selection;
   const sharing = useAction((result: HeatResult) =>
-    surveyExporter.exportHeatCells(result, metric)
+    surveyExporter.exportHeatCells(result, filter.metric)
   );
   return (
     <>
-      {heatResult && heatResult.heatCells.length > 0 ? (
+      {heatmap && heatmap.heatCells.length > 0 ? (
         <>
-          <ViewSummary
-            heatResult={heatResult}
-            metric={metric}
-            classifier={classifier}
-            onHeatCellPress={onHeatCellPress}
-          />
+          {summary && (
+            <>
+              {summary.zoomLevel < GEOHASH_ZOOM_LEVEL && (
+                <Notice
+                  tone="info"
+                  message="This view is judged on merged squares, which hide small gaps. Zoom in for exact figures."
+                />
+              )}
+              <CarrierComparison ranking={summary.ranking} />
+              <CoverageHoleSection
+                summary={summary}
+                filter={filter}
+                personalFilter={
+                  layer === 'personal' && isExpanded ? filter : undefined
+                }
+                onHolePress={onHolePress}
+              />
+            </>
+          )}
+          <Section
+            title={`${formatCount(heatmap.heatCells.length, 'square')} drawn`}
+          >
+            <ShareBar
+              shares={getClassShares(classes, heatmap.heatCells, getClass)}
+            />
+          </Section>
           <Button
-            label="Share cells as GeoJSON"
+            label="Share squares as GeoJSON"
             icon={Share2}
             variant="secondary"
             isPending={sharing.isPending}
-            onPress={() => sharing.run(heatResult)}
+            onPress={() => sharing.run(heatmap)}
           />
         </>
       ) : (
         <Section
-          title="No cells in view"
+          title="No squares in view"
           note="Move the map to an area with readings to see its summary here."
         />
       )}

@@ -14,6 +14,7 @@ import { CoverageNotice, type CoverageNoticeProps } from './CoverageNotice';
 
 interface CoverageOverlayProps extends CoverageNoticeProps {
   bottomInsetPt: number;
+  sheetButton: ReactElement;
 }
 
 const LAYER_LABELS: Record<HeatLayer, string> = {
@@ -23,7 +24,7 @@ const LAYER_LABELS: Record<HeatLayer, string> = {
 };
 
 export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
-  const { selection, camera, bottomInsetPt } = props;
+  const { selection, camera, bottomInsetPt, sheetButton } = props;
   const hasPosition = useStore(
     useServices().positionStore,
     state => state.position !== null
@@ -44,6 +45,7 @@ export function CoverageOverlay(props: CoverageOverlayProps): ReactElement {
           isHighlighted={camera.isFollowing && hasPosition}
           onPress={camera.locateUser}
         />
+        {sheetButton}
       </MapButtons>
       <MapTopBar notice={<CoverageNotice {...props} />}>
         {selection.availableLayers.length > 1 && (

@@ -2,16 +2,9 @@
 import type { ReactElement } from 'react';
 
 import { ChipRow } from '../common/ChipRow';
-import { OptionChip } from '../common/OptionChip';
-import type { Option } from '../common/OptionPicker';
 import { SIGNAL_VIEWS } from '../signalViews';
 import type { HeatFilterProps } from './HeatFilterProps';
-
-const PERIOD_OPTIONS: Option<number | null>[] = [
-  { value: null, label: 'All' },
-  { value: 1, label: 'Today' },
-  { value: 7, label: 'Last 7 days' },
-];
+import { PeriodChip } from './PeriodChip';
 
 export function HeatFilterChips({
   selection,
@@ -25,12 +18,7 @@ export function HeatFilterChips({
         <HeatFilters selection={selection} heatResult={heatResult} />
       )}
       {selection.layer === 'personal' && (
-        <OptionChip
-          title="Period"
-          options={PERIOD_OPTIONS}
-          value={selection.periodDayCount}
-          onChange={periodDayCount => updateSelection({ periodDayCount })}
-        />
+        <PeriodChip period={selection} onChange={updateSelection} />
       )}
     </ChipRow>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
 import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
+import { NO_VALUE_CLASS, type ValueClass } from '../../signals/valueClasses';
 import { RADII, SPACING } from '../../theme/layout';
 import { ClassKey } from '../chart/ClassKey';
 import { ScaleBreaks } from '../chart/ScaleBreaks';
@@ -13,11 +14,23 @@ import { AppText } from '../common/AppText';
 interface HeatLegendProps {
   metric: Metric;
   classifier: HeatClassifier;
+  /** Adds the notch, which only a map of several carriers can have. */
+  poolsCarriers?: boolean;
 }
+
+/** Without the notch's row. */
+export const HEAT_LEGEND_HEIGHT_PT = 46;
+
+const NOTCH_CLASS: ValueClass = {
+  label: 'Some carriers lack service or LTE',
+  color: NO_VALUE_CLASS.color,
+  shape: 'notchedSquare',
+};
 
 export function HeatLegend({
   metric,
   classifier: { scale, classes },
+  poolsCarriers,
 }: HeatLegendProps): ReactElement {
   if (!scale) {
     return (
@@ -43,12 +56,21 @@ export function HeatLegend({
         ))}
       </View>
       <ScaleBreaks metric={metric} breaks={scale.breaks} />
+      {poolsCarriers && heatSymbolClasses.length > 0 && (
+        <View style={styles.notch}>
+          <ClassKey variant="caption" entries={[{ valueClass: NOTCH_CLASS }]} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { minHeight: 46, justifyContent: 'center', gap: SPACING.xs },
+  legend: {
+    minHeight: HEAT_LEGEND_HEIGHT_PT,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   names: {
     flexDirection: 'row',
     justifyContent: 'space-between',
@@ -61,5 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.s,
     overflow: 'hidden',
   },
+  notch: { alignItems: 'center' },
   step: { flex: 1 },
 });

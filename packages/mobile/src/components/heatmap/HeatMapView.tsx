@@ -9,10 +9,12 @@ import type { FollowCamera } from '../../hooks/map/useFollowCamera';
 import { usePosition } from '../../hooks/map/usePosition';
 import { useResolvedCamera } from '../../hooks/map/useResolvedCamera';
 import type { MapPolygon, MapViewport } from '../../platform/MapCanvas';
+import type { CoverageHole } from '../../services/heatmap/coverageHoles';
 import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
 import {
   createHeatCellOutline,
   createPolygonBuilder,
+  traceOutlines,
 } from '../../services/heatmap/heatPolygons';
 import { BaseMap, type BaseMapProps } from '../map/BaseMap';
 
@@ -28,6 +30,7 @@ interface HeatMapViewProps extends Omit<
   /** The height at the top that floating controls cover. */
   topInsetPt: number;
   selectedHeatCell?: GridCell;
+  selectedHole?: CoverageHole;
 }
 
 export function HeatMapView({
@@ -38,10 +41,11 @@ export function HeatMapView({
   viewport,
   topInsetPt,
   selectedHeatCell,
+  selectedHole,
   markers = [],
   ...mapProps
 }: HeatMapViewProps): ReactElement {
-  const { colors } = useDesignTokens();
+  const { colors, colorScheme } = useDesignTokens();
   const position = usePosition();
   const { height, onLayout } = useLayoutSize();
   const camera = useResolvedCamera(
@@ -52,8 +56,21 @@ export function HeatMapView({
     height - mapProps.bottomInsetPt
   );
   const buildPolygons = useMemo(
-    () => createPolygonBuilder(classifier, heatCellOpacity),
-    [classifier, heatCellOpacity]
+    () => createPolygonBuilder(classifier, heatCellOpacity, colorScheme),
+    [classifier, heatCellOpacity, colorScheme]
+  );
+  const holeOutlines = useMemo(
+    () =>
+      selectedHole &&
+      traceOutlines(selectedHole.gridCells, selectedHole.zoomLevel).map(
+        (coordinates, index) => ({
+          id: `coverageHole${index}`,
+          coordinates,
+          color: colors.primaryText,
+          width: 3,
+        })
+      ),
+    [selectedHole, colors]
   );
 
   const polygons: MapPolygon[] = heatResult ? buildPolygons(heatResult) : [];
@@ -85,6 +102,7 @@ export function HeatMapView({
         {...mapProps}
         camera={camera}
         polygons={polygons}
+        polylines={holeOutlines ?? mapProps.polylines}
         markers={
           position
             ? [

@@ -5,6 +5,8 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {
   useCallback,
   useEffect,
@@ -23,17 +25,23 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
+import { RoundButton } from '../common/RoundButton';
 import { SHEET_HANDLE_HEIGHT_PT, SheetHandle } from './SheetHandle';
 
 export interface MapSheetControls {
   /** Returns the sheet to rest, so that the map can be seen. */
   collapseSheet(): void;
+  expandSheet(): void;
 }
+
+const SHEET_POSITIONS = ['lowered', 'resting', 'expanded'] as const;
+
+export type SheetPosition = (typeof SHEET_POSITIONS)[number];
 
 interface MapSheetLayoutProps extends PropsWithChildren {
   ref?: Ref<MapSheetControls>;
-  /** Renders the map and its floating controls. */
-  renderMap(bottomInsetPt: number): ReactNode;
+  /** Renders the map and its controls. `sheetButton` lowers and raises the sheet. */
+  renderMap(bottomInsetPt: number, sheetButton: ReactElement): ReactNode;
   summary: ReactNode;
   /** The sheet's height when it is dragged down. */
   loweredHeightPt?: number;
@@ -41,12 +49,14 @@ interface MapSheetLayoutProps extends PropsWithChildren {
   childPreviewPt?: number;
   /** The height at the top that the expanded sheet leaves uncovered. */
   topInsetPt?: number;
+  onPositionChange?(position: SheetPosition): void;
 }
 
 /** Shows the figure of a headline card at the top of the sheet. */
-export const HEADLINE_LOWERED_HEIGHT_PT = 118;
+export const HEADLINE_LOWERED_HEIGHT_PT = 112;
 
 const CLOSED_INDEX = -1;
+const LOWERED_INDEX = 0;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 /** The height of map that stays visible at rest on a small screen. */
@@ -66,6 +76,7 @@ export function MapSheetLayout({
   loweredHeightPt = 80,
   childPreviewPt = 0,
   topInsetPt = 0,
+  onPositionChange,
   children,
 }: MapSheetLayoutProps): ReactElement {
   const { colors } = useDesignTokens();
@@ -99,29 +110,49 @@ export function MapSheetLayout({
     return () => clearTimeout(timer);
   }, [animatedIndex, snapIndex, snapPoints, container.height]);
 
-  const collapseSheet = useCallback(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-    sheetRef.current?.snapToIndex(RESTING_INDEX);
-  }, []);
-  useImperativeHandle(ref, () => ({ collapseSheet }), [collapseSheet]);
+  const position = SHEET_POSITIONS[snapIndex] ?? 'resting';
+  useEffect(() => onPositionChange?.(position), [onPositionChange, position]);
 
-  const isExpanded = snapIndex === EXPANDED_INDEX;
+  const moveSheet = useCallback((index: number) => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    sheetRef.current?.snapToIndex(index);
+    // A camera move of the same tap then already uses the map's new inset.
+    setSnapIndex(index);
+  }, []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      collapseSheet: () => moveSheet(RESTING_INDEX),
+      expandSheet: () => moveSheet(EXPANDED_INDEX),
+    }),
+    [moveSheet]
+  );
+
+  const isExpanded = position === 'expanded';
   const renderHandle = useCallback(
     () => (
       <SheetHandle
         isExpanded={isExpanded}
-        onPress={isExpanded ? collapseSheet : () => sheetRef.current?.expand()}
+        onPress={() => moveSheet(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
       />
     ),
-    [isExpanded, collapseSheet]
+    [isExpanded, moveSheet]
+  );
+
+  const isLowered = position === 'lowered';
+  const sheetButton = (
+    <RoundButton
+      icon={isLowered ? ChevronUp : ChevronDown}
+      label={isLowered ? 'Raise the sheet' : 'Show more map'}
+      isFloating
+      onPress={() => moveSheet(isLowered ? RESTING_INDEX : LOWERED_INDEX)}
+    />
   );
 
   return (
     <View style={styles.container} onLayout={container.onLayout}>
       {summarySize.height > 0 &&
-        renderMap(
-          snapIndex < RESTING_INDEX ? loweredHeightPt : restingHeightPt
-        )}
+        renderMap(isLowered ? loweredHeightPt : restingHeightPt, sheetButton)}
       <BottomSheet
         animateOnMount={false}
         ref={sheetRef}

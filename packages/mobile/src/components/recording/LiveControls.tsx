@@ -22,7 +22,12 @@ import { Notice } from '../common/Notice';
 import { Toolbar } from '../common/Toolbar';
 import { DISCARD_SURVEY_CONFIRMATION } from './discardConfirmation';
 
-export function LiveControls(): ReactElement {
+interface LiveControlsProps {
+  /** Leaves only Stop & Save while recording, to give the map more room. */
+  isCompact?: boolean;
+}
+
+export function LiveControls({ isCompact }: LiveControlsProps): ReactElement {
   const { surveyRecorder, liveSurveyStore } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -93,45 +98,47 @@ export function LiveControls(): ReactElement {
 
   return (
     <BottomBar>
-      <DoubleTapGuard tapCount={pauseTapCount}>
-        {survey && isMeasuringPoint ? (
-          <Notice
-            tone="info"
-            message={getDefinitionOfSurvey(survey).pointMeasurementMessage}
-            action={{
-              label: 'Cancel',
-              onPress: () => surveyRecorder.cancelPointMeasurement(),
-            }}
-          />
-        ) : (
-          <Toolbar
-            actions={[
-              {
-                label: isPaused ? 'Resume' : 'Pause',
-                icon: isPaused ? Play : Pause,
-                onPress: pauseToggle.run,
-              },
-              {
-                label: 'Mark spot',
-                icon: MapPinPlus,
-                onPress: pointMeasuring.run,
-              },
-              {
-                label: 'Save snapshot',
-                icon: Save,
-                isPending: snapshot.isPending,
-                onPress: snapshot.run,
-              },
-              {
-                label: 'Discard',
-                icon: Trash,
-                isDestructive: true,
-                onPress: discard.run,
-              },
-            ]}
-          />
-        )}
-      </DoubleTapGuard>
+      {(!isCompact || isPaused || isMeasuringPoint) && (
+        <DoubleTapGuard tapCount={pauseTapCount}>
+          {survey && isMeasuringPoint ? (
+            <Notice
+              tone="info"
+              message={getDefinitionOfSurvey(survey).pointMeasurementMessage}
+              action={{
+                label: 'Cancel',
+                onPress: () => surveyRecorder.cancelPointMeasurement(),
+              }}
+            />
+          ) : (
+            <Toolbar
+              actions={[
+                {
+                  label: isPaused ? 'Resume' : 'Pause',
+                  icon: isPaused ? Play : Pause,
+                  onPress: pauseToggle.run,
+                },
+                {
+                  label: 'Mark spot',
+                  icon: MapPinPlus,
+                  onPress: pointMeasuring.run,
+                },
+                {
+                  label: 'Save snapshot',
+                  icon: Save,
+                  isPending: snapshot.isPending,
+                  onPress: snapshot.run,
+                },
+                {
+                  label: 'Discard',
+                  icon: Trash,
+                  isDestructive: true,
+                  onPress: discard.run,
+                },
+              ]}
+            />
+          )}
+        </DoubleTapGuard>
+      )}
       <Button
         label="Stop & Save"
         icon={Square}

@@ -1,5 +1,5 @@
 // The path of the survey in progress, with heat cells growing under it.
-import type { DaylightPeriod } from '@wavetrail/shared';
+import { getCarrierCode, type DaylightPeriod } from '@wavetrail/shared';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState, type ReactElement } from 'react';
 
@@ -8,8 +8,9 @@ import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { useHeatmap } from '../../hooks/heatmap/useHeatmap';
 import { useFollowCamera } from '../../hooks/map/useFollowCamera';
 import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasurements';
-import type { HeatFilter } from '../../models/heatQuery';
-import type { MapViewport } from '../../platform/MapCanvas';
+import { createHeatFilter, type HeatFilter } from '../../models/heatQuery';
+import type { Measurement } from '../../models/reading';
+import type { MapPolyline, MapViewport } from '../../platform/MapCanvas';
 import { buildLivePolylines } from '../../services/recording/survey/liveSeries';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { RoundButton } from '../common/RoundButton';
@@ -22,10 +23,35 @@ interface LiveMapProps extends LiveView {
   daylightPeriod: DaylightPeriod;
   topInsetPt: number;
   bottomInsetPt: number;
+  sheetButton: ReactElement;
 }
 
-/** Fainter than on Map, so that the path stands out. */
-const HEAT_CELL_OPACITY = 0.5;
+const HEAT_CELL_OPACITY = 0.85;
+/** At its full width, the path would hide half of each square. */
+const PATH_WIDTH_RATIO = 0.6;
+/** The finest squares stay until they are half as wide as this. */
+const MAX_HEAT_CELL_WIDTH_PT = 10;
+
+function narrowPolyline(polyline: MapPolyline): MapPolyline {
+  return { ...polyline, width: polyline.width * PATH_WIDTH_RATIO };
+}
+
+/** The carrier of the live value. It stays while the modem reports nothing. */
+function useLiveCarrier(measurement: Measurement | null): string | null {
+  const { directory } = useVisibleState(useServices().carrierStore);
+  const [lastCarrier, setLastCarrier] = useState<string | null>(null);
+  const carrier =
+    measurement?.type === 'cellular'
+      ? directory.getName({
+          code: getCarrierCode(measurement.cellDetail),
+          name: measurement.cellDetail.carrier,
+        })
+      : lastCarrier;
+  if (carrier !== lastCarrier) {
+    setLastCarrier(carrier);
+  }
+  return carrier;
+}
 
 export function LiveMap({
   survey,
@@ -34,40 +60,46 @@ export function LiveMap({
   daylightPeriod,
   topInsetPt,
   bottomInsetPt,
+  sheetButton,
 }: LiveMapProps): ReactElement {
   const { liveSurveyStore } = useServices();
-  const { closedPathSegments, openPathSegment } =
+  const { closedPathSegments, openPathSegment, measurement } =
     useVisibleState(liveSurveyStore);
   const { markers } = usePointMeasurements(survey.id);
   const followCamera = useFollowCamera(true);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
   const { defaultMetric, hasDaylightPeriods } = SIGNAL_DEFINITIONS[signalType];
+  const carrier = useLiveCarrier(measurement);
   const filter = useMemo(
     (): HeatFilter => ({
-      metric: defaultMetric,
+      ...createHeatFilter(defaultMetric),
       daylightPeriod: hasDaylightPeriods ? daylightPeriod : null,
-      carrier: null,
-      networkType: null,
-      startTimeMs: null,
+      carrier,
     }),
-    [defaultMetric, hasDaylightPeriods, daylightPeriod]
+    [defaultMetric, hasDaylightPeriods, daylightPeriod, carrier]
   );
   const { heatmap, classifier } = useHeatmap(
     'personal',
     filter,
     filter.metric,
-    viewport
+    viewport,
+    MAX_HEAT_CELL_WIDTH_PT
   );
 
   const closedPolylines = useMemo(
-    () => buildLivePolylines(closedPathSegments, scale, 'closed'),
+    () =>
+      buildLivePolylines(closedPathSegments, scale, 'closed').map(
+        narrowPolyline
+      ),
     [closedPathSegments, scale]
   );
   const polylines = useMemo(
     () => [
       ...closedPolylines,
-      ...buildLivePolylines([openPathSegment], scale, 'open'),
+      ...buildLivePolylines([openPathSegment], scale, 'open').map(
+        narrowPolyline
+      ),
     ],
     [closedPolylines, openPathSegment, scale]
   );
@@ -86,16 +118,17 @@ export function LiveMap({
         bottomInsetPt={bottomInsetPt}
         onViewportChange={setViewport}
       />
-      {!followCamera.isFollowing && (
-        <MapButtons bottomInsetPt={bottomInsetPt}>
+      <MapButtons bottomInsetPt={bottomInsetPt}>
+        {!followCamera.isFollowing && (
           <RoundButton
             icon={LocateFixed}
             label="Follow my position"
             isFloating
             onPress={followCamera.startFollowing}
           />
-        </MapButtons>
-      )}
+        )}
+        {sheetButton}
+      </MapButtons>
       <LiveHeader />
     </>
   );

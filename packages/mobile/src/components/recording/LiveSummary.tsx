@@ -7,6 +7,7 @@ import { getLiveChartPoints } from '../../services/recording/survey/liveSeries';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { SIGNAL_VIEWS } from '../signalViews';
+import { LiveMeaning } from './LiveMeaning';
 import type { LiveView } from './LiveView';
 import { LiveResult } from '../evaluation/LiveResult';
 
@@ -30,6 +31,7 @@ export function LiveSummary(view: LiveView): ReactElement {
   return (
     <HeadlineCard>
       <LiveHeadline {...view} />
+      <LiveMeaning scale={view.scale} />
       <SeriesChart
         points={points}
         metric={metric}

@@ -1,8 +1,13 @@
 // The Map screen's camera: it opens on the user's data, or else their position.
-import type { BoundingBox, DaylightPeriod } from '@wavetrail/shared';
+import {
+  DAYLIGHT_PERIODS,
+  type BoundingBox,
+  type DaylightPeriod,
+} from '@wavetrail/shared';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
 import { UserFacingError } from '../../helpers/errors';
 import {
   getBoundsAround,
@@ -10,6 +15,9 @@ import {
   getPaddedBounds,
   WORLD_BOUNDS,
 } from '../../helpers/geometry';
+import { createHeatFilter } from '../../models/heatQuery';
+import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
+import { EMPTY_MAP_FILTERS } from '../../stores/mapSelectionStore';
 import { useAction } from '../common/useAction';
 import { useFollowCamera, type FollowCamera } from '../map/useFollowCamera';
 import { useSystemSettings } from '../recording/useSystemSettings';
@@ -30,11 +38,18 @@ export interface CoverageCamera extends FollowCamera {
 }
 
 export function useCoverageCamera(
-  { layer, filter, latestReading, setDaylightPeriod }: HeatSelection,
+  {
+    layer,
+    filter,
+    latestReading,
+    updateSelection,
+    setDaylightPeriod,
+  }: HeatSelection,
   mapFocus: MapFocus | undefined
 ): CoverageCamera {
   const { heatmapService, availabilityMonitor } = useServices();
   const { explainBlockReason } = useSystemSettings();
+  const showToast = useToast();
   const followCamera = useFollowCamera(false);
   const { moveCamera, startFollowing } = followCamera;
 
@@ -70,18 +85,45 @@ export function useCoverageCamera(
     }
   }, [mapFocus, setDaylightPeriod, moveCamera]);
 
+  /** Drops the filters, and changes the daylight period if that is needed too. */
+  async function showUnfilteredHeatCells(): Promise<void> {
+    const { metric, daylightPeriod: currentPeriod } = filter;
+    const periods = currentPeriod
+      ? new Set([currentPeriod, ...DAYLIGHT_PERIODS])
+      : [null];
+    for (const daylightPeriod of periods) {
+      const bounds = await heatmapService.findDataBounds(
+        layer,
+        { ...createHeatFilter(metric), daylightPeriod },
+        WORLD_BOUNDS
+      );
+      if (bounds) {
+        updateSelection(EMPTY_MAP_FILTERS);
+        setDaylightPeriod(daylightPeriod);
+        moveCamera({ bounds });
+        showToast({
+          tone: 'success',
+          text: 'Nothing matched the filters, so they were reset.',
+        });
+        return;
+      }
+    }
+    throw new UserFacingError(
+      `This layer has no ${METRIC_DISPLAYS[metric].label} readings yet.`
+    );
+  }
+
   const fitting = useAction(async () => {
     const bounds = await heatmapService.findDataBounds(
       layer,
       filter,
       WORLD_BOUNDS
     );
-    if (!bounds) {
-      throw new UserFacingError(
-        'No readings anywhere match this layer and these filters.'
-      );
+    if (bounds) {
+      moveCamera({ bounds });
+    } else {
+      await showUnfilteredHeatCells();
     }
-    moveCamera({ bounds });
   });
 
   const locating = useAction(async () => {

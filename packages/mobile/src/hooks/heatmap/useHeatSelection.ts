@@ -5,8 +5,8 @@ import {
   type DaylightPeriod,
   type SignalType,
 } from '@wavetrail/shared';
-import { startOfDay, subDays } from 'date-fns';
-import { useMemo, useState } from 'react';
+import { endOfDay, parseISO, subDays } from 'date-fns';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
@@ -17,13 +17,18 @@ import {
   type HeatView,
 } from '../../services/heatmap/heatClassifier';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
-import type { MapSelection } from '../../stores/mapSelectionStore';
+import {
+  EMPTY_MAP_FILTERS,
+  type MapPeriod,
+  type MapSelection,
+} from '../../stores/mapSelectionStore';
+import { useStartOfToday } from '../common/useStartOfToday';
 import { useLatestReading } from './useLatestReading';
 import { useUpdateMapSelection } from './useUpdateMapSelection';
 
 export interface HeatSelection extends Pick<
   MapSelection,
-  'layer' | 'cellularView' | 'periodDayCount'
+  'layer' | 'cellularView' | keyof MapPeriod
 > {
   availableLayers: HeatLayer[];
   signalType: SignalType;
@@ -47,11 +52,46 @@ function useAvailableLayers(): HeatLayer[] {
     : ['personal', 'community'];
 }
 
+function getPeriodLimits(
+  { periodDayCount, dateRange }: MapPeriod,
+  todayMs: number
+): Pick<HeatFilter, 'startTimeMs' | 'endTimeMs'> {
+  if (dateRange) {
+    return {
+      startTimeMs: parseISO(dateRange.startDate).getTime(),
+      endTimeMs: endOfDay(parseISO(dateRange.endDate)).getTime(),
+    };
+  }
+  return {
+    startTimeMs:
+      periodDayCount === null
+        ? null
+        : subDays(todayMs, periodDayCount - 1).getTime(),
+    endTimeMs: null,
+  };
+}
+
+/** The user's choice lasts until a survey starts or ends. */
+function useDaylightPeriod(
+  latestReading: Reading | null | undefined
+): [DaylightPeriod, HeatSelection['setDaylightPeriod']] {
+  const surveyId = useStore(
+    useServices().liveSurveyStore,
+    state => state.survey?.id
+  );
+  const [chosenPeriod, setChosenPeriod] = useState<DaylightPeriod | null>(null);
+  useEffect(() => setChosenPeriod(null), [surveyId]);
+  const latestPeriod = latestReading
+    ? getDaylightPeriod(latestReading.t, latestReading)
+    : 'afterDark';
+  return [chosenPeriod ?? latestPeriod, setChosenPeriod];
+}
+
 export function useHeatSelection(): HeatSelection {
-  const { platform, mapSelectionStore, availabilityStore } = useServices();
+  const { mapSelectionStore, availabilityStore } = useServices();
   const stored = useStore(mapSelectionStore);
   const updateSelection = useUpdateMapSelection();
-  const { cellularView, periodDayCount, carrier, networkType } = stored;
+  const { cellularView, carrier, networkType } = stored;
   const availableLayers = useAvailableLayers();
   const layer = availableLayers.includes(stored.layer)
     ? stored.layer
@@ -69,39 +109,34 @@ export function useHeatSelection(): HeatSelection {
     SIGNAL_DEFINITIONS[signalType];
   const view = hasCarriers ? cellularView : defaultMetric;
 
-  const latestReading = useLatestReading(signalType);
-  const [chosenPeriod, setDaylightPeriod] = useState<DaylightPeriod | null>(
-    null
-  );
-  const daylightPeriod =
-    chosenPeriod ??
-    (latestReading
-      ? getDaylightPeriod(latestReading.t, latestReading)
-      : 'afterDark');
+  // Finding the top carrier needs every sample of every carrier.
+  const hasCarrierFilters = hasCarriers && view !== 'topCarrier';
 
-  const startTimeMs =
-    layer === 'personal' && periodDayCount !== null
-      ? startOfDay(
-          subDays(platform.clock.getTimeMs(), periodDayCount - 1)
-        ).getTime()
-      : null;
+  const latestReading = useLatestReading(signalType);
+  const [daylightPeriod, setDaylightPeriod] = useDaylightPeriod(latestReading);
+  const { startTimeMs, endTimeMs } = getPeriodLimits(
+    layer === 'personal' ? stored : EMPTY_MAP_FILTERS,
+    useStartOfToday()
+  );
 
   const filter = useMemo(
     (): HeatFilter => ({
       metric: getViewMetric(view),
-      carrier: hasCarriers ? carrier : null,
-      networkType: hasCarriers ? networkType : null,
+      carrier: hasCarrierFilters ? carrier : null,
+      networkType: hasCarrierFilters ? networkType : null,
       daylightPeriod: hasDaylightPeriods ? daylightPeriod : null,
       startTimeMs,
+      endTimeMs,
     }),
     [
       view,
-      hasCarriers,
+      hasCarrierFilters,
       hasDaylightPeriods,
       carrier,
       networkType,
       daylightPeriod,
       startTimeMs,
+      endTimeMs,
     ]
   );
 
@@ -110,7 +145,8 @@ export function useHeatSelection(): HeatSelection {
     availableLayers,
     signalType,
     cellularView,
-    periodDayCount,
+    periodDayCount: stored.periodDayCount,
+    dateRange: stored.dateRange,
     view,
     filter,
     latestReading,

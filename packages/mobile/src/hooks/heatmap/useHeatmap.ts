@@ -2,12 +2,15 @@
 import { getGridRanges, getPreferredZoomLevel } from '@wavetrail/shared';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../../context/ServicesContext';
 import type { HeatFilter, HeatLayer } from '../../models/heatQuery';
 import type { MapViewport } from '../../platform/MapCanvas';
+import { findTopCarrier } from '../../services/heatmap/carrierCoverage';
 import {
   createHeatClassifier,
+  MAX_CARRIER_CLASS_COUNT,
   type HeatClassifier,
   type HeatView,
 } from '../../services/heatmap/heatClassifier';
@@ -18,7 +21,23 @@ interface HeatmapView {
   /** Null until this layer and filter have loaded. */
   heatmap: Heatmap | null;
   classifier: HeatClassifier;
+  /** True if the layer has several carriers, and no filter picks one. */
+  poolsCarriers: boolean;
   errorMessage: string | null;
+}
+
+/** After a larger jump in zoom, one of the previous cells would fill the map. */
+const MAX_ZOOM_LEVEL_LAG = 2;
+
+/** A layer with few carriers keeps their colours wherever the map is moved. */
+function listColoredCarriers({ carriers, heatCells }: Heatmap): string[] {
+  if (carriers.length <= MAX_CARRIER_CLASS_COUNT) {
+    return carriers;
+  }
+  const carriersInView = new Set(
+    heatCells.map(heatCell => findTopCarrier(heatCell)?.carrier)
+  );
+  return carriers.filter(carrier => carriersInView.has(carrier));
 }
 
 function matchesSelection(
@@ -38,13 +57,18 @@ export function useHeatmap(
   layer: HeatLayer,
   filter: HeatFilter,
   view: HeatView,
-  viewport: MapViewport | null
+  viewport: MapViewport | null,
+  maxCellWidthPt?: number
 ): HeatmapView {
   const { heatmapService, heatmapStore } = useServices();
   const isVisible = useIsVisible();
   const area = viewport && {
     bounds: viewport.bounds,
-    maxZoomLevel: getPreferredZoomLevel(viewport.bounds, viewport.widthPt),
+    maxZoomLevel: getPreferredZoomLevel(
+      viewport.bounds,
+      viewport.widthPt,
+      maxCellWidthPt
+    ),
   };
   // Follow mode moves the viewport with every fix. Only a viewport that covers
   // other grid cells needs a new query.
@@ -65,15 +89,32 @@ export function useHeatmap(
   );
 
   // The store still holds the previous result while the next one loads.
+  const minZoomLevel = (area?.maxZoomLevel ?? Infinity) - MAX_ZOOM_LEVEL_LAG;
   const heatmap = useStore(heatmapStore, state =>
-    isVisible && state.heatmap && matchesSelection(state.heatmap, layer, filter)
+    isVisible &&
+    state.heatmap &&
+    matchesSelection(state.heatmap, layer, filter) &&
+    state.heatmap.request.query.maxZoomLevel >= minZoomLevel
       ? state.heatmap
       : null
   );
   const errorMessage = useStore(heatmapStore, state => state.errorMessage);
-  const classifier = useMemo(
-    () => createHeatClassifier(view, filter.daylightPeriod),
-    [view, filter.daylightPeriod]
+  const poolsCarriers = useStore(
+    heatmapStore,
+    state =>
+      filter.carrier === null && (state.heatmap?.carriers.length ?? 0) > 1
   );
-  return { heatmap, classifier, errorMessage };
+  const coloredCarriers = useStore(
+    heatmapStore,
+    useShallow(state =>
+      view === 'topCarrier' && state.heatmap
+        ? listColoredCarriers(state.heatmap)
+        : []
+    )
+  );
+  const classifier = useMemo(
+    () => createHeatClassifier(view, filter.daylightPeriod, coloredCarriers),
+    [view, filter.daylightPeriod, coloredCarriers]
+  );
+  return { heatmap, classifier, poolsCarriers, errorMessage };
 }

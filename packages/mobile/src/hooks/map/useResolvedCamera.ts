@@ -15,9 +15,9 @@ export const OVERVIEW_CAMERA: MapCamera = {
   bounds: { west: -25, south: 20, east: 45, north: 62 },
 };
 
-/** The bounds are short, so that their width of 900 m decides the zoom. */
+/** The bounds are short, so that their width of 600 m decides the zoom. */
 function createStreetCamera(position: Coordinate): MapCamera {
-  const { west, east } = getBoundsAround(position, 450);
+  const { west, east } = getBoundsAround(position, 300);
   return { bounds: { ...getBoundsAround(position, 50), west, east } };
 }
 

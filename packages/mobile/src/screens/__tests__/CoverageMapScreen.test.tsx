@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createTestPlatform } from '../../../test/createTestPlatform';
 import {
   createCellularReading,
   createLightReading,
@@ -10,7 +11,7 @@ import {
   emitFix,
   simulateTravel,
 } from '../../../test/movement';
-import { installFakeTimers } from '../../../test/recording';
+import { installFakeTimers, LAUNCH_TIME_MS } from '../../../test/recording';
 import {
   createTestServices,
   flushUpdates,
@@ -19,17 +20,28 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 import { storeSurvey } from '../../../test/storage';
-import { getBoundsAround, offsetCoordinate } from '../../helpers/geometry';
+import {
+  getBoundsAround,
+  offsetCoordinate,
+  WORLD_BOUNDS,
+} from '../../helpers/geometry';
 
 installFakeTimers();
 
-async function openMap(readings) {
-  const services = createTestServices();
+const DAY_MS = 86_400_000;
+
+async function openMap(readings, platformOverrides = {}) {
+  const services = createTestServices(platformOverrides);
   await storeSurvey(services.database, readings);
   return renderApp(services);
 }
 
 const getMapProps = () => screen.getByTestId('map').props;
+
+async function moveMap(bounds) {
+  act(() => getMapProps().onViewportChange({ bounds, widthPt: 390 }));
+  await flushUpdates();
+}
 
 test('tapping a cell shows its mean, extremes, count and top carrier', async () => {
   await openMap([
@@ -125,8 +137,7 @@ test('a viewport that covers the same grid cells does not reload the heatmap', a
   const { heatmap } = heatmapStore.getState();
   const bounds = getBoundsAround(offsetCoordinate(ORIGIN, 0.5, 0), 1000);
 
-  act(() => getMapProps().onViewportChange({ bounds, widthPt: 390 }));
-  await flushUpdates();
+  await moveMap(bounds);
 
   expect(heatmapStore.getState().heatmap).toBe(heatmap);
 });
@@ -148,4 +159,156 @@ test('warns within 15 s when a survey in progress loses GPS', async () => {
   await act(() => advanceSeconds(15));
 
   expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
+});
+
+test('one sample is counted in the singular', async () => {
+  await openMap([createCellularReading()]);
+
+  act(() => getMapProps().onPress(ORIGIN));
+
+  expect(screen.getByLabelText('Sample: 1')).toBeOnTheScreen();
+});
+
+test('a card stays closed when its square comes back into view', async () => {
+  await openMap([createCellularReading()]);
+  act(() => getMapProps().onPress(ORIGIN));
+
+  await moveMap(getBoundsAround(offsetCoordinate(ORIGIN, 5000, 0), 1000));
+  await moveMap(getBoundsAround(ORIGIN, 1000));
+
+  expect(screen.queryByLabelText(/^Mean/)).toBeNull();
+});
+
+test('a card stays open when the sheet covers its square', async () => {
+  await openMap([createCellularReading()]);
+  act(() => getMapProps().onPress(ORIGIN));
+
+  await moveMap({
+    ...getBoundsAround(ORIGIN, 1000),
+    south: offsetCoordinate(ORIGIN, 0, 400).lat,
+  });
+
+  expect(screen.getByLabelText(/^Mean/)).toBeOnTheScreen();
+});
+
+test('the cell of a far wider view is not drawn while a street loads', async () => {
+  const { database } = await openMap([createCellularReading()]);
+  await moveMap(WORLD_BOUNDS);
+  lockDatabase(database);
+
+  await moveMap(getBoundsAround(ORIGIN, 1000));
+
+  expect(getMapProps().polygons).toEqual([]);
+});
+
+test.each(['WiFi', 'Light'])(
+  'the %s tab has no background logging toggle',
+  async tab => {
+    await openMap([]);
+
+    await pressControl(tab, 'tab');
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  }
+);
+
+test('after a night survey, the map leaves Daylight', async () => {
+  const { platform, surveyRecorder } = await openMap([createLightReading()]);
+  await pressControl('Light', 'tab');
+  await pressControl('Daylight', 'radio');
+  jest.setSystemTime(Date.parse('2026-06-16T00:00Z'));
+  await act(() => surveyRecorder.startSurvey('light', 2));
+  await pressControl('Back to survey');
+  await act(() =>
+    simulateTravel(platform, 6, {
+      onStep: () => platform.lightSource.listener.onIlluminance(5),
+    })
+  );
+
+  await pressControl('Back to the map');
+
+  expect(screen.getByRole('radio', { name: 'After dark' })).toBeChecked();
+});
+
+test('the scale bar shows a round distance', async () => {
+  await openMap([]);
+
+  expect(screen.getByLabelText('Map scale: 200 m')).toBeOnTheScreen();
+});
+
+test('the lowered sheet leaves most of the map visible', async () => {
+  await openMap([]);
+  const restingInsetPt = getMapProps().bottomInsetPt;
+
+  await pressControl('Show more map');
+
+  expect(getMapProps().bottomInsetPt).toBeLessThan(restingInsetPt / 3);
+});
+
+describe('periods', () => {
+  /** One reading for each age, each in its own heat cell. */
+  const createAgedReadings = agesDays =>
+    agesDays.map((ageDays, index) =>
+      createCellularReading({
+        t: LAUNCH_TIME_MS - ageDays * DAY_MS,
+        ...offsetCoordinate(ORIGIN, index * 200, 0),
+      })
+    );
+
+  async function choosePeriod(label) {
+    await pressControl(/^Period/);
+    await pressControl(label, 'radio');
+  }
+
+  test('Last 30 days includes today and the 29 days before it', async () => {
+    await openMap(createAgedReadings([0, 29, 30]));
+
+    await choosePeriod('Last 30 days');
+
+    expect(getMapProps().polygons).toHaveLength(2);
+  });
+
+  test('a range of dates ends with its last day', async () => {
+    const DatePicker = jest.fn(() => null);
+    await openMap(createAgedReadings([1, 2, 6, 7]), { DatePicker });
+    await choosePeriod('Range of dates');
+    await pressControl(/^To /);
+
+    act(() => DatePicker.mock.lastCall[0].onSelect(new Date(2026, 5, 13)));
+    await pressControl('Done');
+
+    expect(getMapProps().polygons).toHaveLength(2);
+  });
+
+  test('Today drops yesterday at midnight', async () => {
+    await openMap(createAgedReadings([0]));
+    await choosePeriod('Today');
+
+    jest.setSystemTime(new Date(2026, 5, 15, 23, 59, 59));
+    await act(() => advanceSeconds(2));
+    await flushUpdates();
+
+    expect(screen.getByText('No readings in this view.')).toBeOnTheScreen();
+  });
+
+  test('Show all resets a period that matches nothing', async () => {
+    await openMap(createAgedReadings([3]));
+    await choosePeriod('Today');
+
+    await pressControl('Show all');
+
+    expect(getMapProps().polygons).toHaveLength(1);
+  });
+
+  test('the selection that version 1.0 stored still applies', async () => {
+    const { keyValueStore } = createTestPlatform();
+    keyValueStore.setItem(
+      'mapSelection',
+      '{"state":{"layer":"personal","signalType":"cellular","cellularView":"networkType","carrier":"Northlink","networkType":"LTE","periodDayCount":7},"version":0}'
+    );
+
+    await openMap(createAgedReadings([6, 7]), { keyValueStore });
+
+    expect(getMapProps().polygons).toHaveLength(1);
+  });
 });

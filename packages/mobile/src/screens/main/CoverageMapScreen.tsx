@@ -1,80 +1,87 @@
 // Map: the heatmap, under a sheet that chooses, explains and summarises it.
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { getGridCell, type Coordinate, type HeatCell } from '@wavetrail/shared';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import type { Coordinate } from '@wavetrail/shared';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '../../components/common/Button';
 import { CoverageControls } from '../../components/heatmap/CoverageControls';
 import { CoverageDetails } from '../../components/heatmap/CoverageDetails';
+import { CoverageHoleCard } from '../../components/heatmap/CoverageHoleCard';
 import { CoverageOverlay } from '../../components/heatmap/CoverageOverlay';
-import { HeatCellDetails } from '../../components/heatmap/HeatCellDetails';
+import { HeatCellCard } from '../../components/heatmap/HeatCellCard';
+import { HeatCellSources } from '../../components/heatmap/HeatCellSources';
+import { HEAT_LEGEND_HEIGHT_PT } from '../../components/heatmap/HeatLegend';
 import { HeatMapView } from '../../components/heatmap/HeatMapView';
+import { SurveyButton } from '../../components/heatmap/SurveyButton';
 import {
   MapSheetLayout,
   type MapSheetControls,
+  type SheetPosition,
 } from '../../components/map/MapSheetLayout';
-import { useBackButton } from '../../hooks/common/useBackButton';
+import { SHEET_HANDLE_HEIGHT_PT } from '../../components/map/SheetHandle';
+import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useCoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
 import { useHeatmap } from '../../hooks/heatmap/useHeatmap';
 import { useHeatSelection } from '../../hooks/heatmap/useHeatSelection';
+import { useMapCard } from '../../hooks/heatmap/useMapCard';
+import { useViewSummary } from '../../hooks/heatmap/useViewSummary';
 import type { TabParamList } from '../../navigation/routes';
 import type { MapViewport } from '../../platform/MapCanvas';
-import type { Heatmap } from '../../stores/heatmapStore';
+import {
+  getCoverageHoleBounds,
+  type CoverageHole,
+} from '../../services/heatmap/coverageHoles';
+import { SPACING } from '../../theme/layout';
 
 const LAYER_SWITCHER_HEIGHT_PT = 52;
-const HEAT_CELL_OPACITY = 0.8;
-
-function findHeatCellAt(
-  heatmap: Heatmap | null,
-  coordinate: Coordinate | null
-): HeatCell | undefined {
-  if (!heatmap || !coordinate) {
-    return undefined;
-  }
-  const { row, column } = getGridCell(coordinate, heatmap.zoomLevel);
-  return heatmap.heatCells.find(
-    heatCell => heatCell.row === row && heatCell.column === column
-  );
-}
+const HEAT_CELL_OPACITY = 0.88;
 
 export function CoverageMapScreen(): ReactElement {
+  const { colors } = useDesignTokens();
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<MapSheetControls>(null);
+  const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
+  const isExpanded = sheetPosition === 'expanded';
+
   const selection = useHeatSelection();
+  const { layer, filter } = selection;
   const { params } = useRoute<RouteProp<TabParamList, 'Map'>>();
   const camera = useCoverageCamera(selection, params);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const { heatmap, classifier, errorMessage } = useHeatmap(
-    selection.layer,
-    selection.filter,
+  const { heatmap, classifier, poolsCarriers, errorMessage } = useHeatmap(
+    layer,
+    filter,
     selection.view,
     viewport
   );
-
-  const [selectedCoordinate, setSelectedCoordinate] =
-    useState<Coordinate | null>(null);
-  const selectedHeatCell = findHeatCellAt(heatmap, selectedCoordinate);
-  const clearSelectedHeatCell = useCallback(
-    () => setSelectedCoordinate(null),
-    []
+  const summary = useViewSummary(selection, heatmap);
+  const view = { selection, classifier, heatmap, summary };
+  const { selectedCell, selectedHole, ...card } = useMapCard(
+    selection,
+    heatmap
   );
-  useBackButton(selectedHeatCell !== undefined, clearSelectedHeatCell);
 
-  function selectHeatCell(coordinate: Coordinate): void {
-    if (findHeatCellAt(heatmap, coordinate)) {
-      setSelectedCoordinate(coordinate);
+  function showHeatCell(coordinate: Coordinate): void {
+    if (card.selectHeatCell(coordinate) && sheetPosition === 'lowered') {
+      // The rising sheet could cover the square.
+      camera.moveCamera({ center: coordinate });
       sheetRef.current?.collapseSheet();
-    } else {
-      clearSelectedHeatCell();
     }
   }
 
-  function showHeatCell(center: Coordinate): void {
-    selectHeatCell(center);
-    camera.moveCamera({ center });
+  function showHole(hole: CoverageHole): void {
+    card.selectHole(hole);
+    camera.moveCamera({ bounds: getCoverageHoleBounds(hole) });
+    sheetRef.current?.collapseSheet();
   }
 
-  function renderMap(bottomInsetPt: number): ReactElement {
+  function renderMap(
+    bottomInsetPt: number,
+    sheetButton: ReactElement
+  ): ReactElement {
     return (
       <>
         <HeatMapView
@@ -89,10 +96,15 @@ export function CoverageMapScreen(): ReactElement {
               ? LAYER_SWITCHER_HEIGHT_PT
               : 0)
           }
-          selectedHeatCell={selectedHeatCell}
+          selectedHeatCell={
+            selectedCell?.heatmap === heatmap
+              ? selectedCell.heatCell
+              : undefined
+          }
+          selectedHole={selectedHole}
           bottomInsetPt={bottomInsetPt}
           onViewportChange={setViewport}
-          onPress={selectHeatCell}
+          onPress={showHeatCell}
         />
         <CoverageOverlay
           selection={selection}
@@ -100,41 +112,82 @@ export function CoverageMapScreen(): ReactElement {
           heatmap={heatmap}
           errorMessage={errorMessage}
           bottomInsetPt={bottomInsetPt}
+          sheetButton={sheetButton}
         />
       </>
     );
   }
 
+  function renderSummary(): ReactElement {
+    if (selectedCell) {
+      return (
+        <HeatCellCard
+          {...selectedCell}
+          classifier={classifier}
+          onClose={card.closeCard}
+        />
+      );
+    }
+    if (selectedHole) {
+      return (
+        <CoverageHoleCard
+          hole={selectedHole}
+          personalFilter={layer === 'personal' ? filter : undefined}
+          onClose={card.closeCard}
+        />
+      );
+    }
+    return (
+      <CoverageControls
+        {...view}
+        poolsCarriers={poolsCarriers}
+        onShowDetails={() => sheetRef.current?.expandSheet()}
+      />
+    );
+  }
+
+  function renderDetails(): ReactNode {
+    return selectedCell ? (
+      isExpanded && heatmap && <HeatCellSources {...selectedCell} />
+    ) : (
+      <CoverageDetails
+        {...view}
+        isExpanded={isExpanded}
+        onHolePress={showHole}
+      />
+    );
+  }
+
   return (
-    <MapSheetLayout
-      ref={sheetRef}
-      topInsetPt={insets.top}
-      renderMap={renderMap}
-      summary={
-        heatmap && selectedHeatCell ? (
-          <HeatCellDetails
-            heatCell={selectedHeatCell}
-            layer={selection.layer}
-            zoomLevel={heatmap.zoomLevel}
-            metric={selection.filter.metric}
-            classifier={classifier}
-            onClose={clearSelectedHeatCell}
+    <>
+      <MapSheetLayout
+        ref={sheetRef}
+        topInsetPt={insets.top}
+        loweredHeightPt={
+          SHEET_HANDLE_HEIGHT_PT +
+          HEAT_LEGEND_HEIGHT_PT * Math.max(1, fontScale)
+        }
+        renderMap={renderMap}
+        summary={renderSummary()}
+        onPositionChange={setSheetPosition}
+      >
+        {renderDetails()}
+      </MapSheetLayout>
+      <View style={[styles.action, { backgroundColor: colors.background }]}>
+        {selectedCell && !isExpanded ? (
+          <Button
+            label="More about this square"
+            variant="secondary"
+            onPress={() => sheetRef.current?.expandSheet()}
           />
         ) : (
-          <CoverageControls
-            selection={selection}
-            heatResult={heatmap}
-            classifier={classifier}
-          />
-        )
-      }
-    >
-      <CoverageDetails
-        selection={selection}
-        heatResult={heatmap}
-        classifier={classifier}
-        onHeatCellPress={showHeatCell}
-      />
-    </MapSheetLayout>
+          <SurveyButton signalType={selection.signalType} />
+        )}
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: SPACING.l, paddingTop: 2, paddingBottom: 6 },
+});

@@ -1,7 +1,7 @@
 // Live Survey: the survey in progress. Leaving the screen does not stop it.
 import { useFocusEffect } from '@react-navigation/native';
 import { getDaylightPeriod, getPrimaryMetric } from '@wavetrail/shared';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import {
   HEADLINE_LOWERED_HEIGHT_PT,
   MapSheetLayout,
+  type SheetPosition,
 } from '../../components/map/MapSheetLayout';
 import { LiveControls } from '../../components/recording/LiveControls';
 import { LiveDetails } from '../../components/recording/LiveDetails';
@@ -20,9 +21,8 @@ import { useServices } from '../../context/ServicesContext';
 import { getRecordedSignalType } from '../../models/survey';
 import { getValueScale } from '../../signals/signalDefinitions';
 
-/** At rest, the sheet also shows the first row of the list, or the statistics. */
+/** At rest, the sheet also shows the first row of a list. */
 const LIST_PREVIEW_PT = 120;
-const STATISTICS_PREVIEW_PT = 76;
 
 export function LiveSurveyScreen(): ReactElement {
   const { platform, liveSurveyStore, positionStore } = useServices();
@@ -32,6 +32,7 @@ export function LiveSurveyScreen(): ReactElement {
   const daylightPeriod = useStore(positionStore, ({ position }) =>
     position ? getDaylightPeriod(clock.getTimeMs(), position) : 'daylight'
   );
+  const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
 
   useFocusEffect(
     useCallback(() => {
@@ -56,20 +57,18 @@ export function LiveSurveyScreen(): ReactElement {
     return (
       <MapSheetLayout
         loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
-        childPreviewPt={
-          SIGNAL_VIEWS[signalType].LiveList
-            ? LIST_PREVIEW_PT
-            : STATISTICS_PREVIEW_PT
-        }
+        childPreviewPt={SIGNAL_VIEWS[signalType].LiveList ? LIST_PREVIEW_PT : 0}
         topInsetPt={topInsetPt}
-        renderMap={bottomInsetPt => (
+        renderMap={(bottomInsetPt, sheetButton) => (
           <LiveMap
             {...view}
             daylightPeriod={daylightPeriod}
             topInsetPt={topInsetPt}
             bottomInsetPt={bottomInsetPt}
+            sheetButton={sheetButton}
           />
         )}
+        onPositionChange={setSheetPosition}
         summary={<LiveSummary {...view} />}
       >
         <LiveDetails {...view} />
@@ -80,7 +79,7 @@ export function LiveSurveyScreen(): ReactElement {
   return (
     <>
       {renderSurvey()}
-      <LiveControls />
+      <LiveControls isCompact={sheetPosition === 'lowered'} />
     </>
   );
 }

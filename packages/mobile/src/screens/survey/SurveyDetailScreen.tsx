@@ -113,7 +113,7 @@ export function SurveyDetailScreen({
       {renderContent()}
       {/* The toolbar appears where Stop & Save was. */}
       <DoubleTapGuard tapCount={isJustSaved ? 1 : 0}>
-        {survey && <SurveyToolbar survey={survey} />}
+        {survey && <SurveyToolbar survey={survey} analysis={analysis} />}
       </DoubleTapGuard>
     </>
   );

@@ -158,7 +158,8 @@ export class HeatmapService {
     });
   }
 
-  private async loadHeatmap(
+  /** Loads cells without showing them. */
+  async loadHeatmap(
     request: HeatmapRequest,
     signal: AbortSignal
   ): Promise<Heatmap> {

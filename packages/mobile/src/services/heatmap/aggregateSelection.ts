@@ -30,10 +30,21 @@ export interface AggregateFilter extends Omit<HeatFilter, 'carrier'> {
   carrierKeys: number[] | null;
 }
 
-interface SqlFragment {
+/** The stored aggregates, or the readings through one of their two indexes. */
+export type AggregateSource = 'stored' | 'timeIndex' | 'gridIndex';
+
+export interface AggregateSelection {
+  filter: AggregateFilter;
+  source: AggregateSource;
+}
+
+export interface SqlFragment {
   sql: string;
   parameters: SqlValue[];
 }
+
+/** A taller range is also so wide that seeking in each row saves nothing. */
+const MAX_LISTED_ROW_COUNT = 2000;
 
 /** Every key is an integer from the app's own tables, so none is bound. */
 function buildKeyCondition(filter: AggregateFilter): string {
@@ -49,53 +60,101 @@ function buildKeyCondition(filter: AggregateFilter): string {
     .join(' AND ');
 }
 
-function selectStoredAggregates(
-  filter: AggregateFilter,
-  zoomLevel: number,
-  { minRow, maxRow, minColumn, maxColumn }: GridRange
+/** Matches the rows of `table`, whose grid is `shift` levels finer than the range. */
+export function buildGridCondition(
+  table: 'readings' | 'heatAggregates',
+  { minRow, maxRow, minColumn, maxColumn }: GridRange,
+  shift: number
 ): SqlFragment {
-  const storedLevel = STORED_ZOOM_LEVELS.includes(zoomLevel)
-    ? zoomLevel
-    : FINEST_ZOOM_LEVEL;
-  const shift = storedLevel - zoomLevel;
-  const statistics = listStatistics([getValueColumn(filter.metric)]);
+  const [startRow, endRow] = [minRow << shift, (maxRow + 1) << shift];
   // A list of rows makes SQLite seek the column range in each one.
-  const rows = range(minRow << shift, (maxRow + 1) << shift);
+  const rows: SqlFragment =
+    endRow - startRow <= MAX_LISTED_ROW_COUNT
+      ? {
+          sql: `IN ${JSON_LIST}`,
+          parameters: [JSON.stringify(range(startRow, endRow))],
+        }
+      : { sql: 'BETWEEN ? AND ?', parameters: [startRow, endRow - 1] };
   return {
-    sql: `
-      SELECT gridRow >> ${shift} AS gridRow, gridColumn >> ${shift} AS gridColumn,
-        ${GROUP_KEYS}, ${statistics.map(({ name }) => name).join(',')}
-      FROM heatAggregates
-      WHERE ${buildKeyCondition(filter)} AND zoomLevel = ${storedLevel}
-        AND gridRow IN ${JSON_LIST} AND gridColumn >= ? AND gridColumn < ?`,
+    sql: `${table}.gridRow ${rows.sql}
+      AND ${table}.gridColumn >= ? AND ${table}.gridColumn < ?`,
     parameters: [
-      JSON.stringify(rows),
+      ...rows.parameters,
       minColumn << shift,
       (maxColumn + 1) << shift,
     ],
   };
 }
 
-/** Selects the samples of the period or, without one, the pending samples. */
-function selectSamples(
+/** Returns the signal type and the two ends of the filter's period. */
+export function getPeriodParameters(filter: AggregateFilter): SqlValue[] {
+  return [
+    METRIC_DEFINITIONS[filter.metric].signalType,
+    filter.startTimeMs ?? Number.MIN_SAFE_INTEGER,
+    filter.endTimeMs ?? Number.MAX_SAFE_INTEGER,
+  ];
+}
+
+function selectStoredAggregates(
   filter: AggregateFilter,
   zoomLevel: number,
-  { minRow, maxRow, minColumn, maxColumn }: GridRange
+  gridRange: GridRange
 ): SqlFragment {
-  const { metric, startTimeMs } = filter;
-  const condition: SqlFragment =
-    startTimeMs === null
-      ? { sql: `readingKey > ${AGGREGATED_READING_KEY}`, parameters: [] }
-      : {
-          sql: 'type = ? AND t >= ?',
-          parameters: [METRIC_DEFINITIONS[metric].signalType, startTimeMs],
-        };
-  const columns = [getValueColumn(metric)];
+  const storedLevel = STORED_ZOOM_LEVELS.includes(zoomLevel)
+    ? zoomLevel
+    : FINEST_ZOOM_LEVEL;
+  const shift = storedLevel - zoomLevel;
+  const statistics = listStatistics([getValueColumn(filter.metric)]);
+  const grid = buildGridCondition('heatAggregates', gridRange, shift);
+  return {
+    sql: `
+      SELECT gridRow >> ${shift} AS gridRow, gridColumn >> ${shift} AS gridColumn,
+        ${GROUP_KEYS}, ${statistics.map(({ name }) => name).join(',')}
+      FROM heatAggregates
+      WHERE ${buildKeyCondition(filter)} AND zoomLevel = ${storedLevel}
+        AND ${grid.sql}`,
+    parameters: grid.parameters,
+  };
+}
+
+function buildReadingCondition(
+  { filter, source }: AggregateSelection,
+  zoomLevel: number,
+  gridRange: GridRange
+): SqlFragment {
+  if (source === 'stored') {
+    return { sql: `readingKey > ${AGGREGATED_READING_KEY}`, parameters: [] };
+  }
+  const parameters = getPeriodParameters(filter);
+  if (source === 'timeIndex') {
+    return { sql: 'type = ? AND t BETWEEN ? AND ?', parameters };
+  }
+  const grid = buildGridCondition(
+    'readings',
+    gridRange,
+    FINEST_ZOOM_LEVEL - zoomLevel
+  );
+  // A unary plus keeps SQLite from using the index of that column.
+  return {
+    sql: `+type = ? AND +t BETWEEN ? AND ? AND ${grid.sql}`,
+    parameters: [...parameters, ...grid.parameters],
+  };
+}
+
+/** Returns rows of buildSampleSelection. For `stored`, only the pending ones. */
+export function selectSamples(
+  selection: AggregateSelection,
+  zoomLevel: number,
+  gridRange: GridRange
+): SqlFragment {
+  const { minRow, maxRow, minColumn, maxColumn } = gridRange;
+  const condition = buildReadingCondition(selection, zoomLevel, gridRange);
+  const columns = [getValueColumn(selection.filter.metric)];
   return {
     sql: `
       SELECT * FROM (${buildSampleSelection(zoomLevel, columns, condition.sql)})
       WHERE gridRow BETWEEN ? AND ? AND gridColumn BETWEEN ? AND ?
-        AND ${buildKeyCondition(filter)}`,
+        AND ${buildKeyCondition(selection.filter)}`,
     parameters: [...condition.parameters, minRow, maxRow, minColumn, maxColumn],
   };
 }
@@ -105,15 +164,16 @@ function selectSamples(
  * `filter.metric`. Several of its rows can have the same key.
  */
 export function selectAggregates(
-  filter: AggregateFilter,
+  selection: AggregateSelection,
   zoomLevel: number,
   gridRange: GridRange
 ): SqlFragment {
-  const samples = selectSamples(filter, zoomLevel, gridRange);
+  const { filter, source } = selection;
+  const samples = selectSamples(selection, zoomLevel, gridRange);
   const sql = buildSampleAggregation(samples.sql, [
     getValueColumn(filter.metric),
   ]);
-  if (filter.startTimeMs !== null) {
+  if (source !== 'stored') {
     return { sql, parameters: samples.parameters };
   }
   const stored = selectStoredAggregates(filter, zoomLevel, gridRange);
@@ -125,19 +185,19 @@ export function selectAggregates(
 
 /** Returns a SELECT of the distinct cells of selectAggregates, without grouping. */
 export function selectGridCells(
-  filter: AggregateFilter,
+  selection: AggregateSelection,
   zoomLevel: number,
   gridRange: GridRange
 ): SqlFragment {
-  const sources = [selectSamples(filter, zoomLevel, gridRange)];
-  if (filter.startTimeMs === null) {
-    sources.push(selectStoredAggregates(filter, zoomLevel, gridRange));
+  const parts = [selectSamples(selection, zoomLevel, gridRange)];
+  if (selection.source === 'stored') {
+    parts.push(selectStoredAggregates(selection.filter, zoomLevel, gridRange));
   }
-  const selections = sources.map(
+  const selections = parts.map(
     ({ sql }) => `SELECT gridRow, gridColumn FROM (${sql})`
   );
   return {
     sql: `SELECT DISTINCT * FROM (${selections.join(' UNION ALL ')})`,
-    parameters: sources.flatMap(source => source.parameters),
+    parameters: parts.flatMap(part => part.parameters),
   };
 }

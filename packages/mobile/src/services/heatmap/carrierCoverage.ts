@@ -17,7 +17,10 @@ export type CoverageFailure = 'noService' | 'legacyOnly' | 'weakSignal';
 /** `unknown`: the samples lack the RSRP or the network type that would decide. */
 export type CoverageStatus = 'covered' | CoverageFailure | 'unknown';
 
-interface CarrierTotals {
+export interface CarrierCoverage {
+  carrier: string | null;
+  status: CoverageStatus;
+  entries: HeatBreakdownEntry[];
   sampleCount: number;
   /** The samples on LTE or NR. */
   modernCount: number;
@@ -27,41 +30,14 @@ interface CarrierTotals {
   meanRsrp: number | null;
 }
 
-export interface CarrierCoverage extends CarrierTotals {
-  carrier: string | null;
-  status: CoverageStatus;
-  entries: HeatBreakdownEntry[];
-}
-
-function sumEntries(entries: HeatBreakdownEntry[]): CarrierTotals {
-  let [sampleCount, modernCount, legacyCount, noServiceCount] = [0, 0, 0, 0];
-  let [rsrpSum, rsrpCount] = [0, 0];
-  for (const entry of entries) {
-    sampleCount += entry.sampleCount;
-    if (entry.networkType === 'LTE' || entry.networkType === 'NR') {
-      modernCount += entry.sampleCount;
-      rsrpSum += entry.sum;
-      rsrpCount += entry.count;
-    } else if (isLegacyNetworkType(entry.networkType)) {
-      legacyCount += entry.sampleCount;
-    } else if (entry.networkType === 'none') {
-      noServiceCount += entry.sampleCount;
-    }
-  }
-  const meanRsrp = rsrpCount > 0 ? rsrpSum / rsrpCount : null;
-  return { sampleCount, modernCount, legacyCount, noServiceCount, meanRsrp };
-}
-
-function getCoverageStatus(
-  entries: HeatBreakdownEntry[],
-  {
-    sampleCount,
-    modernCount,
-    legacyCount,
-    noServiceCount,
-    meanRsrp,
-  }: CarrierTotals
-): CoverageStatus {
+function getCoverageStatus({
+  entries,
+  sampleCount,
+  modernCount,
+  legacyCount,
+  noServiceCount,
+  meanRsrp,
+}: CarrierCoverage): CoverageStatus {
   const serviceState = getServiceState(entries);
   if (serviceState !== 'inService') {
     return serviceState === 'noService' ? 'noService' : 'legacyOnly';
@@ -78,17 +54,38 @@ function getCoverageStatus(
     : 'unknown';
 }
 
+function createCoverage(entries: HeatBreakdownEntry[]): CarrierCoverage {
+  const coverage: CarrierCoverage = {
+    carrier: entries[0].carrier,
+    status: 'unknown',
+    entries,
+    sampleCount: 0,
+    modernCount: 0,
+    legacyCount: 0,
+    noServiceCount: 0,
+    meanRsrp: null,
+  };
+  const rsrp = { sum: 0, count: 0 };
+  for (const { networkType, sampleCount, sum, count } of entries) {
+    coverage.sampleCount += sampleCount;
+    if (networkType === 'LTE' || networkType === 'NR') {
+      coverage.modernCount += sampleCount;
+      rsrp.sum += sum;
+      rsrp.count += count;
+    } else if (isLegacyNetworkType(networkType)) {
+      coverage.legacyCount += sampleCount;
+    } else if (networkType === 'none') {
+      coverage.noServiceCount += sampleCount;
+    }
+  }
+  coverage.meanRsrp = rsrp.count > 0 ? rsrp.sum / rsrp.count : null;
+  coverage.status = getCoverageStatus(coverage);
+  return coverage;
+}
+
 /** Omits a carrier whose samples in the cell are all stale. */
 export function listCarrierCoverages(heatCell: HeatCell): CarrierCoverage[] {
-  return groupByCarrier(heatCell).map(entries => {
-    const totals = sumEntries(entries);
-    return {
-      carrier: entries[0].carrier,
-      status: getCoverageStatus(entries, totals),
-      entries,
-      ...totals,
-    };
-  });
+  return groupByCarrier(heatCell).map(createCoverage);
 }
 
 /** Carriers that cover the cell come first, then those with the higher mean. */

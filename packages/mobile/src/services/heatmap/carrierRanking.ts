@@ -59,15 +59,25 @@ function scoreCarrier(
   { carrier, coverages }: MeasuredCarrier,
   heatCells: HeatCell[]
 ): CarrierScore {
-  const scored = heatCells.flatMap(heatCell => coverages.get(heatCell) ?? []);
-  const countStatus = (status: CoverageStatus): number =>
-    scored.filter(coverage => coverage.status === status).length;
+  const scored = heatCells
+    .map(heatCell => coverages.get(heatCell))
+    .filter(coverage => coverage !== undefined);
+  const counts = {
+    covered: 0,
+    weakSignal: 0,
+    legacyOnly: 0,
+    noService: 0,
+    unknown: 0,
+  };
+  for (const { status } of scored) {
+    counts[status] += 1;
+  }
   const getShare = (status: CoverageStatus): number =>
-    countStatus(status) / scored.length;
+    counts[status] / scored.length;
   return {
     carrier,
     heatCellCount: scored.length,
-    coveredHeatCellCount: countStatus('covered'),
+    coveredHeatCellCount: counts.covered,
     shares: {
       covered: getShare('covered'),
       weakSignal: getShare('weakSignal'),

@@ -1,7 +1,9 @@
 // Finds coverage holes: groups of touching heat cells that a carrier does not
 // cover or, for another signal type, that are in its worst class.
 import {
+  getGridCellBounds,
   getGridCellCenter,
+  getGridCellKey,
   getGridRanges,
   type BoundingBox,
   type Coordinate,
@@ -11,7 +13,12 @@ import {
 } from '@wavetrail/shared';
 import { greatest, groups, least, sort } from 'd3-array';
 
-import { getDistanceM, WORLD_BOUNDS } from '../../helpers/geometry';
+import {
+  getCorners,
+  getDistanceM,
+  getPaddedBounds,
+  WORLD_BOUNDS,
+} from '../../helpers/geometry';
 import type { HeatFilter } from '../../models/heatQuery';
 import { getClassShares, type ClassShare } from '../../signals/classShares';
 import {
@@ -40,6 +47,7 @@ export const FAILURE_CLASSES: Record<CoverageFailure, ValueClass> = {
   legacyOnly: LEGACY_ONLY_CLASS,
   weakSignal: {
     label: 'Weak signal',
+    meaning: 'Calls may drop; video will stall',
     color: STRENGTH_COLORS[1],
     shape: 'square',
   },
@@ -60,7 +68,7 @@ export interface CoverageHole {
 }
 
 /** One carrier in one heat cell. `cause` is null if it does not fail there. */
-export interface CellVerdict extends GridCell {
+interface CellVerdict extends GridCell {
   carrier: string | null;
   cause: ValueClass | null;
 }
@@ -121,6 +129,18 @@ export function getCoverageFilter<Filter extends HeatFilter>(
   };
 }
 
+export function isCoverageFilter({
+  metric,
+  carrier,
+  networkType,
+}: HeatFilter): boolean {
+  return (
+    metric === getDefinitionOfMetric(metric).defaultMetric &&
+    carrier === null &&
+    networkType === null
+  );
+}
+
 /**
  * Returns the holes with the worst cause first, then the longest. `searchBounds`
  * is the area that the heat cells were loaded for.
@@ -164,6 +184,32 @@ export function findCoverageHoles(
     hole => causes.indexOf(hole.cause),
     hole => -hole.lengthM
   );
+}
+
+/** Unique among the holes of one search. It changes when the hole grows. */
+export function getCoverageHoleKey({
+  carrier,
+  gridCells,
+}: CoverageHole): string {
+  return `${carrier}/${getGridCellKey(gridCells[0])}/${gridCells.length}`;
+}
+
+/** Returns the area that a map shows for `hole`, with its surroundings. */
+export function getCoverageHoleBounds({
+  gridCells,
+  zoomLevel,
+}: CoverageHole): BoundingBox {
+  const corners = gridCells.flatMap(({ row, column }) =>
+    [-1, 1].flatMap(offset =>
+      getCorners(
+        getGridCellBounds(
+          { row: row + offset, column: column + offset },
+          zoomLevel
+        )
+      )
+    )
+  );
+  return getPaddedBounds(corners) ?? WORLD_BOUNDS;
 }
 
 /** Returns the centre of the hole's cell that is nearest to `origin`. */

@@ -5,15 +5,15 @@ import { greatest } from 'd3-array';
 import { getBoundsSize } from '../../helpers/geometry';
 
 /** Edges come before corners, so that a traversal prefers straight steps. */
-const NEIGHBOR_OFFSETS = [
-  [0, 1],
-  [1, 0],
-  [0, -1],
-  [-1, 0],
-  [1, 1],
-  [1, -1],
-  [-1, 1],
-  [-1, -1],
+const NEIGHBOR_OFFSETS: GridCell[] = [
+  { row: 0, column: 1 },
+  { row: 1, column: 0 },
+  { row: 0, column: -1 },
+  { row: -1, column: 0 },
+  { row: 1, column: 1 },
+  { row: 1, column: -1 },
+  { row: -1, column: 1 },
+  { row: -1, column: -1 },
 ];
 
 export interface GridRegion<Cell extends GridCell> {
@@ -29,11 +29,7 @@ interface VisitedCell<Cell> {
 }
 
 /** Columns wrap, so that cells touch across the antimeridian. */
-export function getCellIndex(
-  row: number,
-  column: number,
-  zoomLevel: number
-): number {
+function getCellIndex(row: number, column: number, zoomLevel: number): number {
   const columnCount = 2 ** (zoomLevel + 1);
   return row * columnCount + ((column + columnCount) % columnCount);
 }
@@ -50,11 +46,11 @@ function traverseRegion<Cell extends GridCell>(
   const queue = [{ cell: startCell, distanceM: 0, stepCount: 0 }];
   const queuedCells = new Set([startCell]);
   for (const { cell, distanceM, stepCount } of queue) {
-    for (const [rowOffset, columnOffset] of NEIGHBOR_OFFSETS) {
+    for (const offset of NEIGHBOR_OFFSETS) {
       const neighbor = cellsByIndex.get(
         getCellIndex(
-          cell.row + rowOffset,
-          cell.column + columnOffset,
+          cell.row + offset.row,
+          cell.column + offset.column,
           zoomLevel
         )
       );
@@ -63,7 +59,8 @@ function traverseRegion<Cell extends GridCell>(
         queue.push({
           cell: neighbor,
           distanceM:
-            distanceM + Math.hypot(rowOffset * heightM, columnOffset * widthM),
+            distanceM +
+            Math.hypot(offset.row * heightM, offset.column * widthM),
           stepCount: stepCount + 1,
         });
       }

@@ -1,36 +1,66 @@
-// Gives each heat cell its class, in a metric view or the network type view.
+// Gives each heat cell its class: by a metric, its network type or its top
+// carrier. Each carrier is judged apart, so that none hides another's outage.
 import {
-  classifyHeatCell,
+  getServiceState,
+  groupByCarrier,
   type DaylightPeriod,
   type HeatCell,
   type Metric,
+  type ServiceState,
 } from '@wavetrail/shared';
 import { greatest } from 'd3-array';
 
 import { getNetworkTypeShares } from '../../signals/classShares';
-import { getValueScale } from '../../signals/signalDefinitions';
+import {
+  getValueScale,
+  METRIC_DISPLAYS,
+} from '../../signals/signalDefinitions';
 import {
   getValueClass,
-  LEGACY_ONLY_CLASS,
+  MOSTLY_LEGACY_CLASS,
   NETWORK_TYPE_CLASSES,
   NO_SERVICE_CLASS,
+  NO_VALUE_CLASS,
   type ValueClass,
   type ValueScale,
 } from '../../signals/valueClasses';
+import { findTopCarrier } from './carrierCoverage';
 
 /** What the colours of the heatmap show. */
-export type HeatView = Metric | 'networkType';
+export type HeatView = Metric | 'networkType' | 'topCarrier';
 
 export interface HeatClassifier {
-  /** Null in the network type view. */
+  /** Null unless the view is a metric. */
   scale: ValueScale | null;
   /** Every class that getClass can return, in the order of a summary. */
   classes: ValueClass[];
   getClass(heatCell: HeatCell): ValueClass;
+  /** True if only some of the cell's carriers lack service or LTE. */
+  hasPartialOutage(heatCell: HeatCell): boolean;
 }
+
+/** From the colour-blind-safe Okabe-Ito palette. */
+const CARRIER_COLORS = [
+  '#0072B2',
+  '#E69F00',
+  '#009E73',
+  '#CC79A7',
+  '#56B4E9',
+  '#D55E00',
+];
+
+export const MAX_CARRIER_CLASS_COUNT = CARRIER_COLORS.length;
+
+const OTHER_CARRIER_CLASS: ValueClass = {
+  ...NO_VALUE_CLASS,
+  label: 'Other carrier',
+};
 
 /** The network type view needs the metric that every cellular sample has. */
 export function getViewMetric(view: HeatView): Metric {
+  if (view === 'topCarrier') {
+    return 'rsrp';
+  }
   return view === 'networkType' ? 'signalStrength' : view;
 }
 
@@ -38,42 +68,131 @@ export function getMean(totals: { sum: number; count: number }): number | null {
   return totals.count > 0 ? totals.sum / totals.count : null;
 }
 
-function getDominantNetworkClass(heatCell: HeatCell): ValueClass {
-  const servingShares = getNetworkTypeShares(
-    heatCell.breakdown.filter(entry => entry.networkType !== 'none')
-  );
-  const dominant = greatest(servingShares, ({ share }) => share);
-  return dominant && classifyHeatCell(heatCell) !== 'noService'
-    ? dominant.valueClass
-    : NO_SERVICE_CLASS;
-}
-
-function getMetricClass(scale: ValueScale, heatCell: HeatCell): ValueClass {
-  switch (classifyHeatCell(heatCell)) {
-    case 'noService':
-      return NO_SERVICE_CLASS;
-    case 'legacyOnly':
-      return LEGACY_ONLY_CLASS;
-    default:
-      return getValueClass(scale, heatCell.sum / heatCell.count);
+/** Returns one state for each carrier. 2G and 3G are service unless `needsLte`. */
+function listServiceStates(
+  heatCell: HeatCell,
+  needsLte: boolean
+): ServiceState[] {
+  // Most cells have only LTE and NR samples, and grouping them is slow.
+  if (
+    heatCell.breakdown.every(
+      ({ networkType }) => networkType === 'LTE' || networkType === 'NR'
+    )
+  ) {
+    return ['inService'];
   }
+  return groupByCarrier(heatCell)
+    .map(getServiceState)
+    .map(state =>
+      state === 'mostlyLegacy' && !needsLte ? 'inService' : state
+    );
 }
 
-export function createHeatClassifier(
-  view: HeatView,
+/** Applies `getServedClass` only to cells in which some carrier has service. */
+function createOutageRules(
+  needsLte: boolean,
+  getServedClass: (heatCell: HeatCell) => ValueClass
+): Pick<HeatClassifier, 'getClass' | 'hasPartialOutage'> {
+  return {
+    getClass(heatCell) {
+      const states = listServiceStates(heatCell, needsLte);
+      if (states.includes('inService')) {
+        return getServedClass(heatCell);
+      }
+      return states.includes('mostlyLegacy')
+        ? MOSTLY_LEGACY_CLASS
+        : NO_SERVICE_CLASS;
+    },
+    hasPartialOutage(heatCell) {
+      const states = listServiceStates(heatCell, needsLte);
+      return states.some(state => state !== states[0]);
+    },
+  };
+}
+
+function createNetworkClassifier(): HeatClassifier {
+  return {
+    scale: null,
+    classes: Object.values(NETWORK_TYPE_CLASSES),
+    ...createOutageRules(false, ({ breakdown }) => {
+      const shares = getNetworkTypeShares(
+        breakdown.filter(entry => entry.networkType !== 'none')
+      );
+      return (
+        greatest(shares, ({ share }) => share)?.valueClass ?? NO_SERVICE_CLASS
+      );
+    }),
+  };
+}
+
+function createTopCarrierClassifier(carriers: string[]): HeatClassifier {
+  const carrierClasses = carriers
+    .slice(0, MAX_CARRIER_CLASS_COUNT)
+    .map((label, index): ValueClass => ({
+      label,
+      color: CARRIER_COLORS[index],
+      shape: 'square',
+      meaning: 'The best of the carriers measured here',
+    }));
+  return {
+    scale: null,
+    classes: [...carrierClasses, OTHER_CARRIER_CLASS, NO_SERVICE_CLASS],
+    getClass(heatCell) {
+      const top = findTopCarrier(heatCell);
+      return top
+        ? (carrierClasses.find(({ label }) => label === top.carrier) ??
+            OTHER_CARRIER_CLASS)
+        : NO_SERVICE_CLASS;
+    },
+    hasPartialOutage: () => false,
+  };
+}
+
+function createMetricClassifier(
+  metric: Metric,
   daylightPeriod: DaylightPeriod | null
 ): HeatClassifier {
-  if (view === 'networkType') {
-    return {
-      scale: null,
-      classes: Object.values(NETWORK_TYPE_CLASSES),
-      getClass: getDominantNetworkClass,
-    };
-  }
-  const scale = getValueScale(view, daylightPeriod);
+  const scale = getValueScale(metric, daylightPeriod);
+  const { heatSymbolClasses } = METRIC_DISPLAYS[metric];
   return {
     scale,
-    classes: [NO_SERVICE_CLASS, LEGACY_ONLY_CLASS, ...scale.classes].reverse(),
-    getClass: heatCell => getMetricClass(scale, heatCell),
+    classes: [NO_VALUE_CLASS, ...heatSymbolClasses, ...scale.classes].reverse(),
+    ...createOutageRules(
+      heatSymbolClasses.includes(MOSTLY_LEGACY_CLASS),
+      ({ sum, count }) =>
+        count > 0 ? getValueClass(scale, sum / count) : NO_VALUE_CLASS
+    ),
   };
+}
+
+/** Returns what the cell's class means for a person, if that holds for all of it. */
+export function getHeatCellMeaning(
+  heatCell: HeatCell,
+  classifier: HeatClassifier
+): string | undefined {
+  if (classifier.hasPartialOutage(heatCell)) {
+    return 'It depends on the carrier: some lack service or LTE';
+  }
+  // A strong 2G or 3G signal does not give the data speed of its class.
+  const isLegacyStrength =
+    classifier.scale && getServiceState(heatCell.breakdown) === 'mostlyLegacy';
+  return (
+    isLegacyStrength ? MOSTLY_LEGACY_CLASS : classifier.getClass(heatCell)
+  ).meaning;
+}
+
+/** In the `topCarrier` view, each of the first `carriers` gets its own colour. */
+export function createHeatClassifier(
+  view: HeatView,
+  daylightPeriod: DaylightPeriod | null,
+  carriers: string[] = []
+): HeatClassifier {
+  switch (view) {
+    case 'networkType':
+      return createNetworkClassifier();
+    case 'topCarrier':
+      return createTopCarrierClassifier(carriers);
+    default:
+      return createMetricClassifier(view, daylightPeriod);
+  }
 }

@@ -1,11 +1,12 @@
 // Reads the personal heat layer.
 import {
   buildHeatCells,
+  countGridCells,
   getGridRanges,
   getValueColumn,
   MAX_HEAT_CELL_COUNT,
   NETWORK_TYPES,
-  selectZoomLevel,
+  type BoundingBox,
   type GridRange,
   type HeatAggregate,
   type HeatResult,
@@ -17,7 +18,9 @@ import {
   selectAggregates,
   selectGridCells,
   type AggregateFilter,
+  type AggregateSelection,
 } from './aggregateSelection';
+import { selectAggregateSource } from './aggregateSource';
 import { getNetworkType } from './heatKeys';
 import {
   queryPersonalCarriers,
@@ -40,7 +43,7 @@ type AggregateValues = [
 ];
 
 /** `filter.carrier` may be any name that was reported for the carrier. */
-function resolveFilter(
+export function resolveFilter(
   filter: HeatFilter,
   { reports, directory }: PersonalCarriers
 ): AggregateFilter {
@@ -54,33 +57,41 @@ function resolveFilter(
   return { ...filter, carrierKeys };
 }
 
-/** Counts the cells in view, but not much beyond MAX_HEAT_CELL_COUNT. */
-async function countHeatCells(
+/** Stops reading as soon as it has found more than `maxCount` cells. */
+async function exceedsCellCount(
   connection: SqlConnection,
-  filter: AggregateFilter,
+  selection: AggregateSelection,
   zoomLevel: number,
-  gridRanges: GridRange[]
-): Promise<number> {
+  bounds: BoundingBox,
+  maxCount: number
+): Promise<boolean> {
+  if (countGridCells(bounds, zoomLevel) <= maxCount) {
+    return false;
+  }
   let total = 0;
-  for (const gridRange of gridRanges) {
-    const { sql, parameters } = selectGridCells(filter, zoomLevel, gridRange);
+  for (const gridRange of getGridRanges(bounds, zoomLevel)) {
+    const { sql, parameters } = selectGridCells(
+      selection,
+      zoomLevel,
+      gridRange
+    );
     const [{ cellCount }] = await connection.execute<{ cellCount: number }>(
-      `SELECT count(*) AS cellCount FROM (${sql} LIMIT ${MAX_HEAT_CELL_COUNT + 1})`,
+      `SELECT count(*) AS cellCount FROM (${sql} LIMIT ${maxCount + 1})`,
       parameters
     );
     total += cellCount;
   }
-  return total;
+  return total > maxCount;
 }
 
 async function queryAggregateValues(
   connection: SqlConnection,
-  filter: AggregateFilter,
+  selection: AggregateSelection,
   zoomLevel: number,
   gridRange: GridRange
 ): Promise<AggregateValues[]> {
-  const { sql, parameters } = selectAggregates(filter, zoomLevel, gridRange);
-  const column = getValueColumn(filter.metric);
+  const { sql, parameters } = selectAggregates(selection, zoomLevel, gridRange);
+  const column = getValueColumn(selection.filter.metric);
   // One JSON value crosses the native boundary faster than thousands of rows.
   const [{ json }] = await connection.execute<{ json: string }>(
     `SELECT '[' || coalesce(group_concat(json_array(
@@ -135,29 +146,57 @@ export async function queryHeatInRange(
 ): Promise<HeatResult> {
   const carriers = await queryPersonalCarriers(connection);
   const filter = resolveFilter(heatFilter, carriers);
-  const values = await queryAggregateValues(
+  const source = await selectAggregateSource(
     connection,
     filter,
+    zoomLevel,
+    gridRange
+  );
+  const values = await queryAggregateValues(
+    connection,
+    { filter, source },
     zoomLevel,
     gridRange
   );
   return buildHeatResult(values, zoomLevel, carriers);
 }
 
-/** Returns at most MAX_HEAT_CELL_COUNT cells, at the finest level that allows. */
+/** Returns at most `maxHeatCellCount` cells, at the finest level that allows. */
 export async function queryPersonalHeat(
   connection: SqlConnection,
-  { bounds, maxZoomLevel, ...heatFilter }: HeatQuery
+  {
+    bounds,
+    maxZoomLevel,
+    maxHeatCellCount = MAX_HEAT_CELL_COUNT,
+    ...heatFilter
+  }: HeatQuery
 ): Promise<HeatResult> {
   const carriers = await queryPersonalCarriers(connection);
   const filter = resolveFilter(heatFilter, carriers);
-  const zoomLevel = await selectZoomLevel(bounds, maxZoomLevel, level =>
-    countHeatCells(connection, filter, level, getGridRanges(bounds, level))
+  const [firstRange] = getGridRanges(bounds, maxZoomLevel);
+  const source = await selectAggregateSource(
+    connection,
+    filter,
+    maxZoomLevel,
+    firstRange
   );
+  const selection = { filter, source };
+  let zoomLevel = maxZoomLevel;
+  while (
+    await exceedsCellCount(
+      connection,
+      selection,
+      zoomLevel,
+      bounds,
+      maxHeatCellCount
+    )
+  ) {
+    zoomLevel -= 1;
+  }
   let values: AggregateValues[] = [];
   for (const gridRange of getGridRanges(bounds, zoomLevel)) {
     values = values.concat(
-      await queryAggregateValues(connection, filter, zoomLevel, gridRange)
+      await queryAggregateValues(connection, selection, zoomLevel, gridRange)
     );
   }
   return buildHeatResult(values, zoomLevel, carriers);

@@ -73,7 +73,8 @@ export function buildSampleSelection(
   const { isSample, isMeasured, getValue } = HEAT_SAMPLE_SQL;
   const shift = FINEST_ZOOM_LEVEL - zoomLevel;
   return `
-    SELECT gridRow >> ${shift} AS gridRow, gridColumn >> ${shift} AS gridColumn,
+    SELECT readingKey, t,
+      gridRow >> ${shift} AS gridRow, gridColumn >> ${shift} AS gridColumn,
       ${GROUP_KEYS_OF_READING}, iif(${isMeasured}, t, NULL) AS measuredAt,
       ${columns.map(column => `${getValue(column)} AS ${column}`).join(',')}
     FROM readings LEFT JOIN reportedCarriers USING (mcc, mnc, carrier)

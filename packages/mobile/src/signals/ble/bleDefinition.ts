@@ -1,12 +1,21 @@
 // The Bluetooth Low Energy signal type.
 import type { MetricDisplay, ScanDefinition } from '../SignalDefinition';
-import { SCAN_SCALE } from '../valueClasses';
+import { addMeanings, SCAN_SCALE } from '../valueClasses';
+
+const BLE_SCALE = addMeanings(SCAN_SCALE, [
+  'At the edge of range',
+  'The connection may drop',
+  'Sensors work; audio may skip',
+  'A steady connection',
+  'Probably in the same room',
+  'Probably within reach',
+]);
 
 export const BLE_METRIC_DISPLAY: MetricDisplay = {
   label: 'Bluetooth strength',
   description:
     'The received power (RSSI) of the strongest Bluetooth device. Closer to zero is stronger, and usually nearer.',
-  getScale: () => SCAN_SCALE,
+  getScale: () => BLE_SCALE,
   heatSymbolClasses: [],
 };
 
@@ -18,7 +27,7 @@ export const BLE_DEFINITION: ScanDefinition = {
   defaultMetric: 'ble',
   readingStatuses: ['fresh', 'stale', 'outOfRange'],
   unusableValueLabel: 'Stale',
-  worstHeatCellsTitle: 'Weakest spots',
+  coverageHoleNoun: 'dead zone',
   pointMeasurementMessage: 'Measuring. Hold still…',
   isSampleAveraged: true,
   isStaleValueContinued: true,

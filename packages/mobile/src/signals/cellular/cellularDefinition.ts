@@ -13,7 +13,7 @@ export const CELLULAR_DEFINITION: SignalDefinition = {
   defaultMetric: 'rsrp',
   readingStatuses: ['fresh', 'stale', 'outOfRange'],
   unusableValueLabel: 'Stale',
-  worstHeatCellsTitle: 'Weakest spots',
+  coverageHoleNoun: 'dead zone',
   pointMeasurementMessage: 'Measuring. Hold still…',
   isSampleAveraged: false,
   isStaleValueContinued: true,

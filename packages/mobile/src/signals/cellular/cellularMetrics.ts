@@ -3,19 +3,53 @@ import type { CellularMetric, NetworkType } from '@wavetrail/shared';
 
 import type { MetricDisplay } from '../SignalDefinition';
 import {
+  addMeanings,
   createQualityScale,
   createStrengthScale,
-  LEGACY_ONLY_CLASS,
+  MOSTLY_LEGACY_CLASS,
   NO_SERVICE_CLASS,
 } from '../valueClasses';
 
-const RSRP_SCALE = createStrengthScale([-115, -105, -95, -85, -75]);
-const RSRQ_SCALE = createQualityScale([-17, -14, -11, -8]);
-const RSSI_SCALE = createStrengthScale([-105, -95, -85, -75, -65]);
-const SINR_SCALE = createQualityScale([-1, 4, 12, 19]);
+const RSRP_SCALE = addMeanings(
+  createStrengthScale([-115, -105, -95, -85, -75]),
+  [
+    'Calls often fail; data barely works',
+    'Calls may drop; video will stall',
+    'Calls and browsing work; video may pause',
+    'Calls, browsing and video work well',
+    'Strong enough for video calls, often indoors too',
+    'Strong enough for anything, indoors too',
+  ]
+);
+const QUALITY_MEANINGS = [
+  'Heavy interference; connections may drop',
+  'Interference will slow data down',
+  'Some interference; data is usable',
+  'Little interference; good for fast data',
+  'A clean signal; best for fast data',
+];
+const RSRQ_SCALE = addMeanings(
+  createQualityScale([-17, -14, -11, -8]),
+  QUALITY_MEANINGS
+);
+const RSSI_SCALE = addMeanings(
+  createStrengthScale([-105, -95, -85, -75, -65]),
+  [
+    'Too little power for a connection',
+    'Little power; calls often fail',
+    'Modest power; calls may drop',
+    'Enough power, unless it is interference',
+    'Ample power, unless it is interference',
+    'A transmitter is close by',
+  ]
+);
+const SINR_SCALE = addMeanings(
+  createQualityScale([-1, 4, 12, 19]),
+  QUALITY_MEANINGS
+);
 
 /** For a metric that 2G and 3G cells do not report. */
-const LTE_SYMBOL_CLASSES = [NO_SERVICE_CLASS, LEGACY_ONLY_CLASS];
+const LTE_SYMBOL_CLASSES = [NO_SERVICE_CLASS, MOSTLY_LEGACY_CLASS];
 
 export const CELLULAR_METRIC_DISPLAYS: Record<CellularMetric, MetricDisplay> = {
   rsrp: {

@@ -2,15 +2,25 @@
 import { scaleLinear } from 'd3-scale';
 
 import type { AmbientDefinition, MetricDisplay } from '../SignalDefinition';
-import { createScale, STRENGTH_COLORS } from '../valueClasses';
+import { addMeanings, createScale, STRENGTH_COLORS } from '../valueClasses';
 import { SOUND_CALIBRATION } from './soundCalibration';
 import { EquivalentLevelReducer, SoundSummarizer } from './SoundSummarizer';
 
-const SOUND_SCALE = createScale(
-  [45, 55, 65, 75, 85],
-  ['Very quiet', 'Quiet', 'Moderate', 'Loud', 'Very loud', 'Extremely loud'],
-  [...STRENGTH_COLORS].reverse(),
-  false
+const SOUND_SCALE = addMeanings(
+  createScale(
+    [45, 55, 65, 75, 85],
+    ['Very quiet', 'Quiet', 'Moderate', 'Loud', 'Very loud', 'Extremely loud'],
+    [...STRENGTH_COLORS].reverse(),
+    false
+  ),
+  [
+    'Quiet enough to concentrate or rest',
+    'Conversation is easy',
+    'As loud as a conversation',
+    'You have to raise your voice',
+    'You have to shout to be heard',
+    'Hours of this can harm hearing',
+  ]
 );
 
 export const SOUND_METRIC_DISPLAY: MetricDisplay = {
@@ -29,7 +39,7 @@ export const SOUND_DEFINITION: AmbientDefinition = {
   defaultMetric: 'sound',
   readingStatuses: ['fresh', 'stale', 'outOfRange'],
   unusableValueLabel: 'Stale',
-  worstHeatCellsTitle: 'Loudest spots',
+  coverageHoleNoun: 'loud zone',
   pointMeasurementMessage: 'Measuring. Hold still…',
   isSampleAveraged: true,
   isStaleValueContinued: true,

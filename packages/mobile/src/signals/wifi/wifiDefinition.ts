@@ -1,13 +1,22 @@
 // The WiFi signal type.
 import type { MetricDisplay, ScanDefinition } from '../SignalDefinition';
-import { SCAN_SCALE } from '../valueClasses';
+import { addMeanings, SCAN_SCALE } from '../valueClasses';
 import { WIFI_TARGETS } from './wifiTargets';
+
+const WIFI_SCALE = addMeanings(SCAN_SCALE, [
+  'Too weak to connect',
+  'The connection will drop',
+  'Browsing may be slow; calls will break up',
+  'Browsing works, and usually video',
+  'Video calls work well',
+  'Strong enough for anything',
+]);
 
 export const WIFI_METRIC_DISPLAY: MetricDisplay = {
   label: 'WiFi strength',
   description:
     'The received power (RSSI) of the strongest access point. Closer to zero is stronger; calls and video want about −67 dBm.',
-  getScale: () => SCAN_SCALE,
+  getScale: () => WIFI_SCALE,
   heatSymbolClasses: [],
 };
 
@@ -19,7 +28,7 @@ export const WIFI_DEFINITION: ScanDefinition = {
   defaultMetric: 'wifi',
   readingStatuses: ['fresh', 'stale', 'outOfRange'],
   unusableValueLabel: 'Stale',
-  worstHeatCellsTitle: 'Weakest spots',
+  coverageHoleNoun: 'dead zone',
   pointMeasurementMessage: 'Waiting for a fresh scan…',
   isSampleAveraged: false,
   isStaleValueContinued: true,

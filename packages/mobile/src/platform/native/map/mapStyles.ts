@@ -1,5 +1,6 @@
 // Desaturated base maps without points of interest, so that only the data has
-// strong colour.
+// strong colour. Google draws labels above polygons, and their outline in the
+// land's colour keeps them legible on any heat cell.
 import type { MapStyleElement } from 'react-native-maps';
 
 type MapPalette = Record<
@@ -50,7 +51,7 @@ export const MAP_STYLES = {
     road: '#FFFFFF',
     highway: '#FAFAFB',
     outline: '#D8DADF',
-    label: '#636368',
+    label: '#3A3A3E',
   }),
   dark: createMapStyle({
     land: '#202124',
@@ -60,6 +61,6 @@ export const MAP_STYLES = {
     road: '#393A3F',
     highway: '#47484E',
     outline: '#303136',
-    label: '#AEAEB2',
+    label: '#DCDCE0',
   }),
 };

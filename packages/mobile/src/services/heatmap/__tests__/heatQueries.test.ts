@@ -95,6 +95,28 @@ test('a period excludes older readings', async () => {
   ).toMatchObject([{ sum: -90, count: 1 }]);
 });
 
+// Readings elsewhere make the grid index the cheaper one.
+test.each([0, 5])(
+  'a range of dates includes both ends, with %i readings elsewhere',
+  async distantCount => {
+    const database = await createDatabase([
+      ...[-1, 0, 1000, 1001].map(offsetMs =>
+        createCellularReading({ t: START_TIME_MS + offsetMs })
+      ),
+      ...Array.from({ length: distantCount }, () =>
+        createCellularReading({ lat: 10 })
+      ),
+    ]);
+
+    expect(
+      await listHeatCells(database, {
+        startTimeMs: START_TIME_MS,
+        endTimeMs: START_TIME_MS + 1000,
+      })
+    ).toMatchObject([{ count: 2 }]);
+  }
+);
+
 test('daylight readings stay out of the after-dark view', async () => {
   const database = await createDatabase([
     createLightReading({ value: 40_000, t: Date.parse('2026-01-15T12:00Z') }),

@@ -1,0 +1,323 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  createCellularReading,
+  createLightReading,
+  ORIGIN,
+  START_TIME_MS,
+} from '../../../test/factories';
+import { advanceSeconds, simulateTravel } from '../../../test/movement';
+import { installFakeTimers } from '../../../test/recording';
+import {
+  createTestServices,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
+import { renderOwnerApp } from '../../../test/renderConnectedApp';
+import { storeSurvey } from '../../../test/storage';
+import { getBoundsAround, offsetCoordinate } from '../../helpers/geometry';
+import { SurveyDetailScreen } from '../survey/SurveyDetailScreen';
+
+installFakeTimers();
+
+/** The width of a geohash-7 cell at ORIGIN. */
+const CELL_WIDTH_M = 93.2;
+const DAY_MS = 86_400_000;
+const MNCS = { Northlink: '01', Skylark: '02' };
+
+/** `sample` is an RSRP on LTE, or another network type. */
+function createSample(carrier, sample, overrides = {}) {
+  const networkType = typeof sample === 'number' ? 'LTE' : sample;
+  const rsrp = networkType === 'LTE' ? sample : null;
+  return createCellularReading({
+    value: networkType === '3G' ? -80 : rsrp,
+    cellDetail: {
+      carrier,
+      mnc: MNCS[carrier],
+      networkType,
+      rsrp,
+      rsrq: rsrp && -12,
+    },
+    ...overrides,
+  });
+}
+
+/** One sample in each heat cell, eastwards from ORIGIN. */
+function createRoute(carrier, samples, startTimeMs = START_TIME_MS) {
+  return samples.map((sample, index) =>
+    createSample(carrier, sample, {
+      t: startTimeMs + index * 1000,
+      ...offsetCoordinate(ORIGIN, index * CELL_WIDTH_M, 0),
+    })
+  );
+}
+
+const createOutageRoute = startTimeMs =>
+  createRoute(
+    'Northlink',
+    [-80, -80, -80, ...Array(5).fill('none')],
+    startTimeMs
+  );
+const createTwoRoutes = () => [
+  ...createOutageRoute(),
+  ...createRoute('Skylark', Array(8).fill(-100)),
+];
+
+async function openMap(readings) {
+  const services = createTestServices();
+  await storeSurvey(services.database, readings);
+  await renderApp(services);
+  await flushUpdates();
+  return services;
+}
+
+const getMapProps = () => screen.getByTestId('map').props;
+const getHeatPolygons = () =>
+  getMapProps().polygons.filter(polygon => !polygon.isRaised);
+const getCarrierTiles = () =>
+  screen
+    .getAllByLabelText(/ covers /)
+    .map(tile => tile.props.accessibilityLabel);
+
+async function pressMap(coordinate = ORIGIN) {
+  act(() => getMapProps().onPress(coordinate));
+  await flushUpdates();
+}
+
+describe('carriers in view', () => {
+  const EXPECTED_TILES = ['Skylark covers 100%', 'Northlink covers 38%'];
+
+  test('are shown best first, with the share that each covers', async () => {
+    await openMap(createTwoRoutes());
+
+    expect(getCarrierTiles()).toEqual(EXPECTED_TILES);
+  });
+
+  test('are judged alike under another metric, filter and zoom', async () => {
+    const { mapSelectionStore } = await openMap(createTwoRoutes());
+
+    act(() => {
+      mapSelectionStore.setState({ cellularView: 'rsrq', networkType: 'LTE' });
+      getMapProps().onViewportChange({
+        bounds: getBoundsAround(ORIGIN, 50_000),
+        widthPt: 390,
+      });
+    });
+    await flushUpdates();
+
+    expect(getCarrierTiles()).toEqual(EXPECTED_TILES);
+  });
+
+  test('are judged alike on the Fleet layer', async () => {
+    const { database, uploadQueue } = await renderOwnerApp();
+    const { id } = await storeSurvey(database, createTwoRoutes());
+    await act(() => uploadQueue.enqueueUpload(id));
+    await flushUpdates();
+
+    await pressControl('Fleet', 'radio');
+
+    expect(getCarrierTiles()).toEqual(EXPECTED_TILES);
+  });
+
+  test('one tap filters the map to a carrier', async () => {
+    await openMap(createTwoRoutes());
+
+    await pressControl('Northlink covers 38%');
+
+    expect(screen.getByLabelText('Carrier: Northlink')).toBeOnTheScreen();
+  });
+
+  test('a sole carrier comes with the way to a comparison', async () => {
+    await openMap(createOutageRoute());
+
+    expect(
+      screen.getByRole('button', { name: /Northlink covers 38%/ })
+    ).toHaveTextContent(/1 dead zone.*another SIM/);
+  });
+
+  test('Best carrier colours each square by its top carrier', async () => {
+    await openMap(createTwoRoutes());
+
+    await pressControl(/^Metric/);
+    await pressControl(/^Best carrier/, 'radio');
+
+    const colors = getHeatPolygons().map(polygon => polygon.fillColor);
+    expect(colors.map(color => colors.indexOf(color))).toEqual([
+      0, 0, 0, 3, 3, 3, 3, 3,
+    ]);
+  });
+
+  test('the conclusion follows the readings of a survey in progress', async () => {
+    const { platform, surveyRecorder } = await openMap([
+      createSample('Northlink', 'none'),
+    ]);
+
+    await act(() => surveyRecorder.startSurvey('cellular', 1));
+    await act(() => simulateTravel(platform, 4, { speedMps: 0 }));
+    await act(() => advanceSeconds(4));
+
+    expect(screen.getByText('Northlink covers 100% here')).toBeOnTheScreen();
+  });
+});
+
+describe('a dead zone', () => {
+  test('has one row with its cause, length, carrier and direction', async () => {
+    await openMap(createTwoRoutes());
+
+    expect(
+      screen.getByRole('button', { name: /^No service for about 450 m/ })
+    ).toHaveTextContent(/Northlink · 300 m east/);
+  });
+
+  test('says on how many of the measured days it failed', async () => {
+    await openMap([
+      ...createOutageRoute(),
+      ...createOutageRoute(START_TIME_MS - DAY_MS),
+      ...createRoute(
+        'Northlink',
+        Array(8).fill(-90),
+        START_TIME_MS - 2 * DAY_MS
+      ),
+      ...createRoute('Skylark', Array(8).fill(-90), START_TIME_MS - 3 * DAY_MS),
+    ]);
+
+    await pressControl('Show details');
+
+    expect(
+      screen.getByText(/Failed on 2 of 3 days measured/)
+    ).toBeOnTheScreen();
+  });
+
+  test('that leaves the view has a minimum length', async () => {
+    await openMap(createRoute('Northlink', Array(20).fill('none')));
+
+    expect(screen.getByText(/^No service for at least/)).toBeOnTheScreen();
+  });
+
+  test('is outlined on a tap', async () => {
+    await openMap(createOutageRoute());
+
+    await pressControl(/^No service for/);
+
+    expect(getMapProps().polylines).toHaveLength(1);
+  });
+
+  test('is a dark zone on the light map', async () => {
+    await openMap([
+      createLightReading({ value: 0.2, t: Date.parse('2026-01-15T22:00Z') }),
+    ]);
+
+    await pressControl('Light', 'tab');
+    await flushUpdates();
+
+    expect(
+      screen.getByRole('heading', { name: '1 dark zone' })
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("a square's card", () => {
+  test('says what its class means', async () => {
+    await openMap([createSample('Northlink', -110)]);
+
+    await pressMap();
+
+    expect(
+      screen.getByText('Calls may drop; video will stall')
+    ).toBeOnTheScreen();
+  });
+
+  test('has a row for a carrier on 3G', async () => {
+    await openMap([
+      createSample('Northlink', '3G'),
+      createSample('Skylark', -90),
+    ]);
+
+    await pressMap();
+
+    expect(
+      screen
+        .getAllByText(/^(Northlink|Skylark|3G|LTE)$/)
+        .map(text => text.props.children)
+    ).toEqual(['Skylark', 'LTE', 'Northlink', '3G']);
+  });
+
+  test('names the best of all carriers while the map shows one', async () => {
+    await openMap([
+      createSample('Northlink', -109),
+      createSample('Skylark', -71),
+    ]);
+    await pressControl(/^Northlink covers/);
+
+    await pressMap();
+
+    expect(screen.getByText(/Top carrier Skylark/)).toBeOnTheScreen();
+  });
+
+  test('adds its other metrics and its serving cell with the band', async () => {
+    await openMap([createSample('Northlink', -90)]);
+    await pressMap();
+
+    await pressControl('More about this square');
+
+    expect(screen.getByLabelText('RSRQ, dB: −12')).toBeOnTheScreen();
+    expect(screen.getByText(/^Northlink · LTE · B3/)).toBeOnTheScreen();
+  });
+
+  test('opens a survey at the time when it passed through', async () => {
+    await openMap(createOutageRoute());
+    await pressMap(offsetCoordinate(ORIGIN, 2 * CELL_WIDTH_M, 0));
+    await pressControl('More about this square');
+
+    await pressControl(/^Harbour walk/);
+
+    expect(
+      screen.UNSAFE_getByType(SurveyDetailScreen).props.route.params.timeMs
+    ).toBe(START_TIME_MS + 2000);
+  });
+});
+
+test('Show on map drops a filter that hides the survey', async () => {
+  const { mapSelectionStore } = await openMap(createOutageRoute());
+  act(() =>
+    mapSelectionStore.setState({ signalType: 'sound', carrier: 'Skylark' })
+  );
+  await pressControl(/Archive/);
+  await pressControl(/Harbour walk/);
+
+  await pressControl('Show on map');
+
+  expect(getHeatPolygons()).toHaveLength(8);
+});
+
+describe('Live Survey', () => {
+  async function startWalk(durationSec) {
+    const { platform, surveyRecorder } = await openMap([
+      createSample('Skylark', -90, offsetCoordinate(ORIGIN, 0, 300)),
+    ]);
+    await act(() => surveyRecorder.startSurvey('cellular', 2));
+    await pressControl('Back to survey');
+    act(() =>
+      getMapProps().onViewportChange({
+        bounds: getBoundsAround(ORIGIN, 600),
+        widthPt: 390,
+      })
+    );
+    await act(() => simulateTravel(platform, durationSec, { speedMps: 0 }));
+  }
+
+  test('draws the finest squares, of the live carrier only', async () => {
+    await startWalk(4);
+
+    expect(getHeatPolygons()).toMatchObject([
+      { id: expect.stringMatching(/^19\//) },
+    ]);
+  });
+
+  test('says what the class of the live value means', async () => {
+    await startWalk(4);
+
+    expect(screen.getByText(/^Calls/)).toBeOnTheScreen();
+  });
+});
