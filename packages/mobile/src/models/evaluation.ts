@@ -95,6 +95,8 @@ export interface Evaluation {
   lighting: LightingAssessment | null;
 }
 
+export type VerdictSummary = Pick<Evaluation, 'verdict' | 'unmeasuredShare'>;
+
 export interface RouteEvaluation extends Evaluation {
   /** Light only: the readings left out because others were taken after dark. */
   daylightReadingCount: number;
@@ -149,6 +151,9 @@ export function isFailure(outcome: Outcome): outcome is FailureCause {
 }
 
 /** True for a survey with long gaps that may, for lack of a record, be pauses. */
-export function isPartlyMet({ verdict, unmeasuredShare }: Evaluation): boolean {
+export function isPartlyMet({
+  verdict,
+  unmeasuredShare,
+}: VerdictSummary): boolean {
   return verdict === 'met' && (unmeasuredShare ?? 0) > MAX_UNMEASURED_SHARE;
 }

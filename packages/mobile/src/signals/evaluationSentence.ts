@@ -16,6 +16,7 @@ import {
   type RoomEvaluation,
   type ShareBasis,
   type Verdict,
+  type VerdictSummary,
 } from '../models/evaluation';
 import { getPrimaryMetricOfSurvey, type Survey } from '../models/survey';
 import { CUSTOM_TARGET_LABEL, type Target } from '../models/target';
@@ -42,6 +43,16 @@ const NO_VERDICT_LABELS: Record<NoVerdictReason, string> = {
 export interface EvaluationSentence {
   title: string;
   statement: string;
+}
+
+/** Returns null without a verdict. */
+export function getVerdictLabel(
+  result: VerdictSummary,
+  verdictLabels: Record<Verdict, string> = VERDICT_LABELS
+): string | null {
+  return isPartlyMet(result)
+    ? `${verdictLabels.met} where measured`
+    : result.verdict && verdictLabels[result.verdict];
 }
 
 export function formatAmount(
@@ -186,13 +197,11 @@ export function describeEvaluation(
   formatter: UnitFormatter,
   verdictLabels: Record<Verdict, string> = VERDICT_LABELS
 ): EvaluationSentence {
-  const { verdict, verdictReason } = evaluation;
   const metric = getPrimaryMetricOfSurvey(survey);
-  const title = verdict
-    ? verdictLabels[verdict]
-    : NO_VERDICT_LABELS[verdictReason as NoVerdictReason];
   return {
-    title: isPartlyMet(evaluation) ? `${title} where measured` : title,
+    title:
+      getVerdictLabel(evaluation, verdictLabels) ??
+      NO_VERDICT_LABELS[evaluation.verdictReason as NoVerdictReason],
     statement: getStatement(evaluation, metric, formatter),
   };
 }

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import { isPartlyMet, type Evaluation } from '../../models/evaluation';
+import type { Evaluation } from '../../models/evaluation';
 import type { Survey } from '../../models/survey';
 import { listEvaluationNotes } from '../../signals/evaluationNotes';
 import { describeEvaluation } from '../../signals/evaluationSentence';
 import { RADII, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { VERDICT_STYLES } from './verdictStyles';
+import { getVerdictStyle } from './verdictStyles';
 
 interface ResultCardProps {
   survey: Survey;
@@ -24,8 +24,7 @@ export function ResultCard({
 }: ResultCardProps): ReactElement {
   const { colors } = useDesignTokens();
   const formatter = useFormatter();
-  const verdict = isPartlyMet(evaluation) ? 'incomplete' : evaluation.verdict;
-  const { icon, fill, text } = VERDICT_STYLES[verdict ?? 'none'];
+  const { icon, fill, text } = getVerdictStyle(evaluation);
   const { title, statement } = describeEvaluation(
     evaluation,
     survey,

@@ -40,9 +40,6 @@ export function ResultSections({
 
   return (
     <>
-      {survey.importNotes.length > 0 && (
-        <Notice tone="info" message={survey.importNotes.join('\n')} />
-      )}
       {areRoomsFirst && roomSection}
       <PathSegmentSection
         {...segmentProps}
@@ -70,6 +67,9 @@ export function ResultSections({
         segments={interference.segments}
       />
       {!areRoomsFirst && roomSection}
+      {survey.importNotes.length > 0 && (
+        <Notice tone="info" message={survey.importNotes.join('\n')} />
+      )}
     </>
   );
 }

@@ -4,6 +4,8 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Info from 'lucide-react-native/icons/info';
 
+import { isPartlyMet, type VerdictSummary } from '../../models/evaluation';
+
 export const VERDICT_STYLES = {
   met: {
     icon: CircleCheck,
@@ -30,3 +32,11 @@ export const VERDICT_STYLES = {
     headlineText: 'headlineAccent',
   },
 } as const;
+
+type VerdictStyle = (typeof VERDICT_STYLES)[keyof typeof VERDICT_STYLES];
+
+export function getVerdictStyle(result: VerdictSummary): VerdictStyle {
+  return isPartlyMet(result)
+    ? VERDICT_STYLES.incomplete
+    : VERDICT_STYLES[result.verdict ?? 'none'];
+}
