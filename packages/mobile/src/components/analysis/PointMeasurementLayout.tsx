@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { getPaddedBounds } from '../../helpers/geometry';
 import type { MapMarker } from '../../platform/MapCanvas';
+import { PointSimSwitch } from '../cellular/PointSimSwitch';
 import { ScrollScreen } from '../common/ScrollScreen';
 import { SurveyResult } from '../evaluation/SurveyResult';
 import { BaseMap } from '../map/BaseMap';
@@ -15,10 +16,12 @@ interface PointMeasurementLayoutProps extends Omit<
   'onShowTimeRange'
 > {
   markers: MapMarker[];
+  onSelectSim(simSlot: number): void;
 }
 
 export function PointMeasurementLayout({
   markers,
+  onSelectSim,
   ...sectionProps
 }: PointMeasurementLayoutProps): ReactElement {
   const camera = useMemo(() => {
@@ -27,6 +30,11 @@ export function PointMeasurementLayout({
   }, [markers]);
   return (
     <ScrollScreen>
+      <PointSimSwitch
+        surveyId={sectionProps.survey.id}
+        selectedSimSlot={sectionProps.evaluation.simSlot}
+        onSelect={onSelectSim}
+      />
       <SurveyResult {...sectionProps} />
       {camera && (
         <MapFrame>

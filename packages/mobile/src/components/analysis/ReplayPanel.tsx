@@ -1,16 +1,20 @@
 // The reading at the replay's time, the chart with its cursor, and the controls.
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from '../../context/ServicesContext';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
+import { useReplayReading } from '../../hooks/analysis/useReplayReading';
 import type { Survey } from '../../models/survey';
-import { findPointIndex } from '../../services/analysis/replay';
+import { getMaxStepMs } from '../../services/analysis/gaps';
+import {
+  findCurrentPoint,
+  findPointIndex,
+} from '../../services/analysis/replay';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import { getSourceLabel } from '../../signals/measurementLabels';
 import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
+import { SimSwitch } from '../cellular/SimSwitch';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { MeasurementCaption } from '../recording/MeasurementCaption';
@@ -22,22 +26,35 @@ interface ReplayPanelProps {
   survey: Survey;
   analysis: SurveyAnalysis;
   replayStore: ReplayStore;
+  onSelectSim(simSlot: number): void;
 }
 
 export function ReplayPanel({
   survey,
-  analysis: { displayPoints: points, chartPoints, idlePeriods, metric, scale },
+  analysis: {
+    displayPoints: points,
+    chartPoints,
+    idlePeriods,
+    metric,
+    scale,
+    simSlot,
+    sims,
+  },
   replayStore,
+  onSelectSim,
 }: ReplayPanelProps): ReactElement {
-  const { surveyReader } = useServices();
   const timeMs = useStore(replayStore, state => state.timeMs);
   const point = points[findPointIndex(points, timeMs)];
-  const { readingKey, t, value, readingStatus, isAboveRange } = point;
-  const { data: reading } = useQuery({
-    queryKey: ['reading', readingKey],
-    queryFn: () => surveyReader.findReading(readingKey),
-    placeholderData: keepPreviousData,
-  });
+  const { t, value, readingStatus, isAboveRange } = point;
+  const reading = useReplayReading(points, replayStore);
+  const simSamples = sims.map(sim => ({
+    simSlot: sim.simSlot,
+    sample: findCurrentPoint(
+      sim.displayPoints,
+      timeMs,
+      getMaxStepMs(survey.intervalSec)
+    ),
+  }));
   const title = survey.followedSource
     ? getSourceLabel(survey.followedSource)
     : METRIC_DISPLAYS[metric].label;
@@ -60,11 +77,20 @@ export function ReplayPanel({
         >
           <RatingPill scale={scale} ratedValue={point} />
         </HeadlineValue>
-        <MeasurementCaption
-          measurement={reading ?? null}
-          maxLineCount={1}
-          placeholder={'\u00a0'}
-        />
+        {sims.length > 1 ? (
+          <SimSwitch
+            simSamples={simSamples}
+            metric={metric}
+            selectedSimSlot={simSlot}
+            onSelect={onSelectSim}
+          />
+        ) : (
+          <MeasurementCaption
+            measurement={reading}
+            maxLineCount={1}
+            placeholder={'\u00a0'}
+          />
+        )}
         <SeriesChart
           points={chartPoints}
           metric={metric}

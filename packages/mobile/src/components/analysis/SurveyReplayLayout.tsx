@@ -16,6 +16,7 @@ import { useReplay } from '../../hooks/analysis/useReplay';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import { useFollowCamera } from '../../hooks/map/useFollowCamera';
 import type { SurveyPoint } from '../../models/series';
+import { getRecordedSignalType } from '../../models/survey';
 import type { MapMarker } from '../../platform/MapCanvas';
 import { findPointIndex } from '../../services/analysis/replay';
 import {
@@ -31,6 +32,7 @@ import {
   MapSheetLayout,
   type MapSheetControls,
 } from '../map/MapSheetLayout';
+import { SIGNAL_VIEWS } from '../signalViews';
 import { PathColorControl } from './PathColorControl';
 import { ReplayFollowButton } from './ReplayFollowButton';
 import { ReplayMap } from './ReplayMap';
@@ -44,6 +46,7 @@ interface SurveyReplayLayoutProps extends SurveySectionsProps {
   /** Opens the map and the replay at this time, not on the whole path. */
   focusTimeMs?: number;
   onMetricChange(metric: Metric): void;
+  onSelectSim(simSlot: number): void;
 }
 
 export function SurveyReplayLayout({
@@ -51,10 +54,13 @@ export function SurveyReplayLayout({
   markers,
   focusTimeMs,
   onMetricChange,
+  onSelectSim,
   ...sectionProps
 }: SurveyReplayLayoutProps): ReactElement {
   const { survey, analysis, evaluation } = sectionProps;
   const { displayPoints } = analysis;
+  const { ReplayDetails } =
+    SIGNAL_VIEWS[getRecordedSignalType(survey.signalType)];
   const replayStore = useReplay(analysis);
   const path = usePathColoring(survey, analysis);
   const sheetRef = useRef<MapSheetControls>(null);
@@ -144,10 +150,14 @@ export function SurveyReplayLayout({
               survey={survey}
               analysis={analysis}
               replayStore={replayStore}
+              onSelectSim={onSelectSim}
             />
           </>
         }
       >
+        {ReplayDetails && (
+          <ReplayDetails points={displayPoints} replayStore={replayStore} />
+        )}
         <SurveySections
           {...sectionProps}
           onShowTimeRange={showTimeRange}

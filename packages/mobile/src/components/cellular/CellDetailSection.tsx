@@ -11,22 +11,22 @@ import { StatisticTiles } from '../common/StatisticTiles';
 import { NeighborCellSection } from './NeighborCellSection';
 
 interface CellDetailSectionProps {
-  title: string;
   measurement: CellularMeasurement;
 }
 
 export function CellDetailSection({
-  title,
   measurement,
 }: CellDetailSectionProps): ReactElement {
   const { formatValue } = useFormatter();
   const { cellDetail } = measurement;
   if (cellDetail.networkType === 'none') {
-    return <Section title={title} note="No cell served the phone here." />;
+    return (
+      <Section title="Serving cell" note="None: there is no service here." />
+    );
   }
   return (
     <>
-      <Section title={title}>
+      <Section title="Serving cell">
         <StatisticTiles
           statistics={[
             {

@@ -8,6 +8,6 @@ import { CellDetailSection } from './CellDetailSection';
 export function LiveCellSection(): ReactElement | null {
   const { measurement } = useVisibleState(useServices().liveSurveyStore);
   return measurement?.type === 'cellular' ? (
-    <CellDetailSection title="Serving cell" measurement={measurement} />
+    <CellDetailSection measurement={measurement} />
   ) : null;
 }

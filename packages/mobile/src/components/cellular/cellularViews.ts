@@ -5,10 +5,12 @@ import { CellularHeadline } from './CellularHeadline';
 import { CellularHeatFilters } from './CellularHeatFilters';
 import { CellularSections } from './CellularSections';
 import { LiveCellSection } from './LiveCellSection';
+import { ReplayCellDetails } from './ReplayCellDetails';
 
 export const CELLULAR_VIEWS: SignalViews = {
   LiveHeadline: CellularHeadline,
   LiveSourceSection: LiveCellSection,
+  ReplayDetails: ReplayCellDetails,
   SurveyValueSections: DistributionSection,
   SurveySourceSections: CellularSections,
   HeatFilters: CellularHeatFilters,

@@ -24,6 +24,7 @@ export function SurveyDetailScreen({
   const { surveyId, timeMs, isJustSaved } = route.params;
   const { surveyArchive, surveyReader } = useServices();
   const [metric, setMetric] = useState<Metric | null>(null);
+  const [chosenSimSlot, setChosenSimSlot] = useState<number>();
   const following = useAction((followedSource: FollowedSource | null) =>
     surveyArchive.editSurvey(surveyId, { followedSource })
   );
@@ -42,33 +43,35 @@ export function SurveyDetailScreen({
     'surveysChanged'
   );
   const survey = surveyQuery.data;
-  const {
-    query: pointQuery,
-    pointMeasurements,
-    markers,
-  } = usePointMeasurements(surveyId);
   const analysisQuery = useQuery({
     // Today's background log grows while it is open.
     queryKey: [
       'surveyAnalysis',
       surveyId,
       metric,
+      chosenSimSlot,
       survey?.followedSource,
       survey?.readingCount,
     ],
     queryFn: survey
-      ? () => surveyReader.loadAnalysis(survey, metric)
+      ? () => surveyReader.loadAnalysis(survey, metric, chosenSimSlot)
       : skipToken,
     placeholderData: keepPreviousData,
     // Comparing tens of thousands of points costs more than it saves.
     structuralSharing: false,
   });
   const analysis = analysisQuery.data;
+  // Everything switches SIM together, when that SIM's analysis has loaded.
+  const simSlot = analysis?.sims.length ? analysis.simSlot : chosenSimSlot;
+  const {
+    query: pointQuery,
+    pointMeasurements,
+    markers,
+  } = usePointMeasurements(surveyId, simSlot);
   const evaluationQuery = useSurveyEvaluations(survey, pointQuery.data);
   const evaluation =
-    evaluationQuery.data?.find(
-      ({ simSlot }) => simSlot === analysis?.simSlot
-    ) ?? evaluationQuery.data?.[0];
+    evaluationQuery.data?.find(candidate => candidate.simSlot === simSlot) ??
+    evaluationQuery.data?.[0];
 
   useEffect(() => {
     if (survey) {
@@ -95,6 +98,7 @@ export function SurveyDetailScreen({
       markers,
       evaluation,
       onFollow: following.run,
+      onSelectSim: setChosenSimSlot,
     };
     return analysis.bounds ? (
       <SurveyReplayLayout

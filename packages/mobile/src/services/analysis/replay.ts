@@ -12,6 +12,22 @@ export function findPointIndex(points: PathPoint[], timeMs: number): number {
   return Math.max(0, timeBisector.right(points, timeMs) - 1);
 }
 
+/**
+ * Returns the point that describes `timeMs`, in a series that may not cover it.
+ * Null in a gap or beyond either end, further than `toleranceMs` from that point.
+ */
+export function findCurrentPoint<Point extends PathPoint>(
+  points: Point[],
+  timeMs: number,
+  toleranceMs: number
+): Point | null {
+  const index = findPointIndex(points, timeMs);
+  const point = points[index];
+  const isOnPath =
+    point.t <= timeMs && points.at(index + 1)?.isAfterGap === false;
+  return isOnPath || Math.abs(timeMs - point.t) <= toleranceMs ? point : null;
+}
+
 /** Interpolates between readings, but never across a gap. */
 export function getReplayCoordinate(
   points: PathPoint[],

@@ -16,7 +16,10 @@ export function getSite({
   cellId,
 }: Pick<CellDetail, 'networkType' | 'cellId'>): Site | null {
   const id = Number(cellId);
-  if (networkType !== 'LTE' || !/^\d+$/.test(cellId) || id >= CELL_ID_COUNT) {
+  // Some logs hold only the sector's part of the id.
+  const isWholeId =
+    /^\d+$/.test(cellId) && id >= SECTOR_ID_COUNT && id < CELL_ID_COUNT;
+  if (networkType !== 'LTE' || !isWholeId) {
     return null;
   }
   return {

@@ -2,6 +2,7 @@ import { createPoints } from '../../../../test/seriesFactories';
 import { getDistanceM, offsetCoordinate } from '../../../helpers/geometry';
 import {
   advanceReplayTime,
+  findCurrentPoint,
   findNearestTime,
   getReplayCoordinate,
 } from '../replay';
@@ -44,4 +45,16 @@ test('playback skips a gap', () => {
 
 test('playback stops at the last reading', () => {
   expect(advanceReplayTime(points, 600_900, 5000)).toBe(601_000);
+});
+
+it.each([
+  [-5000, null],
+  [-100, -80],
+  [900, -80],
+  [1900, null],
+  [9000, null],
+])('at %d ms, the current point has the value %s', (timeMs, expected) => {
+  const series = createPoints([-80, -90, { value: -100, isAfterGap: true }]);
+
+  expect(findCurrentPoint(series, timeMs, 200)?.value ?? null).toBe(expected);
 });

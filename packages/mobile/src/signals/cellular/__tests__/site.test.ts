@@ -9,6 +9,7 @@ it('splits an LTE cell id into eNB and sector', () => {
 it.each([
   ['NR', '2744321'],
   ['LTE', ''],
+  ['LTE', '6'],
   ['LTE', '10720-1'],
   ['LTE', '68719476734'],
 ])('gives no site for %s cell %j', (networkType, cellId) => {
