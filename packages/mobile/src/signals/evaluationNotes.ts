@@ -15,6 +15,7 @@ import {
   type CombinedEvaluation,
   type Evaluation,
   type PathSegment,
+  type PathSegmentList,
   type UnmeasuredReason,
 } from '../models/evaluation';
 import type { Survey } from '../models/survey';
@@ -40,6 +41,15 @@ const CAUSE_LABELS: Record<Exclude<PathSegment['cause'], 'level'>, string> = {
   notHeard: 'Out of range',
   interference: 'Likely interference',
 };
+
+export function getCauseLabel(
+  cause: PathSegment['cause'],
+  metric: Metric
+): string {
+  return cause === 'level'
+    ? getDefinitionOfMetric(metric).targets.levelFailureLabel
+    : CAUSE_LABELS[cause];
+}
 
 function getReasonLabel(reason: UnmeasuredReason, survey: Survey): string {
   const unrecordedGapLabel =
@@ -164,19 +174,37 @@ export function listEvaluationNotes(
   ].filter(note => note !== null);
 }
 
+export const INTERFERENCE_DESCRIPTION = {
+  title: 'Interference',
+  note: 'These stretches meet the target, but their SINR is below 0 dB, so data may still be slow.',
+};
+
+export function describeFailingSegments(
+  { totalCount, totalLengthM }: PathSegmentList,
+  { formatDistance }: UnitFormatter
+): { title: string; note?: string } {
+  return {
+    title: `${formatCount(totalCount, 'stretch falls', 'stretches fall')} short`,
+    note:
+      totalCount > 1 && totalLengthM >= 1
+        ? `${formatDistance(totalLengthM)} in all, longest first.`
+        : undefined,
+  };
+}
+
 /** `extent` is a duration if the phone stood still. */
 export function describePathSegment(
   { cause, lengthM, durationMs, worstValue, startTimeMs }: PathSegment,
   metric: Metric,
   { formatDistance, formatQuantity }: UnitFormatter
 ): Record<'cause' | 'extent' | 'details', string> {
-  const { kind, levelFailureLabel } = getDefinitionOfMetric(metric).targets;
+  const { kind } = getDefinitionOfMetric(metric).targets;
   const worstText =
     cause === 'interference'
       ? `SINR down to ${formatQuantity('sinr', worstValue)}`
       : `${kind === 'maximum' ? 'Up' : 'Down'} to ${formatQuantity(metric, worstValue)}`;
   return {
-    cause: cause === 'level' ? levelFailureLabel : CAUSE_LABELS[cause],
+    cause: getCauseLabel(cause, metric),
     extent: lengthM >= 1 ? formatDistance(lengthM) : formatDuration(durationMs),
     details: joinDetails(
       worstValue !== null && worstText,

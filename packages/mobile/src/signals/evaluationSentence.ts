@@ -33,6 +33,13 @@ export const VERDICT_LABELS: Record<Verdict, string> = {
   incomplete: 'Incomplete',
 };
 
+/** For one room or point measurement in a list. */
+export const SHORT_VERDICT_LABELS: Record<Verdict, string> = {
+  met: 'Met',
+  notMet: 'Falls short',
+  incomplete: 'Incomplete',
+};
+
 const NO_VERDICT_LABELS: Record<NoVerdictReason, string> = {
   noTarget: 'No target',
   backgroundLog: 'Background log',

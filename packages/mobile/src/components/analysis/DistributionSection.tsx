@@ -1,10 +1,13 @@
 // Mean, extremes, percentiles and class shares of the chosen metric.
 import type { ReactElement } from 'react';
 
-import { formatCount, formatNumber } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
+import {
+  describeValueCount,
+  listDistributionStatistics,
+} from '../../signals/statisticLabels';
 import { ShareBar } from '../chart/ShareBar';
 import { Section } from '../common/Section';
 import { StatisticTiles } from '../common/StatisticTiles';
@@ -16,7 +19,7 @@ interface DistributionSectionProps {
 export function DistributionSection({
   analysis: { metric, readingCount, distribution, classShares },
 }: DistributionSectionProps): ReactElement | null {
-  const { formatValue, getUnitSymbol } = useFormatter();
+  const formatter = useFormatter();
   const title = METRIC_DISPLAYS[metric].label;
   if (readingCount === 0) {
     return null;
@@ -29,29 +32,18 @@ export function DistributionSection({
       />
     );
   }
-  const valueCount = distribution.count;
-  const note =
-    valueCount < readingCount
-      ? `From ${formatNumber(valueCount)} of ${formatCount(readingCount, 'reading')}. The others were stale or had no value.`
-      : undefined;
+  const [mainRow, percentileRow] = listDistributionStatistics(
+    distribution,
+    metric,
+    formatter
+  );
   return (
-    <Section title={title} note={note}>
-      <StatisticTiles
-        statistics={[
-          { label: 'Min', value: formatValue(metric, distribution.min) },
-          {
-            label: `Mean (${getUnitSymbol(metric)})`,
-            value: formatValue(metric, distribution.mean),
-          },
-          { label: 'Max', value: formatValue(metric, distribution.max) },
-        ]}
-      />
-      <StatisticTiles
-        statistics={[5, 50, 95].map(percent => ({
-          label: `${percent}th percentile`,
-          value: formatValue(metric, distribution.getPercentile(percent)),
-        }))}
-      />
+    <Section
+      title={title}
+      note={describeValueCount(distribution, readingCount)}
+    >
+      <StatisticTiles statistics={mainRow} />
+      <StatisticTiles statistics={percentileRow} />
       <ShareBar shares={classShares} />
     </Section>
   );

@@ -1,8 +1,7 @@
 // The cellular part of Survey Detail: network types, serving cells and handovers.
 import type { ReactElement } from 'react';
 
-import { formatNumber, formatShare } from '../../helpers/formatNumber';
-import { NO_SERVICE_CLASS } from '../../signals/valueClasses';
+import { listNetworkStatistics } from '../../signals/cellular/servingCellLabels';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { ShareBar } from '../chart/ShareBar';
 import { Section } from '../common/Section';
@@ -21,21 +20,15 @@ export function CellularSections({
     servingCells = [],
     handovers = [],
   } = analysis;
-  const noServiceShare =
-    networkTypeShares.find(({ valueClass }) => valueClass === NO_SERVICE_CLASS)
-      ?.share ?? 0;
   return (
     <>
       <Section title="Network">
         <StatisticTiles
-          statistics={[
-            { label: 'No service', value: formatShare(noServiceShare) },
-            {
-              label: 'Serving cells',
-              value: formatNumber(servingCells.length),
-            },
-            { label: 'Handovers', value: formatNumber(handovers.length) },
-          ]}
+          statistics={listNetworkStatistics({
+            networkTypeShares,
+            servingCells,
+            handovers,
+          })}
         />
         <ShareBar shares={networkTypeShares} />
       </Section>

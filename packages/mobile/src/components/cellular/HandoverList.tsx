@@ -3,14 +3,12 @@ import type { Metric } from '@wavetrail/shared';
 import { range } from 'd3-array';
 import { useMemo, type ReactElement } from 'react';
 
-import { formatNumber, joinDetails } from '../../helpers/formatNumber';
+import { joinDetails } from '../../helpers/formatNumber';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/common/useFormatter';
+import type { Handover } from '../../signals/cellular/CellularSummarizer';
 import {
-  MAX_PING_PONG_SEC,
-  type Handover,
-} from '../../signals/cellular/CellularSummarizer';
-import {
+  describePingPongs,
   describeRadio,
   getServingCellTitle,
 } from '../../signals/cellular/servingCellLabels';
@@ -28,13 +26,6 @@ interface HandoverListProps {
 
 const TITLE = 'Handovers';
 const PING_PONG_LABEL = 'Ping-pong';
-
-function describePingPongs(handovers: Handover[]): string | undefined {
-  const count = handovers.filter(handover => handover.isPingPong).length;
-  return count === 0
-    ? undefined
-    : `${formatNumber(count)} of ${formatNumber(handovers.length)} went back to the previous cell within ${MAX_PING_PONG_SEC} s, which is a ping-pong.`;
-}
 
 function getSearchText({ t, fromCell, toCell, isPingPong }: Handover): string {
   return [

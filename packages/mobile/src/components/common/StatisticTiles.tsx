@@ -3,13 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
+import type { Statistic } from '../../signals/statisticLabels';
 import { RADII, SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
-
-interface Statistic {
-  label: string;
-  value: string;
-}
 
 interface StatisticTilesProps {
   statistics: Statistic[];

@@ -1,9 +1,12 @@
 // The evidence under a survey's result: path segments, target and rooms.
 import type { ReactElement } from 'react';
 
-import { formatCount } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { getPrimaryMetricOfSurvey } from '../../models/survey';
+import {
+  describeFailingSegments,
+  INTERFERENCE_DESCRIPTION,
+} from '../../signals/evaluationNotes';
 import { getValueScale } from '../../signals/signalDefinitions';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { Notice } from '../common/Notice';
@@ -19,7 +22,7 @@ export function ResultSections({
   pointMeasurements,
   onShowTimeRange,
 }: SurveySectionsProps): ReactElement {
-  const { formatDistance } = useFormatter();
+  const formatter = useFormatter();
   const { route, failing, interference, basis, verdictReason } = evaluation;
   const metric = getPrimaryMetricOfSurvey(survey);
   const scale = getValueScale(metric, analysis.daylightPeriod);
@@ -43,12 +46,7 @@ export function ResultSections({
       {areRoomsFirst && roomSection}
       <PathSegmentSection
         {...segmentProps}
-        title={`${formatCount(failing.totalCount, 'stretch falls', 'stretches fall')} short`}
-        note={
-          failing.totalCount > 1 && failing.totalLengthM >= 1
-            ? `${formatDistance(failing.totalLengthM)} in all, longest first.`
-            : undefined
-        }
+        {...describeFailingSegments(failing, formatter)}
         segments={failing.segments}
       />
       {hasTargetSection && (
@@ -62,8 +60,7 @@ export function ResultSections({
       )}
       <PathSegmentSection
         {...segmentProps}
-        title="Interference"
-        note="These stretches meet the target, but their SINR is below 0 dB, so data may still be slow."
+        {...INTERFERENCE_DESCRIPTION}
         segments={interference.segments}
       />
       {!areRoomsFirst && roomSection}

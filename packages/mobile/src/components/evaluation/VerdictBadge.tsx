@@ -2,12 +2,13 @@
 import type { ReactElement } from 'react';
 
 import type { Verdict } from '../../models/evaluation';
+import { SHORT_VERDICT_LABELS } from '../../signals/evaluationSentence';
 import { Badge } from '../common/Badge';
 
-const VERDICT_BADGES = {
-  met: { tone: 'success', label: 'Met' },
-  notMet: { tone: 'error', label: 'Falls short' },
-  incomplete: { tone: 'neutral', label: 'Incomplete' },
+const VERDICT_TONES = {
+  met: 'success',
+  notMet: 'error',
+  incomplete: 'neutral',
 } as const;
 
 interface VerdictBadgeProps {
@@ -15,5 +16,10 @@ interface VerdictBadgeProps {
 }
 
 export function VerdictBadge({ verdict }: VerdictBadgeProps): ReactElement {
-  return <Badge {...VERDICT_BADGES[verdict]} />;
+  return (
+    <Badge
+      tone={VERDICT_TONES[verdict]}
+      label={SHORT_VERDICT_LABELS[verdict]}
+    />
+  );
 }

@@ -2,16 +2,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  formatRatio,
-  formatShare,
-  MISSING_VALUE,
-} from '../../helpers/formatNumber';
+import { formatShare } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
-import type {
-  IlluminanceSummary,
-  UniformityWithheldReason,
-} from '../../models/evaluation';
+import type { IlluminanceSummary } from '../../models/evaluation';
+import {
+  listIlluminanceStatistics,
+  WITHHELD_NOTES,
+} from '../../signals/light/illuminanceLabels';
 import { getValueClass, type ValueScale } from '../../signals/valueClasses';
 import { Histogram } from '../chart/Histogram';
 import { ScaleBreaks } from '../chart/ScaleBreaks';
@@ -23,46 +20,17 @@ interface IlluminanceStatisticsProps {
   scale: ValueScale;
 }
 
-const WITHHELD_NOTES: Record<UniformityWithheldReason, string> = {
-  tooFewSamples: 'Uniformity (U0) needs at least three measurements.',
-  zeroMean: 'Uniformity (U0) has no meaning in complete darkness.',
-  saturated:
-    'The sensor reached its limit, so the mean and max are at least these values and uniformity (U0) is withheld.',
-};
-
 export function IlluminanceStatistics({
   summary,
   scale,
 }: IlluminanceStatisticsProps): ReactElement {
-  const { formatValue, getUnitSymbol } = useFormatter();
-  const { uniformity, withheldReason, histogram } = summary;
-  const unit = getUnitSymbol('light');
-  const limitPrefix = summary.isSaturated ? '≥' : '';
+  const formatter = useFormatter();
+  const { withheldReason, histogram } = summary;
+  const [mainRow, extremesRow] = listIlluminanceStatistics(summary, formatter);
   return (
     <>
-      <StatisticTiles
-        statistics={[
-          {
-            label: `Mean (${unit})`,
-            value: limitPrefix + formatValue('light', summary.meanLux),
-          },
-          {
-            label: 'U0 (min ÷ mean)',
-            value:
-              uniformity === null ? MISSING_VALUE : formatRatio(uniformity),
-          },
-        ]}
-      />
-      <StatisticTiles
-        statistics={[
-          { label: 'Min', value: formatValue('light', summary.minLux) },
-          { label: 'Median', value: formatValue('light', summary.medianLux) },
-          {
-            label: 'Max',
-            value: limitPrefix + formatValue('light', summary.maxLux),
-          },
-        ]}
-      />
+      <StatisticTiles statistics={mainRow} />
+      <StatisticTiles statistics={extremesRow} />
       {withheldReason && (
         <AppText variant="secondary" color="secondaryText">
           {WITHHELD_NOTES[withheldReason]}

@@ -1,7 +1,10 @@
 // The light part of Survey Detail: the statistics of its route.
 import type { ReactElement } from 'react';
 
-import { formatCount } from '../../helpers/formatNumber';
+import {
+  describeLightRoute,
+  LIGHT_DISCLAIMER,
+} from '../../signals/light/illuminanceLabels';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { AppText } from '../common/AppText';
 import { Section } from '../common/Section';
@@ -14,18 +17,7 @@ export function LightSections({
   return (
     <>
       {route?.lighting && (
-        <Section
-          title={
-            analysis.distanceM > 0
-              ? 'Route, weighted by distance'
-              : 'Readings at one position'
-          }
-          note={
-            route.daylightReadingCount > 0
-              ? `After dark only: the result and these figures leave out ${formatCount(route.daylightReadingCount, 'daylight reading')}.`
-              : undefined
-          }
-        >
+        <Section {...describeLightRoute(route, analysis.distanceM)}>
           <IlluminanceStatistics
             summary={route.lighting.illuminance}
             scale={analysis.scale}
@@ -33,7 +25,7 @@ export function LightSections({
         </Section>
       )}
       <AppText variant="secondary" color="secondaryText">
-        This is guidance from a phone’s sensor, not a compliance measurement.
+        {LIGHT_DISCLAIMER}
       </AppText>
     </>
   );

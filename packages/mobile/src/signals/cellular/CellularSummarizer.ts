@@ -7,6 +7,7 @@ import {
   hasUsableValue,
   type RoutePoint,
   type SeriesReducer,
+  type SignalSample,
 } from '../../models/series';
 import { getClassShares, type ClassShare } from '../classShares';
 import {
@@ -38,6 +39,10 @@ export interface ServingCellSummary extends Pick<
   count: number;
 }
 
+/** A reading of a route, or a point measurement. */
+type CellularPoint = SignalSample &
+  Pick<RoutePoint, 'hasNoSignal' | 'isHandover'>;
+
 export interface Handover {
   /** The time of the first reading on the new cell. */
   t: number;
@@ -58,12 +63,12 @@ export interface CellularSummary {
 }
 
 /** A cell without an id is known by its PCI, which is unique only on a channel. */
-export function getServingCellKey(point: RoutePoint): string {
+export function getServingCellKey(point: SignalSample): string {
   const network = getCarrierCode(point) || point.carrier.toLowerCase();
   return `${network}/${point.networkType}/${point.cellId || `pci${point.pci}/${point.arfcn}`}`;
 }
 
-function createSummary(point: RoutePoint): ServingCellSummary {
+function createSummary(point: SignalSample): ServingCellSummary {
   const { carrier, mcc, mnc, networkType, cellId, pci } = point;
   return {
     key: getServingCellKey(point),
@@ -84,7 +89,7 @@ function createSummary(point: RoutePoint): ServingCellSummary {
 
 function hasSameIdentifiers(
   summary: ServingCellSummary,
-  point: RoutePoint
+  point: SignalSample
 ): boolean {
   return (
     summary.cellId === point.cellId &&
@@ -104,7 +109,7 @@ export class CellularSummarizer implements SeriesReducer<CellularSummary> {
   private lastSummary: ServingCellSummary | null = null;
   private lastValue: number | null = null;
 
-  addPoint(point: RoutePoint): void {
+  addPoint(point: CellularPoint): void {
     const networkClass = getNetworkClass(point);
     const count = this.countsByNetworkClass.get(networkClass) ?? 0;
     this.countsByNetworkClass.set(networkClass, count + 1);
@@ -144,7 +149,7 @@ export class CellularSummarizer implements SeriesReducer<CellularSummary> {
   }
 
   private addHandover(
-    { t, value }: RoutePoint,
+    { t, value }: SignalSample,
     fromCell: ServingCellSummary,
     toCell: ServingCellSummary
   ): void {
@@ -162,7 +167,7 @@ export class CellularSummarizer implements SeriesReducer<CellularSummary> {
     });
   }
 
-  private getCellSummary(point: RoutePoint): ServingCellSummary {
+  private getCellSummary(point: SignalSample): ServingCellSummary {
     // Most points share the previous one's cell, and building a key is slow.
     if (!this.lastSummary || !hasSameIdentifiers(this.lastSummary, point)) {
       const emptySummary = createSummary(point);
