@@ -58,6 +58,7 @@ const MISSING_RSRP_NOTE: RowNote = {
 };
 
 const parseFix = createFixParser({
+  appName: 'Tower Collector',
   timeColumn: 'measured_at',
   defaultTimeZone: 'utc',
   latColumn: 'lat',

@@ -35,6 +35,7 @@ const INVALID_NAME_NOTE: RowNote = {
 };
 
 const parseFix = createFixParser({
+  appName: 'WiGLE',
   timeColumn: 'FirstSeen',
   defaultTimeZone: 'utc',
   latColumn: 'CurrentLatitude',

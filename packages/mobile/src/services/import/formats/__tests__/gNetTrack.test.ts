@@ -60,7 +60,7 @@ describe('time', () => {
 
     expect(readings[0].t).toBe(new Date(2026, 6, 18, 22, 11, 36).getTime());
     expect(notes).toContainEqual(
-      expect.stringMatching(/this phone’s \(UTC[+-]\d\d:\d\d\)/)
+      expect.stringMatching(/local time \(UTC[+-]\d\d:\d\d\)/)
     );
   });
 

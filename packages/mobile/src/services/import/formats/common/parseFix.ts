@@ -13,6 +13,8 @@ import { getEssentialNumber, getOptionalNumber } from './logFields';
 const ASSUMED_ACCURACY_M = 10;
 
 export interface FixLayout {
+  /** Named in the time zone note, since one import can assume two zones. */
+  appName: string;
   timeColumn: string;
   /** Applies to a time that states no zone. */
   defaultTimeZone: 'local' | 'utc';
@@ -35,11 +37,6 @@ const ACCURACY_NOTE: RowNote = {
   severity: 'info',
   formatText: readingCount =>
     `The log gives no GPS accuracy for ${formatCount(readingCount, 'reading')}, so ${ASSUMED_ACCURACY_M} m was assumed.`,
-};
-
-const UTC_NOTE: RowNote = {
-  severity: 'info',
-  formatText: () => 'The log has no time zone, so its times were read as UTC.',
 };
 
 /** Returns the instant at which a local clock shows the UTC fields of `timeMs`. */
@@ -67,12 +64,20 @@ function parseTime(row: CsvRow, column: string): number {
   return timeMs;
 }
 
-function createLocalTimeNote(timeColumn: string): RowNote {
+function createTimeZoneNote({
+  appName,
+  timeColumn,
+  defaultTimeZone,
+}: FixLayout): RowNote {
   return {
     severity: 'info',
     formatText: (_, firstRow) => {
-      const timeMs = reinterpretAsLocal(parseTime(firstRow, timeColumn));
-      return `The log has no time zone, so its times were read in this phone’s (UTC${format(timeMs, 'xxx')}).`;
+      const localTimeMs = reinterpretAsLocal(parseTime(firstRow, timeColumn));
+      const zone =
+        defaultTimeZone === 'utc'
+          ? 'UTC'
+          : `local time (UTC${format(localTimeMs, 'xxx')})`;
+      return `The ${appName} log has no time zone, so its times were read as ${zone}.`;
     },
   };
 }
@@ -80,7 +85,7 @@ function createLocalTimeNote(timeColumn: string): RowNote {
 export function createFixParser(layout: FixLayout): (row: CsvRow) => LoggedFix {
   const { timeColumn, speedScale = 1 } = layout;
   const isLocal = layout.defaultTimeZone === 'local';
-  const timeZoneNote = isLocal ? createLocalTimeNote(timeColumn) : UTC_NOTE;
+  const timeZoneNote = createTimeZoneNote(layout);
   return row => {
     const notes: RowNote[] = [];
     let t = parseTime(row, timeColumn);

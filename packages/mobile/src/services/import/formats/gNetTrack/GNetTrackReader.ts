@@ -30,6 +30,7 @@ const ZERO_SNR_NOTE: RowNote = {
 };
 
 const parseFix = createFixParser({
+  appName: 'G-NetTrack',
   timeColumn: 'Timestamp',
   defaultTimeZone: 'local',
   latColumn: 'Latitude',

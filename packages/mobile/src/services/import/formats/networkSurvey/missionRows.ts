@@ -20,6 +20,7 @@ export const COMMON_FORMAT_FIELDS = {
 };
 
 const parseLatestFix = createFixParser({
+  appName: 'Network Survey',
   timeColumn: 'deviceTime',
   defaultTimeZone: 'local',
   latColumn: 'latitude',
