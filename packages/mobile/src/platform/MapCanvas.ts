@@ -30,6 +30,8 @@ export interface MapPolyline {
   isDashed?: boolean;
   /** Draws it above the other polylines. */
   isRaised?: boolean;
+  /** Orders the raised polylines, which must be listed by it. The highest is on top. */
+  zIndex?: number;
 }
 
 /** A round marker with a white rim, centred on its coordinate. */

@@ -8,7 +8,6 @@ import type { FollowedSource } from '../models/followedSource';
 import {
   isScan,
   type Measurement,
-  type RadioDetail,
   type ReadingStatus,
   type ScanType,
 } from '../models/reading';
@@ -17,7 +16,6 @@ import { SCAN_RSSI_RANGE } from '../models/validRange';
 import type { CarrierNameGetter } from './cellular/carrierName';
 import { SIGNAL_DEFINITIONS } from './signalDefinitions';
 import { getNetworkClass, type RatedValue } from './valueClasses';
-import { getWifiChannel } from './wifi/wifiChannels';
 
 /** Shown in place of the level of a transmitter above the valid range. */
 export const ABOVE_RANGE_LABEL = `above ${formatNumber(SCAN_RSSI_RANGE.max)} dBm`;
@@ -42,17 +40,6 @@ export function getSourceLabel(source: FollowedSource): string {
   return source.kind === 'network'
     ? source.name
     : source.name || source.transmitterId;
-}
-
-export function describeTransmitter({
-  transmitterId,
-  frequencyMHz,
-}: Pick<RadioDetail, 'transmitterId' | 'frequencyMHz'>): string {
-  const wifiChannel = getWifiChannel(frequencyMHz);
-  return joinDetails(
-    transmitterId,
-    wifiChannel && `${wifiChannel.band} ch ${wifiChannel.channel}`
-  );
 }
 
 export function describeSource(

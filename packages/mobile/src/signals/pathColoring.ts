@@ -24,6 +24,8 @@ export interface PathColoring {
   scale?: ValueScale;
   /** The legend names those of these classes that the path has. */
   legendClasses: ValueClass[];
+  /** Explains colours that are too many to name. */
+  legendNote?: string;
 }
 
 export function createValueColoring(

@@ -91,6 +91,7 @@ export function PathLegend({
       <View style={styles.row}>
         {title}
         {coloring.scale && renderRamp(coloring.scale)}
+        {coloring.legendNote !== undefined && renderLabel(coloring.legendNote)}
       </View>
       {classes.length > 0 && (
         <View style={styles.row}>{classes.map(renderLineEntry)}</View>

@@ -33,7 +33,7 @@ interface ReplayMapProps {
   bottomInsetPt: number;
 }
 
-const LEGEND_INSET_PT = 40;
+const LEGEND_INSET_PT = 50;
 
 export function ReplayMap({
   points,

@@ -10,6 +10,7 @@ import {
   type ThumbnailLayer,
 } from '../../models/surveyPreview';
 import { PATH_CASING_COLOR } from '../../services/analysis/pathSections';
+import { NO_VALUE_CLASS } from '../../signals/valueClasses';
 import { RADII } from '../../theme/layout';
 import { Icon } from '../common/Icon';
 import { SURVEY_TYPE_ICONS } from '../signal/surveyTypeIcons';
@@ -26,6 +27,10 @@ export function SurveyThumbnail({
   layers = [],
 }: SurveyThumbnailProps): ReactElement {
   const { colors } = useDesignTokens();
+  const dashedLayer = layers.find(
+    layer => layer.color === NO_VALUE_CLASS.color
+  );
+  const solidLayers = layers.filter(layer => layer !== dashedLayer);
   return (
     <View
       aria-hidden
@@ -46,12 +51,20 @@ export function SurveyThumbnail({
           strokeLinecap="round"
           strokeLinejoin="round"
         >
+          {dashedLayer && (
+            <Path
+              d={dashedLayer.path}
+              stroke={dashedLayer.color}
+              strokeWidth={2.5}
+              strokeDasharray={[2, 6]}
+            />
+          )}
           <Path
-            d={layers.map(layer => layer.path).join('')}
+            d={solidLayers.map(layer => layer.path).join('')}
             stroke={PATH_CASING_COLOR}
-            strokeWidth={7.5}
+            strokeWidth={7}
           />
-          {layers.map(({ color, path }) => (
+          {solidLayers.map(({ color, path }) => (
             <Path key={color} d={path} stroke={color} strokeWidth={5} />
           ))}
         </Svg>

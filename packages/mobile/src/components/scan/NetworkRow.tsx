@@ -46,6 +46,7 @@ export function NetworkRow({
       <SourceRow
         {...actions}
         source={{ kind: 'network', name }}
+        title={name}
         detailLines={[describeNetwork(accessPoints)]}
         rssi={greatest(accessPoints, ({ rssi }) => rssi ?? Infinity)?.rssi}
         accessory={
@@ -65,6 +66,7 @@ export function NetworkRow({
                 key={accessPoint.transmitterId}
                 {...actions}
                 transmitter={accessPoint}
+                isUnderNetwork
               />
             )}
           />

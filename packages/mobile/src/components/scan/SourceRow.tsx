@@ -7,10 +7,7 @@ import { useFormatter } from '../../hooks/common/useFormatter';
 import type { FollowedSource } from '../../models/followedSource';
 import type { ScanType } from '../../models/reading';
 import { SCAN_RSSI_RANGE } from '../../models/validRange';
-import {
-  ABOVE_RANGE_LABEL,
-  getTransmitterName,
-} from '../../signals/measurementLabels';
+import { ABOVE_RANGE_LABEL } from '../../signals/measurementLabels';
 import { SPACING } from '../../theme/layout';
 import { StrengthBar } from '../chart/StrengthBar';
 import { AppText } from '../common/AppText';
@@ -24,6 +21,7 @@ export interface FollowProps {
 
 interface SourceRowProps extends FollowProps {
   source: FollowedSource;
+  title: string;
   detailLines: (string | false | undefined)[];
   /** Null if it is above the valid range. Without it, no level is shown. */
   rssi?: number | null;
@@ -38,6 +36,7 @@ function getSourceKey(source: FollowedSource): string {
 export function SourceRow({
   scanType,
   source,
+  title,
   detailLines,
   rssi,
   accessory,
@@ -51,10 +50,12 @@ export function SourceRow({
   return (
     <ListRow
       icon={isFollowed ? Eye : undefined}
-      title={getTransmitterName(scanType, source.name)}
-      subtitle={[...detailLines, isFollowed && 'Following']
-        .filter(Boolean)
-        .join('\n')}
+      title={title}
+      subtitle={
+        [...detailLines, isFollowed && 'Following']
+          .filter(Boolean)
+          .join('\n') || undefined
+      }
       trailing={
         rssi !== undefined && (
           <View style={styles.level}>

@@ -2,13 +2,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
+import { joinDetails } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { RadioDetail, ScanType } from '../../models/reading';
 import type { TransmitterSummary } from '../../models/series';
-import {
-  describeTransmitter,
-  getTransmitterName,
-} from '../../signals/measurementLabels';
+import { getTransmitterName } from '../../signals/measurementLabels';
+import { describeWifiChannel } from '../../signals/wifi/wifiChannels';
 import { RoundButton } from '../common/RoundButton';
 import { SourceRow, type FollowProps } from './SourceRow';
 
@@ -27,6 +26,8 @@ export interface TransmitterActions extends FollowProps {
 
 interface TransmitterRowProps extends TransmitterActions {
   transmitter: ListedTransmitter;
+  /** If true, the row above has its name, and its address is the title. */
+  isUnderNetwork?: boolean;
 }
 
 export function getTransmitterSearchText(
@@ -38,6 +39,7 @@ export function getTransmitterSearchText(
 
 export function TransmitterRow({
   transmitter,
+  isUnderNetwork,
   onShowTime,
   ...followProps
 }: TransmitterRowProps): ReactElement {
@@ -56,8 +58,14 @@ export function TransmitterRow({
     <SourceRow
       {...followProps}
       source={source}
+      title={
+        isUnderNetwork ? transmitterId : getTransmitterName(scanType, name)
+      }
       detailLines={[
-        describeTransmitter(transmitter),
+        joinDetails(
+          !isUnderNetwork && transmitterId,
+          describeWifiChannel(transmitter.frequencyMHz)
+        ),
         meanRssi !== null && `Mean ${formatQuantity(scanType, meanRssi)}`,
         isAbsent && 'Not in the latest reading',
       ]}

@@ -51,7 +51,8 @@ function listRunEndsM() {
     .polylines.filter(polyline => polyline.isRaised)
     .map(({ coordinates }) =>
       Math.round(getDistanceM(ORIGIN, coordinates.at(-1)))
-    );
+    )
+    .sort((first, second) => first - second);
 }
 
 async function moveSlider(label, value) {

@@ -33,7 +33,9 @@ export function TrimSurveyScreen({
       await surveyArchive.trimSurvey(survey.id, keptRange);
       showToast({ tone: 'success', text: 'Survey trimmed.' });
       if (navigation.isFocused()) {
-        navigation.goBack();
+        // Survey Detail opens anew, so that its map fits the remaining path.
+        navigation.pop(2);
+        navigation.push('SurveyDetail', { surveyId: survey.id });
       }
     }
   });

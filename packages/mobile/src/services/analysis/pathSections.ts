@@ -13,13 +13,16 @@ import { measureUnpausedGap, type SamplingPlan } from './gaps';
 // Each polyline is a native view, and a map lags with thousands of them.
 const MAX_GAP_COUNT = 250;
 const MAX_RUN_COUNT = 300;
-const MAX_CASING_COUNT = 150;
+/** Above this, a path is drawn without its casings. */
+const MAX_POLYLINE_COUNT = 850;
 const MAX_VERTEX_COUNT = 4000;
 
 interface ColorRun {
   /** NO_VALUE_CLASS where nothing was measured, which is drawn dashed. */
   valueClass: ValueClass;
   coordinates: Coordinate[];
+  /** A higher one is drawn on top, so that its neighbours cannot hide a short dip. */
+  priority: number;
 }
 
 /** A connected part of the path. Each run starts where the last one ends. */
@@ -101,13 +104,20 @@ function findMostFrequent(classes: ValueClass[]): ValueClass | undefined {
 function buildSection(
   points: RoutePoint[],
   classes: ValueClass[],
-  vertexStride: number
+  vertexStride: number,
+  { priorityClasses }: PathColoring
 ): PathSection {
   const runs: ColorRun[] = [];
   points.forEach((point, index) => {
     const valueClass = classes[index];
     if (valueClass !== classes[index - 1]) {
-      runs.push({ valueClass, coordinates: [points[Math.max(0, index - 1)]] });
+      const priorityIndex = priorityClasses.indexOf(valueClass);
+      runs.push({
+        valueClass,
+        coordinates: [points[Math.max(0, index - 1)]],
+        priority:
+          priorityIndex < 0 ? 0 : priorityClasses.length - priorityIndex,
+      });
     }
     if (index % vertexStride === 0 || valueClass !== classes[index + 1]) {
       runs[runs.length - 1].coordinates.push(point);
@@ -141,14 +151,19 @@ export function buildPathSections(
       measureUnpausedGap(previous, next, survey).distanceM > 0
     ) {
       sections.push([
-        { valueClass: NO_VALUE_CLASS, coordinates: [previous, next] },
+        {
+          valueClass: NO_VALUE_CLASS,
+          coordinates: [previous, next],
+          priority: 0,
+        },
       ]);
     }
     sections.push(
       buildSection(
         points.slice(startIndex, endIndex),
         mergeBuckets(classes.slice(startIndex, endIndex), bucketSize, coloring),
-        vertexStride
+        vertexStride,
+        coloring
       )
     );
   }
@@ -183,13 +198,17 @@ export function createPathPolylines(
       color: PATH_CASING_COLOR,
       width: 7,
     }));
-  const runs = sections.flat().map(({ valueClass, coordinates }, index) => ({
-    id: `${idPrefix}/run/${index}`,
-    coordinates,
-    color: valueClass.color,
-    ...(valueClass === NO_VALUE_CLASS
-      ? { width: 3, isDashed: true }
-      : { width: 4.5, isRaised: true }),
-  }));
-  return casings.length > MAX_CASING_COUNT ? runs : [...casings, ...runs];
+  const runs = sort(sections.flat(), run => run.priority).map(
+    ({ valueClass, coordinates, priority }, index) => ({
+      id: `${idPrefix}/run/${index}`,
+      coordinates,
+      color: valueClass.color,
+      ...(valueClass === NO_VALUE_CLASS
+        ? { width: 3, isDashed: true }
+        : { width: 4.5, isRaised: true, zIndex: priority }),
+    })
+  );
+  return casings.length + runs.length > MAX_POLYLINE_COUNT
+    ? runs
+    : [...casings, ...runs];
 }

@@ -6,7 +6,6 @@ import {
   THUMBNAIL_SIZE,
   type ThumbnailLayer,
 } from '../../models/surveyPreview';
-import { NO_VALUE_CLASS } from '../../signals/valueClasses';
 import type { PathSection } from '../analysis/pathSections';
 
 type Vertex = [x: number, y: number];
@@ -51,26 +50,19 @@ function drawLine(vertices: Vertex[]): string {
   return `M${[...keptVertices, vertices[vertices.length - 1]].join(' ')}`;
 }
 
-/** What was not measured is at the bottom, and rarer colours are above the rest. */
+/** Returns the layers from bottom to top, in the order that the map has. */
 export function drawThumbnail(sections: PathSection[]): ThumbnailLayer[] {
-  const runs = sections.flat();
+  const runs = sort(sections.flat(), run => run.priority);
   if (runs.length === 0) {
     return [];
   }
   const projectCoordinate = createProjection(
     runs.flatMap(run => run.coordinates)
   );
-  const layers = groups(runs, run => run.valueClass.color).map(
-    ([color, colorRuns]) => {
-      const lines = colorRuns.map(run =>
-        drawLine(run.coordinates.map(projectCoordinate))
-      );
-      return { color, path: [...new Set(lines)].join('') };
-    }
-  );
-  return sort(
-    layers,
-    layer => layer.color !== NO_VALUE_CLASS.color,
-    layer => -layer.path.length
-  );
+  return groups(runs, run => run.valueClass.color).map(([color, colorRuns]) => {
+    const lines = colorRuns.map(run =>
+      drawLine(run.coordinates.map(projectCoordinate))
+    );
+    return { color, path: [...new Set(lines)].join('') };
+  });
 }

@@ -91,10 +91,14 @@ function createCategoryColoring(
 
 export function createServingCellColoring(summary: ServingCells): PathColoring {
   const classesByKey = assignServingCellClasses(summary);
-  return createCategoryColoring(
-    point => classesByKey.get(getServingCellKey(point)),
-    classesByKey.size <= MAX_LEGEND_CELL_COUNT ? [...classesByKey.values()] : []
-  );
+  const getCellClass = (point: RoutePoint): ValueClass | undefined =>
+    classesByKey.get(getServingCellKey(point));
+  return classesByKey.size <= MAX_LEGEND_CELL_COUNT
+    ? createCategoryColoring(getCellClass, [...classesByKey.values()])
+    : {
+        ...createCategoryColoring(getCellClass, []),
+        legendNote: 'A new colour is a handover',
+      };
 }
 
 /** A point has the band of its serving cell, which never changes channel. */

@@ -57,3 +57,13 @@ export function countAccessPointsByChannel(
     ({ channel }) => channel
   );
 }
+
+/** Returns a text such as "5 GHz ch 36". */
+export function describeWifiChannel(
+  frequencyMHz: number | null
+): string | undefined {
+  const wifiChannel = getWifiChannel(frequencyMHz);
+  return wifiChannel
+    ? `${wifiChannel.band} ch ${wifiChannel.channel}`
+    : undefined;
+}

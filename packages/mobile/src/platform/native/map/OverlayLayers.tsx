@@ -104,7 +104,11 @@ const PolylineOverlay = memo(function PolylineOverlay({
       lineCap={polyline.isDashed ? 'butt' : 'round'}
       lineJoin="round"
       tappable={false}
-      zIndex={polyline.isRaised ? Z_INDEX.raisedPolyline : Z_INDEX.polyline}
+      zIndex={
+        polyline.isRaised
+          ? Z_INDEX.raisedPolyline + (polyline.zIndex ?? 0)
+          : Z_INDEX.polyline
+      }
     />
   );
 });

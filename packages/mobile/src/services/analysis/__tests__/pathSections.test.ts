@@ -1,4 +1,4 @@
-import { pairs } from 'd3-array';
+import { greatest, pairs } from 'd3-array';
 
 import { createSurvey } from '../../../../test/factories';
 import { createPoints } from '../../../../test/seriesFactories';
@@ -41,6 +41,17 @@ test('consecutive points of one class form one run', () => {
   expect(getRunLabels([-70, -71, -120, -121])).toEqual([
     ['Excellent', 'Very poor'],
   ]);
+});
+
+test('a dip is drawn above the stronger runs on both sides of it', () => {
+  const polylines = createPathPolylines(
+    buildSections([-70, -130, -70]),
+    'path'
+  );
+
+  expect(
+    greatest(polylines, polyline => polyline.zIndex).coordinates.at(-1).value
+  ).toBe(-130);
 });
 
 test('3G on an LTE metric is drawn as 3G, and not as unmeasured', () => {
