@@ -66,6 +66,9 @@ export function getPrimaryMetricOfSurvey({
   return getPrimaryMetric(getRecordedSignalType(signalType));
 }
 
-export function getSurveyDurationMs({ startedAt, endedAt }: Survey): number {
+export function getSurveyDurationMs({
+  startedAt,
+  endedAt,
+}: Pick<Survey, 'startedAt' | 'endedAt'>): number {
   return (endedAt ?? startedAt) - startedAt;
 }

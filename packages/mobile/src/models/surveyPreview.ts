@@ -1,6 +1,28 @@
-// What an Archive row shows of a survey, beyond the survey's own fields.
+// What an Archive row shows of a survey.
 import type { CellDetail } from './cellDetail';
 import type { SurveyEvaluation } from './evaluation';
+import type { Survey } from './survey';
+
+export const LISTED_SURVEY_FIELDS = [
+  'id',
+  'name',
+  'note',
+  'signalType',
+  'source',
+  'startedAt',
+  'endedAt',
+  'readingCount',
+  'fleetUploadedAt',
+] as const;
+
+/** The part of a survey that Archive loads for every row, shown or not. */
+export interface ListedSurvey extends Pick<
+  Survey,
+  (typeof LISTED_SURVEY_FIELDS)[number]
+> {
+  /** The name, or else the address, of the followed network or transmitter. */
+  followedName: string | null;
+}
 
 /** The width and height of a thumbnail's coordinate space. */
 export const THUMBNAIL_SIZE = 100;
@@ -29,7 +51,12 @@ export interface SurveySources {
 
 export interface PreviewResult extends Pick<
   SurveyEvaluation,
-  'simSlot' | 'target' | 'verdict' | 'coverageShare'
+  | 'simSlot'
+  | 'target'
+  | 'verdict'
+  | 'verdictReason'
+  | 'coverageShare'
+  | 'unmeasuredShare'
 > {
   meanLux: number | null;
 }

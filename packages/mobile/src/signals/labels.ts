@@ -22,6 +22,8 @@ export function getCarrierLabel(carrier: string | null): string {
   return carrier || 'Unknown carrier';
 }
 
-export function describeSurveySize({ readingCount }: Survey): string {
+export function describeSurveySize({
+  readingCount,
+}: Pick<Survey, 'readingCount'>): string {
   return readingCount > 0 ? formatCount(readingCount, 'reading') : 'Spots only';
 }

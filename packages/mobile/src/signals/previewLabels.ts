@@ -1,19 +1,23 @@
 // Words a survey's result, and its carrier or network, for one line of a list.
 import { joinDetails } from '../helpers/formatNumber';
-import { getPrimaryMetricOfSurvey, type Survey } from '../models/survey';
-import type { PreviewResult, SurveySources } from '../models/surveyPreview';
+import { getPrimaryMetricOfSurvey } from '../models/survey';
+import type {
+  ListedSurvey,
+  PreviewResult,
+  SurveySources,
+} from '../models/surveyPreview';
 import type { CarrierNameGetter } from './cellular/carrierName';
-import { formatCoverageShare, VERDICT_LABELS } from './evaluationSentence';
-import { getSourceLabel } from './measurementLabels';
+import { formatCoverageShare, getVerdictLabel } from './evaluationSentence';
 import type { UnitFormatter } from './unitFormatter';
 
 /** A survey that is not judged shows `medianValue` instead. */
 export function describePreviewResult(
-  { target, verdict, coverageShare, meanLux }: PreviewResult,
+  result: PreviewResult,
   medianValue: number | null,
-  survey: Survey,
+  survey: ListedSurvey,
   { formatQuantity }: UnitFormatter
 ): string {
+  const { target, verdict, coverageShare, meanLux } = result;
   const metric = getPrimaryMetricOfSurvey(survey);
   const shareText =
     target?.kind !== 'lighting' &&
@@ -21,7 +25,7 @@ export function describePreviewResult(
     formatCoverageShare(coverageShare, target);
   if (verdict) {
     return joinDetails(
-      VERDICT_LABELS[verdict],
+      getVerdictLabel(result),
       shareText,
       meanLux !== null && `mean ${formatQuantity(metric, meanLux)}`
     );
@@ -36,12 +40,12 @@ export function describePreviewResult(
 
 export function describeSurveySource(
   { carriers, network }: SurveySources,
-  { followedSource }: Survey,
+  { followedName }: ListedSurvey,
   simSlot: number,
   getCarrierName: CarrierNameGetter
 ): string {
-  if (followedSource) {
-    return getSourceLabel(followedSource);
+  if (followedName) {
+    return followedName;
   }
   if (network) {
     return network.share === 1 ? network.name : `${network.name} and others`;

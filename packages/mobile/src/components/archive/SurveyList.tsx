@@ -5,7 +5,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatDayHeading } from '../../helpers/formatTime';
-import type { Survey } from '../../models/survey';
+import type { ListedSurvey } from '../../models/surveyPreview';
 import { groupSurveysByDay } from '../../services/archive/archiveFilter';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -13,7 +13,7 @@ import { Hairline } from '../common/Hairline';
 import { SurveyRow } from './SurveyRow';
 
 interface SurveyListProps {
-  surveys: Survey[];
+  surveys: ListedSurvey[];
   /** Null unless the list is in selection mode. */
   selectedIds: string[] | null;
   onPress(surveyId: string): void;

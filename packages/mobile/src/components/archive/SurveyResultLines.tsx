@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
-import type { Survey } from '../../models/survey';
-import type { SurveyPreview } from '../../models/surveyPreview';
+import type { ListedSurvey, SurveyPreview } from '../../models/surveyPreview';
 import {
   describePreviewResult,
   describeSurveySource,
 } from '../../signals/previewLabels';
 import { AppText } from '../common/AppText';
-import { VERDICT_STYLES } from '../evaluation/verdictStyles';
+import { getVerdictStyle } from '../evaluation/verdictStyles';
 
 interface SurveyResultLinesProps {
-  survey: Survey;
+  survey: ListedSurvey;
   /** Without it, a blank line keeps the row's height. */
   preview: SurveyPreview | null | undefined;
 }
@@ -40,9 +39,7 @@ export function SurveyResultLines({
           <AppText key={result.simSlot} variant="secondary" numberOfLines={2}>
             <AppText
               variant="secondary"
-              color={
-                result.verdict ? VERDICT_STYLES[result.verdict].text : 'text'
-              }
+              color={result.verdict ? getVerdictStyle(result).text : 'text'}
             >
               {describePreviewResult(
                 result,

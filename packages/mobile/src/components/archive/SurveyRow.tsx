@@ -1,15 +1,14 @@
 // One survey in the archive list.
-import { keepPreviousData } from '@tanstack/react-query';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
 import { joinDetails } from '../../helpers/formatNumber';
 import { formatDuration, formatTime } from '../../helpers/formatTime';
-import { useDataQuery } from '../../hooks/common/useDataQuery';
-import { getSurveyDurationMs, type Survey } from '../../models/survey';
+import { useSurveyPreview } from '../../hooks/archive/useSurveyPreview';
+import { getSurveyDurationMs } from '../../models/survey';
+import type { ListedSurvey } from '../../models/surveyPreview';
 import { describeSurveySize } from '../../signals/labels';
 import { getSurveyTypeLabel } from '../../signals/signalDefinitions';
 import { SPACING } from '../../theme/layout';
@@ -21,7 +20,7 @@ import { SurveyResultLines } from './SurveyResultLines';
 import { SurveyThumbnail } from './SurveyThumbnail';
 
 interface SurveyRowProps {
-  survey: Survey;
+  survey: ListedSurvey;
   /** Undefined unless the list is in selection mode. */
   isSelected: boolean | undefined;
   onPress(surveyId: string): void;
@@ -34,14 +33,7 @@ export const SurveyRow = memo(function SurveyRow({
   onPress,
   onLongPress,
 }: SurveyRowProps): ReactElement {
-  const { surveyPreviewLoader } = useServices();
-  // While a changed survey loads, it keeps its drawing but not its result.
-  const { data: preview, isPlaceholderData } = useDataQuery(
-    ['surveyPreview', survey],
-    ({ signal }) => surveyPreviewLoader.loadPreview(survey.id, signal),
-    'surveysChanged',
-    { placeholderData: keepPreviousData }
-  );
+  const { preview, thumbnail } = useSurveyPreview(survey.id);
   const isImported = survey.source === 'import';
   const isUploaded = survey.fleetUploadedAt !== null;
   return (
@@ -52,18 +44,12 @@ export const SurveyRow = memo(function SurveyRow({
       onLongPress={() => onLongPress(survey.id)}
       style={styles.row}
     >
-      <SurveyThumbnail
-        surveyType={survey.signalType}
-        layers={preview?.thumbnail}
-      />
+      <SurveyThumbnail surveyType={survey.signalType} layers={thumbnail} />
       <View style={styles.text}>
         <AppText variant="body" numberOfLines={2}>
           {survey.name}
         </AppText>
-        <SurveyResultLines
-          survey={survey}
-          preview={isPlaceholderData ? null : preview}
-        />
+        <SurveyResultLines survey={survey} preview={preview} />
         <AppText variant="secondary" color="secondaryText">
           {joinDetails(
             formatTime(survey.startedAt),

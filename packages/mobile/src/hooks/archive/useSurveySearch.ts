@@ -4,19 +4,19 @@ import { useDeferredValue, useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { createTextMatcher } from '../../helpers/textSearch';
-import type { Survey } from '../../models/survey';
+import type { ListedSurvey } from '../../models/surveyPreview';
 import { getSurveyTypeLabel } from '../../signals/signalDefinitions';
 import { useCarrierName } from '../heatmap/useCarrierName';
 
 interface SurveySearch {
-  matches: Survey[];
+  matches: ListedSurvey[];
   /** True until carriers and networks have loaded. Other matches show at once. */
   isPending: boolean;
 }
 
 /** `loadedAt` must change whenever `surveys` does. */
 export function useSurveySearch(
-  surveys: Survey[] | undefined,
+  surveys: ListedSurvey[] | undefined,
   loadedAt: number,
   query: string
 ): SurveySearch {
@@ -38,13 +38,13 @@ export function useSurveySearch(
   });
 
   const matches = useMemo(() => {
-    function getSearchText(survey: Survey): string {
+    function getSearchText(survey: ListedSurvey): string {
       const { carriers = [], network } = sourcesById?.get(survey.id) ?? {};
       return [
         survey.name,
         survey.note,
         getSurveyTypeLabel(survey.signalType),
-        survey.followedSource?.name,
+        survey.followedName,
         network?.name,
         ...carriers.map(getCarrierName),
       ].join(' ');

@@ -1,7 +1,7 @@
 // The archive's selection mode, which Android's back button ends.
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Survey } from '../../models/survey';
+import type { ListedSurvey } from '../../models/surveyPreview';
 import { useBackButton } from '../common/useBackButton';
 
 interface SurveySelection {
@@ -12,7 +12,9 @@ interface SurveySelection {
   endSelection(): void;
 }
 
-export function useSurveySelection(listedSurveys: Survey[]): SurveySelection {
+export function useSurveySelection(
+  listedSurveys: ListedSurvey[]
+): SurveySelection {
   const [storedIds, setStoredIds] = useState<string[] | null>(null);
   const selectedIds = useMemo(() => {
     const listedIds = new Set(listedSurveys.map(survey => survey.id));

@@ -3,9 +3,7 @@
 import {
   useQuery,
   useQueryClient,
-  type QueryFunction,
   type QueryKey,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
@@ -15,20 +13,14 @@ import { useIsVisible } from './useIsVisible';
 
 export function useDataQuery<Data>(
   queryKey: QueryKey,
-  loadData: QueryFunction<Data>,
-  changeEvent: 'surveysChanged' | 'heatChanged',
-  options?: Pick<UseQueryOptions<Data>, 'placeholderData'>
+  loadData: () => Promise<Data>,
+  changeEvent: 'surveysChanged' | 'heatChanged'
 ): UseQueryResult<Data> {
   const { events } = useServices();
   const queryClient = useQueryClient();
   const isVisible = useIsVisible();
   // Only `changeEvent` makes the data stale.
-  const query = useQuery({
-    ...options,
-    queryKey,
-    queryFn: loadData,
-    staleTime: Infinity,
-  });
+  const query = useQuery({ queryKey, queryFn: loadData, staleTime: Infinity });
 
   const invalidateQuery = useEffectEvent(() => {
     // A running load may have read the data before the change.

@@ -156,10 +156,10 @@ describe('a survey that changes while the display is off', () => {
     const { surveyArchive } = await openArchive();
     const [survey] = await surveyArchive.listSurveys();
     await setAppState('background');
-    const listSurveys = jest.spyOn(surveyArchive, 'listSurveys');
+    const loadList = jest.spyOn(surveyArchive, 'loadList');
     await act(() => surveyArchive.editSurvey(survey.id, { name: 'Renamed' }));
     await flushUpdates();
-    return listSurveys;
+    return loadList;
   }
 
   test('does not reload the list', async () => {

@@ -37,7 +37,7 @@ export function ArchiveScreen(): ReactElement {
   const surveyImport = useSurveyImport();
   const query = useDataQuery(
     ['surveys'],
-    () => surveyArchive.listSurveys(),
+    () => surveyArchive.loadList(),
     'surveysChanged'
   );
   useUploadTimeRefresh();

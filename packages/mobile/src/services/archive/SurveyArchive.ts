@@ -1,5 +1,6 @@
 // The saved surveys: listing, editing and deleting them.
 import type { PointMeasurement, Survey } from '../../models/survey';
+import type { ListedSurvey } from '../../models/surveyPreview';
 import type { TimeRange } from '../../models/timeRange';
 import { runInBackground } from '../api/backgroundTask';
 import { requestCompaction } from '../database/erasure';
@@ -28,6 +29,7 @@ import {
   rememberTargets,
   type TargetEdit,
 } from './targetDefaults';
+import { queryListedSurveys } from './listedSurveys';
 import { detachCutReadings } from './trimming';
 
 /** Keeps each transaction short, so that a running survey is not held up. */
@@ -41,6 +43,11 @@ export class SurveyArchive {
   /** Returns the surveys that Archive shows, newest first. */
   listSurveys(): Promise<Survey[]> {
     return listSurveys(this.context.database, ['saved', 'imported']);
+  }
+
+  /** Like listSurveys, but with only the fields of a row. */
+  loadList(): Promise<ListedSurvey[]> {
+    return queryListedSurveys(this.context.database);
   }
 
   findSurvey(surveyId: string): Promise<Survey | null> {

@@ -2,7 +2,11 @@
 // in surveyPreviews. Triggers delete a cached preview when its survey changes.
 import { createSerialQueue } from '../../helpers/serialQueue';
 import { getPrimaryMetricOfSurvey, type Survey } from '../../models/survey';
-import type { SurveyPreview, SurveySources } from '../../models/surveyPreview';
+import type {
+  ListedSurvey,
+  SurveyPreview,
+  SurveySources,
+} from '../../models/surveyPreview';
 import type { SurveyEvaluator } from '../analysis/evaluation/SurveyEvaluator';
 import type { SurveyReader } from '../analysis/SurveyReader';
 import type { Database } from '../database/Database';
@@ -13,7 +17,7 @@ import { drawThumbnail } from './thumbnail';
 export class SurveyPreviewLoader {
   private readonly enqueueTask = createSerialQueue();
   /** A survey that is unchanged in a reloaded list keeps its object. */
-  private readonly sourcesBySurvey = new WeakMap<Survey, SurveySources>();
+  private readonly sourcesBySurvey = new WeakMap<ListedSurvey, SurveySources>();
 
   constructor(
     private readonly database: Database,
@@ -22,24 +26,24 @@ export class SurveyPreviewLoader {
   ) {}
 
   /** Resolves to null if the survey is deleted, or `signal` aborts before its turn. */
-  async loadPreview(
+  loadPreview(
     surveyId: string,
     signal?: AbortSignal
   ): Promise<SurveyPreview | null> {
-    return (
-      (await this.findCachedPreview(surveyId)) ??
-      this.enqueueTask(async () =>
-        signal?.aborted
-          ? null
-          : ((await this.findCachedPreview(surveyId)) ??
-            this.refreshPreview(surveyId))
-      )
-    );
+    return this.enqueueTask(async () => {
+      if (signal?.aborted) {
+        return null;
+      }
+      return (
+        (await this.findCachedPreview(surveyId)) ??
+        this.refreshPreview(surveyId)
+      );
+    });
   }
 
   /** Maps each id in `surveys` to its sources, without deriving whole previews. */
   async loadSources(
-    surveys: Survey[],
+    surveys: ListedSurvey[],
     signal?: AbortSignal
   ): Promise<Map<string, SurveySources>> {
     const sourcesById = new Map<string, SurveySources>();
@@ -56,9 +60,7 @@ export class SurveyPreviewLoader {
     return sourcesById;
   }
 
-  private async findCachedPreview(
-    surveyId: string
-  ): Promise<SurveyPreview | null> {
+  async findCachedPreview(surveyId: string): Promise<SurveyPreview | null> {
     const [row] = await this.database.execute<{ preview: string | null }>(
       'SELECT preview FROM surveyPreviews WHERE surveyId = ?',
       [surveyId]
@@ -105,15 +107,15 @@ export class SurveyPreviewLoader {
     return {
       ...(await findSurveySources(this.database, survey)),
       thumbnail: drawThumbnail(pathSections),
-      results: evaluations.map(
-        ({ simSlot, target, verdict, coverageShare, lighting }) => ({
-          simSlot,
-          target,
-          verdict,
-          coverageShare,
-          meanLux: lighting?.illuminance.meanLux ?? null,
-        })
-      ),
+      results: evaluations.map(evaluation => ({
+        simSlot: evaluation.simSlot,
+        target: evaluation.target,
+        verdict: evaluation.verdict,
+        verdictReason: evaluation.verdictReason,
+        coverageShare: evaluation.coverageShare,
+        unmeasuredShare: evaluation.unmeasuredShare,
+        meanLux: evaluation.lighting?.illuminance.meanLux ?? null,
+      })),
       medianValue: distribution?.getPercentile(50) ?? null,
     };
   }

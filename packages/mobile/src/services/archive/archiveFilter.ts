@@ -2,11 +2,8 @@
 import { groups } from 'd3-array';
 import { endOfDay, startOfDay } from 'date-fns';
 
-import {
-  getRecordedSignalType,
-  type Survey,
-  type SurveyType,
-} from '../../models/survey';
+import { getRecordedSignalType, type SurveyType } from '../../models/survey';
+import type { ListedSurvey } from '../../models/surveyPreview';
 
 /** A null field matches everything. A date stands for its whole local day. */
 export interface ArchiveFilter {
@@ -23,14 +20,14 @@ export const EMPTY_ARCHIVE_FILTER: ArchiveFilter = {
 
 interface DaySection {
   dayStartMs: number;
-  data: Survey[];
+  data: ListedSurvey[];
 }
 
 /** A survey belongs to the day on which it started. */
 export function filterSurveys(
-  surveys: Survey[],
+  surveys: ListedSurvey[],
   { surveyType, firstDate, lastDate }: ArchiveFilter
-): Survey[] {
+): ListedSurvey[] {
   const minTimeMs = firstDate ? startOfDay(firstDate).getTime() : -Infinity;
   const maxTimeMs = lastDate ? endOfDay(lastDate).getTime() : Infinity;
   return surveys.filter(
@@ -43,7 +40,7 @@ export function filterSurveys(
   );
 }
 
-export function groupSurveysByDay(surveys: Survey[]): DaySection[] {
+export function groupSurveysByDay(surveys: ListedSurvey[]): DaySection[] {
   return groups(surveys, survey => startOfDay(survey.startedAt).getTime()).map(
     ([dayStartMs, data]) => ({ dayStartMs, data })
   );

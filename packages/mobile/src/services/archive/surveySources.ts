@@ -2,8 +2,11 @@
 import { sum } from 'd3-array';
 
 import { DEFAULT_SIM_SLOT } from '../../models/reading';
-import type { Survey } from '../../models/survey';
-import type { SurveyCarrier, SurveySources } from '../../models/surveyPreview';
+import type {
+  ListedSurvey,
+  SurveyCarrier,
+  SurveySources,
+} from '../../models/surveyPreview';
 import type { SqlConnection } from '../../platform/Storage';
 import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { SURVEY_KEY } from '../database/surveys';
@@ -66,7 +69,7 @@ async function findMainNetwork(
 
 export async function findSurveySources(
   connection: SqlConnection,
-  survey: Survey
+  survey: Pick<ListedSurvey, 'id' | 'signalType'>
 ): Promise<SurveySources> {
   return {
     carriers: getDefinitionOfSurvey(survey).hasCarriers
