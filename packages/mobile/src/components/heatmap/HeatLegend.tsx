@@ -1,7 +1,7 @@
 // Explains the colours and symbols of the heatmap.
 import type { Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
 import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
@@ -32,10 +32,17 @@ export function HeatLegend({
   classifier: { scale, classes },
   poolsCarriers,
 }: HeatLegendProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   if (!scale) {
+    // Fixed, because the sheet's height decides which carriers are in view.
+    // Larger text needs both taller and more lines.
+    const height = HEAT_LEGEND_HEIGHT_PT * fontScale ** 2;
     return (
-      <View aria-label="Legend" style={styles.legend}>
-        <ClassKey entries={classes.map(valueClass => ({ valueClass }))} />
+      <View aria-label="Legend" style={[styles.legend, { height }]}>
+        <ClassKey
+          variant={classes.length > 6 ? 'caption' : 'secondary'}
+          entries={classes.map(valueClass => ({ valueClass }))}
+        />
       </View>
     );
   }

@@ -4,7 +4,7 @@ import {
   type BoundingBox,
   type DaylightPeriod,
 } from '@wavetrail/shared';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -33,6 +33,8 @@ export interface MapFocus {
 }
 
 export interface CoverageCamera extends FollowCamera {
+  /** False until the first view has been chosen. */
+  hasOpened: boolean;
   showAllHeatCells(): void;
   locateUser(): void;
 }
@@ -66,12 +68,16 @@ export function useCoverageCamera(
       startFollowing();
     }
   });
-  const openMap = useEffectEvent(opening.run);
+  const [hasOpened, setHasOpened] = useState(false);
+  const openMap = useEffectEvent(async () => {
+    await opening.run();
+    setHasOpened(true);
+  });
   const isLoaded = latestReading !== undefined;
-  const hasOpenedRef = useRef(false);
+  const hasStartedRef = useRef(false);
   useEffect(() => {
-    if (isLoaded && !hasOpenedRef.current) {
-      hasOpenedRef.current = true;
+    if (isLoaded && !hasStartedRef.current) {
+      hasStartedRef.current = true;
       openMap();
     }
   }, [isLoaded]);
@@ -137,6 +143,7 @@ export function useCoverageCamera(
 
   return {
     ...followCamera,
+    hasOpened,
     showAllHeatCells: fitting.run,
     locateUser: locating.run,
   };

@@ -291,6 +291,18 @@ test('Show on map drops a filter that hides the survey', async () => {
   expect(getHeatPolygons()).toHaveLength(8);
 });
 
+test("Show on map closes the square's card that led to the survey", async () => {
+  await openMap(createOutageRoute());
+  await pressMap();
+  await pressControl('More about this square');
+  await pressControl(/^Harbour walk/);
+
+  await pressControl('Show on map');
+
+  expect(screen.getByLabelText('Legend')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Show details')).toBeOnTheScreen();
+});
+
 describe('Live Survey', () => {
   async function startWalk(durationSec) {
     const { platform, surveyRecorder } = await openMap([

@@ -1,7 +1,13 @@
 // Map: the heatmap, under a sheet that chooses, explains and summarises it.
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { Coordinate } from '@wavetrail/shared';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,11 +42,12 @@ import {
 import { SPACING } from '../../theme/layout';
 
 const LAYER_SWITCHER_HEIGHT_PT = 52;
-const HEAT_CELL_OPACITY = 0.88;
+const HEAT_CELL_OPACITY = 0.85;
+const MIN_SPACIOUS_HEIGHT_PT = 720;
 
 export function CoverageMapScreen(): ReactElement {
   const { colors } = useDesignTokens();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<MapSheetControls>(null);
   const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
@@ -55,14 +62,23 @@ export function CoverageMapScreen(): ReactElement {
     layer,
     filter,
     selection.view,
-    viewport
+    // Loading the overview that precedes the first view would only delay it.
+    camera.hasOpened ? viewport : null
   );
   const summary = useViewSummary(selection, heatmap);
   const view = { selection, classifier, heatmap, summary };
-  const { selectedCell, selectedHole, ...card } = useMapCard(
+  const { selectedCell, selectedHole, closeCard, ...card } = useMapCard(
     selection,
     heatmap
   );
+
+  // Uncovers the area that another screen has asked for.
+  useEffect(() => {
+    if (params) {
+      closeCard();
+      sheetRef.current?.collapseSheet();
+    }
+  }, [params, closeCard]);
 
   function showHeatCell(coordinate: Coordinate): void {
     if (card.selectHeatCell(coordinate) && sheetPosition === 'lowered') {
@@ -124,7 +140,7 @@ export function CoverageMapScreen(): ReactElement {
         <HeatCellCard
           {...selectedCell}
           classifier={classifier}
-          onClose={card.closeCard}
+          onClose={closeCard}
         />
       );
     }
@@ -133,7 +149,7 @@ export function CoverageMapScreen(): ReactElement {
         <CoverageHoleCard
           hole={selectedHole}
           personalFilter={layer === 'personal' ? filter : undefined}
-          onClose={card.closeCard}
+          onClose={closeCard}
         />
       );
     }
@@ -173,7 +189,13 @@ export function CoverageMapScreen(): ReactElement {
       >
         {renderDetails()}
       </MapSheetLayout>
-      <View style={[styles.action, { backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.action,
+          height < MIN_SPACIOUS_HEIGHT_PT && styles.compactAction,
+          { backgroundColor: colors.background },
+        ]}
+      >
         {selectedCell && !isExpanded ? (
           <Button
             label="More about this square"
@@ -189,5 +211,6 @@ export function CoverageMapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { paddingHorizontal: SPACING.l, paddingTop: 2, paddingBottom: 6 },
+  action: { paddingHorizontal: SPACING.l, paddingVertical: SPACING.s },
+  compactAction: { paddingVertical: 3 },
 });

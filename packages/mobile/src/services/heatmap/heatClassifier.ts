@@ -53,7 +53,8 @@ export const MAX_CARRIER_CLASS_COUNT = CARRIER_COLORS.length;
 
 const OTHER_CARRIER_CLASS: ValueClass = {
   ...NO_VALUE_CLASS,
-  label: 'Other carrier',
+  label: 'Other',
+  meaning: 'A carrier without a name or a colour of its own',
 };
 
 /** The network type view needs the metric that every cellular sample has. */

@@ -18,8 +18,8 @@ type ColorScheme = MapCanvasProps['colorScheme'];
 
 /** The share of its cell that a shape spans. The rest separates the shapes. */
 const SHAPE_SIZES: Record<ClassShape, number> = {
-  square: 0.9,
-  notchedSquare: 0.9,
+  square: 0.88,
+  notchedSquare: 0.88,
   diamond: 1.08,
   cross: 1,
 };
@@ -30,6 +30,8 @@ const CROSS_COLORS: Record<ColorScheme, string> = {
   dark: '#FFFFFF',
 };
 
+/** Sets the darkest classes off from the dark base map. */
+const DARK_THEME_STROKE_COLOR = 'rgba(255, 255, 255, 0.25)';
 const TRANSPARENT_COLOR = 'rgba(0, 0, 0, 0)';
 
 function getShapeCoordinates(
@@ -77,8 +79,8 @@ export function createPolygonBuilder(
         shape === 'cross'
           ? CROSS_COLORS[colorScheme]
           : applyOpacity(valueClass, fillOpacity),
-      strokeColor: TRANSPARENT_COLOR,
-      strokeWidth: 0,
+      strokeColor: DARK_THEME_STROKE_COLOR,
+      strokeWidth: colorScheme === 'dark' ? 0.75 : 0,
     };
   }
 

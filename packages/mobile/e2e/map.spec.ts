@@ -1,0 +1,22 @@
+import { expect, test } from './support/fixtures';
+
+/** Returns the share of the screen's height that is above the sheet. */
+async function getMapShare(phone) {
+  const handle = await phone.getControl('Show details').boundingBox();
+  return handle.y / phone.page.viewportSize().height;
+}
+
+test('the lowered sheets leave two thirds of the screen to the map', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ simulation: { timeRate: 0 } });
+
+  await phone.tapButton('Show more map');
+  await expect.poll(() => getMapShare(phone)).toBeGreaterThan(2 / 3);
+  await expect(phone.getLabelled('Legend')).toBeInViewport();
+
+  await phone.startSurvey('Cellular');
+  await phone.tapButton('Show more map');
+  await expect.poll(() => getMapShare(phone)).toBeGreaterThan(2 / 3);
+  await expect(phone.getLabelled(/^Signal strength/)).toBeInViewport();
+});
