@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
 import { useReplayReading } from '../../hooks/analysis/useReplayReading';
+import type { SurveyEvaluation } from '../../models/evaluation';
 import type { Survey } from '../../models/survey';
 import { getMaxStepMs } from '../../services/analysis/gaps';
 import {
@@ -12,8 +13,15 @@ import {
   findPointIndex,
 } from '../../services/analysis/replay';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
-import { getSourceLabel } from '../../signals/measurementLabels';
-import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
+import {
+  describeStatus,
+  getSourceLabel,
+} from '../../signals/measurementLabels';
+import {
+  getDefinitionOfSurvey,
+  METRIC_DISPLAYS,
+} from '../../signals/signalDefinitions';
+import { getChartTargetValue } from '../../signals/surveyTargets';
 import { SimSwitch } from '../cellular/SimSwitch';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
@@ -25,6 +33,7 @@ import { ReplayControls } from './ReplayControls';
 interface ReplayPanelProps {
   survey: Survey;
   analysis: SurveyAnalysis;
+  evaluation: SurveyEvaluation;
   replayStore: ReplayStore;
   onSelectSim(simSlot: number): void;
 }
@@ -40,6 +49,7 @@ export function ReplayPanel({
     simSlot,
     sims,
   },
+  evaluation,
   replayStore,
   onSelectSim,
 }: ReplayPanelProps): ReactElement {
@@ -58,6 +68,9 @@ export function ReplayPanel({
   const title = survey.followedSource
     ? getSourceLabel(survey.followedSource)
     : METRIC_DISPLAYS[metric].label;
+  // Light and sound have no source to name, so their status goes in the title.
+  const isAmbient = getDefinitionOfSurvey(survey).calibration !== undefined;
+  const status = isAmbient && reading ? describeStatus(reading) : null;
   const timeAxis = {
     idlePeriods,
     startTimeMs: points[0].t,
@@ -68,7 +81,7 @@ export function ReplayPanel({
       <HeadlineCard isCompact>
         <HeadlineValue
           metric={metric}
-          title={`${formatTimeWithSeconds(t)} · ${title}`}
+          title={`${formatTimeWithSeconds(t)} · ${status ?? title}`}
           value={value}
           readingStatus={readingStatus}
           isAboveRange={isAboveRange}
@@ -85,17 +98,20 @@ export function ReplayPanel({
             onSelect={onSelectSim}
           />
         ) : (
-          <MeasurementCaption
-            measurement={reading}
-            maxLineCount={1}
-            placeholder={'\u00a0'}
-          />
+          !isAmbient && (
+            <MeasurementCaption
+              measurement={reading}
+              maxLineCount={1}
+              placeholder={'\u00a0'}
+            />
+          )
         )}
         <SeriesChart
           points={chartPoints}
           metric={metric}
           {...timeAxis}
           cursor={{ t: timeMs, value }}
+          targetValue={getChartTargetValue(survey, evaluation.route, metric)}
           onSeek={replayStore.getState().seekToTime}
           isCompact
         />

@@ -149,6 +149,7 @@ export function SurveyReplayLayout({
             <ReplayPanel
               survey={survey}
               analysis={analysis}
+              evaluation={evaluation}
               replayStore={replayStore}
               onSelectSim={onSelectSim}
             />

@@ -9,7 +9,6 @@ import {
 } from '../../signals/evaluationNotes';
 import { getValueScale } from '../../signals/signalDefinitions';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
-import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { PathSegmentSection } from './PathSegmentSection';
 import { RoomSection } from './RoomSection';
@@ -65,7 +64,7 @@ export function ResultSections({
       />
       {!areRoomsFirst && roomSection}
       {survey.importNotes.length > 0 && (
-        <Notice tone="info" message={survey.importNotes.join('\n')} />
+        <Section title="Import notes" note={survey.importNotes.join('\n')} />
       )}
     </>
   );

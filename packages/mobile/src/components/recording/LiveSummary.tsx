@@ -3,13 +3,15 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
+import { useLiveEvaluation } from '../../hooks/evaluation/useLiveEvaluation';
 import { getLiveChartPoints } from '../../services/recording/survey/liveSeries';
+import { getChartTargetValue } from '../../signals/surveyTargets';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
+import { LiveResult } from '../evaluation/LiveResult';
 import { SIGNAL_VIEWS } from '../signalViews';
 import { LiveMeaning } from './LiveMeaning';
 import type { LiveView } from './LiveView';
-import { LiveResult } from '../evaluation/LiveResult';
 
 /** The chart starts this many intervals wide, so that it fills from the left. */
 const MIN_CHART_INTERVAL_COUNT = 30;
@@ -18,6 +20,7 @@ export function LiveSummary(view: LiveView): ReactElement {
   const { survey, signalType, metric } = view;
   const { LiveHeadline } = SIGNAL_VIEWS[signalType];
   const { chartPoints } = useVisibleState(useServices().liveSurveyStore);
+  const { evaluation } = useLiveEvaluation(survey);
   const points = useMemo(
     () => getLiveChartPoints(chartPoints, survey.intervalSec),
     [chartPoints, survey]
@@ -38,6 +41,7 @@ export function LiveSummary(view: LiveView): ReactElement {
         startTimeMs={startTimeMs}
         endTimeMs={Math.max(minEndTimeMs, lastPoint?.t ?? 0)}
         cursor={lastPoint}
+        targetValue={getChartTargetValue(survey, evaluation, metric)}
       />
       <LiveResult survey={survey} />
     </HeadlineCard>

@@ -44,6 +44,10 @@ describe('a target and name chosen on Start Survey', () => {
     ).toBeOnTheScreen();
   });
 
+  test('put the target on the chart', () => {
+    expect(screen.getByText('╌ Target')).toBeOnTheScreen();
+  });
+
   test('are saved with the survey', async () => {
     await pressControl('Stop & Save');
 
