@@ -19,13 +19,13 @@ export function CellularHeadline(view: LiveView): ReactElement {
   return (
     <>
       <LiveValue {...view} title={title} />
-      <MeasurementCaption measurement={measurement} maxLineCount={2} />
       <SimSwitch
         simSamples={simSamples}
         metric={view.metric}
         selectedSimSlot={simSlot}
         onSelect={slot => surveyRecorder.selectSim(slot)}
       />
+      <MeasurementCaption measurement={measurement} maxLineCount={2} />
     </>
   );
 }

@@ -63,9 +63,9 @@ export function LiveMap({
   sheetButton,
 }: LiveMapProps): ReactElement {
   const { liveSurveyStore } = useServices();
-  const { closedPathSegments, openPathSegment, measurement } =
+  const { closedPathSegments, openPathSegment, measurement, simSlot } =
     useVisibleState(liveSurveyStore);
-  const { markers } = usePointMeasurements(survey.id);
+  const { markers } = usePointMeasurements(survey.id, simSlot);
   const followCamera = useFollowCamera(true);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 

@@ -25,7 +25,7 @@ export function SimSettings(): ReactElement | null {
   }
   return (
     <Section
-      title="SIMs"
+      title="Cellular"
       note="With both SIMs, one trip compares two carriers. When this is off, surveys and background logging record only the SIM chosen for mobile data."
     >
       <ListGroup isInset>
