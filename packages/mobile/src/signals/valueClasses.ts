@@ -1,6 +1,5 @@
 // Sorts values into named, coloured classes, for the map, paths and ratings.
 import type { NetworkType } from '@wavetrail/shared';
-import { bisectRight } from 'd3-array';
 
 import type { CellDetail } from '../models/cellDetail';
 import type { SeriesPoint } from '../models/series';
@@ -164,7 +163,12 @@ export function getNetworkClass({
 }
 
 export function getValueClass(scale: ValueScale, value: number): ValueClass {
-  return scale.classes[bisectRight(scale.breaks, value)];
+  // A scale has so few breaks that a scan is faster than a binary search.
+  let index = 0;
+  while (index < scale.breaks.length && value >= scale.breaks[index]) {
+    index += 1;
+  }
+  return scale.classes[index];
 }
 
 /** A value, and what it means if it is null. */

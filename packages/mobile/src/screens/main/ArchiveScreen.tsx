@@ -81,7 +81,7 @@ export function ArchiveScreen(): ReactElement {
         <EmptyState
           icon={Archive}
           title="No surveys saved."
-          message="Start a survey from the map, or import one from a teammate or another phone."
+          message="Start a survey from the map, or import one from a teammate, another phone or another app."
           action={{ label: 'Import file', onPress: surveyImport.startImport }}
         />
       );

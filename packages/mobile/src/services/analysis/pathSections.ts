@@ -1,6 +1,6 @@
 // Turns a survey's points into a bounded number of coloured map lines.
 import type { Coordinate } from '@wavetrail/shared';
-import { groupSort, pairs, range, sort } from 'd3-array';
+import { greatest, pairs, range, sort } from 'd3-array';
 
 import { getDistanceM } from '../../helpers/geometry';
 import { MAX_STALE_AGE_MS } from '../../models/evaluation';
@@ -81,23 +81,20 @@ function mergeBuckets(
   }
   return range(0, classes.length, bucketSize).flatMap(startIndex => {
     const bucket = classes.slice(startIndex, startIndex + bucketSize);
-    const measuredClasses = bucket.filter(
-      valueClass => valueClass !== NO_VALUE_CLASS
-    );
     return bucket.fill(
       priorityClasses.find(valueClass => bucket.includes(valueClass)) ??
-        findMostFrequent(measuredClasses) ??
-        NO_VALUE_CLASS
+        findMainClass(bucket)
     );
   });
 }
 
-function findMostFrequent(classes: ValueClass[]): ValueClass | undefined {
-  return groupSort(
-    classes,
-    group => -group.length,
-    valueClass => valueClass
-  ).at(0);
+/** Returns the most frequent class that was measured, if there is one. */
+function findMainClass(classes: ValueClass[]): ValueClass {
+  const candidates = new Set(classes);
+  candidates.delete(NO_VALUE_CLASS);
+  const countOccurrences = (candidate: ValueClass): number =>
+    classes.filter(valueClass => valueClass === candidate).length;
+  return greatest(candidates, countOccurrences) ?? NO_VALUE_CLASS;
 }
 
 /** A point's class colours the step that leads to it. */

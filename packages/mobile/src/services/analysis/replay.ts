@@ -60,7 +60,7 @@ export function findNearestTime(
   const getX = ({ lon }: Coordinate): number =>
     normalizeLongitude(lon - coordinate.lon) * lonScale;
   const getY = ({ lat }: Coordinate): number => lat - coordinate.lat;
-  let nearest = { distance: Infinity, timeMs: points[0].t };
+  let nearest = { squaredDistance: Infinity, timeMs: points[0].t };
   points.forEach((point, index) => {
     const previous =
       index === 0 || point.isAfterGap ? point : points[index - 1];
@@ -71,10 +71,11 @@ export function findNearestTime(
     const projection =
       -(x * stepX + y * stepY) / (stepX ** 2 + stepY ** 2 || 1);
     const fraction = Math.min(1, Math.max(0, projection));
-    const distance = Math.hypot(x + fraction * stepX, y + fraction * stepY);
-    if (distance < nearest.distance) {
+    const squaredDistance =
+      (x + fraction * stepX) ** 2 + (y + fraction * stepY) ** 2;
+    if (squaredDistance < nearest.squaredDistance) {
       nearest = {
-        distance,
+        squaredDistance,
         timeMs: previous.t + fraction * (point.t - previous.t),
       };
     }
