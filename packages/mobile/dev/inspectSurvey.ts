@@ -17,15 +17,32 @@ import { sort, sum } from 'd3-array';
 import { getErrorMessage, UserFacingError } from '../src/helpers/errors';
 import { WORLD_BOUNDS } from '../src/helpers/geometry';
 import { createHeatFilter } from '../src/models/heatQuery';
-import type { Survey } from '../src/models/survey';
+import { getSimSlot } from '../src/models/reading';
+import {
+  getPrimaryMetricOfSurvey,
+  isIndoorSurvey,
+  type IndoorSurvey,
+  type PointMeasurement,
+  type Survey,
+} from '../src/models/survey';
 import type { SqlConnection } from '../src/platform/Storage';
 import { SurveyArchive } from '../src/services/archive/SurveyArchive';
+import {
+  listPlanPoints,
+  listPlanSamples,
+} from '../src/services/floorPlan/planPoints';
+import {
+  getPlanGrid,
+  interpolatePlan,
+  type PlanGrid,
+} from '../src/services/floorPlan/planSurface';
 import { rankCarriers } from '../src/services/heatmap/carrierRanking';
 import { queryHeatInRange } from '../src/services/heatmap/heatQueries';
 import { listCarriers } from '../src/services/heatmap/personalCarriers';
 import type { ImportResult } from '../src/services/import/ImportResult';
 import { SurveyImporter } from '../src/services/import/SurveyImporter';
 import { createTestContext } from '../test/storage';
+import { FakeImageStorage } from './fakes/FakeImageStorage';
 import { NodeFileStorage } from './NodeFileStorage';
 import { openFileConnection } from './openFileConnection';
 import type { SurveyEvaluation } from '../src/models/evaluation';
@@ -54,6 +71,8 @@ interface SurveySummary
   pointMeasurementCount: number;
   /** Only with several SIMs. */
   sims?: SimResult[];
+  /** Only indoors. Null if no point measurement has a value. */
+  planGrid?: PlanGrid | null;
 }
 
 const MEAN_FORMAT = new Intl.NumberFormat('en', {
@@ -129,6 +148,26 @@ async function countNoServiceReadings(
   return count;
 }
 
+async function createPlanGrid(
+  survey: IndoorSurvey,
+  pointMeasurements: PointMeasurement[],
+  simSlot: number
+): Promise<PlanGrid | null> {
+  const metric = getPrimaryMetricOfSurvey(survey);
+  const points = listPlanPoints(
+    pointMeasurements.filter(
+      ({ measurement }) => getSimSlot(measurement) === simSlot
+    ),
+    metric,
+    survey.followedSource
+  );
+  const surface = await interpolatePlan(
+    survey.floorPlan,
+    listPlanSamples(points, metric)
+  );
+  return surface && getPlanGrid(surface);
+}
+
 async function summarizeSurvey(
   archive: SurveyArchive,
   evaluator: SurveyEvaluator,
@@ -143,16 +182,20 @@ async function summarizeSurvey(
       verdict,
     })
   );
-  const [{ coverageShare, unmeasuredShare, verdict }] = sims;
+  const [{ simSlot, coverageShare, unmeasuredShare, verdict }] = sims;
+  const pointMeasurements = await archive.listPointMeasurements(id);
   return {
     name,
     signalType,
     readingCount,
-    pointMeasurementCount: (await archive.listPointMeasurements(id)).length,
+    pointMeasurementCount: pointMeasurements.length,
     coverageShare,
     unmeasuredShare,
     verdict,
     ...(sims.length > 1 && { sims }),
+    ...(isIndoorSurvey(survey) && {
+      planGrid: await createPlanGrid(survey, pointMeasurements, simSlot),
+    }),
   };
 }
 
@@ -193,6 +236,7 @@ async function printReport(
   importPaths: string[]
 ): Promise<void> {
   const context = createTestContext({
+    imageStorage: new FakeImageStorage(fileStorage),
     fileStorage,
     openDatabase: async () => connection,
   });

@@ -24,6 +24,10 @@ export class MemoryFileStorage implements FileStorage, ShareSheet {
     });
   }
 
+  async readFile(path) {
+    return this.files.get(path);
+  }
+
   async readChunk(path, offset, length) {
     const content = this.files.get(path);
     if (offset + length > content.length) {

@@ -28,6 +28,7 @@ export function createSurvey({ signalType = 'cellular', ...overrides } = {}) {
     note: '',
     followedSource: null,
     importNotes: [],
+    floorPlan: null,
     ...overrides,
   };
 }
@@ -127,6 +128,7 @@ export function createPointMeasurement({ value = 500, ...overrides } = {}) {
     label: 'Desk 1',
     roomName: null,
     position: null,
+    planPosition: null,
     measurement: {
       type: 'light',
       t: START_TIME_MS,

@@ -5,6 +5,7 @@ import {
   type SignalType,
 } from '@wavetrail/shared';
 
+import type { FloorPlan, PlanPosition } from './floorPlan';
 import type { FollowedSource } from './followedSource';
 import type { Measurement, Position } from './reading';
 import type { SurveyTargets } from './target';
@@ -41,7 +42,12 @@ export interface Survey extends SurveyTargets {
   followedSource: FollowedSource | null;
   /** What an import skipped or found missing. Written for the user. */
   importNotes: string[];
+  /** Null outdoors. */
+  floorPlan: FloorPlan | null;
 }
+
+/** It has no readings, and each of its point measurements has a `planPosition`. */
+export type IndoorSurvey = Survey & { floorPlan: FloorPlan };
 
 export const MAX_LABEL_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
@@ -52,7 +58,13 @@ export interface PointMeasurement {
   label: string;
   roomName: string | null;
   position: Position | null;
+  /** Null outdoors. */
+  planPosition: PlanPosition | null;
   measurement: Measurement;
+}
+
+export function isIndoorSurvey(survey: Survey): survey is IndoorSurvey {
+  return survey.floorPlan !== null;
 }
 
 export function getRecordedSignalType(surveyType: SurveyType): SignalType {

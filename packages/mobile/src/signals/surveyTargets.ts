@@ -14,14 +14,22 @@ export function findRoomTarget(
   return roomTargets.find(entry => isSameRoom(entry.roomName, roomName));
 }
 
-/** A room without a target of its own has the route's, if that suits a room. */
+/**
+ * A room without a target of its own has the survey's. Outdoors, that is the
+ * route's, which applies only if it suits a room.
+ */
 export function getRoomTarget(
-  survey: Pick<Survey, 'signalType'> & SurveyTargets,
+  survey: Pick<Survey, 'signalType'> &
+    SurveyTargets &
+    Partial<Pick<Survey, 'floorPlan'>>,
   roomName: string | null
 ): Target | null {
   const entry = findRoomTarget(survey.roomTargets, roomName);
   if (entry) {
     return entry.target;
+  }
+  if (survey.floorPlan) {
+    return survey.routeTarget;
   }
   const { getDefaultRoomTarget } = getDefinitionOfSurvey(survey).targets;
   return getDefaultRoomTarget?.(survey.routeTarget) ?? survey.routeTarget;

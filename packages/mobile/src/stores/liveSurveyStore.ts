@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BlockReason } from '../models/blockReasons';
 import type { RouteEvaluation } from '../models/evaluation';
+import type { PlannedPoint, PlanPosition } from '../models/floorPlan';
 import type { FollowedSource } from '../models/followedSource';
 import {
   DEFAULT_SIM_SLOT,
@@ -69,9 +70,15 @@ export interface LiveSurveyState {
   /** Null until a reading is saved. */
   routeEvaluation: RouteEvaluation | null;
   isMeasuringPoint: boolean;
+  /** Indoors: where the latest point measurement was started. */
+  planPosition: PlanPosition | null;
+  /** Indoors: the positions to lead through, including those already measured. */
+  plannedPoints: PlannedPoint[];
   /** WiFi only. The age is null until the first scan. */
   scanAgeSec: number | null;
   nextScanDelaySec: number | null;
+  /** WiFi only: true while throttling delays the next scan. */
+  isScanThrottled: boolean;
   /** BLE only: the devices received within BLE_DEVICE_TIMEOUT_SEC, strongest first. */
   recentDevices: RadioDetail[];
 }
@@ -98,8 +105,11 @@ export function createLiveSurveyStore(): LiveSurveyStore {
     statistics: null,
     routeEvaluation: null,
     isMeasuringPoint: false,
+    planPosition: null,
+    plannedPoints: [],
     scanAgeSec: null,
     nextScanDelaySec: null,
+    isScanThrottled: false,
     recentDevices: [],
   }));
 }

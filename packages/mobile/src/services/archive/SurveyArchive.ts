@@ -20,6 +20,7 @@ import {
   updateSurvey,
 } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
+import { deleteUnusedImages, listUsedImageIds } from '../floorPlan/planImages';
 import type { ServiceContext } from '../ServiceContext';
 import { isSameRoom } from '../../models/room';
 import type { Target } from '../../models/target';
@@ -134,9 +135,11 @@ export class SurveyArchive {
       }
     });
     try {
+      const imageIds = await listUsedImageIds(this.context.database);
       for (const surveyId of surveyIds) {
         await this.purgeSurvey(surveyId);
       }
+      await deleteUnusedImages(this.context, imageIds);
       await this.context.database.eraseDeletedRows();
     } finally {
       this.context.events.emit('heatChanged');

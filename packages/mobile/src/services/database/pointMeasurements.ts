@@ -6,8 +6,9 @@ import type { SqlConnection } from '../../platform/Storage';
 import { insertRows } from './sql';
 import type { Transaction } from './transaction';
 
-type PointMeasurementRow = Omit<PointMeasurement, 'position' | 'measurement'> &
-  Record<'position' | 'measurement', string>;
+type JsonColumn = 'position' | 'planPosition' | 'measurement';
+type PointMeasurementRow = Omit<PointMeasurement, JsonColumn> &
+  Record<JsonColumn, string>;
 
 /** Matches point measurement ?2 of survey ?1, and other SIMs' of that time. */
 const ON_EVERY_SIM = `surveyId = ?1 AND id IN (
@@ -30,11 +31,20 @@ export function upsertPointMeasurements(
   return insertRows(
     transaction,
     'pointMeasurements',
-    ['surveyId', 'id', 'label', 'roomName', 'position', 'measurement'],
+    [
+      'surveyId',
+      'id',
+      'label',
+      'roomName',
+      'position',
+      'planPosition',
+      'measurement',
+    ],
     pointMeasurements.map(pointMeasurement => ({
       ...pointMeasurement,
       surveyId,
       position: JSON.stringify(pointMeasurement.position),
+      planPosition: JSON.stringify(pointMeasurement.planPosition),
       measurement: JSON.stringify(pointMeasurement.measurement),
     })),
     `ON CONFLICT DO UPDATE
@@ -84,13 +94,15 @@ export async function listPointMeasurements(
   surveyId: string
 ): Promise<PointMeasurement[]> {
   const rows = await connection.execute<PointMeasurementRow>(
-    `SELECT id, label, roomName, position, measurement FROM pointMeasurements
+    `SELECT id, label, roomName, position, planPosition, measurement
+     FROM pointMeasurements
      WHERE surveyId = ? ORDER BY measurement ->> 't', rowid`,
     [surveyId]
   );
   return rows.map(row => ({
     ...row,
     position: JSON.parse(row.position),
+    planPosition: JSON.parse(row.planPosition),
     measurement: parseMeasurement(row.measurement),
   }));
 }

@@ -27,6 +27,7 @@ const JSON_COLUMNS = [
   'pauses',
   'followedSource',
   'importNotes',
+  'floorPlan',
 ] as const satisfies (keyof Survey)[];
 
 const SURVEY_COLUMNS = [...SCALAR_COLUMNS, ...JSON_COLUMNS];

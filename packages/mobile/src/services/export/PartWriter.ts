@@ -14,6 +14,7 @@ import { CSV_HEADER } from './csvRecords';
 import { createCsvFileNames } from './fileNames';
 import { formatManifest } from './formatManifest';
 import type { ExportPart } from './planExportParts';
+import { writePlanImages } from './writePlanImages';
 import { writeSurveyRows, type TextWriter } from './writeSurveyRows';
 import { ZipWriter, type ChunkWriter } from './ZipWriter';
 
@@ -51,7 +52,8 @@ export class PartWriter {
         surveys.push({ ...segment.survey, readingCount });
       });
     }
-    const { device } = this.context.platform;
+    const { device, imageStorage } = this.context.platform;
+    await writePlanImages(imageStorage, surveys, zipWriter);
     await zipWriter.addFile(MANIFEST_FILE_NAME, writeEntryChunk =>
       writeEntryChunk(strToU8(formatManifest(device, surveys, fileNames)))
     );

@@ -18,6 +18,7 @@ import {
   PLMN_SEPARATOR,
   type CsvColumn,
 } from '../surveyFile/columns';
+import { formatFilePlan } from '../surveyFile/floorPlanFormat';
 import { FORMAT_VERSION } from '../surveyFile/manifest';
 import { formatNeighborCells } from '../surveyFile/neighborCellText';
 import { escapeText } from '../surveyFile/textEscaping';
@@ -157,11 +158,14 @@ export function createPointMeasurementRecords({
   roomName,
   measurement,
   position,
+  planPosition,
 }: PointMeasurement): CsvRecord[] {
   return createMeasurementRecords(id, measurement, position).map(record => ({
     ...record,
     spot_label: formatText(label),
     spot_room: formatText(roomName),
+    plan_x_m: planPosition?.xM,
+    plan_y_m: planPosition?.yM,
   }));
 }
 
@@ -191,5 +195,8 @@ export function createSurveyDetailFields(
     survey_pauses: formatJson(formatPauses(survey)),
     survey_followed_source: formatJson(survey.followedSource),
     survey_import_notes: formatJson(survey.importNotes),
+    survey_floor_plan: formatJson(
+      survey.floorPlan && formatFilePlan(survey.floorPlan)
+    ),
   };
 }

@@ -1,6 +1,7 @@
 // Writes the manifest of a ZIP export.
 import type { Survey } from '../../models/survey';
 import type { Device } from '../../platform/Device';
+import { formatFilePlan } from '../surveyFile/floorPlanFormat';
 import { FORMAT_VERSION } from '../surveyFile/manifest';
 import { formatIsoTime, formatPauses } from './csvRecords';
 
@@ -32,6 +33,7 @@ export function formatManifest(
       pauses: formatPauses(survey),
       followedSource: survey.followedSource,
       importNotes: survey.importNotes,
+      floorPlan: survey.floorPlan && formatFilePlan(survey.floorPlan),
     })),
   };
   return JSON.stringify(manifest, null, 2);

@@ -45,6 +45,17 @@ export function toPlanPosition(
   return { xM: (point.x - x) / ptPerM, yM: (point.y - y) / ptPerM };
 }
 
+export function toViewRectangle(
+  camera: PlanCamera,
+  rectangle: PlanRectangle
+): ViewRectangle {
+  return {
+    ...toViewPoint(camera, rectangle),
+    width: rectangle.widthM * camera.ptPerM,
+    height: rectangle.heightM * camera.ptPerM,
+  };
+}
+
 export function toPlanRectangle(
   camera: PlanCamera,
   frame: ViewRectangle
@@ -54,6 +65,18 @@ export function toPlanRectangle(
     widthM: frame.width / camera.ptPerM,
     heightM: frame.height / camera.ptPerM,
   };
+}
+
+export function containsViewPoint(
+  { x, y, width, height }: ViewRectangle,
+  point: ViewPoint
+): boolean {
+  return (
+    point.x >= x &&
+    point.x <= x + width &&
+    point.y >= y &&
+    point.y <= y + height
+  );
 }
 
 function getCenter({ x, y, width, height }: ViewRectangle): ViewPoint {

@@ -2,6 +2,7 @@
 // only translates: validateRecord applies the ranges, and ReadingWriter stores.
 import type { SignalType } from '@wavetrail/shared';
 
+import type { PlanPosition } from '../../models/floorPlan';
 import type { Measurement, Position } from '../../models/reading';
 import type { SurveyDetails } from '../surveyFile/manifest';
 import type { CsvHeader } from './csv/CsvHeader';
@@ -52,6 +53,8 @@ export interface PointMeasurementRecord extends MeasurementRecord {
   kind: 'pointMeasurement';
   label: string;
   roomName: string | null;
+  /** Only indoors. A missing coordinate is NaN. */
+  planPosition?: PlanPosition;
 }
 
 export type ImportRecord =

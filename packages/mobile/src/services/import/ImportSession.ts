@@ -208,7 +208,12 @@ export class ImportSession {
           'pointMeasurementRowCount',
           this.pointMeasurementRowCount
         );
-        const draft = this.getDraft(log, record, record.measurement.type);
+        const draft = this.getDraft(
+          log,
+          record,
+          record.measurement.type,
+          pointMeasurement.planPosition !== null
+        );
         draft.addPointMeasurement(pointMeasurement);
         this.addNotes(log, record);
         break;
@@ -241,14 +246,17 @@ export class ImportSession {
   private getDraft(
     log: ImportLog,
     { surveyId, surveyName, row }: SurveyRecord,
-    signalType: SignalType
+    signalType: SignalType,
+    isIndoor: boolean = false
   ): SurveyDraft {
     const { preferredId, drafts, fileNames } = this.sourceSurveys.getSurvey(
       log,
       surveyId
     );
     fileNames.add(row.fileName);
-    let draft = drafts.get(signalType);
+    // An indoor survey holds nothing but point measurements on its plan.
+    const draftKey = isIndoor ? `${signalType}/indoor` : signalType;
+    let draft = drafts.get(draftKey);
     if (!draft) {
       draft = new SurveyDraft(
         this.options,
@@ -257,7 +265,7 @@ export class ImportSession {
         signalType,
         surveyName ?? getSurveyNameOfFile(row.fileName)
       );
-      drafts.set(signalType, draft);
+      drafts.set(draftKey, draft);
       this.drafts.push(draft);
       assertWithinLimit('surveyCount', this.drafts.length);
     }

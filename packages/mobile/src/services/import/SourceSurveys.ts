@@ -1,5 +1,5 @@
 // Resolves the survey ids in the logs of one import.
-import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
+import { MAX_SURVEY_NAME_LENGTH } from '@wavetrail/shared';
 import { z } from 'zod';
 
 import { assertWithinLimit } from '../surveyFile/limits';
@@ -25,7 +25,7 @@ export interface SourceSurvey {
   /** The files from which a row was imported. */
   fileNames: Set<string>;
   rowNotes: RowNoteCounter;
-  drafts: Map<SignalType, SurveyDraft>;
+  drafts: Map<string, SurveyDraft>;
 }
 
 /** The details in the CSV file take precedence over those in the manifest. */

@@ -14,8 +14,10 @@ import type { SurveyDetails } from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
 import { createReadingIdDeriver } from './derivedIds';
 import { getImportingSurvey, listFirstReadingTimes } from './importQueries';
+import type { PlanImageImporter } from './PlanImageImporter';
 import { getCommonFields } from './readingIdentity';
 import { ReadingWriter, type DuplicateCounts } from './ReadingWriter';
+import { resolveIndoorFields } from './resolveFloorPlan';
 import {
   compareCounts,
   createDistinctName,
@@ -34,6 +36,7 @@ const POINT_MEASUREMENT_BATCH_SIZE = 250;
 export interface DraftContext {
   database: Database;
   signal: AbortSignal;
+  imageImporter: PlanImageImporter;
   /** The archive's surveys, and the greatest reading key, before the import. */
   existingSurveys: Survey[];
   lastExistingKey: number;
@@ -134,9 +137,15 @@ export class SurveyDraft {
       ...storedSurvey,
       ...resolveSurveyDetails(details, content),
     };
+    const indoorFields = await resolveIndoorFields(
+      survey,
+      details.floorPlan,
+      [...this.pointMeasurementsByKey.values()],
+      this.context.imageImporter
+    );
     const name = createDistinctName(survey, this.context.existingSurveys);
     return {
-      survey: { ...survey, name, status: 'imported' },
+      survey: { ...survey, ...indoorFields, name, status: 'imported' },
       nameInFile: survey.name,
       countComparison: compareCounts(details, content),
       pointMeasurementCount: this.pointMeasurementsByKey.size,
@@ -196,6 +205,7 @@ export class SurveyDraft {
         note: '',
         followedSource: null,
         importNotes: [],
+        floorPlan: null,
       });
       return id;
     });

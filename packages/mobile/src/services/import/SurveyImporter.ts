@@ -19,6 +19,7 @@ import { assertRowCount } from './files/rowCounting';
 import type { ImportResult } from './ImportResult';
 import { getLastReadingKey } from './importQueries';
 import { ImportSession } from './ImportSession';
+import { PlanImageImporter } from './PlanImageImporter';
 
 /** The share of the progress bar that counting the rows takes. */
 const COUNTING_PROGRESS_SHARE = 0.05;
@@ -83,6 +84,11 @@ export class SurveyImporter {
       database,
       signal,
       importFiles,
+      imageImporter: new PlanImageImporter(
+        this.context.platform,
+        importFiles.flatMap(importFile => importFile.imageSources),
+        signal
+      ),
       existingSurveys: await this.surveyArchive.listSurveys(),
       lastExistingKey: await getLastReadingKey(database),
     });

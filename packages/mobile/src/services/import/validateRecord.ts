@@ -2,6 +2,7 @@
 // Each function throws InvalidRowError for a record that must be skipped.
 import { z } from 'zod';
 
+import { PLAN_SIDE_RANGE_M, type PlanPosition } from '../../models/floorPlan';
 import {
   MAX_ACCURACY_M,
   type Position,
@@ -44,6 +45,16 @@ function validatePosition(position: RawPosition): Position | null {
   };
 }
 
+function validatePlanPosition({ xM, yM }: PlanPosition): PlanPosition {
+  const { max } = PLAN_SIDE_RANGE_M;
+  if (![xM, yM].every(offsetM => offsetM >= 0 && offsetM <= max)) {
+    throw new InvalidRowError(
+      `The plan_x_m and plan_y_m columns are not both from 0 to ${max}`
+    );
+  }
+  return { xM, yM };
+}
+
 /** Returns '' unless `id` is one that the fleet API would accept. */
 function validateId(id: string = ''): string {
   return z.regexes.guid.test(id) ? id.toLowerCase() : '';
@@ -70,12 +81,14 @@ export function validateReading(record: ReadingRecord): Reading {
 export function validatePointMeasurement(
   record: PointMeasurementRecord
 ): PointMeasurement {
+  const { planPosition } = record;
   validateMeasurement(record.measurement);
   return {
     id: validateId(record.id),
     label: sanitizeText(record.label, MAX_LABEL_LENGTH),
     roomName: sanitizeText(record.roomName, MAX_LABEL_LENGTH) || null,
-    position: validatePosition(record.position),
+    position: planPosition ? null : validatePosition(record.position),
+    planPosition: planPosition ? validatePlanPosition(planPosition) : null,
     measurement: record.measurement,
   };
 }

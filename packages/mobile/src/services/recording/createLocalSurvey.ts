@@ -33,5 +33,6 @@ export function createLocalSurvey(
     note: '',
     followedSource: null,
     importNotes: [],
+    floorPlan: null,
   };
 }

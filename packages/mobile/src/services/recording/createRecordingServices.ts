@@ -15,6 +15,7 @@ import {
 import type { PositionStore } from '../../stores/positionStore';
 import type { RecoveryStore } from '../../stores/recoveryStore';
 import type { SurveyArchive } from '../archive/SurveyArchive';
+import { FloorPlanEditor } from '../floorPlan/FloorPlanEditor';
 import type { ServiceContext } from '../ServiceContext';
 import { AvailabilityMonitor } from './availability/AvailabilityMonitor';
 import { BackgroundLogger } from './background/BackgroundLogger';
@@ -30,6 +31,7 @@ import { SurveyRecovery } from './survey/SurveyRecovery';
 export interface RecordingServices {
   surveyRecorder: SurveyRecorder;
   surveyRecovery: SurveyRecovery;
+  floorPlanEditor: FloorPlanEditor;
   backgroundLogger: BackgroundLogger;
   availabilityMonitor: AvailabilityMonitor;
   locationTracker: LocationTracker;
@@ -60,6 +62,7 @@ export function createRecordingServices(
   const context: RecordingContext = {
     ...serviceContext,
     surveyArchive,
+    floorPlanEditor: new FloorPlanEditor(serviceContext),
     availabilityMonitor,
     locationTracker,
     liveSurveyStore,
@@ -88,6 +91,7 @@ export function createRecordingServices(
   return {
     surveyRecorder: new SurveyRecorder(context),
     surveyRecovery,
+    floorPlanEditor: context.floorPlanEditor,
     backgroundLogger,
     availabilityMonitor,
     locationTracker,

@@ -63,6 +63,10 @@ export const CSV_COLUMNS = [
   'survey_pauses',
   'survey_followed_source',
   'survey_import_notes',
+  'plan_x_m',
+  'plan_y_m',
+  // JSON, in the first row of an indoor survey only.
+  'survey_floor_plan',
 ] as const;
 
 export type CsvColumn = (typeof CSV_COLUMNS)[number];

@@ -8,6 +8,7 @@ export const BYTES_PER_MB = 1_000_000;
 export const IMPORT_LIMITS = {
   rowCount: { max: 2_000_000, description: 'rows' },
   unpackedSizeMb: { max: 500, description: 'MB of data' },
+  imageSizeMb: { max: 50, description: 'MB in one picture' },
   // One background survey a day for over ten years.
   surveyCount: { max: 5000, description: 'surveys' },
   // Point measurements stay in memory until the import ends.

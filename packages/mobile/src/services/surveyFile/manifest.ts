@@ -4,6 +4,7 @@ import { sort } from 'd3-array';
 import { z } from 'zod';
 
 import { MAX_LABEL_LENGTH } from '../../models/survey';
+import { filePlanSchema } from './floorPlanFormat';
 
 /** Increase it only for a change that older apps would misread. */
 export const FORMAT_VERSION = 1;
@@ -73,6 +74,7 @@ export const surveyDetailsSchema = z.object({
   pauses: ignoreInvalid(pausesSchema),
   followedSource: ignoreInvalid(followedSourceSchema),
   importNotes: ignoreInvalid(z.array(z.string())),
+  floorPlan: ignoreInvalid(filePlanSchema),
   // What was exported: a manifest counts readings, and a CSV file counts rows.
   readingCount: ignoreInvalid(z.int().nonnegative()),
   rowCount: ignoreInvalid(z.int().nonnegative()),

@@ -41,4 +41,8 @@ export const ADDED_COLUMNS: string[] = [
    BEGIN DELETE FROM surveyPreviews WHERE surveyId = new.surveyId; END`,
   `CREATE TRIGGER clearPreviewOnPointDelete AFTER DELETE ON pointMeasurements
    BEGIN DELETE FROM surveyPreviews WHERE surveyId = old.surveyId; END`,
+  // Both are JSON, and null outdoors.
+  `ALTER TABLE surveys ADD COLUMN floorPlan TEXT NOT NULL DEFAULT 'null'`,
+  `ALTER TABLE pointMeasurements
+   ADD COLUMN planPosition TEXT NOT NULL DEFAULT 'null'`,
 ];

@@ -30,6 +30,8 @@ const TEXT_FILE_PATTERN = /\.(csv|tsv|txt|log|wiglecsv)(\.gz)?$/i;
 export interface ImportFile {
   csvFiles: CsvFile[];
   manifestSurveys: ManifestSurvey[];
+  /** The pictures of the floor plans in the manifest. */
+  imageSources: ByteSource[];
   /** The picked file, or the entries of a ZIP, that no format matches. */
   ignoredFileNames: string[];
 }
@@ -97,19 +99,25 @@ async function openZipFile(
   }
   const csvFiles: CsvFile[] = [];
   const ignoredFileNames: string[] = [];
+  const imageSources: ByteSource[] = [];
+  const imageFileNames = new Set(
+    manifestSurveys.map(({ floorPlan }) => floorPlan?.imageFileName)
+  );
   for (const entry of entries.filter(other => !isManifest(other))) {
     const csvFile = TEXT_FILE_PATTERN.test(entry.path)
       ? await openTextFile(await openEntry(entry), signal)
       : null;
     if (csvFile) {
       csvFiles.push(csvFile);
+    } else if (imageFileNames.has(getEntryName(entry))) {
+      imageSources.push(await openEntry(entry));
     } else {
       ignoredFileNames.push(getEntryName(entry));
     }
     assertWithinLimit('surveyCount', csvFiles.length);
     assertNotCancelled(signal);
   }
-  return { csvFiles, manifestSurveys, ignoredFileNames };
+  return { csvFiles, manifestSurveys, imageSources, ignoredFileNames };
 }
 
 function createFileSource(
@@ -138,6 +146,7 @@ async function openImportFile(
   return {
     csvFiles: csvFile ? [csvFile] : [],
     manifestSurveys: [],
+    imageSources: [],
     ignoredFileNames: csvFile ? [] : [file.name],
   };
 }

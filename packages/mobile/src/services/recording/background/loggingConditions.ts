@@ -52,6 +52,7 @@ export function findPauseReason(
   if (
     status === 'recording' &&
     survey &&
+    survey.floorPlan === null &&
     getDefinitionOfSurvey(survey).hasBackgroundLogging
   ) {
     return 'cellularSurveyRecording';

@@ -2,6 +2,7 @@
 import { max } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
+import type { PlannedPoint } from '../../../models/floorPlan';
 import {
   getSimSlot,
   type Measurement,
@@ -17,14 +18,33 @@ import { samplePoint } from './samplePoint';
 const POSITION_POLL_INTERVAL_MS = 1000;
 
 /** Skips past the highest number in use, so a deletion causes no duplicate. */
-function getDefaultLabel(existing: PointMeasurement[]): string {
-  const highestNumber = max(existing, ({ label }) =>
+function getDefaultLabel(
+  existing: PointMeasurement[],
+  plannedPoints: PlannedPoint[] = []
+): string {
+  const highestNumber = max([...existing, ...plannedPoints], ({ label = '' }) =>
     Number(/^Spot (\d+)$/.exec(label)?.[1])
   );
   // With two SIMs, a spot is two point measurements that have the same time.
   const spotCount = new Set(existing.map(({ measurement }) => measurement.t))
     .size;
   return `Spot ${Math.max(spotCount, highestNumber ?? 0) + 1}`;
+}
+
+function createPointMeasurements(
+  measurements: Measurement[],
+  fields: Omit<PointMeasurement, 'id' | 'measurement'>
+): PointMeasurement[] {
+  return measurements.map(measurement => ({
+    ...fields,
+    id: createUuid(),
+    measurement,
+  }));
+}
+
+export interface PlanPlacement extends PlannedPoint {
+  /** The point measurements that are being measured again. */
+  replaced?: PointMeasurement[];
 }
 
 interface PendingMeasurement {
@@ -38,14 +58,24 @@ export class PointMeasurer {
   constructor(private readonly context: RecordingContext) {}
 
   /** A call during a measurement shares that measurement's result. */
-  measurePoint(session: SurveySession): Promise<PointMeasurement | null> {
+  measurePoint(
+    session: SurveySession,
+    placement?: PlanPlacement
+  ): Promise<PointMeasurement | null> {
     if (!this.pending) {
       const controller = new AbortController();
-      const result = this.runMeasurement(session, controller.signal).finally(
-        () => {
-          this.pending = null;
-        }
-      );
+      const { liveSurveyStore } = this.context;
+      liveSurveyStore.setState({
+        isMeasuringPoint: true,
+        planPosition: placement?.planPosition ?? null,
+      });
+      const measuring = placement
+        ? this.measureOnPlan(session, placement, controller.signal)
+        : this.measureOutdoors(session, controller.signal);
+      const result = measuring.finally(() => {
+        this.pending = null;
+        liveSurveyStore.setState({ isMeasuringPoint: false });
+      });
       this.pending = { controller, result };
     }
     return this.pending.result;
@@ -58,13 +88,37 @@ export class PointMeasurer {
     await this.pending?.result.catch(() => undefined);
   }
 
-  private async runMeasurement(
+  private async measureOnPlan(
+    session: SurveySession,
+    { planPosition, label, replaced = [] }: PlanPlacement,
+    signal: AbortSignal
+  ): Promise<PointMeasurement | null> {
+    const { surveyArchive, floorPlanEditor, liveSurveyStore } = this.context;
+    const surveyId = session.survey.id;
+    const measurements = await samplePoint(this.context, session, signal);
+    if (measurements.length === 0) {
+      return null;
+    }
+    const added = createPointMeasurements(measurements, {
+      label:
+        label ??
+        getDefaultLabel(
+          await surveyArchive.listPointMeasurements(surveyId),
+          liveSurveyStore.getState().plannedPoints
+        ),
+      roomName: null,
+      position: null,
+      planPosition,
+    });
+    await floorPlanEditor.applyChange({ surveyId, removed: replaced, added });
+    return this.getSelectedSimMeasurement(added);
+  }
+
+  private async measureOutdoors(
     session: SurveySession,
     signal: AbortSignal
   ): Promise<PointMeasurement | null> {
-    const { liveSurveyStore, locationTracker } = this.context;
-    const releaseWatch = locationTracker.acquireWatch();
-    liveSurveyStore.setState({ isMeasuringPoint: true });
+    const releaseWatch = this.context.locationTracker.acquireWatch();
     try {
       const measurements = await samplePoint(this.context, session, signal);
       if (measurements.length === 0) {
@@ -80,7 +134,6 @@ export class PointMeasurer {
         : await this.saveMeasurements(session, measurements, position);
     } finally {
       releaseWatch();
-      liveSurveyStore.setState({ isMeasuringPoint: false });
     }
   }
 
@@ -110,21 +163,24 @@ export class PointMeasurer {
     measurements: Measurement[],
     position: Position | null
   ): Promise<PointMeasurement> {
-    const { surveyArchive, liveSurveyStore } = this.context;
+    const { surveyArchive } = this.context;
     const existing = await surveyArchive.listPointMeasurements(survey.id);
-    const pointMeasurements = measurements.map(
-      (measurement): PointMeasurement => ({
-        id: createUuid(),
-        label: getDefaultLabel(existing),
-        roomName: existing.at(-1)?.roomName ?? null,
-        position,
-        measurement,
-      })
-    );
+    const pointMeasurements = createPointMeasurements(measurements, {
+      label: getDefaultLabel(existing),
+      roomName: existing.at(-1)?.roomName ?? null,
+      position,
+      planPosition: null,
+    });
     for (const pointMeasurement of pointMeasurements) {
       await surveyArchive.savePointMeasurement(survey.id, pointMeasurement);
     }
-    const { simSlot } = liveSurveyStore.getState();
+    return this.getSelectedSimMeasurement(pointMeasurements);
+  }
+
+  private getSelectedSimMeasurement(
+    pointMeasurements: PointMeasurement[]
+  ): PointMeasurement {
+    const { simSlot } = this.context.liveSurveyStore.getState();
     return (
       pointMeasurements.find(
         ({ measurement }) => getSimSlot(measurement) === simSlot

@@ -13,7 +13,10 @@ export type SampleResult =
   | { measurement?: undefined; blockReason: BlockReason };
 
 export type ScanStatus = Partial<
-  Pick<LiveSurveyState, 'scanAgeSec' | 'nextScanDelaySec' | 'recentDevices'>
+  Pick<
+    LiveSurveyState,
+    'scanAgeSec' | 'nextScanDelaySec' | 'isScanThrottled' | 'recentDevices'
+  >
 >;
 
 /**

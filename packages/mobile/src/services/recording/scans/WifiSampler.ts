@@ -53,6 +53,7 @@ export class WifiSampler implements SignalSampler {
         this.lastScan &&
         Math.round((this.timeBase.getTimeMs() - this.lastScan.t) / 1000),
       nextScanDelaySec: Math.ceil(this.scanner.getNextScanDelayMs() / 1000),
+      isScanThrottled: this.scanner.isThrottled(),
     };
   }
 

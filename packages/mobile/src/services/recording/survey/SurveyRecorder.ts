@@ -5,12 +5,14 @@ import type { SignalType } from '@wavetrail/shared';
 import { UserFacingError } from '../../../helpers/errors';
 import { createSerialQueue } from '../../../helpers/serialQueue';
 import type { BlockReason } from '../../../models/blockReasons';
+import type { PlannedPoint } from '../../../models/floorPlan';
 import type { FollowedSource } from '../../../models/followedSource';
 import type { PointMeasurement } from '../../../models/survey';
 import { updateSurvey } from '../../database/surveys';
-import { PointMeasurer } from '../points/PointMeasurer';
+import { PointMeasurer, type PlanPlacement } from '../points/PointMeasurer';
 import type { RecordingContext } from '../RecordingContext';
 import { queryScanLevels } from '../recordingQueries';
+import { MeterLoop } from './MeterLoop';
 import { SamplingLoop } from './SamplingLoop';
 import {
   findLastMeasurementTime,
@@ -31,8 +33,10 @@ export class SurveyRecorder {
   private readonly enqueueTask = createSerialQueue();
   private readonly pointMeasurer: PointMeasurer;
   private session: SurveySession | null = null;
-  /** Null unless the survey is recording. */
+  /** Null unless an outdoor survey is recording. */
   private samplingLoop: SamplingLoop | null = null;
+  /** Null unless the survey is indoors, where it runs until the session closes. */
+  private meterLoop: MeterLoop | null = null;
   private pendingPointMeasurement: Promise<PointMeasurement | null> | null =
     null;
   private lastSavedSurveyId: string | null = null;
@@ -45,19 +49,20 @@ export class SurveyRecorder {
   startSurvey(
     signalType: SignalType,
     intervalSec: number,
-    options: SurveyOptions = {}
+    { plannedPoints = [], ...options }: SurveyOptions = {}
   ): Promise<BlockReason | null> {
     return this.enqueueTask(async () => {
       if (this.session) {
         const isRepeatedCall =
-          this.samplingLoop !== null &&
+          (this.samplingLoop ?? this.meterLoop) !== null &&
           this.session.signalType === signalType &&
           this.session.survey.intervalSec === intervalSec;
         return isRepeatedCall ? null : 'surveyInProgress';
       }
       const blockReason =
         await this.context.availabilityMonitor.requestRecordingAccess(
-          signalType
+          signalType,
+          Boolean(options.floorPlan)
         );
       if (!blockReason) {
         const session = await openSession(
@@ -66,7 +71,11 @@ export class SurveyRecorder {
           intervalSec,
           options
         );
-        this.startSampling(session);
+        if (session.survey.floorPlan) {
+          this.startMetering(session, plannedPoints);
+        } else {
+          this.startSampling(session);
+        }
         this.session = session;
         this.lastSavedSurveyId = null;
       }
@@ -172,19 +181,27 @@ export class SurveyRecorder {
   /**
    * "Mark spot", also while paused. Resolves to the saved point measurement, or
    * to null if cancelled. Rejects with a UserFacingError if it has no value.
+   * An indoor survey needs `placement`.
    */
-  measurePoint(): Promise<PointMeasurement | null> {
+  measurePoint(placement?: PlanPlacement): Promise<PointMeasurement | null> {
     // The queue only starts it, so that readings are saved in the meantime.
     this.pendingPointMeasurement = new Promise<PointMeasurement | null>(
       resolve => {
         this.enqueueTask(async () =>
-          resolve(this.session && this.pointMeasurer.measurePoint(this.session))
+          resolve(
+            this.session &&
+              this.pointMeasurer.measurePoint(this.session, placement)
+          )
         );
       }
     ).finally(() => {
       this.pendingPointMeasurement = null;
     });
     return this.pendingPointMeasurement;
+  }
+
+  setPlannedPoints(plannedPoints: PlannedPoint[]): void {
+    this.context.liveSurveyStore.setState({ plannedPoints });
   }
 
   cancelPointMeasurement(): Promise<void> {
@@ -220,8 +237,26 @@ export class SurveyRecorder {
 
   private closeSession(): void {
     const { liveSurveyStore } = this.context;
+    this.meterLoop?.stopLoop();
+    this.meterLoop = null;
     this.session = null;
     liveSurveyStore.setState(liveSurveyStore.getInitialState());
+  }
+
+  private startMetering(
+    session: SurveySession,
+    plannedPoints: PlannedPoint[]
+  ): void {
+    session.traces.selectedTrace.followSource(
+      session.survey.followedSource,
+      new Map()
+    );
+    this.meterLoop = new MeterLoop(this.context, session);
+    this.context.liveSurveyStore.setState({
+      status: 'recording',
+      survey: session.survey,
+      plannedPoints,
+    });
   }
 
   private startSampling(session: SurveySession): void {

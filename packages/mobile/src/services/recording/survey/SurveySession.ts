@@ -2,6 +2,7 @@
 import { isInRange, type SignalType } from '@wavetrail/shared';
 
 import { UserFacingError } from '../../../helpers/errors';
+import type { PlannedPoint } from '../../../models/floorPlan';
 import type { Survey } from '../../../models/survey';
 import type { TimeRange } from '../../../models/timeRange';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../../stores/settingsStore';
@@ -26,9 +27,13 @@ export interface SurveySession {
   lastSnapshot: { surveyId: string; savedAt: number } | null;
 }
 
-export interface SurveyOptions {
+export interface SurveyOptions extends Partial<
+  Pick<Survey, 'floorPlan' | 'routeTarget' | 'roomTargets' | 'followedSource'>
+> {
   /** Defaults to the signal type with the date and time. */
   name?: string;
+  /** Indoors: the positions to lead the user through. */
+  plannedPoints?: PlannedPoint[];
 }
 
 function validateInterval(intervalSec: number): void {
@@ -45,7 +50,7 @@ export async function openSession(
   context: ServiceContext,
   signalType: SignalType,
   intervalSec: number,
-  { name }: SurveyOptions
+  { name, ...fields }: Omit<SurveyOptions, 'plannedPoints'>
 ): Promise<SurveySession> {
   validateInterval(intervalSec);
   context.settingsStore.setState({ surveyIntervalSec: intervalSec });
@@ -58,6 +63,7 @@ export async function openSession(
   const pauses: TimeRange[] = [];
   const survey: Survey = {
     ...defaults,
+    ...fields,
     name:
       name ??
       createNumberedName(

@@ -276,6 +276,7 @@ export function createSurveyArbitrary(surveyType) {
         label: name,
         roomName: fc.option(name),
         position: fc.option(position),
+        planPosition: fc.constant(null),
         measurement,
       }),
       { maxLength: 3, selector: ({ id }) => id }

@@ -1,4 +1,5 @@
 // The CSV format that the app exports. docs/file-format.md describes it.
+import type { PlanPosition } from '../../../../models/floorPlan';
 import { getRecordedSignalType } from '../../../../models/survey';
 import { REQUIRED_COLUMNS, type CsvColumn } from '../../../surveyFile/columns';
 import { assertSupportedVersion } from '../../../surveyFile/limits';
@@ -18,6 +19,8 @@ import { InvalidRowError } from '../../SkippedRows';
 import { listInvalidIdentifierNotes } from './invalidIdentifierNotes';
 import { parseMeasurement } from './parseMeasurement';
 import { parseText, type WavetrailRow } from './parseText';
+
+const DEFAULT_LABEL = 'Spot';
 
 /** Returns null if the field is empty or is not JSON. */
 function parseJson(row: WavetrailRow, column: CsvColumn): unknown {
@@ -53,7 +56,16 @@ function parseSurveyDetails(row: WavetrailRow): SurveyDetails | null {
     pauses: parseJson(row, 'survey_pauses'),
     followedSource: parseJson(row, 'survey_followed_source'),
     importNotes: parseJson(row, 'survey_import_notes'),
+    floorPlan: parseJson(row, 'survey_floor_plan'),
   });
+}
+
+function parsePlanPosition(row: WavetrailRow): PlanPosition | undefined {
+  const xM = row.getNumber('plan_x_m');
+  const yM = row.getNumber('plan_y_m');
+  return xM === null && yM === null
+    ? undefined
+    : { xM: xM ?? NaN, yM: yM ?? NaN };
 }
 
 function parseReading(row: WavetrailRow, surveyId: string): ReadingRecord {
@@ -94,11 +106,18 @@ function* readRecords([row]: WavetrailRow[]): Iterable<ImportRecord> {
   }
   const record = parseReading(row, surveyId);
   const label = parseText(row, 'spot_label');
-  if (label === null) {
+  const planPosition = parsePlanPosition(row);
+  if (label === null && !planPosition) {
     yield record;
   } else {
     const roomName = parseText(row, 'spot_room');
-    yield { ...record, kind: 'pointMeasurement', label, roomName };
+    yield {
+      ...record,
+      kind: 'pointMeasurement',
+      label: label ?? DEFAULT_LABEL,
+      roomName,
+      planPosition,
+    };
   }
 }
 
@@ -115,6 +134,8 @@ export const WAVETRAIL_FORMAT: ImportFormat = {
     'lon',
     'light_calibration_factor',
     'sound_calibration_offset_db',
+    'plan_x_m',
+    'plan_y_m',
   ] satisfies CsvColumn[],
   requiredColumns: REQUIRED_COLUMNS,
   matchesHeader,

@@ -1,0 +1,75 @@
+// The sources of a floor plan: a picture, a room's size and earlier surveys.
+import { groups } from 'd3-array';
+import { v4 as createUuid } from 'uuid';
+
+import { roundToDecimals } from '../../helpers/rounding';
+import {
+  getPlanRectangle,
+  type FloorPlan,
+  type PlanSize,
+} from '../../models/floorPlan';
+import { MAX_LABEL_LENGTH, type Survey } from '../../models/survey';
+import { sanitizeText } from '../import/sanitizeText';
+import type { PickedPlanImage } from './planImages';
+
+export const DEFAULT_PLAN_NAME = 'Floor plan';
+const UNSCALED_WIDTH_M = 30;
+
+export interface EarlierPlan {
+  floorPlan: FloorPlan;
+  /** The latest survey on it. */
+  survey: Survey;
+}
+
+/** Its size is arbitrary, but in the picture's proportions. See scalePlan. */
+export function createUnscaledPlan({
+  imageId,
+  fileName,
+  widthPx,
+  heightPx,
+}: PickedPlanImage): FloorPlan {
+  const name = sanitizeText(fileName.replace(/\.\w+$/, ''), MAX_LABEL_LENGTH);
+  return {
+    id: createUuid(),
+    name: name || DEFAULT_PLAN_NAME,
+    widthM: UNSCALED_WIDTH_M,
+    heightM: (UNSCALED_WIDTH_M * heightPx) / widthPx,
+    imageId,
+    rooms: [],
+  };
+}
+
+/** `floorPlan` must have no rooms. */
+export function scalePlan(floorPlan: FloorPlan, factor: number): FloorPlan {
+  return {
+    ...floorPlan,
+    widthM: roundToDecimals(floorPlan.widthM * factor, 2),
+    heightM: roundToDecimals(floorPlan.heightM * factor, 2),
+  };
+}
+
+/** Returns a blank plan that one room fills. */
+export function createRoomPlan(name: string, size: PlanSize): FloorPlan {
+  return {
+    ...size,
+    id: createUuid(),
+    name,
+    imageId: null,
+    rooms: [{ ...getPlanRectangle(size), name }],
+  };
+}
+
+/** `surveys` is sorted newest first, and so is the result. */
+export function listEarlierPlans(surveys: Survey[]): EarlierPlan[] {
+  const uses = surveys.flatMap(survey =>
+    survey.floorPlan ? { floorPlan: survey.floorPlan, survey } : []
+  );
+  // Unrelated files that state no plan have the same id, but not the same size.
+  return groups(uses, ({ floorPlan: { id, widthM, heightM } }) =>
+    [id, widthM, heightM].join()
+  ).map(
+    ([, planUses]) =>
+      // A survey imported from a CSV file has the plan without its picture.
+      planUses.find(({ floorPlan }) => floorPlan.imageId) ?? planUses[0]
+  );
+}
