@@ -24,6 +24,7 @@ const DEVICE_ONLY_IMPORTS = {
     'react-native-audio-api',
     'react-native-ble-manager',
     'react-native-device-info',
+    'react-native-html-to-pdf',
     'react-native-keychain',
     'react-native-maps',
     'react-native-mmkv',

@@ -33,8 +33,10 @@ function createQueryClient(): QueryClient {
 
 export function App({ services }: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
+  const { mapSnapshotter } = services.platform;
   return (
     <GestureHandlerRootView>
+      {mapSnapshotter && <mapSnapshotter.HiddenMap />}
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>

@@ -84,6 +84,12 @@ export function createTestPlatform(overrides = {}) {
     fileStorage,
     imageStorage: new FakeImageStorage(fileStorage),
     shareSheet: fileStorage,
+    // The file holds the HTML, so that tests can read it.
+    pdfPrinter: {
+      printDocument: (html, outputPath) =>
+        fileStorage.appendChunk(outputPath, Buffer.from(html)),
+    },
+    mapSnapshotter: null,
     showConfirmation: async () => true,
     MapCanvas: () => null,
     DatePicker: () => null,

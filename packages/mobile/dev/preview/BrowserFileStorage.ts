@@ -4,6 +4,7 @@ import type {
   PickedFile,
   ShareSheet,
 } from '../../src/platform/FileStorage';
+import type { PdfPrinter } from '../../src/platform/PdfPrinter';
 import { showConfirmation } from './dialogs/showConfirmation';
 
 function openFilePicker(): Promise<File[]> {
@@ -17,7 +18,7 @@ function openFilePicker(): Promise<File[]> {
   });
 }
 
-export class BrowserFileStorage implements FileStorage, ShareSheet {
+export class BrowserFileStorage implements FileStorage, ShareSheet, PdfPrinter {
   private readonly files = new Map<string, File>();
 
   async pickFiles(): Promise<PickedFile[]> {
@@ -53,6 +54,12 @@ export class BrowserFileStorage implements FileStorage, ShareSheet {
 
   async deleteTemporaryFiles(): Promise<void> {
     this.files.clear();
+  }
+
+  /** A page cannot print to a file, so the document stays HTML. */
+  async printDocument(html: string, outputPath: string): Promise<void> {
+    const name = this.getFile(outputPath).name.replace(/pdf$/, 'html');
+    this.files.set(outputPath, new File([html], name));
   }
 
   async shareFile(path: string): Promise<void> {

@@ -15,6 +15,7 @@ import { BrowserImageStorage } from './BrowserImageStorage';
 import { DatePickerDialog } from './dialogs/DatePickerDialog';
 import { showConfirmation } from './dialogs/showConfirmation';
 import { LeafletMapCanvas } from './map/LeafletMapCanvas';
+import { townSnapshotter } from './map/townSnapshotter';
 import type { Simulator } from './simulator';
 
 const secureStore: SecureStore = {
@@ -102,6 +103,8 @@ export function createPreviewPlatform(simulator: Simulator): Platform {
     fileStorage,
     imageStorage: new BrowserImageStorage(fileStorage),
     shareSheet: fileStorage,
+    pdfPrinter: fileStorage,
+    mapSnapshotter: townSnapshotter,
     showConfirmation,
     MapCanvas: LeafletMapCanvas,
     DatePicker: DatePickerDialog,

@@ -13,7 +13,9 @@ import type { ImageStorage } from './ImageStorage';
 import type { LightSource } from './LightSource';
 import type { LocationSource } from './LocationSource';
 import type { MapCanvasProps } from './MapCanvas';
+import type { MapSnapshotter } from './MapSnapshotter';
 import type { Network } from './Network';
+import type { PdfPrinter } from './PdfPrinter';
 import type { Permissions } from './Permissions';
 import type { SoundSource } from './SoundSource';
 import type {
@@ -55,6 +57,9 @@ export interface Platform {
   fileStorage: FileStorage;
   imageStorage: ImageStorage;
   shareSheet: ShareSheet;
+  pdfPrinter: PdfPrinter;
+  /** If null, a report draws its route on a plain ground. */
+  mapSnapshotter: MapSnapshotter | null;
 
   /** Resolves to true if confirmed, and false if cancelled or dismissed. */
   showConfirmation(confirmation: Confirmation): Promise<boolean>;

@@ -40,7 +40,7 @@ export const MAX_ZOOM = 20;
 const MIN_LABEL_ZOOM = 14;
 /** The roads and the river fade out between these distances from the centre. */
 const FADE_START_M = 1300;
-const FADE_END_M = 1650;
+export const FADE_END_M = 1650;
 
 /** The path is in metres, with y pointing south as on a canvas. */
 function createPath(lines: Point[][]): Path2D {
@@ -60,7 +60,10 @@ const PATHS = {
   mainRoads: createPath(MAIN_ROADS),
 };
 
-function drawTown(context: CanvasRenderingContext2D, palette: Palette): void {
+export function drawTown(
+  context: CanvasRenderingContext2D,
+  palette: Palette
+): void {
   const fillPath = (path: Path2D, color: string): void => {
     context.fillStyle = color;
     context.fill(path);
@@ -103,7 +106,7 @@ function fadeOutskirts(context: CanvasRenderingContext2D): void {
   );
 }
 
-function drawLabels(
+export function drawLabels(
   context: CanvasRenderingContext2D,
   palette: Palette,
   pixelsPerMeter: number

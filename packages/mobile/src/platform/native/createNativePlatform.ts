@@ -17,8 +17,10 @@ import { createKeyValueStore } from './keyValueStore';
 import { createLightSource } from './lightSource';
 import { createLocationSource } from './locationSource';
 import { MapCanvas } from './map/MapCanvas';
+import { createMapSnapshotter } from './map/mapSnapshotter';
 import { createNetwork } from './network';
 import { openDatabase } from './openDatabase';
+import { createPdfPrinter } from './pdfPrinter';
 import { secureStore } from './secureStore';
 import { storageReserve } from './storageReserve';
 import { shareSheet } from './shareSheet';
@@ -51,6 +53,8 @@ export function createNativePlatform(): Platform {
     fileStorage,
     imageStorage,
     shareSheet,
+    pdfPrinter: createPdfPrinter(clock),
+    mapSnapshotter: createMapSnapshotter(clock),
     showConfirmation,
     MapCanvas,
     DatePicker,

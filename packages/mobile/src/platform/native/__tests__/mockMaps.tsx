@@ -11,12 +11,16 @@ export const mapCommands = {
   animateToRegion: jest.fn(),
   animateCamera: jest.fn(),
   getMapBoundaries: jest.fn(),
+  getCamera: jest.fn(),
+  takeSnapshot: jest.fn(),
 };
 
 export default class MapView extends Component {
   animateToRegion = mapCommands.animateToRegion;
   animateCamera = mapCommands.animateCamera;
   getMapBoundaries = mapCommands.getMapBoundaries;
+  getCamera = mapCommands.getCamera;
+  takeSnapshot = mapCommands.takeSnapshot;
 
   render() {
     return createElement('MapView', { ...this.props, testID: 'map-view' });

@@ -39,6 +39,7 @@ jest.mock('react-native-device-info', () => ({
   isLocationEnabled: async () => true,
 }));
 jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-html-to-pdf', () => ({}));
 jest.mock('react-native-keychain', () => ({
   getGenericPassword: async () => false,
   resetGenericPassword: async () => true,
