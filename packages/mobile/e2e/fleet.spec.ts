@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { sum } from 'd3-array';
 
 import { expect, test } from './support/fixtures';
 
@@ -32,9 +35,8 @@ async function recordAndUploadSurvey(phone) {
   await phone.goBack();
 }
 
-test('two phones create, join, upload and see the combined heatmap', async ({
-  openPhone,
-}) => {
+/** Ada owns the fleet. She and Ben each upload a survey on their own carrier. */
+async function createFleetWithUploads(openPhone) {
   const owner = await openSignedUpPhone(openPhone, 'Ada', 0);
   await owner.getLabelled('Fleet name').fill('Harbour crew');
   await owner.tapButton('Create fleet');
@@ -49,11 +51,51 @@ test('two phones create, join, upload and see the combined heatmap', async ({
   await recordAndUploadSurvey(member);
   await recordAndUploadSurvey(owner);
   await owner.openTab('Fleet');
-  await owner.tapButton(/Ben · 15 readings/);
+  return { owner, member };
+}
 
-  await expect(owner.getControl('Fleet', 'radio')).toBeChecked();
+async function exportSquares(phone) {
+  const download = phone.page.waitForEvent('download');
+  await phone.tapButton('Export squares');
+  await phone.tapButton('Export');
+  return JSON.parse(await readFile(await (await download).path(), 'utf8'));
+}
+
+test('a lead sees who covered what, and exports it', async ({ openPhone }) => {
+  const { owner } = await createFleetWithUploads(openPhone);
+  await expect(owner.getText(/30 readings in the last 30/)).toBeVisible();
+
+  await owner.tapButton(/Ben.*15 readings/);
+  await expect(owner.getText(/covers \d+% of \d+ squares?$/)).toBeVisible();
   await expect(owner.getHeatPolygons()).not.toHaveCount(0);
-  await expect(
-    owner.getText(/Compared on the \d+ cells they have in common/)
-  ).toBeVisible();
+  await owner.goBack();
+
+  await owner.tapButton('Member: Everyone');
+  await owner.chooseOption(/^Ben/);
+  const { features } = await exportSquares(owner);
+  expect(sum(features, ({ properties }) => properties.sample_count)).toBe(15);
+  await owner.goBack();
+
+  await owner.tapButton('Show on map');
+  await expect(owner.getControl('Fleet', 'radio')).toBeChecked();
+  await expect(owner.getControl('Member: Ben')).toBeVisible();
+  await expect(owner.getHeatPolygons()).not.toHaveCount(0);
+});
+
+test('a member leaves, and withdraws their upload afterwards', async ({
+  openPhone,
+}) => {
+  const { owner, member } = await createFleetWithUploads(openPhone);
+  await member.openTab('Fleet');
+  await member.tapButton('Leave');
+  await member.tapButton(/^Leave and keep my uploads/);
+
+  await member.tapButton(/^Uploads in former fleets/);
+  await member.tapButton(/^Withdraw “/);
+  await member.tapButton('Withdraw');
+  await expect(member.getText('All withdrawn')).toBeVisible();
+
+  await owner.openTab('Map');
+  await owner.openTab('Fleet');
+  await expect(owner.getText(/15 readings in the last 30/)).toBeVisible();
 });

@@ -87,6 +87,22 @@ export function getGridRanges(
   ];
 }
 
+/** Inverts getGridRanges. Each edge runs through the centres of grid cells. */
+export function getCenterBounds(
+  [first, last = first]: GridRange[],
+  zoomLevel: number
+): BoundingBox {
+  const { lat: south, lon: west } = getGridCellCenter(
+    { row: first.minRow, column: first.minColumn },
+    zoomLevel
+  );
+  const { lat: north, lon: east } = getGridCellCenter(
+    { row: last.maxRow, column: last.maxColumn },
+    zoomLevel
+  );
+  return { west, south, east, north };
+}
+
 /** Encodes the cell's centre, so a point on an edge agrees with the grid. */
 export function encodeGeohash7(coordinate: Coordinate): string {
   const gridCell = getGridCell(coordinate, GEOHASH_ZOOM_LEVEL);

@@ -16,9 +16,15 @@ export interface HeatFilter {
   networkType: NetworkType | null;
   /** Set for the `light` metric only. */
   daylightPeriod: DaylightPeriod | null;
-  /** The period, in epoch milliseconds with both ends. Personal layer only. */
+  /**
+   * The period, in epoch milliseconds with both ends. The fleet layer widens it
+   * to whole UTC days, and the community layer has none.
+   */
   startTimeMs: number | null;
   endTimeMs: number | null;
+  /** Fleet layer only. A user id and a survey id together select one upload. */
+  uploadedBy: string | null;
+  surveyId: string | null;
 }
 
 /** Returns a filter that matches every reading of `metric`. */
@@ -30,6 +36,8 @@ export function createHeatFilter(metric: Metric): HeatFilter {
     daylightPeriod: null,
     startTimeMs: null,
     endTimeMs: null,
+    uploadedBy: null,
+    surveyId: null,
   };
 }
 

@@ -16,6 +16,9 @@ import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { FleetMembersScreen } from '../screens/fleet/FleetMembersScreen';
+import { FleetUploadScreen } from '../screens/fleet/FleetUploadScreen';
+import { FormerUploadsScreen } from '../screens/fleet/FormerUploadsScreen';
+import { HeatExportScreen } from '../screens/main/HeatExportScreen';
 import { CalibrationScreen } from '../screens/settings/CalibrationScreen';
 import { ExclusionZoneEditorScreen } from '../screens/settings/ExclusionZoneEditorScreen';
 import { ExclusionZonesScreen } from '../screens/settings/ExclusionZonesScreen';
@@ -56,6 +59,10 @@ export function RootNavigator(): ReactElement {
     useServices().accountStore,
     state => state.status
   );
+  const hasFleet = useStore(
+    useServices().fleetStore,
+    state => state.fleet !== null
+  );
 
   return (
     <NavigationContainer theme={theme}>
@@ -95,9 +102,29 @@ export function RootNavigator(): ReactElement {
               options={{ title: 'Trim survey' }}
             />
             <Stack.Screen
-              name="FleetMembers"
-              component={FleetMembersScreen}
-              options={{ title: 'Fleet Members' }}
+              name="HeatExport"
+              component={HeatExportScreen}
+              options={{ title: 'Export squares' }}
+            />
+            {/* These close when the user is removed from the fleet. */}
+            {hasFleet && (
+              <>
+                <Stack.Screen
+                  name="FleetMembers"
+                  component={FleetMembersScreen}
+                  options={{ title: 'Fleet Members' }}
+                />
+                <Stack.Screen
+                  name="FleetUpload"
+                  component={FleetUploadScreen}
+                  options={({ route }) => ({ title: route.params.upload.name })}
+                />
+              </>
+            )}
+            <Stack.Screen
+              name="FormerUploads"
+              component={FormerUploadsScreen}
+              options={{ title: 'Former fleets' }}
             />
             <Stack.Screen
               name="Calibration"

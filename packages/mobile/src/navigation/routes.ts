@@ -1,10 +1,12 @@
 // The app's routes and their parameters.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { SignalType } from '@wavetrail/shared';
+import type { BoundingBox, SignalType } from '@wavetrail/shared';
 
 import type { MapFocus } from '../hooks/heatmap/useCoverageCamera';
+import type { HeatPreset } from '../hooks/heatmap/useHeatSelection';
 import type { ExclusionZone } from '../models/exclusionZone';
+import type { FleetUpload } from '../models/fleetUpload';
 import type { Survey } from '../models/survey';
 
 export type TabParamList = {
@@ -23,7 +25,15 @@ export type StackParamList = {
   /** `timeMs` puts the replay marker on the reading of that time. */
   SurveyDetail: { surveyId: string; timeMs?: number; isJustSaved?: boolean };
   TrimSurvey: { survey: Survey };
+  /** Without `viewBounds`, only the whole layer can be exported. */
+  HeatExport: {
+    preset: HeatPreset;
+    viewBounds?: BoundingBox;
+    uploadName?: string;
+  };
   FleetMembers: undefined;
+  FleetUpload: { upload: FleetUpload; uploaderName: string };
+  FormerUploads: undefined;
   Calibration: { signalType: 'light' | 'sound' };
   ExclusionZones: undefined;
   ExclusionZoneEditor: { exclusionZone: ExclusionZone | null };

@@ -14,10 +14,12 @@ import {
   createSharingServices,
   type SharingServices,
 } from './createSharingServices';
+import { HeatExporter } from './export/HeatExporter';
 import { SurveyExporter } from './export/SurveyExporter';
 import { CarrierTracker } from './heatmap/CarrierTracker';
 import { HeatAnalyzer } from './heatmap/HeatAnalyzer';
 import { HeatmapService } from './heatmap/HeatmapService';
+import { HeatPageReader } from './heatmap/HeatPageReader';
 import { SurveyImporter } from './import/SurveyImporter';
 import {
   createRecordingServices,
@@ -37,6 +39,8 @@ export interface Services
   surveyExporter: SurveyExporter;
   heatmapService: HeatmapService;
   heatAnalyzer: HeatAnalyzer;
+  heatPageReader: HeatPageReader;
+  heatExporter: HeatExporter;
   heatmapStore: HeatmapStore;
   carrierStore: CarrierStore;
   mapSelectionStore: MapSelectionStore;
@@ -64,6 +68,18 @@ export function createServices(platform: Platform): Services {
     heatmapStore,
     sharing.remoteHeatSource
   );
+  const heatPageReader = new HeatPageReader(
+    context.database,
+    heatmapService,
+    sharing.remoteHeatSource
+  );
+  const surveyExporter = new SurveyExporter(context);
+  const mapSelectionStore = createMapSelectionStore(platform.keyValueStore);
+  sharing.fleetStore.subscribe(({ fleet }, previous) => {
+    if (fleet?.id !== previous.fleet?.id) {
+      mapSelectionStore.setState({ uploadedBy: null });
+    }
+  });
   let startup: Promise<void> | null = null;
 
   async function runStartup(): Promise<void> {
@@ -90,12 +106,14 @@ export function createServices(platform: Platform): Services {
       surveyEvaluator
     ),
     surveyImporter: new SurveyImporter(context, surveyArchive),
-    surveyExporter: new SurveyExporter(context),
+    surveyExporter,
     heatmapService,
     heatAnalyzer: new HeatAnalyzer(context.database, heatmapService),
+    heatPageReader,
+    heatExporter: new HeatExporter(context, heatPageReader, surveyExporter),
     heatmapStore,
     carrierStore,
-    mapSelectionStore: createMapSelectionStore(platform.keyValueStore),
+    mapSelectionStore,
     startServices() {
       startup ??= runStartup().catch(error => {
         startup = null;

@@ -25,24 +25,29 @@ export interface MapSelection extends MapPeriod {
   cellularView: CellularMetric | 'networkType' | 'topCarrier';
   carrier: string | null;
   networkType: NetworkType | null;
+  /** The user id that the fleet layer is limited to. */
+  uploadedBy: string | null;
 }
 
 export const EMPTY_MAP_FILTERS = {
   carrier: null,
   networkType: null,
+  uploadedBy: null,
   periodDayCount: null,
   dateRange: null,
 } satisfies Partial<MapSelection>;
+
+export const DEFAULT_MAP_SELECTION: MapSelection = {
+  layer: 'personal',
+  signalType: null,
+  cellularView: 'rsrp',
+  ...EMPTY_MAP_FILTERS,
+};
 
 export type MapSelectionStore = StoreApi<MapSelection>;
 
 export function createMapSelectionStore(
   storage: KeyValueStore
 ): MapSelectionStore {
-  return createPersistedStore<MapSelection>(storage, 'mapSelection', {
-    layer: 'personal',
-    signalType: null,
-    cellularView: 'rsrp',
-    ...EMPTY_MAP_FILTERS,
-  });
+  return createPersistedStore(storage, 'mapSelection', DEFAULT_MAP_SELECTION);
 }

@@ -1,4 +1,4 @@
-// One member of the fleet, with the owner's Remove action.
+// One member of the fleet and their activity, with the owner's Remove action.
 import type { FleetMember } from '@wavetrail/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { formatDate } from '../../helpers/formatTime';
 import { useConfirmedAction } from '../../hooks/common/useAction';
+import { describeActivity } from '../../services/fleet/describeFleet';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
@@ -13,17 +14,20 @@ import { ListRow } from '../common/ListRow';
 
 interface FleetMemberRowProps {
   member: FleetMember;
+  /** The display name, told apart from any namesake's. */
+  name: string;
   onChange(): void;
 }
 
 export function FleetMemberRow({
   member,
+  name,
   onChange,
 }: FleetMemberRowProps): ReactElement {
   const { fleetOwnerService } = useServices();
   const removal = useConfirmedAction(
     {
-      title: `Remove ${member.displayName}?`,
+      title: `Remove ${name}?`,
       message:
         'They lose access to the fleet and the PIN changes. Their uploads stay.',
       confirmLabel: 'Remove',
@@ -34,15 +38,15 @@ export function FleetMemberRow({
   return (
     <ListRow
       leading={<IconTile icon={UserRound} />}
-      title={member.displayName}
-      subtitle={`Joined ${formatDate(Date.parse(member.joinedAt))}`}
+      title={name}
+      subtitle={`${describeActivity(member)}\nJoined ${formatDate(Date.parse(member.joinedAt))}`}
       accessory={
         member.role === 'owner' ? (
           <Badge tone="neutral" label="Owner" />
         ) : (
           <Button
             label="Remove"
-            accessibilityLabel={`Remove ${member.displayName}`}
+            accessibilityLabel={`Remove ${name}`}
             variant="destructive"
             isPending={removal.isPending}
             onPress={removal.run}

@@ -1,59 +1,111 @@
-// The surveys that members have uploaded to the fleet.
-import type { Fleet } from '@wavetrail/shared';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+// The fleet's uploads, last measured first, filtered by member and signal type.
+import { useNavigation } from '@react-navigation/native';
+import {
+  getUploadSignalType,
+  SIGNAL_TYPES,
+  type SignalType,
+} from '@wavetrail/shared';
+import { groups } from 'd3-array';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
-import { getErrorMessage } from '../../helpers/errors';
-import { useDataQuery } from '../../hooks/common/useDataQuery';
+import { useMemberName } from '../../hooks/fleet/useMemberName';
+import { getUploadKey, type FleetUpload } from '../../models/fleetUpload';
+import { describeUpload } from '../../services/fleet/describeFleet';
+import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
+import { ChipRow } from '../common/ChipRow';
 import { EmptyState } from '../common/EmptyState';
-import { Notice } from '../common/Notice';
-import { PagedList } from '../common/PagedList';
-import { QueryFallback } from '../common/QueryFallback';
-import { Section } from '../common/Section';
+import { OptionChip } from '../common/OptionChip';
+import type { Option } from '../common/OptionPicker';
+import { SearchableList } from '../common/SearchableList';
+import { FleetLayerButtons } from './FleetLayerButtons';
 import { FleetUploadRow } from './FleetUploadRow';
+import { MemberChip } from './MemberChip';
 
 interface FleetUploadListProps {
-  fleet: Fleet;
+  uploads: FleetUpload[];
 }
 
-export function FleetUploadList({ fleet }: FleetUploadListProps): ReactElement {
-  const { fleetUploadService, accountStore } = useServices();
-  const userId = useStore(accountStore, state => state.user?.id);
-  const query = useDataQuery(
-    ['fleet', 'uploads', fleet.id],
-    () => fleetUploadService.listUploads(),
-    'heatChanged'
+const SIGNAL_TYPE_OPTIONS: Option<SignalType | null>[] = [
+  { value: null, label: 'All types' },
+  ...SIGNAL_TYPES.map(value => ({
+    value,
+    label: SIGNAL_DEFINITIONS[value].label,
+  })),
+];
+
+export function FleetUploadList({
+  uploads,
+}: FleetUploadListProps): ReactElement {
+  const navigation = useNavigation();
+  const [uploadedBy, setUploadedBy] = useState<string | null>(null);
+  const [signalType, setSignalType] = useState<SignalType | null>(null);
+  const uploaders = groups(uploads, upload => upload.uploadedBy.uid).map(
+    ([, [upload]]) => upload.uploadedBy
   );
-  const uploads = query.data;
+  const getName = useMemberName(uploaders);
+  const matches = uploads.filter(
+    upload =>
+      (uploadedBy === null || upload.uploadedBy.uid === uploadedBy) &&
+      (signalType === null || getUploadSignalType(upload) === signalType)
+  );
+
+  function clearFilters(): void {
+    setUploadedBy(null);
+    setSignalType(null);
+  }
+
+  function renderRow(
+    upload: FleetUpload,
+    closeSearch: () => void
+  ): ReactElement {
+    const parameters = { upload, uploaderName: getName(upload.uploadedBy) };
+    return (
+      <FleetUploadRow
+        {...parameters}
+        onPress={() => {
+          closeSearch();
+          navigation.navigate('FleetUpload', parameters);
+        }}
+      />
+    );
+  }
+
   return (
-    <Section title="Uploaded surveys">
-      {!uploads && (
-        <QueryFallback query={query} errorTitle="Uploads didn’t load" />
-      )}
-      {uploads && query.error && (
-        <Notice tone="warning" message={getErrorMessage(query.error)} />
-      )}
-      {uploads?.length === 0 && (
-        <EmptyState
-          icon={CloudUpload}
-          title="No uploads yet"
-          message="Open a survey in Archive and choose Upload to fleet."
+    <>
+      <ChipRow>
+        <MemberChip value={uploadedBy} onChange={setUploadedBy} />
+        <OptionChip
+          title="Signal type"
+          options={SIGNAL_TYPE_OPTIONS}
+          value={signalType}
+          onChange={setSignalType}
         />
-      )}
-      <PagedList
-        items={uploads ?? []}
-        renderRow={upload => (
-          <FleetUploadRow
-            key={`${upload.id}/${upload.uploadedBy.uid}`}
-            upload={upload}
-            canWithdraw={
-              fleet.role === 'owner' || upload.uploadedBy.uid === userId
+      </ChipRow>
+      {matches.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          title="No uploads match"
+          message="Choose another member or signal type."
+          action={{ label: 'Clear filters', onPress: clearFilters }}
+        />
+      ) : (
+        <>
+          <FleetLayerButtons uploads={matches} uploadedBy={uploadedBy} />
+          <SearchableList
+            title="Uploaded surveys"
+            searchPlaceholder="Name, member or date"
+            items={matches}
+            getKey={upload => getUploadKey(upload)}
+            getSearchText={upload =>
+              `${upload.name} ${upload.uploadedBy.displayName} ${describeUpload(upload)}`
+            }
+            renderRow={(upload, { closeSearch }) =>
+              renderRow(upload, closeSearch)
             }
           />
-        )}
-      />
-    </Section>
+        </>
+      )}
+    </>
   );
 }

@@ -1,11 +1,10 @@
 // What the expanded Map sheet adds: the summary, its export and the glossary.
-import { GEOHASH_ZOOM_LEVEL, type HeatResult } from '@wavetrail/shared';
+import { useNavigation } from '@react-navigation/native';
+import { GEOHASH_ZOOM_LEVEL } from '@wavetrail/shared';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
-import { useAction } from '../../hooks/common/useAction';
 import type { CoverageHole } from '../../services/heatmap/coverageHoles';
 import { getClassShares } from '../../signals/classShares';
 import { ShareBar } from '../chart/ShareBar';
@@ -31,11 +30,8 @@ export function CoverageDetails({
   isExpanded,
   onHolePress,
 }: CoverageDetailsProps): ReactElement {
-  const { surveyExporter } = useServices();
-  const { layer, filter } = selection;
-  const sharing = useAction((result: HeatResult) =>
-    surveyExporter.exportHeatCells(result, filter.metric)
-  );
+  const navigation = useNavigation();
+  const { layer, filter, preset } = selection;
   return (
     <>
       {heatmap && heatmap.heatCells.length > 0 ? (
@@ -67,11 +63,15 @@ export function CoverageDetails({
             />
           </Section>
           <Button
-            label="Share squares as GeoJSON"
+            label="Export squares"
             icon={Share2}
             variant="secondary"
-            isPending={sharing.isPending}
-            onPress={() => sharing.run(heatmap)}
+            onPress={() =>
+              navigation.navigate('HeatExport', {
+                preset,
+                viewBounds: heatmap.request.query.bounds,
+              })
+            }
           />
         </>
       ) : (

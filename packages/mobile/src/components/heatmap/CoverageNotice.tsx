@@ -21,7 +21,7 @@ export interface CoverageNoticeProps {
   errorMessage: string | null;
 }
 
-const FETCH_FAILURE_MESSAGES: Record<FetchFailure, string> = {
+export const FETCH_FAILURE_MESSAGES: Record<FetchFailure, string> = {
   offline: 'You’re offline. This is what was loaded earlier.',
   serverError: 'The server has a problem. This is what was loaded earlier.',
 };

@@ -2,22 +2,41 @@
 import type { ReactElement } from 'react';
 
 import { ChipRow } from '../common/ChipRow';
+import { MemberChip } from '../fleet/MemberChip';
 import { SIGNAL_VIEWS } from '../signalViews';
 import type { HeatFilterProps } from './HeatFilterProps';
 import { PeriodChip } from './PeriodChip';
 
+interface HeatFilterChipsProps extends HeatFilterProps {
+  isWrapped?: boolean;
+}
+
 export function HeatFilterChips({
   selection,
   heatResult,
-}: HeatFilterProps): ReactElement {
-  const { signalType, updateSelection } = selection;
+  isWrapped,
+}: HeatFilterChipsProps): ReactElement {
+  const { layer, filter, signalType, updateSelection } = selection;
   const { HeatFilters } = SIGNAL_VIEWS[signalType];
   return (
-    <ChipRow>
+    <ChipRow isWrapped={isWrapped}>
+      {layer === 'fleet' && filter.surveyId === null && (
+        <>
+          <MemberChip
+            value={filter.uploadedBy}
+            onChange={uploadedBy => updateSelection({ uploadedBy })}
+          />
+          <PeriodChip
+            period={selection}
+            note="The Fleet layer counts whole days in UTC."
+            onChange={updateSelection}
+          />
+        </>
+      )}
       {HeatFilters && (
         <HeatFilters selection={selection} heatResult={heatResult} />
       )}
-      {selection.layer === 'personal' && (
+      {layer === 'personal' && (
         <PeriodChip period={selection} onChange={updateSelection} />
       )}
     </ChipRow>

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { formatDate } from '../../helpers/formatTime';
 import { useStartOfToday } from '../../hooks/common/useStartOfToday';
 import type { MapPeriod } from '../../stores/mapSelectionStore';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
@@ -15,6 +16,8 @@ import { SelectableCard } from '../common/SelectableCard';
 
 interface PeriodChipProps {
   period: MapPeriod;
+  /** Shown above the options. */
+  note?: string;
   onChange(period: MapPeriod): void;
 }
 
@@ -34,6 +37,7 @@ function getPeriodLabel({ periodDayCount, dateRange }: MapPeriod): string {
 
 function PeriodSheet({
   period: { periodDayCount, dateRange },
+  note,
   onChange,
   onClose,
 }: PeriodChipProps & { onClose(): void }): ReactElement {
@@ -54,6 +58,7 @@ function PeriodSheet({
 
   return (
     <ModalSheet title="Period" onClose={onClose}>
+      {note !== undefined && <AppText color="secondaryText">{note}</AppText>}
       {DAY_COUNTS.map(dayCount => {
         const option = { periodDayCount: dayCount, dateRange: null };
         return (
@@ -96,6 +101,7 @@ function PeriodSheet({
 
 export function PeriodChip({
   period,
+  note,
   onChange,
 }: PeriodChipProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -113,6 +119,7 @@ export function PeriodChip({
       {isOpen && (
         <PeriodSheet
           period={period}
+          note={note}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmedAction } from '../../hooks/common/useAction';
+import { getMemberTag } from '../../services/fleet/memberNames';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 
@@ -47,6 +48,7 @@ export function AccountSettings({ user }: AccountSettingsProps): ReactElement {
         icon={UserRound}
         title={user.displayName}
         subtitle={user.email}
+        value={getMemberTag(user.id)}
       />
       <ListRow
         icon={KeyRound}

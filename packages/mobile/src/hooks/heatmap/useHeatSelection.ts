@@ -1,11 +1,10 @@
-// What the Map screen shows: the stored selection, limited to what applies now.
+// What a heatmap shows: the user's selection, limited to what applies now.
 import {
   getDaylightPeriod,
   SIGNAL_TYPES,
   type DaylightPeriod,
   type SignalType,
 } from '@wavetrail/shared';
-import { endOfDay, parseISO, subDays } from 'date-fns';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -18,13 +17,21 @@ import {
 } from '../../services/heatmap/heatClassifier';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import {
-  EMPTY_MAP_FILTERS,
+  DEFAULT_MAP_SELECTION,
   type MapPeriod,
   type MapSelection,
 } from '../../stores/mapSelectionStore';
-import { useStartOfToday } from '../common/useStartOfToday';
 import { useLatestReading } from './useLatestReading';
+import { usePeriodLimits } from './usePeriodLimits';
 import { useUpdateMapSelection } from './useUpdateMapSelection';
+
+/** The parts of a selection that the Map screen does not store. */
+type TransientSelection = Partial<
+  Pick<HeatFilter, 'daylightPeriod' | 'surveyId'>
+>;
+
+/** The selection that a screen other than Map starts with. */
+export type HeatPreset = Partial<MapSelection> & TransientSelection;
 
 export interface HeatSelection extends Pick<
   MapSelection,
@@ -34,6 +41,8 @@ export interface HeatSelection extends Pick<
   signalType: SignalType;
   view: HeatView;
   filter: HeatFilter;
+  /** Reproduces this selection on another screen. */
+  preset: HeatPreset;
   /** This phone's newest reading of `signalType`. Undefined while loading. */
   latestReading: Reading | null | undefined;
   updateSelection(changes: Partial<MapSelection>): void;
@@ -52,28 +61,10 @@ function useAvailableLayers(): HeatLayer[] {
     : ['personal', 'community'];
 }
 
-function getPeriodLimits(
-  { periodDayCount, dateRange }: MapPeriod,
-  todayMs: number
-): Pick<HeatFilter, 'startTimeMs' | 'endTimeMs'> {
-  if (dateRange) {
-    return {
-      startTimeMs: parseISO(dateRange.startDate).getTime(),
-      endTimeMs: endOfDay(parseISO(dateRange.endDate)).getTime(),
-    };
-  }
-  return {
-    startTimeMs:
-      periodDayCount === null
-        ? null
-        : subDays(todayMs, periodDayCount - 1).getTime(),
-    endTimeMs: null,
-  };
-}
-
 /** The user's choice lasts until a survey starts or ends. */
 function useDaylightPeriod(
-  latestReading: Reading | null | undefined
+  latestReading: Reading | null | undefined,
+  presetPeriod: DaylightPeriod | null | undefined
 ): [DaylightPeriod, HeatSelection['setDaylightPeriod']] {
   const surveyId = useStore(
     useServices().liveSurveyStore,
@@ -84,14 +75,15 @@ function useDaylightPeriod(
   const latestPeriod = latestReading
     ? getDaylightPeriod(latestReading.t, latestReading)
     : 'afterDark';
-  return [chosenPeriod ?? latestPeriod, setChosenPeriod];
+  return [chosenPeriod ?? presetPeriod ?? latestPeriod, setChosenPeriod];
 }
 
-export function useHeatSelection(): HeatSelection {
-  const { mapSelectionStore, availabilityStore } = useServices();
-  const stored = useStore(mapSelectionStore);
-  const updateSelection = useUpdateMapSelection();
-  const { cellularView, carrier, networkType } = stored;
+function useResolvedSelection(
+  stored: MapSelection & TransientSelection,
+  updateSelection: HeatSelection['updateSelection']
+): HeatSelection {
+  const { availabilityStore } = useServices();
+  const { cellularView, carrier, networkType, surveyId = null } = stored;
   const availableLayers = useAvailableLayers();
   const layer = availableLayers.includes(stored.layer)
     ? stored.layer
@@ -113,11 +105,12 @@ export function useHeatSelection(): HeatSelection {
   const hasCarrierFilters = hasCarriers && view !== 'topCarrier';
 
   const latestReading = useLatestReading(signalType);
-  const [daylightPeriod, setDaylightPeriod] = useDaylightPeriod(latestReading);
-  const { startTimeMs, endTimeMs } = getPeriodLimits(
-    layer === 'personal' ? stored : EMPTY_MAP_FILTERS,
-    useStartOfToday()
+  const [daylightPeriod, setDaylightPeriod] = useDaylightPeriod(
+    latestReading,
+    stored.daylightPeriod
   );
+  const { startTimeMs, endTimeMs } = usePeriodLimits(layer, stored);
+  const uploadedBy = layer === 'fleet' ? stored.uploadedBy : null;
 
   const filter = useMemo(
     (): HeatFilter => ({
@@ -127,6 +120,8 @@ export function useHeatSelection(): HeatSelection {
       daylightPeriod: hasDaylightPeriods ? daylightPeriod : null,
       startTimeMs,
       endTimeMs,
+      uploadedBy,
+      surveyId,
     }),
     [
       view,
@@ -137,6 +132,8 @@ export function useHeatSelection(): HeatSelection {
       daylightPeriod,
       startTimeMs,
       endTimeMs,
+      uploadedBy,
+      surveyId,
     ]
   );
 
@@ -149,8 +146,23 @@ export function useHeatSelection(): HeatSelection {
     dateRange: stored.dateRange,
     view,
     filter,
+    preset: { ...stored, daylightPeriod },
     latestReading,
     updateSelection,
     setDaylightPeriod,
   };
+}
+
+/** The Map screen's selection, which persists. */
+export function useHeatSelection(): HeatSelection {
+  const stored = useStore(useServices().mapSelectionStore);
+  return useResolvedSelection(stored, useUpdateMapSelection());
+}
+
+/** A screen's own selection. Changing it leaves the Map screen as it is. */
+export function usePresetHeatSelection(preset: HeatPreset): HeatSelection {
+  const [state, setState] = useState({ ...DEFAULT_MAP_SELECTION, ...preset });
+  return useResolvedSelection(state, changes =>
+    setState(previous => ({ ...previous, ...changes }))
+  );
 }

@@ -10,13 +10,14 @@ import { useUpdateMapSelection } from './useUpdateMapSelection';
 interface MapDestination extends MapFocus {
   layer: HeatLayer;
   signalType: SignalType;
+  uploadedBy?: string | null;
 }
 
 export function useShowOnMap(): (destination: MapDestination) => void {
   const navigation = useNavigation();
   const updateMapSelection = useUpdateMapSelection();
-  return ({ layer, signalType, ...params }) => {
-    updateMapSelection({ ...EMPTY_MAP_FILTERS, layer, signalType });
+  return ({ layer, signalType, uploadedBy = null, ...params }) => {
+    updateMapSelection({ ...EMPTY_MAP_FILTERS, layer, signalType, uploadedBy });
     navigation.navigate('Tabs', { screen: 'Map', params }, { pop: true });
   };
 }

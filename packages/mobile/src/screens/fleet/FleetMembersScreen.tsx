@@ -9,6 +9,8 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { Section } from '../../components/common/Section';
 import { FleetMemberRow } from '../../components/fleet/FleetMemberRow';
 import { useServices } from '../../context/ServicesContext';
+import { useFleetUploaders } from '../../hooks/fleet/useFleetUploaders';
+import { useMemberName } from '../../hooks/fleet/useMemberName';
 
 export function FleetMembersScreen(): ReactElement {
   const { fleetOwnerService } = useServices();
@@ -16,6 +18,10 @@ export function FleetMembersScreen(): ReactElement {
     queryKey: ['fleetMembers'],
     queryFn: () => fleetOwnerService.listMembers(),
   });
+  const getName = useMemberName([
+    ...(query.data ?? []),
+    ...useFleetUploaders(),
+  ]);
   if (!query.data) {
     return <QueryFallback query={query} errorTitle="Members didn’t load" />;
   }
@@ -30,6 +36,7 @@ export function FleetMembersScreen(): ReactElement {
             <FleetMemberRow
               key={member.uid}
               member={member}
+              name={getName(member)}
               onChange={query.refetch}
             />
           ))}

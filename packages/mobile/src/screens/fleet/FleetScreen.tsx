@@ -10,6 +10,7 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { TabScreenHeader } from '../../components/common/TabScreenHeader';
 import { FleetOverview } from '../../components/fleet/FleetOverview';
 import { FleetSetup } from '../../components/fleet/FleetSetup';
+import { FormerUploadsRow } from '../../components/fleet/FormerUploadsRow';
 import { UploadQueueList } from '../../components/upload/UploadQueueList';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/common/useAction';
@@ -54,6 +55,7 @@ export function FleetScreen(): ReactElement {
         ) : (
           <>
             <FleetSetup />
+            <FormerUploadsRow />
             <UploadQueueList />
           </>
         )}

@@ -1,16 +1,21 @@
-// Calls for fleets, their invitations and their members.
+// Calls for fleets, their invitations, members and totals.
 import {
   createFleetResponseSchema,
   fleetListResponseSchema,
   fleetResponseSchema,
+  fleetTotalsResponseSchema,
   invitationCheckResponseSchema,
   memberListResponseSchema,
   pinResponseSchema,
+  uploaderListResponseSchema,
   type CreateFleetRequest,
   type CreateFleetResponse,
   type Fleet,
   type FleetMember,
+  type FleetTotals,
+  type FleetUploader,
   type JoinFleetRequest,
+  type MemberRemovalRequest,
   type PinResponse,
   type RegeneratePinRequest,
 } from '@wavetrail/shared';
@@ -50,11 +55,12 @@ export async function joinFleet(
 export function leaveFleet(
   client: HttpClient,
   fleetId: string,
-  userId: string
+  userId: string,
+  { withdrawUploads }: MemberRemovalRequest
 ): Promise<void> {
   return client.sendRequest({
     method: 'DELETE',
-    path: `/fleets/${fleetId}/members/${userId}`,
+    path: `/fleets/${fleetId}/members/${userId}?withdrawUploads=${withdrawUploads}`,
   });
 }
 
@@ -108,4 +114,25 @@ export function removeMember(
     { method: 'DELETE', path: `/fleets/${fleetId}/members/${userId}` },
     pinResponseSchema
   );
+}
+
+export function fetchFleetTotals(
+  client: HttpClient,
+  fleetId: string
+): Promise<FleetTotals> {
+  return client.fetchJson(
+    { method: 'GET', path: `/fleets/${fleetId}/totals` },
+    fleetTotalsResponseSchema
+  );
+}
+
+export async function listUploaders(
+  client: HttpClient,
+  fleetId: string
+): Promise<FleetUploader[]> {
+  const { uploaders } = await client.fetchJson(
+    { method: 'GET', path: `/fleets/${fleetId}/uploaders` },
+    uploaderListResponseSchema
+  );
+  return uploaders;
 }

@@ -1,7 +1,9 @@
 // Calls for the surveys that members upload to a fleet.
 import {
+  accountUploadListResponseSchema,
   fleetSurveyListResponseSchema,
   uploadResponseSchema,
+  type AccountUpload,
   type FleetSurvey,
   type UploadRequest,
 } from '@wavetrail/shared';
@@ -35,21 +37,49 @@ export async function listFleetSurveys(
   return surveys;
 }
 
+/** Lists the user's uploads in their present and former fleets. */
+export async function listAccountUploads(
+  client: HttpClient
+): Promise<AccountUpload[]> {
+  const { uploads } = await client.fetchJson(
+    { method: 'GET', path: '/account/uploads' },
+    accountUploadListResponseSchema
+  );
+  return uploads;
+}
+
 /** Idempotent: it also succeeds if the fleet has no such upload. */
-export async function deleteFleetSurvey(
-  client: HttpClient,
-  fleetId: string,
-  surveyId: string,
-  uploaderId: string
-): Promise<void> {
+async function sendWithdrawal(client: HttpClient, path: string): Promise<void> {
   try {
-    await client.sendRequest({
-      method: 'DELETE',
-      path: `/fleets/${fleetId}/surveys/${surveyId}?uploadedBy=${uploaderId}`,
-    });
+    await client.sendRequest({ method: 'DELETE', path });
   } catch (error) {
     if (!hasErrorCode(error, 'notFound')) {
       throw error;
     }
   }
+}
+
+export function deleteFleetSurvey(
+  client: HttpClient,
+  fleetId: string,
+  surveyId: string,
+  uploaderId: string
+): Promise<void> {
+  return sendWithdrawal(
+    client,
+    `/fleets/${fleetId}/surveys/${surveyId}?uploadedBy=${uploaderId}`
+  );
+}
+
+/** Deletes the user's upload of `surveyId`, or all. It needs no membership. */
+export function deleteAccountUploads(
+  client: HttpClient,
+  fleetId: string,
+  surveyId?: string
+): Promise<void> {
+  const fleetPath = `/account/uploads/${fleetId}`;
+  return sendWithdrawal(
+    client,
+    surveyId ? `${fleetPath}/${surveyId}` : fleetPath
+  );
 }

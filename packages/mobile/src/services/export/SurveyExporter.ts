@@ -1,7 +1,5 @@
-// Writes surveys or heat cells to temporary files and opens the share sheet.
-import type { HeatResult, Metric } from '@wavetrail/shared';
+// Writes surveys and other exports to temporary files and opens the share sheet.
 import { sum } from 'd3-array';
-import { strToU8 } from 'fflate';
 
 import { UserFacingError } from '../../helpers/errors';
 import { createSerialQueue } from '../../helpers/serialQueue';
@@ -15,7 +13,6 @@ import {
   type TransferOptions,
 } from '../surveyFile/transfer';
 import { createBaseName } from './fileNames';
-import { formatHeatGeoJson } from './heatGeoJson';
 import { PartWriter } from './PartWriter';
 import { planExportParts } from './planExportParts';
 import type { ChunkWriter } from './ZipWriter';
@@ -77,23 +74,6 @@ export class SurveyExporter {
     const paths = await this.writeFiles(files, signal);
     onProgress(1);
     await this.shareFiles(paths, MIME_TYPES[format]);
-  }
-
-  async exportHeatCells(heatResult: HeatResult, metric: Metric): Promise<void> {
-    if (heatResult.heatCells.length === 0) {
-      throw new UserFacingError(
-        'There are no readings in view. Move the map to the area that you want to share.'
-      );
-    }
-    const timeMs = this.context.platform.clock.getTimeMs();
-    const paths = await this.writeFiles([
-      {
-        name: `${createBaseName(`Wavetrail ${metric}`, timeMs)}.geojson`,
-        writeContent: writeChunk =>
-          writeChunk(strToU8(formatHeatGeoJson(heatResult, metric))),
-      },
-    ]);
-    await this.shareFiles(paths, MIME_TYPES.geojson);
   }
 
   private async loadSurveys(surveyIds: string[]): Promise<Survey[]> {

@@ -1,10 +1,22 @@
-// Creating, joining, leaving and deleting a fleet.
-import type { CreateFleetRequest, JoinFleetRequest } from '@wavetrail/shared';
+// Creating, joining, leaving and deleting a fleet, its totals, and the uploads
+// that remain after leaving.
+import type {
+  AccountUpload,
+  CreateFleetRequest,
+  FleetTotals,
+  FleetUploader,
+  JoinFleetRequest,
+  MemberRemovalRequest,
+} from '@wavetrail/shared';
 
 import type { SessionManager } from '../account/SessionManager';
 import { hasErrorCode } from '../api/ApiError';
 import { runInBackground } from '../api/backgroundTask';
 import * as fleetApi from '../api/fleetApi';
+import {
+  deleteAccountUploads,
+  listAccountUploads,
+} from '../api/fleetUploadApi';
 import type { ServiceContext } from '../ServiceContext';
 import type { FleetMembership } from './FleetMembership';
 import { saveInvitation } from './invitationStorage';
@@ -50,10 +62,24 @@ export class FleetService {
     this.membership.setFleet(fleet);
   }
 
-  /** The user's uploads stay with the fleet. */
-  async leaveFleet(): Promise<void> {
+  getTotals(): Promise<FleetTotals> {
+    return this.membership.runInFleet(({ client, fleetId }) =>
+      fleetApi.fetchFleetTotals(client, fleetId)
+    );
+  }
+
+  /** Includes former members whose uploads remain. */
+  listUploaders(): Promise<FleetUploader[]> {
+    return this.membership.runInFleet(({ client, fleetId }) =>
+      fleetApi.listUploaders(client, fleetId)
+    );
+  }
+
+  async leaveFleet(
+    request: MemberRemovalRequest = { withdrawUploads: false }
+  ): Promise<void> {
     await this.membership.runInFleet(({ client, fleetId, userId }) =>
-      fleetApi.leaveFleet(client, fleetId, userId)
+      fleetApi.leaveFleet(client, fleetId, userId, request)
     );
     this.membership.setFleet(null);
   }
@@ -63,6 +89,24 @@ export class FleetService {
       fleetApi.deleteFleet(client, fleetId)
     );
     this.membership.setFleet(null);
+  }
+
+  /** Lists the user's uploads in every fleet but their current one. */
+  async listFormerUploads(): Promise<AccountUpload[]> {
+    const { client } = await this.sessionManager.requireSession();
+    const uploads = await listAccountUploads(client);
+    return uploads.filter(
+      ({ fleet }) => fleet.id !== this.membership.getFleetId()
+    );
+  }
+
+  /** Withdraws the upload of `surveyId` from a former fleet, or all uploads. */
+  async withdrawFormerUploads(
+    fleetId: string,
+    surveyId?: string
+  ): Promise<void> {
+    const { client } = await this.sessionManager.requireSession();
+    await deleteAccountUploads(client, fleetId, surveyId);
   }
 
   /** Stores what a failed create or join reveals, and rethrows `error`. */

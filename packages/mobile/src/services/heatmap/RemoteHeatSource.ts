@@ -1,13 +1,25 @@
 // The fleet and community heat layers: from the server, or else from the cache.
-import { GEOHASH_ZOOM_LEVEL, type HeatResult } from '@wavetrail/shared';
+import {
+  GEOHASH_ZOOM_LEVEL,
+  type HeatPage,
+  type HeatResult,
+} from '@wavetrail/shared';
 
-import type { HeatQuery, RemoteHeatLayer } from '../../models/heatQuery';
+import type {
+  HeatFilter,
+  HeatQuery,
+  RemoteHeatLayer,
+} from '../../models/heatQuery';
 import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
 import type { FetchFailure } from '../../stores/heatmapStore';
 import type { SessionManager } from '../account/SessionManager';
 import { isNetworkError, isTransientError } from '../api/ApiError';
 import { runInBackground } from '../api/backgroundTask';
-import { fetchCommunityHeat, fetchFleetHeat } from '../api/heatApi';
+import {
+  fetchCommunityHeat,
+  fetchFleetHeat,
+  fetchFleetHeatPage,
+} from '../api/heatApi';
 import type { FleetMembership } from '../fleet/FleetMembership';
 import type { ServiceContext } from '../ServiceContext';
 import { createEmptyHeatResult, queryCachedHeat } from './remoteHeatQueries';
@@ -43,6 +55,17 @@ export class RemoteHeatSource {
       }
     }
     return { ...createEmptyHeatResult(cappedQuery), fetchFailure: null };
+  }
+
+  /** Pages are never cached. `cursor` is null for the first. */
+  fetchFleetPage(
+    filter: HeatFilter,
+    cursor: string | null,
+    signal: AbortSignal
+  ): Promise<HeatPage> {
+    return this.membership.runInFleet(({ client, fleetId }) =>
+      fetchFleetHeatPage(client, fleetId, filter, cursor, signal)
+    );
   }
 
   /** Deletes the cached cells that the user may no longer see. */

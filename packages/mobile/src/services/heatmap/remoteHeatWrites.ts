@@ -14,9 +14,22 @@ export const IN_CACHED_LEVEL = `viewportKey IN (
   WHERE layerId = ? AND filterKey = ? AND zoomLevel = ?
 )`;
 
+/** A filter without fleet fields keeps the key that version 1.0 cached it under. */
 export function getFilterKey(filter: HeatFilter): string {
   const { metric, carrier, networkType, daylightPeriod } = filter;
-  return JSON.stringify([metric, carrier, networkType, daylightPeriod]);
+  const fleetValues = [
+    filter.uploadedBy,
+    filter.surveyId,
+    filter.startTimeMs,
+    filter.endTimeMs,
+  ];
+  return JSON.stringify([
+    metric,
+    carrier,
+    networkType,
+    daylightPeriod,
+    ...(fleetValues.some(value => value !== null) ? fleetValues : []),
+  ]);
 }
 
 /** Replaces the cached cells in the query's bounds with those of `result`. */

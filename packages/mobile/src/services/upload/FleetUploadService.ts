@@ -2,6 +2,7 @@
 import type { FleetSurvey } from '@wavetrail/shared';
 
 import { isInExclusionZone } from '../../models/exclusionZone';
+import type { FleetUpload } from '../../models/fleetUpload';
 import { deleteFleetSurvey, listFleetSurveys } from '../api/fleetUploadApi';
 import { readSurveyPages } from '../database/readingQueries';
 import { updateSurvey } from '../database/surveys';
@@ -72,10 +73,19 @@ export class FleetUploadService {
     });
   }
 
-  listUploads(): Promise<FleetSurvey[]> {
-    return this.membership.runInFleet(({ client, fleetId }) =>
+  /** The survey that started last comes first. */
+  async listUploads(): Promise<FleetUpload[]> {
+    const surveys = await this.membership.runInFleet(({ client, fleetId }) =>
       listFleetSurveys(client, fleetId)
     );
+    return surveys.map(survey => ({ ...survey, source: 'fleet' }));
+  }
+
+  async countOwnUploads(): Promise<number> {
+    const surveys = await this.membership.runInFleet(
+      ({ client, fleetId, userId }) => listFleetSurveys(client, fleetId, userId)
+    );
+    return surveys.length;
   }
 
   /** A member withdraws their own upload, and the owner anyone's. */

@@ -11,7 +11,7 @@ import type { ServiceContext } from '../ServiceContext';
 export type UploadedSurvey = Pick<Survey, 'id' | 'name'>;
 
 /** The server reports only the UTC date. Returns its start in local time. */
-function parseUploadDate(uploadedAt: string): number {
+export function parseUploadDate(uploadedAt: string): number {
   const [date] = uploadedAt.split('T');
   return parseISO(date).getTime();
 }

@@ -1,0 +1,187 @@
+// An upload's own heat cells on a map, under a sheet that sums them up.
+import { getBoundsCenter, type BoundingBox } from '@wavetrail/shared';
+import Scan from 'lucide-react-native/icons/scan';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { getErrorMessage } from '../../helpers/errors';
+import { getCorners, getPaddedBounds } from '../../helpers/geometry';
+import { useUploadCoverage } from '../../hooks/fleet/useUploadCoverage';
+import { useHeatmap } from '../../hooks/heatmap/useHeatmap';
+import type { HeatSelection } from '../../hooks/heatmap/useHeatSelection';
+import { useMapCard } from '../../hooks/heatmap/useMapCard';
+import { useFollowCamera } from '../../hooks/map/useFollowCamera';
+import type { MapViewport } from '../../platform/MapCanvas';
+import { describeUploadCoverage } from '../../services/fleet/uploadCoverage';
+import {
+  getCoverageHoleBounds,
+  type CoverageHole,
+} from '../../services/heatmap/coverageHoles';
+import { Notice } from '../common/Notice';
+import { RoundButton } from '../common/RoundButton';
+import { SheetHeader } from '../common/SheetHeader';
+import { CoverageHoleCard } from '../heatmap/CoverageHoleCard';
+import { FETCH_FAILURE_MESSAGES } from '../heatmap/CoverageNotice';
+import { HeatCellCard } from '../heatmap/HeatCellCard';
+import { HeatFilterChips } from '../heatmap/HeatFilterChips';
+import { HeatLegend } from '../heatmap/HeatLegend';
+import { HeatMapView } from '../heatmap/HeatMapView';
+import { MapButtons } from '../map/MapButtons';
+import { MapSheetLayout, type MapSheetControls } from '../map/MapSheetLayout';
+import { UploadCoverageSections } from './UploadCoverageSections';
+
+interface UploadMapLayoutProps extends PropsWithChildren {
+  selection: HeatSelection;
+  bounds: BoundingBox;
+  subtitle: string;
+}
+
+const HEAT_CELL_OPACITY = 0.88;
+
+export function UploadMapLayout({
+  selection,
+  bounds,
+  subtitle,
+  children,
+}: UploadMapLayoutProps): ReactElement {
+  const { heatmapService } = useServices();
+  const { layer, filter, view } = selection;
+  const sheetRef = useRef<MapSheetControls>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const { heatmap, classifier, errorMessage } = useHeatmap(
+    layer,
+    filter,
+    view,
+    viewport
+  );
+  const { data: coverage, error, refetch } = useUploadCoverage(filter);
+  const { selectedCell, selectedHole, ...card } = useMapCard(
+    selection,
+    heatmap
+  );
+
+  const camera = useFollowCamera(false);
+  const { moveCamera } = camera;
+  const showUpload = useCallback(
+    () => moveCamera({ bounds: getPaddedBounds(getCorners(bounds)) ?? bounds }),
+    [moveCamera, bounds]
+  );
+  useEffect(showUpload, [showUpload]);
+
+  function showHole(hole: CoverageHole): void {
+    card.selectHole(hole);
+    moveCamera({ bounds: getCoverageHoleBounds(hole) });
+    sheetRef.current?.collapseSheet();
+  }
+
+  function reloadUpload(): void {
+    heatmapService.refreshHeatmap();
+    refetch();
+  }
+
+  function renderMap(
+    bottomInsetPt: number,
+    sheetButton: ReactElement
+  ): ReactElement {
+    return (
+      <>
+        <HeatMapView
+          heatResult={heatmap}
+          classifier={classifier}
+          heatCellOpacity={HEAT_CELL_OPACITY}
+          followCamera={camera}
+          viewport={viewport}
+          topInsetPt={0}
+          selectedHeatCell={
+            selectedCell?.heatmap === heatmap
+              ? selectedCell.heatCell
+              : undefined
+          }
+          selectedHole={selectedHole}
+          bottomInsetPt={bottomInsetPt}
+          onViewportChange={setViewport}
+          onPress={card.selectHeatCell}
+        />
+        <MapButtons bottomInsetPt={bottomInsetPt}>
+          <RoundButton
+            icon={Scan}
+            label="Show the whole survey"
+            isFloating
+            onPress={showUpload}
+          />
+          {sheetButton}
+        </MapButtons>
+      </>
+    );
+  }
+
+  function renderSummary(): ReactElement {
+    if (selectedCell) {
+      return (
+        <HeatCellCard
+          {...selectedCell}
+          classifier={classifier}
+          onClose={card.closeCard}
+        />
+      );
+    }
+    if (selectedHole) {
+      return <CoverageHoleCard hole={selectedHole} onClose={card.closeCard} />;
+    }
+    const fetchFailure = heatmap?.fetchFailure;
+    const warning = fetchFailure
+      ? FETCH_FAILURE_MESSAGES[fetchFailure]
+      : (errorMessage ?? (error && getErrorMessage(error)));
+    const placeholder = error
+      ? 'The summary didn’t load'
+      : 'Loading the summary…';
+    return (
+      <>
+        <SheetHeader
+          title={coverage ? describeUploadCoverage(coverage) : placeholder}
+          subtitle={subtitle}
+        />
+        {warning && (
+          <Notice
+            tone="warning"
+            message={warning}
+            action={{ label: 'Try again', onPress: reloadUpload }}
+          />
+        )}
+        <HeatLegend
+          metric={filter.metric}
+          classifier={classifier}
+          poolsCarriers={
+            filter.carrier === null && (coverage?.carriers.length ?? 0) > 1
+          }
+        />
+        <HeatFilterChips selection={selection} heatResult={coverage ?? null} />
+      </>
+    );
+  }
+
+  return (
+    <MapSheetLayout
+      ref={sheetRef}
+      renderMap={renderMap}
+      summary={renderSummary()}
+    >
+      {coverage && (
+        <UploadCoverageSections
+          coverage={coverage}
+          metric={filter.metric}
+          center={getBoundsCenter(bounds)}
+          onHolePress={showHole}
+        />
+      )}
+      {children}
+    </MapSheetLayout>
+  );
+}

@@ -1,0 +1,322 @@
+import { act, screen } from '@testing-library/react-native';
+import { DAY_DURATION_MS, formatUtcDate } from '@wavetrail/shared';
+
+import {
+  createCellularReading,
+  createLightReading,
+  createNoServiceReading,
+  ORIGIN,
+} from '../../../test/factories';
+import {
+  flushTasks,
+  getUserId,
+  joinFleetOf,
+  launchPhone,
+  PASSWORD,
+} from '../../../test/fakeApi/testPhone';
+import { installFakeTimers } from '../../../test/recording';
+import { flushUpdates, pressControl } from '../../../test/renderApp';
+import {
+  renderMemberApp,
+  renderOwnerApp,
+} from '../../../test/renderConnectedApp';
+import { storeSurvey } from '../../../test/storage';
+import { offsetCoordinate } from '../../helpers/geometry';
+
+installFakeTimers();
+
+/** Returns the position and time of a reading in the heat cell `index`. */
+function locateReading(index, ageDays = 0) {
+  return {
+    ...offsetCoordinate(ORIGIN, 0, index * 160),
+    t: Date.now() - ageDays * DAY_DURATION_MS,
+  };
+}
+
+function createReadings(heatCellIndexes, ageDays = 0) {
+  return heatCellIndexes.map(index =>
+    createCellularReading(locateReading(index, ageDays))
+  );
+}
+
+async function uploadSurvey(
+  { database, uploadQueue },
+  name,
+  readings = createReadings([0])
+) {
+  const survey = await storeSurvey(database, readings, {
+    name,
+    startedAt: readings[0].t,
+    signalType: readings[0].type,
+  });
+  await act(() => uploadQueue.enqueueUpload(survey.id));
+  await flushUpdates();
+  return survey;
+}
+
+/** Ada measured two heat cells today, and the owner a third 40 days ago. */
+async function renderPopulatedFleet() {
+  const app = await renderMemberApp();
+  await uploadSurvey(app, 'Harbour', createReadings([0, 1, 1]));
+  await uploadSurvey(app.owner, 'Ring road', createReadings([2], 40));
+  await pressControl(/Fleet/);
+  return app;
+}
+
+function countHeatPolygons() {
+  const { polygons } = screen.getByTestId('map').props;
+  return polygons.filter(({ id }) => id.includes('/')).length;
+}
+
+function listUploadNames() {
+  return screen
+    .queryAllByText(/^(Harbour|Ring road|Lamps)$/)
+    .map(text => text.props.children);
+}
+
+async function selectOption(chipName, optionName) {
+  await pressControl(chipName);
+  await pressControl(optionName, 'radio');
+}
+
+describe('Fleet', () => {
+  test('the card says what was measured, and what of it is new', async () => {
+    await renderPopulatedFleet();
+
+    expect(screen.getByText('3')).toBeOnTheScreen();
+    expect(screen.getByText('4 readings')).toBeOnTheScreen();
+    expect(screen.getByText(/^2 new squares and 3 readings/)).toBeOnTheScreen();
+  });
+
+  test('uploads are listed by when they were measured', async () => {
+    await renderPopulatedFleet();
+
+    expect(listUploadNames()).toEqual(['Harbour', 'Ring road']);
+  });
+
+  test('uploads are filtered by member', async () => {
+    await renderPopulatedFleet();
+
+    await selectOption(/^Member/, /^Owner/);
+
+    expect(listUploadNames()).toEqual(['Ring road']);
+  });
+
+  test('uploads are filtered by signal type', async () => {
+    const app = await renderPopulatedFleet();
+    await uploadSurvey(app, 'Lamps', [createLightReading()]);
+
+    await selectOption(/^Signal type/, 'Light');
+
+    expect(listUploadNames()).toEqual(['Lamps']);
+  });
+
+  test('uploading a renamed survey again renames the upload', async () => {
+    const app = await renderMemberApp();
+    const { id } = await uploadSurvey(app, 'Harbour');
+    await act(() => app.surveyArchive.editSurvey(id, { name: 'Ring road' }));
+
+    await act(() => app.uploadQueue.enqueueUpload(id));
+    await pressControl(/Fleet/);
+
+    expect(listUploadNames()).toEqual(['Ring road']);
+  });
+});
+
+describe('Members', () => {
+  test("shows each member's activity", async () => {
+    await uploadSurvey(
+      await renderOwnerApp(),
+      'Harbour',
+      createReadings([0, 1])
+    );
+
+    await pressControl(/Fleet/);
+    await pressControl('Members');
+
+    expect(
+      screen.getByText(/^1 upload · 2 readings\sLast upload \d/)
+    ).toBeOnTheScreen();
+  });
+
+  test('tells apart two people with one name', async () => {
+    const app = await renderOwnerApp();
+    const namesake = await launchPhone(app.api);
+    await namesake.accountService.signUp({
+      email: 'other@example.com',
+      password: PASSWORD,
+      displayName: 'Ada',
+    });
+    await act(() => joinFleetOf(namesake, app));
+
+    await pressControl(/Fleet/);
+    await pressControl('Members');
+
+    expect(screen.getByText(/^Ada #\w+ \(you\)$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Ada #\w+$/)).toBeOnTheScreen();
+  });
+});
+
+describe('an upload', () => {
+  test('shows only its own squares', async () => {
+    await renderPopulatedFleet();
+
+    await pressControl(/^Ring road/);
+
+    expect(countHeatPolygons()).toBe(1);
+  });
+
+  test('gives its carrier and dead zones', async () => {
+    const { owner } = await renderMemberApp();
+    await uploadSurvey(owner, 'Ring road', [
+      ...createReadings([0, 1, 2]),
+      createNoServiceReading(locateReading(3)),
+    ]);
+
+    await pressControl(/Fleet/);
+    await pressControl(/^Ring road/);
+
+    expect(
+      screen.getByText('Northlink covers 75% of 4 squares')
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/^No service for about/)).toBeOnTheScreen();
+  });
+
+  test('of a teammate has no Withdraw', async () => {
+    await renderPopulatedFleet();
+
+    await pressControl(/^Ring road/);
+
+    expect(screen.queryByRole('button', { name: 'Withdraw' })).toBeNull();
+  });
+
+  test('leaves the list when it is withdrawn', async () => {
+    await renderPopulatedFleet();
+    await pressControl(/^Harbour/);
+
+    await pressControl('Withdraw');
+
+    expect(listUploadNames()).toEqual(['Ring road']);
+  });
+
+  test('closes when the user has been removed', async () => {
+    const app = await renderPopulatedFleet();
+    await app.owner.fleetOwnerService.removeMember(getUserId(app));
+
+    await pressControl(/^Ring road/);
+
+    expect(screen.getByText(/^You are no longer a member/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Fleet layer', () => {
+  async function renderFleetLayer() {
+    const app = await renderPopulatedFleet();
+    await pressControl('Show on map');
+    return app;
+  }
+
+  test('is filtered by member', async () => {
+    await renderFleetLayer();
+
+    await selectOption(/^Member/, /^Owner/);
+
+    expect(countHeatPolygons()).toBe(1);
+  });
+
+  test('is filtered to recent days', async () => {
+    await renderFleetLayer();
+
+    await selectOption(/^Period/, 'Last 30 days');
+
+    expect(countHeatPolygons()).toBe(2);
+  });
+
+  test('is filtered to a range of UTC days', async () => {
+    const { mapSelectionStore } = await renderFleetLayer();
+    const date = formatUtcDate(Date.now() - 40 * DAY_DURATION_MS);
+
+    act(() =>
+      mapSelectionStore.setState({
+        dateRange: { startDate: date, endDate: date },
+      })
+    );
+    await flushUpdates();
+
+    expect(countHeatPolygons()).toBe(1);
+  });
+
+  test("does not show everyone's cached squares as one member's", async () => {
+    const { api } = await renderFleetLayer();
+    api.isOffline = true;
+
+    await selectOption(/^Member/, /^Owner/);
+
+    expect(countHeatPolygons()).toBe(0);
+  });
+
+  test('forgets the member after leaving', async () => {
+    const { fleetService, mapSelectionStore } = await renderFleetLayer();
+    await selectOption(/^Member/, /^Owner/);
+
+    await act(() => fleetService.leaveFleet().then(flushTasks));
+
+    expect(mapSelectionStore.getState().uploadedBy).toBeNull();
+  });
+
+  test('is exported under its filters', async () => {
+    const { platform } = await renderFleetLayer();
+    await selectOption(/^Member/, /^Ada/);
+
+    await pressControl('Export squares');
+    await pressControl('Export');
+
+    const [{ content }] = platform.fileStorage.sharedFiles;
+    expect(JSON.parse(content).features).toHaveLength(2);
+  });
+});
+
+describe('leaving', () => {
+  async function listRemainingNames({ owner }) {
+    const uploads = await owner.fleetUploadService.listUploads();
+    return uploads.map(({ name }) => name);
+  }
+
+  test.each([
+    [/^Leave and keep/, ['Harbour', 'Ring road']],
+    [/^Leave and withdraw/, ['Ring road']],
+  ])('with %s leaves the fleet %j', async (choice, expectedNames) => {
+    const app = await renderPopulatedFleet();
+
+    await pressControl('Leave');
+    await pressControl(choice);
+
+    expect(app.fleetStore.getState().fleet).toBeNull();
+    expect(await listRemainingNames(app)).toEqual(expectedNames);
+  });
+
+  test('without uploads needs only a confirmation', async () => {
+    const { fleetStore } = await renderMemberApp();
+    await pressControl(/Fleet/);
+
+    await pressControl('Leave');
+
+    expect(fleetStore.getState().fleet).toBeNull();
+  });
+
+  test.each([
+    ['Withdraw “Harbour”', ['Ring road']],
+    ['Withdraw all 2 uploads', []],
+  ])('a removed member can still choose %s', async (choice, expectedNames) => {
+    const app = await renderMemberApp();
+    await uploadSurvey(app, 'Harbour');
+    await uploadSurvey(app, 'Ring road');
+    await app.owner.fleetOwnerService.removeMember(getUserId(app));
+    await pressControl(/Fleet/);
+    await pressControl(/^Uploads in former fleets/);
+
+    await pressControl(choice);
+
+    expect(await listRemainingNames(app)).toEqual(expectedNames);
+  });
+});

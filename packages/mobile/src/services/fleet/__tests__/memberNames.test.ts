@@ -1,0 +1,24 @@
+import { getMemberName } from '../memberNames';
+
+const TOM = { uid: '3f2a91c0', displayName: 'Tom Okafor' };
+
+test('a unique name has no tag', () => {
+  const people = [TOM, { uid: '77b0e1d2', displayName: 'Priya' }, TOM];
+
+  expect(getMemberName(TOM, people)).toBe('Tom Okafor');
+});
+
+test.each(['Tom Okafor', 'tom  OKAFOR'])(
+  'a namesake called "%s" adds the tag',
+  displayName => {
+    expect(getMemberName(TOM, [{ uid: '77b0e1d2', displayName }])).toBe(
+      'Tom Okafor #3F2A'
+    );
+  }
+);
+
+test('the tag grows until it differs from that of a namesake', () => {
+  expect(getMemberName(TOM, [{ ...TOM, uid: '3f2a9fff' }])).toBe(
+    'Tom Okafor #3F2A91'
+  );
+});
