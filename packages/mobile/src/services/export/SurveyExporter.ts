@@ -21,11 +21,13 @@ const MIME_TYPES = {
   csv: 'text/csv',
   zip: 'application/zip',
   geojson: 'application/geo+json',
+  pdf: 'application/pdf',
 };
 
 export interface ExportFile {
   name: string;
-  writeContent(writeChunk: ChunkWriter): Promise<unknown>;
+  /** `writeChunk` appends to the empty temporary file at `path`. */
+  writeContent(writeChunk: ChunkWriter, path: string): Promise<unknown>;
 }
 
 export class SurveyExporter {
@@ -76,7 +78,7 @@ export class SurveyExporter {
     await this.shareFiles(paths, MIME_TYPES[format]);
   }
 
-  private async loadSurveys(surveyIds: string[]): Promise<Survey[]> {
+  async loadSurveys(surveyIds: string[]): Promise<Survey[]> {
     if (surveyIds.length === 0) {
       throw new UserFacingError('Select at least one survey to export.');
     }
@@ -119,7 +121,7 @@ export class SurveyExporter {
           await writeContent(async chunk => {
             await fileStorage.appendChunk(path, chunk);
             assertNotCancelled(signal);
-          });
+          }, path);
         }
         return paths;
       } catch (error) {

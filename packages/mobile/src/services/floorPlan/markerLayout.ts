@@ -39,7 +39,7 @@ export interface PlacedMarker extends PlanMarker, ViewPoint {
   labelWidthPt: number | null;
 }
 
-function formatMarkerText(
+export function formatMarkerText(
   { value, readingStatus, hasNoSignal, isAboveRange }: RatedValue,
   metric: Metric,
   { formatValue, formatTick }: UnitFormatter
