@@ -6,11 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
-import {
-  formatCount,
-  formatNumber,
-  formatShare,
-} from '../../helpers/formatNumber';
+import { formatNumber, formatShare } from '../../helpers/formatNumber';
 import type {
   CarrierRanking,
   CarrierScore,
@@ -82,41 +78,27 @@ export function CarrierTiles({
   }
 
   return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.row}
-        contentContainerStyle={styles.content}
-      >
-        {ranking.ranked.map(score =>
-          renderTile(score, `covers ${formatShare(score.shares.covered)}`)
-        )}
-        {/* A percentage of other squares would look comparable with the ranked ones. */}
-        {ranking.unranked.map(score =>
-          renderTile(
-            score,
-            `covers ${formatNumber(score.coveredHeatCellCount)} of ${formatNumber(score.heatCellCount)}`
-          )
-        )}
-      </ScrollView>
-      <AppText
-        {...CONCLUSION_TEXT_PROPS}
-        variant="caption"
-        color="secondaryText"
-        isCentered
-        style={styles.basis}
-      >
-        {ranking.ranked.length > 1
-          ? `Compared on ${formatCount(ranking.ranked[0].heatCellCount, 'square')} in common`
-          : 'Too few squares in common to rank them'}
-      </AppText>
-    </>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {ranking.ranked.map(score =>
+        renderTile(score, `covers ${formatShare(score.shares.covered)}`)
+      )}
+      {/* A percentage of other squares would look comparable with the ranked ones. */}
+      {ranking.unranked.map(score =>
+        renderTile(
+          score,
+          `covers ${formatNumber(score.coveredHeatCellCount)} of ${formatNumber(score.heatCellCount)}`
+        )
+      )}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  basis: { flexShrink: 0 },
   row: { marginHorizontal: -SPACING.l },
   content: { flexGrow: 1, gap: SPACING.s, paddingHorizontal: SPACING.l },
   tile: {

@@ -17,7 +17,7 @@ interface ViewConclusionProps extends CoverageView {
 }
 
 /** Fixed, because the sheet's height decides the view that this describes. */
-const HEIGHT_PT = 64;
+const HEIGHT_PT = 54;
 
 export function ViewConclusion({
   selection: { filter, cellularView, updateSelection },
@@ -85,12 +85,11 @@ export function ViewConclusion({
 }
 
 const styles = StyleSheet.create({
-  conclusion: { gap: SPACING.xs },
+  conclusion: { marginBottom: SPACING.xs },
   sentence: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.m,
     borderRadius: RADII.l,
   },

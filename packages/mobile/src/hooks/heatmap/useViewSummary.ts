@@ -10,6 +10,8 @@ import type { HeatSelection } from './useHeatSelection';
 
 /** While readings arrive, the summary follows them at this interval. */
 const REFRESH_INTERVAL_MS = 3000;
+/** A period is grouped from raw readings, which delays saving new ones. */
+const PERIOD_REFRESH_INTERVAL_MS = 20_000;
 
 /** Returns the previous view's summary while the next one loads. */
 export function useViewSummary(
@@ -28,7 +30,9 @@ export function useViewSummary(
     refetchInterval: ({ state }) =>
       state.status === 'success' &&
       state.data?.heatmap !== heatmap &&
-      REFRESH_INTERVAL_MS,
+      (filter.startTimeMs === null
+        ? REFRESH_INTERVAL_MS
+        : PERIOD_REFRESH_INTERVAL_MS),
     structuralSharing: false,
   });
   return data ?? null;
