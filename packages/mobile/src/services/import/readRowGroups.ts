@@ -1,9 +1,12 @@
 // Streams a log as the groups of rows that its format reads together.
+import { yieldToEventLoop } from '../../helpers/eventLoop';
 import { mergeRowReaders } from './csv/mergeRowReaders';
 import type { CsvRow } from './csv/CsvRow';
 import { createRowReader } from './csv/readCsvRows';
 import { RowGrouper } from './csv/RowGrouper';
 import type { ImportLog } from './files/importLogs';
+
+const MAX_GROUP_COUNT_PER_TASK = 100;
 
 /** Calls `onGroups` once for each chunk. A chunk boundary splits no group. */
 export async function readRowGroups(
@@ -19,5 +22,10 @@ export async function readRowGroups(
   for (let rows = await readRows(); rows; rows = await readRows()) {
     await onGroups(grouper ? grouper.addRows(rows) : rows.map(row => [row]));
   }
-  await onGroups(grouper?.flushGroups() ?? []);
+  const remainingGroups = grouper?.flushGroups() ?? [];
+  while (remainingGroups.length > MAX_GROUP_COUNT_PER_TASK) {
+    await onGroups(remainingGroups.splice(0, MAX_GROUP_COUNT_PER_TASK));
+    await yieldToEventLoop();
+  }
+  await onGroups(remainingGroups);
 }

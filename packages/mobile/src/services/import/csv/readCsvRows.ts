@@ -2,6 +2,7 @@
 import Papa from 'papaparse';
 
 import { UserFacingError } from '../../../helpers/errors';
+import { CHUNK_SIZE_BYTES } from '../files/ByteSource';
 import type { CsvFile } from '../files/detectFormat';
 import { createTextReader, stripByteOrderMark } from '../files/textDecoding';
 import type { CsvHeader } from './CsvHeader';
@@ -10,6 +11,9 @@ import { findDecimalSeparator, type DecimalSeparator } from './numberParsing';
 
 /** A survey's first row lists its pauses and rooms. Others have 250 characters. */
 const MAX_ROW_LENGTH = 256_000;
+
+/** A task's duration depends on its row count, which this keeps near 100. */
+const CHUNK_BYTES_PER_COLUMN = 640;
 
 /** Resolves to the rows of the next chunk, which can be none, or to null at the end. */
 export type RowReader = () => Promise<CsvRow[] | null>;
@@ -66,7 +70,14 @@ export function createRowReader(
   onBytesRead?: (byteCount: number) => void
 ): RowReader {
   const { decimalColumns, allowsInvalidText } = format;
-  const readText = createTextReader(source, { onBytesRead, allowsInvalidText });
+  const readText = createTextReader(source, {
+    onBytesRead,
+    allowsInvalidText,
+    chunkSizeBytes: Math.min(
+      CHUNK_SIZE_BYTES,
+      header.columnCount * CHUNK_BYTES_PER_COLUMN
+    ),
+  });
   const decimalIndexes = decimalColumns
     .map(column => header.findColumnIndex(column))
     .filter(index => index !== -1);

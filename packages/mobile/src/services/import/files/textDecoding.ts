@@ -19,14 +19,19 @@ interface TextReaderOptions {
   onBytesRead?(byteCount: number): void;
   /** If true, an invalid byte becomes U+FFFD. */
   allowsInvalidText?: boolean;
+  chunkSizeBytes?: number;
 }
 
 /** Is strict by default, so that another encoding gives an error, not wrong names. */
 export function createTextReader(
   source: ByteSource,
-  { onBytesRead, allowsInvalidText }: TextReaderOptions = {}
+  {
+    onBytesRead,
+    allowsInvalidText,
+    chunkSizeBytes = CHUNK_SIZE_BYTES,
+  }: TextReaderOptions = {}
 ): TextReader {
-  const readChunk = source.createReader(CHUNK_SIZE_BYTES);
+  const readChunk = source.createReader(chunkSizeBytes);
   let decoder: InstanceType<typeof TextDecoder> | undefined;
   return async () => {
     const chunk = await readChunk();
