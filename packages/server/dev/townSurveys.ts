@@ -69,9 +69,10 @@ export function measureSound(point: Point, timeMs: number): Measurement {
 
 export function createTownSurvey(
   details: SurveyDetails,
-  measureSignal: (point: Point, timeMs: number) => Measurement
+  measureSignal: (point: Point, timeMs: number) => Measurement,
+  distanceM: number = ROUTE_LENGTH_M
 ): UploadRequest {
-  const length = Math.floor(ROUTE_LENGTH_M / READING_SPACING_M);
+  const length = Math.floor(distanceM / READING_SPACING_M);
   const readings = Array.from({ length }, (_, index) => {
     const point = getRoutePoint(index * READING_SPACING_M);
     const timeMs = Date.parse(details.startedAt) + index * READING_INTERVAL_MS;
