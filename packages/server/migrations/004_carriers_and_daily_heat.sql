@@ -58,8 +58,9 @@ FROM (
     signal_type, carrier, carrier_code, network_type, daylight_period
 ) AS aggregates;
 
+-- In grid order, so that a page of cells reads only its own rows.
 CREATE INDEX ON fleet_daily_aggregates
-  (fleet_id, measured_on, grid_row, grid_column);
+  (fleet_id, grid_row, grid_column, measured_on);
 CREATE INDEX ON fleet_daily_aggregates USING gin (uploader_ids, upload_ids);
 CREATE INDEX ON fleet_daily_aggregates (reading_block);
 ANALYZE fleet_daily_aggregates;

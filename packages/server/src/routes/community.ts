@@ -3,6 +3,7 @@ import {
   buildBatchTotals,
   communityBatchSchema,
   communityHeatRequestSchema,
+  compactHeatResponse,
 } from '@wavetrail/shared';
 import { Router } from 'express';
 import type { Pool } from 'pg';
@@ -33,7 +34,8 @@ export function createCommunityRouter(pool: Pool): Router {
 
   router.get('/community/heat', async (request, response) => {
     const heatRequest = parseInput(communityHeatRequestSchema, request.query);
-    response.json(await queryCommunityHeat(pool, heatRequest));
+    const result = await queryCommunityHeat(pool, heatRequest);
+    response.json(compactHeatResponse(result));
   });
 
   return router;

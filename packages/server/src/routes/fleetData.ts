@@ -1,5 +1,6 @@
 // One fleet's uploads, heat and totals.
 import {
+  compactHeatResponse,
   fleetHeatRequestSchema,
   fleetSurveyListRequestSchema,
   heatPageRequestSchema,
@@ -55,13 +56,15 @@ export function createFleetDataRouter(pool: Pool): Router {
   router.get('/fleets/:fleetId/heat', async (request, response) => {
     const { fleetId } = response.locals.caller;
     const heatRequest = parseInput(fleetHeatRequestSchema, request.query);
-    response.json(await queryFleetHeat(pool, fleetId, heatRequest));
+    const result = await queryFleetHeat(pool, fleetId, heatRequest);
+    response.json(compactHeatResponse(result));
   });
 
   router.get('/fleets/:fleetId/cells', async (request, response) => {
     const { fleetId } = response.locals.caller;
     const pageRequest = parseInput(heatPageRequestSchema, request.query);
-    response.json(await queryFleetHeatPage(pool, fleetId, pageRequest));
+    const page = await queryFleetHeatPage(pool, fleetId, pageRequest);
+    response.json(compactHeatResponse(page));
   });
 
   router.get('/fleets/:fleetId/totals', async (_request, response) => {

@@ -97,7 +97,7 @@ export const heatResponseSchema = z.object({
           ...heatTotalsShape,
           carrier: z.string().nullable(),
           networkType: z.enum(NETWORK_TYPES).nullable(),
-          hasFreshSamples: z.boolean(),
+          hasFreshSamples: z.boolean().default(true),
         })
       ),
     })
@@ -106,6 +106,24 @@ export const heatResponseSchema = z.object({
   carrierCodes: z.record(z.string(), z.string()).optional(),
   networkTypes: z.array(z.enum(NETWORK_TYPES)),
 }) satisfies z.ZodType<HeatResult>;
+
+/** Omits `hasFreshSamples` where it is true, which is a fifth of the JSON. */
+export function compactHeatResponse(
+  result: HeatResult
+): z.input<typeof heatResponseSchema> {
+  return {
+    ...result,
+    heatCells: result.heatCells.map(heatCell => ({
+      ...heatCell,
+      breakdown: heatCell.breakdown.map(entry => {
+        const { carrier, networkType, sum, count, sampleCount } = entry;
+        return entry.hasFreshSamples
+          ? { carrier, networkType, sum, count, sampleCount }
+          : entry;
+      }),
+    })),
+  };
+}
 
 export type HeatRequestFilter = z.infer<typeof heatFilterSchema>;
 export type HeatRequest = z.infer<typeof heatRequestSchema>;

@@ -65,13 +65,18 @@ const AGGREGATE_ARRAYS = `
   json_agg(sample_count) AS "sampleCount",
   json_agg(has_fresh_samples) AS "hasFreshSamples",
   json_agg(
-    floor(date_part('epoch', last_measured_at) * 1000 / ${DAY_DURATION_MS})::bigint
-      * ${DAY_DURATION_MS}
-  ) AS "lastMeasuredAt"`;
+    floor(date_part('epoch', last_measured_at) * 1000 / ${DAY_DURATION_MS})::integer
+  ) AS "lastMeasuredDay"`;
 
 type AggregateArrays = {
-  [Field in Exclude<keyof HeatAggregate, 'carrier'>]: HeatAggregate[Field][];
-} & { carrierKey: string[] };
+  [
+    Field in Exclude<keyof HeatAggregate, 'carrier' | 'lastMeasuredAt'>
+  ]: HeatAggregate[Field][];
+} & {
+  carrierKey: string[];
+  /** UTC days since the epoch. No finer time leaves the database. */
+  lastMeasuredDay: (number | null)[];
+};
 
 /** An index can order and seek a plain column, but not `column >> 0`. */
 function shiftColumn(column: string, shift: number): string {
@@ -163,13 +168,13 @@ export class HeatLayer {
 
   /** All of `selections` have the same zoom level. */
   async readHeat(selections: GridSelection[]): Promise<HeatResult> {
-    const aggregateLists: HeatAggregate[][] = [];
+    let aggregates: HeatAggregate[] = [];
     for (const selection of selections) {
-      aggregateLists.push(await this.readAggregates(selection));
+      aggregates = aggregates.concat(await this.readAggregates(selection));
     }
     return {
       zoomLevel: selections[0].zoomLevel,
-      heatCells: buildHeatCells(aggregateLists.flat(), this.includeOutages),
+      heatCells: buildHeatCells(aggregates, this.includeOutages),
       ...listFilterValues(this.directory, this.reports),
     };
   }
@@ -195,6 +200,9 @@ export class HeatLayer {
         this.directory.getName(report),
       ])
     );
+    const measuredTimesMs = arrays.lastMeasuredDay.map(day =>
+      day === null ? null : day * DAY_DURATION_MS
+    );
     return arrays.row.map((row, index) => ({
       row,
       column: arrays.column[index],
@@ -206,7 +214,7 @@ export class HeatLayer {
       max: arrays.max[index],
       sampleCount: arrays.sampleCount[index],
       hasFreshSamples: arrays.hasFreshSamples[index],
-      lastMeasuredAt: arrays.lastMeasuredAt[index],
+      lastMeasuredAt: measuredTimesMs[index],
     }));
   }
 

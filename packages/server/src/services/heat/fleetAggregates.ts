@@ -39,7 +39,10 @@ function buildChildRowQuery(rowOffset: 0 | 1): string {
       AND grid_column BETWEEN 2 * cell.grid_column AND 2 * cell.grid_column + 1`;
 }
 
-/** Returns a statement that adds the new readings in `relation` to all levels. */
+/**
+ * Returns a statement that adds the new readings in `relation` to all levels. It
+ * writes in key order, so that the rows of a viewport share disk pages.
+ */
 export function buildAggregateIncrement(relation: string): string {
   return `
     INSERT INTO fleet_heat_aggregates AS stored
@@ -55,6 +58,7 @@ export function buildAggregateIncrement(relation: string): string {
     ) AS increments, generate_series(0, ${GEOHASH_ZOOM_LEVEL}) AS shift
     GROUP BY shift, grid_row >> shift, grid_column >> shift,
       fleet_id, ${DIMENSIONS}
+    ORDER BY shift, grid_row >> shift, grid_column >> shift
     ON CONFLICT (${KEY_COLUMNS}) DO UPDATE SET ${STATISTIC_ASSIGNMENTS}`;
 }
 
