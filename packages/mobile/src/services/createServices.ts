@@ -10,6 +10,7 @@ import { SurveyReader } from './analysis/SurveyReader';
 import { runInBackground } from './api/backgroundTask';
 import { SurveyArchive } from './archive/SurveyArchive';
 import { SurveyPreviewLoader } from './archive/SurveyPreviewLoader';
+import { SurveyComparer } from './comparison/SurveyComparer';
 import {
   createSharingServices,
   type SharingServices,
@@ -34,6 +35,7 @@ export interface Services
   surveyArchive: SurveyArchive;
   surveyReader: SurveyReader;
   surveyEvaluator: SurveyEvaluator;
+  surveyComparer: SurveyComparer;
   surveyPreviewLoader: SurveyPreviewLoader;
   surveyImporter: SurveyImporter;
   surveyExporter: SurveyExporter;
@@ -100,6 +102,11 @@ export function createServices(platform: Platform): Services {
     surveyArchive,
     surveyReader,
     surveyEvaluator,
+    surveyComparer: new SurveyComparer(
+      context.database,
+      surveyReader,
+      carrierStore
+    ),
     surveyPreviewLoader: new SurveyPreviewLoader(
       context.database,
       surveyReader,

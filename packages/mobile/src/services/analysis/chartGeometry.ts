@@ -15,7 +15,7 @@ import { getValueScale } from '../../signals/signalDefinitions';
 import { isIlluminance } from '../../signals/unitFormatter';
 import { createTimeScale } from './timeAxis';
 
-interface PlotArea {
+export interface PlotArea {
   left: number;
   right: number;
   top: number;
@@ -69,8 +69,8 @@ function createLightAxis(minLux: number, maxLux: number): [Scale, number[]] {
   ];
 }
 
-function createValueAxis(
-  points: ChartPoint[],
+export function createValueAxis(
+  points: Pick<ChartPoint, 'value'>[],
   metric: Metric,
   targetValue: number | null
 ): [Scale, number[]] {

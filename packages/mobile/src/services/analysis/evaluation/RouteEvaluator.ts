@@ -119,6 +119,12 @@ export class RouteEvaluator implements SeriesReducer<RouteEvaluation | null> {
     }
   }
 
+  /** Leaves `point` out without making a gap. A stale point can continue it. */
+  skipPoint(point: RoutePoint): void {
+    this.classifier.classifySample(point);
+    this.state.previousPoint = null;
+  }
+
   /** Returns null without a reading. */
   getResult(): RouteEvaluation | null {
     const { state, readingCount } = this;

@@ -1,0 +1,162 @@
+// Assembles a comparison from the series, their overlap and their evaluations.
+import { cross, mean, range, sum } from 'd3-array';
+
+import { yieldToEventLoop } from '../../helpers/eventLoop';
+import type {
+  ComparedLocation,
+  ComparisonRules,
+  LocationChange,
+  LocationLevel,
+  PairComparison,
+  RoomComparison,
+  SurveyComparison,
+} from '../../models/comparison';
+import type { CombinedEvaluation } from '../../models/evaluation';
+import { groupByRoom } from '../../models/room';
+import { isIlluminance } from '../../signals/unitFormatter';
+import {
+  compareLevels,
+  getMedianLevel,
+  summarizeChanges,
+} from './compareLevels';
+import {
+  findCommonFloorPlan,
+  findNoOverlapReason,
+  findOverlap,
+  type Overlap,
+} from './findOverlap';
+import type { MeasuredSeries } from './measuredSeries';
+
+export interface EvaluatedSeries extends MeasuredSeries {
+  sims: MeasuredSeries[];
+  evaluation: CombinedEvaluation;
+}
+
+/** Compares the last level of each location with its first. */
+function listChanges(
+  locations: ComparedLocation[],
+  rules: ComparisonRules
+): LocationChange[] {
+  return locations.flatMap(location => {
+    const { levels } = location;
+    const change = compareLevels(levels[0], levels[levels.length - 1], rules);
+    return change ? { ...location, ...change } : [];
+  });
+}
+
+async function comparePairs(
+  series: MeasuredSeries[],
+  rules: ComparisonRules
+): Promise<PairComparison[]> {
+  const indexes = range(series.length);
+  const pairs: PairComparison[] = [];
+  for (const [baselineIndex, candidateIndex] of cross(indexes, indexes)) {
+    if (baselineIndex < candidateIndex) {
+      const pair = [series[baselineIndex], series[candidateIndex]];
+      const locations = listChanges(findOverlap(pair, rules).locations, rules);
+      pairs.push({
+        ...summarizeChanges(locations, rules),
+        baselineIndex,
+        candidateIndex,
+        locations,
+      });
+      await yieldToEventLoop();
+    }
+  }
+  return pairs;
+}
+
+/** Lighting is specified by a room's mean, so light does not use the median. */
+function getRoomLevel(
+  levels: LocationLevel[],
+  { metric }: ComparisonRules
+): LocationLevel | null {
+  return isIlluminance(metric)
+    ? {
+        ...levels[0],
+        value: mean(levels, ({ value }) => value) ?? null,
+        isSaturated: levels.some(({ isSaturated }) => isSaturated),
+      }
+    : getMedianLevel(levels);
+}
+
+function compareRooms(
+  locations: ComparedLocation[],
+  rules: ComparisonRules
+): RoomComparison[] {
+  return groupByRoom(locations).map(([roomName, members]) => {
+    const levels = members[0].levels.flatMap(
+      (_, index) => getRoomLevel(listLevels(members, index), rules) ?? []
+    );
+    return {
+      roomName,
+      levels,
+      summary: summarizeChanges(listChanges(members, rules), rules),
+      levelChange: compareLevels(levels[0], levels[levels.length - 1], rules),
+    };
+  });
+}
+
+function listLevels(
+  locations: ComparedLocation[],
+  seriesIndex: number
+): LocationLevel[] {
+  return locations.map(({ levels }) => levels[seriesIndex]);
+}
+
+function isBest(
+  { levels }: ComparedLocation,
+  seriesIndex: number,
+  rules: ComparisonRules
+): boolean {
+  return levels.every(
+    (level, index) =>
+      index === seriesIndex ||
+      compareLevels(level, levels[seriesIndex], rules)?.change === 'better'
+  );
+}
+
+/** Measurements that were averaged into one common location count once. */
+function countMeasuredLocations(
+  { heatCells, pointMeasurements }: MeasuredSeries,
+  seriesIndex: number,
+  { basis, locations }: Overlap
+): number {
+  return basis === 'heatCells'
+    ? heatCells.size
+    : pointMeasurements.length -
+        sum(locations, ({ pointMatch }) => pointMatch[seriesIndex].length - 1);
+}
+
+export async function buildComparison(
+  series: EvaluatedSeries[],
+  overlap: Overlap,
+  rules: ComparisonRules
+): Promise<SurveyComparison> {
+  const { basis, locations } = overlap;
+  return {
+    ...rules,
+    ...overlap,
+    pairs: await comparePairs(series, rules),
+    series: series.map((item, index) => ({
+      survey: item.survey,
+      simSlot: item.simSlot,
+      carrierName: item.carrierName,
+      sims: item.sims.map(({ simSlot, carrierName }) => ({
+        simSlot,
+        carrierName,
+      })),
+      measuredLocationCount: countMeasuredLocations(item, index, overlap),
+      evaluation: item.evaluation,
+      medianLevel: getMedianLevel(listLevels(locations, index)),
+      bestLocationCount: locations.filter(location =>
+        isBest(location, index, rules)
+      ).length,
+    })),
+    noOverlapReason: findNoOverlapReason(series, overlap, rules),
+    rooms: basis === 'pointMeasurements' ? compareRooms(locations, rules) : [],
+    target: series[0].evaluation.target,
+    daylightPeriod: locations.at(0)?.daylightPeriod ?? null,
+    floorPlan: findCommonFloorPlan(series),
+  };
+}

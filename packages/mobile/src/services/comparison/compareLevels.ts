@@ -1,0 +1,159 @@
+// Decides which of two levels at one location is better, and sums up changes.
+import { mean, sort } from 'd3-array';
+
+import { roundToDecimals } from '../../helpers/rounding';
+import {
+  MIN_DIFFERENCE_DB,
+  MIN_DIFFERENCE_RATIO,
+  type Change,
+  type ChangeSummary,
+  type ComparisonRules,
+  type LevelChange,
+  type LocationLevel,
+  type SignalState,
+} from '../../models/comparison';
+import { isIlluminance } from '../../signals/unitFormatter';
+import { MIN_COVERED_RSRP_DBM } from '../heatmap/carrierCoverage';
+
+/** A gap of this size between two outage shares weighs as much as the values. */
+const MIN_OUTAGE_SHARE_GAP = 0.25;
+
+const STATE_RANKS: Record<SignalState, number> = {
+  noSignal: 0,
+  '2G': 1,
+  '3G': 2,
+  unknownNetwork: 3,
+  signal: 3,
+};
+
+const CHANGE_SIGNS: Record<Change, number> = { better: 1, same: 0, worse: -1 };
+
+function getChange(score: number): Change {
+  if (score === 0) {
+    return 'same';
+  }
+  return score > 0 ? 'better' : 'worse';
+}
+
+/** Returns 0 if `amount` is under `threshold`, ignoring floating-point error. */
+function getSignificantSign(amount: number, threshold: number): number {
+  return roundToDecimals(Math.abs(amount), 9) < threshold
+    ? 0
+    : Math.sign(amount);
+}
+
+function compareStates(
+  baseline: LocationLevel,
+  candidate: LocationLevel
+): Change | null {
+  const [lower, higher] = sort(
+    [baseline, candidate],
+    ({ state }) => STATE_RANKS[state]
+  );
+  const change = higher === candidate ? 'better' : 'worse';
+  if (lower.state === 'noSignal' || higher.state === '3G') {
+    return change;
+  }
+  if (lower.state === 'unknownNetwork' || higher.state === 'unknownNetwork') {
+    return null;
+  }
+  // LTE that is too weak for reliable data is no gain over 2G or 3G.
+  const isWeak = higher.value !== null && higher.value < MIN_COVERED_RSRP_DBM;
+  return isWeak ? 'same' : change;
+}
+
+function compareValues(
+  baseline: LocationLevel,
+  candidate: LocationLevel,
+  { metric, isLowWorse }: ComparisonRules
+): LevelChange | null {
+  if (baseline.value === null || candidate.value === null) {
+    return null;
+  }
+  const isRatio = isIlluminance(metric);
+  const delta = candidate.value - baseline.value;
+  const difference = isRatio && delta !== 0 ? delta / baseline.value : delta;
+  const sign = getSignificantSign(
+    difference,
+    isRatio ? MIN_DIFFERENCE_RATIO : MIN_DIFFERENCE_DB
+  );
+  // A saturated value is a lower limit, so it can only prove itself higher.
+  if (
+    (baseline.isSaturated && sign >= 0) ||
+    (candidate.isSaturated && sign <= 0)
+  ) {
+    return null;
+  }
+  const valueScore = isLowWorse ? sign : -sign;
+  const outageSign = getSignificantSign(
+    baseline.outageShare - candidate.outageShare,
+    MIN_OUTAGE_SHARE_GAP
+  );
+  const change = getChange(valueScore + (isLowWorse ? outageSign : 0));
+  const isFromValues =
+    change === getChange(valueScore) && Number.isFinite(difference);
+  return { change, difference: isFromValues ? difference : null };
+}
+
+/** Returns null if an unknown value or network type leaves it undecided. */
+export function compareLevels(
+  baseline: LocationLevel,
+  candidate: LocationLevel,
+  rules: ComparisonRules
+): LevelChange | null {
+  if (baseline.state !== candidate.state) {
+    const change = rules.isLowWorse
+      ? compareStates(baseline, candidate)
+      : compareStates(candidate, baseline);
+    return change && { change, difference: null };
+  }
+  return baseline.state === 'noSignal'
+    ? { change: 'same', difference: null }
+    : compareValues(baseline, candidate, rules);
+}
+
+/** Returns the middle item twice if the length of `sortedItems` is odd. */
+function getMiddleItems<Item>(sortedItems: Item[]): Item[] {
+  const middleIndex = (sortedItems.length - 1) / 2;
+  return sortedItems.length === 0
+    ? []
+    : [Math.floor, Math.ceil].map(round => sortedItems[round(middleIndex)]);
+}
+
+/** An outage ranks below every value, so a few good values give no good median. */
+export function getMedianLevel(levels: LocationLevel[]): LocationLevel | null {
+  const [lower = null, upper] = getMiddleItems(
+    sort(
+      levels,
+      ({ state }) => STATE_RANKS[state],
+      ({ value }) => value ?? -Infinity
+    )
+  );
+  return lower && lower.state === upper.state
+    ? { ...upper, value: mean([lower.value, upper.value]) ?? null }
+    : lower;
+}
+
+/** In the median, a change without a difference exceeds every difference. */
+export function summarizeChanges(
+  changes: LevelChange[],
+  { isLowWorse }: ComparisonRules
+): ChangeSummary {
+  const changeCounts = { better: 0, same: 0, worse: 0 };
+  for (const { change } of changes) {
+    changeCounts[change] += 1;
+  }
+  const bestDifference = isLowWorse ? Infinity : -Infinity;
+  const differences = changes.map(
+    ({ change, difference }) =>
+      difference ??
+      (change === 'same' ? 0 : CHANGE_SIGNS[change] * bestDifference)
+  );
+  const [lower, upper] = getMiddleItems(sort(differences));
+  const median = (lower + upper) / 2;
+  return {
+    locationCount: changes.length,
+    changeCounts,
+    medianDifference: Number.isFinite(median) ? median : null,
+  };
+}

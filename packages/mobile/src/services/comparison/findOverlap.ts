@@ -1,0 +1,196 @@
+// Finds the locations at which every one of several series measured.
+import { getDaylightPeriod, type DaylightPeriod } from '@wavetrail/shared';
+
+import type {
+  ComparedLocation,
+  ComparisonBasis,
+  ComparisonRules,
+  LocationLevel,
+  NoOverlapReason,
+} from '../../models/comparison';
+import type { FloorPlan } from '../../models/floorPlan';
+import { createSignalSample } from '../../models/series';
+import type { PointMeasurement, Survey } from '../../models/survey';
+import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
+import { compareLevels } from './compareLevels';
+import { LevelAccumulator } from './LevelAccumulator';
+import {
+  matchByName,
+  matchByPlanPosition,
+  type PointMatch,
+} from './matchPointMeasurements';
+import type { MeasuredSeries } from './measuredSeries';
+
+export interface CommonLocation extends ComparedLocation {
+  daylightPeriod: DaylightPeriod | null;
+  /** Empty for a heat cell. */
+  pointMatch: PointMatch;
+}
+
+export interface Overlap {
+  basis: ComparisonBasis;
+  locations: CommonLocation[];
+  incomparableLocationCount: number;
+}
+
+/** Returns the last series' copy of the plan, which has the newest rooms. */
+export function findCommonFloorPlan(
+  series: MeasuredSeries[]
+): FloorPlan | null {
+  const { floorPlan } = series[series.length - 1].survey;
+  return series.every(({ survey }) => survey.floorPlan?.id === floorPlan?.id)
+    ? floorPlan
+    : null;
+}
+
+/** As in a survey's result, readings after dark displace those in daylight. */
+function listCommonHeatCells(series: MeasuredSeries[]): CommonLocation[] {
+  const locations: CommonLocation[] = [];
+  for (const [key, { gridCell, daylightPeriod }] of series[0].heatCells) {
+    const levels = series.flatMap(
+      ({ heatCells }) => heatCells.get(key)?.level ?? []
+    );
+    if (levels.length === series.length) {
+      locations.push({
+        key,
+        gridCell,
+        planPosition: null,
+        label: null,
+        roomName: null,
+        levels,
+        daylightPeriod,
+        pointMatch: [],
+      });
+    }
+  }
+  const afterDark = locations.filter(
+    ({ daylightPeriod }) => daylightPeriod === 'afterDark'
+  );
+  return afterDark.length > 0 ? afterDark : locations;
+}
+
+function getPointLevel(
+  points: PointMeasurement[],
+  { followedSource }: Survey,
+  { metric }: ComparisonRules
+): LocationLevel | null {
+  const accumulator = new LevelAccumulator(metric);
+  for (const { measurement } of points) {
+    accumulator.addSample(createSignalSample(measurement, followedSource));
+  }
+  return accumulator.getLevel();
+}
+
+/** The period of a point measurement without a position is unknown. */
+function listDaylightPeriods(points: PointMeasurement[]): DaylightPeriod[] {
+  return points.flatMap(({ position, measurement }) =>
+    position ? getDaylightPeriod(measurement.t, position) : []
+  );
+}
+
+function listPointMatches(
+  series: MeasuredSeries[],
+  { metric }: ComparisonRules
+): PointMatch[] {
+  const pointsBySeries = series.map(item => item.pointMeasurements);
+  if (series.some(({ survey }) => survey.floorPlan)) {
+    return findCommonFloorPlan(series)
+      ? matchByPlanPosition(pointsBySeries)
+      : [];
+  }
+  const { hasDaylightPeriods } = getDefinitionOfMetric(metric);
+  return matchByName(pointsBySeries).filter(
+    match =>
+      !hasDaylightPeriods ||
+      new Set(listDaylightPeriods(match.flat())).size <= 1
+  );
+}
+
+function listCommonPoints(
+  series: MeasuredSeries[],
+  rules: ComparisonRules
+): CommonLocation[] {
+  return listPointMatches(series, rules)
+    .map((pointMatch): CommonLocation => {
+      const points = pointMatch.flat();
+      const { id, planPosition, label } = points[points.length - 1];
+      return {
+        key: id,
+        gridCell: null,
+        planPosition,
+        label,
+        roomName: points.flatMap(point => point.roomName ?? []).at(-1) ?? null,
+        levels: series.flatMap(
+          ({ survey }, index) =>
+            getPointLevel(pointMatch[index], survey, rules) ?? []
+        ),
+        daylightPeriod: null,
+        pointMatch,
+      };
+    })
+    .filter(({ levels }) => levels.length === series.length);
+}
+
+function isComparable(
+  { levels }: ComparedLocation,
+  rules: ComparisonRules
+): boolean {
+  return levels.every((baseline, index) =>
+    levels
+      .slice(index + 1)
+      .every(candidate => compareLevels(baseline, candidate, rules) !== null)
+  );
+}
+
+/** Uses the heat cells or the point measurements, whichever are more. */
+export function findOverlap(
+  series: MeasuredSeries[],
+  rules: ComparisonRules
+): Overlap {
+  const heatCells = listCommonHeatCells(series);
+  const points = listCommonPoints(series, rules);
+  const usesPoints =
+    points.length > heatCells.length ||
+    series.every(item => item.heatCells.size === 0);
+  const measured = usesPoints ? points : heatCells;
+  const locations = measured.filter(location => isComparable(location, rules));
+  return {
+    basis: usesPoints ? 'pointMeasurements' : 'heatCells',
+    locations,
+    incomparableLocationCount: measured.length - locations.length,
+  };
+}
+
+function hasDisjointDaylightPeriods(series: MeasuredSeries[]): boolean {
+  const periodSets = series.map(
+    ({ heatCells, pointMeasurements }) =>
+      new Set([
+        ...Array.from(heatCells.values(), cell => cell.daylightPeriod),
+        ...listDaylightPeriods(pointMeasurements),
+      ])
+  );
+  const hasOnly = (period: DaylightPeriod): boolean =>
+    periodSets.some(periods => periods.size === 1 && periods.has(period));
+  return hasOnly('daylight') && hasOnly('afterDark');
+}
+
+export function findNoOverlapReason(
+  series: MeasuredSeries[],
+  { locations, incomparableLocationCount }: Overlap,
+  { metric }: ComparisonRules
+): NoOverlapReason | null {
+  if (locations.length > 0) {
+    return null;
+  }
+  if (incomparableLocationCount > 0) {
+    return 'values';
+  }
+  const indoorCount = series.filter(({ survey }) => survey.floorPlan).length;
+  if (indoorCount > 0 && !findCommonFloorPlan(series)) {
+    return indoorCount < series.length ? 'indoorAndOutdoor' : 'floorPlans';
+  }
+  return getDefinitionOfMetric(metric).hasDaylightPeriods &&
+    hasDisjointDaylightPeriods(series)
+    ? 'daylightPeriods'
+    : 'locations';
+}
