@@ -14,4 +14,8 @@ const environment = new SimulatedEnvironment(
 );
 environment.startSimulation();
 
-registerApplication({ ...platform, ...environment.getSources() });
+const { liveSurveyStore } = registerApplication({
+  ...platform,
+  ...environment.getSources(),
+});
+environment.followIndoorSurveys(liveSurveyStore);

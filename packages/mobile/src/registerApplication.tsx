@@ -6,7 +6,7 @@ import { Appearance, AppRegistry } from 'react-native';
 import { App } from '../App';
 import { name as applicationName } from '../app.json';
 import type { Platform } from './platform/Platform';
-import { createServices } from './services/createServices';
+import { createServices, type Services } from './services/createServices';
 import type { SettingsStore, ThemePreference } from './stores/settingsStore';
 
 /** Equal to TASK_KEY in HeadlessTask.kt. */
@@ -29,7 +29,7 @@ function synchronizeNativeTheme(settingsStore: SettingsStore): void {
   });
 }
 
-export function registerApplication(platform: Platform): void {
+export function registerApplication(platform: Platform): Services {
   const services = createServices(platform);
   synchronizeNativeTheme(services.settingsStore);
   // App awaits startServices too, and shows a failure.
@@ -52,4 +52,5 @@ export function registerApplication(platform: Platform): void {
 
   AppRegistry.registerComponent(applicationName, () => Root);
   AppRegistry.registerHeadlessTask(HEADLESS_TASK_KEY, () => runHeadlessTask);
+  return services;
 }

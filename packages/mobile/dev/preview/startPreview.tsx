@@ -22,6 +22,7 @@ export function startPreview(root: HTMLElement): void {
   root.addEventListener('scroll', resetClippedScroll, { capture: true });
   const simulator = startSimulator();
   const services = createServices(createPreviewPlatform(simulator));
+  simulator.environment.followIndoorSurveys(services.liveSurveyStore);
   services.startServices();
 
   createRoot(root).render(

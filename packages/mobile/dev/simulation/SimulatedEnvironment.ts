@@ -3,6 +3,8 @@ import type { Clock } from '../../src/platform/Clock';
 import type { Platform } from '../../src/platform/Platform';
 import type { KeyValueStore } from '../../src/platform/Storage';
 import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+import type { LiveSurveyStore } from '../../src/stores/liveSurveyStore';
+import { ENTRANCE } from './building/layout';
 import { RecordingFeed } from './RecordingFeed';
 import { SimulatedHardware } from './SimulatedHardware';
 import { createSimulationStore, type SimulationStore } from './simulationStore';
@@ -67,6 +69,15 @@ export class SimulatedEnvironment {
     } else {
       this.recordingFeed?.pauseReplay();
     }
+  }
+
+  /** During an indoor survey, puts the phone where the user last tapped the plan. */
+  followIndoorSurveys(liveSurveyStore: LiveSurveyStore): void {
+    liveSurveyStore.subscribe(({ survey, planPosition }) => {
+      this.townFeed.indoorPosition = survey?.floorPlan
+        ? (planPosition ?? ENTRANCE)
+        : null;
+    });
   }
 
   rewindRecording(): void {

@@ -23,6 +23,7 @@ import { CalibrationScreen } from '../screens/settings/CalibrationScreen';
 import { ExclusionZoneEditorScreen } from '../screens/settings/ExclusionZoneEditorScreen';
 import { ExclusionZonesScreen } from '../screens/settings/ExclusionZonesScreen';
 import { LiveSurveyScreen } from '../screens/survey/LiveSurveyScreen';
+import { PlanScaleScreen } from '../screens/survey/PlanScaleScreen';
 import { StartSurveyScreen } from '../screens/survey/StartSurveyScreen';
 import { SurveyDetailScreen } from '../screens/survey/SurveyDetailScreen';
 import { TrimSurveyScreen } from '../screens/survey/TrimSurveyScreen';
@@ -85,6 +86,11 @@ export function RootNavigator(): ReactElement {
               name="StartSurvey"
               component={StartSurveyScreen}
               options={{ title: 'Start Survey' }}
+            />
+            <Stack.Screen
+              name="PlanScale"
+              component={PlanScaleScreen}
+              options={{ title: 'Set the scale' }}
             />
             <Stack.Screen
               name="LiveSurvey"

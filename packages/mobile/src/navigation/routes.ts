@@ -7,7 +7,9 @@ import type { MapFocus } from '../hooks/heatmap/useCoverageCamera';
 import type { HeatPreset } from '../hooks/heatmap/useHeatSelection';
 import type { ExclusionZone } from '../models/exclusionZone';
 import type { FleetUpload } from '../models/fleetUpload';
+import type { FloorPlan } from '../models/floorPlan';
 import type { Survey } from '../models/survey';
+import type { PickedPlanImage } from '../services/floorPlan/planImages';
 
 export type TabParamList = {
   Map: MapFocus | undefined;
@@ -20,7 +22,14 @@ export type StackParamList = {
   Onboarding: undefined;
   SignIn: { isNewAccount: boolean };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  StartSurvey: { signalType: SignalType };
+  StartSurvey: {
+    signalType: SignalType;
+    floorPlan?: FloorPlan | null;
+    /** The indoor survey to measure again. */
+    repeatedSurvey?: Survey;
+  };
+  /** Without `surveyId`, the scaled plan returns to Start Survey. */
+  PlanScale: { image: PickedPlanImage; surveyId?: string };
   LiveSurvey: undefined;
   /** `timeMs` puts the replay marker on the reading of that time. */
   SurveyDetail: { surveyId: string; timeMs?: number; isJustSaved?: boolean };

@@ -17,6 +17,7 @@ import {
 } from './createSharingServices';
 import { HeatExporter } from './export/HeatExporter';
 import { SurveyExporter } from './export/SurveyExporter';
+import { deleteAllUnusedImages } from './floorPlan/planImages';
 import { CarrierTracker } from './heatmap/CarrierTracker';
 import { HeatAnalyzer } from './heatmap/HeatAnalyzer';
 import { HeatmapService } from './heatmap/HeatmapService';
@@ -88,6 +89,7 @@ export function createServices(platform: Platform): Services {
     // Clean-up can be long, or fail on a full disk. The app starts regardless.
     runInBackground(surveyArchive.deleteHiddenSurveys());
     runInBackground(platform.fileStorage.deleteTemporaryFiles());
+    runInBackground(deleteAllUnusedImages(context));
     await migrateLegacyTargets(context);
     await carrierTracker.loadCarriers();
     runInBackground(platform.storageReserve.reserveSpace());
@@ -134,6 +136,7 @@ export function createServices(platform: Platform): Services {
       recording.recoveryStore.setState({ interruptedSurveys: [] });
       await sharing.clearSharingData();
       await platform.fileStorage.deleteTemporaryFiles();
+      await deleteAllUnusedImages(context);
     },
   };
 }

@@ -22,6 +22,11 @@ export const SHAPE_VERTICES: Record<ClassShape, [x: number, y: number][]> = {
     [0.5, 0.96],
     [0.04, 0.5],
   ],
+  triangle: [
+    [0.5, 0.05],
+    [1, 0.92],
+    [0, 0.92],
+  ],
   cross: [
     [0.24, 0.06],
     [0.5, 0.32],

@@ -15,7 +15,7 @@ export const LIGHT_UNITS = {
   footCandle: { symbol: 'fc', sizeLux: 1 / METERS_PER_FOOT ** 2 },
 } as const;
 
-const DISTANCE_UNITS = {
+export const DISTANCE_UNITS = {
   metric: {
     small: { symbol: 'm', sizeM: 1 },
     large: { symbol: 'km', sizeM: 1000 },

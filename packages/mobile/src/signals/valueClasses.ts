@@ -5,7 +5,8 @@ import type { CellDetail } from '../models/cellDetail';
 import type { SeriesPoint } from '../models/series';
 import { NETWORK_TYPE_LABELS } from './labels';
 
-export type ClassShape = 'square' | 'notchedSquare' | 'cross' | 'diamond';
+export type ClassShape =
+  'square' | 'notchedSquare' | 'cross' | 'diamond' | 'triangle';
 
 export interface ValueClass {
   label: string;

@@ -20,6 +20,8 @@ export const OUTER_WALLS: PlanRectangle = {
   heightM: 15,
 };
 
+export const ENTRANCE: PlanPosition = { xM: 5.5, yM: 15 };
+
 // prettier-ignore
 export const ROOMS: BuildingRoom[] = [
   { name: 'Open office', xM: 1, yM: 1, widthM: 14, heightM: 8, wallLossDb: 2, lampSpacingM: 2.2 },

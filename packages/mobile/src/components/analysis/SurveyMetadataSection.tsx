@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatDate, formatDateTime } from '../../helpers/formatTime';
+import { usePlanUnits } from '../../hooks/floorPlan/usePlanUnits';
 import type { Survey } from '../../models/survey';
 import { describeCalibration } from '../../signals/calibrationLabel';
 import {
@@ -20,7 +21,8 @@ interface SurveyMetadataSectionProps {
 export function SurveyMetadataSection({
   survey,
 }: SurveyMetadataSectionProps): ReactElement {
-  const { signalType, deviceModel, fleetUploadedAt } = survey;
+  const { signalType, deviceModel, fleetUploadedAt, floorPlan } = survey;
+  const { formatSize } = usePlanUnits();
   const { platform } = useServices();
   const { calibration } = getDefinitionOfSurvey(survey);
   return (
@@ -28,7 +30,11 @@ export function SurveyMetadataSection({
       <ListGroup>
         <ListRow title="Type" value={getSurveyTypeLabel(signalType)} />
         <ListRow title="Started" value={formatDateTime(survey.startedAt)} />
-        <ListRow title="Interval" value={`${survey.intervalSec} s`} />
+        {floorPlan ? (
+          <ListRow title={floorPlan.name} value={formatSize(floorPlan)} />
+        ) : (
+          <ListRow title="Interval" value={`${survey.intervalSec} s`} />
+        )}
         {calibration && (
           <ListRow
             title="Calibration"

@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapIcon from 'lucide-react-native/icons/map';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -59,7 +60,18 @@ export function SurveyToolbar({
         showOnMap({ layer: 'personal', signalType, area, daylightPeriod }),
     });
   }
-  if (fleet) {
+  if (survey.floorPlan) {
+    rowActions.push({
+      label: 'Measure again',
+      icon: RotateCw,
+      onPress: () =>
+        navigation.navigate('StartSurvey', {
+          signalType: getRecordedSignalType(survey.signalType),
+          floorPlan: survey.floorPlan,
+          repeatedSurvey: survey,
+        }),
+    });
+  } else if (fleet) {
     rowActions.push({
       label: 'Upload to fleet',
       icon: CloudUpload,

@@ -10,6 +10,8 @@ import { TouchTarget } from './TouchTarget';
 
 interface SegmentedControlProps<Value> extends OptionSelection<Value> {
   isFloating?: boolean;
+  /** Its options share the available width. */
+  isStretched?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -18,6 +20,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   isFloating,
+  isStretched = isFloating,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useDesignTokens();
   return (
@@ -38,7 +41,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, isFloating && styles.stretched]}
+            style={[styles.target, isStretched && styles.stretched]}
           >
             <View
               style={[

@@ -36,7 +36,7 @@ export function LiveResult({ survey }: LiveResultProps): ReactElement | null {
     ? describeEvaluation(evaluation, survey, formatter, RUNNING_VERDICT_LABELS)
     : {
         title: survey.routeTarget?.label,
-        statement: 'the result appears with the first fresh reading or spot',
+        statement: `the result appears with the first ${survey.floorPlan ? 'spot' : 'fresh reading or spot'}`,
       };
   return (
     <View accessible style={styles.row}>

@@ -5,7 +5,11 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/common/useAction';
 import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
 import type { RoomEvaluation } from '../../models/evaluation';
-import { getPrimaryMetricOfSurvey, type Survey } from '../../models/survey';
+import {
+  getPrimaryMetricOfSurvey,
+  type PointMeasurement,
+  type Survey,
+} from '../../models/survey';
 import type { Target } from '../../models/target';
 import type { ValueScale } from '../../signals/valueClasses';
 import { IlluminanceStatistics } from '../light/IlluminanceStatistics';
@@ -19,6 +23,8 @@ interface RoomResultProps {
   /** Those of every room. */
   pointMeasurements: NumberedPointMeasurement[];
   scale: ValueScale;
+  /** Replaces the editor that a tap on a point measurement opens. */
+  onSelectPoint?(pointMeasurement: PointMeasurement): void;
   /** True if the screen already opens with this room's result. */
   isSurveyResult?: boolean;
 }
@@ -29,6 +35,7 @@ export function RoomResult({
   pointMeasurements,
   scale,
   isSurveyResult,
+  onSelectPoint,
 }: RoomResultProps): ReactElement {
   const { surveyArchive } = useServices();
   const { roomName, target, lighting } = room;
@@ -61,6 +68,7 @@ export function RoomResult({
         )}
         scale={scale}
         room={room}
+        onSelectPoint={onSelectPoint}
       />
     </>
   );

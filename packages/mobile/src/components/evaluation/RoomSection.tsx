@@ -11,7 +11,7 @@ import type {
   CombinedEvaluation,
   RoomEvaluation,
 } from '../../models/evaluation';
-import type { Survey } from '../../models/survey';
+import type { PointMeasurement, Survey } from '../../models/survey';
 import type { ValueScale } from '../../signals/valueClasses';
 import { SPACING } from '../../theme/layout';
 import { Icon } from '../common/Icon';
@@ -26,6 +26,8 @@ interface RoomSectionProps {
   evaluation: CombinedEvaluation;
   pointMeasurements: NumberedPointMeasurement[];
   scale: ValueScale;
+  /** Replaces the editor that a tap on a point measurement opens. */
+  onSelectPoint?(pointMeasurement: PointMeasurement): void;
 }
 
 function formatPointCount({ pointMeasurementIds }: RoomEvaluation): string {

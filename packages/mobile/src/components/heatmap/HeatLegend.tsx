@@ -13,7 +13,9 @@ import { AppText } from '../common/AppText';
 
 interface HeatLegendProps {
   metric: Metric;
-  classifier: HeatClassifier;
+  classifier: Pick<HeatClassifier, 'scale' | 'classes'>;
+  /** The marks to explain beside a scale. Defaults to those of the map. */
+  symbolClasses?: ValueClass[];
   /** Adds the notch, which only a map of several carriers can have. */
   poolsCarriers?: boolean;
 }
@@ -30,6 +32,7 @@ const NOTCH_CLASS: ValueClass = {
 export function HeatLegend({
   metric,
   classifier: { scale, classes },
+  symbolClasses = METRIC_DISPLAYS[metric].heatSymbolClasses,
   poolsCarriers,
 }: HeatLegendProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -46,14 +49,13 @@ export function HeatLegend({
       </View>
     );
   }
-  const { heatSymbolClasses } = METRIC_DISPLAYS[metric];
   return (
     <View aria-label="Legend" style={styles.legend}>
       <View style={styles.names}>
         <AppText variant="caption">{scale.classes[0].label}</AppText>
         <ClassKey
           variant="caption"
-          entries={heatSymbolClasses.map(valueClass => ({ valueClass }))}
+          entries={symbolClasses.map(valueClass => ({ valueClass }))}
         />
         <AppText variant="caption">{scale.classes.at(-1)?.label}</AppText>
       </View>
@@ -63,7 +65,7 @@ export function HeatLegend({
         ))}
       </View>
       <ScaleBreaks metric={metric} breaks={scale.breaks} />
-      {poolsCarriers && heatSymbolClasses.length > 0 && (
+      {poolsCarriers && symbolClasses.length > 0 && (
         <View style={styles.notch}>
           <ClassKey variant="caption" entries={[{ valueClass: NOTCH_CLASS }]} />
         </View>

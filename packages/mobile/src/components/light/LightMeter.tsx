@@ -19,21 +19,28 @@ function getMeterStatus({
   return isSaturated ? 'saturated' : 'fresh';
 }
 
-export function LightMeter(): ReactElement {
+export function LightMeterValue(): ReactElement {
   const meter = useVisibleState(useServices().lightMeterStore);
   const { lux, gravity, tiltDegrees } = meter;
   return (
+    <HeadlineValue
+      metric="light"
+      title={meter.isCovered ? 'Sensor covered: not counted' : undefined}
+      value={lux}
+      readingStatus={getMeterStatus(meter)}
+    >
+      {gravity && tiltDegrees !== null && (
+        <TiltIndicator gravity={gravity} tiltDegrees={tiltDegrees} />
+      )}
+    </HeadlineValue>
+  );
+}
+
+export function LightMeter(): ReactElement {
+  const { lux } = useVisibleState(useServices().lightMeterStore);
+  return (
     <>
-      <HeadlineValue
-        metric="light"
-        title={meter.isCovered ? 'Sensor covered: not counted' : undefined}
-        value={lux}
-        readingStatus={getMeterStatus(meter)}
-      >
-        {gravity && tiltDegrees !== null && (
-          <TiltIndicator gravity={gravity} tiltDegrees={tiltDegrees} />
-        )}
-      </HeadlineValue>
+      <LightMeterValue />
       <LiveGauge ambientType="light" value={lux} />
     </>
   );

@@ -9,6 +9,11 @@ import type { MapViewport } from '../../platform/MapCanvas';
 import { RADII, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 
+interface DistanceBarProps {
+  metersPerPt: number;
+  bottomPt: number;
+}
+
 interface ScaleBarProps {
   viewport: MapViewport;
   bottomInsetPt: number;
@@ -20,17 +25,12 @@ const MAX_VIEW_WIDTH_M = 2_000_000;
 /** The map provider's logo is below the bar, and must stay visible. */
 const LOGO_HEIGHT_PT = 30;
 
-export function ScaleBar({
-  viewport,
-  bottomInsetPt,
-}: ScaleBarProps): ReactElement | null {
+export function DistanceBar({
+  metersPerPt,
+  bottomPt,
+}: DistanceBarProps): ReactElement {
   const { colors } = useDesignTokens();
   const { getRoundDistance } = useFormatter();
-  const { widthM } = getBoundsSize(viewport.bounds);
-  if (widthM === 0 || widthM > MAX_VIEW_WIDTH_M) {
-    return null;
-  }
-  const metersPerPt = widthM / viewport.widthPt;
   const { distanceM, label } = getRoundDistance(MAX_BAR_WIDTH_PT * metersPerPt);
   return (
     <View
@@ -39,7 +39,7 @@ export function ScaleBar({
       style={[
         styles.scale,
         {
-          bottom: bottomInsetPt + LOGO_HEIGHT_PT,
+          bottom: bottomPt,
           backgroundColor: `${colors.background}B3`,
         },
       ]}
@@ -54,6 +54,22 @@ export function ScaleBar({
         ]}
       />
     </View>
+  );
+}
+
+export function ScaleBar({
+  viewport,
+  bottomInsetPt,
+}: ScaleBarProps): ReactElement | null {
+  const { widthM } = getBoundsSize(viewport.bounds);
+  if (widthM === 0 || widthM > MAX_VIEW_WIDTH_M) {
+    return null;
+  }
+  return (
+    <DistanceBar
+      metersPerPt={widthM / viewport.widthPt}
+      bottomPt={bottomInsetPt + LOGO_HEIGHT_PT}
+    />
   );
 }
 

@@ -7,13 +7,14 @@ import { useServices } from '../../context/ServicesContext';
 import { useConfirmedAction } from '../../hooks/common/useAction';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
-import { MAX_LABEL_LENGTH, type PointMeasurement } from '../../models/survey';
+import type { PointMeasurement } from '../../models/survey';
 import { describeMeasurement } from '../../signals/measurementLabels';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FormField } from '../form/FormField';
 import { FormSheet } from '../form/FormSheet';
 import { SubmitButton } from '../form/SubmitButton';
+import { labelSchema, requiredLabelSchema } from './labelSchema';
 import { RoomSuggestions } from './RoomSuggestions';
 
 interface PointMeasurementEditorProps {
@@ -22,12 +23,8 @@ interface PointMeasurementEditorProps {
   onClose(): void;
 }
 
-const labelSchema = z
-  .string()
-  .trim()
-  .max(MAX_LABEL_LENGTH, `Use at most ${MAX_LABEL_LENGTH} characters.`);
 const formSchema = z.object({
-  label: labelSchema.min(1, 'Enter a name.'),
+  label: requiredLabelSchema,
   roomName: labelSchema.transform(text => text || null),
 });
 

@@ -16,6 +16,7 @@ import { getRating, type ValueScale } from '../../signals/valueClasses';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { ListRow } from '../common/ListRow';
 import { SearchableList } from '../common/SearchableList';
+import type { ListSearch } from '../common/SearchModal';
 import { VerdictBadge } from '../evaluation/VerdictBadge';
 import { PointMeasurementEditor } from './PointMeasurementEditor';
 
@@ -24,6 +25,8 @@ interface PointMeasurementListProps {
   room: RoomEvaluation;
   pointMeasurements: NumberedPointMeasurement[];
   scale: ValueScale;
+  /** Replaces the editor that a tap on a point measurement opens. */
+  onSelectPoint?(pointMeasurement: PointMeasurement): void;
 }
 
 export function PointMeasurementList({
@@ -31,13 +34,29 @@ export function PointMeasurementList({
   room,
   pointMeasurements,
   scale,
+  onSelectPoint,
 }: PointMeasurementListProps): ReactElement {
   const { followedSource } = survey;
   const formatter = useFormatter();
   const [editedMeasurement, setEditedMeasurement] =
     useState<PointMeasurement | null>(null);
 
-  function renderRow(pointMeasurement: NumberedPointMeasurement): ReactElement {
+  function selectPoint(
+    pointMeasurement: PointMeasurement,
+    { closeSearch }: ListSearch
+  ): void {
+    if (onSelectPoint) {
+      closeSearch();
+      onSelectPoint(pointMeasurement);
+    } else {
+      setEditedMeasurement(pointMeasurement);
+    }
+  }
+
+  function renderRow(
+    pointMeasurement: NumberedPointMeasurement,
+    search: ListSearch
+  ): ReactElement {
     const { id, label, position, measurement, markerNumber } = pointMeasurement;
     const rating = getRating(scale, getRatedValue(measurement, followedSource));
     const isFailing = room.failingPointMeasurementIds.includes(id);
@@ -48,7 +67,7 @@ export function PointMeasurementList({
         subtitle={joinDetails(
           describePointSource(measurement, followedSource),
           formatTime(measurement.t),
-          position ? `Marker ${markerNumber}` : 'No GPS'
+          !survey.floorPlan && (position ? `Marker ${markerNumber}` : 'No GPS')
         )}
         value={formatPointValue(
           measurement,
@@ -58,7 +77,7 @@ export function PointMeasurementList({
         )}
         trailing={isFailing && <VerdictBadge verdict="notMet" />}
         hasChevron={!isFailing}
-        onPress={() => setEditedMeasurement(pointMeasurement)}
+        onPress={() => selectPoint(pointMeasurement, search)}
       />
     );
   }

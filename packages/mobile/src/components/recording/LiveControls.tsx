@@ -11,9 +11,11 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
+import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
 import { useAction, useConfirmedAction } from '../../hooks/common/useAction';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatPointValue } from '../../signals/pointMeasurementLabels';
+import { ButtonRow } from '../common/ButtonRow';
 import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { BottomBar } from '../common/BottomBar';
@@ -25,9 +27,17 @@ import { DISCARD_SURVEY_CONFIRMATION } from './discardConfirmation';
 interface LiveControlsProps {
   /** Leaves only Stop & Save while recording, to give the map more room. */
   isCompact?: boolean;
+  /** Indoors, these replace Pause and Mark spot. */
+  planActions?: ToolbarAction[];
+  /** Stands beside Stop & Save, as the main action. */
+  mainButton?: ReactElement | false;
 }
 
-export function LiveControls({ isCompact }: LiveControlsProps): ReactElement {
+export function LiveControls({
+  isCompact,
+  planActions,
+  mainButton,
+}: LiveControlsProps): ReactElement {
   const { surveyRecorder, liveSurveyStore } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -96,11 +106,30 @@ export function LiveControls({ isCompact }: LiveControlsProps): ReactElement {
     }
   }, [hasSurveyEnded, navigation]);
 
+  const routeActions: ToolbarAction[] = [
+    {
+      label: isPaused ? 'Resume' : 'Pause',
+      icon: isPaused ? Play : Pause,
+      onPress: pauseToggle.run,
+    },
+    { label: 'Mark spot', icon: MapPinPlus, onPress: pointMeasuring.run },
+  ];
+  const stopButton = (
+    <Button
+      label="Stop & Save"
+      icon={Square}
+      variant={mainButton ? 'secondary' : 'primary'}
+      isDisabled={hasJustStarted}
+      isPending={stop.isPending}
+      onPress={stop.run}
+    />
+  );
+
   return (
     <BottomBar>
       {(!isCompact || isPaused || isMeasuringPoint) && (
         <DoubleTapGuard tapCount={pauseTapCount}>
-          {survey && isMeasuringPoint ? (
+          {survey && isMeasuringPoint && !planActions ? (
             <Notice
               tone="info"
               message={getDefinitionOfSurvey(survey).pointMeasurementMessage}
@@ -112,16 +141,7 @@ export function LiveControls({ isCompact }: LiveControlsProps): ReactElement {
           ) : (
             <Toolbar
               actions={[
-                {
-                  label: isPaused ? 'Resume' : 'Pause',
-                  icon: isPaused ? Play : Pause,
-                  onPress: pauseToggle.run,
-                },
-                {
-                  label: 'Mark spot',
-                  icon: MapPinPlus,
-                  onPress: pointMeasuring.run,
-                },
+                ...(planActions ?? routeActions),
                 {
                   label: 'Save snapshot',
                   icon: Save,
@@ -139,13 +159,14 @@ export function LiveControls({ isCompact }: LiveControlsProps): ReactElement {
           )}
         </DoubleTapGuard>
       )}
-      <Button
-        label="Stop & Save"
-        icon={Square}
-        isDisabled={hasJustStarted}
-        isPending={stop.isPending}
-        onPress={stop.run}
-      />
+      {mainButton ? (
+        <ButtonRow>
+          {stopButton}
+          {mainButton}
+        </ButtonRow>
+      ) : (
+        stopButton
+      )}
     </BottomBar>
   );
 }

@@ -28,7 +28,7 @@ export function FollowNotice({
   return (
     <Notice
       tone="info"
-      message={`The value, chart and path show ${getTransmitterName(scanType, followedSource.name)}.`}
+      message={`Values, colours and the result are those of ${getTransmitterName(scanType, followedSource.name)}.`}
       action={{ label: 'Show strongest', onPress: () => onFollow(null) }}
     />
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { LivePlanSurvey } from '../../components/floorPlan/LivePlanSurvey';
 import {
   HEADLINE_LOWERED_HEIGHT_PT,
   MapSheetLayout,
@@ -18,7 +19,7 @@ import { LiveMap } from '../../components/recording/LiveMap';
 import { LiveSummary } from '../../components/recording/LiveSummary';
 import { SIGNAL_VIEWS } from '../../components/signalViews';
 import { useServices } from '../../context/ServicesContext';
-import { getRecordedSignalType } from '../../models/survey';
+import { getRecordedSignalType, isIndoorSurvey } from '../../models/survey';
 import { getValueScale } from '../../signals/signalDefinitions';
 
 /** At rest, the sheet also shows the first row of a list. */
@@ -29,6 +30,8 @@ export function LiveSurveyScreen(): ReactElement {
   const { device, clock } = platform;
   const topInsetPt = useSafeAreaInsets().top + LIVE_HEADER_HEIGHT_PT;
   const survey = useStore(liveSurveyStore, state => state.survey);
+  // The controls outlive the survey, because they open the next screen.
+  const [startedSurvey] = useState(survey);
   const daylightPeriod = useStore(positionStore, ({ position }) =>
     position ? getDaylightPeriod(clock.getTimeMs(), position) : 'daylight'
   );
@@ -40,6 +43,10 @@ export function LiveSurveyScreen(): ReactElement {
       return () => device.setKeepScreenOn(false);
     }, [device])
   );
+
+  if (startedSurvey && isIndoorSurvey(startedSurvey)) {
+    return <LivePlanSurvey startedSurvey={startedSurvey} />;
+  }
 
   function renderSurvey(): ReactElement {
     // Between the end of a survey and the next screen there is nothing to show.

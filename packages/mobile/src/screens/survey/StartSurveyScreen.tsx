@@ -16,9 +16,11 @@ import { Button } from '../../components/common/Button';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { Section } from '../../components/common/Section';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SelectableCard } from '../../components/common/SelectableCard';
 import { SliderRow } from '../../components/common/SliderRow';
 import { TargetPanel } from '../../components/evaluation/TargetPanel';
+import { FloorPlanSection } from '../../components/floorPlan/FloorPlanSection';
 import { FormField } from '../../components/form/FormField';
 import { BlockReasonNotice } from '../../components/recording/BlockReasonNotice';
 import { SURVEY_TYPE_ICONS } from '../../components/signal/surveyTypeIcons';
@@ -29,10 +31,12 @@ import { useIsVisible } from '../../hooks/common/useIsVisible';
 import { useSetting } from '../../hooks/common/useSetting';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useDefaultTarget } from '../../hooks/evaluation/useDefaultTarget';
+import { useIndoorSetup } from '../../hooks/floorPlan/useIndoorSetup';
 import { useUpdateMapSelection } from '../../hooks/heatmap/useUpdateMapSelection';
 import { useSystemSettings } from '../../hooks/recording/useSystemSettings';
 import { BLOCK_REASON_DESCRIPTIONS } from '../../models/blockReasons';
 import type { StackScreenProps } from '../../navigation/routes';
+import { getIndoorLocationBlockReason } from '../../services/recording/availability/indoorAccess';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { SURVEY_INTERVAL_RANGE_SEC } from '../../stores/settingsStore';
 
@@ -48,6 +52,11 @@ const formSchema = z.object({
     .pipe(surveyNameSchema.optional()),
 });
 
+const SETTING_OPTIONS = [
+  { value: false, label: 'Outdoors' },
+  { value: true, label: 'Indoors' },
+];
+
 export function StartSurveyScreen({
   navigation,
   route,
@@ -59,8 +68,10 @@ export function StartSurveyScreen({
     liveSurveyStore,
   } = useServices();
   const updateMapSelection = useUpdateMapSelection();
-  const { signalBlockReasons, locationBlockReason } =
-    useStore(availabilityStore);
+  const availability = useStore(availabilityStore);
+  const { signalBlockReasons, locationBlockReason } = availability;
+  const { floorPlan = null, repeatedSurvey } = route.params;
+  const [isIndoor, setIsIndoor] = useState(floorPlan !== null);
   const { openSettings, explainBlockReason } = useSystemSettings();
   const [intervalSec, setIntervalSec] = useSetting('surveyIntervalSec');
   const [preferredType, setPreferredType] = useState(route.params.signalType);
@@ -69,6 +80,9 @@ export function StartSurveyScreen({
   );
   const shownType = selectedType ?? preferredType;
   const [target, setTarget] = useDefaultTarget(shownType);
+  const indoorSetup = useIndoorSetup(shownType, repeatedSurvey);
+
+  const isPlanMissing = isIndoor && !floorPlan;
 
   const isVisible = useIsVisible();
   useEffect(() => {
@@ -83,15 +97,19 @@ export function StartSurveyScreen({
   }, [availabilityMonitor, isVisible]);
 
   const start = useAction(async (signalType: SignalType, name?: string) => {
+    const indoorOptions =
+      isIndoor && floorPlan && (await indoorSetup.loadOptions(floorPlan));
     const blockReason = await surveyRecorder.startSurvey(
       signalType,
       intervalSec,
-      { name }
+      { ...indoorOptions, name }
     );
     if (blockReason) {
       await explainBlockReason(blockReason);
     } else {
-      updateMapSelection({ signalType });
+      if (!isIndoor) {
+        updateMapSelection({ signalType });
+      }
       // After Back, the replaced route would be the tabs.
       if (navigation.isFocused()) {
         navigation.replace('LiveSurvey');
@@ -138,31 +156,62 @@ export function StartSurveyScreen({
   return (
     <>
       <ScrollScreen>
-        <BlockReasonNotice blockReason={locationBlockReason} />
+        <SegmentedControl
+          title="Where"
+          options={SETTING_OPTIONS}
+          value={isIndoor}
+          isStretched
+          onChange={setIsIndoor}
+        />
+        <BlockReasonNotice
+          blockReason={
+            isIndoor
+              ? getIndoorLocationBlockReason(availability, shownType)
+              : locationBlockReason
+          }
+        />
+        {isIndoor && (
+          <FloorPlanSection
+            floorPlan={floorPlan}
+            note={
+              repeatedSurvey &&
+              `You’ll be led through the spots of “${repeatedSurvey.name}”.`
+            }
+            onChange={chosen =>
+              navigation.setParams({
+                floorPlan: chosen,
+                repeatedSurvey: undefined,
+              })
+            }
+          />
+        )}
         <Section title="Signal type">{SIGNAL_TYPES.map(renderOption)}</Section>
         <Section title="Target">
           <TargetPanel
             metric={getPrimaryMetric(shownType)}
-            target={target}
-            onChange={setTarget}
+            target={isIndoor ? indoorSetup.target : target}
+            isForRoom={isIndoor}
+            onChange={isIndoor ? indoorSetup.setTarget : setTarget}
           />
         </Section>
-        <Section
-          title="Time between readings"
-          note="2 s suits walking and 1 s suits driving."
-        >
-          <ListGroup isInset>
-            <SliderRow
-              icon={Timer}
-              title="Interval"
-              range={SURVEY_INTERVAL_RANGE_SEC}
-              step={1}
-              value={intervalSec}
-              formatValue={value => `${value} s`}
-              onChange={setIntervalSec}
-            />
-          </ListGroup>
-        </Section>
+        {!isIndoor && (
+          <Section
+            title="Time between readings"
+            note="2 s suits walking and 1 s suits driving."
+          >
+            <ListGroup isInset>
+              <SliderRow
+                icon={Timer}
+                title="Interval"
+                range={SURVEY_INTERVAL_RANGE_SEC}
+                step={1}
+                value={intervalSec}
+                formatValue={value => `${value} s`}
+                onChange={setIntervalSec}
+              />
+            </ListGroup>
+          </Section>
+        )}
         <FormField
           control={form.control}
           name="name"
@@ -173,9 +222,9 @@ export function StartSurveyScreen({
       </ScrollScreen>
       <BottomBar>
         <Button
-          label="Start"
+          label={isPlanMissing ? 'Choose a floor plan to start' : 'Start'}
           icon={Play}
-          isDisabled={!selectedType}
+          isDisabled={!selectedType || isPlanMissing}
           isPending={start.isPending}
           onPress={form.submitForm}
         />

@@ -7,11 +7,13 @@ import { PointMeasurementLayout } from '../../components/analysis/PointMeasureme
 import { SurveyReplayLayout } from '../../components/analysis/SurveyReplayLayout';
 import { SurveyToolbar } from '../../components/analysis/SurveyToolbar';
 import { QueryFallback } from '../../components/common/QueryFallback';
+import { SavedPlanSurvey } from '../../components/floorPlan/SavedPlanSurvey';
 import { useServices } from '../../context/ServicesContext';
 import { UserFacingError } from '../../helpers/errors';
 import { useDataQuery } from '../../hooks/common/useDataQuery';
 import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasurements';
 import type { FollowedSource } from '../../models/followedSource';
+import { isIndoorSurvey } from '../../models/survey';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { useAction } from '../../hooks/common/useAction';
@@ -88,6 +90,18 @@ export function SurveyDetailScreen({
         <QueryFallback
           query={failedQuery ?? analysisQuery}
           errorTitle="The survey didn’t open"
+        />
+      );
+    }
+    if (isIndoorSurvey(survey) && pointQuery.data) {
+      return (
+        <SavedPlanSurvey
+          survey={survey}
+          evaluation={evaluation}
+          pointMeasurements={pointMeasurements}
+          allSimMeasurements={pointQuery.data}
+          onSimChange={setChosenSimSlot}
+          onFollow={following.run}
         />
       );
     }

@@ -100,7 +100,8 @@ export function placeMarkers(
   markers: PlanMarker[],
   camera: PlanCamera,
   view: ViewRectangle,
-  latestId?: string
+  latestId?: string,
+  maxLabelledCount: number = MAX_LABELLED_MARKER_COUNT
 ): PlacedMarker[] {
   const markersByCell = new Map<string, PlacedMarker>();
   const ascendingPriority = sort(
@@ -123,7 +124,7 @@ export function placeMarkers(
     );
     const label = { ...marker, labelWidthPt };
     const hasRoom =
-      placed.length <= MAX_LABELLED_MARKER_COUNT &&
+      placed.length <= maxLabelledCount &&
       placed.every(other => other === marker || !isOverlapping(label, other));
     if (hasRoom || marker.id === latestId) {
       marker.labelWidthPt = labelWidthPt;

@@ -21,6 +21,7 @@ const SHAPE_SIZES: Record<ClassShape, number> = {
   square: 0.88,
   notchedSquare: 0.88,
   diamond: 1.08,
+  triangle: 1,
   cross: 1,
 };
 

@@ -1,0 +1,68 @@
+// The menu or form that the edit in progress on a plan needs.
+import Plus from 'lucide-react-native/icons/plus';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import type { ReactElement } from 'react';
+
+import { joinDetails } from '../../helpers/formatNumber';
+import type { PlanEditor } from '../../hooks/floorPlan/usePlanEditor';
+import { usePlanUnits } from '../../hooks/floorPlan/usePlanUnits';
+import type { IndoorSurvey, PointMeasurement } from '../../models/survey';
+import { getRoomTarget } from '../../signals/surveyTargets';
+import { ActionMenu } from '../common/ActionMenu';
+import { PlanPointMenu } from './PlanPointMenu';
+import { PointNameSheet } from './PointNameSheet';
+import { RoomSheet } from './RoomSheet';
+
+interface PlanEditorSheetsProps {
+  survey: IndoorSurvey;
+  editor: PlanEditor;
+  onMeasureAgain?(pointMeasurement: PointMeasurement): void;
+}
+
+function RoomMenu({
+  survey,
+  editor: { setMode, closeEditor },
+}: PlanEditorSheetsProps): ReactElement {
+  const { formatSize } = usePlanUnits();
+  return (
+    <ActionMenu
+      title="Rooms"
+      actions={[
+        {
+          label: 'Add a room…',
+          icon: Plus,
+          onPress: () => setMode({ kind: 'drawRoom', previousName: null }),
+        },
+        ...survey.floorPlan.rooms.map(room => ({
+          label: room.name,
+          description: joinDetails(
+            formatSize(room),
+            getRoomTarget(survey, room.name)?.label
+          ),
+          icon: SquareDashed,
+          onPress: () =>
+            setMode({ kind: 'editRoom', previousName: room.name, room }),
+        })),
+      ]}
+      onClose={closeEditor}
+    />
+  );
+}
+
+export function PlanEditorSheets(
+  props: PlanEditorSheetsProps
+): ReactElement | null {
+  const { mode } = props.editor;
+  switch (mode.kind) {
+    case 'pointMenu':
+      return <PlanPointMenu {...props} {...mode} />;
+    case 'renamePoint':
+      return <PointNameSheet {...props} {...mode} />;
+    case 'roomMenu':
+      return <RoomMenu {...props} />;
+    case 'editRoom':
+      return <RoomSheet {...props} {...mode} />;
+    default:
+      return null;
+  }
+}

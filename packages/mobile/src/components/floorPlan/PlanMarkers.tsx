@@ -1,0 +1,104 @@
+// The point measurements on a plan: a value where there is room, or else a dot.
+// One that falls short is a solid label or a triangle.
+import { groups } from 'd3-array';
+import { memo, type ReactElement } from 'react';
+import { G, Path, Rect, Text } from 'react-native-svg';
+
+import {
+  DOT_RADIUS_PT,
+  LABEL_HEIGHT_PT,
+  placeMarkers,
+  type PlacedMarker,
+  type PlanMarker,
+} from '../../services/floorPlan/markerLayout';
+import {
+  createCirclePath,
+  createTrianglePath,
+} from '../../services/floorPlan/markerPaths';
+import type {
+  PlanCamera,
+  ViewRectangle,
+} from '../../services/floorPlan/planCamera';
+import { PLAN_COLORS } from '../../theme/colors';
+import { PLAN_TEXT_PROPS } from './planText';
+
+/** More labels would hide the drawing. Zooming in brings them back. */
+const MAX_LABEL_COUNT_ON_PICTURE = 30;
+const TEXT_BASELINE_OFFSET_PT = 4;
+const FAILING_CORNER_RADIUS_PT = 3;
+
+interface PlanMarkersProps {
+  markers: PlanMarker[];
+  emphasizedId?: string;
+  isOnPicture: boolean;
+  camera: PlanCamera;
+  view: ViewRectangle;
+}
+
+function renderLabel(marker: PlacedMarker): ReactElement | null {
+  const { id, x, y, text, color, isFailing, labelWidthPt } = marker;
+  return labelWidthPt === null ? null : (
+    <G key={id} testID={isFailing ? 'failingPlanLabel' : 'planLabel'}>
+      <Rect
+        x={x - labelWidthPt / 2}
+        y={y - LABEL_HEIGHT_PT / 2}
+        width={labelWidthPt}
+        height={LABEL_HEIGHT_PT}
+        rx={isFailing ? FAILING_CORNER_RADIUS_PT : LABEL_HEIGHT_PT / 2}
+        fill={isFailing ? PLAN_COLORS.failure : PLAN_COLORS.paper}
+        stroke={isFailing ? PLAN_COLORS.paper : color}
+        strokeWidth={1.5}
+      />
+      <Text
+        {...PLAN_TEXT_PROPS}
+        x={x}
+        y={y + TEXT_BASELINE_OFFSET_PT}
+        textAnchor="middle"
+        fill={isFailing ? PLAN_COLORS.paper : PLAN_COLORS.ink}
+      >
+        {text}
+      </Text>
+    </G>
+  );
+}
+
+function createDotPath(marker: PlacedMarker): string {
+  return marker.isFailing
+    ? createTrianglePath(marker)
+    : createCirclePath(marker, DOT_RADIUS_PT);
+}
+
+export const PlanMarkers = memo(function PlanMarkers({
+  markers,
+  emphasizedId,
+  isOnPicture,
+  camera,
+  view,
+}: PlanMarkersProps): ReactElement {
+  const placed = placeMarkers(
+    markers,
+    camera,
+    view,
+    emphasizedId,
+    isOnPicture ? MAX_LABEL_COUNT_ON_PICTURE : undefined
+  );
+  // Each SVG element is a native view, so the dots of a colour share one.
+  const dotsByColor = groups(
+    placed.filter(marker => marker.labelWidthPt === null),
+    marker => (marker.isFailing ? PLAN_COLORS.failure : marker.color)
+  );
+  return (
+    <>
+      {dotsByColor.map(([color, dots]) => (
+        <Path
+          key={color}
+          d={dots.map(createDotPath).join('')}
+          fill={color}
+          stroke={PLAN_COLORS.paper}
+          strokeWidth={1.25}
+        />
+      ))}
+      {placed.map(renderLabel)}
+    </>
+  );
+});

@@ -1,0 +1,214 @@
+// What a live and a saved indoor survey share: the plan under a sheet with its
+// legend and rooms, and the editing of both.
+import { least } from 'd3-array';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { PlanEditor } from '../../hooks/floorPlan/usePlanEditor';
+import type { PlanMeasuring } from '../../hooks/floorPlan/usePlanMeasuring';
+import { usePlanView } from '../../hooks/floorPlan/usePlanView';
+import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
+import type { CombinedEvaluation } from '../../models/evaluation';
+import {
+  getPlanDistanceM,
+  snapToPlan,
+  type PlanPosition,
+  type PlanRectangle,
+} from '../../models/floorPlan';
+import type { Measurement } from '../../models/reading';
+import {
+  getPrimaryMetricOfSurvey,
+  type IndoorSurvey,
+  type PointMeasurement,
+} from '../../models/survey';
+import { listSimCounterparts } from '../../services/floorPlan/planPoints';
+import { getIndoorScale } from '../../signals/indoorScale';
+import { RoomSection } from '../evaluation/RoomSection';
+import {
+  MapSheetLayout,
+  type MapSheetControls,
+  type SheetPosition,
+} from '../map/MapSheetLayout';
+import { PlanCanvas } from './PlanCanvas';
+import { PlanEditorSheets } from './PlanEditorSheets';
+import { PlanLegend } from './PlanLegend';
+import { PlanViewChips, type PlanSourceSelection } from './PlanViewChips';
+
+/** On a shorter screen, the legend is one drag away, which leaves more plan. */
+const MIN_RESTING_LEGEND_WINDOW_PT = 720;
+
+export interface PlanSurveyData extends PlanSourceSelection {
+  survey: IndoorSurvey;
+  /** These two are for the SIM in `simSlot`. */
+  evaluation: CombinedEvaluation;
+  pointMeasurements: NumberedPointMeasurement[];
+  allSimMeasurements: PointMeasurement[];
+}
+
+interface PlanSurveyLayoutProps extends PlanSurveyData, PropsWithChildren {
+  editor: PlanEditor;
+  /** Both are absent for a saved survey. */
+  measuring?: PlanMeasuring;
+  liveMeasurement?: Measurement | null;
+  focus?: PlanRectangle;
+  topBar: ReactNode;
+  topInsetPt?: number;
+  loweredHeightPt?: number;
+  headline: ReactNode;
+}
+
+export function PlanSurveyLayout({
+  survey,
+  evaluation,
+  pointMeasurements,
+  allSimMeasurements,
+  editor,
+  measuring,
+  liveMeasurement,
+  focus,
+  topBar,
+  topInsetPt,
+  loweredHeightPt,
+  headline,
+  children,
+  ...sourceSelection
+}: PlanSurveyLayoutProps): ReactElement {
+  const { floorPlan } = survey;
+  const { mode } = editor;
+  const sheetRef = useRef<MapSheetControls>(null);
+  const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
+  const view = usePlanView(survey, pointMeasurements, evaluation.rooms);
+  const isTall = useWindowDimensions().height >= MIN_RESTING_LEGEND_WINDOW_PT;
+  const remainingPoints = measuring?.remainingPoints ?? [];
+  const selectedPoint =
+    'pointMeasurement' in mode ? mode.pointMeasurement : null;
+  const activePosition =
+    selectedPoint?.planPosition ??
+    measuring?.pendingPosition ??
+    remainingPoints.at(0)?.planPosition;
+  const cursor = mode.kind === 'drawRoom' ? mode.corner : activePosition;
+
+  // An edit can start from the expanded sheet, which covers the plan.
+  const isPlanCovered = mode.kind !== 'idle' && sheetPosition === 'expanded';
+  useEffect(() => {
+    if (isPlanCovered) {
+      sheetRef.current?.collapseSheet();
+    }
+  }, [isPlanCovered]);
+
+  function selectPoint(pointMeasurement: PointMeasurement): void {
+    editor.setMode({ kind: 'pointMenu', pointMeasurement });
+  }
+
+  function handleTap(tapPosition: PlanPosition, toleranceM: number): void {
+    const planPosition = snapToPlan(floorPlan, tapPosition);
+    if (mode.kind !== 'idle') {
+      return editor.submitPosition(planPosition);
+    }
+    const getDistanceM = (item: {
+      planPosition: PlanPosition | null;
+    }): number =>
+      item.planPosition
+        ? getPlanDistanceM(tapPosition, item.planPosition)
+        : Infinity;
+    const nearest = least(
+      [...view.points.map(point => point.pointMeasurement), ...remainingPoints],
+      getDistanceM
+    );
+    const target = [nearest, { planPosition }].find(
+      item => item && getDistanceM(item) <= toleranceM
+    );
+    if (!target || measuring?.pendingPosition) {
+      return;
+    }
+    if ('measurement' in target) {
+      selectPoint(target);
+    } else {
+      measuring?.measureAt(target);
+    }
+  }
+
+  function measureAgain(pointMeasurement: PointMeasurement): void {
+    const { planPosition, label } = pointMeasurement;
+    if (planPosition) {
+      const replaced = listSimCounterparts(
+        allSimMeasurements,
+        pointMeasurement
+      );
+      measuring?.measureAt({ planPosition, label, replaced });
+    }
+  }
+
+  const viewControls = (
+    <>
+      <PlanLegend view={view} />
+      <PlanViewChips
+        {...sourceSelection}
+        survey={survey}
+        view={view}
+        measurements={allSimMeasurements
+          .map(({ measurement }) => measurement)
+          .concat(liveMeasurement ?? [])}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <MapSheetLayout
+        ref={sheetRef}
+        onPositionChange={setSheetPosition}
+        topInsetPt={topInsetPt}
+        loweredHeightPt={loweredHeightPt}
+        renderMap={bottomInsetPt => (
+          <>
+            <PlanCanvas
+              floorPlan={floorPlan}
+              focus={focus}
+              heatmap={view.heatmap}
+              markers={view.markers}
+              emphasizedMarkerId={measuring && view.markers.at(-1)?.id}
+              plannedPoints={remainingPoints}
+              cursors={cursor ? [cursor] : []}
+              revealedPosition={activePosition}
+              hasScaleBar
+
+              topInsetPt={topInsetPt}
+              bottomInsetPt={bottomInsetPt}
+              onTap={handleTap}
+            />
+            {topBar}
+          </>
+        )}
+        summary={
+          <>
+            {headline}
+            {isTall && viewControls}
+          </>
+        }
+      >
+        {!isTall && viewControls}
+        <RoomSection
+          survey={survey}
+          evaluation={evaluation}
+          pointMeasurements={pointMeasurements}
+          scale={getIndoorScale(getPrimaryMetricOfSurvey(survey))}
+          onSelectPoint={selectPoint}
+        />
+        {children}
+      </MapSheetLayout>
+      <PlanEditorSheets
+        survey={survey}
+        editor={editor}
+        onMeasureAgain={measuring && measureAgain}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+// The target of an indoor survey that is about to start, and its other options.
+import type { SignalType } from '@wavetrail/shared';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import type { FloorPlan } from '../../models/floorPlan';
+import type { Survey } from '../../models/survey';
+import type { Target } from '../../models/target';
+import {
+  getRememberedTargets,
+  rememberTargets,
+} from '../../services/archive/targetDefaults';
+import { getRepeatOptions } from '../../services/floorPlan/plannedPoints';
+import type { SurveyOptions } from '../../services/recording/survey/SurveySession';
+import { getRoomTarget, replaceRoomTarget } from '../../signals/surveyTargets';
+
+interface IndoorSetup {
+  target: Target | null;
+  /** The choice is remembered apart from the target of outdoor surveys. */
+  setTarget(target: Target | null): void;
+  loadOptions(floorPlan: FloorPlan): Promise<SurveyOptions>;
+}
+
+export function useIndoorSetup(
+  signalType: SignalType,
+  repeatedSurvey: Survey | undefined
+): IndoorSetup {
+  const { targetStore, surveyArchive } = useServices();
+  const remembered = getRememberedTargets(useStore(targetStore), {
+    signalType,
+  });
+  const [hasChosenTarget, setHasChosenTarget] = useState(false);
+  const target = getRoomTarget(
+    repeatedSurvey?.signalType === signalType && !hasChosenTarget
+      ? repeatedSurvey
+      : { ...remembered, signalType },
+    null
+  );
+  return {
+    target,
+    setTarget(chosen) {
+      setHasChosenTarget(true);
+      rememberTargets(targetStore, { signalType }, ({ roomTargets }) => ({
+        roomTargets: replaceRoomTarget(roomTargets, {
+          roomName: null,
+          target: chosen,
+        }),
+      }));
+    },
+    async loadOptions(floorPlan) {
+      const repeatOptions =
+        repeatedSurvey &&
+        getRepeatOptions(
+          repeatedSurvey,
+          await surveyArchive.listPointMeasurements(repeatedSurvey.id),
+          signalType
+        );
+      return { ...repeatOptions, floorPlan, routeTarget: target };
+    },
+  };
+}
