@@ -1,8 +1,5 @@
 // Imports files into a temporary database, or a copy of a phone's, with the app's
 // own code, and prints its surveys, carriers and geohash-7 heat cells as JSON.
-import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { resolve } from 'node:path';
-
 import {
   encodeGeohash7,
   GEOHASH_ZOOM_LEVEL,
@@ -13,9 +10,12 @@ import {
   type Metric,
 } from '@wavetrail/shared';
 import { sort, sum } from 'd3-array';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 
 import { getErrorMessage, UserFacingError } from '../src/helpers/errors';
 import { WORLD_BOUNDS } from '../src/helpers/geometry';
+import type { SurveyEvaluation } from '../src/models/evaluation';
 import { createHeatFilter } from '../src/models/heatQuery';
 import { getSimSlot } from '../src/models/reading';
 import {
@@ -26,7 +26,9 @@ import {
   type Survey,
 } from '../src/models/survey';
 import type { SqlConnection } from '../src/platform/Storage';
+import { SurveyEvaluator } from '../src/services/analysis/evaluation/SurveyEvaluator';
 import { SurveyArchive } from '../src/services/archive/SurveyArchive';
+import { migrateLegacyTargets } from '../src/services/archive/targetDefaults';
 import {
   listPlanPoints,
   listPlanSamples,
@@ -45,9 +47,6 @@ import { createTestContext } from '../test/storage';
 import { FakeImageStorage } from './fakes/FakeImageStorage';
 import { NodeFileStorage } from './NodeFileStorage';
 import { openFileConnection } from './openFileConnection';
-import type { SurveyEvaluation } from '../src/models/evaluation';
-import { SurveyEvaluator } from '../src/services/analysis/evaluation/SurveyEvaluator';
-import { migrateLegacyTargets } from '../src/services/archive/targetDefaults';
 
 interface HeatCellSummary {
   metric: string;

@@ -118,6 +118,8 @@ export interface PathSegment {
   durationMs: number;
   /** The outcome of its largest part. */
   cause: FailureCause | 'interference';
+  /** The share of the segment that has `cause`. */
+  causeShare: number;
   /** The worst level, or SINR for `interference`. Null if `cause` is no level. */
   worstValue: number | null;
 }

@@ -4,13 +4,13 @@ import type { DaylightPeriod, Metric } from '@wavetrail/shared';
 import type { Calibration } from '../models/calibration';
 import type { ReadingStatus } from '../models/reading';
 import type { SeriesReducer, SignalSample } from '../models/series';
+import type { Target } from '../models/target';
 import type { Platform } from '../platform/Platform';
 import type { CellularSummary } from './cellular/CellularSummarizer';
 import type { Gauge } from './gauge';
 import type { SoundSummary } from './sound/SoundSummarizer';
 import type { UnitFormatter } from './unitFormatter';
 import type { ValueClass, ValueScale } from './valueClasses';
-import type { Target } from '../models/target';
 
 /** How one metric is named, explained and coloured. */
 export interface MetricDisplay {

@@ -194,7 +194,14 @@ export function describeFailingSegments(
 
 /** `extent` is a duration if the phone stood still. */
 export function describePathSegment(
-  { cause, lengthM, durationMs, worstValue, startTimeMs }: PathSegment,
+  {
+    cause,
+    causeShare,
+    lengthM,
+    durationMs,
+    worstValue,
+    startTimeMs,
+  }: PathSegment,
   metric: Metric,
   { formatDistance, formatQuantity }: UnitFormatter
 ): Record<'cause' | 'extent' | 'details', string> {
@@ -207,6 +214,7 @@ export function describePathSegment(
     cause: getCauseLabel(cause, metric),
     extent: lengthM >= 1 ? formatDistance(lengthM) : formatDuration(durationMs),
     details: joinDetails(
+      causeShare < 1 && `For ${formatShare(causeShare)} of it`,
       worstValue !== null && worstText,
       `From ${formatTimeWithSeconds(startTimeMs)}`
     ),

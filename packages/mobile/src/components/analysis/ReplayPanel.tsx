@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
 import type { ReplayStore } from '../../hooks/analysis/useReplay';
 import { useReplayReading } from '../../hooks/analysis/useReplayReading';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import type { SurveyEvaluation } from '../../models/evaluation';
 import type { Survey } from '../../models/survey';
 import { getMaxStepMs } from '../../services/analysis/gaps';
@@ -76,8 +77,12 @@ export function ReplayPanel({
     startTimeMs: points[0].t,
     endTimeMs: points[points.length - 1].t,
   };
+  // A short window cuts off the end of the sheet, so the controls move up.
+  const isWindowShort = useIsShortWindow();
+  const controls = <ReplayControls replayStore={replayStore} {...timeAxis} />;
   return (
     <>
+      {isWindowShort && controls}
       <HeadlineCard isCompact>
         <HeadlineValue
           metric={metric}
@@ -116,7 +121,7 @@ export function ReplayPanel({
           isCompact
         />
       </HeadlineCard>
-      <ReplayControls replayStore={replayStore} {...timeAxis} />
+      {!isWindowShort && controls}
     </>
   );
 }

@@ -2,6 +2,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { useLiveEvaluation } from '../../hooks/evaluation/useLiveEvaluation';
 import { getLiveChartPoints } from '../../services/recording/survey/liveSeries';
@@ -30,11 +31,15 @@ export function LiveSummary(view: LiveView): ReactElement {
     (points[0]?.t ?? startTimeMs) +
     MIN_CHART_INTERVAL_COUNT * survey.intervalSec * 1000;
   const lastPoint = points.at(-1) ?? null;
+  // A short window cuts off the end of the card, so the result moves up.
+  const isWindowShort = useIsShortWindow();
+  const meaning = <LiveMeaning scale={view.scale} />;
+  const result = <LiveResult survey={survey} />;
 
   return (
     <HeadlineCard>
       <LiveHeadline {...view} />
-      <LiveMeaning scale={view.scale} />
+      {isWindowShort ? result : meaning}
       <SeriesChart
         points={points}
         metric={metric}
@@ -43,7 +48,7 @@ export function LiveSummary(view: LiveView): ReactElement {
         cursor={lastPoint}
         targetValue={getChartTargetValue(survey, evaluation, metric)}
       />
-      <LiveResult survey={survey} />
+      {isWindowShort ? meaning : result}
     </HeadlineCard>
   );
 }

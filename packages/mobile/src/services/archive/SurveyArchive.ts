@@ -1,7 +1,10 @@
 // The saved surveys: listing, editing and deleting them.
+import { isSameRoom } from '../../models/room';
 import type { PointMeasurement, Survey } from '../../models/survey';
 import type { ListedSurvey } from '../../models/surveyPreview';
+import type { Target } from '../../models/target';
 import type { TimeRange } from '../../models/timeRange';
+import { replaceRoomTarget } from '../../signals/surveyTargets';
 import { runInBackground } from '../api/backgroundTask';
 import { requestCompaction } from '../database/erasure';
 import {
@@ -22,15 +25,12 @@ import {
 import type { Transaction } from '../database/transaction';
 import { deleteUnusedImages, listUsedImageIds } from '../floorPlan/planImages';
 import type { ServiceContext } from '../ServiceContext';
-import { isSameRoom } from '../../models/room';
-import type { Target } from '../../models/target';
-import { replaceRoomTarget } from '../../signals/surveyTargets';
+import { queryListedSurveys } from './listedSurveys';
 import {
   addRememberedRoomTarget,
   rememberTargets,
   type TargetEdit,
 } from './targetDefaults';
-import { queryListedSurveys } from './listedSurveys';
 import { detachCutReadings } from './trimming';
 
 /** Keeps each transaction short, so that a running survey is not held up. */

@@ -1,6 +1,6 @@
 // Finds the parts of a route that fail a target, and those with interference.
 import type { DaylightPeriod } from '@wavetrail/shared';
-import { greatest, sort } from 'd3-array';
+import { greatest, sort, sum } from 'd3-array';
 
 import {
   FAILURE_CAUSES,
@@ -24,7 +24,7 @@ type CauseAmounts = Partial<Record<Cause, number>>;
 const CAUSES: Cause[] = [...FAILURE_CAUSES, 'interference'];
 const VALUELESS_CAUSES: Cause[] = ['noService', 'legacyNetwork', 'notHeard'];
 
-interface OpenSegment extends Omit<PathSegment, 'cause'> {
+interface OpenSegment extends Omit<PathSegment, 'cause' | 'causeShare'> {
   lengthsM: CauseAmounts;
   durationsMs: CauseAmounts;
 }
@@ -74,10 +74,12 @@ class SegmentCollector {
     const { lengthsM, durationsMs, ...segment } = this.openSegment;
     const amounts = segment.lengthM > 0 ? lengthsM : durationsMs;
     const cause = greatest(CAUSES, item => amounts[item] ?? -1) ?? 'level';
+    const totalAmount = sum(Object.values(amounts));
     this.openSegment = null;
     this.segments.push({
       ...segment,
       cause,
+      causeShare: totalAmount > 0 ? (amounts[cause] ?? 0) / totalAmount : 1,
       worstValue: VALUELESS_CAUSES.includes(cause) ? null : segment.worstValue,
     });
     this.totalCount += 1;

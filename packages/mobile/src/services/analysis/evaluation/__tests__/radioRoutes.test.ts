@@ -330,6 +330,15 @@ describe('failing path segments', () => {
     }
   );
 
+  test('give the share of their length that has the cause', async () => {
+    const { failing } = await evaluateRoute([
+      [2, WEAK],
+      [3, NO_SERVICE],
+    ]);
+
+    expect(failing.segments[0].causeShare).toBeCloseTo(0.6);
+  });
+
   test('are not joined across a gap', async () => {
     expect(
       (await evaluateRoute([[5, WEAK], [20], [5, WEAK]])).failing.totalCount
