@@ -150,7 +150,7 @@ test('every figure of today’s background log follows as it grows', async () =>
   await act(() => backgroundLogger.enableLogging());
   await act(() => simulateTravel(platform, 70, { speedMps: 5 }));
   await pressControl(/Archive/);
-  await pressControl(/background log/);
+  await pressControl(/^Background log/);
 
   await act(() => simulateTravel(platform, 90, { speedMps: 5 }));
   await flushUpdates();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   createRoom,
@@ -18,6 +18,7 @@ import {
   renderApp,
   typeText,
 } from '../../../test/renderApp';
+import { RatingPill } from '../../components/signal/RatingPill';
 
 installFakeTimers();
 
@@ -78,7 +79,9 @@ test('a route with the sensor covered throughout is not rated "Unlit"', async ()
   expect(
     screen.getByText('Incomplete: nothing could be measured.')
   ).toBeOnTheScreen();
-  expect(screen.queryByText('Unlit')).toBeNull();
+  expect(
+    within(screen.UNSAFE_getByType(RatingPill)).getByText('Not counted')
+  ).toBeOnTheScreen();
 });
 
 test('the Room field offers the survey’s rooms', async () => {
