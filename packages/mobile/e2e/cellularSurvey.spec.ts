@@ -94,7 +94,7 @@ test('a killed survey is recovered with all its readings', async ({
   await expect(phone.getText('10 readings')).toBeVisible();
 });
 
-test('background logging finds the dead zone, and its summary row opens the cell', async ({
+test('background logging finds the dead zone, and its row outlines it', async ({
   openPhone,
 }) => {
   const phone = await openPhone({
@@ -107,7 +107,10 @@ test('background logging finds the dead zone, and its summary row opens the cell
 
   await phone.tapButton('Show all readings');
   await phone.tapButton('Show details');
-  await phone.tapButton(/^No service .*° N/);
+  await phone.tapButton(/^No service for about/);
 
-  await expect(phone.getControl('No service', 'heading')).toBeVisible();
+  await expect(
+    phone.getControl(/^No service for about/, 'heading')
+  ).toBeVisible();
+  await expect(phone.getOverlays('polyline')).not.toHaveCount(0);
 });

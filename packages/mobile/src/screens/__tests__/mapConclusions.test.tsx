@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { encodeGeohash7, getCarrierCode } from '@wavetrail/shared';
 
 import {
   createCellularReading,
@@ -118,6 +119,30 @@ describe('carriers in view', () => {
     await pressControl('Fleet', 'radio');
 
     expect(getCarrierTiles()).toEqual(EXPECTED_TILES);
+  });
+
+  test('are judged alike on the Community layer', async () => {
+    const { api } = await renderOwnerApp();
+    api.state.communityCells = createTwoRoutes().map(
+      ({ cellDetail, value, ...position }) => ({
+        geohash7: encodeGeohash7(position),
+        carrier: getCarrierCode(cellDetail),
+        networkType: cellDetail.networkType,
+        metric: value === null ? 'signalStrength' : 'rsrp',
+        sum: 5 * (value ?? 0),
+        count: 5,
+        sampleCount: 5,
+        freshSampleCount: 5,
+        day: '2026-06-15',
+      })
+    );
+
+    await pressControl('Community', 'radio');
+
+    expect(getCarrierTiles()).toEqual([
+      '001-02 covers 100%',
+      '001-01 covers 38%',
+    ]);
   });
 
   test('one tap filters the map to a carrier', async () => {
