@@ -27,8 +27,9 @@ export interface ListedSurvey extends Pick<
 /** The width and height of a thumbnail's coordinate space. */
 export const THUMBNAIL_SIZE = 100;
 
-/** Everything that a thumbnail draws in one colour. */
+/** Everything that a thumbnail draws in one style and colour. */
 export interface ThumbnailLayer {
+  kind: 'line' | 'dashes' | 'dots' | 'outline';
   color: string;
   /** SVG path data. */
   path: string;
@@ -63,10 +64,11 @@ export interface PreviewResult extends Pick<
 
 /** It is cached as JSON, so a change to it needs a migration that empties the cache. */
 export interface SurveyPreview extends SurveySources {
-  /** Empty if nothing in the survey has a position. */
+  /** Empty if the survey has neither a path nor a floor plan. */
   thumbnail: ThumbnailLayer[];
   /** One for each SIM. */
   results: PreviewResult[];
   /** Of the first SIM's readings, in the signal type's primary metric. */
   medianValue: number | null;
+  pointMeasurementCount: number;
 }

@@ -105,7 +105,10 @@ export function SurveyReplayLayout({
     }
   }, [focusTimeMs]);
 
-  function renderMap(bottomInsetPt: number): ReactElement {
+  function renderMap(
+    bottomInsetPt: number,
+    sheetButton: ReactElement
+  ): ReactElement {
     return (
       <>
         <ReplayMap
@@ -132,6 +135,7 @@ export function SurveyReplayLayout({
             isFloating
             onPress={() => followCamera.moveCamera({ bounds })}
           />
+          {sheetButton}
         </MapButtons>
       </>
     );

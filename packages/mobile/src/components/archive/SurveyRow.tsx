@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '../../helpers/formatNumber';
+import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatDuration, formatTime } from '../../helpers/formatTime';
 import { useSurveyPreview } from '../../hooks/archive/useSurveyPreview';
 import { getSurveyDurationMs } from '../../models/survey';
@@ -55,7 +55,9 @@ export const SurveyRow = memo(function SurveyRow({
             formatTime(survey.startedAt),
             getSurveyTypeLabel(survey.signalType),
             formatDuration(getSurveyDurationMs(survey)),
-            describeSurveySize(survey)
+            survey.readingCount === 0 && preview
+              ? formatCount(preview.pointMeasurementCount, 'spot')
+              : describeSurveySize(survey)
           )}
         </AppText>
         {(isImported || isUploaded) && (

@@ -1,7 +1,7 @@
-// A small drawing of a survey's path, or its type's icon if it has none.
+// A small drawing of a survey's path or floor plan, or else its type's icon.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import type { SurveyType } from '../../models/survey';
@@ -10,7 +10,6 @@ import {
   type ThumbnailLayer,
 } from '../../models/surveyPreview';
 import { PATH_CASING_COLOR } from '../../services/analysis/pathSections';
-import { NO_VALUE_CLASS } from '../../signals/valueClasses';
 import { RADII } from '../../theme/layout';
 import { Icon } from '../common/Icon';
 import { SURVEY_TYPE_ICONS } from '../signal/surveyTypeIcons';
@@ -22,15 +21,23 @@ interface SurveyThumbnailProps {
 
 const SIZE_PT = 60;
 
+const LAYER_STYLES: Record<ThumbnailLayer['kind'], PathProps> = {
+  // Round ends would let the top colour cover its neighbours.
+  line: { strokeWidth: 5, strokeLinecap: 'butt' },
+  dashes: { strokeWidth: 2.5, strokeDasharray: [2, 6] },
+  dots: { strokeWidth: 6 },
+  outline: { strokeWidth: 1.5 },
+};
+
 export function SurveyThumbnail({
   surveyType,
   layers = [],
 }: SurveyThumbnailProps): ReactElement {
   const { colors } = useDesignTokens();
-  const dashedLayer = layers.find(
-    layer => layer.color === NO_VALUE_CLASS.color
-  );
-  const solidLayers = layers.filter(layer => layer !== dashedLayer);
+  const casingPath = layers
+    .filter(({ kind }) => kind === 'line' || kind === 'dots')
+    .map(layer => layer.path)
+    .join('');
   return (
     <View
       aria-hidden
@@ -51,21 +58,14 @@ export function SurveyThumbnail({
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          {dashedLayer && (
+          <Path d={casingPath} stroke={PATH_CASING_COLOR} strokeWidth={7} />
+          {layers.map(({ kind, color, path }) => (
             <Path
-              d={dashedLayer.path}
-              stroke={dashedLayer.color}
-              strokeWidth={2.5}
-              strokeDasharray={[2, 6]}
+              key={kind + color}
+              d={path}
+              stroke={color}
+              {...LAYER_STYLES[kind]}
             />
-          )}
-          <Path
-            d={solidLayers.map(layer => layer.path).join('')}
-            stroke={PATH_CASING_COLOR}
-            strokeWidth={7}
-          />
-          {solidLayers.map(({ color, path }) => (
-            <Path key={color} d={path} stroke={color} strokeWidth={5} />
           ))}
         </Svg>
       )}

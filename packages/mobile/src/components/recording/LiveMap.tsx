@@ -12,6 +12,7 @@ import { createHeatFilter, type HeatFilter } from '../../models/heatQuery';
 import type { Measurement } from '../../models/reading';
 import type { MapPolyline, MapViewport } from '../../platform/MapCanvas';
 import { buildLivePolylines } from '../../services/recording/survey/liveSeries';
+import { createValueColoring } from '../../signals/pathColoring';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { RoundButton } from '../common/RoundButton';
 import { HeatMapView } from '../heatmap/HeatMapView';
@@ -69,7 +70,8 @@ export function LiveMap({
   const followCamera = useFollowCamera(true);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
-  const { defaultMetric, hasDaylightPeriods } = SIGNAL_DEFINITIONS[signalType];
+  const { defaultMetric, hasDaylightPeriods, isStaleValueContinued } =
+    SIGNAL_DEFINITIONS[signalType];
   const carrier = useLiveCarrier(measurement);
   const filter = useMemo(
     (): HeatFilter => ({
@@ -87,21 +89,25 @@ export function LiveMap({
     MAX_HEAT_CELL_WIDTH_PT
   );
 
+  const coloring = useMemo(
+    () => createValueColoring(scale, isStaleValueContinued),
+    [scale, isStaleValueContinued]
+  );
   const closedPolylines = useMemo(
     () =>
-      buildLivePolylines(closedPathSegments, scale, 'closed').map(
+      buildLivePolylines(closedPathSegments, coloring, 'closed').map(
         narrowPolyline
       ),
-    [closedPathSegments, scale]
+    [closedPathSegments, coloring]
   );
   const polylines = useMemo(
     () => [
       ...closedPolylines,
-      ...buildLivePolylines([openPathSegment], scale, 'open').map(
+      ...buildLivePolylines([openPathSegment], coloring, 'open').map(
         narrowPolyline
       ),
     ],
-    [closedPolylines, openPathSegment, scale]
+    [closedPolylines, openPathSegment, coloring]
   );
 
   return (

@@ -1,7 +1,13 @@
 // Derives what an Archive row shows, when the row is first shown, and caches it
 // in surveyPreviews. Triggers delete a cached preview when its survey changes.
+import { sum } from 'd3-array';
+
 import { createSerialQueue } from '../../helpers/serialQueue';
-import { getPrimaryMetricOfSurvey, type Survey } from '../../models/survey';
+import {
+  getPrimaryMetricOfSurvey,
+  isIndoorSurvey,
+  type Survey,
+} from '../../models/survey';
 import type {
   ListedSurvey,
   SurveyPreview,
@@ -10,9 +16,10 @@ import type {
 import type { SurveyEvaluator } from '../analysis/evaluation/SurveyEvaluator';
 import type { SurveyReader } from '../analysis/SurveyReader';
 import type { Database } from '../database/Database';
+import { listPointMeasurements } from '../database/pointMeasurements';
 import { findSurvey } from '../database/surveys';
 import { findSurveySources } from './surveySources';
-import { drawThumbnail } from './thumbnail';
+import { drawPathThumbnail, drawPlanThumbnail } from './thumbnail';
 
 export class SurveyPreviewLoader {
   private readonly enqueueTask = createSerialQueue();
@@ -104,9 +111,16 @@ export class SurveyPreviewLoader {
       getPrimaryMetricOfSurvey(survey)
     );
     const evaluations = await this.surveyEvaluator.evaluateSurvey(survey);
+    const thumbnail = isIndoorSurvey(survey)
+      ? drawPlanThumbnail(
+          survey,
+          await listPointMeasurements(this.database, survey.id),
+          evaluations[0].simSlot
+        )
+      : drawPathThumbnail(pathSections);
     return {
       ...(await findSurveySources(this.database, survey)),
-      thumbnail: drawThumbnail(pathSections),
+      thumbnail,
       results: evaluations.map(evaluation => ({
         simSlot: evaluation.simSlot,
         target: evaluation.target,
@@ -117,6 +131,10 @@ export class SurveyPreviewLoader {
         meanLux: evaluation.lighting?.illuminance.meanLux ?? null,
       })),
       medianValue: distribution?.getPercentile(50) ?? null,
+      pointMeasurementCount: sum(
+        evaluations[0].rooms,
+        room => room.pointMeasurementIds.length
+      ),
     };
   }
 }

@@ -145,6 +145,32 @@ test('a WiFi survey names the network that was strongest most often', async () =
   expect(network).toEqual({ name: 'Office', share: 0.75 });
 });
 
+test('an indoor survey is drawn as its plan, with a dot for a point measurement', async () => {
+  const [pointMeasurement] = createRoom(null, [createStrongReading()]);
+  const survey = await storeMeasuredSurvey(services.database, {
+    pointMeasurements: [
+      { ...pointMeasurement, position: null, planPosition: { xM: 10, yM: 5 } },
+    ],
+    floorPlan: {
+      id: 'plan',
+      name: 'Hall',
+      imageId: null,
+      widthM: 20,
+      heightM: 10,
+      rooms: [],
+    },
+  });
+
+  const { thumbnail } = await services.surveyPreviewLoader.loadPreview(
+    survey.id
+  );
+
+  expect(thumbnail).toMatchObject([
+    { kind: 'outline' },
+    { kind: 'dots', path: 'M50,50h.1' },
+  ]);
+});
+
 test('a route northwards is drawn upwards in the middle, in two colours', async () => {
   const survey = await storeMeasuredSurvey(services.database, { readings });
 

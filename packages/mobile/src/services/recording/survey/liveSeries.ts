@@ -3,8 +3,7 @@ import { sum } from 'd3-array';
 
 import type { ChartPoint } from '../../../models/series';
 import type { MapPolyline } from '../../../platform/MapCanvas';
-import { createValueColoring } from '../../../signals/pathColoring';
-import type { ValueScale } from '../../../signals/valueClasses';
+import type { PathColoring } from '../../../signals/pathColoring';
 import type { LivePathSegment } from '../../../stores/liveSurveyStore';
 import { getMaxStepMs } from '../../analysis/gaps';
 import {
@@ -31,7 +30,7 @@ export function getLiveChartPoints(
 
 export function buildLivePolylines(
   segments: LivePathSegment[],
-  scale: ValueScale,
+  coloring: PathColoring,
   idPrefix: string
 ): MapPolyline[] {
   const points = segments.flatMap((segment, segmentIndex) => {
@@ -41,7 +40,5 @@ export function buildLivePolylines(
       isAfterGap: index === 0 && point.readingId !== previousEnd?.readingId,
     }));
   });
-  // Only light has daylight periods, and it continues no stale value.
-  const coloring = createValueColoring(scale, !points[0]?.daylightPeriod);
   return createPathPolylines(buildPathSections(points, coloring), idPrefix);
 }
