@@ -70,6 +70,23 @@ export function createProjection({
   });
 }
 
+/** `west` and `east` can exceed ±180. */
+export function getExtentEdges({
+  center,
+  zoom,
+  width,
+  height,
+}: MapExtent): BoundingBox {
+  const worldSizePx = WORLD_SIZE_PX * 2 ** zoom;
+  const centerNorthing = projectLatitude(center.lat);
+  return {
+    west: center.lon - (180 * width) / worldSizePx,
+    east: center.lon + (180 * width) / worldSizePx,
+    south: unprojectLatitude(centerNorthing - height / 2 / worldSizePx),
+    north: unprojectLatitude(centerNorthing + height / 2 / worldSizePx),
+  };
+}
+
 /** Returns the scale at the centre of `extent`. */
 export function getPixelsPerMeter(extent: MapExtent): number {
   const { x } = createProjection(extent)(offsetCoordinate(extent.center, 1, 0));

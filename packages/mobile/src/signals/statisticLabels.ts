@@ -3,11 +3,6 @@ import type { Metric } from '@wavetrail/shared';
 
 import type { Distribution } from '../helpers/Distribution';
 import { formatCount, formatNumber } from '../helpers/formatNumber';
-import { formatDateTime } from '../helpers/formatTime';
-import type { Survey } from '../models/survey';
-import type { Platform } from '../platform/Platform';
-import { describeCalibration } from './calibrationLabel';
-import { getDefinitionOfSurvey, getSurveyTypeLabel } from './signalDefinitions';
 import type { UnitFormatter } from './unitFormatter';
 
 export interface Statistic {
@@ -45,30 +40,4 @@ export function describeValueCount(
   return count < readingCount
     ? `From ${formatNumber(count)} of ${formatCount(readingCount, 'reading')}. The others were stale or had no value.`
     : undefined;
-}
-
-/** Says when, how and with what `survey` was recorded. */
-export function listSurveyMetadata(
-  survey: Survey,
-  platform: Platform
-): Statistic[] {
-  const { signalType, source, deviceModel } = survey;
-  const { calibration } = getDefinitionOfSurvey(survey);
-  const values = {
-    Type: getSurveyTypeLabel(signalType),
-    Started: formatDateTime(survey.startedAt),
-    Interval: survey.readingCount > 0 && `${survey.intervalSec} s`,
-    Calibration:
-      calibration &&
-      describeCalibration(
-        calibration,
-        survey,
-        source === 'local' ? platform : null
-      ),
-    Source: source === 'import' ? 'Imported' : 'This phone',
-    Device: deviceModel,
-  };
-  return Object.entries(values).flatMap(([label, value]) =>
-    value ? { label, value } : []
-  );
 }

@@ -34,6 +34,8 @@ export interface UnitFormatter {
   /** A short value for an axis or a legend, such as "30k". */
   formatTick(metric: Metric, value: number): string;
   formatDistance(distanceM: number): string;
+  /** To a tenth of a metre or foot. */
+  formatPlanLength(lengthM: number): string;
   /** Rounds a short distance to 50 m or 50 ft. */
   formatApproximateDistance(distanceM: number): string;
   /** The longest distance up to `maxDistanceM` that is 1, 2 or 5 × 10ⁿ units. */
@@ -111,6 +113,11 @@ export function createUnitFormatter(units: {
     return `${formatNumber(distance, distance < 100 ? 1 : 0)} ${large.symbol}`;
   }
 
+  function formatPlanLength(lengthM: number): string {
+    const { sizeM, symbol } = DISTANCE_UNITS[units.distanceUnit].small;
+    return `${formatNumber(lengthM / sizeM, 1)} ${symbol}`;
+  }
+
   function formatApproximateDistance(distanceM: number): string {
     const stepM = 50 * DISTANCE_UNITS[units.distanceUnit].small.sizeM;
     return formatDistance(Math.max(1, Math.round(distanceM / stepM)) * stepM);
@@ -138,6 +145,7 @@ export function createUnitFormatter(units: {
     formatQuantity,
     formatTick,
     formatDistance,
+    formatPlanLength,
     formatApproximateDistance,
     getRoundDistance,
   };

@@ -61,13 +61,11 @@ function listGapIndexes(points: RoutePoint[]): number[] {
 }
 
 /** Returns how many consecutive points must share a class to bound the runs. */
-function getBucketSize(classes: ValueClass[]): number {
+function getBucketSize(classes: ValueClass[], maxRunCount: number): number {
   const runCount = classes.filter(
     (valueClass, index) => valueClass !== classes[index - 1]
   ).length;
-  return runCount <= MAX_RUN_COUNT
-    ? 1
-    : Math.ceil(classes.length / MAX_RUN_COUNT);
+  return runCount <= maxRunCount ? 1 : Math.ceil(classes.length / maxRunCount);
 }
 
 /** Gives each bucket of `classes` a single class. */
@@ -127,13 +125,14 @@ function buildSection(
 export function buildPathSections(
   points: RoutePoint[],
   coloring: PathColoring,
-  survey?: SamplingPlan
+  survey?: SamplingPlan,
+  maxRunCount: number = MAX_RUN_COUNT
 ): PathSection[] {
   if (points.length === 0) {
     return [];
   }
   const classes = classifyPoints(points, coloring);
-  const bucketSize = getBucketSize(classes);
+  const bucketSize = getBucketSize(classes, maxRunCount);
   const vertexStride = Math.ceil(points.length / MAX_VERTEX_COUNT);
   const sections: PathSection[] = [];
   for (const [startIndex, endIndex] of pairs([
