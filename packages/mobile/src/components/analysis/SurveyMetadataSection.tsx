@@ -10,6 +10,7 @@ import {
   getDefinitionOfSurvey,
   getSurveyTypeLabel,
 } from '../../signals/signalDefinitions';
+import { SURVEY_SOURCE_LABELS } from '../../signals/surveySourceLabels';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
@@ -45,10 +46,7 @@ export function SurveyMetadataSection({
             )}
           />
         )}
-        <ListRow
-          title="Source"
-          value={survey.source === 'import' ? 'Imported' : 'This phone'}
-        />
+        <ListRow title="Source" value={SURVEY_SOURCE_LABELS[survey.source]} />
         {deviceModel !== null && <ListRow title="Device" value={deviceModel} />}
         {fleetUploadedAt !== null && (
           <ListRow title="Uploaded" value={formatDate(fleetUploadedAt)} />

@@ -43,8 +43,6 @@ interface UploadMapLayoutProps extends PropsWithChildren {
   subtitle: string;
 }
 
-const HEAT_CELL_OPACITY = 0.88;
-
 export function UploadMapLayout({
   selection,
   bounds,
@@ -95,7 +93,6 @@ export function UploadMapLayout({
         <HeatMapView
           heatResult={heatmap}
           classifier={classifier}
-          heatCellOpacity={HEAT_CELL_OPACITY}
           followCamera={camera}
           viewport={viewport}
           topInsetPt={0}

@@ -24,7 +24,7 @@ interface HeatMapViewProps extends Omit<
 > {
   heatResult: HeatResult | null;
   classifier: HeatClassifier;
-  heatCellOpacity: number;
+  heatCellOpacity?: number;
   followCamera: FollowCamera;
   viewport: MapViewport | null;
   /** The height at the top that floating controls cover. */
@@ -36,7 +36,7 @@ interface HeatMapViewProps extends Omit<
 export function HeatMapView({
   heatResult,
   classifier,
-  heatCellOpacity,
+  heatCellOpacity = 0.85,
   followCamera,
   viewport,
   topInsetPt,

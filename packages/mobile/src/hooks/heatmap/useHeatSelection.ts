@@ -83,7 +83,7 @@ function useResolvedSelection(
   updateSelection: HeatSelection['updateSelection']
 ): HeatSelection {
   const { availabilityStore } = useServices();
-  const { cellularView, carrier, networkType, surveyId = null } = stored;
+  const { cellularView, carrier, networkType } = stored;
   const availableLayers = useAvailableLayers();
   const layer = availableLayers.includes(stored.layer)
     ? stored.layer
@@ -111,6 +111,7 @@ function useResolvedSelection(
   );
   const { startTimeMs, endTimeMs } = usePeriodLimits(layer, stored);
   const uploadedBy = layer === 'fleet' ? stored.uploadedBy : null;
+  const surveyId = layer === 'fleet' ? (stored.surveyId ?? null) : null;
 
   const filter = useMemo(
     (): HeatFilter => ({

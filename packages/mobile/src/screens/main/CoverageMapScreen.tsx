@@ -42,7 +42,6 @@ import {
 import { SPACING } from '../../theme/layout';
 
 const LAYER_SWITCHER_HEIGHT_PT = 52;
-const HEAT_CELL_OPACITY = 0.85;
 const MIN_SPACIOUS_HEIGHT_PT = 720;
 
 export function CoverageMapScreen(): ReactElement {
@@ -103,7 +102,6 @@ export function CoverageMapScreen(): ReactElement {
         <HeatMapView
           heatResult={heatmap}
           classifier={classifier}
-          heatCellOpacity={HEAT_CELL_OPACITY}
           followCamera={camera}
           viewport={viewport}
           topInsetPt={

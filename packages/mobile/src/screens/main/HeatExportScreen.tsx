@@ -86,13 +86,11 @@ export function HeatExportScreen({
   const [format, setFormat] = useState<HeatFileFormat>('geojson');
 
   const fleetName = useStore(fleetStore, state => state.fleet?.name ?? 'Fleet');
-  const title =
-    uploadName ??
-    {
-      personal: 'Personal heatmap',
-      fleet: fleetName,
-      community: 'Community heatmap',
-    }[layer];
+  const title = {
+    personal: 'Personal heatmap',
+    fleet: uploadName ?? fleetName,
+    community: 'Community heatmap',
+  }[layer];
   const bounds = (area === 'view' && viewBounds) || null;
   const { fraction, runTransfer, cancelTransfer } = useTransfer();
   const sharing = useAction(() =>

@@ -11,9 +11,13 @@ import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatDate, formatDateTime } from '../../helpers/formatTime';
 
 export function describeRecentTotals({
+  readingCount,
   newHeatCellCount,
   newReadingCount,
 }: FleetTotals): string {
+  if (readingCount === 0) {
+    return 'The first upload starts the heatmap';
+  }
   return newReadingCount === 0
     ? `Nothing new in the last ${RECENT_DAY_COUNT} days`
     : `${formatCount(newHeatCellCount, 'new square')} and ${formatCount(newReadingCount, 'reading')} in the last ${RECENT_DAY_COUNT}\u00A0days`;
