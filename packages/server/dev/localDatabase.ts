@@ -1,11 +1,11 @@
 // Locates the developer's PostgreSQL server, and creates and drops databases.
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
 import pg from 'pg';
 
 import { loadSettings, type Settings } from '../src/config/settings';
-import { ENV_FILE_PATH } from '../src/paths';
+import { ENV_FILE_PATH, MIGRATIONS_DIRECTORY } from '../src/paths';
 import { CONNECTION_TIMEOUT_MS } from '../src/services/database/pool';
 
 /** Debian asks for a password over TCP, but accepts the OS user's socket. */
@@ -46,13 +46,13 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function queryMaintenanceDatabase(
+async function queryDatabase(
   databaseUrl: string,
   sql: string,
   parameters?: string[]
 ): Promise<pg.QueryResult> {
   const client = new pg.Client({
-    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   try {
@@ -61,6 +61,15 @@ async function queryMaintenanceDatabase(
   } finally {
     await client.end();
   }
+}
+
+function queryMaintenanceDatabase(
+  databaseUrl: string,
+  sql: string,
+  parameters?: string[]
+): Promise<pg.QueryResult> {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
+  return queryDatabase(maintenanceUrl, sql, parameters);
 }
 
 /** Returns whether this call, or an earlier one, has created the database. */
@@ -84,6 +93,20 @@ export async function createDatabaseIfMissing(
     `COMMENT ON DATABASE ${identifier} IS '${DEVELOPMENT_COMMENT}'`
   );
   return true;
+}
+
+/** True if the database has tables, and lacks a migration of this version. */
+export async function hasOutdatedSchema(databaseUrl: string): Promise<boolean> {
+  const { rows: tables } = await queryDatabase(
+    databaseUrl,
+    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`
+  );
+  if (!tables.some(({ name }) => name === 'migrations')) {
+    return tables.length > 0;
+  }
+  const { rows } = await queryDatabase(databaseUrl, 'SELECT FROM migrations');
+  const fileNames = readdirSync(MIGRATIONS_DIRECTORY);
+  return rows.length < fileNames.filter(name => name.endsWith('.sql')).length;
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
