@@ -33,7 +33,7 @@ import {
 } from './targetDefaults';
 import { detachCutReadings } from './trimming';
 
-/** Keeps each transaction short, so that a running survey is not held up. */
+/** Keeps each transaction short, so that a running survey is not blocked. */
 const DELETE_BATCH_SIZE = 2000;
 
 type SurveyEdit = Partial<Pick<Survey, 'name' | 'note' | 'followedSource'>>;
@@ -105,13 +105,14 @@ export class SurveyArchive {
     });
   }
 
-  deletePointMeasurement(
+  async deletePointMeasurement(
     surveyId: string,
     pointMeasurementId: string
   ): Promise<void> {
-    return this.commitChange(transaction =>
+    await this.commitChange(transaction =>
       deletePointMeasurement(transaction, surveyId, pointMeasurementId)
     );
+    await this.context.database.eraseDeletedRows();
   }
 
   /** Removes the readings and point measurements outside `keptRange`. */

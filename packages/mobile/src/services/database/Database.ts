@@ -11,7 +11,6 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA busy_timeout = 5000',
   'PRAGMA journal_mode = WAL',
   'PRAGMA foreign_keys = ON',
-  // Android gives SQLite no directory for temporary files.
   'PRAGMA temp_store = MEMORY',
 ];
 

@@ -8,14 +8,8 @@ import { executeTransaction, type Transaction } from './transaction';
 /** clearTables empties every other table, including any that is added later. */
 const RETAINED_TABLES = ['exclusionZones', 'storageState'];
 
-/** VACUUM builds its copy of the data in memory, because of `temp_store`. */
-const MAX_VACUUM_SIZE_BYTES = 256_000_000;
-
 /** A larger VACUUM would delay a running survey, so it waits for the launch. */
 const MAX_IMMEDIATE_VACUUM_SIZE_BYTES = 32_000_000;
-
-/** Keeps the log of one statement in overwriteFreePages near 4 MB. */
-const MAX_OVERWRITTEN_PAGE_COUNT = 1000;
 
 /** The log holds earlier versions of pages until it is truncated. */
 export async function truncateLog(connection: SqlConnection): Promise<void> {
@@ -30,24 +24,17 @@ async function getDataSizeBytes(connection: SqlConnection): Promise<number> {
   return sizeBytes;
 }
 
-/** Fills the free pages with zeros. The file keeps them, for reuse. */
-export async function overwriteFreePages(
-  connection: SqlConnection
-): Promise<void> {
-  await connection.execute('CREATE TABLE IF NOT EXISTS zeroPages (zeros BLOB)');
-  let insertedRows: unknown[];
-  do {
-    insertedRows = await connection.execute(
-      `INSERT INTO zeroPages SELECT zeroblob(min(freelist_count, ?) * page_size)
-       FROM pragma_freelist_count, pragma_page_size WHERE freelist_count > 0
-       RETURNING rowid`,
-      [MAX_OVERWRITTEN_PAGE_COUNT]
-    );
-  } while (insertedRows.length > 0);
-  await connection.execute('DROP TABLE zeroPages');
+/** VACUUM copies all data to the temporary store, for which memory is too small. */
+async function vacuumDatabase(connection: SqlConnection): Promise<void> {
+  await connection.execute('PRAGMA temp_store = FILE');
+  try {
+    await connection.execute('VACUUM');
+  } finally {
+    await connection.execute('PRAGMA temp_store = MEMORY');
+  }
 }
 
-/** The request is stored, so it outlasts a kill. */
+/** The request is stored, so it persists if the process is killed. */
 export async function requestCompaction(
   transaction: Transaction
 ): Promise<void> {
@@ -59,11 +46,7 @@ async function compactIfDue(connection: SqlConnection): Promise<void> {
     'SELECT isCompactionDue FROM storageState'
   );
   if (isCompactionDue) {
-    if ((await getDataSizeBytes(connection)) <= MAX_VACUUM_SIZE_BYTES) {
-      await connection.execute('VACUUM');
-    } else {
-      await overwriteFreePages(connection);
-    }
+    await vacuumDatabase(connection);
     await connection.execute('UPDATE storageState SET isCompactionDue = 0');
   }
   await truncateLog(connection);

@@ -49,10 +49,11 @@ export class ExclusionZoneService {
     });
   }
 
-  deleteZone(zoneId: string): Promise<void> {
-    return this.database.runTransaction(async transaction => {
+  async deleteZone(zoneId: string): Promise<void> {
+    await this.database.runTransaction(async transaction => {
       await excludeQueuedReadings(transaction, zoneId);
       await deleteExclusionZone(transaction, zoneId);
     });
+    await this.database.eraseDeletedRows();
   }
 }

@@ -15,8 +15,12 @@ import {
 } from '../../../../test/factories';
 import { createTestContext, storeSurvey } from '../../../../test/storage';
 import { offsetCoordinate } from '../../../helpers/geometry';
+import { SurveyEvaluator } from '../../analysis/evaluation/SurveyEvaluator';
+import { SurveyReader } from '../../analysis/SurveyReader';
 import { SurveyArchive } from '../../archive/SurveyArchive';
-import { overwriteFreePages, truncateLog } from '../erasure';
+import { SurveyPreviewLoader } from '../../archive/SurveyPreviewLoader';
+import { ExclusionZoneService } from '../../upload/ExclusionZoneService';
+import { requestCompaction, truncateLog } from '../erasure';
 import { openReleasedDatabase } from './releasedDatabase';
 
 let directory;
@@ -50,6 +54,18 @@ function readDatabaseFiles() {
   return Buffer.concat(
     readdirSync(directory).map(name => readFileSync(join(directory, name)))
   );
+}
+
+async function listNonEmptyTables() {
+  const tables = await connection.execute(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'"
+  );
+  const rows = await connection.execute(
+    tables
+      .map(({ name }) => `SELECT '${name}' AS name FROM ${name}`)
+      .join(' UNION ')
+  );
+  return rows.map(({ name }) => name);
 }
 
 function createWalk(readingCount, startNorthM) {
@@ -112,6 +128,21 @@ describe('deleting a survey', () => {
     expect(readDatabaseFiles().includes(name)).toBe(false);
   });
 
+  test('leaves no row in any table but storageState', async () => {
+    const { archive, database } = launchArchive();
+    const survey = await storeSurvey(database, createWalk(40, 0));
+    await archive.savePointMeasurement(survey.id, createPointMeasurement());
+    await new SurveyPreviewLoader(
+      database,
+      new SurveyReader(database),
+      new SurveyEvaluator(database)
+    ).loadPreview(survey.id);
+
+    await archive.deleteSurveys([survey.id]);
+
+    expect(await listNonEmptyTables()).toEqual(['storageState']);
+  });
+
   test('returns its space', async () => {
     const { archive, database } = launchArchive();
     await archive.listSurveys();
@@ -124,16 +155,50 @@ describe('deleting a survey', () => {
   });
 });
 
-test('overwriteFreePages erases a dropped table', async () => {
-  await connection.execute('CREATE TABLE dropped AS SELECT ?', [
-    'Clinic'.repeat(1_000_000),
-  ]);
-  await connection.execute('DROP TABLE dropped');
-  expect(readDatabaseFiles().includes('Clinic')).toBe(true);
+test('deleting a point measurement leaves its label in no file', async () => {
+  const { archive, database } = launchArchive();
+  const survey = await storeSurvey(database, []);
+  const pointMeasurement = createPointMeasurement({ label: 'Clinic' });
+  await archive.savePointMeasurement(survey.id, pointMeasurement);
 
-  await overwriteFreePages(connection);
+  await archive.deletePointMeasurement(survey.id, pointMeasurement.id);
 
   expect(readDatabaseFiles().includes('Clinic')).toBe(false);
+});
+
+test('deleting an exclusion zone leaves its centre in no file', async () => {
+  const service = new ExclusionZoneService(launchArchive().database);
+  const zone = { id: 'home', name: 'Home', ...ORIGIN, radiusM: 200 };
+  await service.saveZone(zone);
+
+  await service.deleteZone(zone.id);
+
+  expect(countPositionsInFiles([zone])).toBe(0);
+});
+
+describe('a database of 2 GB', () => {
+  const FILE_TEMP_STORE = { temp_store: 1 };
+
+  /** Returns the `temp_store` of each VACUUM that a launch runs. */
+  async function listVacuumTempStores() {
+    const tempStores = [];
+    const { archive } = launchArchive(async (sql, parameters) => {
+      if (sql === 'VACUUM') {
+        tempStores.push(...(await connection.execute('PRAGMA temp_store')));
+      }
+      return sql.includes('AS sizeBytes')
+        ? [{ sizeBytes: 2_000_000_000 }]
+        : connection.execute(sql, parameters);
+    });
+    await archive.listSurveys();
+    return tempStores;
+  }
+
+  test('is compacted at launch, through a temporary file', async () => {
+    await launchArchive().database.runTransaction(requestCompaction);
+
+    expect(await listVacuumTempStores()).toEqual([FILE_TEMP_STORE]);
+  });
 });
 
 test('migration erases what release 1.0.0 left in free pages', async () => {
