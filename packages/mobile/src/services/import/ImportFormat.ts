@@ -47,6 +47,11 @@ interface MeasurementRecord extends SurveyRecord {
 
 export interface ReadingRecord extends MeasurementRecord {
   kind: 'reading';
+  /**
+   * Set if `measurement.t` depends on the phone's time zone: the row's time read
+   * as UTC. The id derives from it, so that it is equal in every zone.
+   */
+  wallClockTimeMs?: number;
 }
 
 export interface PointMeasurementRecord extends MeasurementRecord {

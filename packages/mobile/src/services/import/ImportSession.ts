@@ -4,6 +4,7 @@ import type { SignalType } from '@wavetrail/shared';
 import { sum } from 'd3-array';
 
 import { UserFacingError } from '../../helpers/errors';
+import type { Survey } from '../../models/survey';
 import { assertWithinLimit } from '../surveyFile/limits';
 import { assertNotCancelled } from '../surveyFile/transfer';
 import type { CsvRow } from './csv/CsvRow';
@@ -25,7 +26,6 @@ import {
   describeMissingPositions,
   describeNumberedNames,
   describeRepeatedRows,
-  listStoredNotes,
 } from './importNotes';
 import { publishSurveys } from './importQueries';
 import type { ImportResult, SkippedRowGroup } from './ImportResult';
@@ -33,11 +33,7 @@ import type { DuplicateCounts } from './ReadingWriter';
 import { readRowGroups } from './readRowGroups';
 import { RowNoteCounter } from './RowNoteCounter';
 import { InvalidRowError, SkippedRows } from './SkippedRows';
-import {
-  getSurveyDetails,
-  listAssumptions,
-  SourceSurveys,
-} from './SourceSurveys';
+import { completeSourceSurvey, SourceSurveys } from './SourceSurveys';
 import {
   SurveyDraft,
   type CompletedDraft,
@@ -54,6 +50,8 @@ const BATCH_ROW_COUNT = 500;
 
 interface ImportSessionOptions extends DraftContext {
   importFiles: ImportFile[];
+  /** The archive's surveys before the import. */
+  existingSurveys: Survey[];
 }
 
 function describeEmptyImport([group]: SkippedRowGroup[]): string {
@@ -96,16 +94,10 @@ export class ImportSession {
   }
 
   async finishImport(): Promise<ImportResult> {
-    const { database, signal, importFiles } = this.options;
+    const { database, importFiles } = this.options;
     const skippedRowGroups = this.skippedRows.listGroups();
     const positionWarning = describeMissingPositions(
-      skippedRowGroups
-        .filter(
-          ({ reason, fileName }) =>
-            reason === MISSING_POSITION_REASON &&
-            !this.sourceSurveys.hasRowsOf(fileName)
-        )
-        .map(({ fileName }) => fileName)
+      this.listFilesWithoutPositions(skippedRowGroups)
     );
     if (this.drafts.length === 0) {
       throw new UserFacingError(
@@ -113,23 +105,7 @@ export class ImportSession {
       );
     }
     await this.flushDrafts();
-    const completedDrafts: CompletedDraft[] = [];
-    for (const sourceSurvey of this.sourceSurveys.listSurveys()) {
-      const details = getSurveyDetails(sourceSurvey);
-      const ownGroups = skippedRowGroups.filter(group =>
-        sourceSurvey.fileNames.has(group.fileName)
-      );
-      for (const draft of sourceSurvey.drafts.values()) {
-        const completed = await draft.completeDraft(details);
-        completed.survey.importNotes = listStoredNotes(
-          completed,
-          ownGroups,
-          listAssumptions(sourceSurvey)
-        );
-        completedDrafts.push(completed);
-        assertNotCancelled(signal);
-      }
-    }
+    const completedDrafts = await this.completeDrafts(skippedRowGroups);
     const surveys = completedDrafts.map(({ survey }) => survey);
     await database.runTransaction(transaction =>
       publishSurveys(transaction, surveys)
@@ -165,6 +141,36 @@ export class ImportSession {
     };
   }
 
+  private listFilesWithoutPositions(groups: SkippedRowGroup[]): string[] {
+    return groups
+      .filter(({ reason }) => reason === MISSING_POSITION_REASON)
+      .map(({ fileName }) => fileName)
+      .filter(fileName => !this.sourceSurveys.hasRowsOf(fileName));
+  }
+
+  /** Names the surveys as if the picked files were imported one after another. */
+  private async completeDrafts(
+    skippedRowGroups: SkippedRowGroup[]
+  ): Promise<CompletedDraft[]> {
+    const completedDrafts: CompletedDraft[] = [];
+    for (const importFile of this.options.importFiles) {
+      const existingSurveys = this.options.existingSurveys.concat(
+        completedDrafts.map(({ survey }) => survey)
+      );
+      for (const sourceSurvey of this.sourceSurveys.listSurveysOf(importFile)) {
+        completedDrafts.push(
+          ...(await completeSourceSurvey(
+            sourceSurvey,
+            existingSurveys,
+            skippedRowGroups
+          ))
+        );
+        assertNotCancelled(this.options.signal);
+      }
+    }
+    return completedDrafts;
+  }
+
   private async addRowGroups(
     log: ImportLog,
     reader: RecordReader,
@@ -195,7 +201,7 @@ export class ImportSession {
       case 'reading': {
         const reading = validateReading(record);
         const draft = this.getDraft(log, record, reading.type);
-        draft.addReading(reading);
+        draft.addReading(reading, record.wallClockTimeMs);
         this.importedAreas.addReading(reading);
         this.unflushedDrafts.add(draft);
         this.addNotes(log, record);

@@ -32,6 +32,10 @@ export class PlanImageImporter {
     return this.imageIdsBySource.get(source) ?? null;
   }
 
+  listStoredImageIds(): string[] {
+    return [...this.imageIdsBySource.values()].filter(id => id !== null);
+  }
+
   /** Returns the path of a temporary file. */
   private async extractImage(source: ByteSource): Promise<string> {
     const { fileStorage } = this.platform;

@@ -9,7 +9,7 @@ import { createRadioDetailRows } from '../database/readingRows';
 import { insertReadings, linkReadings } from '../database/readingWrites';
 import type { Transaction } from '../database/transaction';
 import { assertWithinLimit } from '../surveyFile/limits';
-import { deriveId } from './derivedIds';
+import { deriveId, type ReadingIdDeriver } from './derivedIds';
 import {
   addRadioDetails,
   listCandidateReadings,
@@ -31,7 +31,7 @@ interface ReadingWriterOptions {
   surveyId: string;
   /** The greatest reading key before the import. */
   lastExistingKey: number;
-  deriveReadingId(reading: Reading): string;
+  deriveReadingId: ReadingIdDeriver;
   /** The writer adds to these. */
   counts: DuplicateCounts;
 }

@@ -2,6 +2,7 @@
 import { MAX_SURVEY_NAME_LENGTH } from '@wavetrail/shared';
 import { z } from 'zod';
 
+import type { Survey } from '../../models/survey';
 import { assertWithinLimit } from '../surveyFile/limits';
 import {
   surveyDetailsSchema,
@@ -10,10 +11,11 @@ import {
 import { deriveId } from './derivedIds';
 import type { ImportLog } from './files/importLogs';
 import { getTotalSizeBytes, type ImportFile } from './files/openImportFile';
-import { OWN_APP_NAME } from './importNotes';
+import { listStoredNotes, OWN_APP_NAME } from './importNotes';
+import type { SkippedRowGroup } from './ImportResult';
 import { RowNoteCounter } from './RowNoteCounter';
 import { sanitizeText } from './sanitizeText';
-import type { SurveyDraft } from './SurveyDraft';
+import type { CompletedDraft, SurveyDraft } from './SurveyDraft';
 
 /** The rows under one survey id. They give one survey for each signal type. */
 export interface SourceSurvey {
@@ -29,7 +31,7 @@ export interface SourceSurvey {
 }
 
 /** The details in the CSV file take precedence over those in the manifest. */
-export function getSurveyDetails({
+function getSurveyDetails({
   sourceId,
   log,
   details,
@@ -43,10 +45,31 @@ export function getSurveyDetails({
 }
 
 /** Returns the origin of a survey from another app, and what was assumed. */
-export function listAssumptions({ log, rowNotes }: SourceSurvey): string[] {
+function listAssumptions({ log, rowNotes }: SourceSurvey): string[] {
   const { appName } = log.format;
   const origins = appName === OWN_APP_NAME ? [] : [`Recorded with ${appName}.`];
   return [...origins, ...rowNotes.formatNotes('info')];
+}
+
+export async function completeSourceSurvey(
+  sourceSurvey: SourceSurvey,
+  existingSurveys: Survey[],
+  skippedRowGroups: SkippedRowGroup[]
+): Promise<CompletedDraft[]> {
+  const details = getSurveyDetails(sourceSurvey);
+  const completedDrafts: CompletedDraft[] = [];
+  for (const draft of sourceSurvey.drafts.values()) {
+    const completed = await draft.completeDraft(details, existingSurveys);
+    completed.survey.importNotes = listStoredNotes(
+      completed,
+      skippedRowGroups.filter(({ fileName }) =>
+        sourceSurvey.fileNames.has(fileName)
+      ),
+      listAssumptions(sourceSurvey)
+    );
+    completedDrafts.push(completed);
+  }
+  return completedDrafts;
 }
 
 export class SourceSurveys {
@@ -69,9 +92,10 @@ export class SourceSurveys {
     return survey;
   }
 
-  /** Returns those that have an imported row. */
-  listSurveys(): SourceSurvey[] {
-    return this.surveys.filter(({ drafts }) => drafts.size > 0);
+  listSurveysOf(importFile: ImportFile): SourceSurvey[] {
+    return this.listSurveys().filter(
+      ({ log }) => log.importFile === importFile
+    );
   }
 
   listAppNames(): string[] {
@@ -93,6 +117,11 @@ export class SourceSurveys {
       .flatMap(({ manifestSurveys }) => manifestSurveys)
       .filter(({ id }) => !importedIds.has(id))
       .map(({ id, name }) => sanitizeText(name ?? id, MAX_SURVEY_NAME_LENGTH));
+  }
+
+  /** Returns those that have an imported row. */
+  private listSurveys(): SourceSurvey[] {
+    return this.surveys.filter(({ drafts }) => drafts.size > 0);
   }
 
   /**

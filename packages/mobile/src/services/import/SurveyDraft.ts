@@ -12,7 +12,7 @@ import { upsertPointMeasurements } from '../database/pointMeasurements';
 import { findSurvey, insertSurvey } from '../database/surveys';
 import type { SurveyDetails } from '../surveyFile/manifest';
 import { assertNotCancelled } from '../surveyFile/transfer';
-import { createReadingIdDeriver } from './derivedIds';
+import { createReadingIdDeriver, type ReadingIdDeriver } from './derivedIds';
 import { getImportingSurvey, listFirstReadingTimes } from './importQueries';
 import type { PlanImageImporter } from './PlanImageImporter';
 import { getCommonFields } from './readingIdentity';
@@ -37,8 +37,7 @@ export interface DraftContext {
   database: Database;
   signal: AbortSignal;
   imageImporter: PlanImageImporter;
-  /** The archive's surveys, and the greatest reading key, before the import. */
-  existingSurveys: Survey[];
+  /** The greatest reading key before the import. */
   lastExistingKey: number;
 }
 
@@ -57,6 +56,7 @@ export class SurveyDraft {
   private readonly pendingReadings: Reading[] = [];
   private readonly pointMeasurementsByKey = new Map<string, PointMeasurement>();
   private readonly pointMeasurementIds = new Set<string>();
+  private readonly deriveReadingId: ReadingIdDeriver;
   private readingWriter: ReadingWriter | null = null;
   private timeRange: TimeRange | null = null;
   private rowCount = 0;
@@ -68,9 +68,14 @@ export class SurveyDraft {
     private readonly preferredId: string,
     private readonly signalType: SignalType,
     private readonly fallbackName: string
-  ) {}
+  ) {
+    this.deriveReadingId = createReadingIdDeriver(preferredId);
+  }
 
-  addReading(reading: Reading): void {
+  addReading(reading: Reading, wallClockTimeMs?: number): void {
+    if (wallClockTimeMs !== undefined) {
+      reading.id = this.deriveReadingId(reading, wallClockTimeMs);
+    }
     this.pendingReadings.push(reading);
     this.countRow(reading.t);
   }
@@ -109,7 +114,7 @@ export class SurveyDraft {
     const writer = (this.readingWriter ??= new ReadingWriter({
       surveyId: await this.ensureSurveyStored(),
       lastExistingKey: this.context.lastExistingKey,
-      deriveReadingId: createReadingIdDeriver(this.preferredId),
+      deriveReadingId: this.deriveReadingId,
       counts: this.duplicateCounts,
     }));
     await this.context.database.runTransaction(transaction =>
@@ -117,8 +122,14 @@ export class SurveyDraft {
     );
   }
 
-  /** Stores the point measurements and resolves `details`. The survey stays hidden. */
-  async completeDraft(details: SurveyDetails): Promise<CompletedDraft> {
+  /**
+   * Stores the point measurements and resolves `details`, with a name that tells
+   * the survey from `existingSurveys`. The survey stays hidden.
+   */
+  async completeDraft(
+    details: SurveyDetails,
+    existingSurveys: Survey[]
+  ): Promise<CompletedDraft> {
     const surveyId = await this.ensureSurveyStored();
     await this.storePointMeasurements(surveyId);
     const storedSurvey = await getImportingSurvey(
@@ -143,7 +154,7 @@ export class SurveyDraft {
       [...this.pointMeasurementsByKey.values()],
       this.context.imageImporter
     );
-    const name = createDistinctName(survey, this.context.existingSurveys);
+    const name = createDistinctName(survey, existingSurveys);
     return {
       survey: { ...survey, ...indoorFields, name, status: 'imported' },
       nameInFile: survey.name,

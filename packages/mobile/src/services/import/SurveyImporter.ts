@@ -2,6 +2,7 @@
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { PickedFile } from '../../platform/FileStorage';
 import type { SurveyArchive } from '../archive/SurveyArchive';
+import { deleteUnusedImages } from '../floorPlan/planImages';
 import type { ServiceContext } from '../ServiceContext';
 import { discardTemporaryFile } from '../surveyFile/temporaryFiles';
 import {
@@ -80,15 +81,16 @@ export class SurveyImporter {
     }
 
     await assertRowCount(csvFiles, createReadListener(COUNTING_PROGRESS_SHARE));
+    const imageImporter = new PlanImageImporter(
+      this.context.platform,
+      importFiles.flatMap(importFile => importFile.imageSources),
+      signal
+    );
     const session = new ImportSession({
       database,
       signal,
       importFiles,
-      imageImporter: new PlanImageImporter(
-        this.context.platform,
-        importFiles.flatMap(importFile => importFile.imageSources),
-        signal
-      ),
+      imageImporter,
       existingSurveys: await this.surveyArchive.listSurveys(),
       lastExistingKey: await getLastReadingKey(database),
     });
@@ -99,16 +101,24 @@ export class SurveyImporter {
       }
       return await session.finishImport();
     } catch (error) {
-      await this.discardSurveys(session.listStoredSurveyIds());
+      // If this fails too, as on a full disk, the next launch deletes the rest.
+      // The original error is the one to report.
+      await this.discardImport(session, imageImporter).catch(() => undefined);
       throw error;
     }
   }
 
-  private async discardSurveys(surveyIds: string[]): Promise<void> {
+  private async discardImport(
+    session: ImportSession,
+    imageImporter: PlanImageImporter
+  ): Promise<void> {
+    const surveyIds = session.listStoredSurveyIds();
     if (surveyIds.length > 0) {
-      // If this fails too, as on a full disk, the surveys stay hidden until the
-      // next launch deletes them. The original error is the one to report.
-      await this.surveyArchive.deleteSurveys(surveyIds).catch(() => undefined);
+      await deleteUnusedImages(
+        this.context,
+        imageImporter.listStoredImageIds()
+      );
+      await this.surveyArchive.deleteSurveys(surveyIds);
     }
   }
 }

@@ -24,20 +24,21 @@ export function isDerivedId(id: string): boolean {
   return id[UUID_VERSION_INDEX] === '5';
 }
 
-export function getCarrier(reading: Reading): string | null {
+function getCarrier(reading: Reading): string | null {
   return reading.type === 'cellular' ? reading.cellDetail.carrier : null;
 }
+
+/** `timeMs` defaults to the reading's time. */
+export type ReadingIdDeriver = (reading: Reading, timeMs?: number) => string;
 
 /**
  * Returns a function that derives an id from a reading's type, carrier, SIM and
  * time. SHA-1 for every row is slow under Hermes, so the time is appended to a
  * cached hash. The position is left out, because the id is uploaded.
  */
-export function createReadingIdDeriver(
-  surveyId: string
-): (reading: Reading) => string {
+export function createReadingIdDeriver(surveyId: string): ReadingIdDeriver {
   const prefixes = new Map<string, string>();
-  return reading => {
+  return (reading, timeMs = reading.t) => {
     const simSlot = getSimSlot(reading);
     // The first SIM has no suffix, so that its ids equal those of version 1.0.
     const simSuffix = simSlot === DEFAULT_SIM_SLOT ? '' : `/${simSlot}`;
@@ -46,7 +47,7 @@ export function createReadingIdDeriver(
       prefixes.get(key) ?? deriveId(surveyId, key).slice(0, -TIME_DIGIT_COUNT);
     prefixes.set(key, prefix);
     return (
-      prefix + Math.abs(reading.t).toString(16).padStart(TIME_DIGIT_COUNT, '0')
+      prefix + Math.abs(timeMs).toString(16).padStart(TIME_DIGIT_COUNT, '0')
     );
   };
 }

@@ -68,16 +68,54 @@ test('logs that are imported twice count once on the heatmap', async () => {
   );
 });
 
-test('two exports of one survey stay two surveys', async () => {
-  const sender = createPhone();
-  const content = await sender.exportContent([await sender.storeDrive(3)]);
+describe('a log without a time zone, imported in two zones,', () => {
+  // Jest gives each test file a copy of process.env, which Date does not follow.
+  const { env } = process.getBuiltinModule('process');
+  const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const localRows = [{ deviceTime: '2026-06-15 10:00:00' }];
 
-  const { surveys } = await importLogs({
-    'first.csv': content,
-    'second.csv': content,
+  afterEach(() => {
+    env.TZ = originalTimeZone;
   });
 
-  expect(surveys).toMatchObject([{ readingCount: 3 }, { readingCount: 3 }]);
+  test.each([
+    ['G-NetTrack', 'rsrp', { 'drive.txt': formatGNetTrackLog([{}]) }],
+    ['Network Survey', 'rsrp', createNetworkSurveyFiles({ lte: localRows })],
+    ['Network Survey', 'wifi', createNetworkSurveyFiles({ wifi: localRows })],
+  ])('counts once: %s, %s', async (_appName, metric, files) => {
+    env.TZ = 'Asia/Kolkata';
+    const { phone } = await importLogs(files);
+    env.TZ = 'Africa/Dakar';
+
+    await phone.importFiles(files);
+
+    expect(
+      await listHeatCells(phone.context.database, { metric })
+    ).toMatchObject([{ count: 1 }]);
+  });
+});
+
+describe('two exports of one survey', () => {
+  let surveys;
+
+  beforeAll(async () => {
+    const sender = createPhone();
+    const content = await sender.exportContent([
+      await sender.storeDrive(3, { name: 'Drive' }),
+    ]);
+    ({ surveys } = await importLogs({
+      'first.csv': content,
+      'second.csv': content,
+    }));
+  });
+
+  test('stay two surveys', () => {
+    expect(surveys).toMatchObject([{ readingCount: 3 }, { readingCount: 3 }]);
+  });
+
+  test('get different names', () => {
+    expect(surveys).toMatchObject([{ name: 'Drive' }, { name: 'Drive (2)' }]);
+  });
 });
 
 test('a log without positions among others is named in a warning', async () => {

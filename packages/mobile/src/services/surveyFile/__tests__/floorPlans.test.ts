@@ -8,6 +8,7 @@ import {
   storeIndoorSurvey,
 } from '../../../../test/indoor';
 import { listHeatCells } from '../../../../test/storage';
+import { TransferCancelledError } from '../transfer';
 import {
   createCellularRecords,
   createPhone,
@@ -80,6 +81,22 @@ describe('a ZIP', () => {
     expect(await platform.imageStorage.readImageBase64(floorPlan.imageId)).toBe(
       JPEG_BYTES.toString('base64')
     );
+  });
+
+  test('whose import is cancelled leaves no picture', async () => {
+    const { content } = await exportIndoorSurveys('zip');
+    const phone = createPhone();
+    const { imageStorage } = phone.context.platform;
+    const controller = new AbortController();
+    const storeImage = imageStorage.storeImage.bind(imageStorage);
+    imageStorage.storeImage = (...parameters) =>
+      storeImage(...parameters).finally(() => controller.abort());
+
+    await expect(
+      phone.importContent(content, { signal: controller.signal })
+    ).rejects.toThrow(TransferCancelledError);
+
+    expect(await imageStorage.listImageIds()).toEqual([]);
   });
 
   test('with a damaged picture opens on a blank plan, and says so', async () => {

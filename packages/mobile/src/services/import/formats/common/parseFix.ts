@@ -28,6 +28,8 @@ export interface FixLayout {
 
 export interface LoggedFix {
   t: number;
+  /** As in ReadingRecord. */
+  wallClockTimeMs?: number;
   position: RawPosition;
   /** A new array, to which the caller can add. */
   notes: RowNote[];
@@ -82,15 +84,20 @@ function createTimeZoneNote({
   };
 }
 
+/** Returns a time of `fix` that does not depend on the phone's time zone. */
+export function getLoggedTimeMs(fix: LoggedFix): number {
+  return fix.wallClockTimeMs ?? fix.t;
+}
+
 export function createFixParser(layout: FixLayout): (row: CsvRow) => LoggedFix {
   const { timeColumn, speedScale = 1 } = layout;
   const isLocal = layout.defaultTimeZone === 'local';
   const timeZoneNote = createTimeZoneNote(layout);
   return row => {
     const notes: RowNote[] = [];
-    let t = parseTime(row, timeColumn);
-    if (!hasTimeZone(row.getToken(timeColumn))) {
-      t = isLocal ? reinterpretAsLocal(t) : t;
+    const timeMs = parseTime(row, timeColumn);
+    const isZoneAssumed = !hasTimeZone(row.getToken(timeColumn));
+    if (isZoneAssumed) {
       notes.push(timeZoneNote);
     }
     // Android reports an unknown accuracy as 0.
@@ -106,6 +113,13 @@ export function createFixParser(layout: FixLayout): (row: CsvRow) => LoggedFix {
       accuracyM,
       speedMps: speed === null ? null : speed / speedScale,
     };
-    return { t, position, notes };
+    return isZoneAssumed && isLocal
+      ? {
+          t: reinterpretAsLocal(timeMs),
+          wallClockTimeMs: timeMs,
+          position,
+          notes,
+        }
+      : { t: timeMs, position, notes };
   };
 }

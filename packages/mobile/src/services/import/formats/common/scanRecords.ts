@@ -30,7 +30,7 @@ function normalizeAddress(type: ScanType, address: string): string {
 export function* createScanRecords(
   type: ScanType,
   transmitterRows: TransmitterRow[],
-  { t, position, notes }: LoggedFix,
+  { t, ...fixFields }: LoggedFix,
   survey: Omit<SurveyRecord, 'row'>
 ): Iterable<ImportRecord> {
   const detailsById = new Map<string, RawRadioDetail>();
@@ -66,8 +66,7 @@ export function* createScanRecords(
       row: sourceRows[0],
       sourceRows,
       measurement,
-      position,
-      notes,
+      ...fixFields,
       ...survey,
     };
   }

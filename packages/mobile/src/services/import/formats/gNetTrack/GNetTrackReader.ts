@@ -2,15 +2,19 @@
 // row that names no carrier the one on which the phone was last registered.
 import type { ReportedCarrier } from '@wavetrail/shared';
 
+import { formatCount } from '../../../../helpers/formatNumber';
 import type { CsvRow } from '../../csv/CsvRow';
 import type { ImportRecord, RecordReader, RowNote } from '../../ImportFormat';
-import { formatCount } from '../../../../helpers/formatNumber';
 import { getLogToken, getOptionalNumber } from '../common/logFields';
 import {
   createCellularMeasurement,
   type SimCells,
 } from '../common/loggedCells';
-import { createFixParser, type LoggedFix } from '../common/parseFix';
+import {
+  createFixParser,
+  getLoggedTimeMs,
+  type LoggedFix,
+} from '../common/parseFix';
 import { parseSimCells } from './parseSimCells';
 
 const UNKNOWN_CARRIER: ReportedCarrier = { code: '', name: '' };
@@ -62,7 +66,7 @@ export class GNetTrackReader implements RecordReader {
   private readonly pendingSamples: Sample[] = [];
   private readonly surveyIdsByCarrier = new Map<string, string>();
   private hasMeasuredSinr = false;
-  private previousReading: { surveyId: string; t: number } | null = null;
+  private previousReading: { surveyId: string; timeMs: number } | null = null;
 
   readRecords([row]: CsvRow[]): ImportRecord[] {
     row.assertNotTruncated();
@@ -108,25 +112,28 @@ export class GNetTrackReader implements RecordReader {
    * A new carrier continues the survey, as in roaming. If the time goes back
    * too, the file joins the logs of two phones, and each is a survey.
    */
-  private getSurveyId(t: number): string {
+  private getSurveyId(timeMs: number): string {
     const carrierKey = this.carrier.code || this.carrier.name;
     const previous = this.previousReading;
     const surveyId =
       this.surveyIdsByCarrier.get(carrierKey) ??
-      (previous && t >= previous.t ? previous.surveyId : `${carrierKey}/${t}`);
+      (previous && timeMs >= previous.timeMs
+        ? previous.surveyId
+        : `${carrierKey}/${timeMs}`);
     this.surveyIdsByCarrier.set(carrierKey, surveyId);
     return surveyId;
   }
 
   private createRecord({ row, fix, cells }: Sample): ImportRecord {
-    const { t, position, notes } = fix;
+    const { t, ...fixFields } = fix;
+    const timeMs = getLoggedTimeMs(fix);
     // An event, such as a handover, adds a row with the same timestamp.
-    if (t === this.previousReading?.t) {
+    if (timeMs === this.previousReading?.timeMs) {
       return { kind: 'ignoredRow', row, note: REPEATED_SECOND_NOTE };
     }
-    const surveyId = this.getSurveyId(t);
-    this.previousReading = { surveyId, t };
+    const surveyId = this.getSurveyId(timeMs);
+    this.previousReading = { surveyId, timeMs };
     const measurement = createCellularMeasurement(t, cells, this.carrier, null);
-    return { kind: 'reading', row, surveyId, measurement, position, notes };
+    return { kind: 'reading', row, surveyId, measurement, ...fixFields };
   }
 }

@@ -123,10 +123,11 @@ class CellularReader implements RecordReader {
     const servingRow = this.selectServingRow(sim, servingRows);
     const { row, carrierCode } = servingRow;
     sim.carrierCode = carrierCode;
-    const { t, position, notes } = parseCurrentFix(row);
-    notes.push(...listCarrierCodeNotes(row));
+    const fix = parseCurrentFix(row);
+    const { t, ...fixFields } = fix;
+    fix.notes.push(...listCarrierCodeNotes(row));
     if (sim.simSlot > 1) {
-      notes.push(SIM_NUMBERING_NOTE);
+      fix.notes.push(SIM_NUMBERING_NOTE);
     }
     const measurement = createCellularMeasurement(
       t,
@@ -134,15 +135,14 @@ class CellularReader implements RecordReader {
       { code: carrierCode, name: parseCarrierName(row, servingRows) },
       sim.simSlot
     );
-    const survey = this.missionSurveys.getSurvey(row, t);
+    const survey = this.missionSurveys.getSurvey(row, fix);
     return [
       {
         kind: 'reading',
         row,
         sourceRows: rows,
         measurement,
-        position,
-        notes,
+        ...fixFields,
         ...survey,
       },
     ];

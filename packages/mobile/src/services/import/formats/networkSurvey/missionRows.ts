@@ -6,7 +6,11 @@ import { getSurveyNameOfFile } from '../../files/fileNames';
 import type { SurveyRecord } from '../../ImportFormat';
 import { InvalidRowError } from '../../SkippedRows';
 import { getOptionalNumber } from '../common/logFields';
-import { createFixParser, type LoggedFix } from '../common/parseFix';
+import {
+  createFixParser,
+  getLoggedTimeMs,
+  type LoggedFix,
+} from '../common/parseFix';
 
 /** A fix of this age is used at any speed, as it is when recording. */
 const FRESH_FIX_AGE_SEC = 10;
@@ -53,10 +57,10 @@ type MissionSurvey = Omit<SurveyRecord, 'row'>;
 export class MissionSurveys {
   private readonly surveysByMissionId = new Map<string, MissionSurvey>();
 
-  getSurvey(row: CsvRow, t: number): MissionSurvey {
+  getSurvey(row: CsvRow, fix: LoggedFix): MissionSurvey {
     const missionId = getMissionId(row);
     const survey = this.surveysByMissionId.get(missionId) ?? {
-      surveyId: String(t),
+      surveyId: String(getLoggedTimeMs(fix)),
       // The prefix names one technology, and the survey can hold several.
       surveyName: getSurveyNameOfFile(row.fileName).replace(
         /^craxiom-[a-z]+-/,

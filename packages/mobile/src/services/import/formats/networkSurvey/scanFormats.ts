@@ -45,7 +45,7 @@ function createReader(type: ScanType): RecordReader {
         type,
         transmitterRows,
         fix,
-        missionSurveys.getSurvey(rows[0], fix.t)
+        missionSurveys.getSurvey(rows[0], fix)
       );
     },
   };
