@@ -2,6 +2,7 @@
 import type { SignalType } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
+import { useSheetContents } from '../../hooks/heatmap/useSheetContents';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { BackgroundLoggingRow } from '../recording/BackgroundLoggingRow';
 import { SignalTypeTabs } from '../signal/SignalTypeTabs';
@@ -21,8 +22,7 @@ export function CoverageControls({
   ...view
 }: CoverageControlsProps): ReactElement {
   const { selection, heatmap, classifier } = view;
-  const hasReadings =
-    selection.layer !== 'personal' || selection.latestReading !== null;
+  const { hasConclusion, loggingRowPosition } = useSheetContents(selection);
 
   function selectSignalType(signalType: SignalType): void {
     const leavesCommunity =
@@ -41,7 +41,7 @@ export function CoverageControls({
         classifier={classifier}
         poolsCarriers={poolsCarriers}
       />
-      {hasReadings && (
+      {hasConclusion && (
         <ViewConclusion {...view} onShowDetails={onShowDetails} />
       )}
       <SignalTypeTabs
@@ -49,9 +49,7 @@ export function CoverageControls({
         onChange={selectSignalType}
       />
       <HeatFilterChips selection={selection} heatResult={heatmap} />
-      {SIGNAL_DEFINITIONS[selection.signalType].hasBackgroundLogging && (
-        <BackgroundLoggingRow />
-      )}
+      {loggingRowPosition === 'resting' && <BackgroundLoggingRow />}
     </>
   );
 }

@@ -5,12 +5,14 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../helpers/formatNumber';
+import { useSheetContents } from '../../hooks/heatmap/useSheetContents';
 import type { CoverageHole } from '../../services/heatmap/coverageHoles';
 import { getClassShares } from '../../signals/classShares';
 import { ShareBar } from '../chart/ShareBar';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
+import { BackgroundLoggingRow } from '../recording/BackgroundLoggingRow';
 import { MetricGlossary } from '../signal/MetricGlossary';
 import { CarrierComparison } from './CarrierComparison';
 import { CoverageHoleSection } from './CoverageHoleSection';
@@ -32,8 +34,10 @@ export function CoverageDetails({
 }: CoverageDetailsProps): ReactElement {
   const navigation = useNavigation();
   const { layer, filter, preset } = selection;
+  const { loggingRowPosition } = useSheetContents(selection);
   return (
     <>
+      {loggingRowPosition === 'expanded' && <BackgroundLoggingRow />}
       {heatmap && heatmap.heatCells.length > 0 ? (
         <>
           {summary && (

@@ -28,6 +28,7 @@ import {
 } from '../../components/map/MapSheetLayout';
 import { SHEET_HANDLE_HEIGHT_PT } from '../../components/map/SheetHandle';
 import { useDesignTokens } from '../../context/DesignTokensContext';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useCoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
 import { useHeatmap } from '../../hooks/heatmap/useHeatmap';
 import { useHeatSelection } from '../../hooks/heatmap/useHeatSelection';
@@ -42,11 +43,11 @@ import {
 import { SPACING } from '../../theme/layout';
 
 const LAYER_SWITCHER_HEIGHT_PT = 52;
-const MIN_SPACIOUS_HEIGHT_PT = 720;
 
 export function CoverageMapScreen(): ReactElement {
   const { colors } = useDesignTokens();
-  const { fontScale, height } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<MapSheetControls>(null);
   const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
@@ -190,7 +191,7 @@ export function CoverageMapScreen(): ReactElement {
       <View
         style={[
           styles.action,
-          height < MIN_SPACIOUS_HEIGHT_PT && styles.compactAction,
+          isShortWindow && styles.compactAction,
           { backgroundColor: colors.background },
         ]}
       >
