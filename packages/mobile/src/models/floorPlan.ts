@@ -45,7 +45,10 @@ export function hasValidSize({ widthM, heightM }: PlanSize): boolean {
 }
 
 export function getPlanDistanceM(from: PlanPosition, to: PlanPosition): number {
-  return Math.hypot(to.xM - from.xM, to.yM - from.yM);
+  const offsetXM = to.xM - from.xM;
+  const offsetYM = to.yM - from.yM;
+  // Math.hypot is several times slower without a JIT.
+  return Math.sqrt(offsetXM * offsetXM + offsetYM * offsetYM);
 }
 
 export function getPlanRectangle({ widthM, heightM }: PlanSize): PlanRectangle {

@@ -1,6 +1,7 @@
 // A floor plan that can be pinched, panned and tapped. During a gesture all of its
 // layers are only transformed. Lines and labels are redrawn when it ends.
 import Maximize from 'lucide-react-native/icons/maximize';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -22,8 +23,11 @@ import {
 } from '../../models/floorPlan';
 import type { PlanHeatmap } from '../../services/floorPlan/classBands';
 import type { PlanMarker } from '../../services/floorPlan/markerLayout';
-import { toPlanRectangle } from '../../services/floorPlan/planCamera';
-import { SPACING } from '../../theme/layout';
+import {
+  avoidBottomRightCorner,
+  toPlanRectangle,
+} from '../../services/floorPlan/planCamera';
+import { SPACING, TOUCH_TARGET_PT } from '../../theme/layout';
 import { RoundButton } from '../common/RoundButton';
 import { MapButtons } from '../map/MapButtons';
 import { DistanceBar } from '../map/ScaleBar';
@@ -56,7 +60,7 @@ interface PlanCanvasProps {
 
 function SizedPlanCanvas({
   floorPlan,
-  focus = getPlanRectangle(floorPlan),
+  focus: chosenFocus,
   heatmap,
   markers,
   emphasizedMarkerId,
@@ -71,19 +75,28 @@ function SizedPlanCanvas({
   height,
 }: PlanCanvasProps & { width: number; height: number }): ReactElement {
   const view = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
-  const frame = useMemo(
-    () => ({
-      x: FRAME_MARGIN_PT,
-      y: topInsetPt + FRAME_MARGIN_PT,
-      width: width - 2 * FRAME_MARGIN_PT,
-      height: Math.max(
-        MIN_FRAME_HEIGHT_PT,
-        height - topInsetPt - bottomInsetPt - 2 * FRAME_MARGIN_PT
-      ),
-    }),
-    [width, height, topInsetPt, bottomInsetPt]
+  const focus = useMemo(
+    () => chosenFocus ?? getPlanRectangle(floorPlan),
+    [chosenFocus, floorPlan]
   );
-  const { camera, animatedCamera, gesture, isMoved, resetCamera } =
+  const frame = useMemo(
+    () =>
+      avoidBottomRightCorner(
+        {
+          x: FRAME_MARGIN_PT,
+          y: topInsetPt + FRAME_MARGIN_PT,
+          width: width - 2 * FRAME_MARGIN_PT,
+          height: Math.max(
+            MIN_FRAME_HEIGHT_PT,
+            height - topInsetPt - bottomInsetPt - 2 * FRAME_MARGIN_PT
+          ),
+        },
+        TOUCH_TARGET_PT + SPACING.xs,
+        focus
+      ),
+    [width, height, topInsetPt, bottomInsetPt, focus]
+  );
+  const { camera, animatedCamera, gesture, isMoved, resetCamera, zoomIn } =
     usePlanCamera({
       planSize: floorPlan,
       frame,
@@ -150,6 +163,12 @@ function SizedPlanCanvas({
             onPress={resetCamera}
           />
         )}
+        <RoundButton
+          icon={ZoomIn}
+          label="Zoom in"
+          isFloating
+          onPress={zoomIn}
+        />
       </MapButtons>
     </>
   );

@@ -90,10 +90,11 @@ export function PlanSurveyLayout({
   const selectedPoint =
     'pointMeasurement' in mode ? mode.pointMeasurement : null;
   const activePosition =
-    selectedPoint?.planPosition ??
-    measuring?.pendingPosition ??
-    remainingPoints.at(0)?.planPosition;
-  const cursor = mode.kind === 'drawRoom' ? mode.corner : activePosition;
+    selectedPoint?.planPosition ?? remainingPoints.at(0)?.planPosition;
+  const cursor =
+    mode.kind === 'drawRoom'
+      ? mode.corner
+      : (measuring?.pendingPosition ?? activePosition);
 
   // An edit can start from the expanded sheet, which covers the plan.
   const isPlanCovered = mode.kind !== 'idle' && sheetPosition === 'expanded';
@@ -146,18 +147,17 @@ export function PlanSurveyLayout({
     }
   }
 
-  const viewControls = (
-    <>
-      <PlanLegend view={view} />
-      <PlanViewChips
-        {...sourceSelection}
-        survey={survey}
-        view={view}
-        measurements={allSimMeasurements
-          .map(({ measurement }) => measurement)
-          .concat(liveMeasurement ?? [])}
-      />
-    </>
+  const legend = <PlanLegend view={view} />;
+  const hasRestingChips = isTall && !measuring;
+  const chips = (
+    <PlanViewChips
+      {...sourceSelection}
+      survey={survey}
+      view={view}
+      measurements={allSimMeasurements
+        .map(({ measurement }) => measurement)
+        .concat(liveMeasurement ?? [])}
+    />
   );
 
   return (
@@ -190,11 +190,13 @@ export function PlanSurveyLayout({
         summary={
           <>
             {headline}
-            {isTall && viewControls}
+            {isTall && legend}
+            {hasRestingChips && chips}
           </>
         }
       >
-        {!isTall && viewControls}
+        {!isTall && legend}
+        {!hasRestingChips && chips}
         <RoomSection
           survey={survey}
           evaluation={evaluation}

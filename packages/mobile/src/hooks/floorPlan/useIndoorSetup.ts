@@ -11,6 +11,7 @@ import {
   getRememberedTargets,
   rememberTargets,
 } from '../../services/archive/targetDefaults';
+import { findEarlierRoomTargets } from '../../services/floorPlan/createFloorPlan';
 import { getRepeatOptions } from '../../services/floorPlan/plannedPoints';
 import type { SurveyOptions } from '../../services/recording/survey/SurveySession';
 import { getRoomTarget, replaceRoomTarget } from '../../signals/surveyTargets';
@@ -56,7 +57,12 @@ export function useIndoorSetup(
           await surveyArchive.listPointMeasurements(repeatedSurvey.id),
           signalType
         );
-      return { ...repeatOptions, floorPlan, routeTarget: target };
+      const roomTargets = findEarlierRoomTargets(
+        await surveyArchive.listSurveys(),
+        floorPlan,
+        signalType
+      );
+      return { roomTargets, ...repeatOptions, floorPlan, routeTarget: target };
     },
   };
 }

@@ -28,6 +28,8 @@ import {
 } from '../../services/floorPlan/planCamera';
 import { TOUCH_TARGET_PT } from '../../theme/layout';
 
+const ZOOM_STEP = 2;
+
 /** `toleranceM` is the radius of a touch target at the current zoom. */
 export type PlanTapHandler = (
   position: PlanPosition,
@@ -52,6 +54,7 @@ interface PlanCameraControls {
   gesture: ComposedGesture;
   isMoved: boolean;
   resetCamera(): void;
+  zoomIn(): void;
 }
 
 export function usePlanCamera({
@@ -69,19 +72,26 @@ export function usePlanCamera({
   const camera = movedCamera ?? fittedCamera;
   const animatedCamera = useSharedValue(fittedCamera);
 
-  useEffect(() => setMovedCamera(null), [xM, yM, widthM, heightM]);
+  const focusKey = [xM, yM, widthM, heightM].join();
+  const [shownFocusKey, setShownFocusKey] = useState(focusKey);
+  if (focusKey !== shownFocusKey) {
+    setShownFocusKey(focusKey);
+    setMovedCamera(null);
+  }
   useEffect(() => {
     if (!movedCamera) {
       animatedCamera.set(withTiming({ ...fittedCamera }));
     }
   }, [animatedCamera, fittedCamera, movedCamera]);
 
+  function moveCamera(destination: PlanCamera): void {
+    animatedCamera.set(withTiming({ ...destination }));
+    setMovedCamera(destination);
+  }
+
   const revealPosition = useEffectEvent((position: PlanPosition) => {
     if (!containsViewPoint(frame, toViewPoint(camera, position))) {
-      const centered = centerCamera(position, frame, camera.ptPerM);
-      animatedCamera.set(withTiming({ ...centered }));
-      // A change of focus in the same render has reset the camera, and wins.
-      setMovedCamera(current => current && centered);
+      moveCamera(centerCamera(position, frame, camera.ptPerM));
     }
   });
   useEffect(() => {
@@ -125,5 +135,7 @@ export function usePlanCamera({
     gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
     isMoved: movedCamera !== null,
     resetCamera: () => setMovedCamera(null),
+    zoomIn: () =>
+      moveCamera(zoomCamera(camera, ZOOM_STEP, limits.center, limits)),
   };
 }

@@ -2,6 +2,7 @@
 import { max } from 'd3-array';
 import { contours } from 'd3-contour';
 
+import { yieldToEventLoop } from '../../helpers/eventLoop';
 import { clampToPlan, type PlanRectangle } from '../../models/floorPlan';
 import type { ValueClass, ValueScale } from '../../signals/valueClasses';
 import type { PlanSurface } from './planSurface';
@@ -30,12 +31,13 @@ function formatVertex(surface: PlanSurface, [x, y]: number[]): string {
   return `${(bounds.xM + offset.xM).toFixed(3)} ${(bounds.yM + offset.yM).toFixed(3)}`;
 }
 
-/** Returns the path around the grid points whose value is at least `threshold`. */
-function traceContour(
+/** Traces the grid points that are at least `threshold`, in a task of its own. */
+async function traceContour(
   surface: PlanSurface,
   values: number[],
   threshold: number
-): string {
+): Promise<string> {
+  await yieldToEventLoop();
   return contours()
     .size([surface.columnCount, surface.rowCount])
     .contour(values, threshold)
@@ -45,30 +47,32 @@ function traceContour(
     .join('');
 }
 
-function createHeatmap(surface: PlanSurface, bands: ClassBand[]): PlanHeatmap {
+async function createHeatmap(
+  surface: PlanSurface,
+  bands: ClassBand[]
+): Promise<PlanHeatmap> {
   return {
     bounds: surface.bounds,
-    outlinePath: traceContour(surface, surface.marginsM, 0),
+    outlinePath: await traceContour(surface, surface.marginsM, 0),
     bands: bands.filter(({ path }) => path !== ''),
   };
 }
 
-export function createClassBands(
+export async function createClassBands(
   surface: PlanSurface,
   { breaks, classes }: Pick<ValueScale, 'breaks' | 'classes'>
-): PlanHeatmap {
-  const wholeGridPath = traceContour(
+): Promise<PlanHeatmap> {
+  const wholeGridPath = await traceContour(
     surface,
     surface.values.map(() => 1),
     1
   );
-  const paths = [
-    wholeGridPath,
-    ...breaks.map(value => traceContour(surface, surface.values, value)),
-    '',
-  ];
+  const paths = [wholeGridPath];
+  for (const value of breaks) {
+    paths.push(await traceContour(surface, surface.values, value));
+  }
   const bands = classes.map((valueClass, index) => {
-    const [lowerPath, upperPath] = paths.slice(index);
+    const [lowerPath, upperPath = ''] = paths.slice(index);
     return {
       valueClass,
       path: lowerPath === upperPath ? '' : lowerPath + upperPath,
@@ -81,20 +85,21 @@ export function createClassBands(
  * Gives `classes[i]` the area in which `surfaces[i]` is the highest. The
  * surfaces must come from samples at the same positions.
  */
-export function createDominanceBands(
+export async function createDominanceBands(
   surfaces: PlanSurface[],
   classes: ValueClass[]
-): PlanHeatmap {
-  const bands = surfaces.map((surface, surfaceIndex) => {
+): Promise<PlanHeatmap> {
+  const bands: ClassBand[] = [];
+  for (const [surfaceIndex, surface] of surfaces.entries()) {
     const others = surfaces.filter(other => other !== surface);
     const leads = surface.values.map(
       (value, index) =>
         value - (max(others, ({ values }) => values[index]) ?? value)
     );
-    return {
+    bands.push({
       valueClass: classes[surfaceIndex],
-      path: traceContour(surface, leads, 0),
-    };
-  });
+      path: await traceContour(surface, leads, 0),
+    });
+  }
   return createHeatmap(surfaces[0], bands);
 }

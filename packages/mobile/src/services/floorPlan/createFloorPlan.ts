@@ -1,4 +1,5 @@
 // The sources of a floor plan: a picture, a room's size and earlier surveys.
+import type { SignalType } from '@wavetrail/shared';
 import { groups } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
@@ -9,6 +10,8 @@ import {
   type PlanSize,
 } from '../../models/floorPlan';
 import { MAX_LABEL_LENGTH, type Survey } from '../../models/survey';
+import type { RoomTarget } from '../../models/target';
+import { findRoomTarget } from '../../signals/surveyTargets';
 import { sanitizeText } from '../import/sanitizeText';
 import type { PickedPlanImage } from './planImages';
 
@@ -71,5 +74,20 @@ export function listEarlierPlans(surveys: Survey[]): EarlierPlan[] {
     ([, planUses]) =>
       // A survey imported from a CSV file has the plan without its picture.
       planUses.find(({ floorPlan }) => floorPlan.imageId) ?? planUses[0]
+  );
+}
+
+/** Returns the room targets of the latest survey of `signalType` on `floorPlan`. */
+export function findEarlierRoomTargets(
+  surveys: Survey[],
+  floorPlan: FloorPlan,
+  signalType: SignalType
+): RoomTarget[] {
+  const latest = surveys.find(
+    survey =>
+      survey.floorPlan?.id === floorPlan.id && survey.signalType === signalType
+  );
+  return floorPlan.rooms.flatMap(
+    ({ name }) => findRoomTarget(latest?.roomTargets ?? [], name) ?? []
   );
 }

@@ -103,6 +103,19 @@ export function fitCamera(
   );
 }
 
+/** Returns the part of `frame` beside or above its corner that suits `focus`. */
+export function avoidBottomRightCorner(
+  frame: ViewRectangle,
+  cornerSizePt: number,
+  focus: PlanRectangle
+): ViewRectangle {
+  const beside = { ...frame, width: frame.width - cornerSizePt };
+  const above = { ...frame, height: frame.height - cornerSizePt };
+  return fitCamera(focus, beside).ptPerM > fitCamera(focus, above).ptPerM
+    ? beside
+    : above;
+}
+
 export function getCameraLimits(
   { widthM, heightM }: PlanSize,
   frame: ViewRectangle

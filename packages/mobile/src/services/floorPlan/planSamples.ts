@@ -27,7 +27,9 @@ function groupSamples(
   const groups: PlanSample[][] = [];
   for (const sample of samples) {
     const group = groups.find(
-      members => getPlanDistanceM(members[0], sample) <= radiusM
+      members =>
+        Math.abs(members[0].xM - sample.xM) <= radiusM &&
+        getPlanDistanceM(members[0], sample) <= radiusM
     );
     if (group) {
       group.push(sample);

@@ -18,7 +18,7 @@ import {
 const MAX_GRID_POINT_COUNT = 12_000;
 /** Doubling it keeps whole metres on the grid, up to a step of 1 m. */
 const MIN_STEP_M = 1 / 16;
-const GRID_POINTS_PER_TASK = 2000;
+const GRID_POINTS_PER_TASK = 1200;
 
 interface GridLayout {
   originXM: number;
@@ -91,9 +91,10 @@ export async function interpolatePlan(
   }
   await yieldToEventLoop();
   const radiusM = getCoverageRadiusM(samples);
+  await yieldToEventLoop();
   const mergedSamples = mergeSamples(samples);
   await yieldToEventLoop();
-  const interpolate = createInterpolator(mergedSamples);
+  const interpolate = await createInterpolator(mergedSamples);
   const bounds = getBoundingRectangle(
     getOppositeCorners(getBoundingRectangle(samples, radiusM)).map(corner =>
       clampToPlan(planSize, corner)

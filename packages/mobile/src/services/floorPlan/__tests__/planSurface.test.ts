@@ -19,16 +19,16 @@ function interpolateRows(...rows) {
 }
 
 describe('kriging', () => {
-  test('is linear between two samples', () => {
-    const interpolate = createInterpolator(
+  test('is linear between two samples', async () => {
+    const interpolate = await createInterpolator(
       createSamples([0, 0, -80], [4, 0, -40])
     );
 
     expect(interpolate(1, 0)).toBeCloseTo(-70);
   });
 
-  test('gives the closed-form weight at the fourth corner of a square', () => {
-    const interpolate = createInterpolator(
+  test('gives the closed-form weight at the fourth corner of a square', async () => {
+    const interpolate = await createInterpolator(
       createSamples([0, 0, 0], [1, 0, 100], [0, 1, 0])
     );
 
@@ -37,8 +37,8 @@ describe('kriging', () => {
     );
   });
 
-  test('stays within the measured range', () => {
-    const interpolate = createInterpolator(
+  test('stays within the measured range', async () => {
+    const interpolate = await createInterpolator(
       createSamples([0, 0, 0], [1, 0, 100], [0, 1, 100])
     );
 
@@ -84,7 +84,7 @@ test.each([
   ['equal values on a class limit', cross([5, 8], [5, 8], [-70])],
 ])('%s gives a drawing without NaN', async (_, rows) => {
   const surface = await interpolateRows(...rows);
-  const heatmap = createClassBands(surface, SCAN_SCALE);
+  const heatmap = await createClassBands(surface, SCAN_SCALE);
 
   expect(surface.values.every(Number.isFinite)).toBe(true);
   expect(JSON.stringify(heatmap)).not.toMatch(/NaN|Infinity|null/);
@@ -111,7 +111,7 @@ test('earlier spots keep their colours beside a much stronger one', async () => 
     [5, 8, -65],
   ];
   const surface = await interpolateRows(...rows, [12, 5, -26]);
-  const heatmap = createClassBands(surface, SCAN_SCALE);
+  const heatmap = await createClassBands(surface, SCAN_SCALE);
 
   for (const [xM, yM, value] of rows) {
     expect(listBandLabelsAt(heatmap, xM, yM)).toEqual([
@@ -126,7 +126,7 @@ test('the heatmap is blank beyond the coverage radius', async () => {
   expect(getGridValue(getPlanGrid(surface), 6, 6)).toBe(-65);
   expect(getGridValue(getPlanGrid(surface), 6.5, 6.5)).toBeNull();
   expect(
-    listBandLabelsAt(createClassBands(surface, SCAN_SCALE), 6.5, 6.5)
+    listBandLabelsAt(await createClassBands(surface, SCAN_SCALE), 6.5, 6.5)
   ).toEqual([]);
 });
 
@@ -135,13 +135,13 @@ test('the drawing ends at the edge of the plan', async () => {
     { widthM: 1.3, heightM: 1.3 },
     createSamples([1, 1, -65])
   );
-  const { outlinePath } = createClassBands(surface, SCAN_SCALE);
+  const { outlinePath } = await createClassBands(surface, SCAN_SCALE);
 
   expect(extent(outlinePath.match(/-?[\d.]+/g), Number)).toEqual([0, 1.3]);
 });
 
 test('each surface gets the area in which it is the highest', async () => {
-  const heatmap = createDominanceBands(
+  const heatmap = await createDominanceBands(
     [
       await interpolateRows([4, 5, -40], [12, 5, -80]),
       await interpolateRows([4, 5, -80], [12, 5, -40]),

@@ -94,7 +94,7 @@ export class SurveyRecorder {
 
   resumeSurvey(): Promise<void> {
     return this.enqueueTask(async () => {
-      if (this.session && !this.samplingLoop) {
+      if (this.session && !this.samplingLoop && !this.meterLoop) {
         endPause(this.session);
         this.startSampling(this.session);
         await this.storeStatus(this.session, 'recording');

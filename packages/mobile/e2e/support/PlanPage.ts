@@ -1,0 +1,134 @@
+// Drives an indoor survey on a picture, by positions in metres.
+import { readFileSync } from 'node:fs';
+
+import { expect, type Page } from '@playwright/test';
+
+import type { Phone } from './Phone';
+
+type Position = [xM: number, yM: number];
+
+/** A JPEG APP1 segment with one tag: orientation 6, a quarter turn clockwise. */
+const ROTATION_SEGMENT = Buffer.from(
+  'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000',
+  'hex'
+);
+
+export async function createRotatedPhoto(
+  page: Page,
+  width: number,
+  height: number
+) {
+  const dataUri = await page.evaluate(
+    size =>
+      Object.assign(document.createElement('canvas'), size).toDataURL(
+        'image/jpeg'
+      ),
+    { width, height }
+  );
+  const jpeg = Buffer.from(dataUri.split(',')[1], 'base64');
+  return Buffer.concat([
+    jpeg.subarray(0, 2),
+    ROTATION_SEGMENT,
+    jpeg.subarray(2),
+  ]);
+}
+
+export class PlanPage {
+  constructor(
+    private readonly phone: Phone,
+    private readonly pictureWidthM: number
+  ) {}
+
+  getPicture() {
+    return this.phone.getLabelled(/^Floor plan:/).locator('img');
+  }
+
+  /** Starts on Map. */
+  async choosePicture(name: string, buffer: Buffer) {
+    await this.phone.tapButton('Start Survey');
+    await this.phone.chooseOption('Indoors');
+    const chooser = this.phone.page.waitForEvent('filechooser');
+    await this.phone.tapButton('Choose a picture');
+    await (
+      await chooser
+    ).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  }
+
+  async tapAt([xM, yM]: Position) {
+    const { x, y, width } = await this.getPictureBox();
+    const ptPerM = width / this.pictureWidthM;
+    await this.phone.page.mouse.click(x + xM * ptPerM, y + yM * ptPerM);
+  }
+
+  /** `start` and `end` are at the same height. */
+  async setScale(start: Position, end: Position) {
+    await this.tapAt(start);
+    await this.tapAt(end);
+    await this.phone.tapButton('Enter the distance');
+    await this.phone
+      .getLabelled('Distance (m)')
+      .fill(String(end[0] - start[0]));
+    await this.phone.tapButton('Use this plan');
+  }
+
+  async startSurvey(signalLabel: string) {
+    await this.phone.chooseOption(new RegExp(`^${signalLabel}`));
+    await this.phone.tapButton('Start');
+    await expect(this.phone.getText('Tap where you stand')).toBeVisible();
+  }
+
+  async addRoom(name: string, corner: Position, oppositeCorner: Position) {
+    await this.phone.tapButton('Add room');
+    await this.tapAt(corner);
+    await this.tapAt(oppositeCorner);
+    await this.phone.getLabelled('Room name').fill(name);
+    await this.phone.tapButton('Save');
+  }
+
+  async measureAt(position: Position, durationSec?: number) {
+    await this.tapAt(position);
+    await this.finishMeasurement(durationSec);
+  }
+
+  async finishMeasurement(durationSec = 4) {
+    await expect(this.phone.getControl('Cancel')).toBeVisible();
+    await this.phone.advanceTime(durationSec);
+    await expect(this.phone.getControl('Cancel')).toBeHidden();
+  }
+
+  /** Spreads two fingers from the picture's centre. */
+  async zoomIn() {
+    const { page } = this.phone;
+    const { x, y, width, height } = await this.getPictureBox();
+    const session = await page.context().newCDPSession(page);
+    for (let offsetPt = 20; offsetPt <= 100; offsetPt += 10) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: offsetPt === 20 ? 'touchStart' : 'touchMove',
+        touchPoints: [-offsetPt, offsetPt].map(offset => ({
+          x: x + width / 2 + offset,
+          y: y + height / 2,
+        })),
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+    expect((await this.getPictureBox()).width).toBeGreaterThan(1.5 * width);
+  }
+
+  /** Starts on Survey Detail. */
+  async exportZip() {
+    const download = this.phone.page.waitForEvent('download');
+    await this.phone.tapButton('Share');
+    await this.phone.tapButton(/^Share ZIP/);
+    return readFileSync(await (await download).path());
+  }
+
+  /** Waits for the camera's animation to end. */
+  private async getPictureBox() {
+    const picture = (await this.getPicture().elementHandle())!;
+    await picture.waitForElementState('stable');
+    return (await picture.boundingBox())!;
+  }
+}
