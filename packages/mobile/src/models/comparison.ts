@@ -31,6 +31,8 @@ export interface LocationLevel {
   value: number | null;
   /** The share of the samples without signal, or on 2G or 3G. */
   outageShare: number;
+  /** The part of `outageShare` that is without signal. */
+  noSignalShare: number;
   /** If true, `value` is a lower limit. */
   isSaturated: boolean;
 }
@@ -56,6 +58,8 @@ export interface LevelChange {
    * baseline. Null if `change` does not follow from two values.
    */
   difference: number | null;
+  /** True if outages in a minor part of the location decided `change`. */
+  isFromOutageShare?: boolean;
 }
 
 export type LocationChange = ComparedLocation & LevelChange;
@@ -63,7 +67,7 @@ export type LocationChange = ComparedLocation & LevelChange;
 export interface ChangeSummary {
   locationCount: number;
   changeCounts: Record<Change, number>;
-  /** Over all locations. Null if the median one has no `difference`. */
+  /** Null if the median location, or most locations, have no `difference`. */
   medianDifference: number | null;
 }
 

@@ -22,6 +22,7 @@ import { HeatExportScreen } from '../screens/main/HeatExportScreen';
 import { CalibrationScreen } from '../screens/settings/CalibrationScreen';
 import { ExclusionZoneEditorScreen } from '../screens/settings/ExclusionZoneEditorScreen';
 import { ExclusionZonesScreen } from '../screens/settings/ExclusionZonesScreen';
+import { ComparisonScreen } from '../screens/survey/ComparisonScreen';
 import { LiveSurveyScreen } from '../screens/survey/LiveSurveyScreen';
 import { PlanScaleScreen } from '../screens/survey/PlanScaleScreen';
 import { StartSurveyScreen } from '../screens/survey/StartSurveyScreen';
@@ -106,6 +107,11 @@ export function RootNavigator(): ReactElement {
               name="TrimSurvey"
               component={TrimSurveyScreen}
               options={{ title: 'Trim survey' }}
+            />
+            <Stack.Screen
+              name="Comparison"
+              component={ComparisonScreen}
+              options={{ title: 'Compare' }}
             />
             <Stack.Screen
               name="HeatExport"

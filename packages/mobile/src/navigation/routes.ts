@@ -5,10 +5,12 @@ import type { BoundingBox, SignalType } from '@wavetrail/shared';
 
 import type { MapFocus } from '../hooks/heatmap/useCoverageCamera';
 import type { HeatPreset } from '../hooks/heatmap/useHeatSelection';
+import type { SeriesSelector } from '../models/comparison';
 import type { ExclusionZone } from '../models/exclusionZone';
 import type { FleetUpload } from '../models/fleetUpload';
 import type { FloorPlan } from '../models/floorPlan';
 import type { Survey } from '../models/survey';
+import type { Target } from '../models/target';
 import type { PickedPlanImage } from '../services/floorPlan/planImages';
 
 export type TabParamList = {
@@ -34,6 +36,8 @@ export type StackParamList = {
   /** `timeMs` puts the replay marker on the reading of that time. */
   SurveyDetail: { surveyId: string; timeMs?: number; isJustSaved?: boolean };
   TrimSurvey: { survey: Survey };
+  /** `target` is as for SurveyComparer. */
+  Comparison: { selectors: SeriesSelector[]; target?: Target | null };
   /** Without `viewBounds`, only the whole layer can be exported. */
   HeatExport: {
     preset: HeatPreset;

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import MapIcon from 'lucide-react-native/icons/map';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -17,9 +18,11 @@ import { useShowOnMap } from '../../hooks/heatmap/useShowOnMap';
 import { useFleetUpload } from '../../hooks/upload/useFleetUpload';
 import { getRecordedSignalType, type Survey } from '../../models/survey';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
+import { createSelectors } from '../../services/comparison/comparableSurveys';
 import { describeUploadStatus } from '../../services/upload/uploadStatus';
 import { BottomBar } from '../common/BottomBar';
 import { Notice } from '../common/Notice';
+import { SurveyPicker } from '../comparison/SurveyPicker';
 import { ExportToolbar } from '../export/ExportToolbar';
 import { NoteSheet } from './NoteSheet';
 import { RenameSheet } from './RenameSheet';
@@ -28,11 +31,13 @@ interface SurveyToolbarProps {
   survey: Survey;
   /** Undefined while it loads. */
   analysis: SurveyAnalysis | undefined;
+  simCount: number;
 }
 
 export function SurveyToolbar({
   survey,
   analysis,
+  simCount,
 }: SurveyToolbarProps): ReactElement {
   const { fleetStore, uploadQueueStore } = useServices();
   const navigation = useNavigation();
@@ -47,6 +52,7 @@ export function SurveyToolbar({
     navigation.goBack
   );
   const [editedField, setEditedField] = useState<'name' | 'note' | null>(null);
+  const [isPickingSurvey, setIsPickingSurvey] = useState(false);
   const sheetProps = { survey, onClose: () => setEditedField(null) };
 
   const rowActions: ToolbarAction[] = [];
@@ -79,6 +85,11 @@ export function SurveyToolbar({
       onPress: () => upload.run(fleet.name),
     });
   }
+  rowActions.push({
+    label: 'Compare',
+    icon: GitCompareArrows,
+    onPress: () => setIsPickingSurvey(true),
+  });
   const menuActions: ToolbarAction[] = [
     { label: 'Rename', icon: Pencil, onPress: () => setEditedField('name') },
     {
@@ -113,6 +124,17 @@ export function SurveyToolbar({
       />
       {editedField === 'name' && <RenameSheet {...sheetProps} />}
       {editedField === 'note' && <NoteSheet {...sheetProps} />}
+      {isPickingSurvey && (
+        <SurveyPicker
+          surveys={[{ ...survey, hasUnusedSim: simCount > 1 }]}
+          onSelect={other =>
+            navigation.navigate('Comparison', {
+              selectors: createSelectors([other, survey]),
+            })
+          }
+          onClose={() => setIsPickingSurvey(false)}
+        />
+      )}
     </BottomBar>
   );
 }

@@ -9,10 +9,16 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { TargetPicker, type TargetChoice } from './TargetPicker';
 
+interface TargetPanelProps extends TargetChoice {
+  /** Replaces "No target". */
+  placeholder?: { title: string; subtitle: string };
+}
+
 export function TargetPanel({
+  placeholder,
   onChange,
   ...choice
-}: TargetChoice): ReactElement {
+}: TargetPanelProps): ReactElement {
   const { metric, target } = choice;
   const formatter = useFormatter();
   const [isPicking, setIsPicking] = useState(false);
@@ -28,6 +34,7 @@ export function TargetPanel({
               ? describeTargetLimits(target, metric, formatter)
               : `Set a ${getDefinitionOfMetric(metric).targets.kind} to get a result`
           }
+          {...(!target && placeholder)}
           hasChevron
           onPress={() => setIsPicking(true)}
         />

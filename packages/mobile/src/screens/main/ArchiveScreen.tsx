@@ -57,6 +57,8 @@ export function ArchiveScreen(): ReactElement {
 
   const { selectedIds, setSelectedIds, toggleSelection, endSelection } =
     useSurveySelection(surveys);
+  const selectedIdSet = new Set(selectedIds);
+  const selectedSurveys = surveys.filter(({ id }) => selectedIdSet.has(id));
   const openSurvey = useCallback(
     (surveyId: string) => {
       Keyboard.dismiss();
@@ -151,7 +153,7 @@ export function ArchiveScreen(): ReactElement {
       )}
       <View style={styles.content}>{renderContent()}</View>
       {selectedIds && (
-        <SelectionToolbar surveyIds={selectedIds} onDelete={endSelection} />
+        <SelectionToolbar surveys={selectedSurveys} onDelete={endSelection} />
       )}
       <ImportSheet
         surveyImport={surveyImport}

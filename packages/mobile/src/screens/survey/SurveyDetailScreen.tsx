@@ -131,7 +131,13 @@ export function SurveyDetailScreen({
       {renderContent()}
       {/* The toolbar appears where Stop & Save was. */}
       <DoubleTapGuard tapCount={isJustSaved ? 1 : 0}>
-        {survey && <SurveyToolbar survey={survey} analysis={analysis} />}
+        {survey && (
+          <SurveyToolbar
+            survey={survey}
+            analysis={analysis}
+            simCount={evaluationQuery.data?.length ?? 1}
+          />
+        )}
       </DoubleTapGuard>
     </>
   );

@@ -77,10 +77,12 @@ export class LevelAccumulator {
       return null;
     }
     const { weightedSum, valueWeight } = totals;
+    const totalWeight = outageWeight + serviceWeight;
     return {
       state,
       value: valueWeight > 0 ? weightedSum / valueWeight : null,
-      outageShare: outageWeight / (outageWeight + serviceWeight),
+      outageShare: outageWeight / totalWeight,
+      noSignalShare: getWeight('noSignal') / totalWeight,
       isSaturated: this.isSaturated,
     };
   }

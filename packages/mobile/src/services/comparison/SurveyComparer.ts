@@ -43,7 +43,13 @@ import {
 } from './measuredSeries';
 
 /** Returns the targets of the newest survey that has one. */
-function findSharedTargets(surveys: Survey[], target?: Target): SurveyTargets {
+function findSharedTargets(
+  surveys: Survey[],
+  target?: Target | null
+): SurveyTargets {
+  if (target === null) {
+    return { routeTarget: null, roomTargets: [] };
+  }
   const newestFirst = sort(surveys, ({ startedAt }) => -startedAt);
   const { routeTarget, roomTargets } =
     newestFirst.find(survey => survey.routeTarget) ?? newestFirst[0];
@@ -79,11 +85,11 @@ export class SurveyComparer {
 
   /**
    * The first of `selectors` is the baseline. `target` replaces the stored
-   * targets of the route and of every room.
+   * targets of the route and of every room, and null removes them.
    */
   async compareSurveys(
     selectors: SeriesSelector[],
-    target?: Target
+    target?: Target | null
   ): Promise<SurveyComparison> {
     const surveys = shareFollowedSource(await this.loadSurveys(selectors));
     const targets = findSharedTargets(surveys, target);
@@ -106,7 +112,7 @@ export class SurveyComparer {
       const evaluation =
         basis === 'heatCells' && locations.length > 0
           ? await this.evaluateRoute(survey, item.simSlot, locations)
-          : evaluatePoints(survey, index, locations, target);
+          : evaluatePoints(survey, index, locations, target ?? undefined);
       evaluated.push({ ...item, sims: seriesBySurvey[index], evaluation });
     }
     return buildComparison(evaluated, overlap, rules);
@@ -116,8 +122,10 @@ export class SurveyComparer {
     const surveys: Survey[] = [];
     for (const { surveyId } of selectors) {
       const survey = await findSurvey(this.database, surveyId);
-      if (!survey) {
-        throw new UserFacingError('One of these surveys has been deleted.');
+      if (!survey || survey.status === 'deleting') {
+        throw new UserFacingError(
+          'One of these surveys has been deleted. Go back and choose others.'
+        );
       }
       surveys.push(survey);
     }

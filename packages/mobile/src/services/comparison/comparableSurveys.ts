@@ -4,6 +4,7 @@ import { sort } from 'd3-array';
 import {
   MAX_COMPARED_COUNT,
   MIN_COMPARED_COUNT,
+  type ComparedSeries,
   type SeriesSelector,
 } from '../../models/comparison';
 import { getRecordedSignalType, type Survey } from '../../models/survey';
@@ -31,4 +32,23 @@ export function createSelectors(surveys: ComparableSurvey[]): SeriesSelector[] {
   return sort(surveys, ({ startedAt }) => startedAt).map(({ id }) => ({
     surveyId: id,
   }));
+}
+
+export function getSelector({
+  survey,
+  simSlot,
+}: ComparedSeries): SeriesSelector {
+  return { surveyId: survey.id, simSlot };
+}
+
+/** Returns the SIMs of a series' survey that none of `allSeries` shows. */
+export function listUnusedSims(
+  { survey, sims }: ComparedSeries,
+  allSeries: ComparedSeries[]
+): ComparedSeries['sims'] {
+  return sims.filter(({ simSlot }) =>
+    allSeries.every(
+      series => series.survey.id !== survey.id || series.simSlot !== simSlot
+    )
+  );
 }

@@ -1,5 +1,5 @@
 // Decides which of two levels at one location is better, and sums up changes.
-import { mean, sort } from 'd3-array';
+import { count, mean, sort } from 'd3-array';
 
 import { roundToDecimals } from '../../helpers/rounding';
 import {
@@ -25,8 +25,6 @@ const STATE_RANKS: Record<SignalState, number> = {
   unknownNetwork: 3,
   signal: 3,
 };
-
-const CHANGE_SIGNS: Record<Change, number> = { better: 1, same: 0, worse: -1 };
 
 function getChange(score: number): Change {
   if (score === 0) {
@@ -62,6 +60,16 @@ function compareStates(
   return isWeak ? 'same' : change;
 }
 
+/** Returns 1 if `candidate` has far fewer outages, −1 if far more, or else 0. */
+function compareOutageShares(
+  baseline: LocationLevel,
+  candidate: LocationLevel
+): number {
+  const getSign = (key: 'noSignalShare' | 'outageShare'): number =>
+    getSignificantSign(baseline[key] - candidate[key], MIN_OUTAGE_SHARE_GAP);
+  return getSign('noSignalShare') || getSign('outageShare');
+}
+
 function compareValues(
   baseline: LocationLevel,
   candidate: LocationLevel,
@@ -85,14 +93,16 @@ function compareValues(
     return null;
   }
   const valueScore = isLowWorse ? sign : -sign;
-  const outageSign = getSignificantSign(
-    baseline.outageShare - candidate.outageShare,
-    MIN_OUTAGE_SHARE_GAP
+  const change = getChange(
+    valueScore + (isLowWorse ? compareOutageShares(baseline, candidate) : 0)
   );
-  const change = getChange(valueScore + (isLowWorse ? outageSign : 0));
-  const isFromValues =
-    change === getChange(valueScore) && Number.isFinite(difference);
-  return { change, difference: isFromValues ? difference : null };
+  if (change !== getChange(valueScore)) {
+    return { change, difference: null, isFromOutageShare: true };
+  }
+  return {
+    change,
+    difference: Number.isFinite(difference) ? difference : null,
+  };
 }
 
 /** Returns null if an unknown value or network type leaves it undecided. */
@@ -134,26 +144,34 @@ export function getMedianLevel(levels: LocationLevel[]): LocationLevel | null {
     : lower;
 }
 
-/** In the median, a change without a difference exceeds every difference. */
-export function summarizeChanges(
+/** A change without a difference sorts beyond every difference. */
+function getMedianDifference(
   changes: LevelChange[],
   { isLowWorse }: ComparisonRules
+): number | null {
+  const bestDifference = isLowWorse ? Infinity : -Infinity;
+  const sortKeys = { better: bestDifference, same: 0, worse: -bestDifference };
+  const [lower = null, upper = null] = getMiddleItems(
+    sort(changes, ({ change, difference }) => difference ?? sortKeys[change])
+  ).map(({ difference }) => difference);
+  const isRepresentative =
+    count(changes, ({ difference }) => difference) * 2 > changes.length;
+  return isRepresentative && lower !== null && upper !== null
+    ? (lower + upper) / 2
+    : null;
+}
+
+export function summarizeChanges(
+  changes: LevelChange[],
+  rules: ComparisonRules
 ): ChangeSummary {
   const changeCounts = { better: 0, same: 0, worse: 0 };
   for (const { change } of changes) {
     changeCounts[change] += 1;
   }
-  const bestDifference = isLowWorse ? Infinity : -Infinity;
-  const differences = changes.map(
-    ({ change, difference }) =>
-      difference ??
-      (change === 'same' ? 0 : CHANGE_SIGNS[change] * bestDifference)
-  );
-  const [lower, upper] = getMiddleItems(sort(differences));
-  const median = (lower + upper) / 2;
   return {
     locationCount: changes.length,
     changeCounts,
-    medianDifference: Number.isFinite(median) ? median : null,
+    medianDifference: getMedianDifference(changes, rules),
   };
 }

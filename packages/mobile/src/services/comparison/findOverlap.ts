@@ -33,13 +33,13 @@ export interface Overlap {
   incomparableLocationCount: number;
 }
 
-/** Returns the last series' copy of the plan, which has the newest rooms. */
+/** Returns the last copy of the plan that has a picture, or else the last copy. */
 export function findCommonFloorPlan(
   series: MeasuredSeries[]
 ): FloorPlan | null {
-  const { floorPlan } = series[series.length - 1].survey;
-  return series.every(({ survey }) => survey.floorPlan?.id === floorPlan?.id)
-    ? floorPlan
+  const plans = series.map(({ survey }) => survey.floorPlan).reverse();
+  return plans.every(plan => plan?.id === plans[0]?.id)
+    ? (plans.find(plan => plan?.imageId) ?? plans[0])
     : null;
 }
 

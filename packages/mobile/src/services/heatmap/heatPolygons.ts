@@ -11,7 +11,11 @@ import { group } from 'd3-array';
 
 import type { MapCanvasProps, MapPolygon } from '../../platform/MapCanvas';
 import { SHAPE_VERTICES } from '../../signals/classShapes';
-import { applyOpacity, type ClassShape } from '../../signals/valueClasses';
+import {
+  applyOpacity,
+  type ClassShape,
+  type ValueClass,
+} from '../../signals/valueClasses';
 import type { HeatClassifier } from './heatClassifier';
 
 type ColorScheme = MapCanvasProps['colorScheme'];
@@ -57,6 +61,29 @@ function getShapeCoordinates(
   }));
 }
 
+interface CellStyle {
+  valueClass: ValueClass;
+  fillOpacity: number;
+  colorScheme: ColorScheme;
+}
+
+export function createCellPolygon(
+  gridCell: GridCell,
+  zoomLevel: number,
+  { valueClass, fillOpacity, colorScheme }: CellStyle
+): MapPolygon {
+  return {
+    id: `${zoomLevel}/${getGridCellKey(gridCell)}`,
+    coordinates: getShapeCoordinates(gridCell, zoomLevel, valueClass.shape),
+    fillColor:
+      valueClass.shape === 'cross'
+        ? CROSS_COLORS[colorScheme]
+        : applyOpacity(valueClass, fillOpacity),
+    strokeColor: DARK_THEME_STROKE_COLOR,
+    strokeWidth: colorScheme === 'dark' ? 0.75 : 0,
+  };
+}
+
 /**
  * The returned function gives the same polygon object for the same heat cell
  * object, so a new reading makes the map redraw only its own polygon.
@@ -73,16 +100,11 @@ export function createPolygonBuilder(
     const shape = classifier.hasPartialOutage(heatCell)
       ? 'notchedSquare'
       : valueClass.shape;
-    return {
-      id: `${zoomLevel}/${getGridCellKey(heatCell)}`,
-      coordinates: getShapeCoordinates(heatCell, zoomLevel, shape),
-      fillColor:
-        shape === 'cross'
-          ? CROSS_COLORS[colorScheme]
-          : applyOpacity(valueClass, fillOpacity),
-      strokeColor: DARK_THEME_STROKE_COLOR,
-      strokeWidth: colorScheme === 'dark' ? 0.75 : 0,
-    };
+    return createCellPolygon(heatCell, zoomLevel, {
+      valueClass: { ...valueClass, shape },
+      fillOpacity,
+      colorScheme,
+    });
   }
 
   return ({ heatCells, zoomLevel }) =>

@@ -1,9 +1,11 @@
 // The words and the classes of a change between two levels.
 import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
+import { scaleLinear } from 'd3-scale';
 
 import {
   formatCount,
   formatNumber,
+  formatShare,
   MISSING_VALUE,
 } from '../../helpers/formatNumber';
 import { roundToDecimals } from '../../helpers/rounding';
@@ -17,12 +19,26 @@ import {
   type LevelChange,
   type LocationLevel,
 } from '../../models/comparison';
-import { getValueScale } from '../signalDefinitions';
+import { getDefinitionOfMetric, getValueScale } from '../signalDefinitions';
 import { isIlluminance, type UnitFormatter } from '../unitFormatter';
-import { createScale, STRENGTH_COLORS, type ValueClass } from '../valueClasses';
+import { STRENGTH_COLORS, type ValueClass } from '../valueClasses';
 
-const LARGE_DIFFERENCE_DB = 10;
-const LARGE_LIGHT_FACTOR = 2;
+const SMALL_SCORE = 1.5;
+const LARGE_SCORE = 2;
+const MAX_SCORE = 3;
+/** The limits between the classes of a change, from worst to best. */
+export const CHANGE_SCORE_BREAKS = [-LARGE_SCORE, -1, 1, LARGE_SCORE];
+const SCORES = [-MAX_SCORE, ...CHANGE_SCORE_BREAKS, MAX_SCORE];
+// A change is large from 10 dB, or for light from half or twice the baseline.
+const DECIBEL_SCORE_SCALE = scaleLinear(
+  [-20, -10, -MIN_DIFFERENCE_DB, MIN_DIFFERENCE_DB, 10, 20],
+  SCORES
+).clamp(true);
+const RATIO_SCORE_SCALE = scaleLinear(
+  [-0.75, -0.5, -MIN_DIFFERENCE_RATIO, MIN_DIFFERENCE_RATIO, 1, 3],
+  SCORES
+).clamp(true);
+
 const SAME_LABEL = 'About the same';
 
 const CHANGE_COLORS = [
@@ -63,26 +79,37 @@ export function listChangeClasses(rules: ComparisonRules): ValueClass[] {
     worse,
     `Much ${worse.toLowerCase()}`,
   ];
-  return createScale([], labels, CHANGE_COLORS).classes;
+  return labels.map((label, index) => ({
+    label,
+    color: CHANGE_COLORS[index],
+    shape: index > labels.indexOf(same) ? 'notchedSquare' : 'square',
+  }));
 }
 
-/** A gain or loss of service, which has no difference, is a large change. */
-function isLargeDifference(difference: number | null, metric: Metric): boolean {
+/**
+ * Maps a change onto CHANGE_SCORE_BREAKS; a higher score is better. A gain or
+ * loss of service, which has no difference, takes the extreme score.
+ */
+export function getChangeScore(
+  { change, difference, isFromOutageShare }: LevelChange,
+  { metric, isLowWorse }: ComparisonRules
+): number {
   if (difference === null) {
-    return true;
+    const score = isFromOutageShare ? SMALL_SCORE : MAX_SCORE;
+    return { better: score, same: 0, worse: -score }[change];
   }
-  return isIlluminance(metric)
-    ? Math.max(1 + difference, 1 / (1 + difference)) >= LARGE_LIGHT_FACTOR
-    : Math.abs(difference) >= LARGE_DIFFERENCE_DB;
+  const scale = isIlluminance(metric) ? RATIO_SCORE_SCALE : DECIBEL_SCORE_SCALE;
+  return scale(difference) * (isLowWorse ? 1 : -1);
 }
 
 /** Returns an index into the result of listChangeClasses. */
 export function getChangeClassIndex(
-  { change, difference }: LevelChange,
-  { metric }: ComparisonRules
+  levelChange: LevelChange,
+  rules: ComparisonRules
 ): number {
-  const isLarge = isLargeDifference(difference, metric);
-  return { better: isLarge ? 0 : 1, same: 2, worse: isLarge ? 4 : 3 }[change];
+  const isLarge = Math.abs(getChangeScore(levelChange, rules)) >= LARGE_SCORE;
+  const indexes = { better: isLarge ? 0 : 1, same: 2, worse: isLarge ? 4 : 3 };
+  return indexes[levelChange.change];
 }
 
 /** Has a sign and no "dB". Rounding never crosses the limit of a change. */
@@ -141,6 +168,19 @@ export function formatLevel(
     return `${state}, ${quantity}`;
   }
   return isSaturated ? `≥${quantity}` : quantity;
+}
+
+/** Returns undefined unless outages are a minor part of `level`. */
+export function describeOutage(
+  { state, outageShare }: LocationLevel,
+  metric: Metric
+): string | undefined {
+  const cause = getDefinitionOfMetric(metric).hasCarriers
+    ? 'without LTE or 5G'
+    : 'not heard';
+  return state === 'signal' && outageShare > 0
+    ? `${formatShare(outageShare)} ${cause}`
+    : undefined;
 }
 
 /** As in "Better in 18 of 24 squares, worse in 2". The larger count is first. */

@@ -1,5 +1,5 @@
 // Words the outcome of a comparison, for the screen and for reports.
-import { range, sort, sum } from 'd3-array';
+import { descending, range, sort } from 'd3-array';
 
 import { formatCount, formatNumber } from '../../helpers/formatNumber';
 import type {
@@ -16,10 +16,11 @@ import {
 import { listSeriesLabels } from './seriesLabels';
 
 /** A winner needs this many times the runner-up's locations. */
-const MIN_WINNER_RATIO = 2;
+const MIN_WINNER_RATIO = 1.5;
 /** A winner also needs a lead of this share of all locations. */
 const MIN_WINNER_LEAD_SHARE = 0.1;
 
+const NO_WINNER_TITLE = 'No clear winner';
 const NO_OVERLAP_TITLE = 'Nothing in common';
 
 const NO_OVERLAP_STATEMENTS: Record<NoOverlapReason, string> = {
@@ -48,21 +49,35 @@ export interface ComparisonSentence {
   statement: string;
 }
 
-/** `winCounts` is in descending order. Returns null if the first has won. */
-function describeDraw(
-  winCounts: number[],
-  locationCount: number
-): string | null {
-  const [firstCount, secondCount] = winCounts;
-  if (
+function hasWinner(winCounts: number[], locationCount: number): boolean {
+  const [firstCount, secondCount] = sort(winCounts, descending);
+  return (
     firstCount >= secondCount * MIN_WINNER_RATIO &&
     (firstCount - secondCount) / locationCount >= MIN_WINNER_LEAD_SHARE
-  ) {
-    return null;
+  );
+}
+
+function getPairTitle(
+  {
+    changeCounts,
+    locationCount,
+    baselineIndex,
+    candidateIndex,
+  }: PairComparison,
+  comparison: SurveyComparison
+): string {
+  const labels = listSeriesLabels(comparison.series);
+  const baseline = labels[baselineIndex].shortName;
+  const candidate = labels[candidateIndex].shortName;
+  const { better, same, worse } = changeCounts;
+  if (hasWinner([better, worse], locationCount)) {
+    const label =
+      getChangeLabels(comparison)[better > worse ? 'better' : 'worse'];
+    return `${candidate} is ${label.toLowerCase()} than ${baseline}`;
   }
-  return sum(winCounts) * 2 < locationCount
-    ? 'About the same'
-    : 'No clear winner';
+  return same * 2 > locationCount
+    ? `${candidate} is about the same as ${baseline}`
+    : `${candidate} against ${baseline}: no clear winner`;
 }
 
 /** The statement is about the candidate. */
@@ -70,22 +85,13 @@ export function describePair(
   pair: PairComparison,
   comparison: SurveyComparison
 ): ComparisonSentence {
-  const { changeCounts, locationCount, medianDifference } = pair;
+  const { locationCount, medianDifference } = pair;
   if (locationCount === 0) {
     return { title: NO_OVERLAP_TITLE, statement: NO_OVERLAP_TITLE };
   }
-  const labels = listSeriesLabels(comparison.series);
-  const { better, worse } = changeCounts;
-  const changeLabel =
-    getChangeLabels(comparison)[better >= worse ? 'better' : 'worse'];
   const counts = describeChangeCounts(pair, comparison);
   return {
-    title:
-      describeDraw(
-        [Math.max(better, worse), Math.min(better, worse)],
-        locationCount
-      ) ??
-      `${labels[pair.candidateIndex].shortName} is ${changeLabel.toLowerCase()} than ${labels[pair.baselineIndex].shortName}`,
+    title: getPairTitle(pair, comparison),
     statement:
       medianDifference === null
         ? counts
@@ -107,24 +113,30 @@ function describeRanking(comparison: SurveyComparison): ComparisonSentence {
   const superlative = SUPERLATIVES[getChangeLabels(comparison).better];
   const preposition = basis === 'heatCells' ? 'in' : 'at';
   const total = formatCount(locations.length, LOCATION_NOUNS[basis]);
-  const parts = [
-    `${first.name} is ${superlative} ${preposition} ${formatNumber(first.winCount)} of ${total}`,
-    ...others.map(
+  if (first.winCount === 0) {
+    return {
+      title: NO_WINNER_TITLE,
+      statement: `None is ahead of all the others ${preposition} the ${total} in common`,
+    };
+  }
+  const firstResult = `${preposition} ${formatNumber(first.winCount)} of ${total}`;
+  const otherResults = others
+    .map(
       ({ name, winCount }) =>
         `${name} ${preposition} ${winCount > 0 ? formatNumber(winCount) : 'none'}`
-    ),
-  ];
+    )
+    .join(', ');
   const winCounts = ranking.map(({ winCount }) => winCount);
-  return {
-    // Two equal leaders leave no best series, however far behind the third is.
-    title: describeDraw(winCounts, locations.length)
-      ? 'No clear winner'
-      : `${first.name} is ${superlative}`,
-    statement:
-      first.winCount > 0
-        ? parts.join(', ')
-        : `None is ahead of all the others ${preposition} the ${total} in common`,
-  };
+  const leadership = `${first.name} is ${superlative}`;
+  return hasWinner(winCounts, locations.length)
+    ? {
+        title: leadership,
+        statement: `It leads ${firstResult}, ${otherResults}`,
+      }
+    : {
+        title: NO_WINNER_TITLE,
+        statement: `${leadership} ${firstResult}, ${otherResults}`,
+      };
 }
 
 export function describeComparison(

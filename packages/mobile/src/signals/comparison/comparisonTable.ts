@@ -36,6 +36,9 @@ export function listComparisonRows(
   formatter: UnitFormatter
 ): ComparisonRow[] {
   const { formatQuantity } = formatter;
+  const hasMedianSignal = series.some(
+    ({ medianLevel }) => medianLevel?.state === 'signal'
+  );
   const noun = LOCATION_NOUNS[basis];
 
   function formatStateCount(
@@ -70,7 +73,11 @@ export function listComparisonRows(
       key: 'median',
       label: 'Median',
       getValue: ({ medianLevel }) =>
-        formatLevel(medianLevel, metric, formatter),
+        // Beside an RSRP, a 2G or 3G value would look stronger than it is.
+        hasMedianSignal &&
+        (medianLevel?.state === '2G' || medianLevel?.state === '3G')
+          ? medianLevel.state
+          : formatLevel(medianLevel, metric, formatter),
     },
     {
       key: 'mean',

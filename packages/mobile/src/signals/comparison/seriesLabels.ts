@@ -9,10 +9,10 @@ const MAX_SHORT_NAME_LENGTH = 24;
 // The colours are from the colour-blind-safe Okabe-Ito palette. Black text is
 // legible on each, and the dashes tell the lines apart in black and white.
 const SERIES_STYLES = [
-  { letter: 'A', color: '#E69F00', dashArray: '7 4' },
+  { letter: 'A', color: '#CC79A7', dashArray: '7 4' },
   { letter: 'B', color: '#56B4E9', dashArray: undefined },
   { letter: 'C', color: '#009E73', dashArray: '2 3' },
-  { letter: 'D', color: '#CC79A7', dashArray: '9 3 2 3' },
+  { letter: 'D', color: '#E69F00', dashArray: '9 3 2 3' },
 ];
 
 export interface SeriesLabel {

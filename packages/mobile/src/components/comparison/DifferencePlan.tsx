@@ -1,0 +1,52 @@
+// The floor plan of two surveys, with the change at each point that they share.
+import { useQuery } from '@tanstack/react-query';
+import { least } from 'd3-array';
+import { useMemo, type ReactElement } from 'react';
+
+import {
+  getPlanDistanceM,
+  type FloorPlan,
+  type PlanPosition,
+} from '../../models/floorPlan';
+import {
+  createDifferenceHeatmap,
+  listDifferenceMarkers,
+} from '../../services/comparison/differenceMap';
+import { PlanCanvas } from '../floorPlan/PlanCanvas';
+import type { DifferenceViewProps } from './DifferenceViewProps';
+
+export function DifferencePlan({
+  comparison,
+  floorPlan,
+  selectedKeys,
+  onSelect,
+  ...canvasProps
+}: DifferenceViewProps & { floorPlan: FloorPlan }): ReactElement {
+  const [{ locations }] = comparison.pairs;
+  const markers = useMemo(
+    () => listDifferenceMarkers(locations, comparison),
+    [locations, comparison]
+  );
+  const { data: heatmap } = useQuery({
+    queryKey: ['differenceHeatmap', markers],
+    queryFn: () => createDifferenceHeatmap(floorPlan, locations, comparison),
+  });
+
+  function selectMarker(position: PlanPosition, toleranceM: number): void {
+    const nearest = least(markers, item => getPlanDistanceM(item, position));
+    const isHit = nearest && getPlanDistanceM(nearest, position) <= toleranceM;
+    onSelect(new Set(isHit ? [nearest.id] : []));
+  }
+
+  return (
+    <PlanCanvas
+      {...canvasProps}
+      floorPlan={floorPlan}
+      heatmap={heatmap}
+      markers={markers}
+      cursors={markers.filter(({ id }) => selectedKeys.has(id))}
+      hasScaleBar
+      onTap={selectMarker}
+    />
+  );
+}
