@@ -16,6 +16,7 @@ import {
   type SharingServices,
 } from './createSharingServices';
 import { HeatExporter } from './export/HeatExporter';
+import { PointExporter } from './export/PointExporter';
 import { SurveyExporter } from './export/SurveyExporter';
 import { deleteAllUnusedImages } from './floorPlan/planImages';
 import { CarrierTracker } from './heatmap/CarrierTracker';
@@ -40,6 +41,7 @@ export interface Services
   surveyPreviewLoader: SurveyPreviewLoader;
   surveyImporter: SurveyImporter;
   surveyExporter: SurveyExporter;
+  pointExporter: PointExporter;
   heatmapService: HeatmapService;
   heatAnalyzer: HeatAnalyzer;
   heatPageReader: HeatPageReader;
@@ -116,6 +118,11 @@ export function createServices(platform: Platform): Services {
     ),
     surveyImporter: new SurveyImporter(context, surveyArchive),
     surveyExporter,
+    pointExporter: new PointExporter(
+      context.database,
+      carrierStore,
+      surveyExporter
+    ),
     heatmapService,
     heatAnalyzer: new HeatAnalyzer(context.database, heatmapService),
     heatPageReader,

@@ -21,6 +21,7 @@ const MIME_TYPES = {
   csv: 'text/csv',
   zip: 'application/zip',
   geojson: 'application/geo+json',
+  kml: 'application/vnd.google-earth.kml+xml',
   pdf: 'application/pdf',
 };
 
@@ -95,7 +96,7 @@ export class SurveyExporter {
     return surveys;
   }
 
-  private createSelectionName(surveys: Survey[]): string {
+  createSelectionName(surveys: Survey[]): string {
     return surveys.length === 1
       ? createBaseName(surveys[0].name, surveys[0].startedAt)
       : createBaseName(
