@@ -49,7 +49,8 @@ export function SurveyToolbar({
   const upload = useFleetUpload(survey);
   const { shareMenu, deleteAction, transfer } = useSurveyActions(
     [survey.id],
-    navigation.goBack
+    navigation.goBack,
+    survey.floorPlan !== null
   );
   const [editedField, setEditedField] = useState<'name' | 'note' | null>(null);
   const [isPickingSurvey, setIsPickingSurvey] = useState(false);

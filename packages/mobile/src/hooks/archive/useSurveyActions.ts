@@ -1,6 +1,8 @@
 // The export and delete actions on one or several saved surveys.
+import Earth from 'lucide-react-native/icons/earth';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -8,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
 import type { ToolbarAction, ToolbarMenu } from '../common/ToolbarAction';
 import { describeDeletion } from '../../services/archive/describeDeletion';
+import type { PointFileFormat } from '../../services/export/pointFileFormats';
 import { useAction } from '../common/useAction';
 import { useTransfer, type Transfer } from '../common/useTransfer';
 
@@ -18,17 +21,28 @@ interface SurveyActions {
   transfer: Transfer;
 }
 
-/** `onDelete` is called once the user has confirmed, as the deletion starts. */
+/**
+ * `onDelete` is called once the user has confirmed, as the deletion starts.
+ * `isIndoor` leaves out the formats that need coordinates.
+ */
 export function useSurveyActions(
   surveyIds: string[],
-  onDelete: () => void
+  onDelete: () => void,
+  isIndoor: boolean = false
 ): SurveyActions {
-  const { database, platform, surveyArchive, surveyExporter } = useServices();
+  const { database, platform, surveyArchive, surveyExporter, pointExporter } =
+    useServices();
   const transfer = useTransfer();
 
   const exportAction = useAction((format: 'csv' | 'zip') =>
     transfer.runTransfer(options =>
       surveyExporter.exportSurveys(surveyIds, format, options)
+    )
+  );
+
+  const pointExport = useAction((format: PointFileFormat) =>
+    transfer.runTransfer(options =>
+      pointExporter.exportPoints(surveyIds, format, options)
     )
   );
 
@@ -61,6 +75,20 @@ export function useSurveyActions(
           description: 'A complete copy, for another phone',
           icon: FileArchive,
           onPress: () => exportAction.run('zip'),
+        },
+        {
+          label: 'Export KML',
+          description: 'Coloured points, for Google Earth',
+          icon: Earth,
+          isDisabled: isIndoor,
+          onPress: () => pointExport.run('kml'),
+        },
+        {
+          label: 'Export GeoJSON',
+          description: 'Points with their values, for a GIS',
+          icon: MapPinned,
+          isDisabled: isIndoor,
+          onPress: () => pointExport.run('geojson'),
         },
       ],
     },
