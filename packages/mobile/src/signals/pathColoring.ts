@@ -18,6 +18,8 @@ export interface PathColoring {
    * survives downsampling. Otherwise it takes its most frequent class.
    */
   priorityClasses: ValueClass[];
+  /** If it fills half of a piece, it yields only to the first priority class. */
+  majorityClass?: ValueClass;
   /** If true, a stale point without a class continues the last class for a while. */
   isStaleValueContinued?: boolean;
   /** The legend shows it as a ramp. */
@@ -33,7 +35,6 @@ export function createValueColoring(
   isStaleValueContinued: boolean
 ): PathColoring {
   const { classes, isLowWorse, noSignalClass } = scale;
-  const legendClasses = [noSignalClass, LEGACY_ONLY_CLASS];
   return {
     getClass(point) {
       if (point.hasNoSignal) {
@@ -47,12 +48,13 @@ export function createValueColoring(
       return isUsable(point) ? getRating(scale, point) : null;
     },
     priorityClasses: [
-      ...legendClasses,
+      noSignalClass,
       ...(isLowWorse ? classes : [...classes].reverse()),
     ],
+    majorityClass: LEGACY_ONLY_CLASS,
     isStaleValueContinued,
     scale,
-    legendClasses,
+    legendClasses: [noSignalClass, LEGACY_ONLY_CLASS],
   };
 }
 

@@ -56,14 +56,20 @@ export function ReplayMap({
     () => getReplayCoordinate(points, timeMs),
     [points, timeMs]
   );
+  const visibleHeightPt = heightPt - bottomInsetPt;
   const camera = useResolvedCamera(
     followCamera,
     null,
     viewport,
     LEGEND_INSET_PT,
-    heightPt - bottomInsetPt
+    visibleHeightPt
   );
-  useReplayFollowing(isFollowed ? coordinate : null, viewport, followCamera);
+  useReplayFollowing(
+    isFollowed ? coordinate : null,
+    viewport,
+    LEGEND_INSET_PT / visibleHeightPt,
+    followCamera
+  );
 
   function seekToCoordinate({ lat, lon }: Coordinate): void {
     if (!viewport) {

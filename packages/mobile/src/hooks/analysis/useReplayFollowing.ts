@@ -15,8 +15,17 @@ import type { FollowCamera } from '../map/useFollowCamera';
 const MAX_CENTER_OFFSET_RATIO = 0.4;
 /** A map that is already where it should go reports no new viewport. */
 const MOVE_TIMEOUT_MS = 1000;
+/** Above this, the centre of the view would itself be near the edge. */
+const MAX_TOP_INSET_RATIO = 0.4;
 
-function isNearEdge({ lat, lon }: Coordinate, bounds: BoundingBox): boolean {
+function isNearEdge(
+  { lat, lon }: Coordinate,
+  view: BoundingBox,
+  topInsetRatio: number
+): boolean {
+  const insetDegrees =
+    (view.north - view.south) * Math.min(topInsetRatio, MAX_TOP_INSET_RATIO);
+  const bounds = { ...view, north: view.north - insetDegrees };
   const center = getBoundsCenter(bounds);
   const offsetRatio = Math.max(
     Math.abs(lat - center.lat) / (bounds.north - bounds.south),
@@ -25,10 +34,14 @@ function isNearEdge({ lat, lon }: Coordinate, bounds: BoundingBox): boolean {
   return offsetRatio > MAX_CENTER_OFFSET_RATIO;
 }
 
-/** `marker` is null while it is not followed. */
+/**
+ * `marker` is null while it is not followed. `topInsetRatio` is the part of the
+ * view's height that the legend covers.
+ */
 export function useReplayFollowing(
   marker: Coordinate | null,
   viewport: MapViewport | null,
+  topInsetRatio: number,
   { requestedCamera, moveCamera }: FollowCamera
 ): void {
   // `viewport` is out of date from a request until the map has stopped moving.
@@ -47,9 +60,9 @@ export function useReplayFollowing(
       marker &&
       viewport &&
       !isMoving &&
-      isNearEdge(marker, viewport.bounds)
+      isNearEdge(marker, viewport.bounds, topInsetRatio)
     ) {
       moveCamera({ center: marker });
     }
-  }, [marker, viewport, moveCamera]);
+  }, [marker, viewport, topInsetRatio, moveCamera]);
 }

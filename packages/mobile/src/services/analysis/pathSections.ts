@@ -68,31 +68,42 @@ function getBucketSize(classes: ValueClass[], maxRunCount: number): number {
   return runCount <= maxRunCount ? 1 : Math.ceil(classes.length / maxRunCount);
 }
 
+function chooseBucketClass(
+  bucket: ValueClass[],
+  { priorityClasses, majorityClass }: PathColoring
+): ValueClass {
+  const countOccurrences = (candidate: ValueClass): number =>
+    bucket.filter(valueClass => valueClass === candidate).length;
+  const candidates = new Set(bucket);
+  candidates.delete(NO_VALUE_CLASS);
+  if (
+    majorityClass &&
+    candidates.has(majorityClass) &&
+    !candidates.has(priorityClasses[0]) &&
+    countOccurrences(majorityClass) >= bucket.length / 2
+  ) {
+    return majorityClass;
+  }
+  return (
+    priorityClasses.find(valueClass => candidates.has(valueClass)) ??
+    greatest(candidates, countOccurrences) ??
+    NO_VALUE_CLASS
+  );
+}
+
 /** Gives each bucket of `classes` a single class. */
 function mergeBuckets(
   classes: ValueClass[],
   bucketSize: number,
-  { priorityClasses }: PathColoring
+  coloring: PathColoring
 ): ValueClass[] {
   if (bucketSize === 1) {
     return classes;
   }
   return range(0, classes.length, bucketSize).flatMap(startIndex => {
     const bucket = classes.slice(startIndex, startIndex + bucketSize);
-    return bucket.fill(
-      priorityClasses.find(valueClass => bucket.includes(valueClass)) ??
-        findMainClass(bucket)
-    );
+    return bucket.fill(chooseBucketClass(bucket, coloring));
   });
-}
-
-/** Returns the most frequent class that was measured, if there is one. */
-function findMainClass(classes: ValueClass[]): ValueClass {
-  const candidates = new Set(classes);
-  candidates.delete(NO_VALUE_CLASS);
-  const countOccurrences = (candidate: ValueClass): number =>
-    classes.filter(valueClass => valueClass === candidate).length;
-  return greatest(candidates, countOccurrences) ?? NO_VALUE_CLASS;
 }
 
 /** A point's class colours the step that leads to it. */
@@ -102,16 +113,16 @@ function buildSection(
   vertexStride: number,
   { priorityClasses }: PathColoring
 ): PathSection {
+  // With more classes on top, a zoomed-out path would look worse than it is.
+  const topClasses = priorityClasses.slice(0, 2).reverse();
   const runs: ColorRun[] = [];
   points.forEach((point, index) => {
     const valueClass = classes[index];
     if (valueClass !== classes[index - 1]) {
-      const priorityIndex = priorityClasses.indexOf(valueClass);
       runs.push({
         valueClass,
         coordinates: [points[Math.max(0, index - 1)]],
-        priority:
-          priorityIndex < 0 ? 0 : priorityClasses.length - priorityIndex,
+        priority: topClasses.indexOf(valueClass) + 1,
       });
     }
     if (index % vertexStride === 0 || valueClass !== classes[index + 1]) {

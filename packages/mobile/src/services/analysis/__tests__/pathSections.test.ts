@@ -133,6 +133,20 @@ test('a path with 5,000 gaps needs under 1,000 lines', () => {
   ).toBeLessThan(1000);
 });
 
+test.each([
+  [1, 'Good'],
+  [5, '2G/3G only'],
+])(
+  'a long path with %d of every 10 readings on 3G is drawn as %s',
+  (legacyCount, expectedLabel) => {
+    const entries = Array.from({ length: 3000 }, (_, index) =>
+      index % 10 < legacyCount ? { value: null, networkType: '3G' } : -90
+    );
+
+    expect(getRunLabels(entries)).toEqual([[expectedLabel]]);
+  }
+);
+
 describe('a noisy 8 h path', () => {
   const entries = Array.from({ length: 28_800 }, (_, index) =>
     index === 9001 ? -130 : -90 + 20 * Math.sin(index / 40)
