@@ -1,4 +1,8 @@
 // The columns of a survey CSV file. docs/file-format.md describes each one.
+import {
+  CELL_DETAIL_FIELDS,
+  type CellDetailField,
+} from '../../models/cellDetail';
 
 /** An export starts with these, and an import needs no others. */
 export const REQUIRED_COLUMNS = [
@@ -20,7 +24,8 @@ export const REQUIRED_COLUMNS = [
   'ap_name',
 ] as const;
 
-export const CSV_COLUMNS = [
+/** Before you append a column, list those that CSV_COLUMNS adds, so that none moves. */
+const LISTED_COLUMNS = [
   ...REQUIRED_COLUMNS,
   'reading_id',
   'reading_status',
@@ -69,7 +74,16 @@ export const CSV_COLUMNS = [
   'survey_floor_plan',
 ] as const;
 
-export type CsvColumn = (typeof CSV_COLUMNS)[number];
+export type CsvColumn =
+  (typeof LISTED_COLUMNS)[number] | CellDetailField['csvColumn'];
+
+/** Ends with the column of each cellular field that LISTED_COLUMNS lacks. */
+export const CSV_COLUMNS: readonly CsvColumn[] = [
+  ...new Set([
+    ...LISTED_COLUMNS,
+    ...CELL_DETAIL_FIELDS.map(field => field.csvColumn),
+  ]),
+];
 
 /**
  * Joins MCC and MNC in the `plmn` column. A spreadsheet strips the leading

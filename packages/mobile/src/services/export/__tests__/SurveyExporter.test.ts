@@ -66,6 +66,16 @@ describe('CSV', () => {
     );
   });
 
+  test('keeps the order of the other columns of release 1.1.0', async () => {
+    const [record] = parseCsv(
+      await phone.exportContent([await phone.storeDrive(1)])
+    );
+
+    expect(Object.keys(record).slice(16, 57).join()).toBe(
+      'reading_id,reading_status,speed_mps,mcc,mnc,plmn,tac,pci,arfcn,sinr,nr_rsrp,nr_rsrq,nr_sinr,frequency_mhz,spot_label,spot_room,survey_name,survey_type,survey_started_at,survey_ended_at,interval_sec,device_model,light_calibration_factor,sound_calibration_offset_db,format_version,survey_row_count,sim_slot,band_hint,nr_pci,nr_arfcn,nr_band_hint,neighbor_cells,survey_note,survey_target,survey_room_targets,survey_pauses,survey_followed_source,survey_import_notes,plan_x_m,plan_y_m,survey_floor_plan'
+    );
+  });
+
   test('has 31,409 distinct rows for 4,487 scans of 7 access points', async () => {
     const radioDetails = range(7).map(index =>
       createRadioDetail({ transmitterId: `02:00:00:00:00:0${index}` })
