@@ -13,6 +13,7 @@ import {
 } from '../stores/settingsStore';
 import { createTargetStore, type TargetStore } from '../stores/targetStore';
 import { Database } from './database/Database';
+import { aggregateBacklog } from './heatmap/heatAggregates';
 
 /** Each event is emitted after its change has been committed. */
 export interface DataEvents {
@@ -37,8 +38,10 @@ export function createServiceContext(platform: Platform): ServiceContext {
   const migrationStore = createMigrationStore();
   return {
     platform,
-    database: new Database(platform.openDatabase, fraction =>
-      migrationStore.setState({ fraction })
+    database: new Database(platform.openDatabase, connection =>
+      aggregateBacklog(connection, fraction =>
+        migrationStore.setState({ fraction })
+      )
     ),
     events: createNanoEvents<DataEvents>(),
     migrationStore,

@@ -2,7 +2,6 @@
 // time, so a read never joins an open transaction.
 import { createSerialQueue } from '../../helpers/serialQueue';
 import type { SqlConnection, SqlValue } from '../../platform/Storage';
-import { aggregateBacklog } from '../heatmap/heatAggregates';
 import { attemptCompaction, clearTables, eraseDeletedRows } from './erasure';
 import { migrateDatabase } from './migrateDatabase';
 import { executeTransaction, type Transaction } from './transaction';
@@ -21,8 +20,10 @@ export class Database implements SqlConnection {
 
   constructor(
     private readonly openConnection: () => Promise<SqlConnection>,
-    private readonly onMigrationProgress: (fraction: number) => void = () =>
-      undefined
+    /** Runs after the migrations, which may have emptied such tables. */
+    private readonly rebuildDerivedTables?: (
+      connection: SqlConnection
+    ) => Promise<void>
   ) {}
 
   /** Calling this inside runTransaction deadlocks: use the transaction. */
@@ -68,7 +69,7 @@ export class Database implements SqlConnection {
       await connection.execute(pragma);
     }
     await migrateDatabase(connection);
-    await aggregateBacklog(connection, this.onMigrationProgress);
+    await this.rebuildDerivedTables?.(connection);
     await attemptCompaction(connection);
     // Set last, because a migration would otherwise log every page it frees.
     await connection.execute('PRAGMA secure_delete = ON');

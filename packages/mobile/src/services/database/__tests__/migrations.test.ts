@@ -1,14 +1,23 @@
-import { listHeatCells, listReadings } from '../../../../test/storage';
+import {
+  createTestContext,
+  listHeatCells,
+  listReadings,
+} from '../../../../test/storage';
 import { BACKLOG_BATCH_SIZE } from '../../heatmap/heatAggregates';
 import { listCarriers } from '../../heatmap/personalCarriers';
-import { Database } from '../Database';
 import { listPointMeasurements } from '../pointMeasurements';
 import { findSurvey } from '../surveys';
 import released from './fixtures/version3.json';
 import { addBleReadings, openReleasedDatabase } from './releasedDatabase';
 
+function createDatabase(openDatabase, onProgress = () => undefined) {
+  const { database, migrationStore } = createTestContext({ openDatabase });
+  migrationStore.subscribe(({ fraction }) => onProgress(fraction));
+  return database;
+}
+
 describe('a database of release 1.0.0', () => {
-  const database = new Database(openReleasedDatabase);
+  const database = createDatabase(openReleasedDatabase);
 
   test.each(released.surveys)(
     'keeps the survey $survey.name',
@@ -55,7 +64,7 @@ describe('a database of release 1.0.0', () => {
   test('reports no progress if it is small', async () => {
     const onProgress = jest.fn();
 
-    await new Database(openReleasedDatabase, onProgress).execute('SELECT 1');
+    await createDatabase(openReleasedDatabase, onProgress).execute('SELECT 1');
 
     expect(onProgress).not.toHaveBeenCalled();
   });
@@ -77,7 +86,7 @@ describe('a large database of release 1.0.0', () => {
   /** Calls `onMatch` in place of statement number `occurrence` with `sqlPart`. */
   function interceptStatement(connection, sqlPart, occurrence, onMatch) {
     let matchCount = 0;
-    return new Database(async () => ({
+    return createDatabase(async () => ({
       execute(sql, parameters) {
         const isMatch = sql.includes(sqlPart);
         matchCount += isMatch ? 1 : 0;
@@ -98,7 +107,7 @@ describe('a large database of release 1.0.0', () => {
   test('reports progress after each batch', async () => {
     const onProgress = jest.fn();
 
-    await new Database(openLargeDatabase, onProgress).execute('SELECT 1');
+    await createDatabase(openLargeDatabase, onProgress).execute('SELECT 1');
 
     expect(onProgress.mock.calls).toEqual([[expect.closeTo(0.99)], [1]]);
   });
@@ -117,7 +126,7 @@ describe('a large database of release 1.0.0', () => {
       await connection.execute('SAVEPOINT kill');
       await connection.execute('ROLLBACK');
 
-      const relaunched = new Database(async () => connection);
+      const relaunched = createDatabase(async () => connection);
 
       expect(await listBleCells(relaunched)).toMatchObject(EXPECTED_BLE_CELLS);
     }
