@@ -8,12 +8,12 @@ import { formatUtcDate } from './utcDate';
 export type CommunityTotal = Required<CommunityCell>;
 
 /** Publishing a heat cell, or a metric in it, needs this many fresh samples. */
-export const MIN_COMMUNITY_SAMPLE_COUNT = 5;
+const MIN_COMMUNITY_SAMPLE_COUNT = 5;
 
 /** The most samples that one batch adds to a carrier's heat cell. */
 const MAX_BATCH_WEIGHT = 60;
 
-/** `day` is local to the phone, and the foremost time zone is UTC+14. */
+/** `day` is local to the phone, and the greatest UTC offset is 14 hours. */
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 
 function getTotalKey(cell: CommunityCell): string {

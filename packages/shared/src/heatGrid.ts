@@ -66,6 +66,19 @@ export function getGridCellKey({ row, column }: GridCell): string {
   return `${row}/${column}`;
 }
 
+/** Returns the distinct cells that are `levelCount` levels above `gridCells`. */
+export function getParentCells(
+  gridCells: GridCell[],
+  levelCount: number
+): GridCell[] {
+  const parentsByKey = new Map<string, GridCell>();
+  for (const { row, column } of gridCells) {
+    const parent = { row: row >> levelCount, column: column >> levelCount };
+    parentsByKey.set(getGridCellKey(parent), parent);
+  }
+  return [...parentsByKey.values()];
+}
+
 /** Returns one range, or two disjoint ones across the antimeridian. */
 export function getGridRanges(
   bounds: BoundingBox,

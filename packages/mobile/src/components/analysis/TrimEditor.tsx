@@ -9,10 +9,9 @@ import {
   formatTimeWithSeconds,
 } from '../../helpers/formatTime';
 import type { Action } from '../../hooks/common/useAction';
-import type { TimeRange } from '../../models/timeRange';
+import { UNBOUNDED_TIME_RANGE, type TimeRange } from '../../models/timeRange';
 import { findPointIndex } from '../../services/analysis/replay';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
-import { UNTRIMMED_RANGE } from '../../services/archive/trimming';
 import { SeriesChart } from '../chart/SeriesChart';
 import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
@@ -51,8 +50,8 @@ export function TrimEditor({
   const description = describeCuts(startCut, endCut);
   // An end that has not moved keeps the point measurements beyond its reading.
   const keptRange: TimeRange = [
-    startIndex > 0 ? points[startIndex].t : UNTRIMMED_RANGE[0],
-    endIndex < lastIndex ? points[endIndex].t : UNTRIMMED_RANGE[1],
+    startIndex > 0 ? points[startIndex].t : UNBOUNDED_TIME_RANGE[0],
+    endIndex < lastIndex ? points[endIndex].t : UNBOUNDED_TIME_RANGE[1],
   ];
   const sliderProps = {
     range: { min: 0, max: lastIndex },

@@ -7,12 +7,6 @@ import type { SqlConnection } from '../../platform/Storage';
 import { insertSurvey, SURVEY_KEY, updateSurvey } from '../database/surveys';
 import type { Transaction } from '../database/transaction';
 
-/** The range to keep when neither end is cut. It also covers later readings. */
-export const UNTRIMMED_RANGE: TimeRange = [
-  Number.MIN_SAFE_INTEGER,
-  Number.MAX_SAFE_INTEGER,
-];
-
 // The parameters of each condition are the survey's id and the kept range.
 const IS_CUT_READING = `surveyKey = ${SURVEY_KEY} AND t NOT BETWEEN ? AND ?`;
 const IS_CUT_POINT_MEASUREMENT = `surveyId = ? AND measurement ->> 't' NOT BETWEEN ? AND ?`;

@@ -2,7 +2,7 @@
 import type { SignalType } from '@wavetrail/shared';
 
 import { isScan, type Reading } from '../../models/reading';
-import type { TimeRange } from '../../models/timeRange';
+import { UNBOUNDED_TIME_RANGE, type TimeRange } from '../../models/timeRange';
 import type { SqlConnection } from '../../platform/Storage';
 import {
   parseSelectedReading,
@@ -15,11 +15,6 @@ import { SURVEY_KEY } from './surveys';
 const TARGET_PAGE_ROW_COUNT = 1000;
 /** The first page is small, because one scan can hold 300 transmitters. */
 const FIRST_PAGE_SIZE = 10;
-
-export const UNBOUNDED_TIME_RANGE: TimeRange = [
-  Number.MIN_SAFE_INTEGER,
-  Number.MAX_SAFE_INTEGER,
-];
 
 interface CountedRows {
   rowCount: number;

@@ -3,13 +3,10 @@ import { sum } from 'd3-array';
 
 import { UserFacingError } from '../../helpers/errors';
 import type { Survey } from '../../models/survey';
-import type { TimeRange } from '../../models/timeRange';
+import { UNBOUNDED_TIME_RANGE, type TimeRange } from '../../models/timeRange';
 import type { SqlConnection } from '../../platform/Storage';
 import { listPointMeasurements } from '../database/pointMeasurements';
-import {
-  countReadingRows,
-  UNBOUNDED_TIME_RANGE,
-} from '../database/readingQueries';
+import { countReadingRows } from '../database/readingQueries';
 import { describeLimit, IMPORT_LIMITS } from '../surveyFile/limits';
 import { createPointMeasurementRecords } from './csvRecords';
 

@@ -3,7 +3,7 @@
 import {
   FINEST_ZOOM_LEVEL,
   GEOHASH_ZOOM_LEVEL,
-  getGridCellKey,
+  getParentCells,
   VALUE_COLUMNS,
   type GridCell,
 } from '@wavetrail/shared';
@@ -203,16 +203,6 @@ export async function aggregateBacklog(
       onProgress(lastKey / backlog.lastKey);
     }
   }
-}
-
-/** Returns the distinct cells that are `shift` levels above `gridCells`. */
-function getParentCells(gridCells: GridCell[], shift: number): GridCell[] {
-  const parentsByKey = new Map<string, GridCell>();
-  for (const { row, column } of gridCells) {
-    const parent = { row: row >> shift, column: column >> shift };
-    parentsByKey.set(getGridCellKey(parent), parent);
-  }
-  return [...parentsByKey.values()];
 }
 
 function getChildCells({ row, column }: GridCell, shift: number): GridCell[] {

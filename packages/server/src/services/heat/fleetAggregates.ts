@@ -3,6 +3,7 @@
 import {
   GEOHASH_ZOOM_LEVEL,
   getGridCellKey,
+  getParentCells,
   type GridCell,
 } from '@wavetrail/shared';
 
@@ -88,16 +89,6 @@ async function rebuildLevel(
   );
 }
 
-function getParentCells(gridCells: GridCell[]): GridCell[] {
-  const parents = gridCells.map(({ row, column }) => ({
-    row: row >> 1,
-    column: column >> 1,
-  }));
-  return [
-    ...new Map(parents.map(cell => [getGridCellKey(cell), cell])).values(),
-  ];
-}
-
 /**
  * Recomputes `geohashCells` from their readings, and their ancestors from their
  * children. A minimum or maximum cannot be updated by subtraction.
@@ -110,6 +101,6 @@ export async function rebuildAggregates(
   let gridCells = geohashCells;
   for (let zoomLevel = GEOHASH_ZOOM_LEVEL; zoomLevel >= 0; zoomLevel -= 1) {
     await rebuildLevel(transaction, fleetId, zoomLevel, gridCells);
-    gridCells = getParentCells(gridCells);
+    gridCells = getParentCells(gridCells, 1);
   }
 }

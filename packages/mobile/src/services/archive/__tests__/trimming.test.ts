@@ -9,10 +9,11 @@ import {
   listReadings,
   storeSurvey,
 } from '../../../../test/storage';
+import { UNBOUNDED_TIME_RANGE } from '../../../models/timeRange';
 import { copyReadingLinks } from '../../database/readingWrites';
 import { SurveyArchive } from '../SurveyArchive';
 import { createTrimConfirmation } from '../trimConfirmation';
-import { countCutMeasurements, UNTRIMMED_RANGE } from '../trimming';
+import { countCutMeasurements } from '../trimming';
 
 const getTimeMs = offsetSec => START_TIME_MS + offsetSec * 1000;
 const MIDDLE_RANGE = [getTimeMs(20), getTimeMs(40)];
@@ -82,7 +83,7 @@ test('a snapshot keeps the cut readings', async () => {
 test('cutting the end removes only the point measurements after it', async () => {
   await addPointMeasurements(2, 45);
 
-  await archive.trimSurvey(survey.id, [UNTRIMMED_RANGE[0], getTimeMs(40)]);
+  await archive.trimSurvey(survey.id, [UNBOUNDED_TIME_RANGE[0], getTimeMs(40)]);
 
   expect(await archive.listPointMeasurements(survey.id)).toMatchObject([
     { label: 'At 2 s' },

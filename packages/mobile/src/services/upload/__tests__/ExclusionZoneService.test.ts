@@ -39,7 +39,7 @@ test('zones survive signing out', async () => {
   expect(await service.listZones()).toEqual([zone]);
 });
 
-test('zones survive clearing local data', async () => {
+test('zones survive clearing the queues and caches', async () => {
   await phone.clearSharingData();
   expect(await service.listZones()).toEqual([zone]);
 });
