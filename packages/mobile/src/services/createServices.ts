@@ -28,6 +28,7 @@ import {
   createRecordingServices,
   type RecordingServices,
 } from './recording/createRecordingServices';
+import { ReportExporter } from './report/ReportExporter';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
 import { migrateLegacyTargets } from './archive/targetDefaults';
 import { SurveyEvaluator } from './analysis/evaluation/SurveyEvaluator';
@@ -41,6 +42,7 @@ export interface Services
   surveyPreviewLoader: SurveyPreviewLoader;
   surveyImporter: SurveyImporter;
   surveyExporter: SurveyExporter;
+  reportExporter: ReportExporter;
   pointExporter: PointExporter;
   heatmapService: HeatmapService;
   heatAnalyzer: HeatAnalyzer;
@@ -118,6 +120,7 @@ export function createServices(platform: Platform): Services {
     ),
     surveyImporter: new SurveyImporter(context, surveyArchive),
     surveyExporter,
+    reportExporter: new ReportExporter(context, carrierStore, surveyExporter),
     pointExporter: new PointExporter(
       context.database,
       carrierStore,

@@ -3,7 +3,10 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import type { ToolbarItem } from '../../hooks/common/ToolbarAction';
+import { useTransfer } from '../../hooks/common/useTransfer';
+import { useReportAction } from '../../hooks/report/useReportAction';
 import {
   MAX_COMPARED_COUNT,
   type SeriesSelector,
@@ -14,7 +17,7 @@ import {
   listUnusedSims,
 } from '../../services/comparison/comparableSurveys';
 import { BottomBar } from '../common/BottomBar';
-import { Toolbar } from '../common/Toolbar';
+import { ExportToolbar } from '../export/ExportToolbar';
 import { SurveyPicker } from './SurveyPicker';
 
 interface ComparisonToolbarProps {
@@ -28,6 +31,11 @@ export function ComparisonToolbar({
 }: ComparisonToolbarProps): ReactElement {
   const { series, pairs, locations } = comparison;
   const [isPicking, setIsPicking] = useState(false);
+  const { reportExporter } = useServices();
+  const transfer = useTransfer();
+  const reportAction = useReportAction(transfer, options =>
+    reportExporter.shareComparisonReport(comparison, options)
+  );
   const selectors = series.map(getSelector);
 
   const actions: ToolbarItem[] = [];
@@ -44,10 +52,13 @@ export function ComparisonToolbar({
     isDisabled: series.length === MAX_COMPARED_COUNT,
     onPress: () => setIsPicking(true),
   });
+  if (pairs.some(pair => pair.locationCount > 0)) {
+    actions.push(reportAction);
+  }
 
   return (
     <BottomBar>
-      <Toolbar actions={actions} />
+      <ExportToolbar actions={actions} transfer={transfer} />
       {isPicking && (
         <SurveyPicker
           surveys={series.map(item => ({

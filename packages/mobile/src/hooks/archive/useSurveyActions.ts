@@ -13,6 +13,7 @@ import { describeDeletion } from '../../services/archive/describeDeletion';
 import type { PointFileFormat } from '../../services/export/pointFileFormats';
 import { useAction } from '../common/useAction';
 import { useTransfer, type Transfer } from '../common/useTransfer';
+import { useReportAction } from '../report/useReportAction';
 
 interface SurveyActions {
   /** Holds one action for each file format. */
@@ -30,8 +31,14 @@ export function useSurveyActions(
   onDelete: () => void,
   isIndoor: boolean = false
 ): SurveyActions {
-  const { database, platform, surveyArchive, surveyExporter, pointExporter } =
-    useServices();
+  const {
+    database,
+    platform,
+    reportExporter,
+    surveyArchive,
+    surveyExporter,
+    pointExporter,
+  } = useServices();
   const transfer = useTransfer();
 
   const exportAction = useAction((format: 'csv' | 'zip') =>
@@ -44,6 +51,10 @@ export function useSurveyActions(
     transfer.runTransfer(options =>
       pointExporter.exportPoints(surveyIds, format, options)
     )
+  );
+
+  const reportAction = useReportAction(transfer, options =>
+    reportExporter.shareSurveyReport(surveyIds[0], options)
   );
 
   const deletion = useAction(async () => {
@@ -64,6 +75,7 @@ export function useSurveyActions(
       label: 'Share',
       icon: Share2,
       actions: [
+        ...(surveyIds.length === 1 ? [reportAction] : []),
         {
           label: 'Export CSV',
           description: 'Every reading, for a spreadsheet',

@@ -1,0 +1,244 @@
+// The cellular part of a report: network types, carriers, bands and serving cells.
+import type { Metric } from '@wavetrail/shared';
+import { groups, sort, sum } from 'd3-array';
+
+import { formatNumber, formatShare } from '../../../helpers/formatNumber';
+import { createSignalSample } from '../../../models/series';
+import { getPrimaryMetricOfSurvey } from '../../../models/survey';
+import { describeBand, getBand } from '../../../signals/cellular/band';
+import {
+  CellularSummarizer,
+  type CellularSummary,
+  type ServingCellSummary,
+} from '../../../signals/cellular/CellularSummarizer';
+import {
+  describePingPongs,
+  describeRadio,
+  getServingCellTitle,
+  listNetworkStatistics,
+} from '../../../signals/cellular/servingCellLabels';
+import { describeSite, getSite } from '../../../signals/cellular/site';
+import { NETWORK_TYPE_LABELS } from '../../../signals/labels';
+import { METRIC_DISPLAYS } from '../../../signals/signalDefinitions';
+import { getMean } from '../../heatmap/heatClassifier';
+import { renderStatistics, type ReportSection } from '../document/layout';
+import {
+  describeRowLimit,
+  renderBar,
+  renderTable,
+  type Column,
+} from '../document/tables';
+import type { SimReport } from '../survey/SimReport';
+import {
+  summarizePointValues,
+  summarizeRouteValues,
+} from '../survey/valueSections';
+import type { SignalReport } from './SignalReport';
+
+const MAX_BAND_ROW_COUNT = 12;
+const MAX_CELL_ROW_COUNT = 12;
+const MAX_NAMED_CARRIER_COUNT = 3;
+
+/** Describes the route, or the point measurements if there is no route. */
+interface NetworkSummary extends CellularSummary {
+  /** That of the serving cells' values. */
+  metric: Metric;
+  sampleNoun: 'readings' | 'spots';
+  sampleCount: number;
+}
+
+function summarizeNetwork({
+  survey,
+  analysis,
+  points,
+}: SimReport): NetworkSummary {
+  const {
+    metric,
+    readingCount,
+    networkTypeShares = [],
+    servingCells = [],
+    handovers = [],
+  } = analysis;
+  if (readingCount > 0) {
+    return {
+      networkTypeShares,
+      servingCells,
+      handovers,
+      metric,
+      sampleNoun: 'readings',
+      sampleCount: readingCount,
+    };
+  }
+  const summarizer = new CellularSummarizer();
+  for (const { measurement, ratedValue } of points) {
+    summarizer.addPoint({
+      ...createSignalSample(measurement),
+      ...ratedValue,
+      isHandover: false,
+    });
+  }
+  return {
+    ...summarizer.getResult(),
+    metric: getPrimaryMetricOfSurvey(survey),
+    sampleNoun: 'spots',
+    sampleCount: points.length,
+  };
+}
+
+function describeCarriers(report: SimReport): string {
+  const { servingCells } = summarizeNetwork(report);
+  // Without any service there is no serving cell, but a reading has its carrier.
+  const sources = [
+    ...servingCells,
+    ...report.analysis.displayPoints.slice(0, 1),
+  ];
+  const names = new Set(sources.map(report.getCarrierName));
+  return [...names].slice(0, MAX_NAMED_CARRIER_COUNT).join(', ');
+}
+
+/** A row is one serving cell, or several that share a band. */
+function listTotalColumns(
+  { metric, sampleNoun, sampleCount }: NetworkSummary,
+  { formatter }: SimReport
+): Column<ServingCellSummary[]>[] {
+  return [
+    {
+      title: `Share of ${sampleNoun}`,
+      kind: 'number',
+      getCell: cells =>
+        formatShare(sum(cells, cell => cell.readingCount) / sampleCount),
+    },
+    {
+      title: `${METRIC_DISPLAYS[metric].label}, mean`,
+      kind: 'number',
+      getCell: cells =>
+        formatter.formatQuantity(
+          metric,
+          getMean({
+            sum: sum(cells, cell => cell.sum),
+            count: sum(cells, cell => cell.count),
+          })
+        ),
+    },
+  ];
+}
+
+function createNetworkSection(summary: NetworkSummary): ReportSection {
+  const { networkTypeShares, handovers, sampleNoun } = summary;
+  const pingPongNote = describePingPongs(handovers);
+  return {
+    title: 'Network',
+    content: [
+      sampleNoun === 'readings' &&
+        renderStatistics(listNetworkStatistics(summary)),
+      renderTable(networkTypeShares, [
+        {
+          title: 'Network type',
+          getCell: ({ valueClass }) => valueClass.label,
+        },
+        {
+          title: `Share of ${sampleNoun}`,
+          kind: 'number',
+          getCell: ({ share }) => formatShare(share),
+        },
+        { title: '', kind: 'badge', getCell: ({ share }) => renderBar(share) },
+      ]),
+    ],
+    note: pingPongNote && `Handovers: ${pingPongNote}`,
+  };
+}
+
+function createBandSection(
+  summary: NetworkSummary,
+  report: SimReport
+): ReportSection {
+  const { getCarrierName } = report;
+  const bands = sort(
+    groups(
+      summary.servingCells,
+      cell => `${getCarrierName(cell)}/${describeRadio(cell)}`
+    ).map(([, cells]) => cells),
+    cells => -sum(cells, cell => cell.readingCount)
+  );
+  return {
+    title: 'Carriers and bands',
+    content: renderTable(bands.slice(0, MAX_BAND_ROW_COUNT), [
+      { title: 'Carrier', getCell: ([cell]) => getCarrierName(cell) },
+      {
+        title: 'Network',
+        kind: 'label',
+        getCell: ([cell]) => NETWORK_TYPE_LABELS[cell.networkType],
+      },
+      {
+        title: 'Band',
+        kind: 'label',
+        getCell: ([cell]) => {
+          const band = getBand(cell);
+          return band ? describeBand(band) : 'Not reported';
+        },
+      },
+      {
+        title: 'Cells',
+        kind: 'number',
+        getCell: cells => formatNumber(cells.length),
+      },
+      ...listTotalColumns(summary, report),
+    ]),
+    note: describeRowLimit(MAX_BAND_ROW_COUNT, bands.length, 'most used'),
+  };
+}
+
+function createServingCellSection(
+  summary: NetworkSummary,
+  report: SimReport
+): ReportSection {
+  const { servingCells } = summary;
+  const rows = servingCells.slice(0, MAX_CELL_ROW_COUNT).map(cell => [cell]);
+  return {
+    title: 'Serving cells',
+    content: renderTable(rows, [
+      { title: 'Cell', getCell: ([cell]) => getServingCellTitle(cell) },
+      {
+        title: 'Network',
+        getCell: ([cell]) =>
+          `${report.getCarrierName(cell)} ${describeRadio(cell)}`,
+      },
+      {
+        title: 'Site',
+        kind: 'label',
+        getCell: ([cell]) => {
+          const site = getSite(cell);
+          return site && describeSite(site);
+        },
+      },
+      { title: 'PCI', kind: 'number', getCell: ([{ pci }]) => pci?.toString() },
+      ...listTotalColumns(summary, report),
+    ]),
+    note: describeRowLimit(
+      MAX_CELL_ROW_COUNT,
+      servingCells.length,
+      'most used'
+    ),
+  };
+}
+
+export const CELLULAR_REPORT: SignalReport = {
+  describeMeasurement: metric =>
+    `${METRIC_DISPLAYS[metric].label}. ${METRIC_DISPLAYS[metric].description}`,
+  limitations:
+    'Data speed and calls were not tested. Another phone can read several dB higher or lower.',
+  describeSubject: describeCarriers,
+  summarizeValues: report =>
+    summarizeRouteValues(report) ?? summarizePointValues(report),
+  listDetailSections(report) {
+    const summary = summarizeNetwork(report);
+    const hasService = summary.servingCells.length > 0;
+    return [
+      summary.sampleCount > 1 ? createNetworkSection(summary) : null,
+      summary.servingCells.length > 1
+        ? createBandSection(summary, report)
+        : null,
+      hasService ? createServingCellSection(summary, report) : null,
+    ];
+  },
+};

@@ -1,0 +1,189 @@
+// Loads the data of a survey's report from the services behind Survey Detail.
+import { isLegacyNetworkType } from '@wavetrail/shared';
+
+import { yieldToEventLoop } from '../../../helpers/eventLoop';
+import type { SurveyEvaluation } from '../../../models/evaluation';
+import { isScanType } from '../../../models/reading';
+import {
+  getPrimaryMetricOfSurvey,
+  getRecordedSignalType,
+  type PointMeasurement,
+  type Survey,
+} from '../../../models/survey';
+import { getIndoorScale } from '../../../signals/indoorScale';
+import { getRatedValue } from '../../../signals/measurementLabels';
+import { getValueScale } from '../../../signals/signalDefinitions';
+import {
+  getRating,
+  LEGACY_ONLY_CLASS,
+  type ValueScale,
+} from '../../../signals/valueClasses';
+import { SurveyEvaluator } from '../../analysis/evaluation/SurveyEvaluator';
+import {
+  buildPathSections,
+  type PathSection,
+} from '../../analysis/pathSections';
+import type { SurveyAnalysis } from '../../analysis/SurveyAnalyzer';
+import { SurveyReader } from '../../analysis/SurveyReader';
+import type { Database } from '../../database/Database';
+import { listPointMeasurements } from '../../database/pointMeasurements';
+import { createLevelHeatmap, listPlanPoints } from '../../floorPlan/planPoints';
+import { loadBaseMap, loadPlanLayout } from '../drawings/loadBackground';
+import type { ReportContext } from '../ReportContext';
+import type { ReportPoint, SimReport } from './SimReport';
+
+/** Paper can show more changes of colour than a map view. */
+const MAX_RUN_COUNT = 2000;
+
+/** The SIMs of a survey share its background. */
+type SimFindings = Omit<SimReport, 'baseMap' | 'planLayout'>;
+
+/** Returns those of `pointMeasurements` that `evaluation` covers. */
+function listReportPoints(
+  pointMeasurements: PointMeasurement[],
+  { followedSource }: Survey,
+  evaluation: SurveyEvaluation,
+  scale: ValueScale
+): ReportPoint[] {
+  const roomsByPointId = new Map(
+    evaluation.rooms.flatMap(room =>
+      room.pointMeasurementIds.map(id => [id, room])
+    )
+  );
+  const failingIds = new Set(
+    evaluation.rooms.flatMap(room => room.failingPointMeasurementIds)
+  );
+  const points: ReportPoint[] = [];
+  for (const pointMeasurement of pointMeasurements) {
+    const room = roomsByPointId.get(pointMeasurement.id);
+    if (room) {
+      const ratedValue = getRatedValue(
+        pointMeasurement.measurement,
+        followedSource
+      );
+      points.push({
+        ...pointMeasurement,
+        markerNumber: points.length + 1,
+        ratedValue,
+        valueClass: getRating(scale, ratedValue),
+        room,
+        isFailing: failingIds.has(pointMeasurement.id),
+      });
+    }
+  }
+  return points;
+}
+
+/** Strong 3G gets its own class if the target excludes it, or it would look good. */
+function buildPrintedPath(
+  survey: Survey,
+  { displayPoints, pathColoring }: SurveyAnalysis
+): PathSection[] {
+  const { routeTarget } = survey;
+  const isLteRequired =
+    routeTarget?.kind === 'minimum' && routeTarget.isLteRequired;
+  return buildPathSections(
+    displayPoints,
+    {
+      ...pathColoring,
+      getClass: point =>
+        isLteRequired && isLegacyNetworkType(point.networkType)
+          ? LEGACY_ONLY_CLASS
+          : pathColoring.getClass(point),
+    },
+    survey,
+    MAX_RUN_COUNT
+  );
+}
+
+export class SurveyReportLoader {
+  private readonly reader: SurveyReader;
+
+  constructor(
+    private readonly database: Database,
+    private readonly context: ReportContext
+  ) {
+    this.reader = new SurveyReader(database);
+  }
+
+  /** `onProgress` is called between the steps, and can throw to stop them. */
+  async loadReports(
+    survey: Survey,
+    onProgress: (fraction: number) => void
+  ): Promise<SimReport[]> {
+    const pointMeasurements = await listPointMeasurements(
+      this.database,
+      survey.id
+    );
+    await yieldToEventLoop();
+    const evaluations = await new SurveyEvaluator(this.database).evaluateSurvey(
+      survey
+    );
+    const stepCount = evaluations.length + 2;
+    const reports: SimFindings[] = [];
+    for (const evaluation of evaluations) {
+      onProgress((reports.length + 1) / stepCount);
+      reports.push(
+        await this.loadSimFindings(survey, evaluation, pointMeasurements)
+      );
+    }
+    onProgress((stepCount - 1) / stepCount);
+    await yieldToEventLoop();
+    const baseMap = await loadBaseMap(
+      this.context,
+      reports.flatMap(({ pathSections, points }) => [
+        ...pathSections.flat().flatMap(run => run.coordinates),
+        ...points.flatMap(point => point.position ?? []),
+      ])
+    );
+    const planLayout =
+      survey.floorPlan &&
+      (await loadPlanLayout(this.context, survey.floorPlan));
+    return reports.map(report => ({ ...report, baseMap, planLayout }));
+  }
+
+  private async loadSimFindings(
+    survey: Survey,
+    evaluation: SurveyEvaluation,
+    pointMeasurements: PointMeasurement[]
+  ): Promise<SimFindings> {
+    const metric = getPrimaryMetricOfSurvey(survey);
+    // A route has the metric that Survey Detail opens with.
+    const analysis = await this.reader.loadAnalysis(
+      survey,
+      survey.readingCount > 0 ? null : metric,
+      evaluation.simSlot
+    );
+    const transmitters = isScanType(getRecordedSignalType(survey.signalType))
+      ? await this.reader.listTransmitters(survey.id)
+      : [];
+    await yieldToEventLoop();
+    const { floorPlan, followedSource } = survey;
+    const pointScale = floorPlan
+      ? getIndoorScale(metric)
+      : getValueScale(metric, analysis.daylightPeriod);
+    const points = listReportPoints(
+      pointMeasurements,
+      survey,
+      evaluation,
+      pointScale
+    );
+    return {
+      ...this.context,
+      survey,
+      analysis,
+      evaluation,
+      pathSections: buildPrintedPath(survey, analysis),
+      points,
+      pointScale,
+      transmitters,
+      planHeatmap:
+        floorPlan &&
+        (await createLevelHeatmap(
+          floorPlan,
+          listPlanPoints(points, metric, followedSource),
+          metric
+        )),
+    };
+  }
+}

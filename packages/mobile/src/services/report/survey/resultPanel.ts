@@ -1,0 +1,39 @@
+// The result that opens a survey's report.
+import { getPrimaryMetricOfSurvey } from '../../../models/survey';
+import { isPartlyMet } from '../../../models/evaluation';
+import { listEvaluationNotes } from '../../../signals/evaluationNotes';
+import { describeEvaluation } from '../../../signals/evaluationSentence';
+import type { ResultPanel } from '../document/verdicts';
+import { describeTarget } from '../methodLabels';
+import type { SimReport } from './SimReport';
+
+/** The screens ask the user to set a target, which a report's reader cannot do. */
+const NO_TARGET_STATEMENT = 'The levels are reported without a verdict.';
+
+export function createResultPanel(
+  { survey, evaluation, formatter }: SimReport,
+  scopeLabel: string | null
+): ResultPanel {
+  const { target, verdict, verdictReason } = evaluation;
+  const { title, statement } = describeEvaluation(
+    evaluation,
+    survey,
+    formatter
+  );
+  const panel = {
+    verdict: isPartlyMet(evaluation) ? 'incomplete' : verdict,
+    scopeLabel,
+    title,
+    notes: listEvaluationNotes(evaluation, survey, formatter),
+  };
+  if (verdictReason === 'noTarget') {
+    return { ...panel, statement: NO_TARGET_STATEMENT, targetText: null };
+  }
+  return {
+    ...panel,
+    statement: `${statement.charAt(0).toUpperCase()}${statement.slice(1)}.`,
+    targetText: target
+      ? describeTarget(target, getPrimaryMetricOfSurvey(survey), formatter)
+      : 'Each room has its own',
+  };
+}
