@@ -3,10 +3,10 @@ import { MAX_SURVEY_NAME_LENGTH } from '@wavetrail/shared';
 import { format } from 'date-fns';
 
 import { formatDate } from '../../helpers/formatTime';
+import { sanitizeText } from '../../helpers/sanitizeText';
 import type { Survey } from '../../models/survey';
 import type { SqlConnection } from '../../platform/Storage';
 import { getSurveyTypeLabel } from '../../signals/signalDefinitions';
-import { sanitizeText } from '../import/sanitizeText';
 
 /** Returns a name such as "Cellular, 8 Jan 14:05". */
 export function getDefaultName({

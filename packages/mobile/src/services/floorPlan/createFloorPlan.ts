@@ -4,6 +4,7 @@ import { groups } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
 import { roundToDecimals } from '../../helpers/rounding';
+import { sanitizeText } from '../../helpers/sanitizeText';
 import {
   getPlanRectangle,
   type FloorPlan,
@@ -12,7 +13,6 @@ import {
 import { MAX_LABEL_LENGTH, type Survey } from '../../models/survey';
 import type { RoomTarget } from '../../models/target';
 import { findRoomTarget } from '../../signals/surveyTargets';
-import { sanitizeText } from '../import/sanitizeText';
 import type { PickedPlanImage } from './planImages';
 
 export const DEFAULT_PLAN_NAME = 'Floor plan';

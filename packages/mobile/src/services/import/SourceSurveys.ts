@@ -2,6 +2,7 @@
 import { MAX_SURVEY_NAME_LENGTH } from '@wavetrail/shared';
 import { z } from 'zod';
 
+import { sanitizeText } from '../../helpers/sanitizeText';
 import type { Survey } from '../../models/survey';
 import { assertWithinLimit } from '../surveyFile/limits';
 import {
@@ -14,7 +15,6 @@ import { getTotalSizeBytes, type ImportFile } from './files/openImportFile';
 import { listStoredNotes, OWN_APP_NAME } from './importNotes';
 import type { SkippedRowGroup } from './ImportResult';
 import { RowNoteCounter } from './RowNoteCounter';
-import { sanitizeText } from './sanitizeText';
 import type { CompletedDraft, SurveyDraft } from './SurveyDraft';
 
 /** The rows under one survey id. They give one survey for each signal type. */

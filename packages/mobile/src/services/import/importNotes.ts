@@ -3,9 +3,9 @@
 import { sum } from 'd3-array';
 
 import { formatCount, formatNumber } from '../../helpers/formatNumber';
+import { sanitizeText } from '../../helpers/sanitizeText';
 import type { SkippedRowGroup } from './ImportResult';
 import type { DuplicateCounts } from './ReadingWriter';
-import { sanitizeText } from './sanitizeText';
 import type { CompletedDraft } from './SurveyDraft';
 
 export const OWN_APP_NAME = 'Wavetrail';

@@ -1,5 +1,6 @@
 // Decides an imported survey's floor plan from the plan that its file states and
 // from the positions of its point measurements.
+import { sanitizeText } from '../../helpers/sanitizeText';
 import {
   clampToPlan,
   containsPosition,
@@ -22,7 +23,6 @@ import { getRoomTarget } from '../../signals/surveyTargets';
 import { DEFAULT_PLAN_NAME } from '../floorPlan/createFloorPlan';
 import { MAX_ROOM_COUNT, type FilePlan } from '../surveyFile/floorPlanFormat';
 import type { PlanImageImporter } from './PlanImageImporter';
-import { sanitizeText } from './sanitizeText';
 
 const MIN_MARGIN_M = 0.5;
 const MAX_MARGIN_M = 2;

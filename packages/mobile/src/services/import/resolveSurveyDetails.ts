@@ -2,6 +2,10 @@
 // its file states and from the rows that the file really holds.
 import { MAX_SURVEY_NAME_LENGTH, type SignalType } from '@wavetrail/shared';
 
+import {
+  sanitizeMultilineText,
+  sanitizeText,
+} from '../../helpers/sanitizeText';
 import { isScanType } from '../../models/reading';
 import {
   getRecordedSignalType,
@@ -12,7 +16,6 @@ import type { TimeRange } from '../../models/timeRange';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
 import { createNumberedName } from '../archive/surveyNames';
 import type { SurveyDetails } from '../surveyFile/manifest';
-import { sanitizeMultilineText, sanitizeText } from './sanitizeText';
 
 export const DEFAULT_SURVEY_NAME = 'Imported survey';
 

@@ -7,6 +7,7 @@ import {
   MAX_CARRIER_LENGTH,
 } from '@wavetrail/shared';
 
+import { sanitizeText } from '../../helpers/sanitizeText';
 import {
   buildCellDetail,
   type CellDetail,
@@ -22,7 +23,6 @@ import {
   type ScanMeasurement,
 } from '../../models/reading';
 import { getValueRange } from '../../models/validRange';
-import { sanitizeText } from './sanitizeText';
 import { InvalidRowError } from './SkippedRows';
 
 /** One digit is invalid, because 1 may have been 01 or 001. */

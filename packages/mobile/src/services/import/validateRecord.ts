@@ -2,6 +2,7 @@
 // Each function throws InvalidRowError for a record that must be skipped.
 import { z } from 'zod';
 
+import { sanitizeText } from '../../helpers/sanitizeText';
 import { PLAN_SIDE_RANGE_M, type PlanPosition } from '../../models/floorPlan';
 import {
   MAX_ACCURACY_M,
@@ -14,7 +15,6 @@ import type {
   RawPosition,
   ReadingRecord,
 } from './ImportFormat';
-import { sanitizeText } from './sanitizeText';
 import { InvalidRowError } from './SkippedRows';
 import { validateMeasurement } from './validateMeasurement';
 

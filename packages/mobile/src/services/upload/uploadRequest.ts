@@ -10,12 +10,12 @@ import {
   type UploadRequest,
 } from '@wavetrail/shared';
 
+import { sanitizeText } from '../../helpers/sanitizeText';
 import {
   isInExclusionZone,
   type ExclusionCircle,
 } from '../../models/exclusionZone';
 import { getHeatSample, type Reading } from '../../models/reading';
-import { sanitizeText } from '../import/sanitizeText';
 import type { QueuedUpload } from './queuedUploads';
 
 /** The fleet gets only the readings that contribute to its heatmap. */
