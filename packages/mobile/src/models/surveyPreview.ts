@@ -1,6 +1,6 @@
 // What an Archive row shows of a survey.
 import type { CellDetail } from './cellDetail';
-import type { SurveyEvaluation } from './evaluation';
+import type { LightingCheck, SurveyEvaluation } from './evaluation';
 import type { Survey } from './survey';
 
 export const LISTED_SURVEY_FIELDS = [
@@ -59,7 +59,8 @@ export interface PreviewResult extends Pick<
   | 'coverageShare'
   | 'unmeasuredShare'
 > {
-  meanLux: number | null;
+  /** The first lighting limit that was missed, or else the first of all. */
+  lightingCheck: LightingCheck | null;
 }
 
 /** It is cached as JSON, so a change to it needs a migration that empties the cache. */

@@ -8,6 +8,7 @@ import type {
 } from '../models/surveyPreview';
 import type { CarrierNameGetter } from './cellular/carrierName';
 import { formatCoverageShare, getVerdictLabel } from './evaluationSentence';
+import { formatLightingCheck } from './targetLabels';
 import type { UnitFormatter } from './unitFormatter';
 
 /** A survey that is not judged shows `medianValue` instead. */
@@ -15,9 +16,9 @@ export function describePreviewResult(
   result: PreviewResult,
   medianValue: number | null,
   survey: ListedSurvey,
-  { formatQuantity }: UnitFormatter
+  formatter: UnitFormatter
 ): string {
-  const { target, verdict, coverageShare, meanLux } = result;
+  const { target, verdict, coverageShare, lightingCheck } = result;
   const metric = getPrimaryMetricOfSurvey(survey);
   const shareText =
     target?.kind !== 'lighting' &&
@@ -27,7 +28,8 @@ export function describePreviewResult(
     return joinDetails(
       getVerdictLabel(result),
       shareText,
-      meanLux !== null && `mean ${formatQuantity(metric, meanLux)}`
+      lightingCheck &&
+        `${lightingCheck.quantity} ${formatLightingCheck(lightingCheck, formatter).actual}`
     );
   }
   if (shareText) {
@@ -35,7 +37,7 @@ export function describePreviewResult(
   }
   return medianValue === null
     ? 'No result'
-    : `Median ${formatQuantity(metric, medianValue)}`;
+    : `Median ${formatter.formatQuantity(metric, medianValue)}`;
 }
 
 export function describeSurveySource(

@@ -3,6 +3,7 @@
 import { sum } from 'd3-array';
 
 import { createSerialQueue } from '../../helpers/serialQueue';
+import type { LightingCheck } from '../../models/evaluation';
 import {
   getPrimaryMetricOfSurvey,
   isIndoorSurvey,
@@ -20,6 +21,12 @@ import { listPointMeasurements } from '../database/pointMeasurements';
 import { findSurvey } from '../database/surveys';
 import { findSurveySources } from './surveySources';
 import { drawPathThumbnail, drawPlanThumbnail } from './thumbnail';
+
+function selectLightingCheck(checks: LightingCheck[]): LightingCheck | null {
+  return (
+    checks.find(check => check.verdict === 'notMet') ?? checks.at(0) ?? null
+  );
+}
 
 export class SurveyPreviewLoader {
   private readonly enqueueTask = createSerialQueue();
@@ -128,7 +135,7 @@ export class SurveyPreviewLoader {
         verdictReason: evaluation.verdictReason,
         coverageShare: evaluation.coverageShare,
         unmeasuredShare: evaluation.unmeasuredShare,
-        meanLux: evaluation.lighting?.illuminance.meanLux ?? null,
+        lightingCheck: selectLightingCheck(evaluation.lighting?.checks ?? []),
       })),
       medianValue: distribution?.getPercentile(50) ?? null,
       pointMeasurementCount: sum(

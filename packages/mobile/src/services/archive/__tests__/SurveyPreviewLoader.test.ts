@@ -6,6 +6,7 @@ import {
 } from '../../../../test/evaluation';
 import {
   createCellularReading,
+  createLightReading,
   createRadioDetail,
   createScanReading,
 } from '../../../../test/factories';
@@ -125,6 +126,20 @@ test('a row that has scrolled away is not derived', async () => {
       AbortSignal.abort()
     )
   ).toBeNull();
+});
+
+test('a bright but uneven room is listed with its uniformity', async () => {
+  const pointMeasurements = createRoom(
+    null,
+    [600, 3000, 4000].map(value => createLightReading({ value }))
+  );
+  const survey = await storeMeasuredSurvey(services.database, {
+    pointMeasurements,
+  });
+
+  const { results } = await services.surveyPreviewLoader.loadPreview(survey.id);
+
+  expect(results[0].lightingCheck.quantity).toBe('uniformity');
 });
 
 test('a WiFi survey names the network that was strongest most often', async () => {
