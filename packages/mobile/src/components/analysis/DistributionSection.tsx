@@ -17,8 +17,9 @@ interface DistributionSectionProps {
 }
 
 export function DistributionSection({
-  analysis: { metric, readingCount, distribution, classShares },
+  analysis,
 }: DistributionSectionProps): ReactElement | null {
+  const { metric, readingCount, distribution, classShares } = analysis;
   const formatter = useFormatter();
   const title = METRIC_DISPLAYS[metric].label;
   if (readingCount === 0) {
@@ -38,10 +39,7 @@ export function DistributionSection({
     formatter
   );
   return (
-    <Section
-      title={title}
-      note={describeValueCount(distribution, readingCount)}
-    >
+    <Section title={title} note={describeValueCount(distribution, analysis)}>
       <StatisticTiles statistics={mainRow} />
       <StatisticTiles statistics={percentileRow} />
       <ShareBar shares={classShares} />

@@ -122,6 +122,20 @@ test('strong 3G is not drawn as a strong signal if the target needs LTE', async 
   expect(figures[0]).toContain('2G/3G only');
 });
 
+test('the distribution says why readings have no RSRP', async () => {
+  const { text } = await shareReport({
+    readings: createRoute([
+      [19, createCellularReading],
+      [6, createStrong3gReading],
+      [4, createNoServiceReading],
+    ]),
+  });
+
+  expect(text).toContain(
+    'From 20 of 30 readings. The others were on 2G or 3G, or had no service.'
+  );
+});
+
 test('only the longest of many stretches are listed and numbered', async () => {
   const parts = Array(40).fill([
     [2, createCellularReading],

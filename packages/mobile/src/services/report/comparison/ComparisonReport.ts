@@ -15,6 +15,8 @@ import type { ReportContext } from '../ReportContext';
 
 /** For each direction of change. */
 export const MAX_NUMBERED_CHANGE_COUNT = 6;
+/** A map of one of several pairs shares its page with that pair's tables. */
+const SECTION_MAP_HEIGHT_PX = 360;
 
 export interface ComparisonReport extends ReportContext {
   comparison: SurveyComparison;
@@ -44,7 +46,11 @@ export async function loadComparisonReport(
     ...context,
     comparison,
     drawnPairs,
-    baseMap: await loadBaseMap(context, corners),
+    baseMap: await loadBaseMap(
+      context,
+      corners,
+      pairs.length > 1 ? SECTION_MAP_HEIGHT_PX : undefined
+    ),
     planLayout: floorPlan && (await loadPlanLayout(context, floorPlan)),
   };
 }

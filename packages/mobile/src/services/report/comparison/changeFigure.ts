@@ -27,7 +27,7 @@ import { toViewPoint } from '../../floorPlan/planCamera';
 import { joinSentences } from '../document/layout';
 import { svg, type Content, type Markup } from '../document/markup';
 import { PRINT_COLORS } from '../document/stylesheet';
-import { MAX_DRAWING_SIZE, renderFigure } from '../drawings/drawing';
+import { renderFigure } from '../drawings/drawing';
 import type { Box } from '../drawings/labelLayout';
 import {
   createListBadge,
@@ -192,16 +192,16 @@ export async function renderChangeFigure(
   pair: PairComparison
 ): Promise<Markup | null> {
   const { comparison, baseMap, planLayout, formatter } = report;
+  const frame = planLayout ?? baseMap?.extent;
+  if (!frame) {
+    return null;
+  }
   const marks = listMarks(report, pair);
   const labels = listLabels(marks, pair, report);
   await yieldToEventLoop();
   const { squares, symbols } = drawMarks(marks, report);
   await yieldToEventLoop();
-  const overlays = [
-    squares,
-    drawLabels(labels, marks, planLayout ?? MAX_DRAWING_SIZE),
-    symbols,
-  ];
+  const overlays = [squares, drawLabels(labels, marks, frame), symbols];
   const drawing = planLayout
     ? createPlanDrawing(
         planLayout,

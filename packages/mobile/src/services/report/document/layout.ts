@@ -42,14 +42,14 @@ export function renderDocument(title: string, body: Content): string {
     </html>`.source;
 }
 
-/** `figure` shrinks to keep to one page. Without it, sections follow on the page. */
+/** `figure` shrinks if that is needed to keep to one page. */
 export function renderOpeningPage(
   { category, title, subtitle }: ReportHeading,
   summary: Content,
   figure: Markup | null
 ): Markup {
   const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
-  return html`<div class="${figure && 'opening'}">
+  return html`<div class="opening">
     <header>
       <p class="masthead"><span>${category}</span><span>Wavetrail</span></p>
       <h1 class="${isTitleLong && 'long'}">${title}</h1>

@@ -44,8 +44,8 @@ small { display: block; font-size: 8pt; color: ${secondaryText}; }
 .inline svg { margin-right: 6px; }
 
 .opening {
-  display: flex; flex-direction: column; height: ${OPENING_PAGE_HEIGHT_PT}pt;
-  page-break-inside: avoid; page-break-after: always;
+  display: flex; flex-direction: column; max-height: ${OPENING_PAGE_HEIGHT_PT}pt;
+  margin-bottom: 26px; page-break-inside: avoid;
 }
 section + .opening { page-break-before: always; }
 .opening figure { display: flex; flex-direction: column; min-height: 0; }
@@ -80,8 +80,8 @@ h1.long { font-size: 18pt; }
 .legend.symbols { flex-wrap: wrap; }
 .legend.symbols .inline { margin-right: 16px; }
 
-section { padding-bottom: 26px; page-break-inside: avoid; }
-section:last-child { padding-bottom: 0; }
+section { margin-bottom: 26px; page-break-inside: avoid; }
+section:last-child { margin-bottom: 0; }
 section:has(tr:nth-child(13)) { page-break-inside: auto; }
 h2 { margin-bottom: 8px; padding-bottom: 4px; border-bottom: 1.5px solid ${text}; font-size: 13pt; }
 h2 span { float: right; margin-top: 5px; }

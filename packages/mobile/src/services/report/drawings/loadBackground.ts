@@ -15,13 +15,17 @@ const MARGIN_RATIO = 0.09;
 /** Resolves to null if `coordinates` is empty. */
 export async function loadBaseMap(
   { platform: { mapSnapshotter }, signal }: ReportContext,
-  coordinates: Coordinate[]
+  coordinates: Coordinate[],
+  heightPx: number = MAX_DRAWING_SIZE.height
 ): Promise<BaseMap | null> {
   const bounds = getPaddedBounds(coordinates, MARGIN_RATIO);
   if (!bounds) {
     return null;
   }
-  const extent = fitMapExtent(bounds, MAX_DRAWING_SIZE);
+  const extent = fitMapExtent(bounds, {
+    ...MAX_DRAWING_SIZE,
+    height: heightPx,
+  });
   return {
     extent,
     snapshot:

@@ -148,14 +148,21 @@ function createNetworkSection(summary: NetworkSummary): ReportSection {
   };
 }
 
+/** Returns null if it would only repeat the network types or the serving cell. */
 function createBandSection(
   summary: NetworkSummary,
   report: SimReport
-): ReportSection {
+): ReportSection | null {
   const { getCarrierName } = report;
+  const { servingCells } = summary;
+  const hasBands = servingCells.some(cell => getBand(cell) !== null);
+  const carrierCount = new Set(servingCells.map(getCarrierName)).size;
+  if (servingCells.length < 2 || (!hasBands && carrierCount < 2)) {
+    return null;
+  }
   const bands = sort(
     groups(
-      summary.servingCells,
+      servingCells,
       cell => `${getCarrierName(cell)}/${describeRadio(cell)}`
     ).map(([, cells]) => cells),
     cells => -sum(cells, cell => cell.readingCount)
@@ -174,7 +181,7 @@ function createBandSection(
         kind: 'label',
         getCell: ([cell]) => {
           const band = getBand(cell);
-          return band ? describeBand(band) : 'Not reported';
+          return band && describeBand(band);
         },
       },
       {
@@ -235,9 +242,7 @@ export const CELLULAR_REPORT: SignalReport = {
     const hasService = summary.servingCells.length > 0;
     return [
       summary.sampleCount > 1 ? createNetworkSection(summary) : null,
-      summary.servingCells.length > 1
-        ? createBandSection(summary, report)
-        : null,
+      createBandSection(summary, report),
       hasService ? createServingCellSection(summary, report) : null,
     ];
   },

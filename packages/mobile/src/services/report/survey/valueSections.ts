@@ -57,14 +57,14 @@ export function summarizeRouteValues({
   analysis,
   formatter,
 }: SimReport): ValueSummary | null {
-  const { distribution, metric, scale, classShares, readingCount } = analysis;
+  const { distribution, metric, scale, classShares } = analysis;
   return (
     distribution && {
       statistics: listDistributionStatistics(distribution, metric, formatter),
       bars: listClassBars(scale, classShares, metric, formatter),
       note: joinSentences(
         `${describeQuantity(metric, formatter)}, as shares of the readings.`,
-        describeValueCount(distribution, readingCount)
+        describeValueCount(distribution, analysis)
       ),
     }
   );
