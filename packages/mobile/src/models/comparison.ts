@@ -2,6 +2,7 @@
 // has the rules.
 import type { DaylightPeriod, GridCell, Metric } from '@wavetrail/shared';
 
+import type { Distribution } from '../helpers/Distribution';
 import type { CombinedEvaluation } from './evaluation';
 import type { FloorPlan, PlanPosition } from './floorPlan';
 import type { Survey } from './survey';
@@ -79,6 +80,13 @@ export interface PairComparison extends ChangeSummary {
   locations: LocationChange[];
 }
 
+/** Weighted by distance, or with a weight of 1 for each point measurement. */
+export interface LevelDistribution {
+  values: Distribution;
+  /** Without signal, or on 2G or 3G. Not part of `values`. */
+  outageWeight: number;
+}
+
 export interface ComparedSeries {
   /** Its `followedSource` is the one that the comparison used. */
   survey: Survey;
@@ -91,6 +99,7 @@ export interface ComparedSeries {
   measuredLocationCount: number;
   /** Of the common locations only, like the fields below. */
   evaluation: CombinedEvaluation;
+  distribution: LevelDistribution;
   medianLevel: LocationLevel | null;
   /** Where it is better than every other series. */
   bestLocationCount: number;

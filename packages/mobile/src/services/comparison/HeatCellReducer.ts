@@ -12,9 +12,6 @@ import type { LocationLevel } from '../../models/comparison';
 import type { RoutePoint, SeriesReducer } from '../../models/series';
 import { LevelAccumulator } from './LevelAccumulator';
 
-/** Samples weigh by distance. This gives those of a phone at rest equal weights. */
-const MIN_WEIGHT_M = 1e-6;
-
 export interface MeasuredHeatCell {
   gridCell: GridCell;
   daylightPeriod: DaylightPeriod | null;
@@ -49,7 +46,7 @@ export class HeatCellReducer implements SeriesReducer<MeasuredHeatCells> {
       };
       this.entries.set(key, entry);
     }
-    entry.accumulator.addSample(point, Math.max(point.distanceM, MIN_WEIGHT_M));
+    entry.accumulator.addSample(point);
   }
 
   getResult(): MeasuredHeatCells {

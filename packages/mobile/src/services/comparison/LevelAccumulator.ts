@@ -1,4 +1,5 @@
-// Reduces the samples of one series at one location to a LocationLevel.
+// Reduces the samples of one series at one location to a LocationLevel. Every
+// sample has the same weight, so a heat cell has the mean that Map shows.
 import { METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
 import { greatest, sum } from 'd3-array';
 
@@ -16,26 +17,31 @@ const NETWORK_STATES = {
   none: 'noSignal',
 } as const;
 
-// Of two states with the same weight, the earlier one is chosen.
-const OUTAGE_STATES: SignalState[] = ['noSignal', '2G', '3G'];
+// Of two states with the same count, the earlier one is chosen.
+export const OUTAGE_STATES: SignalState[] = ['noSignal', '2G', '3G'];
 const SERVICE_STATES: SignalState[] = ['signal', 'unknownNetwork'];
 
 interface StateTotals {
-  weight: number;
-  valueWeight: number;
-  weightedSum: number;
+  sampleCount: number;
+  valueCount: number;
+  valueSum: number;
 }
 
 /** A stale cellular sample has no usable value, but its network type is current. */
-function getState(sample: SignalSample, metric: Metric): SignalState | null {
+export function getSampleLevel(
+  sample: SignalSample,
+  metric: Metric
+): Pick<LocationLevel, 'state' | 'value'> | null {
   const { hasCarriers, hasNoSignal } = getDefinitionOfMetric(metric);
-  if (hasCarriers) {
-    return NETWORK_STATES[sample.networkType];
-  }
+  const state = hasCarriers ? NETWORK_STATES[sample.networkType] : 'signal';
   if (!isUsable(sample)) {
-    return null;
+    return hasCarriers ? { state, value: null } : null;
   }
-  return hasNoSignal(sample) ? 'noSignal' : 'signal';
+  if (hasNoSignal(sample)) {
+    return { state: 'noSignal', value: null };
+  }
+  const { max } = METRIC_DEFINITIONS[metric].range;
+  return { state, value: sample.isAboveRange ? max : sample.value };
 }
 
 export class LevelAccumulator {
@@ -44,45 +50,41 @@ export class LevelAccumulator {
 
   constructor(private readonly metric: Metric) {}
 
-  addSample(sample: SignalSample, weight: number = 1): void {
-    const state = getState(sample, this.metric);
-    if (state === null) {
+  addSample(sample: SignalSample): void {
+    const level = getSampleLevel(sample, this.metric);
+    if (!level) {
       return;
     }
-    this.totals[state] ??= { weight: 0, valueWeight: 0, weightedSum: 0 };
+    const { state, value } = level;
+    this.totals[state] ??= { sampleCount: 0, valueCount: 0, valueSum: 0 };
     const totals = this.totals[state];
-    const value = sample.isAboveRange
-      ? METRIC_DEFINITIONS[this.metric].range.max
-      : sample.value;
-    totals.weight += weight;
-    if (value !== null && state !== 'noSignal' && isUsable(sample)) {
-      totals.valueWeight += weight;
-      totals.weightedSum += value * weight;
+    totals.sampleCount += 1;
+    if (value !== null) {
+      totals.valueCount += 1;
+      totals.valueSum += value;
     }
     this.isSaturated ||= sample.readingStatus === 'saturated';
   }
 
-  /** Returns null if no sample counted. An outage of half the weight decides. */
+  /** Returns null if no sample counted. An outage in half of them decides. */
   getLevel(): LocationLevel | null {
-    const getWeight = (state: SignalState): number =>
-      this.totals[state]?.weight ?? 0;
-    const outageWeight = sum(OUTAGE_STATES, getWeight);
-    const serviceWeight = sum(SERVICE_STATES, getWeight);
+    const getCount = (state: SignalState): number =>
+      this.totals[state]?.sampleCount ?? 0;
+    const outageCount = sum(OUTAGE_STATES, getCount);
+    const sampleCount = outageCount + sum(SERVICE_STATES, getCount);
     const state = greatest(
-      outageWeight >= serviceWeight ? OUTAGE_STATES : SERVICE_STATES,
-      getWeight
+      outageCount * 2 >= sampleCount ? OUTAGE_STATES : SERVICE_STATES,
+      getCount
     );
     const totals = state && this.totals[state];
     if (!totals) {
       return null;
     }
-    const { weightedSum, valueWeight } = totals;
-    const totalWeight = outageWeight + serviceWeight;
     return {
       state,
-      value: valueWeight > 0 ? weightedSum / valueWeight : null,
-      outageShare: outageWeight / totalWeight,
-      noSignalShare: getWeight('noSignal') / totalWeight,
+      value: totals.valueCount > 0 ? totals.valueSum / totals.valueCount : null,
+      outageShare: outageCount / sampleCount,
+      noSignalShare: getCount('noSignal') / sampleCount,
       isSaturated: this.isSaturated,
     };
   }

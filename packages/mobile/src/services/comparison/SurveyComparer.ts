@@ -10,9 +10,12 @@ import type {
   SeriesSelector,
   SurveyComparison,
 } from '../../models/comparison';
-import type { CombinedEvaluation } from '../../models/evaluation';
 import { DEFAULT_SIM_SLOT, getSimSlot } from '../../models/reading';
-import { createSignalSample, type SignalSample } from '../../models/series';
+import {
+  createSignalSample,
+  type RoutePoint,
+  type SignalSample,
+} from '../../models/series';
 import { getPrimaryMetricOfSurvey, type Survey } from '../../models/survey';
 import type { SurveyTargets, Target } from '../../models/target';
 import { getCarrierName } from '../../signals/cellular/carrierName';
@@ -28,7 +31,11 @@ import type { SurveyReader } from '../analysis/SurveyReader';
 import type { Database } from '../database/Database';
 import { listPointMeasurements } from '../database/pointMeasurements';
 import { findSurvey } from '../database/surveys';
-import { buildComparison, type EvaluatedSeries } from './buildComparison';
+import {
+  buildComparison,
+  type EvaluatedSeries,
+  type SeriesResult,
+} from './buildComparison';
 import { validateSelection } from './comparableSurveys';
 import { findOverlap, type CommonLocation } from './findOverlap';
 import {
@@ -36,6 +43,11 @@ import {
   HeatCellReducer,
   type MeasuredHeatCells,
 } from './HeatCellReducer';
+import {
+  addLevel,
+  addRoutePoint,
+  createLevelDistribution,
+} from './levelDistribution';
 import {
   selectSeries,
   shareFollowedSource,
@@ -69,11 +81,16 @@ function evaluatePoints(
   seriesIndex: number,
   locations: CommonLocation[],
   target?: Target
-): CombinedEvaluation {
+): SeriesResult {
   const points = locations.flatMap(({ pointMatch, roomName }) =>
     pointMatch[seriesIndex].map(point => ({ ...point, roomName }))
   );
-  return combineEvaluations(null, evaluateRooms(survey, points, target));
+  const distribution = createLevelDistribution();
+  locations.forEach(({ levels }) =>
+    addLevel(distribution, levels[seriesIndex])
+  );
+  const rooms = evaluateRooms(survey, points, target);
+  return { evaluation: combineEvaluations(null, rooms), distribution };
 }
 
 export class SurveyComparer {
@@ -109,11 +126,11 @@ export class SurveyComparer {
     for (const [index, item] of series.entries()) {
       await yieldToEventLoop();
       const survey = { ...item.survey, ...targets };
-      const evaluation =
+      const result =
         basis === 'heatCells' && locations.length > 0
           ? await this.evaluateRoute(survey, item.simSlot, locations)
           : evaluatePoints(survey, index, locations, target ?? undefined);
-      evaluated.push({ ...item, sims: seriesBySurvey[index], evaluation });
+      evaluated.push({ ...item, ...result, sims: seriesBySurvey[index] });
     }
     return buildComparison(evaluated, overlap, rules);
   }
@@ -183,22 +200,29 @@ export class SurveyComparer {
     survey: Survey,
     simSlot: number,
     locations: CommonLocation[]
-  ): Promise<CombinedEvaluation> {
+  ): Promise<SeriesResult> {
+    const metric = getPrimaryMetricOfSurvey(survey);
     const commonKeys = new Set(locations.map(({ key }) => key));
-    const routes = await this.surveyReader.reduceSeries(
-      survey,
-      getPrimaryMetricOfSurvey(survey),
-      () => {
-        const evaluator = new RouteEvaluator(survey);
-        return {
-          addPoint: point =>
-            commonKeys.has(getLocationKey(point))
-              ? evaluator.addPoint(point)
-              : evaluator.skipPoint(point),
-          getResult: () => evaluator.getResult(),
-        };
+    const evaluator = new RouteEvaluator(survey);
+    const distribution = createLevelDistribution();
+    function addPoint(point: RoutePoint): void {
+      if (point.simSlot !== simSlot) {
+        return;
       }
-    );
-    return combineEvaluations(routes.get(simSlot) ?? null, []);
+      if (commonKeys.has(getLocationKey(point))) {
+        evaluator.addPoint(point);
+        addRoutePoint(distribution, point, metric);
+      } else {
+        evaluator.skipPoint(point);
+      }
+    }
+    await this.surveyReader.reduceSeries(survey, metric, () => ({
+      addPoint,
+      getResult: () => undefined,
+    }));
+    return {
+      evaluation: combineEvaluations(evaluator.getResult(), []),
+      distribution,
+    };
   }
 }

@@ -4,6 +4,7 @@ import { cross, mean, range, sum } from 'd3-array';
 import { yieldToEventLoop } from '../../helpers/eventLoop';
 import type {
   ComparedLocation,
+  ComparedSeries,
   ComparisonRules,
   LocationChange,
   LocationLevel,
@@ -11,7 +12,6 @@ import type {
   RoomComparison,
   SurveyComparison,
 } from '../../models/comparison';
-import type { CombinedEvaluation } from '../../models/evaluation';
 import { groupByRoom } from '../../models/room';
 import { isIlluminance } from '../../signals/unitFormatter';
 import {
@@ -27,9 +27,10 @@ import {
 } from './findOverlap';
 import type { MeasuredSeries } from './measuredSeries';
 
-export interface EvaluatedSeries extends MeasuredSeries {
+export type SeriesResult = Pick<ComparedSeries, 'evaluation' | 'distribution'>;
+
+export interface EvaluatedSeries extends MeasuredSeries, SeriesResult {
   sims: MeasuredSeries[];
-  evaluation: CombinedEvaluation;
 }
 
 /** Compares the last level of each location with its first. */
@@ -148,6 +149,7 @@ export async function buildComparison(
       })),
       measuredLocationCount: countMeasuredLocations(item, index, overlap),
       evaluation: item.evaluation,
+      distribution: item.distribution,
       medianLevel: getMedianLevel(listLevels(locations, index)),
       bestLocationCount: locations.filter(location =>
         isBest(location, index, rules)

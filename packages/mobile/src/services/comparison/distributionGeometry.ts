@@ -1,11 +1,13 @@
 // Lays out the distributions of a comparison as SVG paths: for each value, the
-// share of the common locations that are at least that good.
-import { extent, sort } from 'd3-array';
+// share of the common route or points that is at least that good.
+import { cumsum, extent, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { curveStepAfter, line } from 'd3-shape';
+import { line } from 'd3-shape';
 
-import type { SurveyComparison } from '../../models/comparison';
-import { LOCATION_NOUNS } from '../../signals/comparison/changeLabels';
+import type {
+  LevelDistribution,
+  SurveyComparison,
+} from '../../models/comparison';
 import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
 import { getChartTargetValue } from '../../signals/surveyTargets';
 import { createValueAxis, type PlotArea } from '../analysis/chartGeometry';
@@ -25,24 +27,10 @@ export function describeDistribution({
   isLowWorse,
   metric,
 }: SurveyComparison): string {
-  const caption = `The share of the ${LOCATION_NOUNS[basis]}s that ${isLowWorse ? 'reach' : 'stay within'} each level`;
+  const caption = `The share of the ${basis === 'heatCells' ? 'route' : 'spots'} at or ${isLowWorse ? 'above' : 'below'} each level`;
   return getDefinitionOfMetric(metric).hasCarriers
     ? `${caption}, without falling back to 2G or 3G. A higher line is better.`
     : `${caption}. A higher line is better.`;
-}
-
-/** A location without signal, or on 2G or 3G, reaches no value. */
-function listSortedValues(
-  { locations }: SurveyComparison,
-  seriesIndex: number
-): number[] {
-  return sort(
-    locations.flatMap(({ levels }) => {
-      const { state, value } = levels[seriesIndex];
-      const hasSignal = state === 'signal' || state === 'unknownNetwork';
-      return hasSignal && value !== null ? value : [];
-    })
-  );
 }
 
 /** Returns null if no series has a value. */
@@ -50,11 +38,13 @@ export function buildDistributionGeometry(
   comparison: SurveyComparison,
   { left, right, top, bottom }: PlotArea
 ): DistributionGeometry | null {
-  const { series, locations, metric, isLowWorse, target } = comparison;
-  const valuesBySeries = series.map((_, index) =>
-    listSortedValues(comparison, index)
+  const { series, metric, isLowWorse, target } = comparison;
+  const distributions = series.map(({ distribution }) => distribution);
+  const [minValue, maxValue] = extent(
+    distributions.flatMap(({ values }) =>
+      values.count > 0 ? [values.min, values.max] : []
+    )
   );
-  const [minValue, maxValue] = extent(valuesBySeries.flat());
   if (minValue === undefined) {
     return null;
   }
@@ -67,26 +57,25 @@ export function buildDistributionGeometry(
   );
   const getX = valueScale.range([left, right]);
   const getY = scaleLinear([0, 1], [bottom, top]);
-  const drawLine = line().curve(curveStepAfter).digits(1);
+  const drawLine = line().digits(1);
 
-  function drawSeries(values: number[]): string {
-    const getCountY = (passedCount: number): number =>
-      getY(
-        (isLowWorse ? values.length - passedCount : passedCount) /
-          locations.length
-      );
-    // Values on the same pixel share one vertex, which bounds the path's size.
-    const yByX = new Map([[left, getCountY(0)]]);
-    values.forEach((value, index) =>
-      yByX.set(Math.round(getX(value)), getCountY(index + 1))
-    );
-    return drawLine([...yByX, [right, getCountY(values.length)]]) ?? '';
+  function drawSeries({ values, outageWeight }: LevelDistribution): string {
+    const xs = range(left, right + 1);
+    const lowerShares = cumsum(values.getShares(xs.map(x => getX.invert(x))));
+    const signalShare =
+      values.totalWeight / (values.totalWeight + outageWeight);
+    const vertices = xs.map((x, index): [number, number] => {
+      const upperShare =
+        values.count > 0 ? signalShare * (1 - lowerShares[index]) : 0;
+      return [x, getY(isLowWorse ? upperShare : 1 - upperShare)];
+    });
+    return drawLine(vertices) ?? '';
   }
 
   return {
     valueTicks: ticks.map(value => ({ value, x: getX(value) })),
     shareTicks: SHARE_TICKS.map(share => ({ share, y: getY(share) })),
-    linePaths: valuesBySeries.map(drawSeries),
+    linePaths: distributions.map(drawSeries),
     targetX: targetValue === null ? null : getX(targetValue),
   };
 }
