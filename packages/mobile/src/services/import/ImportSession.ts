@@ -148,27 +148,23 @@ export class ImportSession {
       .filter(fileName => !this.sourceSurveys.hasRowsOf(fileName));
   }
 
-  /** Names the surveys as if the picked files were imported one after another. */
+  /** A survey that the files hold twice is named as in two separate imports. */
   private async completeDrafts(
     skippedRowGroups: SkippedRowGroup[]
   ): Promise<CompletedDraft[]> {
-    const completedDrafts: CompletedDraft[] = [];
-    for (const importFile of this.options.importFiles) {
-      const existingSurveys = this.options.existingSurveys.concat(
-        completedDrafts.map(({ survey }) => survey)
+    const { existingSurveys, signal } = this.options;
+    const draftsByPreferredId = new Map<string, CompletedDraft[]>();
+    for (const sourceSurvey of this.sourceSurveys.listSurveys()) {
+      const copies = draftsByPreferredId.get(sourceSurvey.preferredId) ?? [];
+      const drafts = await completeSourceSurvey(
+        sourceSurvey,
+        existingSurveys.concat(copies.map(({ survey }) => survey)),
+        skippedRowGroups
       );
-      for (const sourceSurvey of this.sourceSurveys.listSurveysOf(importFile)) {
-        completedDrafts.push(
-          ...(await completeSourceSurvey(
-            sourceSurvey,
-            existingSurveys,
-            skippedRowGroups
-          ))
-        );
-        assertNotCancelled(this.options.signal);
-      }
+      draftsByPreferredId.set(sourceSurvey.preferredId, copies.concat(drafts));
+      assertNotCancelled(signal);
     }
-    return completedDrafts;
+    return [...draftsByPreferredId.values()].flat();
   }
 
   private async addRowGroups(
@@ -225,8 +221,7 @@ export class ImportSession {
         break;
       }
       case 'surveyDetails':
-        this.sourceSurveys.getSurvey(log, record.surveyId).details ??=
-          record.details;
+        this.sourceSurveys.addDetails(log, record.surveyId, record.details);
         break;
       case 'emptySurvey':
         this.getDraft(log, record, record.signalType);

@@ -81,21 +81,29 @@ export class SourceSurveys {
 
   /** Creates the survey if `sourceId` is new. */
   getSurvey(log: ImportLog, sourceId: string): SourceSurvey {
-    const surveysById =
-      this.surveysByLog.get(log) ?? new Map<string, SourceSurvey>();
-    let survey = surveysById.get(sourceId);
-    if (!survey) {
-      survey =
-        this.findInOtherLog(log, sourceId) ?? this.createSurvey(log, sourceId);
-      this.surveysByLog.set(log, surveysById.set(sourceId, survey));
-    }
-    return survey;
+    return (
+      this.surveysByLog.get(log)?.get(sourceId) ??
+      this.addToLog(
+        log,
+        this.findInOtherLog(log, sourceId) ?? this.createSurvey(log, sourceId)
+      )
+    );
   }
 
-  listSurveysOf(importFile: ImportFile): SourceSurvey[] {
-    return this.listSurveys().filter(
-      ({ log }) => log.importFile === importFile
-    );
+  /** Two files that each start with the details are two exports, and stay apart. */
+  addDetails(log: ImportLog, sourceId: string, details: SurveyDetails): void {
+    const isSecondExport =
+      !this.surveysByLog.get(log)?.has(sourceId) &&
+      this.findInOtherLog(log, sourceId)?.details;
+    const survey = isSecondExport
+      ? this.addToLog(log, this.createSurvey(log, sourceId))
+      : this.getSurvey(log, sourceId);
+    survey.details ??= details;
+  }
+
+  /** Returns those that have an imported row. */
+  listSurveys(): SourceSurvey[] {
+    return this.surveys.filter(({ drafts }) => drafts.size > 0);
   }
 
   listAppNames(): string[] {
@@ -119,9 +127,11 @@ export class SourceSurveys {
       .map(({ id, name }) => sanitizeText(name ?? id, MAX_SURVEY_NAME_LENGTH));
   }
 
-  /** Returns those that have an imported row. */
-  private listSurveys(): SourceSurvey[] {
-    return this.surveys.filter(({ drafts }) => drafts.size > 0);
+  private addToLog(log: ImportLog, survey: SourceSurvey): SourceSurvey {
+    const surveysById =
+      this.surveysByLog.get(log) ?? new Map<string, SourceSurvey>();
+    this.surveysByLog.set(log, surveysById.set(survey.sourceId, survey));
+    return survey;
   }
 
   /**

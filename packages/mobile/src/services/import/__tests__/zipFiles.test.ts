@@ -3,11 +3,13 @@ import { join } from 'node:path';
 
 import { zipSync } from 'fflate';
 
+import { listHeatCells } from '../../../../test/storage';
 import {
   createCellularRecord,
   createCellularRecords,
   createPhone,
   formatCsv,
+  parseCsv,
   SURVEY_ID,
 } from '../../surveyFile/__tests__/transferFixture';
 import { createZip } from './zipFixture';
@@ -75,6 +77,38 @@ test('two files that both use survey_id 1 are two surveys', async () => {
     { name: 'Amsterdam', readingCount: 3 },
     { name: 'Dakar', readingCount: 3 },
   ]);
+});
+
+describe('an export beside its edited copy', () => {
+  const phone = createPhone();
+  let surveys;
+
+  beforeAll(async () => {
+    const sender = createPhone();
+    const content = await sender.exportContent([
+      await sender.storeDrive(3, { name: 'Drive' }),
+    ]);
+    const editedRecords = parseCsv(content).map(record => ({
+      ...record,
+      cell_id: 7,
+    }));
+    ({ surveys } = await phone.importContent(
+      createZip({ 'a.csv': content, 'b.csv': formatCsv(editedRecords) })
+    ));
+  });
+
+  test('gives two surveys', () => {
+    expect(surveys).toMatchObject([
+      { name: 'Drive', readingCount: 3 },
+      { name: 'Drive (2)', readingCount: 3 },
+    ]);
+  });
+
+  test('counts once on the heatmap', async () => {
+    expect(await listHeatCells(phone.context.database)).toMatchObject([
+      { count: 3 },
+    ]);
+  });
 });
 
 test('two files with one UUID as survey_id are one survey', async () => {
