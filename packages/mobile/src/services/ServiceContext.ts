@@ -11,6 +11,10 @@ import {
   createSettingsStore,
   type SettingsStore,
 } from '../stores/settingsStore';
+import {
+  createSimRegistrationStore,
+  type SimRegistrationStore,
+} from '../stores/simRegistrationStore';
 import { createTargetStore, type TargetStore } from '../stores/targetStore';
 import { Database } from './database/Database';
 import { aggregateBacklog } from './heatmap/heatAggregates';
@@ -31,6 +35,7 @@ export interface ServiceContext {
   events: Emitter<DataEvents>;
   migrationStore: MigrationStore;
   settingsStore: SettingsStore;
+  simRegistrationStore: SimRegistrationStore;
   targetStore: TargetStore;
 }
 
@@ -46,6 +51,7 @@ export function createServiceContext(platform: Platform): ServiceContext {
     events: createNanoEvents<DataEvents>(),
     migrationStore,
     settingsStore: createSettingsStore(platform.keyValueStore),
+    simRegistrationStore: createSimRegistrationStore(platform.keyValueStore),
     targetStore: createTargetStore(platform.keyValueStore),
   };
 }

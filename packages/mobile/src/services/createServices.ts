@@ -4,12 +4,15 @@ import { createCarrierStore, type CarrierStore } from '../stores/carrierStore';
 import { createHeatmapStore, type HeatmapStore } from '../stores/heatmapStore';
 import {
   createMapSelectionStore,
+  EMPTY_MAP_FILTERS,
   type MapSelectionStore,
 } from '../stores/mapSelectionStore';
+import { SurveyEvaluator } from './analysis/evaluation/SurveyEvaluator';
 import { SurveyReader } from './analysis/SurveyReader';
 import { runInBackground } from './api/backgroundTask';
 import { SurveyArchive } from './archive/SurveyArchive';
 import { SurveyPreviewLoader } from './archive/SurveyPreviewLoader';
+import { migrateLegacyTargets } from './archive/targetDefaults';
 import { SurveyComparer } from './comparison/SurveyComparer';
 import {
   createSharingServices,
@@ -30,8 +33,6 @@ import {
 } from './recording/createRecordingServices';
 import { ReportExporter } from './report/ReportExporter';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
-import { migrateLegacyTargets } from './archive/targetDefaults';
-import { SurveyEvaluator } from './analysis/evaluation/SurveyEvaluator';
 
 export interface Services
   extends ServiceContext, RecordingServices, SharingServices {
@@ -144,6 +145,8 @@ export function createServices(platform: Platform): Services {
       await recording.surveyRecorder.abortSurvey();
       await surveyArchive.deleteAllSurveys();
       recording.recoveryStore.setState({ interruptedSurveys: [] });
+      context.simRegistrationStore.setState({}, true);
+      mapSelectionStore.setState(EMPTY_MAP_FILTERS);
       await sharing.clearSharingData();
       await platform.fileStorage.deleteTemporaryFiles();
       await deleteAllUnusedImages(context);

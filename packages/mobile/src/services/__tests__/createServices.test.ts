@@ -37,6 +37,26 @@ describe('clearing local data', () => {
     expect(app.targetStore.getState()).toMatchObject({ light });
   });
 
+  it('resets the carrier filter of Map', async () => {
+    const app = await launchApp();
+    app.mapSelectionStore.setState({ carrier: 'Northlink' });
+    await app.clearLocalData();
+
+    expect(app.mapSelectionStore.getState().carrier).toBeNull();
+  });
+
+  it('deletes the network on which each SIM last registered', async () => {
+    const app = await launchApp();
+    const readRegistrations = () =>
+      app.platform.keyValueStore.getItem('simRegistrations');
+    await recordSurvey(app, 1);
+    expect(readRegistrations()).toContain('00101');
+
+    await app.clearLocalData();
+
+    expect(readRegistrations()).not.toContain('00101');
+  });
+
   it('deletes the files of earlier exports', async () => {
     const app = await launchApp();
     await app.platform.fileStorage.createTemporaryFile('drive.csv');

@@ -2,13 +2,12 @@
 // share one instance, which holds what earlier reports have shown.
 import type { BlockReason } from '../../../models/blockReasons';
 import type { CellSource, Sim } from '../../../platform/CellSource';
-import type { Platform } from '../../../platform/Platform';
 import {
   interpretModemReport,
   type CellObservation,
 } from '../../../signals/cellular/interpretModemReport';
 import { SinrScaler } from '../../../signals/cellular/SinrScaler';
-import type { SettingsStore } from '../../../stores/settingsStore';
+import type { ServiceContext } from '../../ServiceContext';
 import { SimRegistrations } from './SimRegistrations';
 
 type Observation = CellObservation | { blockReason: BlockReason };
@@ -19,16 +18,18 @@ export class Modem {
 
   constructor(
     private readonly cellSource: CellSource,
-    private readonly platform: Platform,
-    private readonly settingsStore: SettingsStore
+    private readonly context: ServiceContext
   ) {
-    this.registrations = new SimRegistrations(platform);
+    this.registrations = new SimRegistrations(
+      context.platform,
+      context.simRegistrationStore
+    );
   }
 
   /** Resolves in slot order. A failure on one SIM does not affect another. */
   async observeSims(): Promise<{ sim: Sim; observation: Observation }[]> {
     const sims = await this.cellSource.listSims();
-    const { isDataSimOnly } = this.settingsStore.getState();
+    const { isDataSimOnly } = this.context.settingsStore.getState();
     return Promise.all(
       sims
         .filter(sim => sim.isDataSim || !isDataSimOnly)
@@ -50,7 +51,7 @@ export class Modem {
     const observation = interpretModemReport(
       this.sinrScaler.scaleReport(report),
       {
-        deviceModel: this.platform.device.model,
+        deviceModel: this.context.platform.device.model,
         lastOperator: this.registrations.findLastOperator(sim),
         otherSimPlmns: sims
           .filter(other => other !== sim)

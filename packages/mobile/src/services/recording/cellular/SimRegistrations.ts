@@ -1,30 +1,17 @@
 // Remembers, across launches, where and when each SIM last had service.
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { ModemReport, Operator, Sim } from '../../../platform/CellSource';
 import type { Platform } from '../../../platform/Platform';
-import { createPersistedStore } from '../../../stores/createPersistedStore';
+import type { SimRegistrationStore } from '../../../stores/simRegistrationStore';
 
 const DORMANCY_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 /** Limits the writes while a SIM stays on one network. */
 const UPDATE_INTERVAL_MS = 60_000;
 
-interface Registration {
-  operator: Operator;
-  registeredAt: number;
-}
-
 export class SimRegistrations {
-  /** The keys are subscription ids. */
-  private readonly store: StoreApi<Partial<Record<number, Registration>>>;
-
-  constructor(private readonly platform: Platform) {
-    this.store = createPersistedStore(
-      platform.keyValueStore,
-      'simRegistrations',
-      {}
-    );
-  }
+  constructor(
+    private readonly platform: Platform,
+    private readonly store: SimRegistrationStore
+  ) {}
 
   addReport(sim: Sim, { serviceState, networkOperator }: ModemReport): void {
     if (serviceState !== 'inService' || networkOperator.plmn === '') {

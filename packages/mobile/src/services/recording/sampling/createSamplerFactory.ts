@@ -37,12 +37,12 @@ type SamplerStarter = (
 ) => SignalSampler | null;
 
 export function createSamplerFactory(
-  { platform, settingsStore }: ServiceContext,
+  context: ServiceContext,
   onLightState: (state: LightSensorState) => void
 ): SamplerFactory {
   const { clock, cellSource, wifiSource, bleSource, soundSource, lightSource } =
-    platform;
-  const modem = cellSource && new Modem(cellSource, platform, settingsStore);
+    context.platform;
+  const modem = cellSource && new Modem(cellSource, context);
   const wifiScanner = wifiSource && new WifiScanner(wifiSource, clock);
   const bleStream = bleSource && createBleStream(bleSource, clock);
   const soundStream = soundSource && createSoundStream(soundSource, clock);
