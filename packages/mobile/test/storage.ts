@@ -1,8 +1,8 @@
 // Stores and reads test data through the app's own database functions.
 import { getBoundsAround } from '../src/helpers/geometry';
 import { createHeatFilter } from '../src/models/heatQuery';
+import { insertReadings } from '../src/services/archive/readingWrites';
 import { readSurveyPages } from '../src/services/database/readingQueries';
-import { insertReadings } from '../src/services/database/readingWrites';
 import { findSurvey, insertSurvey } from '../src/services/database/surveys';
 import { queryPersonalHeat } from '../src/services/heatmap/heatQueries';
 import { createServiceContext } from '../src/services/ServiceContext';

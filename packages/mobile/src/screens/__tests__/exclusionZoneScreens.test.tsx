@@ -21,7 +21,7 @@ import {
 } from '../../../test/renderConnectedApp';
 import { storeSurvey } from '../../../test/storage';
 import { offsetCoordinate } from '../../helpers/geometry';
-import { copyReadingLinks } from '../../services/database/readingWrites';
+import { copyReadingLinks } from '../../services/archive/readingWrites';
 
 installFakeTimers();
 

@@ -14,7 +14,6 @@ import {
   relabelPointMeasurement,
   upsertPointMeasurements,
 } from '../database/pointMeasurements';
-import { unlinkReadings } from '../database/readingWrites';
 import {
   deleteEmptySurvey,
   findSurvey,
@@ -26,6 +25,7 @@ import type { Transaction } from '../database/transaction';
 import { deleteUnusedImages, listUsedImageIds } from '../floorPlan/planImages';
 import type { ServiceContext } from '../ServiceContext';
 import { queryListedSurveys } from './listedSurveys';
+import { unlinkReadings } from './readingWrites';
 import {
   addRememberedRoomTarget,
   rememberTargets,

@@ -5,8 +5,8 @@ import { group, rollup } from 'd3-array';
 import { v7 as createUuid } from 'uuid';
 
 import { isScan, type Reading } from '../../models/reading';
+import { insertReadings, linkReadings } from '../archive/readingWrites';
 import { createRadioDetailRows } from '../database/readingRows';
-import { insertReadings, linkReadings } from '../database/readingWrites';
 import type { Transaction } from '../database/transaction';
 import { assertWithinLimit } from '../surveyFile/limits';
 import { deriveId, type ReadingIdDeriver } from './derivedIds';

@@ -2,7 +2,7 @@
 import { v7 as createUuid } from 'uuid';
 
 import type { Measurement, Position, Reading } from '../../models/reading';
-import { insertReadings } from '../database/readingWrites';
+import { insertReadings } from '../archive/readingWrites';
 import type { Transaction } from '../database/transaction';
 import type { ServiceContext } from '../ServiceContext';
 import { enqueueCommunityReading } from './recordingQueries';

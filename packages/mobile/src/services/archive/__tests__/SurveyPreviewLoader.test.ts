@@ -12,7 +12,7 @@ import {
 } from '../../../../test/factories';
 import { createMinimumTarget } from '../../../models/target';
 import { createServices } from '../../createServices';
-import { insertReadings } from '../../database/readingWrites';
+import { insertReadings } from '../readingWrites';
 
 const createStrongReading = () => createCellularReading({ value: -90 });
 const createWeakReading = () => createCellularReading({ value: -110 });

@@ -10,7 +10,7 @@ import {
   storeSurvey,
 } from '../../../../test/storage';
 import { UNBOUNDED_TIME_RANGE } from '../../../models/timeRange';
-import { copyReadingLinks } from '../../database/readingWrites';
+import { copyReadingLinks } from '../readingWrites';
 import { SurveyArchive } from '../SurveyArchive';
 import { createTrimConfirmation } from '../trimConfirmation';
 import { countCutMeasurements } from '../trimming';

@@ -21,8 +21,8 @@ import {
 } from '../../../../test/storage';
 import { offsetCoordinate } from '../../../helpers/geometry';
 import { getHeatSample } from '../../../models/reading';
+import { copyReadingLinks, insertReadings } from '../../archive/readingWrites';
 import { SurveyArchive } from '../../archive/SurveyArchive';
-import { copyReadingLinks, insertReadings } from '../../database/readingWrites';
 import { MIN_AGGREGATION_BATCH_SIZE } from '../heatAggregates';
 import { queryHeatInRange } from '../heatQueries';
 

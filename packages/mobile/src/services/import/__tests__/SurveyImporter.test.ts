@@ -7,7 +7,7 @@ import {
   START_TIME_MS,
 } from '../../../../test/factories';
 import { yieldToEventLoop } from '../../../helpers/eventLoop';
-import { insertReadings } from '../../database/readingWrites';
+import { insertReadings } from '../../archive/readingWrites';
 import {
   createCancellingOptions,
   createCellularRecords,

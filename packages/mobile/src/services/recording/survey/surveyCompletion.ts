@@ -4,13 +4,13 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Survey } from '../../../models/survey';
 import type { SqlConnection } from '../../../platform/Storage';
+import { copyReadingLinks } from '../../archive/readingWrites';
 import { createSnapshotName, listSurveyNames } from '../../archive/surveyNames';
 import {
   listPointMeasurements,
   upsertPointMeasurements,
 } from '../../database/pointMeasurements';
 import { findLastReadingTime } from '../../database/readingQueries';
-import { copyReadingLinks } from '../../database/readingWrites';
 import { findSurvey, insertSurvey, updateSurvey } from '../../database/surveys';
 import type { ServiceContext } from '../../ServiceContext';
 

@@ -9,7 +9,7 @@ import {
   createScanReading,
   START_TIME_MS,
 } from '../../../../test/factories';
-import { copyReadingLinks } from '../../database/readingWrites';
+import { copyReadingLinks } from '../../archive/readingWrites';
 import { createSurveyArbitrary, SURVEY_TYPES } from './surveyArbitraries';
 import {
   createPhone,

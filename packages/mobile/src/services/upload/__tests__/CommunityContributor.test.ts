@@ -19,8 +19,8 @@ import {
 } from '../../../../test/fakeApi/testPhone';
 import { storeSurvey } from '../../../../test/storage';
 import { offsetCoordinate } from '../../../helpers/geometry';
+import { copyReadingLinks } from '../../archive/readingWrites';
 import { SurveyArchive } from '../../archive/SurveyArchive';
-import { copyReadingLinks } from '../../database/readingWrites';
 import { updateSurvey } from '../../database/surveys';
 import { saveReading } from '../../recording/saveReading';
 

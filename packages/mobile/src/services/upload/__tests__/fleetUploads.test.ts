@@ -21,8 +21,8 @@ import {
   storeSurvey,
 } from '../../../../test/storage';
 import { offsetCoordinate } from '../../../helpers/geometry';
+import { copyReadingLinks, insertReadings } from '../../archive/readingWrites';
 import { SurveyArchive } from '../../archive/SurveyArchive';
-import { copyReadingLinks, insertReadings } from '../../database/readingWrites';
 import { findSurvey } from '../../database/surveys';
 
 installFakeTimers();

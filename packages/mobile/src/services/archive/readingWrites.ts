@@ -3,22 +3,22 @@
 import type { GridCell } from '@wavetrail/shared';
 
 import {
-  addToHeatAggregates,
-  getPendingKeyRange,
-  rebuildHeatAggregates,
-  registerCarriers,
-} from '../heatmap/heatAggregates';
-import {
   createRadioDetailRows,
   createReadingRow,
   KEEP_STRONGER_RSSI,
   RADIO_DETAIL_ROW_COLUMNS,
   READING_COLUMNS,
   type NewReading,
-} from './readingRows';
-import { insertRows, JSON_LIST } from './sql';
-import { SURVEY_KEY } from './surveys';
-import type { Transaction } from './transaction';
+} from '../database/readingRows';
+import { insertRows, JSON_LIST } from '../database/sql';
+import { SURVEY_KEY } from '../database/surveys';
+import type { Transaction } from '../database/transaction';
+import {
+  addToHeatAggregates,
+  getPendingKeyRange,
+  rebuildHeatAggregates,
+  registerCarriers,
+} from '../heatmap/heatAggregates';
 
 /** Applies the row count of the preceding statement to the reading count. */
 async function updateReadingCount(
