@@ -123,6 +123,19 @@ export default defineConfig(
   },
   LAYERS.flat().map(createLayerConfig),
   {
+    files: ['packages/mobile/src/services/database/*.ts'],
+    rules: restrictImports(
+      DEVELOPMENT_IMPORTS,
+      DEVICE_ONLY_IMPORTS,
+      REACT_IMPORTS,
+      getHigherLayerImports('services'),
+      {
+        regex: '^\\.\\./\\w',
+        message: 'services/database/ must not import another service.',
+      }
+    ),
+  },
+  {
     files: ['packages/mobile/src/platform/native/**'],
     ignores: TEST_FILES,
     rules: restrictImports(
