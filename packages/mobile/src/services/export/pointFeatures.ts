@@ -128,7 +128,8 @@ function addSourceProperties(
       measurement,
       survey.followedSource
     );
-    properties.ap_id = transmitter?.transmitterId;
+    // With colons, GDAL reads an address such as 14:22:33:ab:cd:ef as a time.
+    properties.ap_id = transmitter?.transmitterId.replaceAll(':', '-');
     properties.ap_name = transmitter?.name;
     properties.frequency_mhz = transmitter?.frequencyMHz;
     properties.ap_count = measurement.radioDetails.length;
