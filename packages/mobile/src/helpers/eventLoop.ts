@@ -4,7 +4,7 @@
 declare const requestIdleCallback:
   ((callback: () => void, options: { timeout: number }) => unknown) | undefined;
 
-/** Without a timeout, continuous rendering could starve the work. */
+/** Keeps rendering from starving the work in a browser. React Native ignores it. */
 const IDLE_TIMEOUT_MS = 16;
 
 /**
@@ -20,4 +20,18 @@ export function yieldToEventLoop(): Promise<void> {
       setTimeout(resolve, 0);
     }
   });
+}
+
+/** Works like Array.flatMap, but yields before each `itemsPerTask` items. */
+export async function flatMapInTasks<Item, Result>(
+  items: Item[],
+  mapItem: (item: Item) => Result | Result[],
+  itemsPerTask: number = 250
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += itemsPerTask) {
+    await yieldToEventLoop();
+    results.push(...items.slice(start, start + itemsPerTask).flatMap(mapItem));
+  }
+  return results;
 }

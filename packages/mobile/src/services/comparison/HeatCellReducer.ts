@@ -8,11 +8,13 @@ import {
   type Metric,
 } from '@wavetrail/shared';
 
+import { flatMapInTasks } from '../../helpers/eventLoop';
 import type { LocationLevel } from '../../models/comparison';
 import type { RoutePoint, SeriesReducer } from '../../models/series';
 import { LevelAccumulator } from './LevelAccumulator';
 
-export interface MeasuredHeatCell {
+interface MeasuredHeatCell {
+  key: string;
   gridCell: GridCell;
   daylightPeriod: DaylightPeriod | null;
   level: LocationLevel;
@@ -28,7 +30,9 @@ export function getLocationKey(point: RoutePoint): string {
   return `${getGridCellKey(gridCell)}/${point.daylightPeriod}`;
 }
 
-export class HeatCellReducer implements SeriesReducer<MeasuredHeatCells> {
+export class HeatCellReducer implements SeriesReducer<
+  Promise<MeasuredHeatCells>
+> {
   private readonly entries = new Map<
     string,
     { firstPoint: RoutePoint; accumulator: LevelAccumulator }
@@ -49,19 +53,18 @@ export class HeatCellReducer implements SeriesReducer<MeasuredHeatCells> {
     entry.accumulator.addSample(point);
   }
 
-  getResult(): MeasuredHeatCells {
-    const heatCells: MeasuredHeatCells = new Map();
-    for (const [key, { firstPoint, accumulator }] of this.entries) {
-      const level = accumulator.getLevel();
-      if (level) {
-        heatCells.set(key, {
-          gridCell: getGridCell(firstPoint, GEOHASH_ZOOM_LEVEL),
-          daylightPeriod: firstPoint.daylightPeriod,
-          level,
-          firstPoint,
-        });
+  async getResult(): Promise<MeasuredHeatCells> {
+    const heatCells = await flatMapInTasks(
+      [...this.entries],
+      ([key, { firstPoint, accumulator }]) => {
+        const level = accumulator.getLevel();
+        const gridCell = getGridCell(firstPoint, GEOHASH_ZOOM_LEVEL);
+        const { daylightPeriod } = firstPoint;
+        return level
+          ? { key, gridCell, daylightPeriod, level, firstPoint }
+          : [];
       }
-    }
-    return heatCells;
+    );
+    return new Map(heatCells.map(heatCell => [heatCell.key, heatCell]));
   }
 }

@@ -1,10 +1,10 @@
 // Compares saved surveys. One pass over each finds the common locations, and a
 // second evaluates the readings there.
 import type { Metric } from '@wavetrail/shared';
-import { greatest, group, rollups, sort, union } from 'd3-array';
+import { greatest, group, groups, sort, union } from 'd3-array';
 
 import { UserFacingError } from '../../helpers/errors';
-import { yieldToEventLoop } from '../../helpers/eventLoop';
+import { flatMapInTasks, yieldToEventLoop } from '../../helpers/eventLoop';
 import type {
   ComparisonRules,
   SeriesSelector,
@@ -19,10 +19,7 @@ import {
 import { getPrimaryMetricOfSurvey, type Survey } from '../../models/survey';
 import type { SurveyTargets, Target } from '../../models/target';
 import { getCarrierName } from '../../signals/cellular/carrierName';
-import {
-  getDefinitionOfSurvey,
-  getValueScale,
-} from '../../signals/signalDefinitions';
+import { getValueScale } from '../../signals/signalDefinitions';
 import type { CarrierStore } from '../../stores/carrierStore';
 import { combineEvaluations } from '../analysis/evaluation/combineEvaluations';
 import { evaluateRooms } from '../analysis/evaluation/evaluateRooms';
@@ -120,7 +117,7 @@ export class SurveyComparer {
       );
     }
     const series = selectSeries(selectors, seriesBySurvey);
-    const overlap = findOverlap(series, rules);
+    const overlap = await findOverlap(series, rules);
     const { basis, locations } = overlap;
     const evaluated: EvaluatedSeries[] = [];
     for (const [index, item] of series.entries()) {
@@ -168,32 +165,38 @@ export class SurveyComparer {
       ({ measurement }) => getSimSlot(measurement)
     );
     const simSlots = sort(union(heatCellsBySim.keys(), pointsBySim.keys()));
-    return (simSlots.length > 0 ? simSlots : [DEFAULT_SIM_SLOT]).map(
-      simSlot => {
-        const heatCells: MeasuredHeatCells =
-          heatCellsBySim.get(simSlot) ?? new Map();
-        const pointMeasurements = pointsBySim.get(simSlot) ?? [];
-        const carrierName = getDefinitionOfSurvey(survey).hasCarriers
-          ? this.findMainCarrier([
-              ...Array.from(heatCells.values(), cell => cell.firstPoint),
-              ...pointMeasurements.map(point =>
-                createSignalSample(point.measurement)
-              ),
-            ])
-          : null;
-        return { survey, simSlot, carrierName, heatCells, pointMeasurements };
-      }
-    );
+    const series: MeasuredSeries[] = [];
+    for (const simSlot of simSlots.length > 0 ? simSlots : [DEFAULT_SIM_SLOT]) {
+      const heatCells: MeasuredHeatCells =
+        (await heatCellsBySim.get(simSlot)) ?? new Map();
+      const pointMeasurements = pointsBySim.get(simSlot) ?? [];
+      const carrierName = await this.findMainCarrier([
+        ...Array.from(heatCells.values(), cell => cell.firstPoint),
+        ...pointMeasurements.map(point =>
+          createSignalSample(point.measurement)
+        ),
+      ]);
+      series.push({
+        survey,
+        simSlot,
+        carrierName,
+        heatCells,
+        pointMeasurements,
+      });
+    }
+    return series;
   }
 
-  private findMainCarrier(samples: SignalSample[]): string | null {
+  private async findMainCarrier(
+    samples: SignalSample[]
+  ): Promise<string | null> {
     const { directory } = this.carrierStore.getState();
-    const counts = rollups(
+    const names = await flatMapInTasks(
       samples.filter(({ carrier, mcc }) => carrier || mcc),
-      members => members.length,
       sample => getCarrierName(directory, sample)
     );
-    return greatest(counts, ([, count]) => count)?.[0] ?? null;
+    const occurrences = groups(names, name => name);
+    return greatest(occurrences, ([, items]) => items.length)?.[0] ?? null;
   }
 
   private async evaluateRoute(

@@ -1,7 +1,7 @@
 // Assembles a comparison from the series, their overlap and their evaluations.
 import { cross, mean, range, sum } from 'd3-array';
 
-import { yieldToEventLoop } from '../../helpers/eventLoop';
+import { flatMapInTasks } from '../../helpers/eventLoop';
 import type {
   ComparedLocation,
   ComparedSeries,
@@ -33,16 +33,14 @@ export interface EvaluatedSeries extends MeasuredSeries, SeriesResult {
   sims: MeasuredSeries[];
 }
 
-/** Compares the last level of each location with its first. */
-function listChanges(
-  locations: ComparedLocation[],
+/** Compares the last level of `location` with its first. */
+function getLocationChange(
+  location: ComparedLocation,
   rules: ComparisonRules
-): LocationChange[] {
-  return locations.flatMap(location => {
-    const { levels } = location;
-    const change = compareLevels(levels[0], levels[levels.length - 1], rules);
-    return change ? { ...location, ...change } : [];
-  });
+): LocationChange | [] {
+  const { levels } = location;
+  const change = compareLevels(levels[0], levels[levels.length - 1], rules);
+  return change ? { ...location, ...change } : [];
 }
 
 async function comparePairs(
@@ -54,14 +52,16 @@ async function comparePairs(
   for (const [baselineIndex, candidateIndex] of cross(indexes, indexes)) {
     if (baselineIndex < candidateIndex) {
       const pair = [series[baselineIndex], series[candidateIndex]];
-      const locations = listChanges(findOverlap(pair, rules).locations, rules);
+      const overlap = await findOverlap(pair, rules);
+      const locations = await flatMapInTasks(overlap.locations, location =>
+        getLocationChange(location, rules)
+      );
       pairs.push({
         ...summarizeChanges(locations, rules),
         baselineIndex,
         candidateIndex,
         locations,
       });
-      await yieldToEventLoop();
     }
   }
   return pairs;
@@ -92,7 +92,10 @@ function compareRooms(
     return {
       roomName,
       levels,
-      summary: summarizeChanges(listChanges(members, rules), rules),
+      summary: summarizeChanges(
+        members.flatMap(member => getLocationChange(member, rules)),
+        rules
+      ),
       levelChange: compareLevels(levels[0], levels[levels.length - 1], rules),
     };
   });
@@ -129,32 +132,47 @@ function countMeasuredLocations(
         sum(locations, ({ pointMatch }) => pointMatch[seriesIndex].length - 1);
 }
 
+async function summarizeSeries(
+  series: EvaluatedSeries,
+  seriesIndex: number,
+  overlap: Overlap,
+  rules: ComparisonRules
+): Promise<ComparedSeries> {
+  const { survey, simSlot, carrierName, evaluation, distribution } = series;
+  const bestLocations = await flatMapInTasks(overlap.locations, location =>
+    isBest(location, seriesIndex, rules) ? location : []
+  );
+  return {
+    survey,
+    simSlot,
+    carrierName,
+    evaluation,
+    distribution,
+    sims: series.sims.map(sim => ({
+      simSlot: sim.simSlot,
+      carrierName: sim.carrierName,
+    })),
+    measuredLocationCount: countMeasuredLocations(series, seriesIndex, overlap),
+    medianLevel: getMedianLevel(listLevels(overlap.locations, seriesIndex)),
+    bestLocationCount: bestLocations.length,
+  };
+}
+
 export async function buildComparison(
   series: EvaluatedSeries[],
   overlap: Overlap,
   rules: ComparisonRules
 ): Promise<SurveyComparison> {
   const { basis, locations } = overlap;
+  const comparedSeries: ComparedSeries[] = [];
+  for (const [index, item] of series.entries()) {
+    comparedSeries.push(await summarizeSeries(item, index, overlap, rules));
+  }
   return {
     ...rules,
     ...overlap,
     pairs: await comparePairs(series, rules),
-    series: series.map((item, index) => ({
-      survey: item.survey,
-      simSlot: item.simSlot,
-      carrierName: item.carrierName,
-      sims: item.sims.map(({ simSlot, carrierName }) => ({
-        simSlot,
-        carrierName,
-      })),
-      measuredLocationCount: countMeasuredLocations(item, index, overlap),
-      evaluation: item.evaluation,
-      distribution: item.distribution,
-      medianLevel: getMedianLevel(listLevels(locations, index)),
-      bestLocationCount: locations.filter(location =>
-        isBest(location, index, rules)
-      ).length,
-    })),
+    series: comparedSeries,
     noOverlapReason: findNoOverlapReason(series, overlap, rules),
     rooms: basis === 'pointMeasurements' ? compareRooms(locations, rules) : [],
     target: series[0].evaluation.target,

@@ -1,7 +1,6 @@
 // Decides which of two levels at one location is better, and sums up changes.
 import { count, mean, sort } from 'd3-array';
 
-import { roundToDecimals } from '../../helpers/rounding';
 import {
   MIN_DIFFERENCE_DB,
   MIN_DIFFERENCE_RATIO,
@@ -18,6 +17,9 @@ import { MIN_COVERED_RSRP_DBM } from '../heatmap/carrierCoverage';
 /** A gap of this size between two outage shares weighs as much as the values. */
 const MIN_OUTAGE_SHARE_GAP = 0.25;
 
+/** Absorbs floating-point error in an amount that is exactly on a threshold. */
+const TOLERANCE = 1e-9;
+
 const STATE_RANKS: Record<SignalState, number> = {
   noSignal: 0,
   '2G': 1,
@@ -33,22 +35,19 @@ function getChange(score: number): Change {
   return score > 0 ? 'better' : 'worse';
 }
 
-/** Returns 0 if `amount` is under `threshold`, ignoring floating-point error. */
 function getSignificantSign(amount: number, threshold: number): number {
-  return roundToDecimals(Math.abs(amount), 9) < threshold
-    ? 0
-    : Math.sign(amount);
+  return Math.abs(amount) < threshold - TOLERANCE ? 0 : Math.sign(amount);
 }
 
 function compareStates(
   baseline: LocationLevel,
   candidate: LocationLevel
 ): Change | null {
-  const [lower, higher] = sort(
-    [baseline, candidate],
-    ({ state }) => STATE_RANKS[state]
-  );
-  const change = higher === candidate ? 'better' : 'worse';
+  const isGain = STATE_RANKS[candidate.state] > STATE_RANKS[baseline.state];
+  const [lower, higher] = isGain
+    ? [baseline, candidate]
+    : [candidate, baseline];
+  const change = isGain ? 'better' : 'worse';
   if (lower.state === 'noSignal' || higher.state === '3G') {
     return change;
   }

@@ -1,6 +1,7 @@
 // Finds the locations at which every one of several series measured.
 import { getDaylightPeriod, type DaylightPeriod } from '@wavetrail/shared';
 
+import { flatMapInTasks } from '../../helpers/eventLoop';
 import type {
   ComparedLocation,
   ComparisonBasis,
@@ -44,14 +45,19 @@ export function findCommonFloorPlan(
 }
 
 /** As in a survey's result, readings after dark displace those in daylight. */
-function listCommonHeatCells(series: MeasuredSeries[]): CommonLocation[] {
-  const locations: CommonLocation[] = [];
-  for (const [key, { gridCell, daylightPeriod }] of series[0].heatCells) {
-    const levels = series.flatMap(
-      ({ heatCells }) => heatCells.get(key)?.level ?? []
-    );
-    if (levels.length === series.length) {
-      locations.push({
+async function listCommonHeatCells(
+  series: MeasuredSeries[]
+): Promise<CommonLocation[]> {
+  const locations = await flatMapInTasks(
+    [...series[0].heatCells.values()],
+    ({ key, gridCell, daylightPeriod }): CommonLocation | [] => {
+      const levels = series.flatMap(
+        ({ heatCells }) => heatCells.get(key)?.level ?? []
+      );
+      if (levels.length < series.length) {
+        return [];
+      }
+      return {
         key,
         gridCell,
         planPosition: null,
@@ -60,9 +66,9 @@ function listCommonHeatCells(series: MeasuredSeries[]): CommonLocation[] {
         levels,
         daylightPeriod,
         pointMatch: [],
-      });
+      };
     }
-  }
+  );
   const afterDark = locations.filter(
     ({ daylightPeriod }) => daylightPeriod === 'afterDark'
   );
@@ -88,10 +94,10 @@ function listDaylightPeriods(points: PointMeasurement[]): DaylightPeriod[] {
   );
 }
 
-function listPointMatches(
+async function listPointMatches(
   series: MeasuredSeries[],
   { metric }: ComparisonRules
-): PointMatch[] {
+): Promise<PointMatch[]> {
   const pointsBySeries = series.map(item => item.pointMeasurements);
   if (series.some(({ survey }) => survey.floorPlan)) {
     return findCommonFloorPlan(series)
@@ -106,12 +112,13 @@ function listPointMatches(
   );
 }
 
-function listCommonPoints(
+async function listCommonPoints(
   series: MeasuredSeries[],
   rules: ComparisonRules
-): CommonLocation[] {
-  return listPointMatches(series, rules)
-    .map((pointMatch): CommonLocation => {
+): Promise<CommonLocation[]> {
+  const locations = await flatMapInTasks(
+    await listPointMatches(series, rules),
+    (pointMatch): CommonLocation => {
       const points = pointMatch.flat();
       const { id, planPosition, label } = points[points.length - 1];
       return {
@@ -127,8 +134,9 @@ function listCommonPoints(
         daylightPeriod: null,
         pointMatch,
       };
-    })
-    .filter(({ levels }) => levels.length === series.length);
+    }
+  );
+  return locations.filter(({ levels }) => levels.length === series.length);
 }
 
 function isComparable(
@@ -143,17 +151,19 @@ function isComparable(
 }
 
 /** Uses the heat cells or the point measurements, whichever are more. */
-export function findOverlap(
+export async function findOverlap(
   series: MeasuredSeries[],
   rules: ComparisonRules
-): Overlap {
-  const heatCells = listCommonHeatCells(series);
-  const points = listCommonPoints(series, rules);
+): Promise<Overlap> {
+  const heatCells = await listCommonHeatCells(series);
+  const points = await listCommonPoints(series, rules);
   const usesPoints =
     points.length > heatCells.length ||
     series.every(item => item.heatCells.size === 0);
   const measured = usesPoints ? points : heatCells;
-  const locations = measured.filter(location => isComparable(location, rules));
+  const locations = await flatMapInTasks(measured, location =>
+    isComparable(location, rules) ? location : []
+  );
   return {
     basis: usesPoints ? 'pointMeasurements' : 'heatCells',
     locations,

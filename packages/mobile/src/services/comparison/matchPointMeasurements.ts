@@ -1,11 +1,15 @@
 // Finds the point measurements that several series took at the same location.
 import { cross, group, groups, least, min } from 'd3-array';
 
+import { flatMapInTasks } from '../../helpers/eventLoop';
+import { getDistanceM } from '../../helpers/geometry';
 import { getPlanDistanceM, type PlanPosition } from '../../models/floorPlan';
 import type { PointMeasurement } from '../../models/survey';
 
 /** Covers the error of tapping the same position on a plan a second time. */
-export const MATCH_RADIUS_M = 1;
+const MATCH_RADIUS_M = 1;
+/** Allows for two poor fixes, and tells buildings with equal room names apart. */
+const MAX_FIX_DISTANCE_M = 150;
 const NEIGHBOR_OFFSETS = cross([-1, 0, 1], [-1, 0, 1]);
 const DEFAULT_LABEL_PATTERN = /^Spot \d+$/;
 
@@ -27,11 +31,11 @@ function getBinKey(
 }
 
 /** Gives each anchor its nearest points. A point belongs to at most one anchor. */
-function groupByAnchor(
+async function groupByAnchor(
   points: PlacedMeasurement[],
   anchorsByBin: Map<string, PlanPosition[]>
-): Map<PlanPosition, PointMeasurement[]> {
-  const assignments = points.flatMap(point => {
+): Promise<Map<PlanPosition, PointMeasurement[]>> {
+  const assignments = await flatMapInTasks(points, point => {
     const { planPosition } = point;
     const candidates = NEIGHBOR_OFFSETS.flatMap(
       offsets => anchorsByBin.get(getBinKey(planPosition, offsets)) ?? []
@@ -61,16 +65,25 @@ function intersectGroups<Key>(
 }
 
 /** The series must share a floor plan. The first one's positions are the anchors. */
-export function matchByPlanPosition(
+export async function matchByPlanPosition(
   pointsBySeries: PointMeasurement[][]
-): PointMatch[] {
+): Promise<PointMatch[]> {
   const placedBySeries = pointsBySeries.map(points => points.filter(isPlaced));
   const anchorsByBin = group(
     placedBySeries[0].map(({ planPosition }) => planPosition),
     anchor => getBinKey(anchor)
   );
-  return intersectGroups(
-    placedBySeries.map(points => groupByAnchor(points, anchorsByBin))
+  const groupsBySeries = [];
+  for (const points of placedBySeries) {
+    groupsBySeries.push(await groupByAnchor(points, anchorsByBin));
+  }
+  return intersectGroups(groupsBySeries);
+}
+
+function arePositionsClose(match: PointMatch): boolean {
+  const positions = match.flat().flatMap(({ position }) => position ?? []);
+  return positions.every(
+    position => getDistanceM(positions[0], position) <= MAX_FIX_DISTANCE_M
   );
 }
 
@@ -88,5 +101,5 @@ export function matchByName(
         ({ roomName, label }) => JSON.stringify([roomName, label]).toLowerCase()
       )
     )
-  );
+  ).filter(arePositionsClose);
 }
