@@ -23,8 +23,6 @@ const KML_SCHEMA_ID = 'point';
 /** A white dot from Google Earth's standard icons, which a style can tint. */
 const KML_ICON_URL =
   'https://maps.google.com/mapfiles/kml/shapes/shaded_dot.png';
-/** Viewers read a balloon as HTML, so it shows no field that holds users' text. */
-const KML_BALLOON_TEXT = `$[${KML_SCHEMA_ID}/class]: $[${KML_SCHEMA_ID}/value] $[${KML_SCHEMA_ID}/unit], $[${KML_SCHEMA_ID}/t]`;
 /** XML 1.0 cannot hold these characters, even as references. */
 const NON_XML_PATTERN =
   /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
@@ -41,7 +39,7 @@ function formatKmlStyle(color: string): string {
   const [red, green, blue] = [1, 3, 5].map(index =>
     color.slice(index, index + 2)
   );
-  return `<Style id="${getStyleId(color)}"><IconStyle><color>ff${blue}${green}${red}</color><scale>0.6</scale><Icon><href>${KML_ICON_URL}</href></Icon></IconStyle><BalloonStyle><text>${KML_BALLOON_TEXT}</text></BalloonStyle></Style>`;
+  return `<Style id="${getStyleId(color)}"><IconStyle><color>ff${blue}${green}${red}</color><scale>0.6</scale><Icon><href>${KML_ICON_URL}</href></Icon></IconStyle><BalloonStyle><text>$[description]</text></BalloonStyle></Style>`;
 }
 
 function formatKmlHeader(title: string, surveys: Survey[]): string {
@@ -58,6 +56,13 @@ function formatKmlHeader(title: string, surveys: Survey[]): string {
   ].join('\n');
 }
 
+/** Viewers read a balloon as HTML, so it holds none of the user's text. */
+function formatDescription({ time, properties }: PointFeature): string {
+  const { value, unit } = properties;
+  const quantity = value === null ? '' : `, ${value} ${unit}`;
+  return `${properties.class}${quantity}, ${time}`;
+}
+
 /** A reading has no name, because a viewer would draw it beside every dot. */
 function formatPlacemark(feature: PointFeature): string {
   const { lat, lon, label, time, color, properties } = feature;
@@ -69,7 +74,7 @@ function formatPlacemark(feature: PointFeature): string {
     }
   }
   const name = label === null ? '' : `<name>${escapeXml(label)}</name>`;
-  return `<Placemark>${name}<TimeStamp><when>${time}</when></TimeStamp><styleUrl>#${getStyleId(color)}</styleUrl><ExtendedData><SchemaData schemaUrl="#${KML_SCHEMA_ID}">${data}</SchemaData></ExtendedData><Point><coordinates>${lon},${lat}</coordinates></Point></Placemark>`;
+  return `<Placemark>${name}<description>${formatDescription(feature)}</description><TimeStamp><when>${time}</when></TimeStamp><styleUrl>#${getStyleId(color)}</styleUrl><ExtendedData><SchemaData schemaUrl="#${KML_SCHEMA_ID}">${data}</SchemaData></ExtendedData><Point><coordinates>${lon},${lat}</coordinates></Point></Placemark>`;
 }
 
 export const POINT_FORMATTERS: Record<PointFileFormat, PointFormatter> = {
