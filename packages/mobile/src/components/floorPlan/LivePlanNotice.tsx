@@ -9,9 +9,6 @@ import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { Notice } from '../common/Notice';
 import { BlockReasonNotice } from '../recording/BlockReasonNotice';
 
-const THROTTLING_ADVICE =
-  'To skip this wait, turn off “Wi-Fi scan throttling” in Android’s Developer options.';
-
 interface LivePlanNoticeProps {
   survey: Survey;
   measuring: PlanMeasuring;
@@ -32,10 +29,12 @@ export function LivePlanNotice({
     return (
       <Notice
         tone="info"
-        title={
-          isScanThrottled ? `Stay here for ${nextScanDelaySec} s` : undefined
+
+        message={
+          isScanThrottled
+            ? `Stay here. Next scan in ${nextScanDelaySec} s.`
+            : pointMeasurementMessage
         }
-        message={isScanThrottled ? THROTTLING_ADVICE : pointMeasurementMessage}
         action={{
           label: 'Cancel',
           onPress: () => surveyRecorder.cancelPointMeasurement(),

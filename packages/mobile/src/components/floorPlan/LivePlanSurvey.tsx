@@ -29,6 +29,7 @@ import { getIndoorScale } from '../../signals/indoorScale';
 import { isIlluminance } from '../../signals/unitFormatter';
 import { findLastChange } from '../../stores/planHistoryStore';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
+import { AppText } from '../common/AppText';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { RoundButton } from '../common/RoundButton';
 import { LiveResult } from '../evaluation/LiveResult';
@@ -55,7 +56,8 @@ export function LivePlanSurvey({
   const { surveyRecorder, floorPlanEditor, liveSurveyStore } = useServices();
   const navigation = useNavigation();
   const topInsetPt = useSafeAreaInsets().top + LIVE_HEADER_HEIGHT_PT;
-  const { measurement, simSlot } = useVisibleState(liveSurveyStore);
+  const { measurement, simSlot, isScanThrottled } =
+    useVisibleState(liveSurveyStore);
   const { survey: storedSurvey, evaluation } = useLiveEvaluation(startedSurvey);
   const survey = isIndoorSurvey(storedSurvey) ? storedSurvey : startedSurvey;
   const { query, pointMeasurements } = usePointMeasurements(survey.id, simSlot);
@@ -143,7 +145,14 @@ export function LivePlanSurvey({
         headline={
           <HeadlineCard>
             <IndoorHeadline {...liveView} />
-            <LiveResult survey={survey} />
+            {isMeasuring && isScanThrottled ? (
+              <AppText variant="secondary" color="headlineText">
+                To skip this wait, turn off “Wi-Fi scan throttling” in Android’s
+                Developer options.
+              </AppText>
+            ) : (
+              <LiveResult survey={survey} />
+            )}
           </HeadlineCard>
         }
       >

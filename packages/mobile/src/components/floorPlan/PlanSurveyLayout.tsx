@@ -1,6 +1,6 @@
 // What a live and a saved indoor survey share: the plan under a sheet with its
 // legend and rooms, and the editing of both.
-import { least } from 'd3-array';
+import { least, sort } from 'd3-array';
 import {
   useEffect,
   useRef,
@@ -9,8 +9,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import type { PlanEditor } from '../../hooks/floorPlan/usePlanEditor';
 import type { PlanMeasuring } from '../../hooks/floorPlan/usePlanMeasuring';
 import { usePlanView } from '../../hooks/floorPlan/usePlanView';
@@ -40,9 +40,6 @@ import { PlanCanvas } from './PlanCanvas';
 import { PlanEditorSheets } from './PlanEditorSheets';
 import { PlanLegend } from './PlanLegend';
 import { PlanViewChips, type PlanSourceSelection } from './PlanViewChips';
-
-/** On a shorter screen, the legend is one drag away, which leaves more plan. */
-const MIN_RESTING_LEGEND_WINDOW_PT = 720;
 
 export interface PlanSurveyData extends PlanSourceSelection {
   survey: IndoorSurvey;
@@ -85,7 +82,7 @@ export function PlanSurveyLayout({
   const sheetRef = useRef<MapSheetControls>(null);
   const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
   const view = usePlanView(survey, pointMeasurements, evaluation.rooms);
-  const isTall = useWindowDimensions().height >= MIN_RESTING_LEGEND_WINDOW_PT;
+  const isShortWindow = useIsShortWindow();
   const remainingPoints = measuring?.remainingPoints ?? [];
   const selectedPoint =
     'pointMeasurement' in mode ? mode.pointMeasurement : null;
@@ -147,8 +144,13 @@ export function PlanSurveyLayout({
     }
   }
 
+  // Measuring needs the plan as large as possible.
+  const hasRestingLegend = !(isShortWindow && measuring);
+  const hasRestingChips = !isShortWindow && !measuring;
+  const failingIds = new Set(
+    evaluation.rooms.flatMap(room => room.failingPointMeasurementIds)
+  );
   const legend = <PlanLegend view={view} />;
-  const hasRestingChips = isTall && !measuring;
   const chips = (
     <PlanViewChips
       {...sourceSelection}
@@ -190,17 +192,20 @@ export function PlanSurveyLayout({
         summary={
           <>
             {headline}
-            {isTall && legend}
+            {hasRestingLegend && legend}
             {hasRestingChips && chips}
           </>
         }
       >
-        {!isTall && legend}
+        {!hasRestingLegend && legend}
         {!hasRestingChips && chips}
         <RoomSection
           survey={survey}
           evaluation={evaluation}
-          pointMeasurements={pointMeasurements}
+          pointMeasurements={sort(
+            pointMeasurements,
+            ({ id }) => !failingIds.has(id)
+          )}
           scale={getIndoorScale(getPrimaryMetricOfSurvey(survey))}
           onSelectPoint={selectPoint}
         />

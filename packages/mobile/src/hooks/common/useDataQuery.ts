@@ -22,28 +22,31 @@ export function useDataQuery<Data>(
   // Only `changeEvent` makes the data stale.
   const query = useQuery({ queryKey, queryFn: loadData, staleTime: Infinity });
 
-  const invalidateQuery = useEffectEvent(() => {
+  function refetchStaleQuery(): void {
+    queryClient.refetchQueries(
+      { queryKey, stale: true },
+      { cancelRefetch: false }
+    );
+  }
+
+  const invalidateQuery = useEffectEvent(async () => {
     // A running load may have read the data before the change.
     queryClient.cancelQueries({ queryKey });
-    queryClient.invalidateQueries({
-      queryKey,
-      refetchType: isVisible ? 'active' : 'none',
-    });
+    // Every user of the query gets this far first, so they all share one load.
+    await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    if (isVisible) {
+      refetchStaleQuery();
+    }
   });
   useEffect(
     () => events.on(changeEvent, () => invalidateQuery()),
     [events, changeEvent]
   );
 
-  const refetchStaleQuery = useEffectEvent(() =>
-    queryClient.refetchQueries(
-      { queryKey, stale: true },
-      { cancelRefetch: false }
-    )
-  );
+  const handleShown = useEffectEvent(refetchStaleQuery);
   useEffect(() => {
     if (isVisible) {
-      refetchStaleQuery();
+      handleShown();
     }
   }, [isVisible]);
 

@@ -1,4 +1,4 @@
-// Start Survey: the choice of signal type, target, interval and name.
+// Start Survey: the choice of signal type, target, name, and interval or floor plan.
 import {
   SIGNAL_TYPES,
   surveyNameSchema,
@@ -52,7 +52,7 @@ const formSchema = z.object({
     .pipe(surveyNameSchema.optional()),
 });
 
-const SETTING_OPTIONS = [
+const IS_INDOOR_OPTIONS = [
   { value: false, label: 'Outdoors' },
   { value: true, label: 'Indoors' },
 ];
@@ -158,7 +158,7 @@ export function StartSurveyScreen({
       <ScrollScreen>
         <SegmentedControl
           title="Where"
-          options={SETTING_OPTIONS}
+          options={IS_INDOOR_OPTIONS}
           value={isIndoor}
           isStretched
           onChange={setIsIndoor}

@@ -70,6 +70,19 @@ test('a change during the first load of a query replaces that load', async () =>
   expect(result.current).toBe('changed');
 });
 
+test('two users of one query share the load after a change', async () => {
+  const loadData = jest.fn().mockResolvedValue([]);
+  await renderWithProviders(function useSurveysTwice() {
+    useDataQuery(['surveys'], loadData, 'surveysChanged');
+    useDataQuery(['surveys'], loadData, 'surveysChanged');
+  });
+  loadData.mockClear();
+
+  await emitChange();
+
+  expect(loadData).toHaveBeenCalledTimes(1);
+});
+
 describe('after two changes, the query of a hidden screen', () => {
   const loadData = jest.fn();
   let view;

@@ -1,6 +1,11 @@
 // Picking the picture of a plan, and when it is deleted.
 import { createTestPlatform } from '../../../../test/createTestPlatform';
-import { createPicturePlan, storeIndoorSurvey } from '../../../../test/indoor';
+import {
+  createFloorPlan,
+  createPicturePlan,
+  HALL,
+  storeIndoorSurvey,
+} from '../../../../test/indoor';
 import { createServices } from '../../createServices';
 import { listEarlierPlans } from '../createFloorPlan';
 import { pickPlanImage } from '../planImages';
@@ -80,6 +85,21 @@ test('a launch deletes only the pictures that no survey uses', async () => {
   await createServices(app.platform).startServices();
 
   expect(await app.listImageIds()).toEqual([app.floorPlan.imageId]);
+});
+
+test('a picture can be put under a blank plan, which keeps its rooms', async () => {
+  const app = createServices(createTestPlatform());
+  const { id } = await storeIndoorSurvey(app.database, [[1, 1, 500]], {
+    floorPlan: createFloorPlan({ rooms: [HALL] }),
+  });
+  const picturePlan = await createPicturePlan(app.platform, { widthM: 30 });
+
+  await app.floorPlanEditor.setPicture(id, picturePlan);
+
+  expect((await app.surveyArchive.findSurvey(id)).floorPlan).toEqual({
+    ...picturePlan,
+    rooms: [HALL],
+  });
 });
 
 test('a plan of several surveys is offered once', async () => {
