@@ -11,10 +11,10 @@ import { describeLimit, IMPORT_LIMITS } from '../surveyFile/limits';
 import { createPointMeasurementRecords } from './csvRecords';
 
 /**
- * The share of the row limit that one file takes. It leaves 500 bytes a row
- * within the size limit, and a row has 200 to 350.
+ * The share of the row limit that one file takes. It leaves 625 bytes a row
+ * within the size limit. A row has 200 to 350, or about 500 with six neighbours.
  */
-const ROW_LIMIT_SHARE = 0.5;
+const ROW_LIMIT_SHARE = 0.4;
 
 /** A whole survey, or one time range of a survey that is too large for a file. */
 export interface SurveySegment {

@@ -19,8 +19,8 @@ let phone;
 
 beforeEach(() => {
   phone = createPhone();
-  // A part takes half of this: 4 rows.
-  jest.replaceProperty(IMPORT_LIMITS.rowCount, 'max', 8);
+  // A part takes 40% of this: 4 rows.
+  jest.replaceProperty(IMPORT_LIMITS.rowCount, 'max', 10);
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -127,6 +127,33 @@ test('declining a part deletes it and those after it', async () => {
   expect([...phone.fileStorage.files.keys()]).toEqual([
     expect.stringContaining('part-1-of-3'),
   ]);
+});
+
+test('a part of readings with six neighbours stays within the size limit', async () => {
+  jest.replaceProperty(IMPORT_LIMITS.rowCount, 'max', 1000);
+  jest.replaceProperty(IMPORT_LIMITS.unpackedSizeMb, 'max', 0.25);
+  const neighborCells = range(500, 506).map(pci => ({
+    networkType: 'LTE',
+    arfcn: 66811,
+    pci,
+    strengthDbm: -110,
+    rsrq: -15,
+  }));
+  const survey = await phone.storeSurvey(
+    range(500).map(index =>
+      createCellularReading({
+        t: START_TIME_MS + index,
+        lat: 52.370123456789,
+        lon: 4.895212345678901,
+        accuracyM: Math.fround(3.79),
+        speedMps: Math.fround(13.89),
+        cellDetail: { neighborCells, nrRsrp: -101, nrArfcn: 632000 },
+      })
+    ),
+    { name: 'Ring road and harbour, second carrier, evening peak' }
+  );
+
+  expect(await exportRowCounts([survey])).toEqual([400, 100]);
 });
 
 test('a part stays within the survey limit', async () => {
