@@ -15,7 +15,7 @@ import type { Reading } from '../../models/reading';
 export interface ImportedArea {
   signalType: SignalType;
   area: BoundingBox;
-  /** That of the first reading. */
+  /** The daylight period of the first reading. */
   daylightPeriod: DaylightPeriod;
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { PLAN_SIDE_RANGE_M, type FloorPlan } from '../../models/floorPlan';
 
-/** It keeps the row that holds a plan within the limit for a row's length. */
+/** Keeps the CSV row that holds a plan within MAX_ROW_LENGTH. */
 export const MAX_ROOM_COUNT = 500;
 
 const offsetSchema = z.number().min(0).max(PLAN_SIDE_RANGE_M.max);

@@ -62,7 +62,7 @@ export class CommunityContributor {
     }
   }
 
-  /** Sends what is due without cutting a backoff delay short. */
+  /** Sends the due readings, after any backoff delay has elapsed. */
   sendDueReadings(): void {
     this.worker.drainWhenDue();
   }

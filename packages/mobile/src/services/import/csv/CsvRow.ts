@@ -68,7 +68,7 @@ export class CsvRow<Column extends string = string> {
       return parseNumber(token, this.decimalSeparator);
     }
     const value = parseNumber(token, '.');
-    // As in an export, where a point is always the decimal separator.
+    // In a comma-separated file, a point is the decimal separator.
     if (this.header.delimiter === ',' && !token.includes(',')) {
       return value;
     }

@@ -92,7 +92,7 @@ export function parseTimeCandidates(text: string): number[] {
   return parseDate(date).map(midnightMs => midnightMs + minuteMs + secondsMs);
 }
 
-/** `text` is a valid time. */
+/** `text` must be a time that parseTimeCandidates accepts. */
 export function hasTimeZone(text: string): boolean {
   return TIME_ZONE_PATTERN.test(text);
 }

@@ -46,7 +46,7 @@ function describeFormats(): string {
   return `You can import files from ${formatList(appNames, appNames.length)}, alone or in a ZIP. If this is a spreadsheet, save it as “CSV UTF-8” and import that.`;
 }
 
-/** Goes by content, because pickers and mail apps change names and types. */
+/** Checks the content, because pickers and mail apps change names and types. */
 async function hasSignature(
   source: ByteSource,
   signature: string

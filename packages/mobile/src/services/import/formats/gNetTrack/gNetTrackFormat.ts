@@ -3,7 +3,7 @@ import type { CsvHeader } from '../../csv/CsvHeader';
 import type { ImportFormat } from '../../ImportFormat';
 import { GNetTrackReader } from './GNetTrackReader';
 
-/** A full log can have these too. */
+/** Columns of the `_events` and `_datatest` files. A main log can have them too. */
 const AUXILIARY_FILE_COLUMNS = ['EventType', 'PINGAVG'];
 const MAIN_LOG_COLUMNS = ['Operator', 'ARFCN', 'PSC', 'Speed', 'Altitude'];
 
