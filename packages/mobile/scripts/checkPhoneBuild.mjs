@@ -1,5 +1,5 @@
 // Checks the phone build as far as is possible without the Android SDK or
-// Xcode: autolinking, codegen and the release bundles.
+// Xcode: versions, autolinking, codegen and the release bundles.
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,9 +7,11 @@ import path from 'node:path';
 import { checkAutolinking } from './checkAutolinking.mjs';
 import { checkCodegen } from './checkCodegen.mjs';
 import { checkReleaseBundle } from './checkReleaseBundle.mjs';
+import { checkVersions } from './checkVersions.mjs';
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'wavetrail-build-'));
 try {
+  checkVersions();
   checkAutolinking();
   checkCodegen(outputDirectory);
   checkReleaseBundle('android', outputDirectory);
