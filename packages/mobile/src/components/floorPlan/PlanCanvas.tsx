@@ -133,7 +133,7 @@ function SizedPlanCanvas({
                   <PlanMarkers
                     markers={markers}
                     emphasizedId={emphasizedMarkerId}
-                    isOnPicture={floorPlan.imageId !== null}
+
                     camera={camera}
                     view={view}
                   />

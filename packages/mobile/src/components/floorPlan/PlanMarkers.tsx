@@ -1,5 +1,5 @@
 // The point measurements on a plan: a value where there is room, or else a dot.
-// One that falls short is a solid label or a triangle.
+// One that falls short has a triangle.
 import { groups } from 'd3-array';
 import { memo, type ReactElement } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
@@ -22,15 +22,14 @@ import type {
 import { PLAN_COLORS } from '../../theme/colors';
 import { PLAN_TEXT_PROPS } from './planText';
 
-/** More labels would hide the drawing. Zooming in brings them back. */
-const MAX_LABEL_COUNT_ON_PICTURE = 30;
+/** On a phone, more labels would hide the plan. Zooming in brings them back. */
+const MAX_LABEL_COUNT = 30;
 const TEXT_BASELINE_OFFSET_PT = 4;
-const FAILING_CORNER_RADIUS_PT = 3;
+const TRIANGLE_OFFSET_PT = 13;
 
 interface PlanMarkersProps {
   markers: PlanMarker[];
   emphasizedId?: string;
-  isOnPicture: boolean;
   camera: PlanCamera;
   view: ViewRectangle;
 }
@@ -44,9 +43,9 @@ function renderLabel(marker: PlacedMarker): ReactElement | null {
         y={y - LABEL_HEIGHT_PT / 2}
         width={labelWidthPt}
         height={LABEL_HEIGHT_PT}
-        rx={isFailing ? FAILING_CORNER_RADIUS_PT : LABEL_HEIGHT_PT / 2}
-        fill={isFailing ? PLAN_COLORS.failure : PLAN_COLORS.paper}
-        stroke={isFailing ? PLAN_COLORS.paper : color}
+        rx={LABEL_HEIGHT_PT / 2}
+        fill={PLAN_COLORS.paper}
+        stroke={isFailing ? PLAN_COLORS.failure : color}
         strokeWidth={1.5}
       />
       <Text
@@ -54,10 +53,17 @@ function renderLabel(marker: PlacedMarker): ReactElement | null {
         x={x}
         y={y + TEXT_BASELINE_OFFSET_PT}
         textAnchor="middle"
-        fill={isFailing ? PLAN_COLORS.paper : PLAN_COLORS.ink}
+        fill={isFailing ? PLAN_COLORS.failure : PLAN_COLORS.ink}
       >
         {text}
       </Text>
+      {isFailing && (
+        <Path
+          d={createTrianglePath({ x, y: y - TRIANGLE_OFFSET_PT })}
+          fill={PLAN_COLORS.failure}
+          stroke={PLAN_COLORS.paper}
+        />
+      )}
     </G>
   );
 }
@@ -71,7 +77,6 @@ function createDotPath(marker: PlacedMarker): string {
 export const PlanMarkers = memo(function PlanMarkers({
   markers,
   emphasizedId,
-  isOnPicture,
   camera,
   view,
 }: PlanMarkersProps): ReactElement {
@@ -80,7 +85,7 @@ export const PlanMarkers = memo(function PlanMarkers({
     camera,
     view,
     emphasizedId,
-    isOnPicture ? MAX_LABEL_COUNT_ON_PICTURE : undefined
+    MAX_LABEL_COUNT
   );
   // Each SVG element is a native view, so the dots of a colour share one.
   const dotsByColor = groups(
