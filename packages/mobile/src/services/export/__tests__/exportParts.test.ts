@@ -143,11 +143,24 @@ test('a part of readings with six neighbours stays within the size limit', async
     range(500).map(index =>
       createCellularReading({
         t: START_TIME_MS + index,
-        lat: 52.370123456789,
+        lat: -33.868812345678904,
         lon: 4.895212345678901,
         accuracyM: Math.fround(3.79),
         speedMps: Math.fround(13.89),
-        cellDetail: { neighborCells, nrRsrp: -101, nrArfcn: 632000 },
+        cellDetail: {
+          neighborCells,
+          rsrq: -12,
+          rssi: -67,
+          sinr: 12.4,
+          nrRsrp: -101,
+          nrRsrq: -11,
+          nrSinr: 15,
+          nrPci: 500,
+          nrArfcn: 632000,
+          bandHint: 66,
+          nrBandHint: 78,
+          simSlot: 1,
+        },
       })
     ),
     { name: 'Ring road and harbour, second carrier, evening peak' }
