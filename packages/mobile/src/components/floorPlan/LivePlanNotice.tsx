@@ -32,7 +32,7 @@ export function LivePlanNotice({
 
         message={
           isScanThrottled
-            ? `Stay here. Next scan in ${nextScanDelaySec} s.`
+            ? `Stay here for ${nextScanDelaySec} s, until the next scan.`
             : pointMeasurementMessage
         }
         action={{

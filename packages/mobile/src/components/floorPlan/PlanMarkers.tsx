@@ -22,8 +22,6 @@ import type {
 import { PLAN_COLORS } from '../../theme/colors';
 import { PLAN_TEXT_PROPS } from './planText';
 
-/** On a phone, more labels would hide the plan. Zooming in brings them back. */
-const MAX_LABEL_COUNT = 30;
 const TEXT_BASELINE_OFFSET_PT = 4;
 const TRIANGLE_OFFSET_PT = 13;
 
@@ -80,13 +78,7 @@ export const PlanMarkers = memo(function PlanMarkers({
   camera,
   view,
 }: PlanMarkersProps): ReactElement {
-  const placed = placeMarkers(
-    markers,
-    camera,
-    view,
-    emphasizedId,
-    MAX_LABEL_COUNT
-  );
+  const placed = placeMarkers(markers, camera, view, emphasizedId);
   // Each SVG element is a native view, so the dots of a colour share one.
   const dotsByColor = groups(
     placed.filter(marker => marker.labelWidthPt === null),

@@ -187,7 +187,7 @@ test('a throttled WiFi spot shows the time left and how to avoid the wait', asyn
 
   await measureAt(5, 3);
 
-  expect(screen.getByText(/Next scan in 2\d s/)).toBeTruthy();
+  expect(screen.getByText(/Stay here for 2\d s/)).toBeTruthy();
   expect(screen.getByText(/Wi-Fi scan throttling/)).toBeTruthy();
 });
 

@@ -22,8 +22,8 @@ export const CHARACTER_WIDTH_PT = 6.2;
 const LABEL_PADDING_PT = 8;
 /** Of the markers in a square of this side, only one could be seen. */
 const OVERLAP_CELL_PT = 6;
-/** With more markers in view, labels would hide the heatmap. */
-const MAX_LABELLED_MARKER_COUNT = 120;
+/** With more markers in view, labels would hide the plan. */
+const MAX_LABELLED_MARKER_COUNT = 40;
 /** From this level on, a label is abbreviated, as in "12k". */
 const MIN_ABBREVIATED_LUX = 1000;
 
@@ -100,8 +100,7 @@ export function placeMarkers(
   markers: PlanMarker[],
   camera: PlanCamera,
   view: ViewRectangle,
-  latestId?: string,
-  maxLabelledCount: number = MAX_LABELLED_MARKER_COUNT
+  latestId?: string
 ): PlacedMarker[] {
   const markersByCell = new Map<string, PlacedMarker>();
   const ascendingPriority = sort(
@@ -124,7 +123,7 @@ export function placeMarkers(
     );
     const label = { ...marker, labelWidthPt };
     const hasRoom =
-      placed.length <= maxLabelledCount &&
+      placed.length <= MAX_LABELLED_MARKER_COUNT &&
       placed.every(other => other === marker || !isOverlapping(label, other));
     if (hasRoom || marker.id === latestId) {
       marker.labelWidthPt = labelWidthPt;
