@@ -30,7 +30,9 @@ import { PRINT_COLORS } from '../document/stylesheet';
 import { renderFigure } from '../drawings/drawing';
 import type { Box } from '../drawings/labelLayout';
 import {
+  BADGE_HEIGHT_PX,
   createListBadge,
+  drawBadge,
   drawLabels,
   MAX_VALUE_LABEL_COUNT,
   renderBadge,
@@ -54,6 +56,7 @@ const NEUTRAL_CLASS_INDEX = 2;
 
 /** The size is that of a heat cell, or 0 for a point measurement. */
 type ChangeMark = Box & { location: LocationChange };
+type ChangeLabel = DrawingLabel & { anchor: ChangeMark };
 
 function listMarks(
   { baseMap, planLayout }: ComparisonReport,
@@ -148,7 +151,7 @@ function listLabels(
   marks: ChangeMark[],
   pair: PairComparison,
   { comparison, planLayout }: ComparisonReport
-): DrawingLabel[] {
+): ChangeLabel[] {
   const numberedChanges = listNumberedChanges(pair);
   const hasValues =
     planLayout !== null && marks.length <= MAX_VALUE_LABEL_COUNT;
@@ -167,6 +170,18 @@ function listLabels(
       };
     })
     .filter(({ badge, text }) => badge ?? text);
+}
+
+/** Outside its own square, a badge would seem to belong to the next one. */
+function drawCornerBadges(labels: ChangeLabel[]): Content {
+  return labels.map(
+    ({ badge, anchor: { x, y, width, height } }) =>
+      badge &&
+      drawBadge(badge, {
+        x: x - (width - BADGE_HEIGHT_PX) / 2,
+        y: y - (height - BADGE_HEIGHT_PX) / 2,
+      })
+  );
 }
 
 async function drawPlanShading(
@@ -201,7 +216,13 @@ export async function renderChangeFigure(
   await yieldToEventLoop();
   const { squares, symbols } = drawMarks(marks, report);
   await yieldToEventLoop();
-  const overlays = [squares, drawLabels(labels, marks, frame), symbols];
+  const overlays = [
+    squares,
+    symbols,
+    marks.every(mark => mark.width >= BADGE_HEIGHT_PX)
+      ? drawCornerBadges(labels)
+      : drawLabels(labels, marks, frame),
+  ];
   const drawing = planLayout
     ? createPlanDrawing(
         planLayout,

@@ -181,7 +181,7 @@ export function listChangeSections(
           'largest'
         ),
         getDefinitionOfMetric(comparison.metric).hasCarriers &&
-          'A 2G or 3G level says so, and ranks below reliable LTE or 5G.'
+          'Levels on 2G or 3G are marked, and rank below reliable LTE or 5G.'
       ),
     }));
 }

@@ -63,9 +63,8 @@ function createHeading(comparison: SurveyComparison): ReportHeading {
   };
 }
 
-function renderSummary(report: ComparisonReport): Content {
-  const { comparison, formatter } = report;
-  const { series, pairs, target, metric } = comparison;
+function renderSummary({ comparison, formatter }: ComparisonReport): Content {
+  const { series, target, metric } = comparison;
   const { title, statement } = describeComparison(comparison);
   const surveys = listSeriesLabels(series).map(
     label =>
@@ -77,8 +76,6 @@ function renderSummary(report: ComparisonReport): Content {
     renderResultPanels([
       {
         verdict: null,
-        scopeLabel:
-          pairs.length === 1 ? describePairing(report, pairs[0]) : null,
         title,
         statement: `${statement}.`,
         notes: [

@@ -48,7 +48,7 @@ small { display: block; font-size: 8pt; color: ${secondaryText}; }
   margin-bottom: 26px; page-break-inside: avoid;
 }
 section + .opening { page-break-before: always; }
-.opening figure { display: flex; flex-direction: column; min-height: 0; }
+.opening figure { display: contents; }
 .drawing { flex: 0 1 auto; min-height: 0; }
 .masthead {
   display: flex; justify-content: space-between; padding-bottom: 7px;

@@ -8,7 +8,7 @@ import { layOutLabels, type Box } from './labelLayout';
 
 /** With more marks than this, their values would hide a drawing. */
 export const MAX_VALUE_LABEL_COUNT = 150;
-const BADGE_HEIGHT_PX = 16;
+export const BADGE_HEIGHT_PX = 16;
 const VALUE_HEIGHT_PX = 13;
 const CHARACTER_WIDTH_PX = 5.7;
 const PADDING_PX = 6;

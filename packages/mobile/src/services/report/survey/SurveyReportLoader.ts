@@ -1,6 +1,4 @@
 // Loads the data of a survey's report from the services behind Survey Detail.
-import { isLegacyNetworkType } from '@wavetrail/shared';
-
 import { yieldToEventLoop } from '../../../helpers/eventLoop';
 import type { SurveyEvaluation } from '../../../models/evaluation';
 import { isScanType } from '../../../models/reading';
@@ -13,27 +11,19 @@ import {
 import { getIndoorScale } from '../../../signals/indoorScale';
 import { getRatedValue } from '../../../signals/measurementLabels';
 import { getValueScale } from '../../../signals/signalDefinitions';
-import {
-  getRating,
-  LEGACY_ONLY_CLASS,
-  type ValueScale,
-} from '../../../signals/valueClasses';
+import { getRating, type ValueScale } from '../../../signals/valueClasses';
 import { SurveyEvaluator } from '../../analysis/evaluation/SurveyEvaluator';
-import {
-  buildPathSections,
-  type PathSection,
-} from '../../analysis/pathSections';
-import type { SurveyAnalysis } from '../../analysis/SurveyAnalyzer';
 import { SurveyReader } from '../../analysis/SurveyReader';
 import type { Database } from '../../database/Database';
 import { listPointMeasurements } from '../../database/pointMeasurements';
 import { createLevelHeatmap, listPlanPoints } from '../../floorPlan/planPoints';
 import { loadBaseMap, loadPlanLayout } from '../drawings/loadBackground';
 import type { ReportContext } from '../ReportContext';
+import { buildPrintedPath } from './printedPath';
 import type { ReportPoint, SimReport } from './SimReport';
 
-/** Paper can show more changes of colour than a map view. */
-const MAX_RUN_COUNT = 2000;
+/** For a map that only shows where the phone stood. */
+const LOCATOR_MAP_HEIGHT_PX = 200;
 
 /** The SIMs of a survey share its background. */
 type SimFindings = Omit<SimReport, 'baseMap' | 'planLayout'>;
@@ -74,28 +64,6 @@ function listReportPoints(
   return points;
 }
 
-/** Strong 3G gets its own class if the target excludes it, or it would look good. */
-function buildPrintedPath(
-  survey: Survey,
-  { displayPoints, pathColoring }: SurveyAnalysis
-): PathSection[] {
-  const { routeTarget } = survey;
-  const isLteRequired =
-    routeTarget?.kind === 'minimum' && routeTarget.isLteRequired;
-  return buildPathSections(
-    displayPoints,
-    {
-      ...pathColoring,
-      getClass: point =>
-        isLteRequired && isLegacyNetworkType(point.networkType)
-          ? LEGACY_ONLY_CLASS
-          : pathColoring.getClass(point),
-    },
-    survey,
-    MAX_RUN_COUNT
-  );
-}
-
 export class SurveyReportLoader {
   private readonly reader: SurveyReader;
 
@@ -129,12 +97,17 @@ export class SurveyReportLoader {
     }
     onProgress((stepCount - 1) / stepCount);
     await yieldToEventLoop();
+    const isAtOnePosition = reports.every(
+      ({ analysis, pathSections, points }) =>
+        analysis.distanceM === 0 && pathSections.length + points.length <= 1
+    );
     const baseMap = await loadBaseMap(
       this.context,
       reports.flatMap(({ pathSections, points }) => [
         ...pathSections.flat().flatMap(run => run.coordinates),
         ...points.flatMap(point => point.position ?? []),
-      ])
+      ]),
+      isAtOnePosition ? LOCATOR_MAP_HEIGHT_PX : undefined
     );
     const planLayout =
       survey.floorPlan &&
@@ -173,7 +146,7 @@ export class SurveyReportLoader {
       survey,
       analysis,
       evaluation,
-      pathSections: buildPrintedPath(survey, analysis),
+      pathSections: await buildPrintedPath(survey, analysis),
       points,
       pointScale,
       transmitters,

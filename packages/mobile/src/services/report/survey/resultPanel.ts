@@ -7,8 +7,12 @@ import type { ResultPanel } from '../document/verdicts';
 import { describeTarget } from '../methodLabels';
 import type { SimReport } from './SimReport';
 
-/** The screens ask the user to set a target, which a report's reader cannot do. */
-const NO_TARGET_STATEMENT = 'The levels are reported without a verdict.';
+// For these results, the screens ask for an action that a report's reader cannot take.
+const NO_VERDICT_STATEMENTS = {
+  noTarget: 'The levels are reported without a verdict.',
+  daylight:
+    'Street lighting is judged only after dark, so there is no verdict.',
+};
 
 export function createResultPanel(
   { survey, evaluation, formatter }: SimReport,
@@ -26,8 +30,12 @@ export function createResultPanel(
     title,
     notes: listEvaluationNotes(evaluation, survey, formatter),
   };
-  if (verdictReason === 'noTarget') {
-    return { ...panel, statement: NO_TARGET_STATEMENT, targetText: null };
+  if (verdictReason === 'noTarget' || verdictReason === 'daylight') {
+    return {
+      ...panel,
+      statement: NO_VERDICT_STATEMENTS[verdictReason],
+      targetText: null,
+    };
   }
   return {
     ...panel,

@@ -2,7 +2,7 @@
 import type { Coordinate } from '@wavetrail/shared';
 import { groups, sort } from 'd3-array';
 
-import { yieldToEventLoop } from '../../../helpers/eventLoop';
+import { flatMapInTasks, yieldToEventLoop } from '../../../helpers/eventLoop';
 import {
   createProjection,
   type PixelPosition,
@@ -143,9 +143,11 @@ export async function renderRouteFigure(
   const projectLine = (coordinates: Coordinate[]): PixelPosition[] =>
     simplifyLine(coordinates.map(project), MIN_VERTEX_SPACING_PX);
 
-  const runs = pathSections
-    .flat()
-    .map(run => ({ ...run, positions: projectLine(run.coordinates) }));
+  const runs = await flatMapInTasks(pathSections.flat(), run => ({
+    ...run,
+    positions: projectLine(run.coordinates),
+  }));
+  await yieldToEventLoop();
   // Where the route crosses itself, the worst class lies on top.
   const classPaths = groups(
     sort(runs, run => run.priority),
@@ -173,6 +175,7 @@ export async function renderRouteFigure(
   const hasMoved = analysis.distanceM > 0;
   const ends = listRouteEnds(runs, hasMoved);
 
+  await yieldToEventLoop();
   const drawing = createMapDrawing(baseMap, [
     drawOutline(createLinePath(failingLines)),
     classPaths.map(({ valueClass, path }) =>
