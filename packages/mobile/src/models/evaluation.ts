@@ -1,4 +1,5 @@
 // The result of comparing a survey with its targets. docs/results.md has the rules.
+import type { CellDetail } from './cellDetail';
 import { MAX_UNMEASURED_SHARE, type Target } from './target';
 
 /** Lamps stand 30 to 50 m apart, so a longer step can miss the dark between. */
@@ -146,6 +147,8 @@ export interface CombinedEvaluation extends Evaluation {
 /** The result of a saved survey, for one SIM. */
 export interface SurveyEvaluation extends CombinedEvaluation, RouteSegments {
   simSlot: number;
+  /** The carriers of this SIM. Empty unless the survey has several SIMs. */
+  carriers: Pick<CellDetail, 'carrier' | 'mcc' | 'mnc'>[];
 }
 
 export function isFailure(outcome: Outcome): outcome is FailureCause {

@@ -4,6 +4,7 @@ import type { DaylightPeriod, Metric } from '@wavetrail/shared';
 import type { Calibration } from '../models/calibration';
 import type { ReadingStatus } from '../models/reading';
 import type { SeriesReducer, SignalSample } from '../models/series';
+import type { PointMeasurement } from '../models/survey';
 import type { Target } from '../models/target';
 import type { Platform } from '../platform/Platform';
 import type { CellularSummary } from './cellular/CellularSummarizer';
@@ -39,8 +40,11 @@ export interface TargetDefinition {
   levelFailureLabel: string;
   /** If null, a survey has no target until the user sets one. */
   defaultTarget: Target | null;
-  /** Returns null if `routeTarget` suits a room as well. */
-  getDefaultRoomTarget?(routeTarget: Target | null): Target | null;
+  /** Returns null if `routeTarget` suits the room of `pointMeasurements` as well. */
+  getDefaultRoomTarget?(
+    routeTarget: Target | null,
+    pointMeasurements: PointMeasurement[]
+  ): Target | null;
 }
 
 export interface SignalDefinition {
@@ -66,6 +70,8 @@ export interface SignalDefinition {
   usesMicrophone: boolean;
   /** True if readings have a carrier and a network type. */
   hasCarriers: boolean;
+  /** True if transmitters with the same name form one network. */
+  hasNetworkNames: boolean;
   /** True if readings in daylight and after dark are kept apart. */
   hasDaylightPeriods: boolean;
   hasBackgroundLogging: boolean;

@@ -68,7 +68,7 @@ function getReasonLabel(reason: UnmeasuredReason, survey: Survey): string {
   return labels[reason];
 }
 
-/** Returns how much was not measured and why, or null if next to nothing. */
+/** Returns how much was not measured and why, or null below MIN_REPORTED_SHARE. */
 export function describeUnmeasured(
   { amounts, basis, unmeasuredAmount, unmeasuredShare }: Evaluation,
   survey: Survey,
@@ -108,7 +108,7 @@ function describeUnrecordedEnd(
     : null;
 }
 
-/** The map's colours already show a level that is too low. */
+/** Returns null for the cause `level`, which the path's colours already show. */
 function describeMainCause(
   { verdict, amounts, basis }: Evaluation,
   formatter: UnitFormatter
@@ -150,9 +150,19 @@ function describeFailingRooms({
   return `${roomName ?? 'The marked spots'} fell short of “${target?.label}”.`;
 }
 
-function describeFollowedSource({ followedSource }: Survey): string | null {
-  if (followedSource?.kind !== 'transmitter') {
-    return followedSource && `For the network “${followedSource.name}”.`;
+/** Says whose level a scan survey is judged on. */
+function describeFollowedSource(
+  { basis }: Evaluation,
+  survey: Survey
+): string | null {
+  const { followedSource } = survey;
+  if (!followedSource) {
+    return basis === 'distance' && getDefinitionOfSurvey(survey).hasNetworkNames
+      ? 'For the strongest network at each point.'
+      : null;
+  }
+  if (followedSource.kind === 'network') {
+    return `For the network “${followedSource.name}”.`;
   }
   const { name, transmitterId } = followedSource;
   return `For ${name ? `“${name}” (${transmitterId})` : transmitterId}.`;
@@ -165,7 +175,7 @@ export function listEvaluationNotes(
   formatter: UnitFormatter
 ): string[] {
   return [
-    describeFollowedSource(survey),
+    describeFollowedSource(evaluation, survey),
     describeMainCause(evaluation, formatter),
     describeUnmeasured(evaluation, survey, formatter),
     describeUnrecordedEnd(evaluation, survey),

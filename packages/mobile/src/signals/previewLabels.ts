@@ -1,5 +1,5 @@
 // Words a survey's result, and its carrier or network, for one line of a list.
-import { joinDetails } from '../helpers/formatNumber';
+import { formatShare, joinDetails } from '../helpers/formatNumber';
 import { getPrimaryMetricOfSurvey } from '../models/survey';
 import type {
   ListedSurvey,
@@ -18,7 +18,14 @@ export function describePreviewResult(
   survey: ListedSurvey,
   formatter: UnitFormatter
 ): string {
-  const { target, verdict, coverageShare, lightingCheck } = result;
+  const { target, verdict, coverageShare, unmeasuredShare, lightingCheck } =
+    result;
+  if (result.verdictReason === 'unmeasured' && unmeasuredShare !== null) {
+    return joinDetails(
+      getVerdictLabel(result),
+      `${formatShare(unmeasuredShare)} not measured`
+    );
+  }
   const metric = getPrimaryMetricOfSurvey(survey);
   const shareText =
     target?.kind !== 'lighting' &&

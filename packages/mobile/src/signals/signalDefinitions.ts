@@ -53,6 +53,11 @@ export function getDefinitionOfMetric(metric: Metric): SignalDefinition {
   return SIGNAL_DEFINITIONS[METRIC_DEFINITIONS[metric].signalType];
 }
 
+/** True if the survey's type has an AmbientDefinition. */
+export function isAmbientSurvey(survey: Pick<Survey, 'signalType'>): boolean {
+  return 'sensorLabel' in getDefinitionOfSurvey(survey);
+}
+
 export function getSurveyTypeLabel(surveyType: SurveyType): string {
   return surveyType === 'background'
     ? 'Background'

@@ -3,7 +3,11 @@ import type { Metric } from '@wavetrail/shared';
 
 import type { Evaluation } from '../models/evaluation';
 import { isSameRoom } from '../models/room';
-import { getPrimaryMetricOfSurvey, type Survey } from '../models/survey';
+import {
+  getPrimaryMetricOfSurvey,
+  type PointMeasurement,
+  type Survey,
+} from '../models/survey';
 import type { RoomTarget, SurveyTargets, Target } from '../models/target';
 import { getDefinitionOfSurvey } from './signalDefinitions';
 
@@ -16,13 +20,14 @@ export function findRoomTarget(
 
 /**
  * A room without a target of its own has the survey's. Outdoors, that is the
- * route's, which applies only if it suits a room.
+ * route's, which applies only if it suits the room's `pointMeasurements`.
  */
 export function getRoomTarget(
   survey: Pick<Survey, 'signalType'> &
     SurveyTargets &
     Partial<Pick<Survey, 'floorPlan'>>,
-  roomName: string | null
+  roomName: string | null,
+  pointMeasurements: PointMeasurement[] = []
 ): Target | null {
   const entry = findRoomTarget(survey.roomTargets, roomName);
   if (entry) {
@@ -32,7 +37,10 @@ export function getRoomTarget(
     return survey.routeTarget;
   }
   const { getDefaultRoomTarget } = getDefinitionOfSurvey(survey).targets;
-  return getDefaultRoomTarget?.(survey.routeTarget) ?? survey.routeTarget;
+  return (
+    getDefaultRoomTarget?.(survey.routeTarget, pointMeasurements) ??
+    survey.routeTarget
+  );
 }
 
 export function replaceRoomTarget(

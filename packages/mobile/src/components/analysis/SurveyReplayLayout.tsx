@@ -13,17 +13,17 @@ import { StyleSheet, View } from 'react-native';
 import { getPaddedBounds } from '../../helpers/geometry';
 import { usePathColoring } from '../../hooks/analysis/usePathColoring';
 import { useReplay } from '../../hooks/analysis/useReplay';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import { useFollowCamera } from '../../hooks/map/useFollowCamera';
 import type { SurveyPoint } from '../../models/series';
 import { getRecordedSignalType } from '../../models/survey';
 import type { MapMarker } from '../../platform/MapCanvas';
 import { findPointIndex } from '../../services/analysis/replay';
-import {
-  getServingCellKey,
-  type ServingCellSummary,
-} from '../../signals/cellular/CellularSummarizer';
+import type { ServingCellSummary } from '../../signals/cellular/CellularSummarizer';
+import { createServingCellKeyGetter } from '../../signals/cellular/servingCellKey';
 import { SPACING } from '../../theme/layout';
+import { HeadlineCard } from '../common/HeadlineCard';
 import { RoundButton } from '../common/RoundButton';
 import { SurveyResult } from '../evaluation/SurveyResult';
 import { MapButtons } from '../map/MapButtons';
@@ -34,6 +34,7 @@ import {
 } from '../map/MapSheetLayout';
 import { SIGNAL_VIEWS } from '../signalViews';
 import { PathColorControl } from './PathColorControl';
+import { ReplayChart } from './ReplayChart';
 import { ReplayFollowButton } from './ReplayFollowButton';
 import { ReplayMap } from './ReplayMap';
 import { ReplayPanel } from './ReplayPanel';
@@ -68,6 +69,15 @@ export function SurveyReplayLayout({
   const [initialCamera] = useState({ bounds });
   const followCamera = useFollowCamera(false);
   const requestedCamera = followCamera.requestedCamera ?? initialCamera;
+  // A short window has no space for the chart on the resting sheet.
+  const isWindowShort = useIsShortWindow();
+  const replayProps = {
+    survey,
+    analysis,
+    evaluation,
+    replayStore,
+    onSelectSim,
+  };
 
   /** Fits the map to `points`, and moves the replay to `timeMs`. */
   function showPoints(points: SurveyPoint[], timeMs: number): void {
@@ -91,6 +101,7 @@ export function SurveyReplayLayout({
     key,
     firstServedAt,
   }: ServingCellSummary): void {
+    const getServingCellKey = createServingCellKeyGetter();
     path.highlightCell(key);
     showPoints(
       displayPoints.filter(point => getServingCellKey(point) === key),
@@ -150,16 +161,15 @@ export function SurveyReplayLayout({
         summary={
           <>
             <SurveyResult survey={survey} evaluation={evaluation} />
-            <ReplayPanel
-              survey={survey}
-              analysis={analysis}
-              evaluation={evaluation}
-              replayStore={replayStore}
-              onSelectSim={onSelectSim}
-            />
+            <ReplayPanel {...replayProps} isCompact={isWindowShort} />
           </>
         }
       >
+        {isWindowShort && (
+          <HeadlineCard isCompact>
+            <ReplayChart {...replayProps} />
+          </HeadlineCard>
+        )}
         {ReplayDetails && (
           <ReplayDetails points={displayPoints} replayStore={replayStore} />
         )}

@@ -49,6 +49,9 @@ export function SurveySections(props: SurveySectionsProps): ReactElement {
         <SurveySourceSections {...props} />
       )}
       <SurveyMetadataSection survey={survey} />
+      {survey.importNotes.length > 0 && (
+        <Section title="Import notes" note={survey.importNotes.join('\n')} />
+      )}
       <MetricGlossary signalType={signalType} />
     </>
   );

@@ -46,9 +46,13 @@ export const SurveyRow = memo(function SurveyRow({
     >
       <SurveyThumbnail surveyType={survey.signalType} layers={thumbnail} />
       <View style={styles.text}>
-        <AppText variant="body" numberOfLines={2}>
-          {survey.name}
-        </AppText>
+        <View style={styles.title}>
+          <AppText variant="body" numberOfLines={2}>
+            {survey.name}
+          </AppText>
+          {isImported && <Badge tone="neutral" label="Imported" />}
+          {isUploaded && <Badge tone="success" label="Uploaded" />}
+        </View>
         <SurveyResultLines survey={survey} preview={preview} />
         <AppText variant="secondary" color="secondaryText">
           {joinDetails(
@@ -60,12 +64,6 @@ export const SurveyRow = memo(function SurveyRow({
               : describeSurveySize(survey)
           )}
         </AppText>
-        {(isImported || isUploaded) && (
-          <View style={styles.badges}>
-            {isImported && <Badge tone="neutral" label="Imported" />}
-            {isUploaded && <Badge tone="success" label="Uploaded" />}
-          </View>
-        )}
       </View>
       {isSelected !== undefined && (
         <Icon
@@ -86,5 +84,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.m,
   },
   text: { flex: 1, gap: 2 },
-  badges: { flexDirection: 'row', gap: SPACING.xs, marginTop: 2 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.s,
+    rowGap: 2,
+  },
 });

@@ -16,11 +16,14 @@ import { getVerdictStyle } from './verdictStyles';
 interface ResultCardProps {
   survey: Survey;
   evaluation: Evaluation;
+  /** Tells the results of several SIMs apart. */
+  carrierName?: string;
 }
 
 export function ResultCard({
   survey,
   evaluation,
+  carrierName,
 }: ResultCardProps): ReactElement {
   const { colors } = useDesignTokens();
   const formatter = useFormatter();
@@ -40,7 +43,9 @@ export function ResultCard({
       <Icon glyph={icon} color={text} />
       <View style={styles.text}>
         <AppText>
-          <AppText color={text} style={styles.title}>{`${title}:`}</AppText>
+          <AppText color={text} style={styles.title}>
+            {carrierName ? `${title} on ${carrierName}:` : `${title}:`}
+          </AppText>
           {` ${statement}.`}
         </AppText>
         {notes.length > 0 && (

@@ -63,9 +63,6 @@ export function ResultSections({
         segments={interference.segments}
       />
       {!areRoomsFirst && roomSection}
-      {survey.importNotes.length > 0 && (
-        <Section title="Import notes" note={survey.importNotes.join('\n')} />
-      )}
     </>
   );
 }

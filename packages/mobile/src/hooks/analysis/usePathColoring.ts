@@ -12,10 +12,8 @@ import {
   createServingCellColoring,
   NETWORK_COLORING,
 } from '../../signals/cellular/cellularColorings';
-import {
-  getServingCellKey,
-  type ServingCellSummary,
-} from '../../signals/cellular/CellularSummarizer';
+import type { ServingCellSummary } from '../../signals/cellular/CellularSummarizer';
+import { createServingCellKeyGetter } from '../../signals/cellular/servingCellKey';
 import {
   createHighlightColoring,
   type PathColoring,
@@ -62,6 +60,7 @@ export function usePathColoring(
   );
 
   const path = useMemo(() => {
+    const getServingCellKey = createServingCellKeyGetter();
     const coloring = highlightedCell
       ? createHighlightColoring(
           point => getServingCellKey(point) === highlightedCell.key

@@ -102,7 +102,7 @@ describe('Survey Detail', () => {
     await pressControl(/SIM 2 · Skylark/, 'radio');
 
     expect(screen.getByLabelText(/RSRP: −118 dBm$/)).toBeOnTheScreen();
-    expect(screen.getByText(/Target not met/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Target not met on Skylark: /)).toBeOnTheScreen();
   });
 
   test('shows one SIM’s spots at a time in a survey without a path', async () => {

@@ -17,7 +17,11 @@ import {
 } from '../../../test/renderApp';
 import { renderOwnerApp } from '../../../test/renderConnectedApp';
 import { storeSurvey } from '../../../test/storage';
-import { getBoundsAround, offsetCoordinate } from '../../helpers/geometry';
+import {
+  getBoundsAround,
+  getDistanceM,
+  offsetCoordinate,
+} from '../../helpers/geometry';
 import { SurveyDetailScreen } from '../survey/SurveyDetailScreen';
 
 installFakeTimers();
@@ -300,6 +304,9 @@ describe("a square's card", () => {
     expect(
       screen.UNSAFE_getByType(SurveyDetailScreen).props.route.params.timeMs
     ).toBe(START_TIME_MS + 2000);
+    expect(
+      getDistanceM(ORIGIN, getMapProps().markers[0].coordinate)
+    ).toBeCloseTo(2 * CELL_WIDTH_M, 0);
   });
 });
 

@@ -1,30 +1,29 @@
 // Survey Detail: a saved survey's path, replay, statistics and actions.
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { Metric } from '@wavetrail/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { PointMeasurementLayout } from '../../components/analysis/PointMeasurementLayout';
 import { SurveyReplayLayout } from '../../components/analysis/SurveyReplayLayout';
 import { SurveyToolbar } from '../../components/analysis/SurveyToolbar';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { SavedPlanSurvey } from '../../components/floorPlan/SavedPlanSurvey';
 import { useServices } from '../../context/ServicesContext';
 import { UserFacingError } from '../../helpers/errors';
+import { useSurveyAnalysis } from '../../hooks/analysis/useSurveyAnalysis';
+import { useAction } from '../../hooks/common/useAction';
 import { useDataQuery } from '../../hooks/common/useDataQuery';
 import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasurements';
 import type { FollowedSource } from '../../models/followedSource';
 import { isIndoorSurvey } from '../../models/survey';
 import type { StackScreenProps } from '../../navigation/routes';
-import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
-import { useAction } from '../../hooks/common/useAction';
-import { useSurveyEvaluations } from '../../hooks/evaluation/useSurveyEvaluations';
 
 export function SurveyDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'SurveyDetail'>): ReactElement {
   const { surveyId, timeMs, isJustSaved } = route.params;
-  const { surveyArchive, surveyReader } = useServices();
+  const { surveyArchive } = useServices();
   const [metric, setMetric] = useState<Metric | null>(null);
   const [chosenSimSlot, setChosenSimSlot] = useState<number>();
   const following = useAction((followedSource: FollowedSource | null) =>
@@ -45,24 +44,13 @@ export function SurveyDetailScreen({
     'surveysChanged'
   );
   const survey = surveyQuery.data;
-  const analysisQuery = useQuery({
-    // Today's background log grows while it is open.
-    queryKey: [
-      'surveyAnalysis',
-      surveyId,
-      metric,
-      chosenSimSlot,
-      survey?.followedSource,
-      survey?.readingCount,
-    ],
-    queryFn: survey
-      ? () => surveyReader.loadAnalysis(survey, metric, chosenSimSlot)
-      : skipToken,
-    placeholderData: keepPreviousData,
-    // Comparing tens of thousands of points costs more than it saves.
-    structuralSharing: false,
-  });
-  const analysis = analysisQuery.data;
+  const analysisQuery = useSurveyAnalysis(
+    surveyId,
+    survey,
+    metric,
+    chosenSimSlot
+  );
+  const { analysis, evaluations = [] } = analysisQuery.data ?? {};
   // Everything switches SIM together, when that SIM's analysis has loaded.
   const simSlot = analysis?.sims.length ? analysis.simSlot : chosenSimSlot;
   const {
@@ -70,10 +58,9 @@ export function SurveyDetailScreen({
     pointMeasurements,
     markers,
   } = usePointMeasurements(surveyId, simSlot);
-  const evaluationQuery = useSurveyEvaluations(survey, pointQuery.data);
   const evaluation =
-    evaluationQuery.data?.find(candidate => candidate.simSlot === simSlot) ??
-    evaluationQuery.data?.[0];
+    evaluations.find(candidate => candidate.simSlot === simSlot) ??
+    evaluations.at(0);
 
   useEffect(() => {
     if (survey) {
@@ -83,9 +70,7 @@ export function SurveyDetailScreen({
 
   function renderContent(): ReactElement {
     if (!survey || !analysis || !evaluation) {
-      const failedQuery = [surveyQuery, pointQuery, evaluationQuery].find(
-        query => query.error
-      );
+      const failedQuery = [surveyQuery, pointQuery].find(query => query.error);
       return (
         <QueryFallback
           query={failedQuery ?? analysisQuery}
@@ -135,7 +120,7 @@ export function SurveyDetailScreen({
           <SurveyToolbar
             survey={survey}
             analysis={analysis}
-            simCount={evaluationQuery.data?.length ?? 1}
+            simCount={evaluations.length}
           />
         )}
       </DoubleTapGuard>

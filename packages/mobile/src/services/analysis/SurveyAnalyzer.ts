@@ -10,7 +10,7 @@ import type {
   SeriesReducer,
   SurveyPoint,
 } from '../../models/series';
-import type { Survey } from '../../models/survey';
+import { getPrimaryMetricOfSurvey, type Survey } from '../../models/survey';
 import type { TimeRange } from '../../models/timeRange';
 import { getValueShares, type ClassShare } from '../../signals/classShares';
 import {
@@ -24,6 +24,10 @@ import {
 } from '../../signals/signalDefinitions';
 import type { ValueScale } from '../../signals/valueClasses';
 import { DisplayPointCollector, downsampleChartPoints } from './downsampling';
+import {
+  createRouteReducer,
+  type RouteResult,
+} from './evaluation/routeReducer';
 import { buildPathSections, type PathSection } from './pathSections';
 import { SeriesBuilder } from './SeriesBuilder';
 import type { SeriesRow } from './surveySeries';
@@ -32,6 +36,8 @@ import { IdlePeriodFinder } from './timeAxis';
 export interface SimSeries {
   simSlot: number;
   displayPoints: SurveyPoint[];
+  /** The input of SurveyEvaluator.evaluateAnalysis. */
+  routeResult: RouteResult;
 }
 
 export interface SurveyAnalysis extends SignalSummary {
@@ -63,6 +69,8 @@ export class SurveyAnalyzer {
   private readonly builder: SeriesBuilder<SeriesRow>;
   private readonly collector: DisplayPointCollector;
   private readonly summarizer: SeriesReducer<SignalSummary> | undefined;
+  private readonly routeReducer: SeriesReducer<RouteResult>;
+  private readonly isPrimaryMetric: boolean;
   private readonly idlePeriodFinder = new IdlePeriodFinder();
   private daylightPeriod: DaylightPeriod | null = null;
   private valueCount = 0;
@@ -75,6 +83,8 @@ export class SurveyAnalyzer {
     this.builder = new SeriesBuilder(survey, point => this.addPoint(point));
     this.collector = new DisplayPointCollector(survey.readingCount);
     this.summarizer = getDefinitionOfSurvey(survey).createSummarizer?.();
+    this.routeReducer = createRouteReducer(survey);
+    this.isPrimaryMetric = metric === getPrimaryMetricOfSurvey(survey);
   }
 
   /** True if fewer than half of the rows have a value, usable or not. */
@@ -93,7 +103,11 @@ export class SurveyAnalyzer {
   /** Call it after the last row. */
   completeSeries(): SimSeries {
     this.builder.flushPoints();
-    return { simSlot: this.simSlot, displayPoints: this.collector.getResult() };
+    return {
+      simSlot: this.simSlot,
+      displayPoints: this.collector.getResult(),
+      routeResult: this.routeReducer.getResult(),
+    };
   }
 
   /** Yields between its long steps, so that the screen stays responsive. */
@@ -140,9 +154,12 @@ export class SurveyAnalyzer {
     };
   }
 
-  private addPoint(point: SurveyPoint): void {
+  private addPoint(point: SeriesRow & SurveyPoint): void {
     this.collector.addPoint(point);
     this.idlePeriodFinder.addPoint(point);
     this.summarizer?.addPoint(point);
+    this.routeReducer.addPoint(
+      this.isPrimaryMetric ? point : { ...point, value: point.primaryValue }
+    );
   }
 }

@@ -52,9 +52,10 @@ export class SurveyReader {
     );
     const selectedMetric = metric ?? defaultMetric;
     // The analyzer bounds its memory by readingCount, which may have grown.
-    const storedSurvey = await findSurvey(this.database, survey.id);
+    const { readingCount } =
+      (await findSurvey(this.database, survey.id)) ?? survey;
     const createAnalyzer = (slot: number): SurveyAnalyzer =>
-      new SurveyAnalyzer(storedSurvey ?? survey, selectedMetric, slot);
+      new SurveyAnalyzer({ ...survey, readingCount }, selectedMetric, slot);
     const analyzersBySimSlot = await this.readRowsBySim(
       survey,
       selectedMetric,

@@ -11,7 +11,10 @@ import { area, line } from 'd3-shape';
 import { isUsable } from '../../models/reading';
 import { hasUsableValue, type ChartPoint } from '../../models/series';
 import type { TimeRange } from '../../models/timeRange';
-import { getValueScale } from '../../signals/signalDefinitions';
+import {
+  getDefinitionOfMetric,
+  getValueScale,
+} from '../../signals/signalDefinitions';
 import { isIlluminance } from '../../signals/unitFormatter';
 import { createTimeScale } from './timeAxis';
 
@@ -99,13 +102,13 @@ function splitIntoLines(
   metric: Metric,
   idlePeriods: TimeRange[]
 ): LinePoint[][] {
-  const isStaleSkipped = !isIlluminance(metric);
+  const { isStaleValueContinued } = getDefinitionOfMetric(metric);
   const idleEndsMs = idlePeriods.map(([, endMs]) => endMs);
   const lines: LinePoint[][] = [[]];
   let previousIdleCount = 0;
   for (const point of points) {
     const idleCount = bisectRight(idleEndsMs, point.t);
-    const isSkipped = isStaleSkipped && point.readingStatus === 'stale';
+    const isSkipped = isStaleValueContinued && point.readingStatus === 'stale';
     if (
       point.isAfterGap ||
       idleCount > previousIdleCount ||

@@ -11,7 +11,9 @@ import { hasMoved } from './odometer';
 const GAP_INTERVAL_COUNT = 3;
 /** With the screen off a modem reports every 10 s, whatever the interval. */
 const MIN_GAP_MS = 12_000;
-/** A step that implies more than this, which no train reaches, is a gap. */
+/** After a pause, the first fix and scan can take this long. */
+const MAX_RESUME_DELAY_MS = 60_000;
+/** A faster step is a position error, and is treated as a gap. */
 const MAX_SPEED_MPS = 150;
 /** Twice the largest distance filter of background logging. */
 const MAX_BACKGROUND_STEP_M = 500;
@@ -68,8 +70,8 @@ export function isGap(
 }
 
 /**
- * Returns how much of the route a gap hides, in a straight line. A gap that is
- * mostly paused hides none: the rest of it is the wait for a fix or a scan.
+ * Returns the unmeasured length and duration of a gap, in a straight line. Both
+ * are 0 for a position error, and for a pause with its delay after resuming.
  */
 export function measureUnpausedGap(
   previous: TimedCoordinate & Position,
@@ -83,9 +85,10 @@ export function measureUnpausedGap(
     ([startMs, endMs]) => endMs - startMs
   );
   const unpausedMs = elapsedMs - pausedMs;
+  const resumeDelayMs = Math.min(pausedMs, MAX_RESUME_DELAY_MS);
   if (
     isImpossibleStep(distanceM, elapsedMs) ||
-    unpausedMs <= Math.max(pausedMs, getMaxStepMs(survey.intervalSec))
+    unpausedMs <= Math.max(resumeDelayMs, getMaxStepMs(survey.intervalSec))
   ) {
     return { distanceM: 0, durationMs: 0 };
   }

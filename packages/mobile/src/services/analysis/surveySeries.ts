@@ -18,7 +18,10 @@ import { SURVEY_KEY } from '../database/surveys';
 export type SeriesRow = Omit<
   SurveyPoint,
   'hasNoSignal' | 'isAfterGap' | 'isHandover' | 'distanceM' | 'durationMs'
->;
+> & {
+  /** The value of the primary metric, to which a target applies. */
+  primaryValue: number | null;
+};
 
 /** The SQL for getNeighborRsrp, over an array of NeighborTuple. */
 const NEIGHBOR_RSRP = `CASE WHEN neighborCells IS NOT NULL THEN (
@@ -50,6 +53,7 @@ export async function querySeriesPage(
        'isAboveRange', iif(
          ${levelSql.isAboveRange}, json('true'), json('false')
        ),
+       'primaryValue', value,
        'value', ${followedSource ? levelSql.followedValue : getValueColumn(metric)}
      ) ORDER BY t, readingKey) AS pageJson
      FROM (

@@ -99,7 +99,7 @@ export class SurveyArchive {
       if (existingName === undefined) {
         const remembered = this.context.targetStore.getState();
         await modifySurvey(transaction, surveyId, survey => ({
-          roomTargets: addRememberedRoomTarget(remembered, survey, roomName),
+          roomTargets: addRememberedRoomTarget(remembered, survey, saved),
         }));
       }
     });

@@ -113,18 +113,21 @@ export class SurveyPreviewLoader {
   }
 
   private async derivePreview(survey: Survey): Promise<SurveyPreview> {
-    const { pathSections, distribution } = await this.surveyReader.loadAnalysis(
+    const analysis = await this.surveyReader.loadAnalysis(
       survey,
       getPrimaryMetricOfSurvey(survey)
     );
-    const evaluations = await this.surveyEvaluator.evaluateSurvey(survey);
+    const evaluations = await this.surveyEvaluator.evaluateAnalysis(
+      survey,
+      analysis
+    );
     const thumbnail = isIndoorSurvey(survey)
       ? drawPlanThumbnail(
           survey,
           await listPointMeasurements(this.database, survey.id),
           evaluations[0].simSlot
         )
-      : drawPathThumbnail(pathSections);
+      : drawPathThumbnail(analysis.pathSections);
     return {
       ...(await findSurveySources(this.database, survey)),
       thumbnail,
@@ -137,7 +140,7 @@ export class SurveyPreviewLoader {
         unmeasuredShare: evaluation.unmeasuredShare,
         lightingCheck: selectLightingCheck(evaluation.lighting?.checks ?? []),
       })),
-      medianValue: distribution?.getPercentile(50) ?? null,
+      medianValue: analysis.distribution?.getPercentile(50) ?? null,
       pointMeasurementCount: sum(
         evaluations[0].rooms,
         room => room.pointMeasurementIds.length

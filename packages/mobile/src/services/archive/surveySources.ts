@@ -11,7 +11,8 @@ import type { SqlConnection } from '../../platform/Storage';
 import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { SURVEY_KEY } from '../database/surveys';
 
-function listSurveyCarriers(
+/** Those with the most readings come first. */
+export function listSurveyCarriers(
   connection: SqlConnection,
   surveyId: string
 ): Promise<SurveyCarrier[]> {
@@ -71,13 +72,13 @@ export async function findSurveySources(
   connection: SqlConnection,
   survey: Pick<ListedSurvey, 'id' | 'signalType'>
 ): Promise<SurveySources> {
+  const { hasCarriers, hasNetworkNames } = getDefinitionOfSurvey(survey);
   return {
-    carriers: getDefinitionOfSurvey(survey).hasCarriers
+    carriers: hasCarriers
       ? await listSurveyCarriers(connection, survey.id)
       : [],
-    network:
-      survey.signalType === 'wifi'
-        ? await findMainNetwork(connection, survey.id)
-        : null,
+    network: hasNetworkNames
+      ? await findMainNetwork(connection, survey.id)
+      : null,
   };
 }

@@ -1,6 +1,10 @@
 // Gives surveys and rooms their first targets, from the user's last choices.
 import { groupByRoom } from '../../models/room';
-import { getRecordedSignalType, type Survey } from '../../models/survey';
+import {
+  getRecordedSignalType,
+  type PointMeasurement,
+  type Survey,
+} from '../../models/survey';
 import type { SurveyTargets } from '../../models/target';
 import type { SqlConnection } from '../../platform/Storage';
 import { DEFAULT_ROOM_TARGET } from '../../signals/light/lightTargets';
@@ -47,14 +51,15 @@ export function rememberTargets(
 }
 
 /**
- * Returns the room targets of `survey` once it has the new room `roomName`.
+ * Returns the room targets of `survey` once `firstPoint` has started a room.
  * Points without a room keep the route's target wherever that applies to them.
  */
 export function addRememberedRoomTarget(
   state: TargetState,
   survey: Survey,
-  roomName: string | null
+  firstPoint: PointMeasurement
 ): Survey['roomTargets'] {
+  const { roomName } = firstPoint;
   const { roomTargets, routeTarget } = survey;
   const remembered = findRoomTarget(
     getRememberedTargets(state, survey).roomTargets,
@@ -62,7 +67,8 @@ export function addRememberedRoomTarget(
   );
   const hasChosenTarget =
     findRoomTarget(roomTargets, roomName) !== undefined ||
-    (roomName === null && getRoomTarget(survey, null) === routeTarget);
+    (roomName === null &&
+      getRoomTarget(survey, null, [firstPoint]) === routeTarget);
   return remembered && !hasChosenTarget
     ? [...roomTargets, { roomName, target: remembered.target }]
     : roomTargets;
@@ -75,7 +81,7 @@ async function getLegacyTargets(
 ): Promise<SurveyTargets> {
   const { routeTarget } = getRememberedTargets({ light: lightTargets }, survey);
   const pointMeasurements =
-    survey.signalType === 'light'
+    routeTarget?.kind === 'lighting'
       ? await listPointMeasurements(connection, survey.id)
       : [];
   const roomTargets = groupByRoom(pointMeasurements).map(([roomName]) => ({

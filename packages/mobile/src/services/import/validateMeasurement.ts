@@ -4,6 +4,7 @@
 import {
   getValidValue,
   isInRange,
+  isLegacyNetworkType,
   MAX_CARRIER_LENGTH,
 } from '@wavetrail/shared';
 
@@ -84,6 +85,14 @@ function validateCellField(
 
 function validateCellular(measurement: CellularMeasurement): void {
   const { value, cellDetail } = measurement;
+  // The network type alone fails an LTE target, so skipping the row would improve the result.
+  if (
+    value === null &&
+    isLegacyNetworkType(cellDetail.networkType) &&
+    measurement.readingStatus === 'fresh'
+  ) {
+    measurement.readingStatus = 'outOfRange';
+  }
   if (cellDetail.networkType !== 'none') {
     assertValidValue(measurement);
   } else if (value !== null) {

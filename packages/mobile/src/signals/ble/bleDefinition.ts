@@ -33,6 +33,7 @@ export const BLE_DEFINITION: ScanDefinition = {
   isStaleValueContinued: true,
   usesMicrophone: false,
   hasCarriers: false,
+  hasNetworkNames: false,
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,

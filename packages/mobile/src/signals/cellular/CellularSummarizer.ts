@@ -1,6 +1,5 @@
 // Summarises which network types and cells served the phone during a survey,
 // and the handovers between them.
-import { getCarrierCode } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
 import {
@@ -16,6 +15,7 @@ import {
   type ValueClass,
 } from '../valueClasses';
 import { isHandover } from './handover';
+import { createServingCellKeyGetter } from './servingCellKey';
 
 /** A return to the previous cell within this time is a ping-pong. */
 export const MAX_PING_PONG_SEC = 10;
@@ -62,16 +62,10 @@ export interface CellularSummary {
   handovers: Handover[];
 }
 
-/** A cell without an id is known by its PCI, which is unique only on a channel. */
-export function getServingCellKey(point: SignalSample): string {
-  const network = getCarrierCode(point) || point.carrier.toLowerCase();
-  return `${network}/${point.networkType}/${point.cellId || `pci${point.pci}/${point.arfcn}`}`;
-}
-
-function createSummary(point: SignalSample): ServingCellSummary {
+function createSummary(key: string, point: SignalSample): ServingCellSummary {
   const { carrier, mcc, mnc, networkType, cellId, pci } = point;
   return {
-    key: getServingCellKey(point),
+    key,
     carrier,
     mcc,
     mnc,
@@ -87,25 +81,11 @@ function createSummary(point: SignalSample): ServingCellSummary {
   };
 }
 
-function hasSameIdentifiers(
-  summary: ServingCellSummary,
-  point: SignalSample
-): boolean {
-  return (
-    summary.cellId === point.cellId &&
-    summary.pci === point.pci &&
-    summary.arfcn === point.arfcn &&
-    summary.networkType === point.networkType &&
-    summary.carrier === point.carrier &&
-    summary.mcc === point.mcc &&
-    summary.mnc === point.mnc
-  );
-}
-
 export class CellularSummarizer implements SeriesReducer<CellularSummary> {
   private readonly countsByNetworkClass = new Map<ValueClass, number>();
   private readonly summariesByKey = new Map<string, ServingCellSummary>();
   private readonly handovers: Handover[] = [];
+  private readonly getServingCellKey = createServingCellKeyGetter();
   private lastSummary: ServingCellSummary | null = null;
   private lastValue: number | null = null;
 
@@ -168,13 +148,10 @@ export class CellularSummarizer implements SeriesReducer<CellularSummary> {
   }
 
   private getCellSummary(point: SignalSample): ServingCellSummary {
-    // Most points share the previous one's cell, and building a key is slow.
-    if (!this.lastSummary || !hasSameIdentifiers(this.lastSummary, point)) {
-      const emptySummary = createSummary(point);
-      this.lastSummary =
-        this.summariesByKey.get(emptySummary.key) ?? emptySummary;
-      this.summariesByKey.set(emptySummary.key, this.lastSummary);
-    }
+    const key = this.getServingCellKey(point);
+    this.lastSummary =
+      this.summariesByKey.get(key) ?? createSummary(key, point);
+    this.summariesByKey.set(key, this.lastSummary);
     return this.lastSummary;
   }
 }

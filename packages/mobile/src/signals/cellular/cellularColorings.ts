@@ -11,11 +11,8 @@ import {
   type ValueClass,
 } from '../valueClasses';
 import { getBand } from './band';
-import {
-  getServingCellKey,
-  type CellularSummary,
-  type ServingCellSummary,
-} from './CellularSummarizer';
+import type { CellularSummary, ServingCellSummary } from './CellularSummarizer';
+import { createServingCellKeyGetter } from './servingCellKey';
 import { getServingCellTitle } from './servingCellLabels';
 
 /** The colour-blind-safe Okabe-Ito palette, with a darker yellow and a purple. */
@@ -89,14 +86,24 @@ function createCategoryColoring(
   };
 }
 
+/** `classesByKey` maps a serving cell's key to its class. */
+function createCellColoring(
+  classesByKey: Map<string, ValueClass>,
+  legendClasses: ValueClass[]
+): PathColoring {
+  const getServingCellKey = createServingCellKeyGetter();
+  return createCategoryColoring(
+    point => classesByKey.get(getServingCellKey(point)),
+    legendClasses
+  );
+}
+
 export function createServingCellColoring(summary: ServingCells): PathColoring {
   const classesByKey = assignServingCellClasses(summary);
-  const getCellClass = (point: RoutePoint): ValueClass | undefined =>
-    classesByKey.get(getServingCellKey(point));
   return classesByKey.size <= MAX_LEGEND_CELL_COUNT
-    ? createCategoryColoring(getCellClass, [...classesByKey.values()])
+    ? createCellColoring(classesByKey, [...classesByKey.values()])
     : {
-        ...createCategoryColoring(getCellClass, []),
+        ...createCellColoring(classesByKey, []),
         legendNote: 'A new colour is a handover',
       };
 }
@@ -121,10 +128,7 @@ export function createBandColoring({
       classesByKey.set(servingCell.key, bandClass);
     }
   }
-  return createCategoryColoring(
-    point => classesByKey.get(getServingCellKey(point)),
-    [...classesByBand.values()]
-  );
+  return createCellColoring(classesByKey, [...classesByBand.values()]);
 }
 
 export const NETWORK_COLORING = createCategoryColoring(

@@ -19,6 +19,7 @@ export const CELLULAR_DEFINITION: SignalDefinition = {
   isStaleValueContinued: true,
   usesMicrophone: false,
   hasCarriers: true,
+  hasNetworkNames: false,
   hasDaylightPeriods: false,
   hasBackgroundLogging: true,
   hasCommunityLayer: true,

@@ -81,6 +81,7 @@ export const LIGHT_DEFINITION: AmbientDefinition = {
   isStaleValueContinued: false,
   usesMicrophone: false,
   hasCarriers: false,
+  hasNetworkNames: false,
   hasDaylightPeriods: true,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,

@@ -1,10 +1,13 @@
 // Lighting targets, and the comparison of measured light with them.
+import { getDaylightPeriod } from '@wavetrail/shared';
+
 import type {
   IlluminanceSummary,
   LightingAssessment,
   LightingCheck,
   Verdict,
 } from '../../models/evaluation';
+import type { PointMeasurement } from '../../models/survey';
 import {
   createMinimumTarget,
   isSameTarget,
@@ -57,8 +60,36 @@ export const DEFAULT_ROOM_TARGET = INDOOR_TARGETS[0];
 /** EN 13201-2 allows a mean of up to this multiple of a street class's. */
 export const MAX_STREET_MEAN_RATIO = 1.5;
 
+/** Street lighting stays below this level, and a lit room is above it. */
+export const MAX_STREET_LUX = 100;
+
 export function isStreetClass(target: Target | null): target is LightTarget {
   return STREET_TARGETS.some(preset => isSameTarget(preset, target));
+}
+
+function isOnStreetAfterDark({
+  roomName,
+  position,
+  measurement: { t, value },
+}: PointMeasurement): boolean {
+  return (
+    roomName === null &&
+    position !== null &&
+    (value ?? 0) < MAX_STREET_LUX &&
+    getDaylightPeriod(t, position) === 'afterDark'
+  );
+}
+
+/** A street class applies to point measurements only if most are on the street. */
+function getDefaultRoomTarget(
+  routeTarget: Target | null,
+  pointMeasurements: PointMeasurement[]
+): Target | null {
+  const streetPointCount = pointMeasurements.filter(isOnStreetAfterDark).length;
+  return isStreetClass(routeTarget) &&
+    streetPointCount <= pointMeasurements.length / 2
+    ? DEFAULT_ROOM_TARGET
+    : null;
 }
 
 export const LIGHT_TARGETS: TargetDefinition = {
@@ -69,8 +100,7 @@ export const LIGHT_TARGETS: TargetDefinition = {
     ...INDOOR_TARGETS.map(target => ({ target, standard: 'EN 12464-1' })),
   ],
   defaultTarget: STREET_TARGETS[3],
-  getDefaultRoomTarget: routeTarget =>
-    isStreetClass(routeTarget) ? DEFAULT_ROOM_TARGET : null,
+  getDefaultRoomTarget,
 };
 
 /** Absorbs floating-point error in a mean that is exactly on target. */

@@ -45,6 +45,7 @@ export const SOUND_DEFINITION: AmbientDefinition = {
   isStaleValueContinued: true,
   usesMicrophone: true,
   hasCarriers: false,
+  hasNetworkNames: false,
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,

@@ -34,6 +34,7 @@ export const WIFI_DEFINITION: ScanDefinition = {
   isStaleValueContinued: true,
   usesMicrophone: false,
   hasCarriers: false,
+  hasNetworkNames: true,
   hasDaylightPeriods: false,
   hasBackgroundLogging: false,
   hasCommunityLayer: false,

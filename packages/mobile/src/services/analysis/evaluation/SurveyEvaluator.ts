@@ -13,12 +13,14 @@ import { getPrimaryMetricOfSurvey, type Survey } from '../../../models/survey';
 import type { Target } from '../../../models/target';
 import { createShortfallTarget } from '../../../signals/light/lightTargets';
 import { getDefinitionOfSurvey } from '../../../signals/signalDefinitions';
+import { listSurveyCarriers } from '../../archive/surveySources';
 import type { Database } from '../../database/Database';
 import { listPointMeasurements } from '../../database/pointMeasurements';
+import type { SurveyAnalysis } from '../SurveyAnalyzer';
 import { SurveyReader } from '../SurveyReader';
 import { combineEvaluations } from './combineEvaluations';
 import { evaluateRooms } from './evaluateRooms';
-import { RouteEvaluator } from './RouteEvaluator';
+import { createRouteReducer, type RouteResult } from './routeReducer';
 import { SegmentFinder } from './SegmentFinder';
 
 const NO_SEGMENTS: PathSegmentList = {
@@ -26,30 +28,6 @@ const NO_SEGMENTS: PathSegmentList = {
   totalCount: 0,
   totalLengthM: 0,
 };
-
-interface RouteResult {
-  route: RouteEvaluation | null;
-  segments: RouteSegments | undefined;
-}
-
-function createRouteReducer(survey: Survey): SeriesReducer<RouteResult> {
-  const { routeTarget } = survey;
-  const evaluator = new RouteEvaluator(survey);
-  const finder =
-    routeTarget && routeTarget.kind !== 'lighting'
-      ? new SegmentFinder(getDefinitionOfSurvey(survey), routeTarget)
-      : null;
-  return {
-    addPoint(point) {
-      evaluator.addPoint(point);
-      finder?.addPoint(point);
-    },
-    getResult: () => ({
-      route: evaluator.getResult(),
-      segments: finder?.getResult(),
-    }),
-  };
-}
 
 export class SurveyEvaluator {
   constructor(private readonly database: Database) {}
@@ -65,15 +43,45 @@ export class SurveyEvaluator {
     const survey = target
       ? { ...storedSurvey, routeTarget: target }
       : storedSurvey;
-    const routeResults = await this.evaluateRoutes(survey);
+    const routeResults = await this.reduceRoutes(survey, () =>
+      createRouteReducer(survey)
+    );
+    return this.completeEvaluations(survey, routeResults, target);
+  }
+
+  /** Like evaluateSurvey, but reuses the pass over the readings that gave `analysis`. */
+  evaluateAnalysis(
+    survey: Survey,
+    analysis: SurveyAnalysis
+  ): Promise<SurveyEvaluation[]> {
+    return this.completeEvaluations(
+      survey,
+      new Map(analysis.sims.map(sim => [sim.simSlot, sim.routeResult]))
+    );
+  }
+
+  private async completeEvaluations(
+    survey: Survey,
+    routeResults: Map<number, RouteResult>,
+    target?: Target
+  ): Promise<SurveyEvaluation[]> {
     const pointMeasurements = group(
       await listPointMeasurements(this.database, survey.id),
       ({ measurement }) => getSimSlot(measurement)
     );
     const simSlots = sort(union(routeResults.keys(), pointMeasurements.keys()));
+    const carriers =
+      simSlots.length > 1
+        ? await listSurveyCarriers(this.database, survey.id)
+        : [];
+    const darkSegments = await this.findDarkSegments(
+      survey,
+      routeResults.get(DEFAULT_SIM_SLOT)?.route ?? null
+    );
     return (simSlots.length > 0 ? simSlots : [DEFAULT_SIM_SLOT]).map(
       simSlot => {
-        const { route = null, segments } = routeResults.get(simSlot) ?? {};
+        const { route = null, segments = darkSegments } =
+          routeResults.get(simSlot) ?? {};
         const rooms = evaluateRooms(
           survey,
           pointMeasurements.get(simSlot) ?? [],
@@ -82,23 +90,12 @@ export class SurveyEvaluator {
         return {
           ...combineEvaluations(route, rooms),
           simSlot,
+          carriers: carriers.filter(carrier => carrier.simSlot === simSlot),
           failing: segments?.failing ?? NO_SEGMENTS,
           interference: segments?.interference ?? NO_SEGMENTS,
         };
       }
     );
-  }
-
-  private async evaluateRoutes(
-    survey: Survey
-  ): Promise<Map<number, RouteResult>> {
-    const results = await this.reduceRoutes(survey, () =>
-      createRouteReducer(survey)
-    );
-    for (const result of results.values()) {
-      result.segments ??= await this.findDarkSegments(survey, result.route);
-    }
-    return results;
   }
 
   /** Takes a second pass, because the shortfall level can depend on the mean. */

@@ -5,11 +5,24 @@ import type {
   RoomEvaluation,
   RouteEvaluation,
 } from '../../../models/evaluation';
+import { MAX_STREET_LUX } from '../../../signals/light/lightTargets';
 import { combineRooms } from './evaluateRooms';
 
-/** Light readings at one position show only the phone being carried about. */
-function isRouteConclusive({ verdict, target, basis }: Evaluation): boolean {
-  return verdict !== null && !(target?.kind === 'lighting' && basis === 'time');
+/**
+ * A light route that is short, or brighter than a street, was recorded while the
+ * phone was carried between the point measurements of a room.
+ */
+function isRouteConclusive({
+  verdict,
+  target,
+  basis,
+  lighting,
+}: Evaluation): boolean {
+  const isIncidental =
+    target?.kind === 'lighting' &&
+    (basis === 'time' ||
+      (lighting?.illuminance.medianLux ?? 0) >= MAX_STREET_LUX);
+  return verdict !== null && !isIncidental;
 }
 
 /** The route gives the verdict, unless only the rooms give a useful one. */

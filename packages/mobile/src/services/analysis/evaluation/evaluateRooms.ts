@@ -107,7 +107,7 @@ export function evaluateRooms(
       survey,
       roomName,
       members,
-      target ?? getRoomTarget(survey, roomName)
+      target ?? getRoomTarget(survey, roomName, members)
     )
   );
 }

@@ -99,7 +99,7 @@ describe('a cached result follows', () => {
     const survey = await storeMeasuredSurvey(services.database, { readings });
     const evaluations = await services.surveyEvaluator.evaluateSurvey(survey);
     jest
-      .spyOn(services.surveyEvaluator, 'evaluateSurvey')
+      .spyOn(services.surveyEvaluator, 'evaluateAnalysis')
       .mockImplementationOnce(async () => {
         await services.surveyArchive.setRouteTarget(survey, LOW_TARGET);
         return evaluations;

@@ -1,6 +1,7 @@
 import {
   createRoom,
   evaluateStoredSurvey,
+  NIGHT_TIME_MS,
   storeMeasuredSurvey,
 } from '../../../../test/evaluation';
 import {
@@ -95,6 +96,27 @@ describe('a hall that meets "Corridor or stairs"', () => {
     );
   });
 });
+
+test.each([
+  ['the street class at 7 lx', 7, P4],
+  ['the remembered room target at 300 lx', 300, CORRIDOR],
+])(
+  'after dark, a point measurement without a room gets %s',
+  async (_name, value, expectedTarget) => {
+    const phone = createPhone();
+    await phone.archive.setRoomTarget(await storeHall(phone), null, CORRIDOR);
+    const { id } = await phone.storeSurvey([], { signalType: 'light' });
+    const [point] = createRoom(null, [
+      createLightReading({ value, t: NIGHT_TIME_MS }),
+    ]);
+
+    await phone.archive.savePointMeasurement(id, point);
+
+    expect(
+      await evaluateStoredSurvey(phone.context.database, id)
+    ).toMatchObject([{ target: expectedTarget }]);
+  }
+);
 
 describe('another target for a later route', () => {
   async function changeLaterTarget() {

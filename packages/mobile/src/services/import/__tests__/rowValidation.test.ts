@@ -57,6 +57,18 @@ test.each([
   });
 });
 
+test('keeps a 3G row without a value', async () => {
+  const record = createCellularRecord({
+    network_type: '3G',
+    value: '',
+    rsrp: '',
+  });
+
+  expect(await importReadings(formatCsv([record]))).toMatchObject([
+    { value: null, cellDetail: { networkType: '3G' } },
+  ]);
+});
+
 test('groups skipped rows by reason, largest first', async () => {
   const records = [
     createCellularRecord(),

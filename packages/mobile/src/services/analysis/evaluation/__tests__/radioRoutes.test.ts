@@ -220,6 +220,15 @@ describe('what was not measured', () => {
     ).toBeCloseTo(360, 0);
   });
 
+  test('includes 200 s without GPS after a longer pause', async () => {
+    const parts = [[10, STRONG], [299], [10, STRONG]];
+    const pauses = [[START_TIME_MS + 21_000, START_TIME_MS + 421_000]];
+
+    expect(
+      (await evaluateRoute(parts, { pauses })).unmeasuredAmount
+    ).toBeCloseTo(2000, -1);
+  });
+
   test('does not make a survey without a record of its pauses incomplete', async () => {
     expect(await evaluateRoute(ROUTE_WITH_GAP, { pauses: null })).toMatchObject(
       {
@@ -449,4 +458,10 @@ describe('a sound route', () => {
       'Target not met: 75% of 400 m stayed within 65 dB; 95% needed'
     );
   });
+});
+
+test('a WiFi route that follows no network says which one it is judged on', async () => {
+  expect((await evaluateRoute([[10, createScanReading]])).notes).toEqual([
+    'For the strongest network at each point.',
+  ]);
 });

@@ -2,6 +2,7 @@ import {
   createRoom,
   createRoute,
   evaluateContent,
+  NIGHT_TIME_MS,
 } from '../../../../../test/evaluation';
 import {
   createCellularReading,
@@ -90,6 +91,19 @@ test('rooms give the verdict when the route was in daylight', async () => {
   };
 
   expect((await evaluateContent(content)).verdict).toBe('met');
+});
+
+test('a dim office does not meet a street class by the walk through it at night', async () => {
+  const content = {
+    readings: createRoute([[10, () => createLightReading({ value: 300 })]], {
+      startTimeMs: NIGHT_TIME_MS,
+    }),
+    pointMeasurements: createLitRoom('Office', [300, 300, 300]),
+  };
+
+  expect((await evaluateContent(content)).sentence).toBe(
+    'Target not met: mean 300 lx; Office or classroom needs 500 lx'
+  );
 });
 
 test('with point measurements alone, the share is of them', async () => {

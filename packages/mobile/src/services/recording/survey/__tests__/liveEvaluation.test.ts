@@ -25,6 +25,7 @@ const SOUND_TARGET = {
   ...createMinimumTarget('Custom target', 65),
   kind: 'maximum',
 };
+const BLE_TARGET = createMinimumTarget('Custom target', -75);
 const OFFICE_NETWORK = { kind: 'network', name: 'Office' };
 
 /** Each sets its source from `level`, 0 to 1, as measured at `uptimeMs`. */
@@ -38,6 +39,12 @@ const LEVEL_EMITTERS = {
         { bssid: 'b', ssid: 'Office', rssi: Math.round(-85 + 40 * level) },
       ].map(entry => ({ ...entry, frequencyMHz: 2437, uptimeMs }))
     ),
+  ble: ({ platform }, level) =>
+    platform.bleSource.onAdvertisement?.({
+      deviceId: 'A',
+      name: 'Tag',
+      rssi: Math.round(-95 + 40 * level),
+    }),
   sound: ({ platform }, level) =>
     platform.soundSource.emitLevel(40 + 40 * level),
   light: ({ platform }, level) =>
@@ -116,7 +123,10 @@ test.each(Object.keys(LEVEL_EMITTERS))(
         async (phases, format) => {
           jest.setSystemTime(NIGHT_TIME_MS);
           const app = await launchRecording();
-          app.targetStore.setState({ sound: { routeTarget: SOUND_TARGET } });
+          app.targetStore.setState({
+            ble: { routeTarget: BLE_TARGET },
+            sound: { routeTarget: SOUND_TARGET },
+          });
           await app.surveyRecorder.startSurvey(signalType, 2);
           await recordPhase(app, { durationSec: 6, speedMps: 1.4, level: 1 });
           for (const [index, phase] of phases.entries()) {
