@@ -145,11 +145,16 @@ export function createServices(platform: Platform): Services {
       await recording.surveyRecorder.abortSurvey();
       await surveyArchive.deleteAllSurveys();
       recording.recoveryStore.setState({ interruptedSurveys: [] });
-      context.simRegistrationStore.setState({}, true);
-      mapSelectionStore.setState(EMPTY_MAP_FILTERS);
       await sharing.clearSharingData();
       await platform.fileStorage.deleteTemporaryFiles();
       await deleteAllUnusedImages(context);
+      try {
+        context.simRegistrationStore.setState({}, true);
+        mapSelectionStore.setState(EMPTY_MAP_FILTERS);
+      } catch (error) {
+        // The disk can still be full, and the surveys are deleted by now.
+        console.warn('The key-value store could not be reset.', error);
+      }
     },
   };
 }
