@@ -121,6 +121,8 @@ export interface PathSegment {
   cause: FailureCause | 'interference';
   /** The share of the segment that has `cause`. */
   causeShare: number;
+  /** The outcomes of the rest of the segment. */
+  otherCauses: PathSegment['cause'][];
   /** The worst level, or SINR for `interference`. Null if `cause` is no level. */
   worstValue: number | null;
 }

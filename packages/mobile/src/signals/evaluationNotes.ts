@@ -176,8 +176,8 @@ export function listEvaluationNotes(
 ): string[] {
   return [
     describeFollowedSource(evaluation, survey),
-    describeMainCause(evaluation, formatter),
     describeUnmeasured(evaluation, survey, formatter),
+    describeMainCause(evaluation, formatter),
     describeUnrecordedEnd(evaluation, survey),
     describeExcessLight(evaluation),
     describeFailingRooms(evaluation),
@@ -207,6 +207,7 @@ export function describePathSegment(
   {
     cause,
     causeShare,
+    otherCauses,
     lengthM,
     durationMs,
     worstValue,
@@ -220,11 +221,15 @@ export function describePathSegment(
     cause === 'interference'
       ? `SINR down to ${formatQuantity('sinr', worstValue)}`
       : `${kind === 'maximum' ? 'Up' : 'Down'} to ${formatQuantity(metric, worstValue)}`;
+  const otherLabels = otherCauses
+    .map(item => getCauseLabel(item, metric))
+    .map(label => label[0].toLowerCase() + label.slice(1));
   return {
     cause: getCauseLabel(cause, metric),
     extent: lengthM >= 1 ? formatDistance(lengthM) : formatDuration(durationMs),
     details: joinDetails(
-      causeShare < 1 && `For ${formatShare(causeShare)} of it`,
+      causeShare < 1 &&
+        `For ${formatShare(causeShare)} of it, otherwise ${otherLabels.join(', or ')}`,
       worstValue !== null && worstText,
       `From ${formatTimeWithSeconds(startTimeMs)}`
     ),

@@ -14,13 +14,13 @@ export interface PathColoring {
   /** Returns null if `point` did not measure what the colours show. */
   getClass(point: RoutePoint): ValueClass | null;
   /**
-   * A piece of a long path takes the first of these that it holds, so that it
-   * survives downsampling. Otherwise it takes its most frequent class.
+   * A long path is downsampled into buckets of one class each. A bucket takes the
+   * first of these classes that occurs in it, or else its most frequent class.
    */
   priorityClasses: ValueClass[];
-  /** If it fills half of a piece, it yields only to the first priority class. */
+  /** The class of a bucket that it half fills, unless `priorityClasses[0]` occurs. */
   majorityClass?: ValueClass;
-  /** If true, a stale point without a class continues the last class for a while. */
+  /** If true, a stale point without a class keeps the last class for MAX_STALE_AGE_MS. */
   isStaleValueContinued?: boolean;
   /** The legend shows it as a ramp. */
   scale?: ValueScale;

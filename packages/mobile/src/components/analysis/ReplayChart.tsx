@@ -37,7 +37,7 @@ export function ReplayChart({
         startTimeMs={points[0].t}
         endTimeMs={points[points.length - 1].t}
         cursor={{ t: timeMs, value }}
-        targetValue={getChartTargetValue(survey, evaluation.route, metric)}
+        targetValue={getChartTargetValue(survey, evaluation, metric)}
         onSeek={replayStore.getState().seekToTime}
         isCompact
       />

@@ -83,7 +83,7 @@ export function ReplayMap({
     const nearestTimeMs = findNearestTime(points, { lat, lon }, maxDistanceM);
     if (nearestTimeMs !== null) {
       seekToTime(nearestTimeMs);
-      // The place under the finger is in view already.
+      // The tapped coordinate is in view, so the camera need not move.
       setIsFollowed(false);
     }
   }

@@ -8,7 +8,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getPaddedBounds } from '../../helpers/geometry';
 import { usePathColoring } from '../../hooks/analysis/usePathColoring';
@@ -50,6 +50,8 @@ interface SurveyReplayLayoutProps extends SurveySectionsProps {
   onSelectSim(simSlot: number): void;
 }
 
+const MAX_FULL_PANEL_FONT_SCALE = 1.3;
+
 export function SurveyReplayLayout({
   bounds,
   markers,
@@ -69,8 +71,9 @@ export function SurveyReplayLayout({
   const [initialCamera] = useState({ bounds });
   const followCamera = useFollowCamera(false);
   const requestedCamera = followCamera.requestedCamera ?? initialCamera;
-  // A short window has no space for the chart on the resting sheet.
-  const isWindowShort = useIsShortWindow();
+  // A short window or large text leaves no space for the chart on the resting sheet.
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsShortWindow() || fontScale > MAX_FULL_PANEL_FONT_SCALE;
   const replayProps = {
     survey,
     analysis,
@@ -161,11 +164,11 @@ export function SurveyReplayLayout({
         summary={
           <>
             <SurveyResult survey={survey} evaluation={evaluation} />
-            <ReplayPanel {...replayProps} isCompact={isWindowShort} />
+            <ReplayPanel {...replayProps} isCompact={isCompact} />
           </>
         }
       >
-        {isWindowShort && (
+        {isCompact && (
           <HeadlineCard isCompact>
             <ReplayChart {...replayProps} />
           </HeadlineCard>

@@ -59,7 +59,7 @@ export function TrimEditor({
     formatValue: (index: number) => formatTimeWithSeconds(points[index].t),
   };
 
-  // An end that passes the other one takes it along.
+  // Both functions keep `startIndex` at or below `endIndex`.
   function moveStart(index: number): void {
     setStartIndex(index);
     setEndIndex(Math.max(index, endIndex));

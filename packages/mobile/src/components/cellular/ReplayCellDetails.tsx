@@ -44,6 +44,7 @@ export function ReplayCellDetails({
               size={18}
             />
           }
+          isExpanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </ListGroup>

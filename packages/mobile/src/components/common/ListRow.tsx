@@ -22,6 +22,8 @@ interface ListRowProps {
   accessory?: ReactNode;
   hasChevron?: boolean;
   isDestructive?: boolean;
+  /** Tells a screen reader whether the details that the row toggles are shown. */
+  isExpanded?: boolean;
   onPress?(): void;
 }
 
@@ -39,6 +41,7 @@ export function ListRow({
   accessory,
   hasChevron,
   isDestructive,
+  isExpanded,
   onPress,
 }: ListRowProps): ReactElement {
   const isValueStacked =
@@ -87,7 +90,11 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <TouchTarget onPress={onPress} style={styles.content}>
+        <TouchTarget
+          aria-expanded={isExpanded}
+          onPress={onPress}
+          style={styles.content}
+        >
           {content}
         </TouchTarget>
       ) : (

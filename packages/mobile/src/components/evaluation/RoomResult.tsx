@@ -11,6 +11,8 @@ import {
   type Survey,
 } from '../../models/survey';
 import type { Target } from '../../models/target';
+import { INDOOR_LIGHT_SCALE } from '../../signals/light/indoorLightScale';
+import { isStreetClass } from '../../signals/light/lightTargets';
 import type { ValueScale } from '../../signals/valueClasses';
 import { IlluminanceStatistics } from '../light/IlluminanceStatistics';
 import { PointMeasurementList } from '../pointMeasurement/PointMeasurementList';
@@ -45,6 +47,9 @@ export function RoomResult({
   const memberIds = new Set(room.pointMeasurementIds);
   // Points without a room share the survey's level target.
   const hasOwnTarget = roomName !== null || target?.kind === 'lighting';
+  // The outdoor light classes would give every lit room the same colour.
+  const roomScale =
+    lighting && !isStreetClass(target) ? INDOOR_LIGHT_SCALE : scale;
   return (
     <>
       {hasOwnTarget && target && !isSurveyResult && (
@@ -59,14 +64,17 @@ export function RoomResult({
         />
       )}
       {lighting && memberIds.size > 1 && (
-        <IlluminanceStatistics summary={lighting.illuminance} scale={scale} />
+        <IlluminanceStatistics
+          summary={lighting.illuminance}
+          scale={roomScale}
+        />
       )}
       <PointMeasurementList
         survey={survey}
         pointMeasurements={pointMeasurements.filter(item =>
           memberIds.has(item.id)
         )}
-        scale={scale}
+        scale={roomScale}
         room={room}
         onSelectPoint={onSelectPoint}
       />

@@ -44,9 +44,10 @@ export function PlanViewChips({
 }: PlanViewChipsProps): ReactElement | null {
   const getCarrierName = useCarrierName();
   const signalType = getRecordedSignalType(survey.signalType);
+  const { metrics, hasNetworkNames } = getDefinitionOfSurvey(survey);
   const coloringOptions: Option<PlanColoring>[] = [
-    ...getMetricOptions(getDefinitionOfSurvey(survey).metrics),
-    ...(signalType === 'wifi' ? [ACCESS_POINT_OPTION] : []),
+    ...getMetricOptions(metrics),
+    ...(hasNetworkNames ? [ACCESS_POINT_OPTION] : []),
   ];
   const cellDetailsBySlot = new Map(
     measurements

@@ -21,7 +21,7 @@ interface ColorRun {
   /** NO_VALUE_CLASS where nothing was measured, which is drawn dashed. */
   valueClass: ValueClass;
   coordinates: Coordinate[];
-  /** A higher one is drawn on top, so that its neighbours cannot hide a short dip. */
+  /** The drawing order. It keeps a short, poor run visible above adjacent runs. */
   priority: number;
 }
 
@@ -48,7 +48,7 @@ function classifyPoints(
   });
 }
 
-/** Of too many gaps, the shortest are left out, so the path runs through them. */
+/** Returns the MAX_GAP_COUNT longest gaps. The path is drawn across the others. */
 function listGapIndexes(points: RoutePoint[]): number[] {
   const indexes = range(1, points.length).filter(
     index => points[index].isAfterGap

@@ -1,4 +1,4 @@
-// Converts between a time of a survey's replay and a place on its path.
+// Converts between a time of a survey's replay and a coordinate on its path.
 import { normalizeLongitude, type Coordinate } from '@wavetrail/shared';
 import { bisector } from 'd3-array';
 

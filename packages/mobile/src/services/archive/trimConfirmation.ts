@@ -8,7 +8,7 @@ export function createTrimConfirmation(
   survey: Survey,
   { readingCount, pointMeasurementCount }: CutCounts
 ): Confirmation {
-  const spots =
+  const pointCountText =
     pointMeasurementCount > 0
       ? ` and ${formatCount(pointMeasurementCount, 'spot')}`
       : '';
@@ -17,7 +17,7 @@ export function createTrimConfirmation(
       ? ''
       : ' The fleet keeps the whole survey until you upload it again.';
   return {
-    title: `Cut ${formatCount(readingCount, 'reading')}${spots}?`,
+    title: `Cut ${formatCount(readingCount, 'reading')}${pointCountText}?`,
     message: `This can’t be undone. What you cut also leaves your heatmap, unless a snapshot or another survey holds it.${uploadNote}`,
     confirmLabel: 'Trim',
     isDestructive: true,

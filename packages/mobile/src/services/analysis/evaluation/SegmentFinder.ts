@@ -20,11 +20,14 @@ const MAX_SEGMENT_COUNT = 500;
 type Cause = PathSegment['cause'];
 type CauseAmounts = Partial<Record<Cause, number>>;
 
-/** The order settles a tie. */
+/** Of two causes with equal amounts, the earlier one is chosen. */
 const CAUSES: Cause[] = [...FAILURE_CAUSES, 'interference'];
 const VALUELESS_CAUSES: Cause[] = ['noService', 'legacyNetwork', 'notHeard'];
 
-interface OpenSegment extends Omit<PathSegment, 'cause' | 'causeShare'> {
+interface OpenSegment extends Omit<
+  PathSegment,
+  'cause' | 'causeShare' | 'otherCauses'
+> {
   lengthsM: CauseAmounts;
   durationsMs: CauseAmounts;
 }
@@ -80,6 +83,7 @@ class SegmentCollector {
       ...segment,
       cause,
       causeShare: totalAmount > 0 ? (amounts[cause] ?? 0) / totalAmount : 1,
+      otherCauses: CAUSES.filter(item => item !== cause && amounts[item]),
       worstValue: VALUELESS_CAUSES.includes(cause) ? null : segment.worstValue,
     });
     this.totalCount += 1;

@@ -141,7 +141,7 @@ export function createTimeSection(report: SimReport): ReportSection | null {
     title: `${METRIC_DISPLAYS[metric].label} over time (${formatter.getUnitSymbol(metric)})`,
     content: renderTimeChart(
       analysis,
-      getChartTargetValue(survey, evaluation.route, metric),
+      getChartTargetValue(survey, evaluation, metric),
       listNumberedSegments(report),
       formatter
     ),
