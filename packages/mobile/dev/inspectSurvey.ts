@@ -28,7 +28,7 @@ import {
 import type { SqlConnection } from '../src/platform/Storage';
 import { SurveyEvaluator } from '../src/services/analysis/evaluation/SurveyEvaluator';
 import { SurveyArchive } from '../src/services/archive/SurveyArchive';
-import { migrateLegacyTargets } from '../src/services/archive/targetDefaults';
+import { migrateLegacyTargets } from '../src/services/archive/legacyTargets';
 import {
   listPlanPoints,
   listPlanSamples,

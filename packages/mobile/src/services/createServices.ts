@@ -12,7 +12,7 @@ import { SurveyReader } from './analysis/SurveyReader';
 import { runInBackground } from './api/backgroundTask';
 import { SurveyArchive } from './archive/SurveyArchive';
 import { SurveyPreviewLoader } from './archive/SurveyPreviewLoader';
-import { migrateLegacyTargets } from './archive/targetDefaults';
+import { migrateLegacyTargets } from './archive/legacyTargets';
 import { SurveyComparer } from './comparison/SurveyComparer';
 import {
   createSharingServices,

@@ -11,11 +11,11 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getPaddedBounds } from '../../helpers/geometry';
-import { usePathColoring } from '../../hooks/analysis/usePathColoring';
-import { useReplay } from '../../hooks/analysis/useReplay';
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import { useFollowCamera } from '../../hooks/map/useFollowCamera';
+import { usePathColoring } from '../../hooks/replay/usePathColoring';
+import { useReplay } from '../../hooks/replay/useReplay';
 import type { SurveyPoint } from '../../models/series';
 import { getRecordedSignalType } from '../../models/survey';
 import type { MapMarker } from '../../platform/MapCanvas';
@@ -32,12 +32,12 @@ import {
   MapSheetLayout,
   type MapSheetControls,
 } from '../map/MapSheetLayout';
+import { PathColorControl } from '../replay/PathColorControl';
+import { ReplayChart } from '../replay/ReplayChart';
+import { ReplayFollowButton } from '../replay/ReplayFollowButton';
+import { ReplayMap } from '../replay/ReplayMap';
+import { ReplayPanel } from '../replay/ReplayPanel';
 import { SIGNAL_VIEWS } from '../signalViews';
-import { PathColorControl } from './PathColorControl';
-import { ReplayChart } from './ReplayChart';
-import { ReplayFollowButton } from './ReplayFollowButton';
-import { ReplayMap } from './ReplayMap';
-import { ReplayPanel } from './ReplayPanel';
 import { SurveySections } from './SurveySections';
 import type { SurveySectionsProps } from './SurveySectionsProps';
 

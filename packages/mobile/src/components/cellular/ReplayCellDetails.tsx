@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
-import { useReplayReading } from '../../hooks/analysis/useReplayReading';
+import { useReplayReading } from '../../hooks/replay/useReplayReading';
 import { describeBand, getBand } from '../../signals/cellular/band';
 import { getNetworkClass } from '../../signals/valueClasses';
 import { Icon } from '../common/Icon';

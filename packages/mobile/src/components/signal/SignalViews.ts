@@ -1,7 +1,7 @@
 // The components that a signal type supplies to the shared screens.
 import type { ComponentType } from 'react';
 
-import type { ReplayStore } from '../../hooks/analysis/useReplay';
+import type { ReplayStore } from '../../hooks/replay/useReplay';
 import type { SurveyPoint } from '../../models/series';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import type { HeatFilterProps } from '../heatmap/HeatFilterProps';

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { PointMeasurementLayout } from '../../components/analysis/PointMeasurementLayout';
 import { SurveyReplayLayout } from '../../components/analysis/SurveyReplayLayout';
-import { SurveyToolbar } from '../../components/analysis/SurveyToolbar';
+import { SurveyToolbar } from '../../components/archive/SurveyToolbar';
 import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { SavedPlanSurvey } from '../../components/floorPlan/SavedPlanSurvey';

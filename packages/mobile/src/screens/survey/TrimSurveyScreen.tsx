@@ -2,7 +2,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { TrimEditor } from '../../components/analysis/TrimEditor';
+import { TrimEditor } from '../../components/archive/TrimEditor';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';

@@ -23,7 +23,7 @@ import {
   parseCsv,
 } from '../../surveyFile/__tests__/transferFixture';
 import { SurveyArchive } from '../SurveyArchive';
-import { migrateLegacyTargets } from '../targetDefaults';
+import { migrateLegacyTargets } from '../legacyTargets';
 
 const [OFFICE, DRAWING, , , CORRIDOR] = INDOOR_TARGETS;
 const [P1, , , P4] = STREET_TARGETS;

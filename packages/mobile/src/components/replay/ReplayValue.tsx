@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { formatTimeWithSeconds } from '../../helpers/formatTime';
-import { useReplayReading } from '../../hooks/analysis/useReplayReading';
+import { useReplayReading } from '../../hooks/replay/useReplayReading';
 import { findPointIndex } from '../../services/analysis/replay';
 import {
   describeStatus,

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useReplayReading } from '../../hooks/analysis/useReplayReading';
+import { useReplayReading } from '../../hooks/replay/useReplayReading';
 import { findPointIndex } from '../../services/analysis/replay';
 import { isAmbientSurvey } from '../../signals/signalDefinitions';
 import { getChartTargetValue } from '../../signals/surveyTargets';

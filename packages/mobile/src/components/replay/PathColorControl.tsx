@@ -10,7 +10,7 @@ import { useDesignTokens } from '../../context/DesignTokensContext';
 import type {
   PathCategory,
   PathColoringState,
-} from '../../hooks/analysis/usePathColoring';
+} from '../../hooks/replay/usePathColoring';
 import type { SurveyAnalysis } from '../../services/analysis/SurveyAnalyzer';
 import { getBand } from '../../signals/cellular/band';
 import { getServingCellTitle } from '../../signals/cellular/servingCellLabels';

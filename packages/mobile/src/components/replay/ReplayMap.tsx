@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { getDistanceM } from '../../helpers/geometry';
-import type { ReplayStore } from '../../hooks/analysis/useReplay';
-import { useReplayFollowing } from '../../hooks/analysis/useReplayFollowing';
 import type { FollowCamera } from '../../hooks/map/useFollowCamera';
 import { useResolvedCamera } from '../../hooks/map/useResolvedCamera';
+import type { ReplayStore } from '../../hooks/replay/useReplay';
+import { useReplayFollowing } from '../../hooks/replay/useReplayFollowing';
 import type { SurveyPoint } from '../../models/series';
 import type { MapMarker, MapViewport } from '../../platform/MapCanvas';
 import {

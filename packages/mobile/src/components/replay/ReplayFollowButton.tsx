@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { ReplayStore } from '../../hooks/analysis/useReplay';
+import type { ReplayStore } from '../../hooks/replay/useReplay';
 import { RoundButton } from '../common/RoundButton';
 
 interface ReplayFollowButtonProps {

@@ -1,6 +1,6 @@
 // What every part of Survey Detail's replay is given.
-import type { ReplayStore } from '../../hooks/analysis/useReplay';
-import type { SurveySectionsProps } from './SurveySectionsProps';
+import type { ReplayStore } from '../../hooks/replay/useReplay';
+import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 
 export interface ReplayProps extends Pick<
   SurveySectionsProps,

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ReplayStore } from '../../hooks/analysis/useReplay';
+import type { ReplayStore } from '../../hooks/replay/useReplay';
 import type { TimeRange } from '../../models/timeRange';
 import { createTimeScale } from '../../services/analysis/timeAxis';
 import { SPACING } from '../../theme/layout';
