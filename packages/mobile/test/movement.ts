@@ -4,13 +4,18 @@ import { ORIGIN } from './factories';
 
 const eastOffsetsM = new WeakMap();
 const nextFixUptimesMs = new WeakMap();
+const platformsWithFix = new WeakSet();
 
 /** The phone starts at ORIGIN. */
 export function getCurrentCoordinate(platform) {
   return offsetCoordinate(ORIGIN, eastOffsetsM.get(platform) ?? 0, 0);
 }
 
-export function emitFix(platform, overrides = {}) {
+/** If this is the first fix, recording waits for another that agrees. */
+export function emitSingleFix(platform, overrides = {}) {
+  if (platform.locationSource.watch) {
+    platformsWithFix.add(platform);
+  }
   platform.locationSource.watch?.onFix({
     ...getCurrentCoordinate(platform),
     accuracyM: 5,
@@ -18,6 +23,14 @@ export function emitFix(platform, overrides = {}) {
     t: Date.now(),
     ...overrides,
   });
+}
+
+/** The first fix is emitted twice, 1 ms apart, so that it is usable at once. */
+export function emitFix(platform, { t = Date.now(), ...overrides } = {}) {
+  if (!platformsWithFix.has(platform)) {
+    emitSingleFix(platform, { ...overrides, t: t - 1 });
+  }
+  emitSingleFix(platform, { ...overrides, t });
 }
 
 function moveEast(platform, distanceM) {

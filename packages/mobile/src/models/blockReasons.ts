@@ -87,9 +87,9 @@ export const BLOCK_REASON_DESCRIPTIONS: Record<
       'At this speed the last position is too far back to use. Give the phone a clear view of the sky.',
   },
   fixUnconfirmed: {
-    title: 'GPS position is jumping',
+    title: 'Waiting for a steady position',
     message:
-      'Nothing is saved until it settles. Move away from tall buildings, or find a clearer view of the sky.',
+      'Nothing is saved until GPS settles. Move away from tall buildings, or find a clearer view of the sky.',
   },
   airplaneMode: {
     title: 'Mobile network is off',

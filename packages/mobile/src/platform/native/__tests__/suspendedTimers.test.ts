@@ -88,10 +88,17 @@ async function simulateDrive({ geolocation }, fixCount) {
     const eastM = (SPEED_MPS * performance.now()) / 1000;
     const { lat, lon } = offsetCoordinate(ORIGIN, eastM, 0);
     const [emitPosition] = geolocation.watchPosition.mock.lastCall;
-    emitPosition({
-      timestamp: Date.now(),
-      coords: { latitude: lat, longitude: lon, accuracy: 5, speed: SPEED_MPS },
-    });
+    const coords = {
+      latitude: lat,
+      longitude: lon,
+      accuracy: 5,
+      speed: SPEED_MPS,
+    };
+    if (index === 0) {
+      // The first position needs two fixes that agree.
+      emitPosition({ timestamp: Date.now() - 1, coords });
+    }
+    emitPosition({ timestamp: Date.now(), coords });
     await jest.advanceTimersByTimeAsync(FIX_INTERVAL_MS);
   }
 }

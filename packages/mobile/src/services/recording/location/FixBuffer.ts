@@ -40,7 +40,7 @@ function isRealTimeDelivery(previous: FixArrival, next: FixArrival): boolean {
 }
 
 export class FixBuffer {
-  /** True if the last fix implies a jump that is not yet confirmed. */
+  /** True if the position of the last fix is not yet confirmed. */
   isLastFixHeld = false;
   private readonly jumpFilter = new JumpFilter();
   private fixes: BufferedFix[] = [];

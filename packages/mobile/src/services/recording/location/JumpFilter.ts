@@ -1,5 +1,5 @@
-// Holds a fix that implies an impossible jump, until the next fixes confirm the
-// new position or return to the old one.
+// Holds the first fix, and any fix that implies an impossible jump, until the
+// next fixes confirm or refute its position.
 import { getDistanceM } from '../../../helpers/geometry';
 import { MAX_ACCURACY_M } from '../../../models/reading';
 import { estimateSpeedMps, type BufferedFix } from './BufferedFix';
@@ -12,7 +12,12 @@ const SPEED_MARGIN_RATIO = 1.5;
 const ROAD_SPEED_MPS = 40;
 /** Held fixes agree up to this speed, a train's, even if they report none. */
 const RAIL_SPEED_MPS = 100;
-const CONFIRMATION_FIX_COUNT = 3;
+/** Limits the elapsed time that counts, because hours would admit any position. */
+const MAX_ELAPSED_SEC = 60;
+/** The number of agreeing fixes that confirm the first position. */
+const FIRST_POSITION_FIX_COUNT = 2;
+/** The number of agreeing fixes that override the accepted position. */
+const JUMP_FIX_COUNT = 3;
 /** After this many held fixes, any position needs confirmation. */
 const MAX_HELD_FIX_COUNT = 10;
 
@@ -24,9 +29,12 @@ function continuesTrack(
 ): boolean {
   const lastFix = track.at(-1);
   if (!lastFix) {
-    return true;
+    return false;
   }
-  const elapsedSec = Math.abs(fix.uptimeMs - lastFix.uptimeMs) / 1000;
+  const elapsedSec = Math.min(
+    Math.abs(fix.uptimeMs - lastFix.uptimeMs) / 1000,
+    MAX_ELAPSED_SEC
+  );
   const speedMps = Math.max(
     minSpeedMps,
     SPEED_MARGIN_RATIO * estimateSpeedMps(lastFix, track.at(-2))
@@ -65,7 +73,11 @@ export class JumpFilter {
     )
       ? [...this.candidateTrack, fix]
       : [fix];
-    return this.candidateTrack.length >= CONFIRMATION_FIX_COUNT
+    const requiredFixCount =
+      this.acceptedTrack.length === 0
+        ? FIRST_POSITION_FIX_COUNT
+        : JUMP_FIX_COUNT;
+    return this.candidateTrack.length >= requiredFixCount
       ? this.acceptFixes(this.candidateTrack)
       : [];
   }

@@ -132,7 +132,8 @@ export class LocationTracker {
     this.failureUptimeMs = null;
     this.fixBuffer.addFix(position, t);
     const { isLastFixHeld } = this.fixBuffer;
-    if (!isLastFixHeld) {
+    // A map shows the first fix at once, although recording waits for another.
+    if (!isLastFixHeld || this.store.getState().position === null) {
       this.store.setState({ position });
     }
     // A copy, because a listener can replace its request.

@@ -4,6 +4,7 @@ import { ORIGIN } from '../../../../../test/factories';
 import {
   advanceSeconds,
   emitFix,
+  emitSingleFix,
   getCurrentCoordinate,
   simulateTravel,
   simulateWatchedTravel,
@@ -101,12 +102,35 @@ describe('in a survey', () => {
 
   it('follows the true position three fixes after a wrong first fix', async () => {
     const app = await launchSurvey('cellular', 1);
-    emitFix(app.platform, createSpike(8000));
+    emitSingleFix(app.platform, createSpike(8000));
     await simulateTravel(app.platform, 3);
 
     const readings = await app.listReadings();
     expect(readings).toHaveLength(3);
     expect(getMaxRouteOffsetM(readings)).toBeLessThan(1);
+  });
+
+  it('saves the sample of a first fix once the second agrees', async () => {
+    const app = await launchSurvey('cellular', 1);
+    emitSingleFix(app.platform);
+    await advanceSeconds(1);
+    await simulateTravel(app.platform, 1);
+
+    expect(await app.listReadings()).toHaveLength(2);
+  });
+
+  it.each([
+    ['the first fix', 0],
+    ['the first fix after ten minutes without one', 2],
+  ])('saves nothing at %s if that is wrong', async (_, earlierTravelSec) => {
+    const app = await launchSurvey();
+    await simulateTravel(app.platform, earlierTravelSec);
+    await advanceSeconds(600);
+    emitSingleFix(app.platform, createSpike(8000));
+    await advanceSeconds(8);
+    await simulateTravel(app.platform, 4);
+
+    expect(getMaxRouteOffsetM(await app.listReadings())).toBeLessThan(1);
   });
 
   it('saves each sample at its own fix after a tunnel of 3 km', async () => {
@@ -194,10 +218,18 @@ describe('in background logging', () => {
     });
   });
 
+  it('saves nothing at a wrong first fix', async () => {
+    const app = await launchLogging();
+    emitSingleFix(app.platform, createSpike(8000));
+    await simulateWatchedTravel(app.platform, 5, { speedMps: 13 });
+
+    expect(getMaxRouteOffsetM(await listLoggedReadings(app))).toBeLessThan(1);
+  });
+
   it('confirms a true jump within seconds, not within three intervals', async () => {
     const app = await launchLogging();
-    emitFix(app.platform, createSpike(8000));
-    await advanceSeconds(29);
+    await simulateTravel(app.platform, 2, createSpike(8000));
+    await advanceSeconds(28);
     await simulateWatchedTravel(app.platform, 6, { speedMps: 13 });
 
     const [, reading] = await listLoggedReadings(app);
