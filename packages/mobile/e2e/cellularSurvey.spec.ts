@@ -107,10 +107,10 @@ test('background logging finds the dead zone, and its row outlines it', async ({
 
   await phone.tapButton('Show all readings');
   await phone.tapButton('Show details');
-  await phone.tapButton(/^No service for about/);
+  await phone.tapButton(/no service for about/i);
 
   await expect(
-    phone.getControl(/^No service for about/, 'heading')
+    phone.getControl(/no service for about/i, 'heading')
   ).toBeVisible();
   await expect(phone.getOverlays('polyline')).not.toHaveCount(0);
 });

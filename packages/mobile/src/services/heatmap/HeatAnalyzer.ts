@@ -127,17 +127,16 @@ export class HeatAnalyzer {
           return heatCell?.count ? [{ metric, heatCell }] : [];
         })
     );
-    const selection = [
-      this.database,
-      query,
-      heatmap.zoomLevel,
-      gridCell,
-    ] as const;
+    const { zoomLevel } = heatmap;
     const isPersonal = layer === 'personal';
     return {
       otherMetrics: otherMetrics.flat(),
-      servingCells: isPersonal ? await listServingCells(...selection) : [],
-      surveyVisits: isPersonal ? await listSurveyVisits(...selection) : [],
+      servingCells: isPersonal
+        ? await listServingCells(this.database, query, zoomLevel, gridCell)
+        : [],
+      surveyVisits: isPersonal
+        ? await listSurveyVisits(this.database, query, zoomLevel, gridCell)
+        : [],
     };
   }
 }

@@ -36,8 +36,7 @@ import {
 } from './remoteCarriers';
 import type { RemoteHeatSource } from './RemoteHeatSource';
 
-/** Each pass narrows the search 20-fold or more: from the world to a street. */
-const BOUNDS_SEARCH_PASS_COUNT = 4;
+/** At this width, a pass of findDataBounds can narrow the search about 40-fold. */
 const BOUNDS_SEARCH_WIDTH_PT = 1000;
 
 function isInView({ row, column }: GridCell, heatmap: Heatmap): boolean {
@@ -119,11 +118,16 @@ export class HeatmapService {
     const { signal } = new AbortController();
     let bounds: BoundingBox | null = searchBounds;
     let corners: Coordinate[] = [];
-    for (let pass = 0; bounds && pass < BOUNDS_SEARCH_PASS_COUNT; pass += 1) {
+    let searchedZoomLevel = -1;
+    while (bounds) {
       const maxZoomLevel = getPreferredZoomLevel(
         bounds,
         BOUNDS_SEARCH_WIDTH_PT
       );
+      if (maxZoomLevel <= searchedZoomLevel) {
+        break;
+      }
+      searchedZoomLevel = maxZoomLevel;
       const { heatCells, zoomLevel } = await this.loadHeatmap(
         { layer, query: { ...filter, bounds, maxZoomLevel } },
         signal

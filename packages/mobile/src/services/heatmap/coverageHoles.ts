@@ -11,7 +11,7 @@ import {
   type HeatCell,
   type HeatResult,
 } from '@wavetrail/shared';
-import { greatest, groups, least, sort } from 'd3-array';
+import { greatest, groups, least, sort, sum as sumValues } from 'd3-array';
 
 import {
   getCorners,
@@ -63,6 +63,8 @@ export interface CoverageHole {
   gridCells: GridCell[];
   zoomLevel: number;
   lengthM: number;
+  /** The total length of its parts without service. */
+  noServiceLengthM: number;
   /** True if it reaches the edge of the searched area, and so may be longer. */
   isClipped: boolean;
 }
@@ -142,8 +144,8 @@ export function isCoverageFilter({
 }
 
 /**
- * Returns the holes with the worst cause first, then the longest. `searchBounds`
- * is the area that the heat cells were loaded for.
+ * Returns the holes ordered by the worst cause in any of their cells, then by
+ * length. `searchBounds` is the area that the heat cells were loaded for.
  */
 export function findCoverageHoles(
   { heatCells, zoomLevel }: Pick<HeatResult, 'heatCells' | 'zoomLevel'>,
@@ -169,6 +171,10 @@ export function findCoverageHoles(
       const causeShares = getClassShares(causes, cells, cell => cell.cause);
       const majority =
         greatest(causeShares, ({ share }) => share) ?? causeShares[0];
+      const noServiceRegions = findGridRegions(
+        cells.filter(cell => cell.cause === NO_SERVICE_CLASS),
+        zoomLevel
+      );
       return {
         carrier: cells[0].carrier,
         cause: majority.valueClass,
@@ -176,12 +182,13 @@ export function findCoverageHoles(
         gridCells: cells,
         zoomLevel,
         lengthM,
+        noServiceLengthM: sumValues(noServiceRegions, region => region.lengthM),
         isClipped: cells.some(isOnEdge),
       };
     });
   return sort(
     holes,
-    hole => causes.indexOf(hole.cause),
+    hole => causes.indexOf(hole.causeShares[0].valueClass),
     hole => -hole.lengthM
   );
 }

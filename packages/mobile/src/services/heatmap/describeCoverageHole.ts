@@ -1,5 +1,6 @@
 // The user's words for a coverage hole: what fails, for how long, and where.
 import type { Coordinate } from '@wavetrail/shared';
+import { max } from 'd3-array';
 
 import { joinDetails } from '../../helpers/formatNumber';
 import { getBearingDegrees, getDistanceM } from '../../helpers/geometry';
@@ -20,13 +21,23 @@ const COMPASS_POINTS = [
 
 /** Half the diagonal of a geohash-7 cell. */
 const MIN_DISTANCE_M = 110;
+/** A cause with a smaller share of the hole's cells is qualified by "Mostly". */
+const MIN_UNQUALIFIED_SHARE = 0.8;
+
+function describeCause({ cause, causeShares }: CoverageHole): string {
+  const { label } = cause;
+  const causeShare = max(causeShares, ({ share }) => share) ?? 1;
+  return causeShare < MIN_UNQUALIFIED_SHARE
+    ? `Mostly ${label[0].toLowerCase()}${label.slice(1)}`
+    : label;
+}
 
 /** Returns text such as "No service for about 400 m". */
 export function getCoverageHoleTitle(
-  { cause, lengthM, isClipped }: CoverageHole,
+  hole: CoverageHole,
   formatter: UnitFormatter
 ): string {
-  return `${cause.label} for ${isClipped ? 'at least' : 'about'} ${formatter.formatApproximateDistance(lengthM)}`;
+  return `${describeCause(hole)} for ${hole.isClipped ? 'at least' : 'about'} ${formatter.formatApproximateDistance(hole.lengthM)}`;
 }
 
 function describeDirection(
@@ -48,11 +59,11 @@ export function getCoverageHoleDetails(
   formatter: UnitFormatter
 ): string {
   const hasMinorityWithoutService =
-    hole.cause !== NO_SERVICE_CLASS &&
-    hole.causeShares[0].valueClass === NO_SERVICE_CLASS;
+    hole.cause !== NO_SERVICE_CLASS && hole.noServiceLengthM > 0;
   return joinDetails(
     hole.carrier,
     describeDirection(origin, findNearestCoordinate(hole, origin), formatter),
-    hasMinorityWithoutService && 'partly no service'
+    hasMinorityWithoutService &&
+      `no service for about ${formatter.formatApproximateDistance(hole.noServiceLengthM)} of it`
   );
 }

@@ -8,7 +8,7 @@ import {
   type Metric,
   type ServiceState,
 } from '@wavetrail/shared';
-import { greatest } from 'd3-array';
+import { greatest, sum as sumValues } from 'd3-array';
 
 import { getNetworkTypeShares } from '../../signals/classShares';
 import {
@@ -166,6 +166,24 @@ function createMetricClassifier(
   };
 }
 
+/** Returns the meaning of each carrier's own mean, without duplicates. */
+function getCarrierMeanings(
+  heatCell: HeatCell,
+  scale: ValueScale
+): Set<string | undefined> {
+  const means = groupByCarrier(heatCell).map(entries =>
+    getMean({
+      sum: sumValues(entries, entry => entry.sum),
+      count: sumValues(entries, entry => entry.count),
+    })
+  );
+  return new Set(
+    means
+      .filter(mean => mean !== null)
+      .map(mean => getValueClass(scale, mean).meaning)
+  );
+}
+
 /** Returns what the cell's class means for a person, if that holds for all of it. */
 export function getHeatCellMeaning(
   heatCell: HeatCell,
@@ -174,12 +192,18 @@ export function getHeatCellMeaning(
   if (classifier.hasPartialOutage(heatCell)) {
     return 'It depends on the carrier: some lack service or LTE';
   }
+  const { scale, getClass } = classifier;
+  const valueClass = getClass(heatCell);
+  if (!scale?.classes.includes(valueClass)) {
+    return valueClass.meaning;
+  }
   // A strong 2G or 3G signal does not give the data speed of its class.
-  const isLegacyStrength =
-    classifier.scale && getServiceState(heatCell.breakdown) === 'mostlyLegacy';
-  return (
-    isLegacyStrength ? MOSTLY_LEGACY_CLASS : classifier.getClass(heatCell)
-  ).meaning;
+  if (getServiceState(heatCell.breakdown) === 'mostlyLegacy') {
+    return MOSTLY_LEGACY_CLASS.meaning;
+  }
+  return getCarrierMeanings(heatCell, scale).size > 1
+    ? 'On average; it depends on the carrier'
+    : valueClass.meaning;
 }
 
 /** In the `topCarrier` view, each of the first `carriers` gets its own colour. */

@@ -19,6 +19,7 @@ import {
   selectGridCells,
   type AggregateFilter,
   type AggregateSelection,
+  type AggregateSource,
 } from './aggregateSelection';
 import { selectAggregateSource } from './aggregateSource';
 import { getNetworkType } from './heatKeys';
@@ -182,14 +183,18 @@ export async function queryPersonalHeat(
   );
   const selection = { filter, source };
   let zoomLevel = maxZoomLevel;
-  while (
-    await exceedsCellCount(
+  const exceedsLimit = (countedSource: AggregateSource): Promise<boolean> =>
+    exceedsCellCount(
       connection,
-      selection,
+      { filter, source: countedSource },
       zoomLevel,
       bounds,
       maxHeatCellCount
-    )
+    );
+  // A period's cells are a subset of the stored ones, which are faster to count.
+  while (
+    (await exceedsLimit('stored')) &&
+    (source === 'stored' || (await exceedsLimit(source)))
   ) {
     zoomLevel -= 1;
   }

@@ -1,6 +1,11 @@
 import { createHeatCell } from '../../../../test/seriesFactories';
 import { createHeatFilter } from '../../../models/heatQuery';
+import { createUnitFormatter } from '../../../signals/unitFormatter';
 import { findCoverageHoles } from '../coverageHoles';
+import {
+  getCoverageHoleDetails,
+  getCoverageHoleTitle,
+} from '../describeCoverageHole';
 
 /** At the equator, a geohash-7 cell is 153 m wide and high. */
 const EQUATOR_ROW = 2 ** 16;
@@ -9,12 +14,17 @@ const WEAK = ['Aurora', 'LTE', -115];
 const STRONG = ['Aurora', 'LTE', -80];
 
 /** Each cell is `[rowOffset, column, ...samples]`. */
-function findHoles(cells, filter = createHeatFilter('rsrp')) {
+function buildHoles(cells, filter = createHeatFilter('rsrp')) {
   const heatCells = cells.map(([rowOffset, column, ...samples]) => ({
     ...createHeatCell(samples, column),
     row: EQUATOR_ROW + rowOffset,
   }));
-  return findCoverageHoles({ heatCells, zoomLevel: 17 }, filter).map(hole => [
+  return findCoverageHoles({ heatCells, zoomLevel: 17 }, filter);
+}
+
+/** Returns each hole's cause and length. */
+function findHoles(cells, filter = undefined) {
+  return buildHoles(cells, filter).map(hole => [
     hole.cause.label,
     Math.round(hole.lengthM),
   ]);
@@ -40,6 +50,38 @@ test('a hole is labelled by its majority', () => {
   const samples = [NO_SERVICE, ['Aurora', '3G'], ['Aurora', '2G']];
 
   expect(findHoles(createRow(samples))).toEqual([['2G/3G only', 458]]);
+});
+
+test('a hole with any cell without service precedes a longer one without', () => {
+  const legacySamples = Array(4).fill(['Aurora', '3G']);
+  const samples = [...legacySamples, STRONG, WEAK, NO_SERVICE, WEAK];
+
+  expect(findHoles(createRow(samples))).toEqual([
+    ['Weak signal', 458],
+    ['2G/3G only', 611],
+  ]);
+});
+
+describe('a hole of three weak cells and two without service', () => {
+  const formatter = createUnitFormatter({
+    lightUnit: 'lux',
+    distanceUnit: 'metric',
+  });
+  const [hole] = buildHoles(
+    createRow([WEAK, NO_SERVICE, NO_SERVICE, WEAK, WEAK])
+  );
+
+  test('is not called weak throughout', () => {
+    expect(getCoverageHoleTitle(hole, formatter)).toMatch(
+      /^Mostly weak signal for/
+    );
+  });
+
+  test('gives the length without service', () => {
+    expect(getCoverageHoleDetails(hole, { lat: 0, lon: 0 }, formatter)).toMatch(
+      /no service for about 300\sm of it$/
+    );
+  });
 });
 
 test.each([

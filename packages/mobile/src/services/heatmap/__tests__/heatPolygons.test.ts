@@ -124,6 +124,23 @@ test('a strong 3G signal does not promise fast data', () => {
   ).toMatch(/data is slow/);
 });
 
+test.each([
+  [-65, -112, 'On average; it depends on the carrier'],
+  [-88, -89, 'Calls, browsing and video work well'],
+])(
+  'a cell with carriers at %i and %i dBm means "%s"',
+  (firstRsrp, secondRsrp, expectedMeaning) => {
+    const heatCell = createHeatCell([
+      ['Aurora', 'LTE', firstRsrp],
+      ['Pebble', 'LTE', secondRsrp],
+    ]);
+
+    expect(
+      getHeatCellMeaning(heatCell, createHeatClassifier('rsrp', null))
+    ).toBe(expectedMeaning);
+  }
+);
+
 test('the outline of touching cells omits the edges between them', () => {
   const gridCells = [0, 1, 2].map(column => ({ row: 0, column }));
 

@@ -141,23 +141,44 @@ test('a view across the antimeridian holds the cells on both sides', async () =>
   expect(await listHeatCells(database, { bounds })).toHaveLength(2);
 });
 
-test('more than 500 cells in view are drawn one level coarser', async () => {
-  const database = await createDatabase(
-    Array.from({ length: 600 }, (_, index) =>
-      createCellularReading(
-        offsetCoordinate(
-          ORIGIN,
-          (index % 25) * 100,
-          Math.floor(index / 25) * 160
-        )
-      )
-    )
+/** Returns 600 readings, 1 ms apart, each in its own geohash-7 cell. */
+function createReadingGrid() {
+  return Array.from({ length: 600 }, (_, index) =>
+    createCellularReading({
+      t: START_TIME_MS + index,
+      ...offsetCoordinate(
+        ORIGIN,
+        (index % 25) * 100,
+        Math.floor(index / 25) * 160
+      ),
+    })
   );
+}
+
+test('more than 500 cells in view are drawn one level coarser', async () => {
+  const database = await createDatabase(createReadingGrid());
 
   const { zoomLevel } = await queryPersonalHeat(database, createHeatQuery());
 
   expect(zoomLevel).toBe(16);
 });
+
+test.each([
+  [500, 17],
+  [501, 16],
+])(
+  'a period with %i of the 600 cells in view is drawn at level %i',
+  async (cellCount, expectedZoomLevel) => {
+    const database = await createDatabase(createReadingGrid());
+
+    const { zoomLevel } = await queryPersonalHeat(database, {
+      ...createHeatQuery(),
+      endTimeMs: START_TIME_MS + cellCount - 1,
+    });
+
+    expect(zoomLevel).toBe(expectedZoomLevel);
+  }
+);
 
 test('the filter values are those that the data holds', async () => {
   const database = await createDatabase([
