@@ -9,7 +9,7 @@ test('a drive with two SIMs shows each carrier, live and in replay', async ({
   await phone.startSurvey('Cellular');
   await phone.advanceTime(20);
 
-  await phone.chooseOption(/^SIM 2 · Skylark/);
+  await phone.tapButton(/^SIM 2 · Skylark/);
 
   await expect(phone.getText(/^Skylark · .+ · Cell ID \d+/)).toBeVisible();
   await expect(
@@ -24,4 +24,18 @@ test('a drive with two SIMs shows each carrier, live and in replay', async ({
 
   await expect(phone.getText('001-02')).toBeVisible();
   await expect(phone.getText('Neighbour cells')).toBeVisible();
+});
+
+test('a small phone shows the whole live chart beside both SIMs', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    simulation: { timeRate: 0, secondCarrierIndex: 1 },
+  });
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+
+  await phone.startSurvey('Cellular');
+  await phone.advanceTime(4);
+
+  await expect(phone.getLabelled(/^Chart of/)).toBeInViewport({ ratio: 1 });
 });

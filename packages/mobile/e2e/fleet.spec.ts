@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { sum } from 'd3-array';
+import { range, sum } from 'd3-array';
 
+import { REQUIRED_COLUMNS } from '../src/services/surveyFile/columns';
 import { expect, test } from './support/fixtures';
 
 async function openSignedUpPhone(openPhone, displayName, carrierIndex) {
@@ -60,6 +61,34 @@ async function exportSquares(phone) {
   await phone.tapButton('Export');
   return JSON.parse(await readFile(await (await download).path(), 'utf8'));
 }
+
+/** Returns a survey far from the town, on Northlink's code under another name. */
+function createRenamedCarrierCsv(carrier, readingCount) {
+  const rows = range(readingCount).map(
+    index =>
+      `1,${new Date(Date.UTC(2026, 0, 1, 0, 0, index)).toISOString()},48,2,5,cellular,-90,dBm,${carrier},LTE,1,-90,,,,,001,01`
+  );
+  return Buffer.from([`${REQUIRED_COLUMNS},mcc,mnc`, ...rows].join('\n'));
+}
+
+test('the Fleet layer filters by the name that this phone has for a carrier', async ({
+  openPhone,
+}) => {
+  const { owner } = await createFleetWithUploads(openPhone);
+  await owner.openTab('Archive');
+  await owner.importFile(
+    'abroad.csv',
+    createRenamedCarrierCsv('NL Mobile', 40)
+  );
+  await owner.tapButton('Done');
+  await owner.openTab('Fleet');
+  await owner.tapButton('Show on map');
+
+  await owner.tapButton(/^NL Mobile covers/);
+
+  await expect(owner.getControl('Carrier: NL Mobile')).toBeVisible();
+  await expect(owner.getHeatPolygons()).not.toHaveCount(0);
+});
 
 test('a lead sees who covered what, and exports it', async ({ openPhone }) => {
   const { owner } = await createFleetWithUploads(openPhone);

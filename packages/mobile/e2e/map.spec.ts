@@ -20,3 +20,17 @@ test('the lowered sheets leave two thirds of the screen to the map', async ({
   await expect.poll(() => getMapShare(phone)).toBeGreaterThan(2 / 3);
   await expect(phone.getLabelled(/^Signal strength/)).toBeInViewport();
 });
+
+test('on a small phone, a chip chooses the signal type', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ simulation: { timeRate: 0 } });
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+
+  await phone.tapButton('Signal type: Cellular');
+  await phone.chooseOption('Sound');
+
+  await expect(
+    phone.getText('No readings yet — start a survey.')
+  ).toBeVisible();
+});

@@ -7,24 +7,16 @@ import { STRENGTH_LABELS } from '../../signals/cellular/cellularMetrics';
 import { LiveValue } from '../recording/LiveValue';
 import type { LiveView } from '../recording/LiveView';
 import { MeasurementCaption } from '../recording/MeasurementCaption';
-import { SimSwitch } from './SimSwitch';
 
 export function CellularHeadline(view: LiveView): ReactElement {
-  const { liveSurveyStore, surveyRecorder } = useServices();
-  const { measurement, simSlot, simSamples } = useVisibleState(liveSurveyStore);
+  const { measurement } = useVisibleState(useServices().liveSurveyStore);
   const title =
     measurement?.type === 'cellular'
       ? STRENGTH_LABELS[measurement.cellDetail.networkType]
       : undefined;
   return (
     <>
-      <LiveValue {...view} title={title} />
-      <SimSwitch
-        simSamples={simSamples}
-        metric={view.metric}
-        selectedSimSlot={simSlot}
-        onSelect={slot => surveyRecorder.selectSim(slot)}
-      />
+      <LiveValue {...view} title={title} showsOtherSim />
       <MeasurementCaption measurement={measurement} maxLineCount={2} />
     </>
   );

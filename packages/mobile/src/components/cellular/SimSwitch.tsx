@@ -1,17 +1,12 @@
-// Chooses the SIM that a survey screen shows, and gives each SIM's value.
+// Chooses the SIM that a saved survey shows, and gives each SIM's value.
 import type { Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDesignTokens } from '../../context/DesignTokensContext';
-import { joinDetails } from '../../helpers/formatNumber';
-import { useFormatter } from '../../hooks/common/useFormatter';
-import { useCarrierName } from '../../hooks/heatmap/useCarrierName';
-import type { SignalSample, SimSample } from '../../models/series';
-import { getNetworkClass } from '../../signals/valueClasses';
-import { RADII, SPACING } from '../../theme/layout';
-import { AppText } from '../common/AppText';
+import type { SimSample } from '../../models/series';
+import { SPACING } from '../../theme/layout';
 import { TouchTarget } from '../common/TouchTarget';
+import { SimTile } from './SimTile';
 
 interface SimSwitchProps {
   simSamples: SimSample[];
@@ -27,51 +22,17 @@ export function SimSwitch({
   selectedSimSlot,
   onSelect,
 }: SimSwitchProps): ReactElement | null {
-  const { colors } = useDesignTokens();
-  const { formatQuantity } = useFormatter();
-  const getCarrierName = useCarrierName();
-
-  function describeSample(sample: SignalSample): string {
-    return joinDetails(
-      sample.value !== null && formatQuantity(metric, sample.value),
-      sample.readingStatus === 'stale' ? 'Stale' : getNetworkClass(sample).label
-    );
-  }
-
-  function renderOption({ simSlot, sample }: SimSample): ReactElement {
-    const isSelected = simSlot === selectedSimSlot;
+  function renderOption(simSample: SimSample): ReactElement {
+    const isSelected = simSample.simSlot === selectedSimSlot;
     return (
       <TouchTarget
-        key={simSlot}
+        key={simSample.simSlot}
         role="radio"
         aria-checked={isSelected}
-        onPress={() => onSelect(simSlot)}
-        style={[
-          styles.option,
-          {
-            borderColor:
-              colors[isSelected ? 'headlineAccent' : 'headlineBorder'],
-            backgroundColor:
-              colors[isSelected ? 'headlineFill' : 'transparent'],
-          },
-        ]}
+        onPress={() => onSelect(simSample.simSlot)}
+        style={styles.option}
       >
-        <AppText
-          variant="caption"
-          color={isSelected ? 'headlineText' : 'headlineSecondaryText'}
-          numberOfLines={1}
-        >
-          {joinDetails(`SIM ${simSlot}`, sample && getCarrierName(sample))}
-        </AppText>
-        <AppText
-          variant="secondary"
-          color="headlineText"
-          isNumeric
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {sample ? describeSample(sample) : 'No reading'}
-        </AppText>
+        <SimTile {...simSample} metric={metric} isSelected={isSelected} />
       </TouchTarget>
     );
   }
@@ -85,11 +46,5 @@ export function SimSwitch({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.s },
-  option: {
-    flex: 1,
-    paddingVertical: SPACING.xs,
-    paddingHorizontal: SPACING.s,
-    borderRadius: RADII.m,
-    borderWidth: 1,
-  },
+  option: { flex: 1 },
 });

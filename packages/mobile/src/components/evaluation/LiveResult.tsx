@@ -1,13 +1,14 @@
-// The running result of the survey in progress, on its headline card.
+// The running result of the survey in progress.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { useLiveEvaluation } from '../../hooks/evaluation/useLiveEvaluation';
 import type { Verdict } from '../../models/evaluation';
 import type { Survey } from '../../models/survey';
 import { describeEvaluation } from '../../signals/evaluationSentence';
-import { SPACING } from '../../theme/layout';
+import { RADII, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { VERDICT_STYLES } from './verdictStyles';
@@ -20,9 +21,15 @@ const RUNNING_VERDICT_LABELS: Record<Verdict, string> = {
 
 interface LiveResultProps {
   survey: Survey;
+  /** Gives it a background of its own, for use outside the headline card. */
+  isStandalone?: boolean;
 }
 
-export function LiveResult({ survey }: LiveResultProps): ReactElement | null {
+export function LiveResult({
+  survey,
+  isStandalone,
+}: LiveResultProps): ReactElement | null {
+  const { colors } = useDesignTokens();
   const formatter = useFormatter();
   const { evaluation } = useLiveEvaluation(survey);
   const { verdict, coverageShare } = evaluation;
@@ -30,7 +37,7 @@ export function LiveResult({ survey }: LiveResultProps): ReactElement | null {
     return null;
   }
   const hasResult = coverageShare !== null;
-  const { icon, headlineText } =
+  const { icon, fill, text, headlineText } =
     VERDICT_STYLES[(hasResult && verdict) || 'none'];
   const { title, statement } = hasResult
     ? describeEvaluation(evaluation, survey, formatter, RUNNING_VERDICT_LABELS)
@@ -38,13 +45,24 @@ export function LiveResult({ survey }: LiveResultProps): ReactElement | null {
         title: survey.routeTarget?.label,
         statement: `the result appears with the first ${survey.floorPlan ? 'spot' : 'fresh reading or spot'}`,
       };
+  const verdictColor = isStandalone ? text : headlineText;
   return (
-    <View accessible style={styles.row}>
-      <Icon glyph={icon} color={headlineText} size={18} />
-      <AppText variant="secondary" color="headlineText" isNumeric>
+    <View
+      accessible
+      style={[
+        styles.row,
+        isStandalone && [styles.standalone, { backgroundColor: colors[fill] }],
+      ]}
+    >
+      <Icon glyph={icon} color={verdictColor} size={18} />
+      <AppText
+        variant="secondary"
+        color={isStandalone ? 'text' : 'headlineText'}
+        isNumeric
+      >
         <AppText
           variant="secondary"
-          color={headlineText}
+          color={verdictColor}
           style={styles.title}
         >{`${title}:`}</AppText>
         {` ${statement}.`}
@@ -61,5 +79,6 @@ const styles = StyleSheet.create({
     gap: SPACING.s,
     minHeight: 36,
   },
+  standalone: { minHeight: 60, padding: SPACING.m, borderRadius: RADII.l },
   title: { fontWeight: '700' },
 });

@@ -33,6 +33,7 @@ import { HeatCellCard } from '../heatmap/HeatCellCard';
 import { HeatFilterChips } from '../heatmap/HeatFilterChips';
 import { HeatLegend } from '../heatmap/HeatLegend';
 import { HeatMapView } from '../heatmap/HeatMapView';
+import { PartialOutageKey } from '../heatmap/PartialOutageKey';
 import { MapButtons } from '../map/MapButtons';
 import { MapSheetLayout, type MapSheetControls } from '../map/MapSheetLayout';
 import { UploadCoverageSections } from './UploadCoverageSections';
@@ -152,13 +153,7 @@ export function UploadMapLayout({
             action={{ label: 'Try again', onPress: reloadUpload }}
           />
         )}
-        <HeatLegend
-          metric={filter.metric}
-          classifier={classifier}
-          poolsCarriers={
-            filter.carrier === null && (coverage?.carriers.length ?? 0) > 1
-          }
-        />
+        <HeatLegend metric={filter.metric} classifier={classifier} />
         <HeatFilterChips selection={selection} heatResult={coverage ?? null} />
       </>
     );
@@ -170,6 +165,7 @@ export function UploadMapLayout({
       renderMap={renderMap}
       summary={renderSummary()}
     >
+      <PartialOutageKey heatResult={heatmap} classifier={classifier} />
       {coverage && (
         <UploadCoverageSections
           coverage={coverage}

@@ -9,9 +9,10 @@ import {
 } from '../../helpers/formatNumber';
 import { useFormatter } from '../../hooks/common/useFormatter';
 import { MIN_COVERED_RSRP_DBM } from '../../services/heatmap/carrierCoverage';
-import type {
-  CarrierRanking,
-  CarrierScore,
+import {
+  MIN_COMMON_HEAT_CELL_COUNT,
+  type CarrierRanking,
+  type CarrierScore,
 } from '../../services/heatmap/carrierRanking';
 import {
   COVERED_CLASS,
@@ -66,7 +67,7 @@ function describeRanking({ ranked, unranked }: CarrierRanking): string {
     return `Compared on the ${formatCount(ranked[0].heatCellCount, 'square')} that they have in common.`;
   }
   return unranked.length > 1
-    ? 'To rank these carriers, survey the same streets with each.'
+    ? `A ranking needs ${MIN_COMMON_HEAT_CELL_COUNT} squares in common. Zoom out, or survey more of the same streets with each carrier.`
     : 'To compare carriers, survey these streets with another SIM, or import a survey from someone on another carrier.';
 }
 
@@ -93,9 +94,9 @@ export function CarrierComparison({
             key={getCarrierLabel(score.carrier)}
             score={score}
             remark={
-              score.carrier === null
-                ? undefined
-                : 'too few squares in common to rank'
+              score.carrier !== null && ranked.length > 0
+                ? 'too few squares in common to rank'
+                : undefined
             }
           />
         ))}

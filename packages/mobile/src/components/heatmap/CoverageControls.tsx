@@ -1,9 +1,10 @@
 // The Map sheet at rest: legend, conclusion, signal type, filters and logging.
-import type { SignalType } from '@wavetrail/shared';
+import { SIGNAL_TYPES, type SignalType } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
 import { useSheetContents } from '../../hooks/heatmap/useSheetContents';
 import { SIGNAL_DEFINITIONS } from '../../signals/signalDefinitions';
+import { OptionChip } from '../common/OptionChip';
 import { BackgroundLoggingRow } from '../recording/BackgroundLoggingRow';
 import { SignalTypeTabs } from '../signal/SignalTypeTabs';
 import type { CoverageView } from './CoverageView';
@@ -12,17 +13,21 @@ import { HeatLegend } from './HeatLegend';
 import { ViewConclusion } from './ViewConclusion';
 
 interface CoverageControlsProps extends CoverageView {
-  poolsCarriers: boolean;
   onShowDetails(): void;
 }
 
+const SIGNAL_TYPE_OPTIONS = SIGNAL_TYPES.map(value => ({
+  value,
+  label: SIGNAL_DEFINITIONS[value].label,
+}));
+
 export function CoverageControls({
-  poolsCarriers,
   onShowDetails,
   ...view
 }: CoverageControlsProps): ReactElement {
   const { selection, heatmap, classifier } = view;
-  const { hasConclusion, loggingRowPosition } = useSheetContents(selection);
+  const { hasConclusion, hasSignalTabs, loggingRowPosition } =
+    useSheetContents(selection);
 
   function selectSignalType(signalType: SignalType): void {
     const leavesCommunity =
@@ -36,19 +41,26 @@ export function CoverageControls({
 
   return (
     <>
-      <HeatLegend
-        metric={selection.filter.metric}
-        classifier={classifier}
-        poolsCarriers={poolsCarriers}
-      />
+      <HeatLegend metric={selection.filter.metric} classifier={classifier} />
       {hasConclusion && (
         <ViewConclusion {...view} onShowDetails={onShowDetails} />
       )}
-      <SignalTypeTabs
-        value={selection.signalType}
-        onChange={selectSignalType}
-      />
-      <HeatFilterChips selection={selection} heatResult={heatmap} />
+      {hasSignalTabs && (
+        <SignalTypeTabs
+          value={selection.signalType}
+          onChange={selectSignalType}
+        />
+      )}
+      <HeatFilterChips selection={selection} heatResult={heatmap}>
+        {!hasSignalTabs && (
+          <OptionChip
+            title="Signal type"
+            options={SIGNAL_TYPE_OPTIONS}
+            value={selection.signalType}
+            onChange={selectSignalType}
+          />
+        )}
+      </HeatFilterChips>
       {loggingRowPosition === 'resting' && <BackgroundLoggingRow />}
     </>
   );

@@ -4,7 +4,6 @@ import { GEOHASH_ZOOM_LEVEL } from '@wavetrail/shared';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '../../helpers/formatNumber';
 import { useSheetContents } from '../../hooks/heatmap/useSheetContents';
 import type { CoverageHole } from '../../services/heatmap/coverageHoles';
 import { getClassShares } from '../../signals/classShares';
@@ -17,6 +16,7 @@ import { MetricGlossary } from '../signal/MetricGlossary';
 import { CarrierComparison } from './CarrierComparison';
 import { CoverageHoleSection } from './CoverageHoleSection';
 import type { CoverageView } from './CoverageView';
+import { PartialOutageKey } from './PartialOutageKey';
 
 interface CoverageDetailsProps extends CoverageView {
   /** Queries of single readings wait until the sheet shows their result. */
@@ -28,12 +28,13 @@ export function CoverageDetails({
   selection,
   heatmap,
   summary,
-  classifier: { classes, getClass },
+  classifier,
   isExpanded,
   onHolePress,
 }: CoverageDetailsProps): ReactElement {
   const navigation = useNavigation();
   const { layer, filter, preset } = selection;
+  const { classes, getClass } = classifier;
   const { loggingRowPosition } = useSheetContents(selection);
   return (
     <>
@@ -59,12 +60,11 @@ export function CoverageDetails({
               />
             </>
           )}
-          <Section
-            title={`${formatCount(heatmap.heatCells.length, 'square')} drawn`}
-          >
+          <Section title="Squares in view">
             <ShareBar
               shares={getClassShares(classes, heatmap.heatCells, getClass)}
             />
+            <PartialOutageKey heatResult={heatmap} classifier={classifier} />
           </Section>
           <Button
             label="Export squares"

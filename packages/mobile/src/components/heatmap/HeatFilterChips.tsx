@@ -1,5 +1,5 @@
 // The chips that choose the map's metric and filter its readings.
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ChipRow } from '../common/ChipRow';
 import { MemberChip } from '../fleet/MemberChip';
@@ -9,17 +9,21 @@ import { PeriodChip } from './PeriodChip';
 
 interface HeatFilterChipsProps extends HeatFilterProps {
   isWrapped?: boolean;
+  /** Chips that precede the filters. */
+  children?: ReactNode;
 }
 
 export function HeatFilterChips({
   selection,
   heatResult,
   isWrapped,
+  children,
 }: HeatFilterChipsProps): ReactElement {
   const { layer, filter, signalType, updateSelection } = selection;
   const { HeatFilters } = SIGNAL_VIEWS[signalType];
   return (
     <ChipRow isWrapped={isWrapped}>
+      {children}
       {layer === 'fleet' && filter.surveyId === null && (
         <>
           <MemberChip
@@ -33,11 +37,11 @@ export function HeatFilterChips({
           />
         </>
       )}
-      {HeatFilters && (
-        <HeatFilters selection={selection} heatResult={heatResult} />
-      )}
       {layer === 'personal' && (
         <PeriodChip period={selection} onChange={updateSelection} />
+      )}
+      {HeatFilters && (
+        <HeatFilters selection={selection} heatResult={heatResult} />
       )}
     </ChipRow>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { HeatClassifier } from '../../services/heatmap/heatClassifier';
 import { METRIC_DISPLAYS } from '../../signals/signalDefinitions';
-import { NO_VALUE_CLASS, type ValueClass } from '../../signals/valueClasses';
+import type { ValueClass } from '../../signals/valueClasses';
 import { RADII, SPACING } from '../../theme/layout';
 import { ClassKey } from '../chart/ClassKey';
 import { ScaleBreaks } from '../chart/ScaleBreaks';
@@ -16,24 +16,14 @@ interface HeatLegendProps {
   classifier: Pick<HeatClassifier, 'scale' | 'classes'>;
   /** The marks to explain beside a scale. Defaults to those of the map. */
   symbolClasses?: ValueClass[];
-  /** Adds the notch, which only a map of several carriers can have. */
-  poolsCarriers?: boolean;
 }
 
-/** Without the notch's row. */
 export const HEAT_LEGEND_HEIGHT_PT = 46;
-
-const NOTCH_CLASS: ValueClass = {
-  label: 'Some carriers lack service or LTE',
-  color: NO_VALUE_CLASS.color,
-  shape: 'notchedSquare',
-};
 
 export function HeatLegend({
   metric,
   classifier: { scale, classes },
   symbolClasses = METRIC_DISPLAYS[metric].heatSymbolClasses,
-  poolsCarriers,
 }: HeatLegendProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   if (!scale) {
@@ -65,11 +55,6 @@ export function HeatLegend({
         ))}
       </View>
       <ScaleBreaks metric={metric} breaks={scale.breaks} />
-      {poolsCarriers && symbolClasses.length > 0 && (
-        <View style={styles.notch}>
-          <ClassKey variant="caption" entries={[{ valueClass: NOTCH_CLASS }]} />
-        </View>
-      )}
     </View>
   );
 }
@@ -92,6 +77,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.s,
     overflow: 'hidden',
   },
-  notch: { alignItems: 'center' },
   step: { flex: 1 },
 });

@@ -24,7 +24,6 @@ interface HeatMapViewProps extends Omit<
 > {
   heatResult: HeatResult | null;
   classifier: HeatClassifier;
-  heatCellOpacity?: number;
   followCamera: FollowCamera;
   viewport: MapViewport | null;
   /** The height at the top that floating controls cover. */
@@ -33,10 +32,11 @@ interface HeatMapViewProps extends Omit<
   selectedHole?: CoverageHole;
 }
 
+const HEAT_CELL_OPACITY = 0.85;
+
 export function HeatMapView({
   heatResult,
   classifier,
-  heatCellOpacity = 0.85,
   followCamera,
   viewport,
   topInsetPt,
@@ -56,8 +56,8 @@ export function HeatMapView({
     height - mapProps.bottomInsetPt
   );
   const buildPolygons = useMemo(
-    () => createPolygonBuilder(classifier, heatCellOpacity, colorScheme),
-    [classifier, heatCellOpacity, colorScheme]
+    () => createPolygonBuilder(classifier, HEAT_CELL_OPACITY, colorScheme),
+    [classifier, colorScheme]
   );
   const holeOutlines = useMemo(
     () =>

@@ -80,7 +80,7 @@ function PeriodSheet({
       />
       {dateRange && (
         <>
-          <ChipRow>
+          <ChipRow isWrapped>
             <DateChip
               label="From"
               date={startDate}

@@ -26,6 +26,7 @@ import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useLayoutSize } from '../../hooks/common/useLayoutSize';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
 import { RoundButton } from '../common/RoundButton';
+import { LoweredSheetOverlay } from './LoweredSheetOverlay';
 import { SHEET_HANDLE_HEIGHT_PT, SheetHandle } from './SheetHandle';
 
 export interface MapSheetControls {
@@ -45,6 +46,8 @@ interface MapSheetLayoutProps extends PropsWithChildren {
   summary: ReactNode;
   /** The sheet's height when it is dragged down. */
   loweredHeightPt?: number;
+  /** Covers the lowered sheet, which otherwise shows the top of `summary`. */
+  loweredContent?: ReactElement;
   /** How much of the children the sheet shows at rest. */
   childPreviewPt?: number;
   /** The height at the top that the expanded sheet leaves uncovered. */
@@ -60,7 +63,7 @@ const LOWERED_INDEX = 0;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 /** The height of map that stays visible at rest on a small screen. */
-const MIN_MAP_HEIGHT_PT = 124;
+const MIN_MAP_HEIGHT_PT = 116;
 /** The sheet ignores snapToIndex until it has processed its own layout. */
 const SNAP_CHECK_DELAY_MS = 500;
 
@@ -74,6 +77,7 @@ export function MapSheetLayout({
   renderMap,
   summary,
   loweredHeightPt = 80,
+  loweredContent,
   childPreviewPt = 0,
   topInsetPt = 0,
   onPositionChange,
@@ -184,6 +188,15 @@ export function MapSheetLayout({
           </View>
           <View style={styles.details}>{children}</View>
         </BottomSheetScrollView>
+        {loweredContent && (
+          <LoweredSheetOverlay
+            animatedIndex={animatedIndex}
+            heightPt={loweredHeightPt - SHEET_HANDLE_HEIGHT_PT}
+            isLowered={isLowered}
+          >
+            {loweredContent}
+          </LoweredSheetOverlay>
+        )}
       </BottomSheet>
     </View>
   );

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useLiveEvaluation } from '../../hooks/evaluation/useLiveEvaluation';
 import { usePointMeasurements } from '../../hooks/pointMeasurement/usePointMeasurements';
+import { LiveResult } from '../evaluation/LiveResult';
 import { RoomSection } from '../evaluation/RoomSection';
 import { MetricGlossary } from '../signal/MetricGlossary';
 import { SIGNAL_VIEWS } from '../signalViews';
@@ -20,8 +22,10 @@ export function LiveDetails(view: LiveView): ReactElement {
     state => state.simSlot
   );
   const { pointMeasurements } = usePointMeasurements(survey.id, simSlot);
+  const isWindowShort = useIsShortWindow();
   return (
     <>
+      {isWindowShort && <LiveResult survey={survey} isStandalone />}
       {LiveList && <LiveList {...view} />}
       <LiveStatistics {...view} />
       <RoomSection

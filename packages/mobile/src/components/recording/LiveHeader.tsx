@@ -56,6 +56,8 @@ export function LiveHeader(): ReactElement {
     state.isRefused ? 'foregroundServiceRefused' : null
   );
   const isPaused = status === 'paused';
+  // The expanded sheet covers the notice, so the label shows a block reason too.
+  const runningLabel = blockReason ? 'Waiting' : 'Recording';
   return (
     <MapTopBar
       notice={
@@ -71,8 +73,8 @@ export function LiveHeader(): ReactElement {
         />
         <View style={[styles.totals, { backgroundColor: colors.card }]}>
           <Total
-            label={isPaused ? 'Paused' : 'Recording'}
-            labelColor={isPaused ? 'warningText' : 'errorText'}
+            label={isPaused ? 'Paused' : runningLabel}
+            labelColor={isPaused || blockReason ? 'warningText' : 'errorText'}
             value={formatTimer(elapsedSec * 1000)}
           />
           <Total label="Distance" value={formatDistance(distanceM)} />

@@ -27,10 +27,9 @@ interface LiveMapProps extends LiveView {
   sheetButton: ReactElement;
 }
 
-const HEAT_CELL_OPACITY = 0.85;
-/** At its full width, the path would hide half of each square. */
+/** At its full width, the path would hide half of each heat cell. */
 const PATH_WIDTH_RATIO = 0.6;
-/** The finest squares stay until they are half as wide as this. */
+/** A wider heat cell is split, down to the finest zoom level. */
 const MAX_HEAT_CELL_WIDTH_PT = 10;
 
 function narrowPolyline(polyline: MapPolyline): MapPolyline {
@@ -115,7 +114,6 @@ export function LiveMap({
       <HeatMapView
         heatResult={heatmap}
         classifier={classifier}
-        heatCellOpacity={HEAT_CELL_OPACITY}
         followCamera={followCamera}
         viewport={viewport}
         topInsetPt={topInsetPt}

@@ -3,6 +3,7 @@ import { isLegacyNetworkType } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { joinDetails } from '../../helpers/formatNumber';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { getRatedValue } from '../../signals/measurementLabels';
 import {
@@ -14,20 +15,22 @@ import type { LiveSurveyState } from '../../stores/liveSurveyStore';
 import { AppText } from '../common/AppText';
 
 function getMeaning(
-  { measurement, followedSource }: LiveSurveyState,
+  { measurement, followedSource, simSamples }: LiveSurveyState,
   scale: ValueScale
 ): string | undefined {
   if (!measurement || measurement.readingStatus === 'occluded') {
     return undefined;
   }
   // A strong 2G or 3G signal does not give the data speed of its class.
-  if (
+  const isLegacy =
     measurement.type === 'cellular' &&
-    isLegacyNetworkType(measurement.cellDetail.networkType)
-  ) {
-    return LEGACY_ONLY_CLASS.meaning;
-  }
-  return getRating(scale, getRatedValue(measurement, followedSource)).meaning;
+    isLegacyNetworkType(measurement.cellDetail.networkType);
+  const rating = getRating(scale, getRatedValue(measurement, followedSource));
+  return joinDetails(
+    // With two SIMs, LiveValue shows the other SIM instead of the rating.
+    simSamples.length > 1 && rating.label,
+    (isLegacy ? LEGACY_ONLY_CLASS : rating).meaning
+  );
 }
 
 /** It always takes one line, so that the sheet keeps its height. */
@@ -38,9 +41,10 @@ export function LiveMeaning({ scale }: { scale: ValueScale }): ReactElement {
       variant="secondary"
       color="headlineSecondaryText"
       numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
       adjustsFontSizeToFit
     >
-      {getMeaning(state, scale) ?? '\u00A0'}
+      {getMeaning(state, scale) || '\u00A0'}
     </AppText>
   );
 }

@@ -31,15 +31,13 @@ export function LiveSummary(view: LiveView): ReactElement {
     (points[0]?.t ?? startTimeMs) +
     MIN_CHART_INTERVAL_COUNT * survey.intervalSec * 1000;
   const lastPoint = points.at(-1) ?? null;
-  // A short window cuts off the end of the card, so the result moves up.
+  // In a short window, LiveDetails shows the result, so that the chart fits.
   const isWindowShort = useIsShortWindow();
-  const meaning = <LiveMeaning scale={view.scale} />;
-  const result = <LiveResult survey={survey} />;
 
   return (
-    <HeadlineCard>
+    <HeadlineCard isCompact={isWindowShort}>
       <LiveHeadline {...view} />
-      {isWindowShort ? result : meaning}
+      <LiveMeaning scale={view.scale} />
       <SeriesChart
         points={points}
         metric={metric}
@@ -48,7 +46,7 @@ export function LiveSummary(view: LiveView): ReactElement {
         cursor={lastPoint}
         targetValue={getChartTargetValue(survey, evaluation, metric)}
       />
-      {isWindowShort ? meaning : result}
+      {!isWindowShort && <LiveResult survey={survey} />}
     </HeadlineCard>
   );
 }

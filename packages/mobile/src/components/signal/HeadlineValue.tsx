@@ -21,7 +21,16 @@ interface HeadlineValueProps extends PropsWithChildren {
   /** The breaks of the rating that is shown beside the value. */
   classBreaks?: number[];
   isCompact?: boolean;
+  /** For a row of fixed height: hides the title, and ignores the font scale. */
+  isSingleLine?: boolean;
 }
+
+const MAX_FONT_SCALE = 1.3;
+const AFFIX_PROPS = {
+  variant: 'body',
+  color: 'headlineSecondaryText',
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
+} as const;
 
 /** `children` are placed at the right of the figure. */
 export function HeadlineValue({
@@ -32,6 +41,7 @@ export function HeadlineValue({
   isAboveRange = false,
   classBreaks = [],
   isCompact,
+  isSingleLine,
   children,
 }: HeadlineValueProps): ReactElement {
   const { formatValue, formatQuantity, getUnitSymbol } = useFormatter();
@@ -54,31 +64,30 @@ export function HeadlineValue({
         aria-label={`${title}: ${prefix}${quantityText}`}
         style={styles.figure}
       >
-        <AppText
-          variant="secondary"
-          color="headlineSecondaryText"
-          numberOfLines={1}
-        >
-          {title}
-        </AppText>
+        {!isSingleLine && (
+          <AppText
+            variant="secondary"
+            color="headlineSecondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        )}
         <AppText
           variant={isCompact ? 'title' : 'headline'}
           color={isMuted ? 'headlineSecondaryText' : 'headlineText'}
           isNumeric
           numberOfLines={1}
+          maxFontSizeMultiplier={isSingleLine ? 1 : MAX_FONT_SCALE}
           adjustsFontSizeToFit
         >
-          <AppText
-            variant="body"
-            color="headlineSecondaryText"
-            style={styles.affix}
-          >
+          <AppText {...AFFIX_PROPS} style={styles.affix}>
             {prefix}
           </AppText>
           {valueText}
           <AppText
-            variant="body"
-            color="headlineSecondaryText"
+            {...AFFIX_PROPS}
             style={styles.affix}
           >{` ${getUnitSymbol(metric)}`}</AppText>
         </AppText>

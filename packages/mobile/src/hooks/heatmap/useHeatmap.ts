@@ -21,8 +21,6 @@ interface HeatmapView {
   /** Null until this layer and filter have loaded. */
   heatmap: Heatmap | null;
   classifier: HeatClassifier;
-  /** True if the layer has several carriers, and no filter picks one. */
-  poolsCarriers: boolean;
   errorMessage: string | null;
 }
 
@@ -99,11 +97,6 @@ export function useHeatmap(
       : null
   );
   const errorMessage = useStore(heatmapStore, state => state.errorMessage);
-  const poolsCarriers = useStore(
-    heatmapStore,
-    state =>
-      filter.carrier === null && (state.heatmap?.carriers.length ?? 0) > 1
-  );
   const coloredCarriers = useStore(
     heatmapStore,
     useShallow(state =>
@@ -116,5 +109,5 @@ export function useHeatmap(
     () => createHeatClassifier(view, filter.daylightPeriod, coloredCarriers),
     [view, filter.daylightPeriod, coloredCarriers]
   );
-  return { heatmap, classifier, poolsCarriers, errorMessage };
+  return { heatmap, classifier, errorMessage };
 }

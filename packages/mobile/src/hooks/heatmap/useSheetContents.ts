@@ -5,6 +5,8 @@ import type { HeatSelection } from './useHeatSelection';
 
 interface SheetContents {
   hasConclusion: boolean;
+  /** If false, a chip chooses the signal type, which saves a row. */
+  hasSignalTabs: boolean;
   /** The lowest position that shows the background logging row, if any does. */
   loggingRowPosition: 'resting' | 'expanded' | null;
 }
@@ -15,11 +17,12 @@ export function useSheetContents({
   latestReading,
 }: HeatSelection): SheetContents {
   const hasConclusion = layer !== 'personal' || latestReading !== null;
-  // With both rows at rest, a short window's notice would cover the map buttons.
-  const position = useIsShortWindow() && hasConclusion ? 'expanded' : 'resting';
+  const isWindowShort = useIsShortWindow();
+  const position = isWindowShort && hasConclusion ? 'expanded' : 'resting';
   const { hasBackgroundLogging } = SIGNAL_DEFINITIONS[signalType];
   return {
     hasConclusion,
+    hasSignalTabs: !isWindowShort,
     loggingRowPosition: hasBackgroundLogging ? position : null,
   };
 }

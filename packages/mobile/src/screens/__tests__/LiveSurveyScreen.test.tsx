@@ -37,6 +37,14 @@ test('without a fix the screen says what it waits for', async () => {
   expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
 });
 
+test('without a fix the timer is not labelled Recording', async () => {
+  await startSurvey();
+
+  await act(() => advanceSeconds(16));
+
+  expect(screen.getByLabelText(/^Waiting: /)).toBeOnTheScreen();
+});
+
 test('the display stays on only while the screen is open', async () => {
   const { device } = (await startSurvey()).platform;
   const wasKeptOn = device.isScreenKeptOn;

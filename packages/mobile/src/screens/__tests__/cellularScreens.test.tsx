@@ -70,7 +70,7 @@ describe('Live Survey', () => {
   test('gives the other SIM’s value, and switches to it', async () => {
     await recordWalk(FIRST_SIM, SECOND_SIM);
 
-    await pressControl(/−118 dBm · LTE/, 'radio');
+    await pressControl(/−118 dBm · LTE/);
 
     expect(
       screen.getByLabelText('Signal strength (RSRP): −118 dBm')

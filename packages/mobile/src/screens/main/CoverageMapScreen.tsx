@@ -58,7 +58,7 @@ export function CoverageMapScreen(): ReactElement {
   const { params } = useRoute<RouteProp<TabParamList, 'Map'>>();
   const camera = useCoverageCamera(selection, params);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const { heatmap, classifier, poolsCarriers, errorMessage } = useHeatmap(
+  const { heatmap, classifier, errorMessage } = useHeatmap(
     layer,
     filter,
     selection.view,
@@ -155,7 +155,6 @@ export function CoverageMapScreen(): ReactElement {
     return (
       <CoverageControls
         {...view}
-        poolsCarriers={poolsCarriers}
         onShowDetails={() => sheetRef.current?.expandSheet()}
       />
     );
@@ -192,7 +191,10 @@ export function CoverageMapScreen(): ReactElement {
         style={[
           styles.action,
           isShortWindow && styles.compactAction,
-          { backgroundColor: colors.background },
+          {
+            backgroundColor: colors.background,
+            borderColor: isExpanded ? colors.border : colors.background,
+          },
         ]}
       >
         {selectedCell && !isExpanded ? (
@@ -210,6 +212,10 @@ export function CoverageMapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { paddingHorizontal: SPACING.l, paddingVertical: SPACING.s },
+  action: {
+    paddingHorizontal: SPACING.l,
+    paddingVertical: SPACING.s,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   compactAction: { paddingVertical: 3 },
 });

@@ -17,6 +17,7 @@ import { LiveDetails } from '../../components/recording/LiveDetails';
 import { LIVE_HEADER_HEIGHT_PT } from '../../components/recording/LiveHeader';
 import { LiveMap } from '../../components/recording/LiveMap';
 import { LiveSummary } from '../../components/recording/LiveSummary';
+import { LoweredLiveValue } from '../../components/recording/LoweredLiveValue';
 import { SIGNAL_VIEWS } from '../../components/signalViews';
 import { useServices } from '../../context/ServicesContext';
 import { getRecordedSignalType, isIndoorSurvey } from '../../models/survey';
@@ -64,6 +65,7 @@ export function LiveSurveyScreen(): ReactElement {
     return (
       <MapSheetLayout
         loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
+        loweredContent={<LoweredLiveValue {...view} />}
         childPreviewPt={SIGNAL_VIEWS[signalType].LiveList ? LIST_PREVIEW_PT : 0}
         topInsetPt={topInsetPt}
         renderMap={(bottomInsetPt, sheetButton) => (

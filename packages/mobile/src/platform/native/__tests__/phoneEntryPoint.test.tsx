@@ -158,7 +158,7 @@ test('a survey records both SIMs and draws its heat cells on the map view', asyn
     { value: -71, cellDetail: { simSlot: 2, carrier: 'Skylark' } },
   ]);
   expect(
-    screen.getByRole('radio', { name: /SIM 2 · Skylark/ })
+    screen.getByRole('button', { name: /SIM 2 · Skylark/ })
   ).toBeOnTheScreen();
 });
 
