@@ -3,7 +3,9 @@ import {
   extendUploadBounds,
   fleetSurveyListRequestSchema,
   formatUtcDate,
+  getReadingIdSuffix,
   getUploadSignalType,
+  readingWithdrawalRequestSchema,
   uploadRequestSchema,
   withdrawalRequestSchema,
   type FleetReadingFilter,
@@ -134,6 +136,26 @@ export const uploadRoutes: Routes = {
       requireOwner(context);
     }
     return withdrawUploads(fleet, { uploadedBy, surveyId });
+  },
+
+  'POST /fleets/:fleetId/surveys/:surveyId/withdrawals': context => {
+    const { fleet, member } = requireMember(context);
+    const { readingIdSuffixes } = parseInput(
+      readingWithdrawalRequestSchema,
+      context.body
+    );
+    const { surveyId } = context.parameters;
+    const filter = { uploadedBy: member.uid, surveyId };
+    const upload = selectUploads(fleet, filter).at(0);
+    const readings = [...(upload?.readingsById.values() ?? [])].filter(
+      reading => !readingIdSuffixes.includes(getReadingIdSuffix(reading))
+    );
+    if (!upload || readings.length === 0) {
+      return withdrawUploads(fleet, filter);
+    }
+    upload.readingsById = index(readings, ({ id }) => id);
+    upload.bounds = extendUploadBounds(null, readings);
+    return { status: 204 };
   },
 
   'GET /account/uploads': context => {

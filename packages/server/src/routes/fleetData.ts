@@ -4,6 +4,7 @@ import {
   fleetHeatRequestSchema,
   fleetSurveyListRequestSchema,
   heatPageRequestSchema,
+  readingWithdrawalRequestSchema,
   uploadRequestSchema,
   withdrawalRequestSchema,
 } from '@wavetrail/shared';
@@ -19,7 +20,10 @@ import {
 import { getFleetTotals, listUploaders } from '../services/fleets/statistics';
 import { listFleetUploads } from '../services/fleets/uploadLists';
 import { uploadSurvey } from '../services/fleets/uploads';
-import { withdrawSurvey } from '../services/fleets/withdrawals';
+import {
+  withdrawReadings,
+  withdrawSurvey,
+} from '../services/fleets/withdrawals';
 import { queryFleetHeat, queryFleetHeatPage } from '../services/heat/fleetHeat';
 
 export function createFleetDataRouter(pool: Pool): Router {
@@ -49,6 +53,18 @@ export function createFleetDataRouter(pool: Pool): Router {
       const surveyId = parseIdParameter(request, 'surveyId');
       const { uploadedBy } = parseInput(withdrawalRequestSchema, request.query);
       await withdrawSurvey(pool, response.locals.caller, surveyId, uploadedBy);
+      response.status(204).end();
+    }
+  );
+
+  router.post(
+    '/fleets/:fleetId/surveys/:surveyId/withdrawals',
+    limitByAccount(pool, 'uploadPerAccount'),
+    readBatchBody,
+    async (request, response) => {
+      const surveyId = parseIdParameter(request, 'surveyId');
+      const body = parseInput(readingWithdrawalRequestSchema, request.body);
+      await withdrawReadings(pool, response.locals.caller, surveyId, body);
       response.status(204).end();
     }
   );

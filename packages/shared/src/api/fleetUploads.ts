@@ -103,6 +103,22 @@ export const withdrawalRequestSchema = z.object({
   uploadedBy: idParameterSchema.optional(),
 });
 
+/** The last group of a UUID. */
+export const READING_ID_SUFFIX_LENGTH = 12;
+
+/** Identifies a reading without the timestamp that starts a UUIDv7. */
+export function getReadingIdSuffix({ id }: { id: string }): string {
+  return id.slice(-READING_ID_SUFFIX_LENGTH).toLowerCase();
+}
+
+/** The body of POST /fleets/{id}/surveys/{surveyId}/withdrawals. */
+export const readingWithdrawalRequestSchema = z.object({
+  readingIdSuffixes: createListSchema(
+    z.hex().length(READING_ID_SUFFIX_LENGTH).toLowerCase(),
+    MAX_UPLOAD_READING_COUNT
+  ),
+});
+
 /** The query of GET /fleets/{id}/surveys. */
 export const fleetSurveyListRequestSchema = z.object({
   /** Lists the uploads of this member only. */
@@ -138,6 +154,9 @@ export const accountUploadListResponseSchema = z.object({
 
 export type UploadedReading = z.infer<typeof uploadedReadingSchema>;
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;
+export type ReadingWithdrawalRequest = z.infer<
+  typeof readingWithdrawalRequestSchema
+>;
 export type FleetSurvey = z.infer<typeof fleetSurveySchema>;
 export type FleetSurveyListRequest = z.infer<
   typeof fleetSurveyListRequestSchema

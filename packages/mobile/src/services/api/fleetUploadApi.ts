@@ -5,6 +5,7 @@ import {
   uploadResponseSchema,
   type AccountUpload,
   type FleetSurvey,
+  type ReadingWithdrawalRequest,
   type UploadRequest,
 } from '@wavetrail/shared';
 
@@ -48,15 +49,24 @@ export async function listAccountUploads(
   return uploads;
 }
 
-/** Idempotent: it also succeeds if the fleet has no such upload. */
-async function sendWithdrawal(client: HttpClient, path: string): Promise<void> {
-  try {
-    await client.sendRequest({ method: 'DELETE', path });
-  } catch (error) {
-    if (!hasErrorCode(error, 'notFound')) {
-      throw error;
-    }
+/** Makes a withdrawal idempotent: it succeeds if the fleet has no such upload. */
+function ignoreMissingUpload(error: unknown): void {
+  if (!hasErrorCode(error, 'notFound')) {
+    throw error;
   }
+}
+
+/** Withdraws readings from the user's upload of `surveyId`. */
+export function withdrawReadings(
+  client: HttpClient,
+  fleetId: string,
+  surveyId: string,
+  body: ReadingWithdrawalRequest
+): Promise<void> {
+  const path = `/fleets/${fleetId}/surveys/${surveyId}/withdrawals`;
+  return client
+    .sendRequest({ method: 'POST', path, body })
+    .catch(ignoreMissingUpload);
 }
 
 export function deleteFleetSurvey(
@@ -65,10 +75,10 @@ export function deleteFleetSurvey(
   surveyId: string,
   uploaderId: string
 ): Promise<void> {
-  return sendWithdrawal(
-    client,
-    `/fleets/${fleetId}/surveys/${surveyId}?uploadedBy=${uploaderId}`
-  );
+  const path = `/fleets/${fleetId}/surveys/${surveyId}?uploadedBy=${uploaderId}`;
+  return client
+    .sendRequest({ method: 'DELETE', path })
+    .catch(ignoreMissingUpload);
 }
 
 /** Deletes the user's upload of `surveyId`, or all. It needs no membership. */
@@ -78,8 +88,8 @@ export function deleteAccountUploads(
   surveyId?: string
 ): Promise<void> {
   const fleetPath = `/account/uploads/${fleetId}`;
-  return sendWithdrawal(
-    client,
-    surveyId ? `${fleetPath}/${surveyId}` : fleetPath
-  );
+  const path = surveyId ? `${fleetPath}/${surveyId}` : fleetPath;
+  return client
+    .sendRequest({ method: 'DELETE', path })
+    .catch(ignoreMissingUpload);
 }

@@ -1,10 +1,12 @@
 // Sends the next request of a queued upload and stores its progress.
 import { getErrorMessage } from '../../helpers/errors';
+import { isInExclusionZone } from '../../models/exclusionZone';
 import { isPermanentError } from '../api/ApiError';
 import { deleteFleetSurvey, uploadReadings } from '../api/fleetUploadApi';
 import type { HttpClient } from '../api/HttpClient';
 import { updateSurvey } from '../database/surveys';
 import type { ServiceContext } from '../ServiceContext';
+import { withdrawFromOrphanedUploads } from './orphanedUploads';
 import {
   deleteUpload,
   listUploadZones,
@@ -70,6 +72,17 @@ export async function advanceUpload(
     // hold readings that a zone now covers or that a trim has cut.
     const { fleetId, surveyId, userId } = upload;
     await deleteFleetSurvey(client, fleetId, surveyId, userId);
+  }
+  const excludedReadings = page.readings.filter(reading =>
+    isInExclusionZone(reading, zones)
+  );
+  if (excludedReadings.length > 0) {
+    await withdrawFromOrphanedUploads(
+      context,
+      client,
+      upload,
+      excludedReadings
+    );
   }
   const request = buildUploadRequest(upload, page.readings, zones);
   if (request.readings.length > 0) {

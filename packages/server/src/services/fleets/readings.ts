@@ -6,6 +6,7 @@ import {
   getGridCell,
   getPrimaryMetric,
   getUploadSignalType,
+  READING_ID_SUFFIX_LENGTH,
   type GridCell,
   type SignalType,
   type UploadedReading,
@@ -164,4 +165,40 @@ export async function unlinkReadings(
   );
   await removeUploadsFromDailyAggregates(transaction, uploadIds);
   await rebuildAggregates(transaction, fleetId, gridCells);
+}
+
+/** Like unlinkReadings, for part of one upload. Returns the unlinked count. */
+export async function unlinkReadingsBySuffix(
+  transaction: Transaction,
+  fleetId: string,
+  uploadId: string,
+  readingIdSuffixes: string[]
+): Promise<number> {
+  const { rows } = await transaction.query<{ readingKey: string }>(
+    `DELETE FROM fleet_upload_readings AS link
+     WHERE upload_id = $1 AND (
+       SELECT right(id::text, ${READING_ID_SUFFIX_LENGTH}) FROM fleet_readings
+       WHERE reading_key = link.reading_key
+     ) = ANY($2)
+     RETURNING reading_key AS "readingKey"`,
+    [uploadId, readingIdSuffixes]
+  );
+  if (rows.length === 0) {
+    return 0;
+  }
+  const readingKeys = rows.map(row => row.readingKey);
+  const { rows: gridCells } = await transaction.query<GridCell>(
+    `WITH deleted AS (
+       DELETE FROM fleet_readings WHERE reading_key = ANY(ARRAY(
+         SELECT unnest($1::bigint[]) EXCEPT
+         SELECT reading_key FROM fleet_upload_readings WHERE reading_key = ANY($1)
+       ))
+       RETURNING grid_row, grid_column
+     )
+     SELECT DISTINCT grid_row AS "row", grid_column AS "column" FROM deleted`,
+    [readingKeys]
+  );
+  await rebuildDailyAggregates(transaction, fleetId, readingKeys);
+  await rebuildAggregates(transaction, fleetId, gridCells);
+  return rows.length;
 }

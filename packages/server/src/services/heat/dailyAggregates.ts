@@ -45,8 +45,8 @@ export function buildDailyAggregateInsertion(relation: string): string {
 }
 
 /**
- * Recomputes the blocks of stored readings that joined another upload. The cost
- * does not depend on how many readings their cells hold.
+ * Recomputes the blocks of stored readings whose set of uploads changed. The
+ * cost does not depend on how many readings their cells hold.
  */
 export async function rebuildDailyAggregates(
   transaction: Transaction,

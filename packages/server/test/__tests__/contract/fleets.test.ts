@@ -138,6 +138,7 @@ describe.each(IMPLEMENTATIONS)('fleets on the $name', ({ test }) => {
     ['GET', '/totals'],
     ['GET', '/uploaders'],
     ['POST', '/readings'],
+    ['POST', '/surveys/0b6f1c1e-5a0c-4d59-9a51-3f0f6f1d2a10/withdrawals'],
     ['POST', '/pin'],
     ['DELETE', ''],
   ])(

@@ -49,6 +49,14 @@ async function uploadReadings(readings, surveyOverrides) {
   return survey;
 }
 
+async function storeSnapshot(survey) {
+  const snapshot = await storeSurvey(phone.database, []);
+  await phone.database.runTransaction(transaction =>
+    copyReadingLinks(transaction, survey.id, snapshot.id)
+  );
+  return snapshot;
+}
+
 function appendReadings({ id }, readingCount) {
   return phone.database.runTransaction(transaction =>
     insertReadings(transaction, id, createCellularReadings(readingCount))
@@ -144,10 +152,7 @@ test('10 readings recorded after clearing local data all arrive', async () => {
 
 test('a reading in a snapshot and its survey counts once throughout', async () => {
   const survey = await storeSurvey(phone.database, createCellularReadings(6));
-  const snapshot = await storeSurvey(phone.database, []);
-  await phone.database.runTransaction(transaction =>
-    copyReadingLinks(transaction, survey.id, snapshot.id)
-  );
+  const snapshot = await storeSnapshot(survey);
   await appendReadings(survey, 4);
 
   await uploadSurvey(snapshot);
@@ -262,6 +267,36 @@ describe('exclusion zones', () => {
         expect(getFleetReadings()).toHaveLength(5);
       }
     );
+  });
+
+  describe('added over a reading of an uploaded snapshot that was then deleted', () => {
+    let excludedReading;
+    let outsideReading;
+    let survey;
+    beforeEach(async () => {
+      excludedReading = createCellularReading();
+      outsideReading = createCellularReading(OUTSIDE_ZONE);
+      survey = await uploadReadings([excludedReading, outsideReading]);
+      const snapshot = await storeSnapshot(survey);
+      await uploadSurvey(snapshot);
+      await new SurveyArchive(phone.context).deleteSurveys([snapshot.id]);
+      await phone.exclusionZoneService.saveZone(createExclusionZone());
+    });
+
+    test('uploading the survey again withdraws that reading', async () => {
+      await uploadSurvey(survey);
+
+      expect(getFleetReadings()).toMatchObject([{ id: outsideReading.id }]);
+    });
+
+    test('no request holds its whole id, which has a timestamp', async () => {
+      const earlierRequestCount = api.requests.length;
+
+      await uploadSurvey(survey);
+
+      const requests = api.requests.slice(earlierRequestCount);
+      expect(JSON.stringify(requests)).not.toContain(excludedReading.id);
+    });
   });
 
   test('a survey wholly inside a zone sends nothing and says so', async () => {
