@@ -39,7 +39,7 @@ function getEmptyMessage(
 }
 
 export function CoverageNotice({
-  selection: { layer, signalType, latestReading, updateSelection },
+  selection: { layer, filter, signalType, latestReading, updateSelection },
   camera,
   heatmap,
   errorMessage,
@@ -87,7 +87,8 @@ export function CoverageNotice({
     );
   }
   if (!heatmap) {
-    return layer === 'personal' ? null : (
+    // Only a remote layer or a period can take long enough to notice.
+    return layer === 'personal' && filter.startTimeMs === null ? null : (
       <Notice tone="info" message="Loading the map…" />
     );
   }

@@ -36,6 +36,18 @@ export function LightMeterValue(): ReactElement {
   );
 }
 
+export function LoweredLightMeter(): ReactElement {
+  const meter = useVisibleState(useServices().lightMeterStore);
+  return (
+    <HeadlineValue
+      metric="light"
+      value={meter.lux}
+      readingStatus={getMeterStatus(meter)}
+      isSingleLine
+    />
+  );
+}
+
 export function LightMeter(): ReactElement {
   const { lux } = useVisibleState(useServices().lightMeterStore);
   return (

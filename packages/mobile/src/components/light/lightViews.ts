@@ -2,11 +2,12 @@
 import type { SignalViews } from '../signal/SignalViews';
 import { LightHeadline } from './LightHeadline';
 import { LightHeatFilters } from './LightHeatFilters';
-import { LightMeterValue } from './LightMeter';
+import { LightMeterValue, LoweredLightMeter } from './LightMeter';
 import { LightSections } from './LightSections';
 
 export const LIGHT_VIEWS: SignalViews = {
   LiveHeadline: LightHeadline,
+  LoweredHeadline: LoweredLightMeter,
   IndoorHeadline: LightMeterValue,
   SurveyValueSections: LightSections,
   HeatFilters: LightHeatFilters,

@@ -15,6 +15,8 @@ export interface ReplayView {
 export interface SignalViews {
   /** Live Survey's headline card, above the chart. */
   LiveHeadline: ComponentType<LiveView>;
+  /** The lowered sheet while recording, if its value updates between samples. */
+  LoweredHeadline?: ComponentType;
   /** The headline card indoors, if it shows more than the value. */
   IndoorHeadline?: ComponentType<LiveView>;
   /** Live Survey, before the statistics. Its first row shows at rest. */

@@ -280,6 +280,15 @@ describe('periods', () => {
     expect(getMapProps().polygons).toHaveLength(2);
   });
 
+  test('the map says that a period is loading', async () => {
+    const { database } = await openMap(createAgedReadings([0]));
+    lockDatabase(database);
+
+    await choosePeriod('Today');
+
+    expect(screen.getByText('Loading the map…')).toBeOnTheScreen();
+  });
+
   test('Today drops yesterday at midnight', async () => {
     await openMap(createAgedReadings([0]));
     await choosePeriod('Today');

@@ -77,6 +77,20 @@ test('after a saturated light reading, the maximum is a lower limit', async () =
   expect(screen.getByLabelText(/^Max: ≥/)).toBeOnTheScreen();
 });
 
+test('the lowered sheet follows the light sensor between samples', async () => {
+  const services = createTestServices();
+  services.mapSelectionStore.setState({ signalType: 'light' });
+  const { platform } = await startSurvey(services);
+  await pressControl('Show more map');
+
+  act(() => platform.lightSource.listener.onIlluminance(320));
+  await act(() => advanceSeconds(0.3));
+
+  expect(screen.getAllByLabelText(/^Light level/).at(-1)).toHaveTextContent(
+    /320/
+  );
+});
+
 test('the distance stays the same on Stop & Save after a lost fix', async () => {
   const { platform } = await startSurvey();
   for (const accuracyM of [5, 90, 5]) {
