@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { PlanRectangle } from '../../models/floorPlan';
+import { MAX_DRAWABLE_PT_PER_M } from '../../services/floorPlan/planCamera';
 
 /** A phone draws an SVG into a bitmap of its layout size, which this bounds. */
 const DEFAULT_LONGER_SIDE_PT = 600;
@@ -16,7 +17,10 @@ interface PlanLayerProps extends PropsWithChildren {
 
 export function PlanLayer({
   rectangle: { xM, yM, widthM, heightM },
-  ptPerM = DEFAULT_LONGER_SIDE_PT / Math.max(widthM, heightM),
+  ptPerM = Math.min(
+    DEFAULT_LONGER_SIDE_PT / Math.max(widthM, heightM),
+    MAX_DRAWABLE_PT_PER_M
+  ),
   style,
   children,
 }: PlanLayerProps): ReactElement {

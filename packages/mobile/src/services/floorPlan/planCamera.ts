@@ -29,6 +29,12 @@ export interface CameraLimits {
   maxPtPerM: number;
 }
 
+/**
+ * PlanLayer scales a view by 1 / `ptPerM`. React Native on Android treats a
+ * scale below 1 / 316 as singular, and hides the view.
+ */
+export const MAX_DRAWABLE_PT_PER_M = 300;
+/** The zoom limit, except on a plan that is small enough to need more. */
 const MAX_PT_PER_M = 150;
 
 export function toViewPoint(
@@ -99,7 +105,11 @@ export function fitCamera(
   return centerCamera(
     { xM: xM + widthM / 2, yM: yM + heightM / 2 },
     frame,
-    Math.min(frame.width / widthM, frame.height / heightM)
+    Math.min(
+      frame.width / widthM,
+      frame.height / heightM,
+      MAX_DRAWABLE_PT_PER_M
+    )
   );
 }
 
@@ -125,7 +135,10 @@ export function getCameraLimits(
     planSize: { widthM, heightM },
     center: getCenter(frame),
     minPtPerM: ptPerM / 2,
-    maxPtPerM: Math.max(MAX_PT_PER_M, 2 * ptPerM),
+    maxPtPerM: Math.min(
+      Math.max(MAX_PT_PER_M, 2 * ptPerM),
+      MAX_DRAWABLE_PT_PER_M
+    ),
   };
 }
 

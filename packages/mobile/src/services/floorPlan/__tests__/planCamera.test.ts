@@ -44,3 +44,15 @@ test('the plan cannot be dragged out of view', () => {
 
   expect(toViewPoint(camera, { xM: 40, yM: 20 })).toEqual({ x: 200, y: 300 });
 });
+
+describe('the smallest plan stays at a scale that Android can draw', () => {
+  const plan = { xM: 0, yM: 0, widthM: 0.5, heightM: 0.5 };
+
+  test('when it is fitted', () => {
+    expect(fitCamera(plan, FRAME).ptPerM).toBe(300);
+  });
+
+  test('when it is zoomed in', () => {
+    expect(getCameraLimits(plan, FRAME).maxPtPerM).toBe(300);
+  });
+});
