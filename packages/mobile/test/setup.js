@@ -12,6 +12,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: require('./IosModal').IosModal,
+}));
 
 // Without native views, the bottom sheet cannot find its scroll view's handle.
 const { warn } = console;

@@ -69,10 +69,7 @@ export function HandoverList({
         }
         subtitle={`From ${describeEnd(fromCell, fromValue)}\nTo ${describeEnd(toCell, toValue)}`}
         hasChevron
-        onPress={() => {
-          closeSearch();
-          onShowTime?.(t);
-        }}
+        onPress={() => closeSearch(() => onShowTime?.(t))}
       />
     );
   }

@@ -66,10 +66,7 @@ export function ServingCellList({
             subtitle={`${getDescription(servingCell)}\n${formatCount(servingCell.readingCount, 'reading')}`}
             value={formatQuantity(metric, getMean(servingCell))}
             hasChevron
-            onPress={() => {
-              closeSearch();
-              onSelect?.(servingCell);
-            }}
+            onPress={() => closeSearch(() => onSelect?.(servingCell))}
           />
         )}
       />

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 
 import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
+import { useModalDismissal } from '../../hooks/common/useModalDismissal';
 import { AppText } from './AppText';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -21,9 +22,9 @@ export function ActionMenu({
   actions,
   onClose,
 }: ActionMenuProps): ReactElement {
+  const { dismissalProps, closeModal } = useModalDismissal(onClose);
   return (
-    // iOS cannot present the share sheet while a modal is still fading out.
-    <ModalSheet title={title} animationType="none" onClose={onClose}>
+    <ModalSheet {...dismissalProps} title={title} onClose={onClose}>
       {description !== undefined && (
         <AppText color="secondaryText">{description}</AppText>
       )}
@@ -37,10 +38,7 @@ export function ActionMenu({
               title={action.label}
               subtitle={action.description}
               isDestructive={action.isDestructive}
-              onPress={() => {
-                onClose();
-                action.onPress();
-              }}
+              onPress={() => closeModal(action.onPress)}
             />
           ))}
       </ListGroup>

@@ -11,30 +11,31 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
+import type { DismissalProps } from '../../hooks/common/useModalDismissal';
 import { RADII, SPACING } from '../../theme/layout';
 import { SheetHeader } from './SheetHeader';
 
-interface ModalSheetProps extends PropsWithChildren {
+interface ModalSheetProps extends PropsWithChildren, DismissalProps {
   title: string;
-  animationType?: 'fade' | 'none';
   /** Without it, only the sheet's own content can close the sheet. */
   onClose?(): void;
 }
 
 export function ModalSheet({
   title,
-  animationType = 'fade',
   onClose,
   children,
+  ...dismissalProps
 }: ModalSheetProps): ReactElement {
   const { colors } = useDesignTokens();
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      {...dismissalProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={animationType}
+      animationType="fade"
       onRequestClose={() => onClose?.()}
     >
       <KeyboardAvoidingView

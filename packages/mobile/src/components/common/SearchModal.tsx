@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { formatNumber } from '../../helpers/formatNumber';
 import { createTextMatcher, type TextMatcher } from '../../helpers/textSearch';
+import { useModalDismissal } from '../../hooks/common/useModalDismissal';
 import { SPACING } from '../../theme/layout';
 import { EmptyState } from './EmptyState';
 import { Hairline } from './Hairline';
@@ -23,8 +24,8 @@ import { SheetHeader } from './SheetHeader';
 export interface ListSearch {
   /** Null unless the user has typed a query. */
   matcher: TextMatcher | null;
-  /** Call it before showing something on the screen under the search. */
-  closeSearch(): void;
+  /** Runs `action`, which changes the screen under the search, once that shows. */
+  closeSearch(action: () => void): void;
 }
 
 export interface SearchableItems<Item> {
@@ -51,6 +52,7 @@ export function SearchModal<Item>({
 }: SearchModalProps<Item>): ReactElement {
   const { colors } = useDesignTokens();
   const insets = useSafeAreaInsets();
+  const { dismissalProps, closeModal } = useModalDismissal(onClose);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matcher = useMemo(
@@ -65,6 +67,7 @@ export function SearchModal<Item>({
   const itemCount = formatNumber(items.length);
   return (
     <Modal
+      {...dismissalProps}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="slide"
@@ -97,7 +100,7 @@ export function SearchModal<Item>({
           data={matches}
           keyExtractor={getKey}
           renderItem={({ item }) =>
-            renderRow(item, { matcher, closeSearch: onClose })
+            renderRow(item, { matcher, closeSearch: closeModal })
           }
           ItemSeparatorComponent={Hairline}
           ListEmptyComponent={

@@ -5,17 +5,24 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { formatNumber } from '../../helpers/formatNumber';
 import { Button } from './Button';
 import { ListGroup } from './ListGroup';
-import { SearchModal, type SearchableItems } from './SearchModal';
+import {
+  SearchModal,
+  type ListSearch,
+  type SearchableItems,
+} from './SearchModal';
 
 const MAX_INLINE_ROW_COUNT = 10;
 const TOP_ROW_COUNT = 5;
+const CLOSED_SEARCH: ListSearch = {
+  matcher: null,
+  closeSearch: action => action(),
+};
 
 export function SearchableList<Item>(
   props: SearchableItems<Item>
 ): ReactElement {
   const { title, items, getKey, renderRow } = props;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const closeSearch = (): void => setIsSearchOpen(false);
   const isLong = items.length > MAX_INLINE_ROW_COUNT;
   const label = `Show all ${formatNumber(items.length)}`;
   return (
@@ -23,7 +30,7 @@ export function SearchableList<Item>(
       <ListGroup>
         {(isLong ? items.slice(0, TOP_ROW_COUNT) : items).map(item => (
           <Fragment key={getKey(item)}>
-            {renderRow(item, { matcher: null, closeSearch })}
+            {renderRow(item, CLOSED_SEARCH)}
           </Fragment>
         ))}
         {isLong && (
@@ -35,7 +42,9 @@ export function SearchableList<Item>(
           />
         )}
       </ListGroup>
-      {isSearchOpen && <SearchModal {...props} onClose={closeSearch} />}
+      {isSearchOpen && (
+        <SearchModal {...props} onClose={() => setIsSearchOpen(false)} />
+      )}
     </>
   );
 }

@@ -74,7 +74,7 @@ export function SurveyPicker({
       items={candidates}
       getKey={({ id }) => id}
       getSearchText={({ name, note }) => `${name} ${note}`}
-      renderRow={survey => (
+      renderRow={(survey, { closeSearch }) => (
         <ListRow
           leading={<Thumbnail survey={survey} />}
           title={survey.name}
@@ -87,10 +87,7 @@ export function SurveyPicker({
                 )
           }
           hasChevron
-          onPress={() => {
-            onClose();
-            onSelect(survey);
-          }}
+          onPress={() => closeSearch(() => onSelect(survey))}
         />
       )}
       onClose={onClose}

@@ -16,6 +16,7 @@ import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { ClassSwatch } from '../chart/ClassSwatch';
 import { ListRow } from '../common/ListRow';
 import { SearchableList } from '../common/SearchableList';
+import type { ListSearch } from '../common/SearchModal';
 import { Section } from '../common/Section';
 
 interface PathSegmentSectionProps extends Pick<
@@ -53,7 +54,7 @@ export function PathSegmentSection({
 
   function renderRow(
     segment: PathSegment,
-    { closeSearch }: { closeSearch(): void }
+    { closeSearch }: ListSearch
   ): ReactElement {
     const { cause, extent, details } = describePathSegment(
       segment,
@@ -67,10 +68,11 @@ export function PathSegmentSection({
         subtitle={details}
         value={extent}
         hasChevron
-        onPress={() => {
-          closeSearch();
-          onShowTimeRange?.(segment.startTimeMs, segment.endTimeMs);
-        }}
+        onPress={() =>
+          closeSearch(() =>
+            onShowTimeRange?.(segment.startTimeMs, segment.endTimeMs)
+          )
+        }
       />
     );
   }

@@ -17,6 +17,7 @@ import { SPACING } from '../../theme/layout';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SearchableList } from '../common/SearchableList';
+import type { ListSearch } from '../common/SearchModal';
 import { Section } from '../common/Section';
 import { RoomResult } from './RoomResult';
 import { VerdictBadge } from './VerdictBadge';
@@ -41,7 +42,11 @@ export function RoomSection({
   // Null names the points without a room, so undefined means that none is open.
   const [openRoomName, setOpenRoomName] = useState<string | null>();
 
-  function renderRoom(room: RoomEvaluation): ReactElement {
+  function renderRoom(
+    room: RoomEvaluation,
+    { closeSearch }: ListSearch
+  ): ReactElement {
+    const { onSelectPoint } = roomProps;
     const { roomName, target, verdict } = room;
     const isOpen = roomName === openRoomName;
     return (
@@ -61,7 +66,16 @@ export function RoomSection({
           }
           onPress={() => setOpenRoomName(isOpen ? undefined : roomName)}
         />
-        {isOpen && <RoomResult {...roomProps} room={room} />}
+        {isOpen && (
+          <RoomResult
+            {...roomProps}
+            room={room}
+            onSelectPoint={
+              onSelectPoint &&
+              (point => closeSearch(() => onSelectPoint(point)))
+            }
+          />
+        )}
       </View>
     );
   }

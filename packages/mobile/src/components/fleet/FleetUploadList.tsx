@@ -18,6 +18,7 @@ import { EmptyState } from '../common/EmptyState';
 import { OptionChip } from '../common/OptionChip';
 import type { Option } from '../common/OptionPicker';
 import { SearchableList } from '../common/SearchableList';
+import type { ListSearch } from '../common/SearchModal';
 import { FleetLayerButtons } from './FleetLayerButtons';
 import { FleetUploadRow } from './FleetUploadRow';
 import { MemberChip } from './MemberChip';
@@ -57,16 +58,15 @@ export function FleetUploadList({
 
   function renderRow(
     upload: FleetUpload,
-    closeSearch: () => void
+    { closeSearch }: ListSearch
   ): ReactElement {
     const parameters = { upload, uploaderName: getName(upload.uploadedBy) };
     return (
       <FleetUploadRow
         {...parameters}
-        onPress={() => {
-          closeSearch();
-          navigation.navigate('FleetUpload', parameters);
-        }}
+        onPress={() =>
+          closeSearch(() => navigation.navigate('FleetUpload', parameters))
+        }
       />
     );
   }
@@ -100,9 +100,7 @@ export function FleetUploadList({
             getSearchText={upload =>
               `${upload.name} ${upload.uploadedBy.displayName} ${describeUpload(upload)}`
             }
-            renderRow={(upload, { closeSearch }) =>
-              renderRow(upload, closeSearch)
-            }
+            renderRow={renderRow}
           />
         </>
       )}

@@ -69,10 +69,7 @@ export function CoverageHoleList({
         <CoverageHoleRow
           {...rowProps}
           hole={hole}
-          onHolePress={() => {
-            closeSearch();
-            onHolePress(hole);
-          }}
+          onHolePress={() => closeSearch(() => onHolePress(hole))}
         />
       )}
     />

@@ -97,10 +97,11 @@ function SurveyVisitSection({
               `${formatCount(sampleCount, 'reading')} here`
             )}
             hasChevron
-            onPress={() => {
-              closeSearch();
-              navigation.navigate('SurveyDetail', { surveyId: id, timeMs });
-            }}
+            onPress={() =>
+              closeSearch(() =>
+                navigation.navigate('SurveyDetail', { surveyId: id, timeMs })
+              )
+            }
           />
         )}
       />

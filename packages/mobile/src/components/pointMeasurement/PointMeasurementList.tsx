@@ -40,22 +40,11 @@ export function PointMeasurementList({
   const formatter = useFormatter();
   const [editedMeasurement, setEditedMeasurement] =
     useState<PointMeasurement | null>(null);
-
-  function selectPoint(
-    pointMeasurement: PointMeasurement,
-    { closeSearch }: ListSearch
-  ): void {
-    if (onSelectPoint) {
-      closeSearch();
-      onSelectPoint(pointMeasurement);
-    } else {
-      setEditedMeasurement(pointMeasurement);
-    }
-  }
+  const selectPoint = onSelectPoint ?? setEditedMeasurement;
 
   function renderRow(
     pointMeasurement: NumberedPointMeasurement,
-    search: ListSearch
+    { closeSearch }: ListSearch
   ): ReactElement {
     const { id, label, position, measurement, markerNumber } = pointMeasurement;
     const rating = getRating(scale, getRatedValue(measurement, followedSource));
@@ -77,7 +66,7 @@ export function PointMeasurementList({
         )}
         trailing={isFailing && <VerdictBadge verdict="notMet" />}
         hasChevron={!isFailing}
-        onPress={() => selectPoint(pointMeasurement, search)}
+        onPress={() => closeSearch(() => selectPoint(pointMeasurement))}
       />
     );
   }

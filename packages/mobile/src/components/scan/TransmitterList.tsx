@@ -24,10 +24,7 @@ function bindActions(
 ): TransmitterActions {
   return {
     ...actions,
-    onFollow(source) {
-      closeSearch();
-      actions.onFollow(source);
-    },
+    onFollow: source => closeSearch(() => actions.onFollow(source)),
   };
 }
 
