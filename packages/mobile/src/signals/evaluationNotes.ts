@@ -202,34 +202,36 @@ export function describeFailingSegments(
   };
 }
 
+/** Returns null for a segment that has a single cause. */
+export function describeMixedCauses(
+  { causeShare, otherCauses }: PathSegment,
+  metric: Metric
+): string | null {
+  const otherLabels = otherCauses
+    .map(cause => getCauseLabel(cause, metric))
+    .map(label => label[0].toLowerCase() + label.slice(1));
+  return causeShare < 1
+    ? `For ${formatShare(causeShare)} of it, otherwise ${otherLabels.join(', or ')}`
+    : null;
+}
+
 /** `extent` is a duration if the phone stood still. */
 export function describePathSegment(
-  {
-    cause,
-    causeShare,
-    otherCauses,
-    lengthM,
-    durationMs,
-    worstValue,
-    startTimeMs,
-  }: PathSegment,
+  segment: PathSegment,
   metric: Metric,
   { formatDistance, formatQuantity }: UnitFormatter
 ): Record<'cause' | 'extent' | 'details', string> {
+  const { cause, lengthM, durationMs, worstValue, startTimeMs } = segment;
   const { kind } = getDefinitionOfMetric(metric).targets;
   const worstText =
     cause === 'interference'
       ? `SINR down to ${formatQuantity('sinr', worstValue)}`
       : `${kind === 'maximum' ? 'Up' : 'Down'} to ${formatQuantity(metric, worstValue)}`;
-  const otherLabels = otherCauses
-    .map(item => getCauseLabel(item, metric))
-    .map(label => label[0].toLowerCase() + label.slice(1));
   return {
     cause: getCauseLabel(cause, metric),
     extent: lengthM >= 1 ? formatDistance(lengthM) : formatDuration(durationMs),
     details: joinDetails(
-      causeShare < 1 &&
-        `For ${formatShare(causeShare)} of it, otherwise ${otherLabels.join(', or ')}`,
+      describeMixedCauses(segment, metric),
       worstValue !== null && worstText,
       `From ${formatTimeWithSeconds(startTimeMs)}`
     ),

@@ -1,4 +1,4 @@
-// Words on targets and method that the reports of surveys and comparisons share.
+// The descriptions of target and method that survey and comparison reports share.
 import type { Metric } from '@wavetrail/shared';
 import { format } from 'date-fns/format';
 

@@ -97,6 +97,18 @@ test('a report says what was not measured', async () => {
   expect(text).toMatch(/Incomplete .* 400 m not measured \(40%\)/);
 });
 
+test('a stretch with two causes names both', async () => {
+  const { text } = await shareReport({
+    readings: createRoute([
+      [10, createCellularReading],
+      [15, createNoServiceReading],
+      [5, createWeakReading],
+    ]),
+  });
+
+  expect(text).toContain('No service For 75% of it, otherwise weak signal');
+});
+
 test('a report uses the units in Settings', async () => {
   const services = createReportServices();
   services.settingsStore.setState({

@@ -8,12 +8,13 @@ import type {
   PairComparison,
   SurveyComparison,
 } from '../../../models/comparison';
+import { listSeriesLabels } from '../../../signals/comparison/seriesLabels';
 import { loadBaseMap, loadPlanLayout } from '../drawings/loadBackground';
 import type { BaseMap } from '../drawings/mapDrawing';
 import type { PlanLayout } from '../drawings/planDrawing';
 import type { ReportContext } from '../ReportContext';
 
-/** For each direction of change. */
+/** The limit applies to losses and to gains separately. */
 export const MAX_NUMBERED_CHANGE_COUNT = 6;
 /** A map of one of several pairs shares its page with that pair's tables. */
 const SECTION_MAP_HEIGHT_PX = 360;
@@ -68,4 +69,12 @@ export function listNumberedChanges({
       .filter(location => location.change === change)
       .slice(0, MAX_NUMBERED_CHANGE_COUNT)
   );
+}
+
+export function describePairing(
+  { comparison }: ComparisonReport,
+  { candidateIndex, baselineIndex }: PairComparison
+): string {
+  const labels = listSeriesLabels(comparison.series);
+  return `${labels[candidateIndex].shortName} against ${labels[baselineIndex].shortName}`;
 }

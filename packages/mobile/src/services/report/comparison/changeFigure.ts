@@ -20,7 +20,6 @@ import {
   listChangeClasses,
   LOCATION_NOUNS,
 } from '../../../signals/comparison/changeLabels';
-import { listSeriesLabels } from '../../../signals/comparison/seriesLabels';
 import { isIlluminance } from '../../../signals/unitFormatter';
 import { createDifferenceHeatmap } from '../../comparison/differenceMap';
 import { toViewPoint } from '../../floorPlan/planCamera';
@@ -45,12 +44,16 @@ import {
   drawHeatmap,
   type PlanLayout,
 } from '../drawings/planDrawing';
-import { listNumberedChanges, type ComparisonReport } from './ComparisonReport';
+import {
+  describePairing,
+  listNumberedChanges,
+  type ComparisonReport,
+} from './ComparisonReport';
 
 const MIN_SYMBOL_RADIUS_PX = 2.5;
 const MAX_SYMBOL_RADIUS_PX = 6;
 const SYMBOL_RADIUS_RATIO = 0.3;
-const SQUARE_OPACITY = 0.45;
+const HEAT_CELL_OPACITY = 0.45;
 /** The index of "about the same" in the result of listChangeClasses. */
 const NEUTRAL_CLASS_INDEX = 2;
 
@@ -93,7 +96,7 @@ function listMarks(
   });
 }
 
-function createSquarePath({ x, y, width, height }: Box): Markup {
+function createRectanglePath({ x, y, width, height }: Box): Markup {
   return svg`M${x - width / 2} ${y - height / 2}h${width}v${height}h${-width}Z`;
 }
 
@@ -104,7 +107,7 @@ function createSymbolPath(
 ): Markup {
   const direction = Math.sign(classIndex - NEUTRAL_CLASS_INDEX);
   return direction === 0
-    ? createSquarePath({ x, y, width: 1.6 * radius, height: 0.6 * radius })
+    ? createRectanglePath({ x, y, width: 1.6 * radius, height: 0.6 * radius })
     : svg`M${x} ${y + direction * radius}l${radius} ${-1.8 * direction * radius}h${-2 * radius}Z`;
 }
 
@@ -124,16 +127,19 @@ function getSymbolRadiusPx({ width }: ChangeMark): number {
 function drawMarks(
   marks: ChangeMark[],
   { comparison }: ComparisonReport
-): Record<'squares' | 'symbols', Markup[]> {
+): Record<'heatCells' | 'symbols', Markup[]> {
   const classes = listChangeClasses(comparison);
   const marksByClass = sort(
     groups(marks, mark => getChangeClassIndex(mark.location, comparison)),
     ([classIndex]) => classIndex
   );
   return {
-    squares: marksByClass.map(
-      ([classIndex, members]) => svg`<path d="${members.map(createSquarePath)}"
-        fill="${classes[classIndex].color}" fill-opacity="${SQUARE_OPACITY}"
+    heatCells: marksByClass.map(
+      ([
+        classIndex,
+        members,
+      ]) => svg`<path d="${members.map(createRectanglePath)}"
+        fill="${classes[classIndex].color}" fill-opacity="${HEAT_CELL_OPACITY}"
         stroke="${PRINT_COLORS.paper}" stroke-width="0.5"/>`
     ),
     symbols: marksByClass.map(([classIndex, members]) =>
@@ -172,7 +178,7 @@ function listLabels(
     .filter(({ badge, text }) => badge ?? text);
 }
 
-/** Outside its own square, a badge would seem to belong to the next one. */
+/** Outside its own heat cell, a badge would seem to belong to the next one. */
 function drawCornerBadges(labels: ChangeLabel[]): Content {
   return labels.map(
     ({ badge, anchor: { x, y, width, height } }) =>
@@ -193,14 +199,6 @@ async function drawPlanShading(
   return heatmap && drawHeatmap(heatmap, camera, `series-${candidateIndex}`);
 }
 
-export function describePairing(
-  { comparison }: ComparisonReport,
-  { candidateIndex, baselineIndex }: PairComparison
-): string {
-  const labels = listSeriesLabels(comparison.series);
-  return `${labels[candidateIndex].shortName} against ${labels[baselineIndex].shortName}`;
-}
-
 /** Resolves to null if the locations have no positions. */
 export async function renderChangeFigure(
   report: ComparisonReport,
@@ -214,10 +212,10 @@ export async function renderChangeFigure(
   const marks = listMarks(report, pair);
   const labels = listLabels(marks, pair, report);
   await yieldToEventLoop();
-  const { squares, symbols } = drawMarks(marks, report);
+  const { heatCells, symbols } = drawMarks(marks, report);
   await yieldToEventLoop();
   const overlays = [
-    squares,
+    heatCells,
     symbols,
     marks.every(mark => mark.width >= BADGE_HEIGHT_PX)
       ? drawCornerBadges(labels)

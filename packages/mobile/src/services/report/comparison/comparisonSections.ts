@@ -36,8 +36,8 @@ import {
   type Column,
 } from '../document/tables';
 import { createListBadge, renderBadge } from '../drawings/labels';
-import { describePairing } from './changeFigure';
 import {
+  describePairing,
   listNumberedChanges,
   MAX_NUMBERED_CHANGE_COUNT,
   type ComparisonReport,

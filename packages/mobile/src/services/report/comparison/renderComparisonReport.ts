@@ -1,4 +1,4 @@
-// Puts a comparison's report together: its outcome first, then the evidence.
+// Renders a comparison's report: its outcome first, then the evidence.
 import { extent } from 'd3-array';
 
 import { yieldToEventLoop } from '../../../helpers/eventLoop';
@@ -34,8 +34,8 @@ import {
   listRecordingDetails,
 } from '../methodLabels';
 import { getSignalReport } from '../signalReports/signalReports';
-import { describePairing, renderChangeFigure } from './changeFigure';
-import type { ComparisonReport } from './ComparisonReport';
+import { renderChangeFigure } from './changeFigure';
+import { describePairing, type ComparisonReport } from './ComparisonReport';
 import {
   createDistributionSection,
   createPairSection,
@@ -140,7 +140,7 @@ export async function renderComparisonReport(
 ): Promise<string> {
   const { comparison, drawnPairs } = report;
   const heading = createHeading(comparison);
-  // The figure of an only pair is on the opening page.
+  // With one pair, the figure is on the opening page instead of in a section.
   const hasOnePair = comparison.pairs.length === 1;
   const figures: (Markup | null)[] = [];
   const pairSections: (ReportSection | null)[] = [];

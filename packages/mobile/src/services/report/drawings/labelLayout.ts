@@ -3,9 +3,9 @@ import { bisector, range, sort } from 'd3-array';
 
 import type { PixelPosition, PixelSize } from '../../../helpers/mercator';
 
-/** The gaps to its anchor at which a label looks for a position without obstacles. */
+/** The candidate distances between a label and its anchor, in order of preference. */
 const NEAR_GAPS_PX = [7, 16, 28, 42, 60];
-/** For a label whose near positions are all taken by other labels. */
+/** The fallback distances, used if other labels occupy every near position. */
 const FAR_GAPS_PX = range(80, 500, 20);
 const DIRECTION_COUNT = 12;
 const MIN_SPACING_PX = 1;
@@ -66,11 +66,11 @@ function coversObstacle(
   { x, y, width, height }: Box,
   obstacles: PixelPosition[]
 ): boolean {
-  const reach = width / 2 + OBSTACLE_RADIUS_PX;
+  const maxOffsetX = width / 2 + OBSTACLE_RADIUS_PX;
   return obstacles
     .slice(
-      xBisector.left(obstacles, x - reach),
-      xBisector.right(obstacles, x + reach)
+      xBisector.left(obstacles, x - maxOffsetX),
+      xBisector.right(obstacles, x + maxOffsetX)
     )
     .some(
       obstacle => Math.abs(obstacle.y - y) < height / 2 + OBSTACLE_RADIUS_PX
@@ -85,21 +85,23 @@ export function layOutLabels(
 ): (Box | null)[] {
   const sortedObstacles = sort(obstacles, ({ x }) => x);
   const occupiedBoxes: Box[] = [];
-  const isVacant = (box: Box): boolean =>
+  const isUnoccupied = (box: Box): boolean =>
     isInside(box, frame) &&
     !occupiedBoxes.some(other => isOverlapping(box, other));
-  const isClear = (box: Box): boolean =>
-    isVacant(box) && !coversObstacle(box, sortedObstacles);
+  const isUnobstructed = (box: Box): boolean =>
+    isUnoccupied(box) && !coversObstacle(box, sortedObstacles);
 
   function findBox(request: LabelRequest): Box | undefined {
     if (request.isOptional) {
-      return listCandidates(request, NEAR_GAPS_PX.slice(0, 1)).find(isClear);
+      return listCandidates(request, NEAR_GAPS_PX.slice(0, 1)).find(
+        isUnobstructed
+      );
     }
     const nearBoxes = listCandidates(request, NEAR_GAPS_PX);
     return (
-      nearBoxes.find(isClear) ??
-      nearBoxes.find(isVacant) ??
-      listCandidates(request, FAR_GAPS_PX).find(isVacant)
+      nearBoxes.find(isUnobstructed) ??
+      nearBoxes.find(isUnoccupied) ??
+      listCandidates(request, FAR_GAPS_PX).find(isUnoccupied)
     );
   }
 

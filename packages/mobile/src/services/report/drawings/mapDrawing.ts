@@ -64,13 +64,13 @@ export function createMapDrawing(
   overlays: Content
 ): Drawing {
   const { width, height } = extent;
-  const ground = snapshot
+  const background = snapshot
     ? drawJpeg(snapshot.jpegBase64, { x: 0, y: 0, width, height })
     : drawGraticule(extent);
   return {
     width,
     height,
-    content: [ground, overlays],
+    content: [background, overlays],
     pixelsPerMeter: getPixelsPerMeter(extent),
     remark: joinDetails('North is up', snapshot?.attribution),
   };

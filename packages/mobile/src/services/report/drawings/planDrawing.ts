@@ -26,7 +26,7 @@ export interface PlanLayout extends PixelSize {
   imageBase64: string | null;
 }
 
-/** A wide plan gets a lower drawing. */
+/** The height follows the plan's aspect ratio, up to MAX_DRAWING_SIZE. */
 export function createPlanLayout(
   floorPlan: FloorPlan,
   imageBase64: string | null
@@ -52,7 +52,7 @@ export function createPlanLayout(
   };
 }
 
-/** A band has an edge, to show in black and white. `clipId` must be unique. */
+/** Bands are stroked for monochrome prints. `clipId` must be unique. */
 export function drawHeatmap(
   { outlinePath, bands }: PlanHeatmap,
   { x, y, ptPerM }: PlanCamera,
@@ -85,14 +85,14 @@ export function createPlanDrawing(
   shading: Content,
   overlays: Content
 ): Drawing {
-  const paper = toViewRectangle(camera, getPlanRectangle(floorPlan));
+  const planFrame = toViewRectangle(camera, getPlanRectangle(floorPlan));
   return {
     width,
     height,
     content: [
       imageBase64
-        ? drawJpeg(imageBase64, paper)
-        : svg`<rect x="${paper.x}" y="${paper.y}" width="${paper.width}" height="${paper.height}"
+        ? drawJpeg(imageBase64, planFrame)
+        : svg`<rect x="${planFrame.x}" y="${planFrame.y}" width="${planFrame.width}" height="${planFrame.height}"
             fill="none" stroke="${PRINT_COLORS.secondaryText}"/>`,
       shading,
       floorPlan.rooms.map(room => drawRoom(room, camera)),

@@ -29,19 +29,16 @@ import {
   type Column,
 } from '../document/tables';
 import type { SimReport } from '../survey/SimReport';
-import {
-  summarizePointValues,
-  summarizeRouteValues,
-} from '../survey/valueSections';
+import { summarizeSurveyValues } from '../survey/valueSections';
 import type { SignalReport } from './SignalReport';
 
 const MAX_BAND_ROW_COUNT = 12;
-const MAX_CELL_ROW_COUNT = 12;
+const MAX_SERVING_CELL_ROW_COUNT = 12;
 const MAX_NAMED_CARRIER_COUNT = 3;
 
 /** Describes the route, or the point measurements if there is no route. */
 interface NetworkSummary extends CellularSummary {
-  /** That of the serving cells' values. */
+  /** The metric of the sums in `servingCells`. */
   metric: Metric;
   sampleNoun: 'readings' | 'spots';
   sampleCount: number;
@@ -105,18 +102,20 @@ function listTotalColumns(
     {
       title: `Share of ${sampleNoun}`,
       kind: 'number',
-      getCell: cells =>
-        formatShare(sum(cells, cell => cell.readingCount) / sampleCount),
+      getCell: group =>
+        formatShare(
+          sum(group, servingCell => servingCell.readingCount) / sampleCount
+        ),
     },
     {
       title: `${METRIC_DISPLAYS[metric].label}, mean`,
       kind: 'number',
-      getCell: cells =>
+      getCell: group =>
         formatter.formatQuantity(
           metric,
           getMean({
-            sum: sum(cells, cell => cell.sum),
-            count: sum(cells, cell => cell.count),
+            sum: sum(group, servingCell => servingCell.sum),
+            count: sum(group, servingCell => servingCell.count),
           })
         ),
     },
@@ -155,7 +154,9 @@ function createBandSection(
 ): ReportSection | null {
   const { getCarrierName } = report;
   const { servingCells } = summary;
-  const hasBands = servingCells.some(cell => getBand(cell) !== null);
+  const hasBands = servingCells.some(
+    servingCell => getBand(servingCell) !== null
+  );
   const carrierCount = new Set(servingCells.map(getCarrierName)).size;
   if (servingCells.length < 2 || (!hasBands && carrierCount < 2)) {
     return null;
@@ -163,31 +164,36 @@ function createBandSection(
   const bands = sort(
     groups(
       servingCells,
-      cell => `${getCarrierName(cell)}/${describeRadio(cell)}`
-    ).map(([, cells]) => cells),
-    cells => -sum(cells, cell => cell.readingCount)
+      servingCell =>
+        `${getCarrierName(servingCell)}/${describeRadio(servingCell)}`
+    ).map(([, group]) => group),
+    group => -sum(group, servingCell => servingCell.readingCount)
   );
   return {
     title: 'Carriers and bands',
     content: renderTable(bands.slice(0, MAX_BAND_ROW_COUNT), [
-      { title: 'Carrier', getCell: ([cell]) => getCarrierName(cell) },
+      {
+        title: 'Carrier',
+        getCell: ([servingCell]) => getCarrierName(servingCell),
+      },
       {
         title: 'Network',
         kind: 'label',
-        getCell: ([cell]) => NETWORK_TYPE_LABELS[cell.networkType],
+        getCell: ([servingCell]) =>
+          NETWORK_TYPE_LABELS[servingCell.networkType],
       },
       {
         title: 'Band',
         kind: 'label',
-        getCell: ([cell]) => {
-          const band = getBand(cell);
+        getCell: ([servingCell]) => {
+          const band = getBand(servingCell);
           return band && describeBand(band);
         },
       },
       {
         title: 'Cells',
         kind: 'number',
-        getCell: cells => formatNumber(cells.length),
+        getCell: group => formatNumber(group.length),
       },
       ...listTotalColumns(summary, report),
     ]),
@@ -200,21 +206,26 @@ function createServingCellSection(
   report: SimReport
 ): ReportSection {
   const { servingCells } = summary;
-  const rows = servingCells.slice(0, MAX_CELL_ROW_COUNT).map(cell => [cell]);
+  const rows = servingCells
+    .slice(0, MAX_SERVING_CELL_ROW_COUNT)
+    .map(servingCell => [servingCell]);
   return {
     title: 'Serving cells',
     content: renderTable(rows, [
-      { title: 'Cell', getCell: ([cell]) => getServingCellTitle(cell) },
+      {
+        title: 'Cell',
+        getCell: ([servingCell]) => getServingCellTitle(servingCell),
+      },
       {
         title: 'Network',
-        getCell: ([cell]) =>
-          `${report.getCarrierName(cell)} ${describeRadio(cell)}`,
+        getCell: ([servingCell]) =>
+          `${report.getCarrierName(servingCell)} ${describeRadio(servingCell)}`,
       },
       {
         title: 'Site',
         kind: 'label',
-        getCell: ([cell]) => {
-          const site = getSite(cell);
+        getCell: ([servingCell]) => {
+          const site = getSite(servingCell);
           return site && describeSite(site);
         },
       },
@@ -222,7 +233,7 @@ function createServingCellSection(
       ...listTotalColumns(summary, report),
     ]),
     note: describeRowLimit(
-      MAX_CELL_ROW_COUNT,
+      MAX_SERVING_CELL_ROW_COUNT,
       servingCells.length,
       'most used'
     ),
@@ -235,8 +246,7 @@ export const CELLULAR_REPORT: SignalReport = {
   limitations:
     'Data speed and calls were not tested. Another phone can read several dB higher or lower.',
   describeSubject: describeCarriers,
-  summarizeValues: report =>
-    summarizeRouteValues(report) ?? summarizePointValues(report),
+  summarizeValues: summarizeSurveyValues,
   listDetailSections(report) {
     const summary = summarizeNetwork(report);
     const hasService = summary.servingCells.length > 0;

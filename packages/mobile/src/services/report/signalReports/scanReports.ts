@@ -20,10 +20,7 @@ import { html } from '../document/markup';
 import { PRINT_COLORS } from '../document/stylesheet';
 import { describeRowLimit, renderTable } from '../document/tables';
 import type { SimReport } from '../survey/SimReport';
-import {
-  summarizePointValues,
-  summarizeRouteValues,
-} from '../survey/valueSections';
+import { summarizeSurveyValues } from '../survey/valueSections';
 import type { SignalReport } from './SignalReport';
 
 const MAX_ROW_COUNT = 20;
@@ -37,7 +34,7 @@ function getSortLevel({ rssi }: RadioDetail): number {
   return rssi ?? Infinity;
 }
 
-/** Returns those of the route, or else of the point measurements, strongest first. */
+/** Uses the point measurements if the route has no scan. Sorted by descending RSSI. */
 function listTransmitters({ transmitters, points }: SimReport): Transmitter[] {
   if (transmitters.length > 0) {
     return transmitters.map(summary => ({
@@ -166,8 +163,7 @@ export const WIFI_REPORT: SignalReport = {
     'The received strength (RSSI) of the network or access point that the result names, or else of the strongest in each scan. Closer to zero is stronger.',
   limitations:
     'Data speed, roaming and interference were not tested. Another device can read several dB higher or lower.',
-  summarizeValues: report =>
-    summarizeRouteValues(report) ?? summarizePointValues(report),
+  summarizeValues: summarizeSurveyValues,
   listDetailSections(report) {
     const accessPoints = listTransmitters(report);
     return accessPoints.length > 0
@@ -184,7 +180,7 @@ export const BLE_REPORT: SignalReport = {
     'The received strength (RSSI) of the Bluetooth device that the result names, or else of the strongest in each reading. Closer to zero is stronger.',
   limitations:
     'Only devices that advertise are heard, and one that changes its address is counted again. Another phone can read several dB higher or lower.',
-  summarizeValues: WIFI_REPORT.summarizeValues,
+  summarizeValues: summarizeSurveyValues,
   listDetailSections(report) {
     const devices = listTransmitters(report);
     return devices.length > 0 ? [createDeviceSection(devices, report)] : [];

@@ -19,7 +19,7 @@ import type { BaseMap } from '../drawings/mapDrawing';
 import type { PlanLayout } from '../drawings/planDrawing';
 import type { ReportContext } from '../ReportContext';
 
-// More numbers than these would hide the drawing.
+// More badges than these would cover the drawing.
 export const MAX_NUMBERED_SEGMENT_COUNT = 15;
 const MAX_NUMBERED_POINT_COUNT = 60;
 
@@ -39,9 +39,9 @@ export interface SimReport extends ReportContext {
   pathSections: PathSection[];
   points: ReportPoint[];
   pointScale: ValueScale;
-  /** Those of the route's scans, strongest first. */
+  /** The transmitters in the route's scans, strongest first. */
   transmitters: TransmitterSummary[];
-  /** Null if nothing has a position on the Earth. */
+  /** Null if no reading or point measurement has a coordinate. */
   baseMap: BaseMap | null;
   /** Both are null outdoors. */
   planLayout: PlanLayout | null;

@@ -13,6 +13,7 @@ import { getRatedValue } from '../../../signals/measurementLabels';
 import { getValueScale } from '../../../signals/signalDefinitions';
 import { getRating, type ValueScale } from '../../../signals/valueClasses';
 import { SurveyEvaluator } from '../../analysis/evaluation/SurveyEvaluator';
+import type { SurveyAnalysis } from '../../analysis/SurveyAnalyzer';
 import { SurveyReader } from '../../analysis/SurveyReader';
 import type { Database } from '../../database/Database';
 import { listPointMeasurements } from '../../database/pointMeasurements';
@@ -22,11 +23,11 @@ import type { ReportContext } from '../ReportContext';
 import { buildPrintedPath } from './printedPath';
 import type { ReportPoint, SimReport } from './SimReport';
 
-/** For a map that only shows where the phone stood. */
+/** The map height of a survey that has a single position. */
 const LOCATOR_MAP_HEIGHT_PX = 200;
 
-/** The SIMs of a survey share its background. */
-type SimFindings = Omit<SimReport, 'baseMap' | 'planLayout'>;
+/** Omits the fields that all SIMs of a survey share. */
+type SimData = Omit<SimReport, 'baseMap' | 'planLayout'>;
 
 /** Returns those of `pointMeasurements` that `evaluation` covers. */
 function listReportPoints(
@@ -84,15 +85,19 @@ export class SurveyReportLoader {
       survey.id
     );
     await yieldToEventLoop();
-    const evaluations = await new SurveyEvaluator(this.database).evaluateSurvey(
-      survey
-    );
+    const firstAnalysis = await this.loadAnalysis(survey);
+    const evaluator = new SurveyEvaluator(this.database);
+    const evaluations = await evaluator.evaluateAnalysis(survey, firstAnalysis);
     const stepCount = evaluations.length + 2;
-    const reports: SimFindings[] = [];
+    const reports: SimData[] = [];
     for (const evaluation of evaluations) {
       onProgress((reports.length + 1) / stepCount);
+      const analysis =
+        evaluation.simSlot === firstAnalysis.simSlot
+          ? firstAnalysis
+          : await this.loadAnalysis(survey, evaluation.simSlot);
       reports.push(
-        await this.loadSimFindings(survey, evaluation, pointMeasurements)
+        await this.loadSimData(survey, analysis, evaluation, pointMeasurements)
       );
     }
     onProgress((stepCount - 1) / stepCount);
@@ -115,18 +120,23 @@ export class SurveyReportLoader {
     return reports.map(report => ({ ...report, baseMap, planLayout }));
   }
 
-  private async loadSimFindings(
+  /** A route is analysed on the metric that Survey Detail opens with. */
+  private loadAnalysis(
     survey: Survey,
+    simSlot?: number
+  ): Promise<SurveyAnalysis> {
+    const metric =
+      survey.readingCount > 0 ? null : getPrimaryMetricOfSurvey(survey);
+    return this.reader.loadAnalysis(survey, metric, simSlot);
+  }
+
+  private async loadSimData(
+    survey: Survey,
+    analysis: SurveyAnalysis,
     evaluation: SurveyEvaluation,
     pointMeasurements: PointMeasurement[]
-  ): Promise<SimFindings> {
+  ): Promise<SimData> {
     const metric = getPrimaryMetricOfSurvey(survey);
-    // A route has the metric that Survey Detail opens with.
-    const analysis = await this.reader.loadAnalysis(
-      survey,
-      survey.readingCount > 0 ? null : metric,
-      evaluation.simSlot
-    );
     const transmitters = isScanType(getRecordedSignalType(survey.signalType))
       ? await this.reader.listTransmitters(survey.id)
       : [];

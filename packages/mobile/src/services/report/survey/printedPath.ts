@@ -15,7 +15,7 @@ import type { SurveyAnalysis } from '../../analysis/SurveyAnalyzer';
 const MAX_RUN_COUNT = 2000;
 const POINTS_PER_TASK = 13_000;
 
-/** Strong 3G gets its own class if the target excludes it, or it would look good. */
+/** Assigns LEGACY_ONLY_CLASS to 2G and 3G points if the target requires LTE. */
 function adaptColoring(
   coloring: PathColoring,
   { routeTarget }: Survey

@@ -1,4 +1,4 @@
-// Puts a survey's report together: the result and drawing first, then the evidence.
+// Renders a survey's report: the result and drawing first, then the evidence.
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { yieldToEventLoop } from '../../../helpers/eventLoop';

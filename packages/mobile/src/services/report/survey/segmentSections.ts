@@ -1,16 +1,13 @@
 // The evidence for a route's result: its causes of failure and its path segments.
 import { sort } from 'd3-array';
 
-import {
-  formatCoordinate,
-  formatShare,
-  joinDetails,
-} from '../../../helpers/formatNumber';
+import { formatCoordinate, formatShare } from '../../../helpers/formatNumber';
 import { formatTimeWithSeconds } from '../../../helpers/formatTime';
 import { FAILURE_CAUSES, type PathSegment } from '../../../models/evaluation';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
 import {
   describeFailingSegments,
+  describeMixedCauses,
   describePathSegment,
   getCauseLabel,
   INTERFERENCE_DESCRIPTION,
@@ -18,6 +15,7 @@ import {
 import { formatAmount } from '../../../signals/evaluationSentence';
 import { findPointIndex } from '../../analysis/replay';
 import { joinSentences, type ReportSection } from '../document/layout';
+import { html } from '../document/markup';
 import {
   describeRowLimit,
   renderBar,
@@ -138,11 +136,10 @@ export function createFailingSegmentSection(
       },
       {
         title: 'Finding',
-        getCell: ({ cause, causeShare }) =>
-          joinDetails(
-            getCauseLabel(cause, metric),
-            causeShare < 1 && `${formatShare(causeShare)} of it`
-          ),
+        getCell: segment => [
+          getCauseLabel(segment.cause, metric),
+          html`<small>${describeMixedCauses(segment, metric)}</small>`,
+        ],
       },
       ...listSegmentColumns(report),
     ]),

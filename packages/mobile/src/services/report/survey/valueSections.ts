@@ -116,6 +116,11 @@ export function summarizePointValues({
   };
 }
 
+/** Summarizes the route, or the point measurements if the route has no value. */
+export function summarizeSurveyValues(report: SimReport): ValueSummary | null {
+  return summarizeRouteValues(report) ?? summarizePointValues(report);
+}
+
 export function createDistributionSection(
   summary: ValueSummary | null
 ): ReportSection | null {
