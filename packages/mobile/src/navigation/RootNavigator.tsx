@@ -115,6 +115,8 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen
               name="HeatExport"
+              // Without a fleet, an open Fleet export would become a Personal one.
+              navigationKey={String(hasFleet)}
               component={HeatExportScreen}
               options={{ title: 'Export squares' }}
             />

@@ -29,6 +29,11 @@ export function ChipRow({ isWrapped, children }: ChipRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -SPACING.l },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.s },
+  wrapped: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.s,
+    rowGap: SPACING.xs,
+  },
   content: { gap: SPACING.s, paddingHorizontal: SPACING.l },
 });

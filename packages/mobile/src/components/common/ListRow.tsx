@@ -20,6 +20,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** A control of its own, outside the row's touch target. */
   accessory?: ReactNode;
+  /** Like `accessory`, for a control with a text label. */
+  button?: ReactNode;
   hasChevron?: boolean;
   isDestructive?: boolean;
   /** Tells a screen reader whether the details that the row toggles are shown. */
@@ -27,7 +29,7 @@ interface ListRowProps {
   onPress?(): void;
 }
 
-/** With larger text, the value moves under the title. */
+/** With larger text, the value and the button move under the title. */
 const MAX_INLINE_FONT_SCALE = 1.4;
 
 export function ListRow({
@@ -39,19 +41,15 @@ export function ListRow({
   leading,
   trailing,
   accessory,
+  button,
   hasChevron,
   isDestructive,
   isExpanded,
   onPress,
 }: ListRowProps): ReactElement {
-  const isValueStacked =
-    useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const valueText = value !== undefined && (
-    <AppText
-      color="secondaryText"
-      isNumeric
-      style={!isValueStacked && styles.value}
-    >
+    <AppText color="secondaryText" isNumeric style={!isStacked && styles.value}>
       {value}
     </AppText>
   );
@@ -80,29 +78,33 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {isValueStacked && valueText}
+        {isStacked && valueText}
       </View>
-      {!isValueStacked && valueText}
+      {!isStacked && valueText}
       {trailing}
       {hasChevron && <Icon glyph={ChevronRight} color="control" size={18} />}
     </>
   );
   return (
-    <View style={styles.row}>
-      {onPress ? (
-        <TouchTarget
-          aria-expanded={isExpanded}
-          onPress={onPress}
-          style={styles.content}
-        >
-          {content}
-        </TouchTarget>
-      ) : (
-        <View accessible style={styles.content}>
-          {content}
-        </View>
-      )}
-      {accessory}
+    <View>
+      <View style={styles.row}>
+        {onPress ? (
+          <TouchTarget
+            aria-expanded={isExpanded}
+            onPress={onPress}
+            style={styles.content}
+          >
+            {content}
+          </TouchTarget>
+        ) : (
+          <View accessible style={styles.content}>
+            {content}
+          </View>
+        )}
+        {accessory}
+        {!isStacked && button}
+      </View>
+      {isStacked && button}
     </View>
   );
 }

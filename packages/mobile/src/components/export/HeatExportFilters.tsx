@@ -40,7 +40,11 @@ export function HeatExportFilters({
     queryFn: ({ signal }) =>
       heatmapService.loadHeatmap({ layer, query: FILTER_VALUE_QUERY }, signal),
   });
-  const subject = `${METRIC_DISPLAYS[filter.metric].label} in ${isLimitedToView ? 'the squares in view' : 'every square'}`;
+  const { label } = METRIC_DISPLAYS[filter.metric];
+  const figures = SIGNAL_DEFINITIONS[signalType].hasCarriers
+    ? `${label} by carrier`
+    : label;
+  const area = isLimitedToView ? 'the squares in view' : 'all squares';
   return (
     <>
       <HeadlineCard>
@@ -48,9 +52,7 @@ export function HeatExportFilters({
           {title}
         </AppText>
         <AppText color="headlineSecondaryText">
-          {SIGNAL_DEFINITIONS[signalType].hasCarriers
-            ? `${subject}, with each carrier’s figures.`
-            : `${subject}.`}
+          {`${figures}, for ${area} that match the choices below.`}
         </AppText>
       </HeadlineCard>
       {layer !== 'community' && filter.surveyId === null && (

@@ -1,4 +1,4 @@
-// The way out of a fleet: its owner deletes it, and a member leaves it.
+// The Delete fleet button of an owner, or the Leave button of a member.
 import type { Fleet } from '@wavetrail/shared';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -45,7 +45,7 @@ function DeleteFleetButton(): ReactElement {
 
 function LeaveFleetButton(): ReactElement {
   const { platform, fleetService, fleetUploadService } = useServices();
-  // Above 0 while the menu asks what becomes of the uploads.
+  // The menu is open while `uploadCount` is above 0.
   const [uploadCount, setUploadCount] = useState(0);
   const leaving = useAction((withdrawUploads: boolean) =>
     fleetService.leaveFleet({ withdrawUploads })

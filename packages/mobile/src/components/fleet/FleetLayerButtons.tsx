@@ -31,7 +31,7 @@ export function FleetLayerButtons({
 }: FleetLayerButtonsProps): ReactElement {
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
-  // A layer shows one signal type: of several, the first in the Map's tabs.
+  // A layer has one signal type, so the first in SIGNAL_TYPES is selected.
   const mainUpload =
     least(uploads, upload =>
       SIGNAL_TYPES.indexOf(getUploadSignalType(upload))

@@ -1,6 +1,5 @@
 // One member of the fleet and their activity, with the owner's Remove action.
 import type { FleetMember } from '@wavetrail/shared';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -9,12 +8,11 @@ import { useConfirmedAction } from '../../hooks/common/useAction';
 import { describeActivity } from '../../services/fleet/describeFleet';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
-import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 
 interface FleetMemberRowProps {
   member: FleetMember;
-  /** The display name, told apart from any namesake's. */
+  /** The result of useMemberName. */
   name: string;
   onChange(): void;
 }
@@ -35,15 +33,14 @@ export function FleetMemberRow({
     },
     () => fleetOwnerService.removeMember(member.uid).finally(onChange)
   );
+  const isOwner = member.role === 'owner';
   return (
     <ListRow
-      leading={<IconTile icon={UserRound} />}
       title={name}
       subtitle={`${describeActivity(member)}\nJoined ${formatDate(Date.parse(member.joinedAt))}`}
-      accessory={
-        member.role === 'owner' ? (
-          <Badge tone="neutral" label="Owner" />
-        ) : (
+      titleBadge={isOwner && <Badge tone="neutral" label="Owner" />}
+      button={
+        !isOwner && (
           <Button
             label="Remove"
             accessibilityLabel={`Remove ${name}`}

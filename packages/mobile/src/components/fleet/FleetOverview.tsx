@@ -38,6 +38,7 @@ export function FleetOverview({ fleet }: FleetOverviewProps): ReactElement {
           <ListRow
             icon={KeyRound}
             title={`${isInvitationShown ? 'Hide' : 'Show'} token and PIN`}
+            isExpanded={isInvitationShown}
             onPress={() => setIsInvitationShown(!isInvitationShown)}
           />
           {isInvitationShown && <InvitationPanel />}

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import type { FleetUpload } from '../../models/fleetUpload';
-import { describeUpload } from '../../services/fleet/describeFleet';
+import { formatUploadSubtitle } from '../../services/fleet/describeFleet';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { SURVEY_TYPE_ICONS } from '../signal/surveyTypeIcons';
@@ -22,7 +22,7 @@ export function FleetUploadRow({
     <ListRow
       leading={<IconTile icon={SURVEY_TYPE_ICONS[upload.signalType]} />}
       title={upload.name}
-      subtitle={`${uploaderName}\n${describeUpload(upload)}`}
+      subtitle={formatUploadSubtitle(upload, uploaderName)}
       hasChevron
       onPress={onPress}
     />

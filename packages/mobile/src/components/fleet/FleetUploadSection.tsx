@@ -31,7 +31,11 @@ export function FleetUploadSection({
         <QueryFallback query={query} errorTitle="Uploads didn’t load" />
       )}
       {uploads && query.error && (
-        <Notice tone="warning" message={getErrorMessage(query.error)} />
+        <Notice
+          tone="warning"
+          message={getErrorMessage(query.error)}
+          action={{ label: 'Try again', onPress: () => query.refetch() }}
+        />
       )}
       {uploads?.length === 0 && (
         <EmptyState

@@ -66,9 +66,7 @@ export function FormerFleetSection({
           <ListRow
             title={upload.name}
             subtitle={describeUpload(upload)}
-            accessory={
-              <WithdrawButton uploads={[upload]} onChange={onChange} />
-            }
+            button={<WithdrawButton uploads={[upload]} onChange={onChange} />}
           />
         )}
       />

@@ -1,4 +1,4 @@
-// Leads to the user's uploads in former fleets, if there are any.
+// Opens the user's uploads in former fleets. Renders nothing without any.
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';

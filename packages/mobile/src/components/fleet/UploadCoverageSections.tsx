@@ -1,4 +1,4 @@
-// An upload's class shares, carriers and dead zones.
+// An upload's class shares, carriers and coverage holes.
 import type { Coordinate, Metric } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 
@@ -51,7 +51,7 @@ export function UploadCoverageSections({
       >
         <ShareBar shares={classShares} />
       </Section>
-      <CarrierComparison ranking={ranking} />
+      <CarrierComparison ranking={ranking} isReadOnly />
       {holes.length > 0 && (
         <Section
           title={holeTitle}

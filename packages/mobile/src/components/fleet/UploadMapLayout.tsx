@@ -1,4 +1,4 @@
-// An upload's own heat cells on a map, under a sheet that sums them up.
+// An upload's own heat cells on a map, under a sheet with their summary.
 import { getBoundsCenter, type BoundingBox } from '@wavetrail/shared';
 import Scan from 'lucide-react-native/icons/scan';
 import {
@@ -120,6 +120,16 @@ export function UploadMapLayout({
     );
   }
 
+  function renderWarning(message: string): ReactElement {
+    return (
+      <Notice
+        tone="warning"
+        message={message}
+        action={{ label: 'Try again', onPress: reloadUpload }}
+      />
+    );
+  }
+
   function renderSummary(): ReactElement {
     if (selectedCell) {
       return (
@@ -133,26 +143,27 @@ export function UploadMapLayout({
     if (selectedHole) {
       return <CoverageHoleCard hole={selectedHole} onClose={card.closeCard} />;
     }
+    if (error) {
+      return (
+        <>
+          <SheetHeader title="This survey didn’t load" subtitle={subtitle} />
+          {renderWarning(getErrorMessage(error))}
+        </>
+      );
+    }
     const fetchFailure = heatmap?.fetchFailure;
     const warning = fetchFailure
       ? FETCH_FAILURE_MESSAGES[fetchFailure]
-      : (errorMessage ?? (error && getErrorMessage(error)));
-    const placeholder = error
-      ? 'The summary didn’t load'
-      : 'Loading the summary…';
+      : errorMessage;
     return (
       <>
         <SheetHeader
-          title={coverage ? describeUploadCoverage(coverage) : placeholder}
+          title={
+            coverage ? describeUploadCoverage(coverage) : 'Loading the summary…'
+          }
           subtitle={subtitle}
         />
-        {warning && (
-          <Notice
-            tone="warning"
-            message={warning}
-            action={{ label: 'Try again', onPress: reloadUpload }}
-          />
-        )}
+        {warning && renderWarning(warning)}
         <HeatLegend metric={filter.metric} classifier={classifier} />
         <HeatFilterChips selection={selection} heatResult={coverage ?? null} />
       </>

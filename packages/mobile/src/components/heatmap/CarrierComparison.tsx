@@ -71,11 +71,16 @@ function describeRanking({ ranked, unranked }: CarrierRanking): string {
     : 'To compare carriers, survey these streets with another SIM, or import a survey from someone on another carrier.';
 }
 
+interface CarrierComparisonProps {
+  ranking: CarrierRanking;
+  /** Omits the advice to measure more, for data that the user cannot add to. */
+  isReadOnly?: boolean;
+}
+
 export function CarrierComparison({
   ranking,
-}: {
-  ranking: CarrierRanking;
-}): ReactElement | null {
+  isReadOnly,
+}: CarrierComparisonProps): ReactElement | null {
   const { ranked, unranked } = ranking;
   if (ranked.length + unranked.length === 0) {
     return null;
@@ -83,7 +88,11 @@ export function CarrierComparison({
   return (
     <Section
       title={ranked.length > 1 ? 'Carriers, best first' : 'Coverage'}
-      note={`${describeRanking(ranking)} ${COVERED_NOTE}`}
+      note={
+        isReadOnly && ranked.length < 2
+          ? COVERED_NOTE
+          : `${describeRanking(ranking)} ${COVERED_NOTE}`
+      }
     >
       <ListGroup>
         {ranked.map(score => (

@@ -15,6 +15,8 @@ import { MapFrame } from '../map/MapFrame';
 
 /** Until the zone has a centre, the map shows this far around the last fix. */
 const INITIAL_VIEW_RADIUS_M = 800;
+/** The radius of the view, as a multiple of the zone's radius. */
+const VIEW_RADIUS_RATIO = 1.8;
 /** The dot at the centre, as a share of the radius. */
 const CENTER_DOT_RADIUS_SHARE = 0.04;
 
@@ -42,7 +44,7 @@ export function ExclusionZoneMap({
   const camera = useMemo(
     () =>
       center
-        ? { bounds: getBoundsAround(center, 1.8 * radiusM) }
+        ? { bounds: getBoundsAround(center, VIEW_RADIUS_RATIO * radiusM) }
         : initialCamera,
     [center, radiusM, initialCamera]
   );

@@ -1,17 +1,20 @@
-// Names one of a list of people, and marks the user among them.
+// Formats names that are unique within a list, with "(you)" after the user's own.
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
-import { getMemberName, type Person } from '../../services/fleet/memberNames';
+import {
+  getMemberName,
+  type NamedUser,
+} from '../../services/fleet/memberNames';
 
-export function useMemberName(people: Person[]): (person: Person) => string {
-  const user = useStore(useServices().accountStore, state => state.user);
-  // The user can have a namesake in a list that they are not in themselves.
-  const knownPeople = user
-    ? [...people, { uid: user.id, displayName: user.displayName }]
-    : people;
-  return person => {
-    const name = getMemberName(person, knownPeople);
-    return person.uid === user?.id ? `${name} (you)` : name;
+export function useMemberName(users: NamedUser[]): (user: NamedUser) => string {
+  const currentUser = useStore(useServices().accountStore, state => state.user);
+  // The current user's name counts as a duplicate even if `users` omits it.
+  const knownUsers = currentUser
+    ? [...users, { uid: currentUser.id, displayName: currentUser.displayName }]
+    : users;
+  return user => {
+    const name = getMemberName(user, knownUsers);
+    return user.uid === currentUser?.id ? `${name} (you)` : name;
   };
 }

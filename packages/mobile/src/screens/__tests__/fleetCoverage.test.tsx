@@ -5,6 +5,7 @@ import {
   createCellularReading,
   createLightReading,
   createNoServiceReading,
+  createScanReading,
   ORIGIN,
 } from '../../../test/factories';
 import {
@@ -20,7 +21,7 @@ import {
   renderMemberApp,
   renderOwnerApp,
 } from '../../../test/renderConnectedApp';
-import { storeSurvey } from '../../../test/storage';
+import { listHeatCells, storeSurvey } from '../../../test/storage';
 import { offsetCoordinate } from '../../helpers/geometry';
 
 installFakeTimers();
@@ -111,6 +112,16 @@ describe('Fleet', () => {
     expect(listUploadNames()).toEqual(['Lamps']);
   });
 
+  test('Export squares closes when the user has been removed', async () => {
+    const app = await renderPopulatedFleet();
+    await pressControl('Export squares');
+    await app.owner.fleetOwnerService.removeMember(getUserId(app));
+
+    await pressControl('Export');
+
+    expect(screen.getByText(/^You are no longer a member/)).toBeOnTheScreen();
+  });
+
   test('uploading a renamed survey again renames the upload', async () => {
     const app = await renderMemberApp();
     const { id } = await uploadSurvey(app, 'Harbour');
@@ -141,13 +152,13 @@ describe('Members', () => {
 
   test('tells apart two people with one name', async () => {
     const app = await renderOwnerApp();
-    const namesake = await launchPhone(app.api);
-    await namesake.accountService.signUp({
+    const secondAda = await launchPhone(app.api);
+    await secondAda.accountService.signUp({
       email: 'other@example.com',
       password: PASSWORD,
       displayName: 'Ada',
     });
-    await act(() => joinFleetOf(namesake, app));
+    await act(() => joinFleetOf(secondAda, app));
 
     await pressControl(/Fleet/);
     await pressControl('Members');
@@ -180,6 +191,44 @@ describe('an upload', () => {
       screen.getByText('Northlink covers 75% of 4 squares')
     ).toBeOnTheScreen();
     expect(screen.getByText(/^No service for about/)).toBeOnTheScreen();
+  });
+
+  test('of a type without carriers gives its most common class', async () => {
+    await uploadSurvey(await renderMemberApp(), 'Campus', [
+      createScanReading(),
+    ]);
+
+    await pressControl(/Fleet/);
+    await pressControl(/^Campus/);
+
+    expect(screen.getByText('Very good in 100% of 1 square')).toBeOnTheScreen();
+  });
+
+  test('of a teammate stays out of Archive', async () => {
+    const { database } = await renderPopulatedFleet();
+
+    await pressControl(/^Ring road/);
+
+    expect(await database.execute('SELECT name FROM surveys')).toEqual([
+      { name: 'Harbour' },
+    ]);
+  });
+
+  test('of a teammate stays out of the personal heatmap', async () => {
+    const { database } = await renderPopulatedFleet();
+
+    await pressControl(/^Ring road/);
+
+    expect(await listHeatCells(database)).toHaveLength(2);
+  });
+
+  test('that is opened offline reports the connection', async () => {
+    const { api } = await renderPopulatedFleet();
+    api.isOffline = true;
+
+    await pressControl(/^Ring road/);
+
+    expect(screen.getByText(/^Can’t reach the server/)).toBeOnTheScreen();
   });
 
   test('of a teammate has no Withdraw', async () => {

@@ -42,6 +42,8 @@ export function FleetScreen(): ReactElement {
     <>
       <TabScreenHeader title="Fleet" />
       <ScrollScreen
+        // Resets the scroll position when the user joins or leaves a fleet.
+        key={fleet?.id}
         refreshControl={
           <RefreshControl
             refreshing={refresh.isPending}
@@ -51,7 +53,7 @@ export function FleetScreen(): ReactElement {
       >
         <SessionExpiredNotice />
         {fleet ? (
-          <FleetOverview key={fleet.id} fleet={fleet} />
+          <FleetOverview fleet={fleet} />
         ) : (
           <>
             <FleetSetup />

@@ -9,7 +9,7 @@ import { UploadToolbar } from '../../components/fleet/UploadToolbar';
 import { usePresetHeatSelection } from '../../hooks/heatmap/useHeatSelection';
 import { getStartDaylightPeriod } from '../../models/fleetUpload';
 import type { StackScreenProps } from '../../navigation/routes';
-import { describeUpload } from '../../services/fleet/describeFleet';
+import { formatUploadSubtitle } from '../../services/fleet/describeFleet';
 
 export function FleetUploadScreen({
   route,
@@ -29,7 +29,7 @@ export function FleetUploadScreen({
         <UploadMapLayout
           selection={selection}
           bounds={upload.bounds}
-          subtitle={`${uploaderName}\n${describeUpload(upload)}`}
+          subtitle={formatUploadSubtitle(upload, uploaderName)}
         >
           {metadata}
         </UploadMapLayout>

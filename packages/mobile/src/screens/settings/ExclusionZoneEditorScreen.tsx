@@ -81,11 +81,11 @@ export function ExclusionZoneEditorScreen({
     }
   );
 
-  // Leaving waits for the render that lifts the guard.
   useDiscardGuard(
     !isSaved &&
       (form.isDirty || chosenCenter !== null || chosenRadiusM !== null)
   );
+  // goBack must run after the render that disables the discard guard.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();

@@ -70,12 +70,13 @@ export class AccountService {
   private async isAccountDeleted(): Promise<boolean> {
     const client = new HttpClient(this.context.platform.network);
     const userId = this.sessionManager.getUserId();
-    return (
-      userId !== null &&
-      (await accountApi.isAccountDeleted(client, userId)) &&
-      // Another account can sign in during the request.
-      userId === (this.sessionManager.getUserId() ?? userId)
-    );
+    if (userId === null) {
+      return false;
+    }
+    const isDeleted = await accountApi.isAccountDeleted(client, userId);
+    // The response does not apply to an account that signed in meanwhile.
+    const currentUserId = this.sessionManager.getUserId();
+    return isDeleted && (currentUserId === null || currentUserId === userId);
   }
 
   /** Uses its own client, because endSession closes the session's. */

@@ -48,3 +48,10 @@ export function describeUpload({
     formatCount(readingCount, 'reading')
   );
 }
+
+export function formatUploadSubtitle(
+  upload: FleetSurvey,
+  uploaderName: string
+): string {
+  return `${uploaderName}\n${describeUpload(upload)}`;
+}

@@ -1,33 +1,33 @@
-// Names the people in a fleet, so that two with one display name differ.
+// Disambiguates users who have the same display name.
 
-export interface Person {
+export interface NamedUser {
   uid: string;
   displayName: string;
 }
 
 const TAG_LENGTH = 4;
 
-/** It derives from the account's id, so it is the same on every phone and screen. */
+/** The tag is a prefix of `uid`, so every phone and screen shows the same one. */
 export function getMemberTag(uid: string, length: number = TAG_LENGTH): string {
   return `#${uid.slice(0, length).toUpperCase()}`;
 }
 
-function normalizeName({ displayName }: Person): string {
+function normalizeName({ displayName }: NamedUser): string {
   return displayName.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
 }
 
-/** Adds the tag of `person` if another of `people` has the same name. */
-export function getMemberName(person: Person, people: Person[]): string {
-  const { uid, displayName } = person;
-  const namesakes = people.filter(
-    other => other.uid !== uid && normalizeName(other) === normalizeName(person)
+/** Adds the tag of `user` if another of `users` has the same name. */
+export function getMemberName(user: NamedUser, users: NamedUser[]): string {
+  const { uid, displayName } = user;
+  const sameNameUsers = users.filter(
+    other => other.uid !== uid && normalizeName(other) === normalizeName(user)
   );
-  if (namesakes.length === 0) {
+  if (sameNameUsers.length === 0) {
     return displayName;
   }
   let tagLength = TAG_LENGTH;
   while (
-    namesakes.some(other => other.uid.startsWith(uid.slice(0, tagLength)))
+    sameNameUsers.some(other => other.uid.startsWith(uid.slice(0, tagLength)))
   ) {
     tagLength += 1;
   }

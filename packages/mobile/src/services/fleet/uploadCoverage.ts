@@ -1,4 +1,4 @@
-// What an upload's own heat cells say: its carriers, its holes and one sentence.
+// Computes an upload's class shares, carrier ranking and coverage holes.
 import {
   GEOHASH_ZOOM_LEVEL,
   NETWORK_TYPES,
@@ -91,6 +91,6 @@ export function describeUploadCoverage({
   }
   const mainShare = greatest(classShares, ({ share }) => share);
   return mainShare
-    ? `${formatShare(mainShare.share)} of ${formatCount(heatCells.length, 'square')} rated “${mainShare.valueClass.label}”`
+    ? `${mainShare.valueClass.label} in ${formatShare(mainShare.share)} of ${formatCount(heatCells.length, 'square')}`
     : 'No squares to judge';
 }

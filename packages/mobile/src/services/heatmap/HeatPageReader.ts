@@ -36,7 +36,7 @@ export interface HeatReadRequest {
 /** `fraction` estimates the share that has been read, including `page`. */
 type PageHandler = (page: HeatResult, fraction: number) => Promise<void> | void;
 
-/** The offline cache can lack cells, so it never stands in for the server. */
+/** The offline cache can lack cells, so a failed fetch rejects the whole read. */
 const FETCH_FAILURE_MESSAGES: Record<FetchFailure, string> = {
   offline: 'You’re offline. Connect, then try again.',
   serverError: 'The server has a problem. Try again later.',
