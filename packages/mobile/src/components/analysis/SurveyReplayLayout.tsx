@@ -27,13 +27,10 @@ import { HeadlineCard } from '../common/HeadlineCard';
 import { RoundButton } from '../common/RoundButton';
 import { SurveyResult } from '../evaluation/SurveyResult';
 import { MapButtons } from '../map/MapButtons';
-import {
-  HEADLINE_LOWERED_HEIGHT_PT,
-  MapSheetLayout,
-  type MapSheetControls,
-} from '../map/MapSheetLayout';
+import { MapSheetLayout, type MapSheetControls } from '../map/MapSheetLayout';
 import { PathColorControl } from '../replay/PathColorControl';
 import { ReplayChart } from '../replay/ReplayChart';
+import { ReplayControls } from '../replay/ReplayControls';
 import { ReplayFollowButton } from '../replay/ReplayFollowButton';
 import { ReplayMap } from '../replay/ReplayMap';
 import { ReplayPanel } from '../replay/ReplayPanel';
@@ -158,7 +155,7 @@ export function SurveyReplayLayout({
   return (
     <View style={styles.container} onLayout={onLayout}>
       <MapSheetLayout
-        loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
+        loweredContent={<ReplayControls {...replayProps} />}
         ref={sheetRef}
         renderMap={renderMap}
         summary={

@@ -64,6 +64,7 @@ export function RoomSection({
               />
             </>
           }
+          isExpanded={isOpen}
           onPress={() => setOpenRoomName(isOpen ? undefined : roomName)}
         />
         {isOpen && (
@@ -88,7 +89,11 @@ export function RoomSection({
           searchPlaceholder="Name"
           getKey={room => room.roomName ?? ''}
           getSearchText={room => room.roomName ?? ''}
-          items={sort(rooms, room => room.roomName === null)}
+          items={sort(
+            rooms,
+            room => room.verdict !== 'notMet',
+            room => room.roomName === null
+          )}
           renderRow={renderRoom}
         />
       </Section>

@@ -5,29 +5,21 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ReplayStore } from '../../hooks/replay/useReplay';
-import type { TimeRange } from '../../models/timeRange';
 import { createTimeScale } from '../../services/analysis/timeAxis';
 import { SPACING } from '../../theme/layout';
 import { RoundButton } from '../common/RoundButton';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ValueSlider } from '../common/ValueSlider';
-
-interface ReplayControlsProps {
-  replayStore: ReplayStore;
-  startTimeMs: number;
-  endTimeMs: number;
-  idlePeriods: TimeRange[];
-}
+import type { ReplayProps } from './ReplayProps';
 
 const SPEED_OPTIONS = [1, 4, 16].map(value => ({ value, label: `${value}×` }));
 
 export function ReplayControls({
+  analysis: { displayPoints: points, idlePeriods },
   replayStore,
-  startTimeMs,
-  endTimeMs,
-  idlePeriods,
-}: ReplayControlsProps): ReactElement {
+}: ReplayProps): ReactElement {
+  const startTimeMs = points[0].t;
+  const endTimeMs = points[points.length - 1].t;
   const replay = useStore(replayStore);
   const { timeMs, isPlaying, speed } = replay;
   const getFraction = useMemo(

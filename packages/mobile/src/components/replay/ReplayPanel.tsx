@@ -17,8 +17,7 @@ export function ReplayPanel({
   isCompact,
   ...props
 }: ReplayPanelProps): ReactElement {
-  const { displayPoints: points, idlePeriods, sims } = props.analysis;
-  const hasSeveralSims = sims.length > 1;
+  const hasSeveralSims = props.analysis.sims.length > 1;
   return (
     <>
       <HeadlineCard isCompact>
@@ -26,12 +25,7 @@ export function ReplayPanel({
         {hasSeveralSims && <ReplaySimSwitch {...props} />}
         {!isCompact && <ReplayChart {...props} />}
       </HeadlineCard>
-      <ReplayControls
-        replayStore={props.replayStore}
-        idlePeriods={idlePeriods}
-        startTimeMs={points[0].t}
-        endTimeMs={points[points.length - 1].t}
-      />
+      <ReplayControls {...props} />
     </>
   );
 }
