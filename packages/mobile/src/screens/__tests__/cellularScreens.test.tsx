@@ -95,13 +95,13 @@ describe('Survey Detail', () => {
     expectCellDetails();
   });
 
-  test('switches the replay and the result to the other SIM', async () => {
+  test('switches the statistics and the result to the other SIM', async () => {
     await recordWalk(FIRST_SIM, SECOND_SIM);
     await pressControl('Stop & Save');
 
     await pressControl(/SIM 2 · Skylark/, 'radio');
 
-    expect(screen.getByLabelText(/RSRP: −118 dBm$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Mean (dBm): −118')).toBeOnTheScreen();
     expect(screen.getByText(/^Target not met on Skylark: /)).toBeOnTheScreen();
   });
 
