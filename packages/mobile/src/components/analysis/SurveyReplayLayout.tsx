@@ -34,6 +34,7 @@ import { ReplayControls } from '../replay/ReplayControls';
 import { ReplayFollowButton } from '../replay/ReplayFollowButton';
 import { ReplayMap } from '../replay/ReplayMap';
 import { ReplayPanel } from '../replay/ReplayPanel';
+import { ReplayValue } from '../replay/ReplayValue';
 import { SIGNAL_VIEWS } from '../signalViews';
 import { SurveySections } from './SurveySections';
 import type { SurveySectionsProps } from './SurveySectionsProps';
@@ -167,6 +168,7 @@ export function SurveyReplayLayout({
       >
         {isCompact && (
           <HeadlineCard isCompact>
+            {analysis.sims.length > 1 && <ReplayValue {...replayProps} />}
             <ReplayChart {...replayProps} />
           </HeadlineCard>
         )}
