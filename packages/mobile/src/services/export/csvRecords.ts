@@ -114,6 +114,10 @@ function createCellFields(cellDetail: CellDetail): CsvRecord {
   return record;
 }
 
+export function countMeasurementRecords(measurement: Measurement): number {
+  return isScan(measurement) ? Math.max(1, measurement.radioDetails.length) : 1;
+}
+
 /** Returns one record, or for a scan one per transmitter. */
 function createMeasurementRecords(
   id: string,

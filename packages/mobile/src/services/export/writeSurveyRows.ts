@@ -10,7 +10,7 @@ import {
   formatCsvRecords,
   type CsvRecord,
 } from './csvRecords';
-import type { SurveySegment } from './planExportParts';
+import { countSegmentRows, type SurveySegment } from './planExportParts';
 
 /** About 25 kB of text, which one task can format. */
 const RECORDS_PER_WRITE = 100;
@@ -23,15 +23,11 @@ export type TextWriter = (text: string) => Promise<void>;
  */
 export async function writeSurveyRows(
   connection: SqlConnection,
-  {
-    survey,
-    timeRange,
-    readingRowCount,
-    pointMeasurementRowCount,
-  }: SurveySegment,
+  segment: SurveySegment,
   writeText: TextWriter,
   onReadingsWritten: (readingCount: number) => void
 ): Promise<number> {
+  const { survey, timeRange, pointRange } = segment;
   const surveyFields = createSurveyFields(survey);
   const pendingRecords: CsvRecord[] = [];
   let recordCount = 0;
@@ -39,7 +35,7 @@ export async function writeSurveyRows(
 
   function addRecord(record: CsvRecord): void {
     if (recordCount === 0) {
-      const rowCount = readingRowCount + pointMeasurementRowCount;
+      const rowCount = countSegmentRows(segment);
       Object.assign(record, createSurveyDetailFields(survey, rowCount));
     }
     pendingRecords.push(Object.assign(record, surveyFields));
@@ -68,9 +64,11 @@ export async function writeSurveyRows(
     },
     timeRange
   );
-  if (pointMeasurementRowCount > 0) {
+  if (pointRange.count > 0) {
+    const { startIndex, count } = pointRange;
+    const stored = await listPointMeasurements(connection, survey.id);
     await writeItems(
-      await listPointMeasurements(connection, survey.id),
+      stored.slice(startIndex, startIndex + count),
       createPointMeasurementRecords
     );
   }

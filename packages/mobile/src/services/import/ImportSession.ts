@@ -73,7 +73,7 @@ export class ImportSession {
     editedReadingCount: 0,
   };
   private unflushedRowCount = 0;
-  private pointMeasurementRowCount = 0;
+  private pointMeasurementCount = 0;
 
   constructor(private readonly options: ImportSessionOptions) {}
 
@@ -205,18 +205,19 @@ export class ImportSession {
       }
       case 'pointMeasurement': {
         const pointMeasurement = validatePointMeasurement(record);
-        this.pointMeasurementRowCount += 1;
-        assertWithinLimit(
-          'pointMeasurementRowCount',
-          this.pointMeasurementRowCount
-        );
         const draft = this.getDraft(
           log,
           record,
           record.measurement.type,
           pointMeasurement.planPosition !== null
         );
-        draft.addPointMeasurement(pointMeasurement);
+        if (draft.addPointMeasurement(pointMeasurement)) {
+          this.pointMeasurementCount += 1;
+          assertWithinLimit(
+            'pointMeasurementCount',
+            this.pointMeasurementCount
+          );
+        }
         this.addNotes(log, record);
         break;
       }

@@ -1,6 +1,6 @@
 // One survey while it is being imported under the hidden `importing` status.
 import type { SignalType } from '@wavetrail/shared';
-import { median, pairs } from 'd3-array';
+import { groups, median, pairs } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 
 import { isScan, type Reading } from '../../models/reading';
@@ -30,7 +30,8 @@ import {
 const MIN_INTERVAL_SEC = 1;
 /** Enough readings for a median that pauses do not move. */
 const INTERVAL_SAMPLE_SIZE = 500;
-const POINT_MEASUREMENT_BATCH_SIZE = 250;
+/** Keeps a transaction short even if each has hundreds of transmitters. */
+const POINT_MEASUREMENT_BATCH_SIZE = 25;
 
 /** What the drafts of one import have in common. */
 export interface DraftContext {
@@ -48,6 +49,17 @@ export interface CompletedDraft {
   nameInFile: string;
   countComparison: CountComparison | null;
   pointMeasurementCount: number;
+}
+
+/** Keeps the first row of each transmitter, and sorts them strongest first. */
+function normalizeRadioDetails({ measurement }: PointMeasurement): void {
+  if (isScan(measurement)) {
+    measurement.radioDetails = sortByStrength(
+      groups(measurement.radioDetails, detail => detail.transmitterId).map(
+        ([, [first]]) => first
+      )
+    );
+  }
 }
 
 export class SurveyDraft {
@@ -80,8 +92,11 @@ export class SurveyDraft {
     this.countRow(reading.t);
   }
 
-  /** Rows that differ only in their transmitter become one point measurement. */
-  addPointMeasurement(pointMeasurement: PointMeasurement): void {
+  /**
+   * Rows that differ only in their transmitter become one point measurement.
+   * Returns true if the row starts a new one.
+   */
+  addPointMeasurement(pointMeasurement: PointMeasurement): boolean {
     const { id, measurement } = pointMeasurement;
     this.countRow(measurement.t);
     const key = JSON.stringify({
@@ -98,15 +113,9 @@ export class SurveyDraft {
         id: uniqueId,
       });
     } else if (isScan(match) && isScan(measurement)) {
-      const addedDetails = measurement.radioDetails.filter(added =>
-        match.radioDetails.every(
-          detail => detail.transmitterId !== added.transmitterId
-        )
-      );
-      match.radioDetails = sortByStrength(
-        match.radioDetails.concat(addedDetails)
-      );
+      match.radioDetails.push(...measurement.radioDetails);
     }
+    return !match;
   }
 
   /** Stores the readings that were added since the last call. */
@@ -167,6 +176,7 @@ export class SurveyDraft {
     const remaining = [...this.pointMeasurementsByKey.values()];
     while (remaining.length > 0) {
       const batch = remaining.splice(0, POINT_MEASUREMENT_BATCH_SIZE);
+      batch.forEach(normalizeRadioDetails);
       await this.context.database.runTransaction(transaction =>
         upsertPointMeasurements(transaction, surveyId, batch)
       );

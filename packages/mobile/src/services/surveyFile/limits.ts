@@ -12,7 +12,7 @@ export const IMPORT_LIMITS = {
   // One background survey a day for over ten years.
   surveyCount: { max: 5000, description: 'surveys' },
   // Point measurements stay in memory until the import ends.
-  pointMeasurementRowCount: { max: 50_000, description: 'rows of spots' },
+  pointMeasurementCount: { max: 50_000, description: 'spots' },
   // The files of one log are open together.
   logFileCount: { max: 200, description: 'files of one log' },
   // Each row is compared with every reading that has the same time.

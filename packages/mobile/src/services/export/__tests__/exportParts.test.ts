@@ -8,6 +8,7 @@ import {
   createScanReading,
   START_TIME_MS,
 } from '../../../../test/factories';
+import { createScan, storeIndoorSurvey } from '../../../../test/indoor';
 import {
   createPhone,
   importReadings,
@@ -34,8 +35,14 @@ async function exportRowCounts(surveys) {
   return (await exportParts(surveys)).map(part => parseCsv(part).length);
 }
 
-async function storePointMeasurements(count) {
-  const survey = await phone.storeSurvey([]);
+async function importPointMeasurements(content) {
+  const { archive, importContent } = createPhone();
+  const { surveys } = await importContent(content);
+  return archive.listPointMeasurements(surveys[0].id);
+}
+
+async function storePointMeasurements(count, readingCount = 0) {
+  const survey = await phone.storeDrive(readingCount);
   for (const index of range(count)) {
     await phone.archive.savePointMeasurement(
       survey.id,
@@ -177,7 +184,7 @@ test('a part stays within the survey limit', async () => {
 });
 
 test('a part stays within the point measurement limit', async () => {
-  jest.replaceProperty(IMPORT_LIMITS.pointMeasurementRowCount, 'max', 3);
+  jest.replaceProperty(IMPORT_LIMITS.pointMeasurementCount, 'max', 3);
   const surveys = [
     await storePointMeasurements(2),
     await storePointMeasurements(2),
@@ -186,13 +193,36 @@ test('a part stays within the point measurement limit', async () => {
   expect(await exportRowCounts(surveys)).toEqual([2, 2]);
 });
 
-test('rejects a survey that alone exceeds the point measurement limit', async () => {
-  jest.replaceProperty(IMPORT_LIMITS.pointMeasurementRowCount, 'max', 3);
+test('a survey that alone exceeds the point measurement limit is split', async () => {
+  jest.replaceProperty(IMPORT_LIMITS.pointMeasurementCount, 'max', 3);
 
-  await expect(exportParts([await storePointMeasurements(4)])).rejects.toThrow(
-    'more than 3 rows of spots'
-  );
+  expect(await exportRowCounts([await storePointMeasurements(4)])).toEqual([
+    3, 1,
+  ]);
 });
+
+test('point measurements and readings share the rows of a part', async () => {
+  const survey = await storePointMeasurements(6, 3);
+
+  expect(await exportRowCounts([survey])).toEqual([4, 4, 1]);
+});
+
+test.each(['csv', 'zip'])(
+  'the %s parts of an indoor survey import as all of its point measurements',
+  async format => {
+    const scan = createScan({ 'Office/01': -50, 'Guest/02': -60 });
+    const survey = await storeIndoorSurvey(
+      phone.context.database,
+      range(5).map(xM => [xM, 1, scan])
+    );
+
+    const parts = await exportParts([survey], format);
+
+    expect(
+      (await Promise.all(parts.map(importPointMeasurements))).flat()
+    ).toEqual(await phone.archive.listPointMeasurements(survey.id));
+  }
+);
 
 test.each(['csv', 'zip'])(
   'rejects a %s part past the size limit',

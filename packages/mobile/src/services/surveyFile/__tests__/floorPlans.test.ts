@@ -8,10 +8,12 @@ import {
   storeIndoorSurvey,
 } from '../../../../test/indoor';
 import { listHeatCells } from '../../../../test/storage';
+import { IMPORT_LIMITS } from '../limits';
 import { TransferCancelledError } from '../transfer';
 import {
   createCellularRecords,
   createPhone,
+  createWifiRecord,
   formatCsv,
 } from './transferFixture';
 
@@ -183,4 +185,27 @@ describe('a CSV alone', () => {
       });
     }
   );
+});
+
+describe('the limit on point measurements', () => {
+  beforeEach(() => {
+    jest.replaceProperty(IMPORT_LIMITS.pointMeasurementCount, 'max', 2);
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('counts a scan once, however many transmitters it has', async () => {
+    const records = ['a', 'b', 'c'].map(transmitterId =>
+      createWifiRecord({ ap_id: transmitterId, plan_x_m: 1, plan_y_m: 1 })
+    );
+
+    const { pointMeasurements } = await importOnNewPhone(formatCsv(records));
+
+    expect(pointMeasurements[0].measurement.radioDetails).toHaveLength(3);
+  });
+
+  test('refuses a file that has more', async () => {
+    const rows = [1, 2, 3].map(xM => ({ plan_x_m: xM, plan_y_m: 1 }));
+
+    await expect(importRows(...rows)).rejects.toThrow('more than 2 spots');
+  });
 });
