@@ -30,12 +30,11 @@ import { SurveyEvaluator } from '../src/services/analysis/evaluation/SurveyEvalu
 import { SurveyArchive } from '../src/services/archive/SurveyArchive';
 import { migrateLegacyTargets } from '../src/services/archive/legacyTargets';
 import {
+  interpolateLevels,
   listPlanPoints,
-  listPlanSamples,
 } from '../src/services/floorPlan/planPoints';
 import {
   getPlanGrid,
-  interpolatePlan,
   type PlanGrid,
 } from '../src/services/floorPlan/planSurface';
 import { rankCarriers } from '../src/services/heatmap/carrierRanking';
@@ -160,10 +159,7 @@ async function createPlanGrid(
     metric,
     survey.followedSource
   );
-  const surface = await interpolatePlan(
-    survey.floorPlan,
-    listPlanSamples(points, metric)
-  );
+  const surface = await interpolateLevels(survey.floorPlan, points, metric);
   return surface && getPlanGrid(surface);
 }
 

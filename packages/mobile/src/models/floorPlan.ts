@@ -23,7 +23,7 @@ export interface Room extends PlanRectangle {
 
 /** Each survey holds its own copy, so editing a room changes no other survey. */
 export interface FloorPlan extends PlanSize {
-  /** Positions on plans with the same id can be compared. */
+  /** Every copy of a plan has the same id. */
   id: string;
   name: string;
   /** The picture in ImageStorage that fills the plan, or null for a blank plan. */
@@ -39,6 +39,9 @@ export interface PlannedPoint {
 }
 
 export const PLAN_SIDE_RANGE_M: ValueRange = { min: 0.5, max: 2000 };
+
+/** The relative error of a scale that was set from two taps. */
+const MAX_SCALE_ERROR = 0.02;
 
 export function hasValidSize({ widthM, heightM }: PlanSize): boolean {
   return [widthM, heightM].every(sideM => isInRange(sideM, PLAN_SIDE_RANGE_M));
@@ -118,4 +121,26 @@ export function findRoom<R extends Room>(
 ): R | null {
   const candidates = rooms.filter(room => containsPosition(room, position));
   return least(candidates, room => room.widthM * room.heightM) ?? null;
+}
+
+/** Returns the item nearest to `position`, unless it is beyond `maxDistanceM`. */
+export function findNearestWithin<
+  Item extends { planPosition: PlanPosition | null },
+>(items: Item[], position: PlanPosition, maxDistanceM: number): Item | null {
+  const getDistanceM = ({ planPosition }: Item): number =>
+    planPosition ? getPlanDistanceM(position, planPosition) : Infinity;
+  const nearest = least(items, getDistanceM);
+  return nearest && getDistanceM(nearest) <= maxDistanceM ? nearest : null;
+}
+
+/**
+ * True if positions on the two plans can be compared: also for a room that was
+ * typed twice, or a picture that was scaled twice.
+ */
+export function isSamePlan(first: FloorPlan, second: FloorPlan): boolean {
+  const hasSameSize = [
+    first.widthM / second.widthM,
+    first.heightM / second.heightM,
+  ].every(ratio => Math.abs(Math.log(ratio)) <= MAX_SCALE_ERROR);
+  return first.id === second.id || (first.name === second.name && hasSameSize);
 }

@@ -14,6 +14,7 @@ import { TargetPanel } from '../evaluation/TargetPanel';
 import { ComparisonTable } from './ComparisonTable';
 import { DistributionChart } from './DistributionChart';
 import { PairSection } from './PairSection';
+import { PointChangeSection } from './PointChangeSection';
 import { RoomChangeSection } from './RoomChangeSection';
 import { SeriesSection } from './SeriesSection';
 
@@ -62,6 +63,7 @@ export function ComparisonSections({
       )}
       <RoomChangeSection comparison={comparison} />
       <DistributionChart comparison={comparison} />
+      <PointChangeSection comparison={comparison} />
       <PairSection comparison={comparison} onOpenPair={onOpenPair} />
       <SeriesSection
         series={series}

@@ -1,10 +1,9 @@
 // The floor plan of two surveys, with the change at each point that they share.
 import { useQuery } from '@tanstack/react-query';
-import { least } from 'd3-array';
 import { useMemo, type ReactElement } from 'react';
 
 import {
-  getPlanDistanceM,
+  findNearestWithin,
   type FloorPlan,
   type PlanPosition,
 } from '../../models/floorPlan';
@@ -33,9 +32,8 @@ export function DifferencePlan({
   });
 
   function selectMarker(position: PlanPosition, toleranceM: number): void {
-    const nearest = least(markers, item => getPlanDistanceM(item, position));
-    const isHit = nearest && getPlanDistanceM(nearest, position) <= toleranceM;
-    onSelect(new Set(isHit ? [nearest.id] : []));
+    const tapped = findNearestWithin(locations, position, toleranceM);
+    onSelect(new Set(tapped ? [tapped.key] : []));
   }
 
   return (

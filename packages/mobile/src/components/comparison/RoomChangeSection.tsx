@@ -8,16 +8,10 @@ import {
   describeRoomMethod,
   listRoomRows,
 } from '../../signals/comparison/roomRows';
-import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 import { SearchableList } from '../common/SearchableList';
 import { Section } from '../common/Section';
-
-const CHANGE_TONES = {
-  better: 'success',
-  same: 'neutral',
-  worse: 'error',
-} as const;
+import { ChangeBadge } from './ChangeBadge';
 
 interface RoomChangeSectionProps {
   comparison: SurveyComparison;
@@ -50,7 +44,7 @@ export function RoomChangeSection({
             title={title}
             subtitle={`${joinDetails(levels, verdicts)}\n${counts}`}
             trailing={
-              change && <Badge tone={CHANGE_TONES[change]} label={changeText} />
+              change && <ChangeBadge change={change} label={changeText} />
             }
           />
         )}

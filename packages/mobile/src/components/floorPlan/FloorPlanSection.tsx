@@ -96,7 +96,7 @@ function PlanSources({
           title="Earlier plans"
           searchPlaceholder="Plan or survey"
           items={earlierPlans}
-          getKey={({ floorPlan }) => floorPlan.id}
+          getKey={({ survey }) => survey.id}
           getSearchText={({ floorPlan, survey }) =>
             `${floorPlan.name} ${survey.name}`
           }

@@ -29,7 +29,6 @@ export function LivePlanNotice({
     return (
       <Notice
         tone="info"
-
         message={
           isScanThrottled
             ? `Stay here for ${nextScanDelaySec} s, until the next scan.`

@@ -133,7 +133,6 @@ function SizedPlanCanvas({
                   <PlanMarkers
                     markers={markers}
                     emphasizedId={emphasizedMarkerId}
-
                     camera={camera}
                     view={view}
                   />

@@ -1,6 +1,6 @@
 // What a live and a saved indoor survey share: the plan under a sheet with its
 // legend and rooms, and the editing of both.
-import { least, sort } from 'd3-array';
+import { sort } from 'd3-array';
 import {
   useEffect,
   useRef,
@@ -17,6 +17,7 @@ import { usePlanView } from '../../hooks/floorPlan/usePlanView';
 import type { NumberedPointMeasurement } from '../../hooks/pointMeasurement/usePointMeasurements';
 import type { CombinedEvaluation } from '../../models/evaluation';
 import {
+  findNearestWithin,
   getPlanDistanceM,
   snapToPlan,
   type PlanPosition,
@@ -110,26 +111,20 @@ export function PlanSurveyLayout({
     if (mode.kind !== 'idle') {
       return editor.submitPosition(planPosition);
     }
-    const getDistanceM = (item: {
-      planPosition: PlanPosition | null;
-    }): number =>
-      item.planPosition
-        ? getPlanDistanceM(tapPosition, item.planPosition)
-        : Infinity;
-    const nearest = least(
-      [...view.points.map(point => point.pointMeasurement), ...remainingPoints],
-      getDistanceM
-    );
-    const target = [nearest, { planPosition }].find(
-      item => item && getDistanceM(item) <= toleranceM
-    );
-    if (!target || measuring?.pendingPosition) {
+    if (measuring?.pendingPosition) {
       return;
     }
-    if ('measurement' in target) {
-      selectPoint(target);
-    } else {
-      measuring?.measureAt(target);
+    const tapped = findNearestWithin(
+      [...pointMeasurements, ...remainingPoints],
+      tapPosition,
+      toleranceM
+    );
+    if (tapped && 'measurement' in tapped) {
+      selectPoint(tapped);
+    } else if (tapped) {
+      measuring?.measureAt(tapped);
+    } else if (getPlanDistanceM(tapPosition, planPosition) <= toleranceM) {
+      measuring?.measureAt({ planPosition });
     }
   }
 
@@ -181,7 +176,6 @@ export function PlanSurveyLayout({
               cursors={cursor ? [cursor] : []}
               revealedPosition={activePosition}
               hasScaleBar
-
               topInsetPt={topInsetPt}
               bottomInsetPt={bottomInsetPt}
               onTap={handleTap}

@@ -30,11 +30,11 @@ export type PlanColoring = Metric | 'transmitter';
 export interface PlanView {
   coloring: PlanColoring;
   setColoring(coloring: PlanColoring): void;
-  /** That of the markers' values. */
+  /** The metric of the markers' values. */
   metric: Metric;
   points: PlanPoint[];
   markers: PlanMarker[];
-  /** It follows the markers, which never wait for it. */
+  /** Computed asynchronously, so it can be older than `markers`. */
   heatmap: PlanHeatmap | null;
 }
 
@@ -86,13 +86,21 @@ export function usePlanView(
     [points]
   );
   const heatmapQuery = useQuery({
-    queryKey: ['planHeatmap', survey.id, coloring, contentKey],
+    queryKey: [
+      'planHeatmap',
+      floorPlan.widthM,
+      floorPlan.heightM,
+      coloring,
+      contentKey,
+    ],
     queryFn: () =>
       isByTransmitter
         ? createCategoryHeatmap(floorPlan, points)
         : createLevelHeatmap(floorPlan, points, metric),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
+    // Each new point gives a new key, so earlier heatmaps are not kept.
+    gcTime: 0,
   });
 
   const heatmap = heatmapQuery.data ?? null;

@@ -89,7 +89,27 @@ test('indoor surveys show their floor plan and the change of each room', async (
   );
 
   expect(screen.getByLabelText('Floor plan: Ground floor')).toBeOnTheScreen();
-  expect(screen.getByText(/200 lx → 300 lx/)).toBeOnTheScreen();
+  expect(screen.getByText(/200 lx → 300 lx\s+Brighter/)).toBeOnTheScreen();
+});
+
+test('the spots of a floor plan are listed, the worst change first', async () => {
+  await compareAll(
+    [
+      [200, 400],
+      [300, 100],
+    ].map((levels, index) => ({
+      floorPlan: createFloorPlan(),
+      startedAt: index,
+      pointMeasurements: createPlanMeasurements([
+        [2, 2, levels[0]],
+        [8, 2, levels[1]],
+      ]),
+    }))
+  );
+
+  expect(screen.getAllByText(/lx → /).map(text => text.props.children)).toEqual(
+    ['400 lx → 100 lx', '200 lx → 300 lx']
+  );
 });
 
 test('a selection of two signal types says what to select', async () => {

@@ -9,7 +9,7 @@ import type {
   LocationLevel,
   NoOverlapReason,
 } from '../../models/comparison';
-import type { FloorPlan } from '../../models/floorPlan';
+import { isSamePlan, type FloorPlan } from '../../models/floorPlan';
 import { createSignalSample } from '../../models/series';
 import type { PointMeasurement, Survey } from '../../models/survey';
 import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
@@ -39,8 +39,9 @@ export function findCommonFloorPlan(
   series: MeasuredSeries[]
 ): FloorPlan | null {
   const plans = series.map(({ survey }) => survey.floorPlan).reverse();
-  return plans.every(plan => plan?.id === plans[0]?.id)
-    ? (plans.find(plan => plan?.imageId) ?? plans[0])
+  const [lastPlan] = plans;
+  return plans.every(plan => plan && lastPlan && isSamePlan(plan, lastPlan))
+    ? (plans.find(plan => plan?.imageId) ?? lastPlan)
     : null;
 }
 

@@ -10,12 +10,13 @@ type JsonColumn = 'position' | 'planPosition' | 'measurement';
 type PointMeasurementRow = Omit<PointMeasurement, JsonColumn> &
   Record<JsonColumn, string>;
 
-/** Matches point measurement ?2 of survey ?1, and other SIMs' of that time. */
+/** Matches point measurement ?2 of survey ?1, and other SIMs' of that time and position. */
 const ON_EVERY_SIM = `surveyId = ?1 AND id IN (
   SELECT other.id
   FROM pointMeasurements AS own JOIN pointMeasurements AS other USING (surveyId)
   WHERE surveyId = ?1 AND own.id = ?2 AND (
     other.id = own.id OR
+    other.planPosition IS own.planPosition AND
     other.measurement ->> 't' = own.measurement ->> 't' AND
     other.measurement ->> '$.cellDetail.simSlot' <>
       own.measurement ->> '$.cellDetail.simSlot'

@@ -24,7 +24,7 @@ import {
 } from '../../signals/valueClasses';
 import { createClassBands, type PlanHeatmap } from './classBands';
 import type { PlanSample } from './planSamples';
-import { interpolatePlan } from './planSurface';
+import { interpolatePlan, type PlanSurface } from './planSurface';
 
 export interface PlanPoint extends PlanPosition {
   pointMeasurement: PointMeasurement;
@@ -91,14 +91,29 @@ export function listPlanSamples(
   });
 }
 
+/**
+ * Resolves to null if no point has a value. The area of a 2G or 3G point stays
+ * blank, because its neighbours' LTE values do not hold there.
+ */
+export function interpolateLevels(
+  planSize: PlanSize,
+  points: PlanPoint[],
+  metric: Metric
+): Promise<PlanSurface | null> {
+  return interpolatePlan(
+    planSize,
+    listPlanSamples(points, metric),
+    points.filter(({ valueClass }) => valueClass === LEGACY_ONLY_CLASS)
+  );
+}
+
 /** Resolves to null if no point has a value. */
 export async function createLevelHeatmap(
   planSize: PlanSize,
   points: PlanPoint[],
   metric: Metric
 ): Promise<PlanHeatmap | null> {
-  const samples = listPlanSamples(points, metric);
-  const surface = await interpolatePlan(planSize, samples);
+  const surface = await interpolateLevels(planSize, points, metric);
   return surface && createClassBands(surface, getIndoorScale(metric));
 }
 

@@ -81,10 +81,14 @@ function listRowDistancesM(
   return distancesM;
 }
 
-/** Works in short tasks. Resolves to null if `samples` is empty. */
+/**
+ * Works in short tasks. Resolves to null if `samples` is empty. The area nearer
+ * to one of `blankPositions` than to any sample is not drawn.
+ */
 export async function interpolatePlan(
   planSize: PlanSize,
-  samples: PlanSample[]
+  samples: PlanSample[],
+  blankPositions: PlanPosition[] = []
 ): Promise<PlanSurface | null> {
   if (samples.length === 0) {
     return null;
@@ -112,9 +116,15 @@ export async function interpolatePlan(
     }
     const yM = originYM + rowIndex * stepM;
     const distancesM = listRowDistancesM(layout, yM, samples, maxDistanceM);
+    const blankDistancesM = listRowDistancesM(
+      layout,
+      yM,
+      blankPositions,
+      radiusM
+    );
     distancesM.forEach((distanceM, columnIndex) => {
       surface.values.push(interpolate(originXM + columnIndex * stepM, yM));
-      surface.marginsM.push(radiusM - distanceM);
+      surface.marginsM.push(blankDistancesM[columnIndex] - distanceM);
     });
   }
   return surface;

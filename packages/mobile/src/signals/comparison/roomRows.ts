@@ -1,6 +1,12 @@
 // Words the change of each room of a comparison.
+import type { Metric } from '@wavetrail/shared';
+
 import { MISSING_VALUE } from '../../helpers/formatNumber';
-import type { Change, SurveyComparison } from '../../models/comparison';
+import type {
+  Change,
+  LocationLevel,
+  SurveyComparison,
+} from '../../models/comparison';
 import { SHORT_VERDICT_LABELS } from '../evaluationSentence';
 import { isIlluminance, type UnitFormatter } from '../unitFormatter';
 import {
@@ -24,6 +30,16 @@ export interface RoomRow {
   changeText: string;
 }
 
+export function formatLevelSequence(
+  levels: LocationLevel[],
+  metric: Metric,
+  formatter: UnitFormatter
+): string {
+  return levels
+    .map(level => formatLevel(level, metric, formatter))
+    .join(SERIES_SEPARATOR);
+}
+
 /** Returns no rows if no point measurement has a room. */
 export function listRoomRows(
   comparison: SurveyComparison,
@@ -40,9 +56,7 @@ export function listRoomRows(
     return {
       key: JSON.stringify(roomName),
       title: roomName ?? 'No room',
-      levels: levels
-        .map(level => formatLevel(level, metric, formatter))
-        .join(SERIES_SEPARATOR),
+      levels: formatLevelSequence(levels, metric, formatter),
       verdicts:
         new Set(verdicts).size === 1
           ? verdicts[0]

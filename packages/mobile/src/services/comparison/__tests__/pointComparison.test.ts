@@ -127,16 +127,30 @@ describe('on a floor plan', () => {
     });
   });
 
-  test('different plans have nothing in common', async () => {
-    const floorPlan = createFloorPlan({ id: 'another plan' });
+  test('a plan that was set up twice is one plan', async () => {
+    const floorPlan = createFloorPlan({ id: 'second copy', widthM: 20.2 });
 
-    const { noOverlapReason } = await compareContents([
+    const { locations } = await compareContents([
       createIndoorContent([[1, 1, 100]]),
       createIndoorContent([[1, 1, 200]], { floorPlan }),
     ]);
 
-    expect(noOverlapReason).toBe('floorPlans');
+    expect(locations).toHaveLength(1);
   });
+
+  test.each([{ name: 'First floor' }, { widthM: 25 }])(
+    'plans that differ in %j have nothing in common',
+    async difference => {
+      const floorPlan = createFloorPlan({ id: 'another plan', ...difference });
+
+      const { noOverlapReason } = await compareContents([
+        createIndoorContent([[1, 1, 100]]),
+        createIndoorContent([[1, 1, 200]], { floorPlan }),
+      ]);
+
+      expect(noOverlapReason).toBe('floorPlans');
+    }
+  );
 
   test('an outdoor survey has nothing in common with it', async () => {
     const { noOverlapReason } = await compareContents([

@@ -90,6 +90,23 @@ test('a 3G spot on an LTE metric is marked as such', () => {
   );
 });
 
+test('a 3G spot is not coloured with the LTE level of its neighbour', async () => {
+  const [lte] = createCellularPoints(-70, { rsrp: -70 });
+  const [legacy] = createCellularPoints(-80, { networkType: '3G', rsrp: null });
+  const points = listPlanPoints(
+    [lte, { ...legacy, planPosition: { xM: 2.5, yM: 1 } }],
+    'rsrp',
+    null
+  );
+
+  const heatmap = await createLevelHeatmap(createFloorPlan(), points, 'rsrp');
+
+  expect([1, 2.5].map(xM => listBandLabelsAt(heatmap, xM, 1))).toEqual([
+    ['Excellent'],
+    [],
+  ]);
+});
+
 test('indoor light has a class limit at each lighting target', () => {
   const rows = [450, 520, 800].map(lux => [1, 1, lux]);
 
