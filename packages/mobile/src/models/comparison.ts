@@ -90,6 +90,8 @@ export interface LevelDistribution {
 export interface ComparedSeries {
   /** Its `followedSource` is the one that the comparison used. */
   survey: Survey;
+  /** True if the survey's name is only its type and start time. */
+  hasDefaultName: boolean;
   simSlot: number;
   /** The carrier at most of its locations, or null if there is none. */
   carrierName: string | null;

@@ -22,6 +22,8 @@ export interface ListedSurvey extends Pick<
 > {
   /** The name, or else the address, of the followed network or transmitter. */
   followedName: string | null;
+  /** Null for an outdoor survey. */
+  floorPlanName: string | null;
 }
 
 /** The width and height of a thumbnail's coordinate space. */

@@ -27,7 +27,8 @@ export function SelectionToolbar({
   const surveyIds = surveys.map(({ id }) => id);
   const { shareMenu, deleteAction, transfer } = useSurveyActions(
     surveyIds,
-    onDelete
+    onDelete,
+    surveys.every(({ floorPlanName }) => floorPlanName !== null)
   );
 
   function openComparison(): void {

@@ -19,6 +19,9 @@ const TONES = {
   error: { icon: CircleAlert, fill: 'errorTint', text: 'errorText' },
 } as const;
 
+/** A compact notice floats over a drawing, which larger text would cover. */
+export const COMPACT_NOTICE_MAX_FONT_SCALE = 1.3;
+
 export interface LabelledAction {
   label: string;
   onPress(): void;
@@ -44,6 +47,9 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useDesignTokens();
   const { icon, fill, text } = TONES[tone];
+  const textProps = isCompact && {
+    maxFontSizeMultiplier: COMPACT_NOTICE_MAX_FONT_SCALE,
+  };
   const actions = [
     onDismiss && { label: 'Dismiss', onPress: onDismiss },
     action,
@@ -58,14 +64,21 @@ export function Notice({
         <Icon glyph={icon} color={text} />
         <View style={styles.text}>
           {title !== undefined && <AppText variant="body">{title}</AppText>}
-          <AppText variant="secondary">{message}</AppText>
+          <AppText {...textProps} variant="secondary">
+            {message}
+          </AppText>
         </View>
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <TouchTarget key={label} onPress={onPress}>
-              <AppText variant="secondary" color={text} style={styles.action}>
+              <AppText
+                {...textProps}
+                variant="secondary"
+                color={text}
+                style={styles.action}
+              >
                 {label}
               </AppText>
             </TouchTarget>

@@ -9,6 +9,7 @@ import {
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import type { SurveyComparison } from '../../models/comparison';
+import { listDifferencePlanClasses } from '../../services/comparison/differenceMap';
 import { getClassShares } from '../../signals/classShares';
 import {
   getChangeClassIndex,
@@ -38,14 +39,19 @@ export function DifferenceLayout({
   const selectedLocations = locations.filter(({ key }) =>
     selectedKeys.has(key)
   );
-  const shares = useMemo(() => {
+  const { shares, planClasses } = useMemo(() => {
     const classes = listChangeClasses(comparison);
-    return getClassShares(
-      classes,
-      locations,
-      location => classes[getChangeClassIndex(location, comparison)]
-    );
-  }, [comparison, locations]);
+    return {
+      shares: getClassShares(
+        classes,
+        locations,
+        location => classes[getChangeClassIndex(location, comparison)]
+      ),
+      planClasses:
+        floorPlan && listDifferencePlanClasses(locations, comparison),
+    };
+  }, [comparison, floorPlan, locations]);
+  const keyClasses = planClasses ?? shares.map(({ valueClass }) => valueClass);
 
   function renderMap(
     bottomInsetPt: number,
@@ -55,13 +61,12 @@ export function DifferenceLayout({
       comparison,
       selectedKeys,
       bottomInsetPt,
-      sheetButton,
       onSelect: setSelectedKeys,
     };
     return floorPlan ? (
       <DifferencePlan {...viewProps} floorPlan={floorPlan} />
     ) : (
-      <DifferenceMap {...viewProps} />
+      <DifferenceMap {...viewProps} sheetButton={sheetButton} />
     );
   }
 
@@ -78,10 +83,10 @@ export function DifferenceLayout({
         ) : (
           <>
             {headline}
-            {isWindowShort ? (
+            {isWindowShort || floorPlan ? (
               <ClassKey
                 variant="caption"
-                entries={shares.map(({ valueClass }) => ({ valueClass }))}
+                entries={keyClasses.map(valueClass => ({ valueClass }))}
               />
             ) : (
               <ShareBar shares={shares} />

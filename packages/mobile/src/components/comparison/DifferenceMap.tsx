@@ -29,7 +29,7 @@ export function DifferenceMap({
   bottomInsetPt,
   sheetButton,
   onSelect,
-}: DifferenceViewProps): ReactElement {
+}: DifferenceViewProps & { sheetButton: ReactElement }): ReactElement {
   const { colors, colorScheme } = useDesignTokens();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [{ locations }] = comparison.pairs;

@@ -5,7 +5,7 @@ import Grip from 'lucide-react-native/icons/grip';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -31,6 +31,7 @@ import { findLastChange } from '../../stores/planHistoryStore';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { HeadlineCard } from '../common/HeadlineCard';
+import { COMPACT_NOTICE_MAX_FONT_SCALE } from '../common/Notice';
 import { RoundButton } from '../common/RoundButton';
 import { LiveResult } from '../evaluation/LiveResult';
 import { HEADLINE_LOWERED_HEIGHT_PT } from '../map/MapSheetLayout';
@@ -38,6 +39,7 @@ import { MapTopBar } from '../map/MapTopBar';
 import { LiveControls } from '../recording/LiveControls';
 import { LIVE_HEADER_HEIGHT_PT } from '../recording/LiveHeader';
 import { LiveValue } from '../recording/LiveValue';
+import { LoweredLiveValue } from '../recording/LoweredLiveValue';
 import { MetricGlossary } from '../signal/MetricGlossary';
 import { SIGNAL_VIEWS } from '../signalViews';
 import { GridMenu } from './GridMenu';
@@ -55,7 +57,13 @@ export function LivePlanSurvey({
 }: LivePlanSurveyProps): ReactElement {
   const { surveyRecorder, floorPlanEditor, liveSurveyStore } = useServices();
   const navigation = useNavigation();
-  const topInsetPt = useSafeAreaInsets().top + LIVE_HEADER_HEIGHT_PT;
+  // The inset is not measured, so that a new notice never moves the plan.
+  const noticeScale = Math.min(
+    useWindowDimensions().fontScale,
+    COMPACT_NOTICE_MAX_FONT_SCALE
+  );
+  const topInsetPt =
+    useSafeAreaInsets().top + LIVE_HEADER_HEIGHT_PT * Math.max(1, noticeScale);
   const { measurement, simSlot, isScanThrottled } =
     useVisibleState(liveSurveyStore);
   const { survey: storedSurvey, evaluation } = useLiveEvaluation(startedSurvey);
@@ -125,6 +133,7 @@ export function LivePlanSurvey({
         onFollow={following.run}
         topInsetPt={topInsetPt}
         loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
+        loweredContent={<LoweredLiveValue {...liveView} />}
         topBar={
           <MapTopBar notice={null}>
             <View style={styles.topRow}>

@@ -6,7 +6,7 @@ import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 import type { PlanHeatmap } from '../../services/floorPlan/classBands';
 import { PlanLayer } from './PlanLayer';
 
-const BAND_OPACITY = 0.6;
+const BAND_OPACITY = 0.5;
 
 interface PlanBandsProps {
   heatmap: PlanHeatmap;

@@ -47,7 +47,7 @@ interface PlanCanvasProps {
   focus?: PlanRectangle;
   heatmap?: PlanHeatmap | null;
   markers?: PlanMarker[];
-  /** The marker that shows its value even where there is no room. */
+  /** The marker that shows its value even if its label overlaps others. */
   emphasizedMarkerId?: string;
   plannedPoints?: PlannedPoint[];
   cursors: PlanPosition[];

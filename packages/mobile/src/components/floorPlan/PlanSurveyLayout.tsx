@@ -29,6 +29,7 @@ import {
   type IndoorSurvey,
   type PointMeasurement,
 } from '../../models/survey';
+import { getFailingIds } from '../../services/floorPlan/markerLayout';
 import { listSimCounterparts } from '../../services/floorPlan/planPoints';
 import { getIndoorScale } from '../../signals/indoorScale';
 import { RoomSection } from '../evaluation/RoomSection';
@@ -44,7 +45,7 @@ import { PlanViewChips, type PlanSourceSelection } from './PlanViewChips';
 
 export interface PlanSurveyData extends PlanSourceSelection {
   survey: IndoorSurvey;
-  /** These two are for the SIM in `simSlot`. */
+  /** `evaluation` and `pointMeasurements` are for the SIM in `simSlot`. */
   evaluation: CombinedEvaluation;
   pointMeasurements: NumberedPointMeasurement[];
   allSimMeasurements: PointMeasurement[];
@@ -52,13 +53,14 @@ export interface PlanSurveyData extends PlanSourceSelection {
 
 interface PlanSurveyLayoutProps extends PlanSurveyData, PropsWithChildren {
   editor: PlanEditor;
-  /** Both are absent for a saved survey. */
+  /** `measuring` and `liveMeasurement` are absent for a saved survey. */
   measuring?: PlanMeasuring;
   liveMeasurement?: Measurement | null;
   focus?: PlanRectangle;
   topBar: ReactNode;
   topInsetPt?: number;
   loweredHeightPt?: number;
+  loweredContent?: ReactElement;
   headline: ReactNode;
 }
 
@@ -74,6 +76,7 @@ export function PlanSurveyLayout({
   topBar,
   topInsetPt,
   loweredHeightPt,
+  loweredContent,
   headline,
   children,
   ...sourceSelection
@@ -101,6 +104,14 @@ export function PlanSurveyLayout({
       sheetRef.current?.collapseSheet();
     }
   }, [isPlanCovered]);
+  // A picture is added from the expanded sheet too.
+  const [initialImageId] = useState(floorPlan.imageId);
+  const hasNewImage = floorPlan.imageId !== initialImageId;
+  useEffect(() => {
+    if (hasNewImage) {
+      sheetRef.current?.collapseSheet();
+    }
+  }, [hasNewImage]);
 
   function selectPoint(pointMeasurement: PointMeasurement): void {
     editor.setMode({ kind: 'pointMenu', pointMeasurement });
@@ -142,9 +153,7 @@ export function PlanSurveyLayout({
   // Measuring needs the plan as large as possible.
   const hasRestingLegend = !(isShortWindow && measuring);
   const hasRestingChips = !isShortWindow && !measuring;
-  const failingIds = new Set(
-    evaluation.rooms.flatMap(room => room.failingPointMeasurementIds)
-  );
+  const failingIds = getFailingIds(evaluation.rooms);
   const legend = <PlanLegend view={view} />;
   const chips = (
     <PlanViewChips
@@ -164,6 +173,7 @@ export function PlanSurveyLayout({
         onPositionChange={setSheetPosition}
         topInsetPt={topInsetPt}
         loweredHeightPt={loweredHeightPt}
+        loweredContent={loweredContent}
         renderMap={bottomInsetPt => (
           <>
             <PlanCanvas

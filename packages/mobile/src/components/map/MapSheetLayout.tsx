@@ -10,6 +10,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {
   useCallback,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -113,6 +114,20 @@ export function MapSheetLayout({
     }, SNAP_CHECK_DELAY_MS);
     return () => clearTimeout(timer);
   }, [animatedIndex, snapIndex, snapPoints, container.height]);
+
+  // On a resize, the sheet starts towards its old snap point. It ignores the new
+  // one if that is its current position, and so ends between two snap points.
+  const restoreSnapIndex = useEffectEvent(() =>
+    sheetRef.current?.snapToIndex(snapIndex)
+  );
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (!Number.isInteger(animatedIndex.get())) {
+        restoreSnapIndex();
+      }
+    }, SNAP_CHECK_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [animatedIndex, container.height]);
 
   const position = SHEET_POSITIONS[snapIndex] ?? 'resting';
   useEffect(() => onPositionChange?.(position), [onPositionChange, position]);

@@ -45,6 +45,7 @@ export function useSurveySearch(
         survey.note,
         getSurveyTypeLabel(survey.signalType),
         survey.followedName,
+        survey.floorPlanName,
         network?.name,
         ...carriers.map(getCarrierName),
       ].join(' ');

@@ -260,6 +260,20 @@ test('a picture that would not reach every spot is refused', async () => {
   expect(screen.getByText(/some spots lie outside the picture/)).toBeTruthy();
 });
 
+test('a selection of indoor surveys offers no format that needs coordinates', async () => {
+  const services = createTestServices();
+  await storeIndoorSurvey(services.database, [[1, 1, 500]]);
+  await renderApp(services);
+  await pressControl(/Archive/);
+  await pressControl('Select surveys');
+  await pressControl('Select all');
+
+  await pressControl('Share');
+
+  expect(screen.getByText('Share ZIP')).toBeTruthy();
+  expect(screen.queryByText(/KML|GeoJSON/)).toBeNull();
+});
+
 test('outdoors, the wait for GPS mentions Mark spot and Indoors', async () => {
   await renderApp();
   await pressControl('Start Survey');

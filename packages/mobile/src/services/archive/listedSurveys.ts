@@ -12,7 +12,7 @@ export function queryListedSurveys(
   return connection.execute<ListedSurvey>(
     `SELECT ${LISTED_SURVEY_FIELDS.join(',')}, coalesce(
        followedSource ->> 'name', followedSource ->> 'transmitterId'
-     ) AS followedName
+     ) AS followedName, floorPlan ->> 'name' AS floorPlanName
      FROM surveys WHERE status IN ('saved', 'imported')
      ORDER BY startedAt DESC, surveyKey DESC`
   );

@@ -14,6 +14,7 @@ import type {
 } from '../../models/comparison';
 import { groupByRoom } from '../../models/room';
 import { isIlluminance } from '../../signals/unitFormatter';
+import { getDefaultName } from '../archive/surveyNames';
 import {
   compareLevels,
   getMedianLevel,
@@ -148,6 +149,7 @@ async function summarizeSeries(
     carrierName,
     evaluation,
     distribution,
+    hasDefaultName: survey.name === getDefaultName(survey),
     sims: series.sims.map(sim => ({
       simSlot: sim.simSlot,
       carrierName: sim.carrierName,

@@ -9,7 +9,7 @@ import {
   type BoundingBox,
   type GridCell,
 } from '@wavetrail/shared';
-import { groups, sort } from 'd3-array';
+import { extent, groups, sort } from 'd3-array';
 
 import { getPaddedBounds } from '../../helpers/geometry';
 import type { ComparisonRules, LocationChange } from '../../models/comparison';
@@ -127,6 +127,24 @@ export function listDifferenceMarkers(
         }
       : [];
   });
+}
+
+/**
+ * Returns the legend of a floor plan. Its bands also pass through the classes
+ * between those of `locations`, and a worse point is marked with a triangle.
+ */
+export function listDifferencePlanClasses(
+  locations: LocationChange[],
+  rules: ComparisonRules
+): ValueClass[] {
+  const [firstIndex = 0, lastIndex = 0] = extent(locations, location =>
+    getChangeClassIndex(location, rules)
+  );
+  return listChangeClasses(rules)
+    .slice(firstIndex, lastIndex + 1)
+    .map(item =>
+      item.shape === 'square' ? item : { ...item, shape: 'triangle' }
+    );
 }
 
 /** Resolves to null if no location is on the plan. */

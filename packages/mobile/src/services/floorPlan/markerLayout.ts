@@ -1,4 +1,4 @@
-// Places the markers of a plan in its view, and labels those that have room.
+// Places the markers of a plan in its view, and labels those that overlap no other.
 import type { Metric } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 
@@ -57,15 +57,17 @@ export function formatMarkerText(
   return readingStatus === 'saturated' ? `≥${text}` : text;
 }
 
+export function getFailingIds(rooms: RoomEvaluation[]): Set<string> {
+  return new Set(rooms.flatMap(room => room.failingPointMeasurementIds));
+}
+
 export function listPlanMarkers(
   points: PlanPoint[],
   rooms: RoomEvaluation[],
   metric: Metric,
   formatter: UnitFormatter
 ): PlanMarker[] {
-  const failingIds = new Set(
-    rooms.flatMap(room => room.failingPointMeasurementIds)
-  );
+  const failingIds = getFailingIds(rooms);
   return points.map(
     ({ xM, yM, pointMeasurement: { id }, ratedValue, valueClass }) => ({
       id,
@@ -122,10 +124,10 @@ export function placeMarkers(
       marker.text.length * CHARACTER_WIDTH_PT + LABEL_PADDING_PT
     );
     const label = { ...marker, labelWidthPt };
-    const hasRoom =
+    const isLabelClear =
       placed.length <= MAX_LABELLED_MARKER_COUNT &&
       placed.every(other => other === marker || !isOverlapping(label, other));
-    if (hasRoom || marker.id === latestId) {
+    if (isLabelClear || marker.id === latestId) {
       marker.labelWidthPt = labelWidthPt;
     }
   }

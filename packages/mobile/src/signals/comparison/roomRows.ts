@@ -1,5 +1,6 @@
 // Words the change of each room of a comparison.
 import type { Metric } from '@wavetrail/shared';
+import { sort } from 'd3-array';
 
 import { MISSING_VALUE } from '../../helpers/formatNumber';
 import type {
@@ -40,7 +41,7 @@ export function formatLevelSequence(
     .join(SERIES_SEPARATOR);
 }
 
-/** Returns no rows if no point measurement has a room. */
+/** The row of the points without a room is last. Without rooms, there are no rows. */
 export function listRoomRows(
   comparison: SurveyComparison,
   formatter: UnitFormatter
@@ -49,25 +50,28 @@ export function listRoomRows(
   if (rooms.every(({ roomName }) => roomName === null)) {
     return [];
   }
-  return rooms.map(({ roomName, levels, summary, levelChange }, roomIndex) => {
-    const verdicts = series
-      .flatMap(({ evaluation }) => evaluation.rooms[roomIndex].verdict ?? [])
-      .map(verdict => SHORT_VERDICT_LABELS[verdict]);
-    return {
-      key: JSON.stringify(roomName),
-      title: roomName ?? 'No room',
-      levels: formatLevelSequence(levels, metric, formatter),
-      verdicts:
-        new Set(verdicts).size === 1
-          ? verdicts[0]
-          : verdicts.join(SERIES_SEPARATOR),
-      counts: describeChangeCounts(summary, comparison),
-      change: levelChange?.change ?? null,
-      changeText: levelChange
-        ? formatChange(levelChange, comparison)
-        : MISSING_VALUE,
-    };
-  });
+  const entries = sort(rooms.entries(), ([, room]) => room.roomName === null);
+  return entries.map(
+    ([roomIndex, { roomName, levels, summary, levelChange }]) => {
+      const verdicts = series
+        .flatMap(({ evaluation }) => evaluation.rooms[roomIndex].verdict ?? [])
+        .map(verdict => SHORT_VERDICT_LABELS[verdict]);
+      return {
+        key: JSON.stringify(roomName),
+        title: roomName ?? 'No room',
+        levels: formatLevelSequence(levels, metric, formatter),
+        verdicts:
+          new Set(verdicts).size === 1
+            ? verdicts[0]
+            : verdicts.join(SERIES_SEPARATOR),
+        counts: describeChangeCounts(summary, comparison),
+        change: levelChange?.change ?? null,
+        changeText: levelChange
+          ? formatChange(levelChange, comparison)
+          : MISSING_VALUE,
+      };
+    }
+  );
 }
 
 export function describeRoomMethod({

@@ -1,4 +1,6 @@
 // Names the series of a comparison, and gives each a letter and a line style.
+import { min } from 'd3-array';
+
 import { joinDetails } from '../../helpers/formatNumber';
 import { formatDateTime } from '../../helpers/formatTime';
 import type { ComparedSeries } from '../../models/comparison';
@@ -20,7 +22,7 @@ export interface SeriesLabel {
   color: string;
   /** For SVG's `stroke-dasharray`. Undefined for a solid line. */
   dashArray: string | undefined;
-  /** For sentences: the carrier, a short survey name or "Survey A". */
+  /** For sentences: the carrier, "Before", a short survey name or "Survey A". */
   shortName: string;
   /** The survey's name. */
   title: string;
@@ -35,9 +37,19 @@ function areUsableNames(names: (string | null)[]): names is string[] {
   );
 }
 
+/** Two default names differ only in a few digits, so they are replaced. */
+function listChronologicalNames(series: ComparedSeries[]): (string | null)[] {
+  const firstStartedAt = min(series, ({ survey }) => survey.startedAt);
+  return series.map(({ survey, hasDefaultName }) => {
+    const name = survey.startedAt === firstStartedAt ? 'Before' : 'After';
+    return hasDefaultName ? name : null;
+  });
+}
+
 export function listSeriesLabels(series: ComparedSeries[]): SeriesLabel[] {
   const shortNames = [
     series.map(({ carrierName }) => carrierName),
+    listChronologicalNames(series),
     series.map(({ survey }) => survey.name),
   ].find(areUsableNames);
   return series.map(({ survey, carrierName, simSlot, sims }, index) => ({

@@ -8,6 +8,7 @@ import {
 import { listRoomRows } from '../../../signals/comparison/roomRows';
 import { DEFAULT_ROOM_TARGET } from '../../../signals/light/lightTargets';
 import { createUnitFormatter } from '../../../signals/unitFormatter';
+import { getDefaultName } from '../../archive/surveyNames';
 
 /** Each row is x, y, a level in lux and optionally a room. */
 function createIndoorContent(rows, overrides = {}) {
@@ -125,6 +126,18 @@ describe('on a floor plan', () => {
       isWarning: true,
       text: expect.stringContaining('different times of day'),
     });
+  });
+
+  test('two surveys with default names are called Before and After', async () => {
+    const contents = [100, 200].map((lux, index) => {
+      const startedAt = START_TIME_MS + index * DAY_MS;
+      const name = getDefaultName({ signalType: 'light', startedAt });
+      return createIndoorContent([[1, 1, lux]], { name, startedAt });
+    });
+
+    const { title } = await compareContents(contents);
+
+    expect(title).toBe('After is brighter than Before');
   });
 
   test('a plan that was set up twice is one plan', async () => {

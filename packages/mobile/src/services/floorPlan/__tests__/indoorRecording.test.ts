@@ -1,5 +1,10 @@
 // Recording and editing an indoor survey.
-import { createFloorPlan, HALL } from '../../../../test/indoor';
+import { createCellularReading } from '../../../../test/factories';
+import {
+  createFloorPlan,
+  createPlanMeasurements,
+  HALL,
+} from '../../../../test/indoor';
 import { installFakeTimers, launchRecording } from '../../../../test/recording';
 import { listHeatCells } from '../../../../test/storage';
 import { createMinimumTarget } from '../../../models/target';
@@ -253,4 +258,24 @@ describe('measuring again', () => {
 
     expect((await app.findSurvey()).floorPlan.rooms).toEqual([HALL]);
   });
+});
+
+test('deleting a spot leaves another SIM’s spot with the same time elsewhere', async () => {
+  const { floorPlanEditor, surveyId, listPoints } = await launchIndoorSurvey();
+  const added = createPlanMeasurements(
+    [1, 2].map(simSlot => [
+      simSlot,
+      1,
+      createCellularReading({ t: 0, cellDetail: { simSlot } }),
+    ])
+  );
+  await floorPlanEditor.applyChange({ surveyId, removed: [], added });
+
+  await floorPlanEditor.applyChange({
+    surveyId,
+    removed: [added[0]],
+    added: [],
+  });
+
+  expect(await listPoints()).toMatchObject([{ id: added[1].id }]);
 });
