@@ -126,7 +126,7 @@ export function FloorPlanSection({
               floorPlan.rooms.length > 1 &&
                 formatCount(floorPlan.rooms.length, 'room')
             )}
-            accessory={
+            button={
               <Button
                 label="Change"
                 accessibilityLabel="Change the floor plan"
