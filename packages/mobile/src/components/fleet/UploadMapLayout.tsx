@@ -28,7 +28,7 @@ import { Notice } from '../common/Notice';
 import { RoundButton } from '../common/RoundButton';
 import { SheetHeader } from '../common/SheetHeader';
 import { CoverageHoleCard } from '../heatmap/CoverageHoleCard';
-import { FETCH_FAILURE_MESSAGES } from '../heatmap/CoverageNotice';
+import { describeFetchFailure } from '../heatmap/CoverageNotice';
 import { HeatCellCard } from '../heatmap/HeatCellCard';
 import { HeatFilterChips } from '../heatmap/HeatFilterChips';
 import { HeatLegend } from '../heatmap/HeatLegend';
@@ -151,9 +151,8 @@ export function UploadMapLayout({
         </>
       );
     }
-    const fetchFailure = heatmap?.fetchFailure;
-    const warning = fetchFailure
-      ? FETCH_FAILURE_MESSAGES[fetchFailure]
+    const warning = heatmap?.fetchFailure
+      ? describeFetchFailure(heatmap.fetchFailure, heatmap.heatCells.length)
       : errorMessage;
     return (
       <>

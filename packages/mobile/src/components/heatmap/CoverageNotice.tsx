@@ -21,10 +21,21 @@ export interface CoverageNoticeProps {
   errorMessage: string | null;
 }
 
-export const FETCH_FAILURE_MESSAGES: Record<FetchFailure, string> = {
-  offline: 'You’re offline. This is what was loaded earlier.',
-  serverError: 'The server has a problem. This is what was loaded earlier.',
+const FETCH_FAILURE_CAUSES: Record<FetchFailure, string> = {
+  offline: 'You’re offline.',
+  serverError: 'The server has a problem.',
 };
+
+export function describeFetchFailure(
+  fetchFailure: FetchFailure,
+  cachedCellCount: number
+): string {
+  const consequence =
+    cachedCellCount > 0
+      ? 'This is what was loaded earlier.'
+      : 'This view couldn’t be loaded.';
+  return `${FETCH_FAILURE_CAUSES[fetchFailure]} ${consequence}`;
+}
 
 function getEmptyMessage(
   signalType: SignalType,
@@ -96,7 +107,10 @@ export function CoverageNotice({
     return (
       <Notice
         tone="warning"
-        message={FETCH_FAILURE_MESSAGES[heatmap.fetchFailure]}
+        message={describeFetchFailure(
+          heatmap.fetchFailure,
+          heatmap.heatCells.length
+        )}
         action={retryAction}
       />
     );

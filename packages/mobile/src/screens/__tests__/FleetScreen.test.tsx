@@ -123,6 +123,15 @@ test('offline, the community layer has a note', async () => {
   expect(screen.getByText(/offline/)).toBeOnTheScreen();
 });
 
+test('offline with an empty cache, the note claims no earlier data', async () => {
+  const { api } = await renderSignedInApp();
+  api.isOffline = true;
+
+  await pressControl('Community', 'radio');
+
+  expect(screen.getByText(/This view couldn’t be loaded/)).toBeOnTheScreen();
+});
+
 test('a 500 on a map layer is reported as a server problem', async () => {
   const { api } = await renderSignedInApp();
   api.failNextRequest('internalError', '/heat');
