@@ -1,4 +1,6 @@
 // The result of comparing a survey with its targets. docs/results.md has the rules.
+import type { Coordinate } from '@wavetrail/shared';
+
 import type { CellDetail } from './cellDetail';
 import { MAX_UNMEASURED_SHARE, type Target } from './target';
 
@@ -115,6 +117,7 @@ export interface PathSegment {
   /** The times of its first and last reading. */
   startTimeMs: number;
   endTimeMs: number;
+  startCoordinate: Coordinate;
   lengthM: number;
   durationMs: number;
   /** The outcome of its largest part. */

@@ -53,6 +53,7 @@ class SegmentCollector {
     const segment = (this.openSegment ??= {
       startTimeMs: point.t,
       endTimeMs: point.t,
+      startCoordinate: { lat: point.lat, lon: point.lon },
       lengthM: 0,
       durationMs: 0,
       worstValue: null,

@@ -13,7 +13,6 @@ import {
   INTERFERENCE_DESCRIPTION,
 } from '../../../signals/evaluationNotes';
 import { formatAmount } from '../../../signals/evaluationSentence';
-import { findPointIndex } from '../../analysis/replay';
 import { joinSentences, type ReportSection } from '../document/layout';
 import { html } from '../document/markup';
 import {
@@ -33,11 +32,9 @@ const MAX_INTERFERENCE_ROW_COUNT = 8;
 
 function listSegmentColumns({
   survey,
-  analysis,
   formatter,
 }: SimReport): Column<PathSegment>[] {
   const metric = getPrimaryMetricOfSurvey(survey);
-  const { displayPoints } = analysis;
   return [
     {
       title: 'Length',
@@ -62,10 +59,7 @@ function listSegmentColumns({
     {
       title: 'Starts at',
       kind: 'number',
-      getCell: ({ startTimeMs }) =>
-        formatCoordinate(
-          displayPoints[findPointIndex(displayPoints, startTimeMs)]
-        ),
+      getCell: ({ startCoordinate }) => formatCoordinate(startCoordinate),
     },
   ];
 }

@@ -339,6 +339,18 @@ describe('failing path segments', () => {
     }
   );
 
+  test('start at the position of their first reading', async () => {
+    const readings = createRoute([
+      [3, STRONG],
+      [2, WEAK],
+    ]);
+    const { lat, lon } = readings.find(reading => reading.value === -112);
+
+    const { failing } = await evaluateContent({ readings });
+
+    expect(failing.segments[0].startCoordinate).toEqual({ lat, lon });
+  });
+
   test('give the share of their length that has the cause', async () => {
     const { failing } = await evaluateRoute([
       [2, WEAK],
