@@ -1,5 +1,6 @@
 // Shares reports on a test platform, whose PDF files hold the HTML.
 import { createServices } from '../src/services/createServices';
+import { createTransferOptions } from '../src/services/surveyFile/__tests__/transferFixture';
 import { createTestPlatform } from './createTestPlatform';
 import { storeMeasuredSurvey } from './evaluation';
 
@@ -9,10 +10,6 @@ export const ESCAPED_HOSTILE_TEXT =
 
 export function createReportServices(platformOverrides = {}) {
   return createServices(createTestPlatform(platformOverrides));
-}
-
-export function createTransferOptions() {
-  return { signal: new AbortController().signal, onProgress() {} };
 }
 
 function extractText(html) {

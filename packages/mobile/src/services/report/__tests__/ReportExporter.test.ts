@@ -1,10 +1,7 @@
 import { createRoute, storeMeasuredSurvey } from '../../../../test/evaluation';
 import { createCellularReading } from '../../../../test/factories';
-import {
-  createReportServices,
-  createTransferOptions,
-  shareReport,
-} from '../../../../test/reports';
+import { createReportServices, shareReport } from '../../../../test/reports';
+import { createTransferOptions } from '../../surveyFile/__tests__/transferFixture';
 import { TransferCancelledError } from '../../surveyFile/transfer';
 
 function createContent() {

@@ -9,11 +9,11 @@ import {
 } from '../../../../test/indoor';
 import {
   createReportServices,
-  createTransferOptions,
   ESCAPED_HOSTILE_TEXT,
   getSharedReport,
   HOSTILE_TEXT,
 } from '../../../../test/reports';
+import { createTransferOptions } from '../../surveyFile/__tests__/transferFixture';
 
 function createRouteContent(name, value) {
   return {
