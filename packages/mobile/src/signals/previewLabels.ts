@@ -7,8 +7,11 @@ import type {
   SurveySources,
 } from '../models/surveyPreview';
 import type { CarrierNameGetter } from './cellular/carrierName';
-import { formatCoverageShare, getVerdictLabel } from './evaluationSentence';
-import { formatLightingCheck } from './targetLabels';
+import {
+  formatCoverageShare,
+  getVerdictLabel,
+} from './evaluation/evaluationSentence';
+import { formatLightingCheck } from './evaluation/targetLabels';
 import type { UnitFormatter } from './unitFormatter';
 
 /** A survey that is not judged shows `medianValue` instead. */

@@ -7,7 +7,7 @@ import { useFormatter } from '../../hooks/common/useFormatter';
 import { useLiveEvaluation } from '../../hooks/evaluation/useLiveEvaluation';
 import type { Verdict } from '../../models/evaluation';
 import type { Survey } from '../../models/survey';
-import { describeEvaluation } from '../../signals/evaluationSentence';
+import { describeEvaluation } from '../../signals/evaluation/evaluationSentence';
 import { RADII, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

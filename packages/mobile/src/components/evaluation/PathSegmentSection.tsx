@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useFormatter } from '../../hooks/common/useFormatter';
 import type { PathSegment } from '../../models/evaluation';
-import { describePathSegment } from '../../signals/evaluationNotes';
+import { describePathSegment } from '../../signals/evaluation/segmentLabels';
 import { getValueScale } from '../../signals/signalDefinitions';
 import {
   getValueClass,

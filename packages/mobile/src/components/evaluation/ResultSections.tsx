@@ -6,7 +6,7 @@ import { getPrimaryMetricOfSurvey } from '../../models/survey';
 import {
   describeFailingSegments,
   INTERFERENCE_DESCRIPTION,
-} from '../../signals/evaluationNotes';
+} from '../../signals/evaluation/segmentLabels';
 import { getValueScale } from '../../signals/signalDefinitions';
 import type { SurveySectionsProps } from '../analysis/SurveySectionsProps';
 import { Section } from '../common/Section';

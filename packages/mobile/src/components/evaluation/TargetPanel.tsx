@@ -3,8 +3,8 @@ import TargetIcon from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 
 import { useFormatter } from '../../hooks/common/useFormatter';
+import { describeTargetLimits } from '../../signals/evaluation/targetLabels';
 import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
-import { describeTargetLimits } from '../../signals/targetLabels';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { TargetPicker, type TargetChoice } from './TargetPicker';

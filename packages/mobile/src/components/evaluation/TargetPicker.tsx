@@ -12,11 +12,11 @@ import {
   isSameTarget,
   type Target,
 } from '../../models/target';
-import { createCustomTargetForm } from '../../signals/customTargetForm';
+import { createCustomTargetForm } from '../../signals/evaluation/customTargetForm';
+import { describeTargetLimits } from '../../signals/evaluation/targetLabels';
 import { isStreetClass } from '../../signals/light/lightTargets';
 import type { TargetPreset } from '../../signals/SignalDefinition';
 import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
-import { describeTargetLimits } from '../../signals/targetLabels';
 import { Button } from '../common/Button';
 import { SelectableCard } from '../common/SelectableCard';
 import { SwitchRow } from '../common/SwitchRow';

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import type { Verdict } from '../../models/evaluation';
-import { SHORT_VERDICT_LABELS } from '../../signals/evaluationSentence';
+import { SHORT_VERDICT_LABELS } from '../../signals/evaluation/evaluationSentence';
 import { Badge } from '../common/Badge';
 
 const VERDICT_TONES = {

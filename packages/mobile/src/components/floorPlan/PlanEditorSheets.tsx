@@ -7,7 +7,7 @@ import { joinDetails } from '../../helpers/formatNumber';
 import type { PlanEditor } from '../../hooks/floorPlan/usePlanEditor';
 import { usePlanUnits } from '../../hooks/floorPlan/usePlanUnits';
 import type { IndoorSurvey, PointMeasurement } from '../../models/survey';
-import { getRoomTarget } from '../../signals/surveyTargets';
+import { getRoomTarget } from '../../signals/evaluation/surveyTargets';
 import { ActionMenu } from '../common/ActionMenu';
 import { PlanPointMenu } from './PlanPointMenu';
 import { PointNameSheet } from './PointNameSheet';

@@ -9,7 +9,10 @@ import type { PlanEditor } from '../../hooks/floorPlan/usePlanEditor';
 import { usePlanUnits } from '../../hooks/floorPlan/usePlanUnits';
 import type { Room } from '../../models/floorPlan';
 import { getPrimaryMetricOfSurvey, type Survey } from '../../models/survey';
-import { findRoomTarget, getRoomTarget } from '../../signals/surveyTargets';
+import {
+  findRoomTarget,
+  getRoomTarget,
+} from '../../signals/evaluation/surveyTargets';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { TargetPanel } from '../evaluation/TargetPanel';

@@ -6,7 +6,7 @@ import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import { useLiveEvaluation } from '../../hooks/evaluation/useLiveEvaluation';
 import { getLiveChartPoints } from '../../services/recording/survey/liveSeries';
-import { getChartTargetValue } from '../../signals/surveyTargets';
+import { getChartTargetValue } from '../../signals/evaluation/surveyTargets';
 import { SeriesChart } from '../chart/SeriesChart';
 import { HeadlineCard } from '../common/HeadlineCard';
 import { LiveResult } from '../evaluation/LiveResult';

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { useReplayReading } from '../../hooks/replay/useReplayReading';
 import { findPointIndex } from '../../services/analysis/replay';
+import { getChartTargetValue } from '../../signals/evaluation/surveyTargets';
 import { isAmbientSurvey } from '../../signals/signalDefinitions';
-import { getChartTargetValue } from '../../signals/surveyTargets';
 import { SeriesChart } from '../chart/SeriesChart';
 import { MeasurementCaption } from '../recording/MeasurementCaption';
 import type { ReplayProps } from './ReplayProps';

@@ -14,7 +14,10 @@ import {
 import { findEarlierRoomTargets } from '../../services/floorPlan/createFloorPlan';
 import { getRepeatOptions } from '../../services/floorPlan/plannedPoints';
 import type { SurveyOptions } from '../../services/recording/survey/SurveySession';
-import { getRoomTarget, replaceRoomTarget } from '../../signals/surveyTargets';
+import {
+  getRoomTarget,
+  replaceRoomTarget,
+} from '../../signals/evaluation/surveyTargets';
 
 interface IndoorSetup {
   target: Target | null;

@@ -4,7 +4,7 @@ import type { PointMeasurement, Survey } from '../../models/survey';
 import type { ListedSurvey } from '../../models/surveyPreview';
 import type { Target } from '../../models/target';
 import type { TimeRange } from '../../models/timeRange';
-import { replaceRoomTarget } from '../../signals/surveyTargets';
+import { replaceRoomTarget } from '../../signals/evaluation/surveyTargets';
 import { runInBackground } from '../api/backgroundTask';
 import { requestCompaction } from '../database/erasure';
 import {

@@ -5,8 +5,11 @@ import {
   type Survey,
 } from '../../models/survey';
 import type { SurveyTargets } from '../../models/target';
+import {
+  findRoomTarget,
+  getRoomTarget,
+} from '../../signals/evaluation/surveyTargets';
 import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
-import { findRoomTarget, getRoomTarget } from '../../signals/surveyTargets';
 import type { TargetState, TargetStore } from '../../stores/targetStore';
 
 type TypedSurvey = Pick<Survey, 'signalType'>;

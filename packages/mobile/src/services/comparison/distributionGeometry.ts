@@ -8,8 +8,8 @@ import type {
   LevelDistribution,
   SurveyComparison,
 } from '../../models/comparison';
+import { getChartTargetValue } from '../../signals/evaluation/surveyTargets';
 import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
-import { getChartTargetValue } from '../../signals/surveyTargets';
 import { createValueAxis, type PlotArea } from '../analysis/chartGeometry';
 
 const SHARE_TICKS = [0, 0.5, 1];

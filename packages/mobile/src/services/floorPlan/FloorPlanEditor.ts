@@ -16,7 +16,7 @@ import {
   type PointMeasurement,
 } from '../../models/survey';
 import type { Target } from '../../models/target';
-import { replaceRoomTarget } from '../../signals/surveyTargets';
+import { replaceRoomTarget } from '../../signals/evaluation/surveyTargets';
 import {
   createPlanHistoryStore,
   findLastChange,

@@ -12,7 +12,7 @@ import {
 } from '../../models/floorPlan';
 import { MAX_LABEL_LENGTH, type Survey } from '../../models/survey';
 import type { RoomTarget } from '../../models/target';
-import { findRoomTarget } from '../../signals/surveyTargets';
+import { findRoomTarget } from '../../signals/evaluation/surveyTargets';
 import type { PickedPlanImage } from './planImages';
 
 export const DEFAULT_PLAN_NAME = 'Floor plan';

@@ -19,7 +19,7 @@ import {
   type PointMeasurement,
   type Survey,
 } from '../../models/survey';
-import { getRoomTarget } from '../../signals/surveyTargets';
+import { getRoomTarget } from '../../signals/evaluation/surveyTargets';
 import { DEFAULT_PLAN_NAME } from '../floorPlan/createFloorPlan';
 import { MAX_ROOM_COUNT, type FilePlan } from '../surveyFile/floorPlanFormat';
 import type { PlanImageImporter } from './PlanImageImporter';

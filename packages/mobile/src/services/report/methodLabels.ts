@@ -8,12 +8,12 @@ import type { Survey } from '../../models/survey';
 import { isSameTarget, type Target } from '../../models/target';
 import type { Platform } from '../../platform/Platform';
 import { describeCalibration } from '../../signals/calibrationLabel';
+import { describeTargetLimits } from '../../signals/evaluation/targetLabels';
 import {
   getDefinitionOfMetric,
   getDefinitionOfSurvey,
 } from '../../signals/signalDefinitions';
 import type { Statistic } from '../../signals/statisticLabels';
-import { describeTargetLimits } from '../../signals/targetLabels';
 import type { UnitFormatter } from '../../signals/unitFormatter';
 import { joinSentences } from './document/layout';
 import { getSignalReport } from './signalReports/signalReports';

@@ -14,7 +14,7 @@ import {
   formatCoverageShare,
   getVerdictLabel,
   SHORT_VERDICT_LABELS,
-} from '../evaluationSentence';
+} from '../evaluation/evaluationSentence';
 import { getValueScale } from '../signalDefinitions';
 import type { UnitFormatter } from '../unitFormatter';
 import { formatLevel, LOCATION_NOUNS } from './changeLabels';

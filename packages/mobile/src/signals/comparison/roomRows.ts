@@ -8,7 +8,7 @@ import type {
   LocationLevel,
   SurveyComparison,
 } from '../../models/comparison';
-import { SHORT_VERDICT_LABELS } from '../evaluationSentence';
+import { SHORT_VERDICT_LABELS } from '../evaluation/evaluationSentence';
 import { isIlluminance, type UnitFormatter } from '../unitFormatter';
 import {
   describeChangeCounts,

@@ -18,12 +18,12 @@ import {
   type SurveyTargets,
   type Target,
 } from '../../../models/target';
+import { getRoomTarget } from '../../../signals/evaluation/surveyTargets';
 import {
   assessLighting,
   createShortfallTarget,
 } from '../../../signals/light/lightTargets';
 import { getDefinitionOfSurvey } from '../../../signals/signalDefinitions';
-import { getRoomTarget } from '../../../signals/surveyTargets';
 import { ValueStatistics } from '../../../signals/ValueStatistics';
 import {
   buildEvaluation,

@@ -9,11 +9,11 @@ import {
   createPointMeasurement,
 } from '../../../../test/factories';
 import { createTestContext } from '../../../../test/storage';
+import { getRoomTarget } from '../../../signals/evaluation/surveyTargets';
 import {
   INDOOR_TARGETS,
   STREET_TARGETS,
 } from '../../../signals/light/lightTargets';
-import { getRoomTarget } from '../../../signals/surveyTargets';
 import { createTargetStore } from '../../../stores/targetStore';
 import { openReleasedDatabase } from '../../database/__tests__/releasedDatabase';
 import { createLocalSurvey } from '../../recording/createLocalSurvey';
@@ -22,8 +22,8 @@ import {
   formatCsv,
   parseCsv,
 } from '../../surveyFile/__tests__/transferFixture';
-import { SurveyArchive } from '../SurveyArchive';
 import { migrateLegacyTargets } from '../legacyTargets';
+import { SurveyArchive } from '../SurveyArchive';
 
 const [OFFICE, DRAWING, , , CORRIDOR] = INDOOR_TARGETS;
 const [P1, , , P4] = STREET_TARGETS;

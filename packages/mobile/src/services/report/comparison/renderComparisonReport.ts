@@ -14,7 +14,7 @@ import {
 } from '../../../signals/comparison/comparisonNotes';
 import { describeComparison } from '../../../signals/comparison/comparisonSentence';
 import { listSeriesLabels } from '../../../signals/comparison/seriesLabels';
-import { describeUnmeasured } from '../../../signals/evaluationNotes';
+import { describeUnmeasured } from '../../../signals/evaluation/evaluationNotes';
 import { getDefinitionOfMetric } from '../../../signals/signalDefinitions';
 import {
   renderDocument,

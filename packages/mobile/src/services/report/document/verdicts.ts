@@ -1,6 +1,6 @@
 // Shows a verdict by its symbol and words, so that it needs no colour.
 import type { Verdict } from '../../../models/evaluation';
-import { SHORT_VERDICT_LABELS } from '../../../signals/evaluationSentence';
+import { SHORT_VERDICT_LABELS } from '../../../signals/evaluation/evaluationSentence';
 import { renderNote } from './layout';
 import { html, svg, type Content, type Markup } from './markup';
 import { PRINT_COLORS } from './stylesheet';

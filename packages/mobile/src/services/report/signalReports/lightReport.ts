@@ -3,6 +3,7 @@ import type {
   IlluminanceSummary,
   LightingCheck,
 } from '../../../models/evaluation';
+import { formatLightingCheck } from '../../../signals/evaluation/targetLabels';
 import { summarizeIlluminance } from '../../../signals/light/illuminance';
 import {
   describeLightRoute,
@@ -10,7 +11,6 @@ import {
   listIlluminanceStatistics,
   WITHHELD_NOTES,
 } from '../../../signals/light/illuminanceLabels';
-import { formatLightingCheck } from '../../../signals/targetLabels';
 import { getValueClass } from '../../../signals/valueClasses';
 import type { HistogramBar } from '../charts/histogram';
 import { joinSentences, type ReportSection } from '../document/layout';

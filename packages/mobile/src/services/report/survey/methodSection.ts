@@ -6,7 +6,7 @@ import { formatDuration } from '../../../helpers/formatTime';
 import type { ShareBasis } from '../../../models/evaluation';
 import { MAX_ACCURACY_M } from '../../../models/reading';
 import type { Survey } from '../../../models/survey';
-import { describeUnmeasured } from '../../../signals/evaluationNotes';
+import { describeUnmeasured } from '../../../signals/evaluation/evaluationNotes';
 import type { Statistic } from '../../../signals/statisticLabels';
 import type { ReportSection } from '../document/layout';
 import { renderPropertyTable } from '../document/tables';

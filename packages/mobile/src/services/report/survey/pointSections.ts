@@ -9,12 +9,12 @@ import {
 import { formatTime } from '../../../helpers/formatTime';
 import type { RoomEvaluation } from '../../../models/evaluation';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
+import { describeTargetLimits } from '../../../signals/evaluation/targetLabels';
 import { formatIlluminance } from '../../../signals/light/illuminanceLabels';
 import {
   describePointSource,
   formatPointValue,
 } from '../../../signals/pointMeasurementLabels';
-import { describeTargetLimits } from '../../../signals/targetLabels';
 import type { UnitFormatter } from '../../../signals/unitFormatter';
 import { joinSentences, type ReportSection } from '../document/layout';
 import { html } from '../document/markup';

@@ -1,8 +1,8 @@
 // The result that opens a survey's report.
-import { getPrimaryMetricOfSurvey } from '../../../models/survey';
 import { isPartlyMet } from '../../../models/evaluation';
-import { listEvaluationNotes } from '../../../signals/evaluationNotes';
-import { describeEvaluation } from '../../../signals/evaluationSentence';
+import { getPrimaryMetricOfSurvey } from '../../../models/survey';
+import { listEvaluationNotes } from '../../../signals/evaluation/evaluationNotes';
+import { describeEvaluation } from '../../../signals/evaluation/evaluationSentence';
 import type { ResultPanel } from '../document/verdicts';
 import { describeTarget } from '../methodLabels';
 import type { SimReport } from './SimReport';

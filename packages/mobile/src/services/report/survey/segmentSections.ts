@@ -5,14 +5,14 @@ import { formatCoordinate, formatShare } from '../../../helpers/formatNumber';
 import { formatTimeWithSeconds } from '../../../helpers/formatTime';
 import { FAILURE_CAUSES, type PathSegment } from '../../../models/evaluation';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
+import { formatAmount } from '../../../signals/evaluation/evaluationSentence';
 import {
   describeFailingSegments,
   describeMixedCauses,
   describePathSegment,
   getCauseLabel,
   INTERFERENCE_DESCRIPTION,
-} from '../../../signals/evaluationNotes';
-import { formatAmount } from '../../../signals/evaluationSentence';
+} from '../../../signals/evaluation/segmentLabels';
 import { joinSentences, type ReportSection } from '../document/layout';
 import { html } from '../document/markup';
 import {

@@ -4,13 +4,13 @@ import type { Metric } from '@wavetrail/shared';
 import { formatCount } from '../../../helpers/formatNumber';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
 import { getClassShares, type ClassShare } from '../../../signals/classShares';
+import { getChartTargetValue } from '../../../signals/evaluation/surveyTargets';
 import { METRIC_DISPLAYS } from '../../../signals/signalDefinitions';
 import {
   describeValueCount,
   listDistributionStatistics,
   type Statistic,
 } from '../../../signals/statisticLabels';
-import { getChartTargetValue } from '../../../signals/surveyTargets';
 import type { UnitFormatter } from '../../../signals/unitFormatter';
 import type { ValueScale } from '../../../signals/valueClasses';
 import { ValueStatistics } from '../../../signals/ValueStatistics';

@@ -1,5 +1,5 @@
+import { DEFAULT_ROOM_TARGET } from '../../light/lightTargets';
 import { createCustomTargetForm } from '../customTargetForm';
-import { DEFAULT_ROOM_TARGET } from '../light/lightTargets';
 
 describe('a custom lighting target', () => {
   function parseFields(overrides = {}, lightUnit = 'lux') {

@@ -6,11 +6,15 @@ import {
   formatNumber,
   formatRatio,
   joinDetails,
-} from '../helpers/formatNumber';
-import type { LightingCheck } from '../models/evaluation';
-import { isSameTarget, type LevelTarget, type Target } from '../models/target';
-import { getDefinitionOfMetric } from './signalDefinitions';
-import type { UnitFormatter } from './unitFormatter';
+} from '../../helpers/formatNumber';
+import type { LightingCheck } from '../../models/evaluation';
+import {
+  isSameTarget,
+  type LevelTarget,
+  type Target,
+} from '../../models/target';
+import { getDefinitionOfMetric } from '../signalDefinitions';
+import type { UnitFormatter } from '../unitFormatter';
 
 export function formatRequiredShare({ requiredShare }: LevelTarget): string {
   return `${formatNumber(requiredShare * 100, 2)}%`;

@@ -1,31 +1,25 @@
-// Words what qualifies a result, and the path segments behind it.
-import type { Metric } from '@wavetrail/shared';
+// The notes under a result: what was not measured, its main cause and its scope.
 import { greatest, sort, sum } from 'd3-array';
 
 import {
   formatCount,
   formatNumber,
   formatShare,
-  joinDetails,
-} from '../helpers/formatNumber';
-import { formatDuration, formatTimeWithSeconds } from '../helpers/formatTime';
+} from '../../helpers/formatNumber';
+import { formatDuration } from '../../helpers/formatTime';
 import {
   FAILURE_CAUSES,
   UNMEASURED_REASONS,
   type CombinedEvaluation,
   type Evaluation,
-  type PathSegment,
-  type PathSegmentList,
   type UnmeasuredReason,
-} from '../models/evaluation';
-import type { Survey } from '../models/survey';
+} from '../../models/evaluation';
+import type { Survey } from '../../models/survey';
+import { isStreetClass, MAX_STREET_MEAN_RATIO } from '../light/lightTargets';
+import { getDefinitionOfSurvey } from '../signalDefinitions';
+import type { UnitFormatter } from '../unitFormatter';
 import { formatAmount } from './evaluationSentence';
-import { isStreetClass, MAX_STREET_MEAN_RATIO } from './light/lightTargets';
-import {
-  getDefinitionOfMetric,
-  getDefinitionOfSurvey,
-} from './signalDefinitions';
-import type { UnitFormatter } from './unitFormatter';
+import { CAUSE_LABELS } from './segmentLabels';
 
 /** Most surveys begin with a stale reading, which is not worth a sentence. */
 const MIN_REPORTED_SHARE = 0.005;
@@ -33,23 +27,6 @@ const MIN_REPORTED_SHARE = 0.005;
 const MIN_REASON_SHARE = 0.05;
 /** Allows for walking indoors before Stop & Save. */
 const MAX_UNREPORTED_END_MS = 60_000;
-
-const CAUSE_LABELS: Record<Exclude<PathSegment['cause'], 'level'>, string> = {
-  noService: 'No service',
-  legacyNetwork: 'Fell back to 2G or 3G',
-  weakerCell: 'Stayed on a weaker cell',
-  notHeard: 'Out of range',
-  interference: 'Likely interference',
-};
-
-export function getCauseLabel(
-  cause: PathSegment['cause'],
-  metric: Metric
-): string {
-  return cause === 'level'
-    ? getDefinitionOfMetric(metric).targets.levelFailureLabel
-    : CAUSE_LABELS[cause];
-}
 
 function getReasonLabel(reason: UnmeasuredReason, survey: Survey): string {
   const unrecordedGapLabel =
@@ -182,58 +159,4 @@ export function listEvaluationNotes(
     describeExcessLight(evaluation),
     describeFailingRooms(evaluation),
   ].filter(note => note !== null);
-}
-
-export const INTERFERENCE_DESCRIPTION = {
-  title: 'Interference',
-  note: 'These stretches meet the target, but their SINR is below 0 dB, so data may still be slow.',
-};
-
-export function describeFailingSegments(
-  { totalCount, totalLengthM }: PathSegmentList,
-  { formatDistance }: UnitFormatter
-): { title: string; note?: string } {
-  return {
-    title: `${formatCount(totalCount, 'stretch falls', 'stretches fall')} short`,
-    note:
-      totalCount > 1 && totalLengthM >= 1
-        ? `${formatDistance(totalLengthM)} in all, longest first.`
-        : undefined,
-  };
-}
-
-/** Returns null for a segment that has a single cause. */
-export function describeMixedCauses(
-  { causeShare, otherCauses }: PathSegment,
-  metric: Metric
-): string | null {
-  const otherLabels = otherCauses
-    .map(cause => getCauseLabel(cause, metric))
-    .map(label => label[0].toLowerCase() + label.slice(1));
-  return causeShare < 1
-    ? `For ${formatShare(causeShare)} of it, otherwise ${otherLabels.join(', or ')}`
-    : null;
-}
-
-/** `extent` is a duration if the phone stood still. */
-export function describePathSegment(
-  segment: PathSegment,
-  metric: Metric,
-  { formatDistance, formatQuantity }: UnitFormatter
-): Record<'cause' | 'extent' | 'details', string> {
-  const { cause, lengthM, durationMs, worstValue, startTimeMs } = segment;
-  const { kind } = getDefinitionOfMetric(metric).targets;
-  const worstText =
-    cause === 'interference'
-      ? `SINR down to ${formatQuantity('sinr', worstValue)}`
-      : `${kind === 'maximum' ? 'Up' : 'Down'} to ${formatQuantity(metric, worstValue)}`;
-  return {
-    cause: getCauseLabel(cause, metric),
-    extent: lengthM >= 1 ? formatDistance(lengthM) : formatDuration(durationMs),
-    details: joinDetails(
-      describeMixedCauses(segment, metric),
-      worstValue !== null && worstText,
-      `From ${formatTimeWithSeconds(startTimeMs)}`
-    ),
-  };
 }

@@ -1,4 +1,4 @@
-import { createSurvey } from '../../../test/factories';
+import { createSurvey } from '../../../../test/factories';
 import { getChartTargetValue } from '../surveyTargets';
 
 test.each([

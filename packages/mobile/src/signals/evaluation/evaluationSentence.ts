@@ -1,12 +1,12 @@
-// Words a result as one sentence, for the screens and for reports.
+// Describes a result in one sentence, for the screens and for reports.
 import type { Metric } from '@wavetrail/shared';
 
 import {
   formatCount,
   formatNumber,
   formatShare,
-} from '../helpers/formatNumber';
-import { formatDuration } from '../helpers/formatTime';
+} from '../../helpers/formatNumber';
+import { formatDuration } from '../../helpers/formatTime';
 import {
   isPartlyMet,
   MAX_LIGHT_STEP_M,
@@ -17,15 +17,15 @@ import {
   type ShareBasis,
   type Verdict,
   type VerdictSummary,
-} from '../models/evaluation';
-import { getPrimaryMetricOfSurvey, type Survey } from '../models/survey';
-import { CUSTOM_TARGET_LABEL, type Target } from '../models/target';
+} from '../../models/evaluation';
+import { getPrimaryMetricOfSurvey, type Survey } from '../../models/survey';
+import { CUSTOM_TARGET_LABEL, type Target } from '../../models/target';
+import type { UnitFormatter } from '../unitFormatter';
 import {
   formatLightingCheck,
   formatRequiredShare,
   getResultPhrase,
 } from './targetLabels';
-import type { UnitFormatter } from './unitFormatter';
 
 export const VERDICT_LABELS: Record<Verdict, string> = {
   met: 'Target met',

@@ -2,19 +2,19 @@
 import { isInRange, METRIC_DEFINITIONS, type Metric } from '@wavetrail/shared';
 import { z } from 'zod';
 
-import { parseDecimalInput } from '../helpers/decimalInput';
-import { formatNumber } from '../helpers/formatNumber';
-import { roundToDecimals } from '../helpers/rounding';
+import { parseDecimalInput } from '../../helpers/decimalInput';
+import { formatNumber } from '../../helpers/formatNumber';
+import { roundToDecimals } from '../../helpers/rounding';
 import {
   CUSTOM_TARGET_LABEL,
   DEFAULT_REQUIRED_SHARE,
   type LevelTarget,
   type LightTarget,
   type Target,
-} from '../models/target';
-import type { LightUnit } from '../stores/settingsStore';
-import { getDefinitionOfMetric } from './signalDefinitions';
-import { LIGHT_UNITS } from './unitFormatter';
+} from '../../models/target';
+import type { LightUnit } from '../../stores/settingsStore';
+import { getDefinitionOfMetric } from '../signalDefinitions';
+import { LIGHT_UNITS } from '../unitFormatter';
 
 type FieldTexts = Record<string, string>;
 

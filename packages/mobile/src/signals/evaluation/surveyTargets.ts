@@ -1,15 +1,15 @@
 // Reads and replaces the targets of a survey.
 import type { Metric } from '@wavetrail/shared';
 
-import type { Evaluation } from '../models/evaluation';
-import { isSameRoom } from '../models/room';
+import type { Evaluation } from '../../models/evaluation';
+import { isSameRoom } from '../../models/room';
 import {
   getPrimaryMetricOfSurvey,
   type PointMeasurement,
   type Survey,
-} from '../models/survey';
-import type { RoomTarget, SurveyTargets, Target } from '../models/target';
-import { getDefinitionOfSurvey } from './signalDefinitions';
+} from '../../models/survey';
+import type { RoomTarget, SurveyTargets, Target } from '../../models/target';
+import { getDefinitionOfSurvey } from '../signalDefinitions';
 
 export function findRoomTarget(
   roomTargets: RoomTarget[],
