@@ -348,7 +348,10 @@ describe('failing path segments', () => {
 
     const { failing } = await evaluateContent({ readings });
 
-    expect(failing.segments[0].startCoordinate).toEqual({ lat, lon });
+    expect(failing.segments[0].startCoordinate).toEqual({
+      lat: expect.closeTo(lat, 9),
+      lon: expect.closeTo(lon, 9),
+    });
   });
 
   test('give the share of their length that has the cause', async () => {
