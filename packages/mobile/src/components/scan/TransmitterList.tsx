@@ -17,7 +17,7 @@ interface TransmitterListProps extends TransmitterActions {
   transmitters: ListedTransmitter[];
 }
 
-/** Following changes the screen under the search, so it also closes the search. */
+/** Each action changes the screen under the search, so it closes the search. */
 function bindActions(
   actions: TransmitterActions,
   { closeSearch }: ListSearch
@@ -25,6 +25,7 @@ function bindActions(
   return {
     ...actions,
     onFollow: source => closeSearch(() => actions.onFollow(source)),
+    onShowTime: timeMs => closeSearch(() => actions.onShowTime?.(timeMs)),
   };
 }
 

@@ -44,7 +44,7 @@ export function TransmitterRow({
   ...followProps
 }: TransmitterRowProps): ReactElement {
   const { formatQuantity } = useFormatter();
-  const { scanType, onFollow } = followProps;
+  const { scanType } = followProps;
   const {
     transmitterId,
     name,
@@ -53,11 +53,10 @@ export function TransmitterRow({
     strongestAt,
     isAbsent,
   } = transmitter;
-  const source = { kind: 'transmitter', transmitterId, name } as const;
   return (
     <SourceRow
       {...followProps}
-      source={source}
+      source={{ kind: 'transmitter', transmitterId, name }}
       title={
         isUnderNetwork ? transmitterId : getTransmitterName(scanType, name)
       }
@@ -75,10 +74,7 @@ export function TransmitterRow({
           <RoundButton
             icon={MapPin}
             label={`Show where ${getTransmitterName(scanType, name)} was strongest`}
-            onPress={() => {
-              onFollow(source);
-              onShowTime?.(strongestAt);
-            }}
+            onPress={() => onShowTime?.(strongestAt)}
           />
         )
       }

@@ -79,6 +79,17 @@ describe('a saved WiFi survey', () => {
     ]);
   });
 
+  test('follows nothing after showing where an access point was strongest', async () => {
+    const { surveyArchive } = await openSavedSurvey();
+
+    await pressControl('Show the access points of Cafe');
+    await pressControl('Show where Cafe was strongest');
+
+    expect(await surveyArchive.listSurveys()).toMatchObject([
+      { followedSource: null },
+    ]);
+  });
+
   test('finds one access point of a network by its address, and follows it', async () => {
     await openSavedSurvey();
     await pressControl(/^Show all 22/);
