@@ -111,20 +111,24 @@ function describeExcessLight({
     : null;
 }
 
-/** A route's verdict does not cover the point measurements beside it. */
+/** A room can fail while the route, or all rooms together, meet the target. */
 function describeFailingRooms({
   basis,
+  verdict,
   rooms = [],
 }: Evaluation & Partial<CombinedEvaluation>): string | null {
-  const failingCount = rooms.filter(room => room.verdict === 'notMet').length;
-  if (basis === 'pointMeasurements' || failingCount === 0) {
+  const failingRooms = rooms.filter(room => room.verdict === 'notMet');
+  const isInVerdict = basis === 'pointMeasurements' && verdict === 'notMet';
+  if (isInVerdict || failingRooms.length === 0) {
     return null;
   }
-  if (rooms.length > 1) {
-    return `${formatNumber(failingCount)} of ${formatCount(rooms.length, 'room')} fell short.`;
+  if (failingRooms.length > 1) {
+    return `${formatNumber(failingRooms.length)} of ${formatCount(rooms.length, 'room')} fell short.`;
   }
-  const [{ roomName, target }] = rooms;
-  return `${roomName ?? 'The marked spots'} fell short of “${target?.label}”.`;
+  const [{ roomName, target }] = failingRooms;
+  const defaultName =
+    rooms.length > 1 ? 'The spots outside a room' : 'The marked spots';
+  return `${roomName ?? defaultName} fell short of “${target?.label}”.`;
 }
 
 /** Says whose level a scan survey is judged on. */

@@ -153,3 +153,15 @@ test('a route that meets its target mentions a room that does not', async () => 
     notes: ['Cellar fell short of “Reliable data”.'],
   });
 });
+
+test('rooms that meet the target together mention one that does not', async () => {
+  const pointMeasurements = [
+    ...createWifiRoom('Office', Array(20).fill(-50)),
+    ...createWifiRoom('Store', [-80]),
+  ];
+
+  expect(await evaluateContent({ pointMeasurements })).toMatchObject({
+    verdict: 'met',
+    notes: ['Store fell short of “Voice and video”.'],
+  });
+});
