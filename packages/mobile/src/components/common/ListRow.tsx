@@ -2,8 +2,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -29,9 +30,6 @@ interface ListRowProps {
   onPress?(): void;
 }
 
-/** With larger text, the value and the button move under the title. */
-const MAX_INLINE_FONT_SCALE = 1.4;
-
 export function ListRow({
   title,
   titleBadge,
@@ -47,7 +45,7 @@ export function ListRow({
   isExpanded,
   onPress,
 }: ListRowProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const valueText = value !== undefined && (
     <AppText color="secondaryText" isNumeric style={!isStacked && styles.value}>
       {value}

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignTokens } from '../../context/DesignTokensContext';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { RADII, SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,8 +18,8 @@ interface SelectableCardProps {
   icon?: LucideIcon;
   isSelected: boolean;
   isDisabled?: boolean;
-  /** A control beside the option, which stays usable while it is disabled. */
-  accessory?: ReactNode;
+  /** Stays usable while the option is disabled. */
+  button?: ReactNode;
   onPress(): void;
 }
 
@@ -28,19 +29,22 @@ export function SelectableCard({
   icon,
   isSelected,
   isDisabled,
-  accessory,
+  button,
   onPress,
 }: SelectableCardProps): ReactElement {
   const { colors } = useDesignTokens();
+  const isStacked = useIsLargeText();
   const borderColor = isSelected ? colors.primaryText : colors.border;
   return (
-    <View style={[styles.card, { borderColor }]}>
+    <View
+      style={[styles.card, !isStacked && styles.inlineCard, { borderColor }]}
+    >
       <TouchTarget
         role="radio"
         aria-checked={isSelected}
         disabled={isDisabled}
         onPress={onPress}
-        style={styles.target}
+        style={[styles.target, !isStacked && styles.inlineTarget]}
       >
         {icon && <IconTile icon={icon} isMuted={isDisabled} />}
         <View style={styles.text}>
@@ -55,26 +59,25 @@ export function SelectableCard({
         </View>
         {isSelected && <Icon glyph={CircleCheck} color="primaryText" />}
       </TouchTarget>
-      {accessory}
+      {button}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingHorizontal: SPACING.xs,
     borderWidth: 1.5,
     borderRadius: RADII.m,
   },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
   target: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.m,
     paddingVertical: SPACING.m,
     paddingHorizontal: SPACING.s,
   },
+  inlineTarget: { flex: 1 },
   text: { flex: 1, gap: 2 },
 });

@@ -18,6 +18,7 @@ import {
 import { ClassKey } from '../chart/ClassKey';
 import { ShareBar } from '../chart/ShareBar';
 import { MapSheetLayout } from '../map/MapSheetLayout';
+import { useLegendSheetHeight } from '../map/useLegendSheetHeight';
 import { DifferenceMap } from './DifferenceMap';
 import { DifferencePlan } from './DifferencePlan';
 import { LocationChangeCard } from './LocationChangeCard';
@@ -35,6 +36,7 @@ export function DifferenceLayout({
   const { floorPlan } = comparison;
   const [{ locations }] = comparison.pairs;
   const isWindowShort = useIsShortWindow();
+  const legendSheetHeightPt = useLegendSheetHeight();
   const [selectedKeys, setSelectedKeys] = useState(new Set<string>());
   const selectedLocations = locations.filter(({ key }) =>
     selectedKeys.has(key)
@@ -52,6 +54,12 @@ export function DifferenceLayout({
     };
   }, [comparison, floorPlan, locations]);
   const keyClasses = planClasses ?? shares.map(({ valueClass }) => valueClass);
+  const legend = (
+    <ClassKey
+      variant="caption"
+      entries={keyClasses.map(valueClass => ({ valueClass }))}
+    />
+  );
 
   function renderMap(
     bottomInsetPt: number,
@@ -61,17 +69,20 @@ export function DifferenceLayout({
       comparison,
       selectedKeys,
       bottomInsetPt,
+      sheetButton,
       onSelect: setSelectedKeys,
     };
     return floorPlan ? (
       <DifferencePlan {...viewProps} floorPlan={floorPlan} />
     ) : (
-      <DifferenceMap {...viewProps} sheetButton={sheetButton} />
+      <DifferenceMap {...viewProps} />
     );
   }
 
   return (
     <MapSheetLayout
+      loweredHeightPt={legendSheetHeightPt}
+      loweredContent={legend}
       renderMap={renderMap}
       summary={
         selectedLocations.length > 0 ? (
@@ -83,14 +94,7 @@ export function DifferenceLayout({
         ) : (
           <>
             {headline}
-            {isWindowShort || floorPlan ? (
-              <ClassKey
-                variant="caption"
-                entries={keyClasses.map(valueClass => ({ valueClass }))}
-              />
-            ) : (
-              <ShareBar shares={shares} />
-            )}
+            {isWindowShort || floorPlan ? legend : <ShareBar shares={shares} />}
           </>
         )
       }

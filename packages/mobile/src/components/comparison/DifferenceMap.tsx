@@ -29,7 +29,7 @@ export function DifferenceMap({
   bottomInsetPt,
   sheetButton,
   onSelect,
-}: DifferenceViewProps & { sheetButton: ReactElement }): ReactElement {
+}: DifferenceViewProps): ReactElement {
   const { colors, colorScheme } = useDesignTokens();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [{ locations }] = comparison.pairs;

@@ -1,4 +1,6 @@
 // What the map and the floor plan of a comparison of two surveys both take.
+import type { ReactElement } from 'react';
+
 import type { SurveyComparison } from '../../models/comparison';
 
 export interface DifferenceViewProps {
@@ -6,5 +8,6 @@ export interface DifferenceViewProps {
   /** The keys of the locations that the sheet shows. */
   selectedKeys: Set<string>;
   bottomInsetPt: number;
+  sheetButton: ReactElement;
   onSelect(locationKeys: Set<string>): void;
 }

@@ -34,7 +34,6 @@ import { HeadlineCard } from '../common/HeadlineCard';
 import { COMPACT_NOTICE_MAX_FONT_SCALE } from '../common/Notice';
 import { RoundButton } from '../common/RoundButton';
 import { LiveResult } from '../evaluation/LiveResult';
-import { HEADLINE_LOWERED_HEIGHT_PT } from '../map/MapSheetLayout';
 import { MapTopBar } from '../map/MapTopBar';
 import { LiveControls } from '../recording/LiveControls';
 import { LIVE_HEADER_HEIGHT_PT } from '../recording/LiveHeader';
@@ -132,8 +131,7 @@ export function LivePlanSurvey({
         onSimChange={slot => surveyRecorder.selectSim(slot)}
         onFollow={following.run}
         topInsetPt={topInsetPt}
-        loweredHeightPt={HEADLINE_LOWERED_HEIGHT_PT}
-        loweredContent={<LoweredLiveValue {...liveView} />}
+        loweredHeadline={<LoweredLiveValue {...liveView} />}
         topBar={
           <MapTopBar notice={null}>
             <View style={styles.topRow}>

@@ -40,6 +40,14 @@ import { PlanRooms } from './PlanRooms';
 
 const FRAME_MARGIN_PT = SPACING.l;
 const MIN_FRAME_HEIGHT_PT = 80;
+const ONE_BUTTON_CORNER = {
+  width: TOUCH_TARGET_PT + SPACING.xs,
+  height: TOUCH_TARGET_PT + SPACING.xs,
+};
+const TWO_BUTTON_CORNER = {
+  ...ONE_BUTTON_CORNER,
+  width: ONE_BUTTON_CORNER.width + SPACING.m + TOUCH_TARGET_PT,
+};
 
 interface PlanCanvasProps {
   floorPlan: FloorPlan;
@@ -55,6 +63,7 @@ interface PlanCanvasProps {
   hasScaleBar?: boolean;
   topInsetPt?: number;
   bottomInsetPt?: number;
+  sheetButton?: ReactElement;
   onTap: PlanTapHandler;
 }
 
@@ -70,6 +79,7 @@ function SizedPlanCanvas({
   hasScaleBar,
   topInsetPt = 0,
   bottomInsetPt = 0,
+  sheetButton,
   onTap,
   width,
   height,
@@ -79,6 +89,7 @@ function SizedPlanCanvas({
     () => chosenFocus ?? getPlanRectangle(floorPlan),
     [chosenFocus, floorPlan]
   );
+  const corner = sheetButton ? TWO_BUTTON_CORNER : ONE_BUTTON_CORNER;
   const frame = useMemo(
     () =>
       avoidBottomRightCorner(
@@ -91,10 +102,10 @@ function SizedPlanCanvas({
             height - topInsetPt - bottomInsetPt - 2 * FRAME_MARGIN_PT
           ),
         },
-        TOUCH_TARGET_PT + SPACING.xs,
+        corner,
         focus
       ),
-    [width, height, topInsetPt, bottomInsetPt, focus]
+    [width, height, topInsetPt, bottomInsetPt, corner, focus]
   );
   const { camera, animatedCamera, gesture, isMoved, resetCamera, zoomIn } =
     usePlanCamera({
@@ -168,6 +179,7 @@ function SizedPlanCanvas({
           isFloating
           onPress={zoomIn}
         />
+        {sheetButton}
       </MapButtons>
     </>
   );

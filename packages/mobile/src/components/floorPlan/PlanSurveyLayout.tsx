@@ -34,10 +34,12 @@ import { listSimCounterparts } from '../../services/floorPlan/planPoints';
 import { getIndoorScale } from '../../signals/indoorScale';
 import { RoomSection } from '../evaluation/RoomSection';
 import {
+  HEADLINE_LOWERED_HEIGHT_PT,
   MapSheetLayout,
   type MapSheetControls,
   type SheetPosition,
 } from '../map/MapSheetLayout';
+import { useLegendSheetHeight } from '../map/useLegendSheetHeight';
 import { PlanCanvas } from './PlanCanvas';
 import { PlanEditorSheets } from './PlanEditorSheets';
 import { PlanLegend } from './PlanLegend';
@@ -59,9 +61,9 @@ interface PlanSurveyLayoutProps extends PlanSurveyData, PropsWithChildren {
   focus?: PlanRectangle;
   topBar: ReactNode;
   topInsetPt?: number;
-  loweredHeightPt?: number;
-  loweredContent?: ReactElement;
   headline: ReactNode;
+  /** What the lowered sheet shows instead of the legend. */
+  loweredHeadline?: ReactElement;
 }
 
 export function PlanSurveyLayout({
@@ -75,9 +77,8 @@ export function PlanSurveyLayout({
   focus,
   topBar,
   topInsetPt,
-  loweredHeightPt,
-  loweredContent,
   headline,
+  loweredHeadline,
   children,
   ...sourceSelection
 }: PlanSurveyLayoutProps): ReactElement {
@@ -87,6 +88,7 @@ export function PlanSurveyLayout({
   const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
   const view = usePlanView(survey, pointMeasurements, evaluation.rooms);
   const isShortWindow = useIsShortWindow();
+  const legendSheetHeightPt = useLegendSheetHeight();
   const remainingPoints = measuring?.remainingPoints ?? [];
   const selectedPoint =
     'pointMeasurement' in mode ? mode.pointMeasurement : null;
@@ -172,9 +174,11 @@ export function PlanSurveyLayout({
         ref={sheetRef}
         onPositionChange={setSheetPosition}
         topInsetPt={topInsetPt}
-        loweredHeightPt={loweredHeightPt}
-        loweredContent={loweredContent}
-        renderMap={bottomInsetPt => (
+        loweredHeightPt={
+          loweredHeadline ? HEADLINE_LOWERED_HEIGHT_PT : legendSheetHeightPt
+        }
+        loweredContent={loweredHeadline ?? legend}
+        renderMap={(bottomInsetPt, sheetButton) => (
           <>
             <PlanCanvas
               floorPlan={floorPlan}
@@ -188,6 +192,7 @@ export function PlanSurveyLayout({
               hasScaleBar
               topInsetPt={topInsetPt}
               bottomInsetPt={bottomInsetPt}
+              sheetButton={sheetButton}
               onTap={handleTap}
             />
             {topBar}

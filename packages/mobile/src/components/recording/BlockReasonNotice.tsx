@@ -10,19 +10,35 @@ import { Notice } from '../common/Notice';
 
 interface BlockReasonNoticeProps {
   blockReason: BlockReason | null;
+  /** Shows the title alone, with the message one tap further. */
+  isCompact?: boolean;
   onDismiss?(): void;
 }
 
 export function BlockReasonNotice({
   blockReason,
+  isCompact,
   onDismiss,
 }: BlockReasonNoticeProps): ReactElement | null {
-  const { openSettings } = useSystemSettings();
+  const { openSettings, explainBlockReason } = useSystemSettings();
   if (!blockReason) {
     return null;
   }
   const { title, message, settingsPage } =
     BLOCK_REASON_DESCRIPTIONS[blockReason];
+  if (isCompact) {
+    return (
+      <Notice
+        tone="warning"
+        message={title}
+        isCompact
+        action={{
+          label: 'Help',
+          onPress: () => explainBlockReason(blockReason),
+        }}
+      />
+    );
+  }
   return (
     <Notice
       tone="warning"

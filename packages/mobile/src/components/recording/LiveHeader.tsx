@@ -10,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { formatNumber } from '../../helpers/formatNumber';
 import { formatTimer } from '../../helpers/formatTime';
 import { useFormatter } from '../../hooks/common/useFormatter';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useVisibleState } from '../../hooks/common/useVisibleState';
 import type { ColorName } from '../../theme/colors';
 import { FLOATING_SHADOW, SPACING } from '../../theme/layout';
@@ -50,6 +51,7 @@ export function LiveHeader(): ReactElement {
   const { colors } = useDesignTokens();
   const { formatDistance } = useFormatter();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const { status, elapsedSec, distanceM, readingCount, blockReason } =
     useVisibleState(liveSurveyStore);
   const serviceBlockReason = useStore(foregroundServiceStore, state =>
@@ -61,7 +63,10 @@ export function LiveHeader(): ReactElement {
   return (
     <MapTopBar
       notice={
-        <BlockReasonNotice blockReason={blockReason ?? serviceBlockReason} />
+        <BlockReasonNotice
+          blockReason={blockReason ?? serviceBlockReason}
+          isCompact={isShortWindow}
+        />
       }
     >
       <View style={styles.row}>

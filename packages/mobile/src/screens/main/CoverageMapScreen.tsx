@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/common/Button';
@@ -18,7 +18,6 @@ import { CoverageHoleCard } from '../../components/heatmap/CoverageHoleCard';
 import { CoverageOverlay } from '../../components/heatmap/CoverageOverlay';
 import { HeatCellCard } from '../../components/heatmap/HeatCellCard';
 import { HeatCellSources } from '../../components/heatmap/HeatCellSources';
-import { HEAT_LEGEND_HEIGHT_PT } from '../../components/heatmap/HeatLegend';
 import { HeatMapView } from '../../components/heatmap/HeatMapView';
 import { SurveyButton } from '../../components/heatmap/SurveyButton';
 import {
@@ -26,7 +25,7 @@ import {
   type MapSheetControls,
   type SheetPosition,
 } from '../../components/map/MapSheetLayout';
-import { SHEET_HANDLE_HEIGHT_PT } from '../../components/map/SheetHandle';
+import { useLegendSheetHeight } from '../../components/map/useLegendSheetHeight';
 import { useDesignTokens } from '../../context/DesignTokensContext';
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useCoverageCamera } from '../../hooks/heatmap/useCoverageCamera';
@@ -46,7 +45,7 @@ const LAYER_SWITCHER_HEIGHT_PT = 52;
 
 export function CoverageMapScreen(): ReactElement {
   const { colors } = useDesignTokens();
-  const { fontScale } = useWindowDimensions();
+  const legendSheetHeightPt = useLegendSheetHeight();
   const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<MapSheetControls>(null);
@@ -177,10 +176,7 @@ export function CoverageMapScreen(): ReactElement {
       <MapSheetLayout
         ref={sheetRef}
         topInsetPt={insets.top}
-        loweredHeightPt={
-          SHEET_HANDLE_HEIGHT_PT +
-          HEAT_LEGEND_HEIGHT_PT * Math.max(1, fontScale)
-        }
+        loweredHeightPt={legendSheetHeightPt}
         renderMap={renderMap}
         summary={renderSummary()}
         onPositionChange={setSheetPosition}

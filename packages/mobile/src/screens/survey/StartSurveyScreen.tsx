@@ -138,7 +138,7 @@ export function StartSurveyScreen({
         description={block?.title ?? description}
         isSelected={signalType === selectedType}
         isDisabled={block !== null}
-        accessory={
+        button={
           settingsPage && (
             <Button
               label="Settings"

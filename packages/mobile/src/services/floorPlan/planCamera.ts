@@ -116,11 +116,11 @@ export function fitCamera(
 /** Returns the part of `frame` beside or above its corner that suits `focus`. */
 export function avoidBottomRightCorner(
   frame: ViewRectangle,
-  cornerSizePt: number,
+  corner: Pick<ViewRectangle, 'width' | 'height'>,
   focus: PlanRectangle
 ): ViewRectangle {
-  const beside = { ...frame, width: frame.width - cornerSizePt };
-  const above = { ...frame, height: frame.height - cornerSizePt };
+  const beside = { ...frame, width: frame.width - corner.width };
+  const above = { ...frame, height: frame.height - corner.height };
   return fitCamera(focus, beside).ptPerM > fitCamera(focus, above).ptPerM
     ? beside
     : above;
