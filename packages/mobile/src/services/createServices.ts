@@ -4,16 +4,17 @@ import { createCarrierStore, type CarrierStore } from '../stores/carrierStore';
 import { createHeatmapStore, type HeatmapStore } from '../stores/heatmapStore';
 import {
   createMapSelectionStore,
-  EMPTY_MAP_FILTERS,
   type MapSelectionStore,
 } from '../stores/mapSelectionStore';
 import { SurveyEvaluator } from './analysis/evaluation/SurveyEvaluator';
 import { SurveyReader } from './analysis/SurveyReader';
-import { runInBackground } from './api/backgroundTask';
 import { SurveyArchive } from './archive/SurveyArchive';
 import { SurveyPreviewLoader } from './archive/SurveyPreviewLoader';
-import { migrateLegacyTargets } from './archive/legacyTargets';
 import { SurveyComparer } from './comparison/SurveyComparer';
+import {
+  createServiceLifecycle,
+  type ServiceLifecycle,
+} from './createServiceLifecycle';
 import {
   createSharingServices,
   type SharingServices,
@@ -21,7 +22,6 @@ import {
 import { HeatExporter } from './export/HeatExporter';
 import { PointExporter } from './export/PointExporter';
 import { SurveyExporter } from './export/SurveyExporter';
-import { deleteAllUnusedImages } from './floorPlan/planImages';
 import { CarrierTracker } from './heatmap/CarrierTracker';
 import { HeatAnalyzer } from './heatmap/HeatAnalyzer';
 import { HeatmapService } from './heatmap/HeatmapService';
@@ -35,7 +35,7 @@ import { ReportExporter } from './report/ReportExporter';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
 
 export interface Services
-  extends ServiceContext, RecordingServices, SharingServices {
+  extends ServiceContext, RecordingServices, SharingServices, ServiceLifecycle {
   surveyArchive: SurveyArchive;
   surveyReader: SurveyReader;
   surveyEvaluator: SurveyEvaluator;
@@ -52,13 +52,6 @@ export interface Services
   heatmapStore: HeatmapStore;
   carrierStore: CarrierStore;
   mapSelectionStore: MapSelectionStore;
-  /**
-   * Migrates, cleans up and resumes. Every call shares the first one's result,
-   * unless that failed.
-   */
-  startServices(): Promise<void>;
-  /** Deletes every survey, queue and cache. Settings and the account stay. */
-  clearLocalData(): Promise<void>;
 }
 
 export function createServices(platform: Platform): Services {
@@ -88,19 +81,6 @@ export function createServices(platform: Platform): Services {
       mapSelectionStore.setState({ uploadedBy: null });
     }
   });
-  let startup: Promise<void> | null = null;
-
-  async function runStartup(): Promise<void> {
-    // Clean-up can be long, or fail on a full disk. The app starts regardless.
-    runInBackground(surveyArchive.deleteHiddenSurveys());
-    runInBackground(platform.fileStorage.deleteTemporaryFiles());
-    runInBackground(deleteAllUnusedImages(context));
-    await migrateLegacyTargets(context);
-    await carrierTracker.loadCarriers();
-    runInBackground(platform.storageReserve.reserveSpace());
-    await sharing.startSharingServices();
-    await recording.startRecordingServices();
-  }
 
   return {
     ...context,
@@ -134,27 +114,13 @@ export function createServices(platform: Platform): Services {
     heatmapStore,
     carrierStore,
     mapSelectionStore,
-    startServices() {
-      startup ??= runStartup().catch(error => {
-        startup = null;
-        throw error;
-      });
-      return startup;
-    },
-    async clearLocalData() {
-      await recording.surveyRecorder.abortSurvey();
-      await surveyArchive.deleteAllSurveys();
-      recording.recoveryStore.setState({ interruptedSurveys: [] });
-      await sharing.clearSharingData();
-      await platform.fileStorage.deleteTemporaryFiles();
-      await deleteAllUnusedImages(context);
-      try {
-        context.simRegistrationStore.setState({}, true);
-        mapSelectionStore.setState(EMPTY_MAP_FILTERS);
-      } catch (error) {
-        // The disk can still be full, and the surveys are deleted by now.
-        console.warn('The key-value store could not be reset.', error);
-      }
-    },
+    ...createServiceLifecycle({
+      context,
+      recording,
+      sharing,
+      surveyArchive,
+      carrierTracker,
+      mapSelectionStore,
+    }),
   };
 }

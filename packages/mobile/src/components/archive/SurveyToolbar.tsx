@@ -1,5 +1,6 @@
 // The actions on one saved survey: a row of frequent ones, and a menu of the rest.
 import { useNavigation } from '@react-navigation/native';
+import { surveyNameSchema } from '@wavetrail/shared';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
@@ -24,8 +25,8 @@ import { BottomBar } from '../common/BottomBar';
 import { Notice } from '../common/Notice';
 import { SurveyPicker } from '../comparison/SurveyPicker';
 import { ExportToolbar } from '../export/ExportToolbar';
+import { RenameSheet } from '../form/RenameSheet';
 import { NoteSheet } from './NoteSheet';
-import { RenameSheet } from './RenameSheet';
 
 interface SurveyToolbarProps {
   survey: Survey;
@@ -39,7 +40,7 @@ export function SurveyToolbar({
   analysis,
   simCount,
 }: SurveyToolbarProps): ReactElement {
-  const { fleetStore, uploadQueueStore } = useServices();
+  const { fleetStore, surveyArchive, uploadQueueStore } = useServices();
   const navigation = useNavigation();
   const fleet = useStore(fleetStore, state => state.fleet);
   const queuedUpload = useStore(uploadQueueStore, state =>
@@ -54,7 +55,7 @@ export function SurveyToolbar({
   );
   const [editedField, setEditedField] = useState<'name' | 'note' | null>(null);
   const [isPickingSurvey, setIsPickingSurvey] = useState(false);
-  const sheetProps = { survey, onClose: () => setEditedField(null) };
+  const closeSheet = (): void => setEditedField(null);
 
   const rowActions: ToolbarAction[] = [];
   if (analysis?.bounds) {
@@ -123,8 +124,18 @@ export function SurveyToolbar({
           { label: 'More', icon: Ellipsis, actions: menuActions },
         ]}
       />
-      {editedField === 'name' && <RenameSheet {...sheetProps} />}
-      {editedField === 'note' && <NoteSheet {...sheetProps} />}
+      {editedField === 'name' && (
+        <RenameSheet
+          title="Rename survey"
+          name={survey.name}
+          nameSchema={surveyNameSchema}
+          onSave={name => surveyArchive.editSurvey(survey.id, { name })}
+          onClose={closeSheet}
+        />
+      )}
+      {editedField === 'note' && (
+        <NoteSheet survey={survey} onClose={closeSheet} />
+      )}
       {isPickingSurvey && (
         <SurveyPicker
           surveys={[{ ...survey, hasUnusedSim: simCount > 1 }]}

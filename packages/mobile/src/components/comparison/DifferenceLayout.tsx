@@ -9,7 +9,7 @@ import {
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import type { SurveyComparison } from '../../models/comparison';
-import { listDifferencePlanClasses } from '../../services/comparison/differenceMap';
+import { listDifferencePlanClasses } from '../../services/comparison/differencePlan';
 import { getClassShares } from '../../signals/classShares';
 import {
   getChangeClassIndex,

@@ -10,7 +10,7 @@ import {
 import {
   createDifferenceHeatmap,
   listDifferenceMarkers,
-} from '../../services/comparison/differenceMap';
+} from '../../services/comparison/differencePlan';
 import { PlanCanvas } from '../floorPlan/PlanCanvas';
 import type { DifferenceViewProps } from './DifferenceViewProps';
 

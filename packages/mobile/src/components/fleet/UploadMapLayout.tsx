@@ -97,11 +97,7 @@ export function UploadMapLayout({
           followCamera={camera}
           viewport={viewport}
           topInsetPt={0}
-          selectedHeatCell={
-            selectedCell?.heatmap === heatmap
-              ? selectedCell.heatCell
-              : undefined
-          }
+          selectedHeatCell={card.outlinedHeatCell}
           selectedHole={selectedHole}
           bottomInsetPt={bottomInsetPt}
           onViewportChange={setViewport}

@@ -9,8 +9,9 @@ import { usePlanUnits } from '../../hooks/floorPlan/usePlanUnits';
 import type { IndoorSurvey, PointMeasurement } from '../../models/survey';
 import { getRoomTarget } from '../../signals/evaluation/surveyTargets';
 import { ActionMenu } from '../common/ActionMenu';
+import { RenameSheet } from '../form/RenameSheet';
+import { requiredLabelSchema } from '../pointMeasurement/labelSchema';
 import { PlanPointMenu } from './PlanPointMenu';
-import { PointNameSheet } from './PointNameSheet';
 import { RoomSheet } from './RoomSheet';
 
 interface PlanEditorSheetsProps {
@@ -52,12 +53,20 @@ function RoomMenu({
 export function PlanEditorSheets(
   props: PlanEditorSheetsProps
 ): ReactElement | null {
-  const { mode } = props.editor;
+  const { mode, changePoint, closeEditor } = props.editor;
   switch (mode.kind) {
     case 'pointMenu':
       return <PlanPointMenu {...props} {...mode} />;
     case 'renamePoint':
-      return <PointNameSheet {...props} {...mode} />;
+      return (
+        <RenameSheet
+          title="Rename spot"
+          name={mode.pointMeasurement.label}
+          nameSchema={requiredLabelSchema}
+          onSave={label => changePoint(mode.pointMeasurement, { label })}
+          onClose={closeEditor}
+        />
+      );
     case 'roomMenu':
       return <RoomMenu {...props} />;
     case 'editRoom':

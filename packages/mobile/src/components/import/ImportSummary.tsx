@@ -9,8 +9,8 @@ import {
   formatNumber,
   joinDetails,
 } from '../../helpers/formatNumber';
+import { formatList } from '../../helpers/formatText';
 import { useShowOnMap } from '../../hooks/heatmap/useShowOnMap';
-import { formatList } from '../../services/import/importNotes';
 import type { ImportResult } from '../../services/import/ImportResult';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';

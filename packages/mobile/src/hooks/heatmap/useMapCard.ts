@@ -30,6 +30,8 @@ interface CardState {
 }
 
 interface MapCard extends CardState {
+  /** The heat cell of `selectedCell`, if it is in the current heatmap. */
+  outlinedHeatCell?: HeatCell;
   /** Returns false, and closes the card, if no heat cell is at `coordinate`. */
   selectHeatCell(coordinate: Coordinate): boolean;
   selectHole(hole: CoverageHole): void;
@@ -101,6 +103,7 @@ export function useMapCard(
   return {
     selectedCell: currentCell ?? selectedCell,
     selectedHole,
+    outlinedHeatCell: currentCell?.heatCell,
     selectHeatCell(coordinate) {
       const tappedCell = findHeatCell(heatmap, coordinate);
       setState({ selectedCell: tappedCell });

@@ -110,11 +110,7 @@ export function CoverageMapScreen(): ReactElement {
               ? LAYER_SWITCHER_HEIGHT_PT
               : 0)
           }
-          selectedHeatCell={
-            selectedCell?.heatmap === heatmap
-              ? selectedCell.heatCell
-              : undefined
-          }
+          selectedHeatCell={card.outlinedHeatCell}
           selectedHole={selectedHole}
           bottomInsetPt={bottomInsetPt}
           onViewportChange={setViewport}

@@ -3,6 +3,7 @@ import type { Coordinate } from '@wavetrail/shared';
 import { max } from 'd3-array';
 
 import { joinDetails } from '../../helpers/formatNumber';
+import { uncapitalizeText } from '../../helpers/formatText';
 import { getBearingDegrees, getDistanceM } from '../../helpers/geometry';
 import type { UnitFormatter } from '../../signals/unitFormatter';
 import { NO_SERVICE_CLASS } from '../../signals/valueClasses';
@@ -28,7 +29,7 @@ function describeCause({ cause, causeShares }: CoverageHole): string {
   const { label } = cause;
   const causeShare = max(causeShares, ({ share }) => share) ?? 1;
   return causeShare < MIN_UNQUALIFIED_SHARE
-    ? `Mostly ${label[0].toLowerCase()}${label.slice(1)}`
+    ? `Mostly ${uncapitalizeText(label)}`
     : label;
 }
 

@@ -4,22 +4,19 @@ import {
   FINEST_ZOOM_LEVEL,
   GEOHASH_ZOOM_LEVEL,
   getParentCells,
-  VALUE_COLUMNS,
   type GridCell,
 } from '@wavetrail/shared';
 import { cross, pairs, range } from 'd3-array';
 
 import type { SqlConnection, SqlValue } from '../../platform/Storage';
 import { executeTransaction, type Transaction } from '../database/transaction';
-import { SIGNAL_TYPE_KEYS } from './heatKeys';
 import {
-  AGGREGATED_READING_KEY,
-  buildSampleAggregation,
-  buildSampleSelection,
-  GROUP_KEYS,
-  listStatistics,
-  type Statistic,
-} from './heatSamples';
+  buildAggregateUpsert,
+  buildFinestInsert,
+  buildParentInsert,
+} from './aggregateStatements';
+import { SIGNAL_TYPE_KEYS } from './heatKeys';
+import { AGGREGATED_READING_KEY } from './heatSamples';
 
 /**
  * Finest first. The level between the first two would add a third to the table,
@@ -39,15 +36,6 @@ export const MIN_AGGREGATION_BATCH_SIZE = 30;
 /** Bounds the memory and the log of one transaction in aggregateBacklog. */
 export const BACKLOG_BATCH_SIZE = 10_000;
 
-const STATISTICS = listStatistics(VALUE_COLUMNS);
-
-const AGGREGATE_COLUMNS = `zoomLevel, gridRow, gridColumn, ${GROUP_KEYS},
-  ${STATISTICS.map(({ name }) => name).join(',')}`;
-
-const COMBINED_STATISTICS = STATISTICS.map(
-  ({ name, combiner }) => `${combiner}(${name})`
-).join(',');
-
 /** Lets SQLite use the primary key, whose first column is signalTypeKey. */
 const ANY_SIGNAL_TYPE = `signalTypeKey IN (${Object.values(SIGNAL_TYPE_KEYS)})`;
 
@@ -56,42 +44,6 @@ const IN_GRID_CELLS = `(gridRow, gridColumn) IN (
   SELECT CAST(value ->> 'row' AS INTEGER), CAST(value ->> 'column' AS INTEGER)
   FROM json_each(?)
 )`;
-
-/** Inserts the finest aggregates of the readings that match `condition`. */
-function buildFinestInsert(table: string, condition: string): string {
-  const samples = buildSampleSelection(
-    FINEST_ZOOM_LEVEL,
-    VALUE_COLUMNS,
-    condition
-  );
-  return `
-    INSERT INTO ${table} (${AGGREGATE_COLUMNS})
-    SELECT ${FINEST_ZOOM_LEVEL}, *
-    FROM (${buildSampleAggregation(samples, VALUE_COLUMNS)})`;
-}
-
-/** Inserts the aggregates at `parentLevel` of the rows at `childLevel`. */
-function buildParentInsert(
-  table: string,
-  childLevel: number,
-  parentLevel: number,
-  condition: string = 'TRUE'
-): string {
-  const shift = childLevel - parentLevel;
-  const groups = `gridRow >> ${shift}, gridColumn >> ${shift}, ${GROUP_KEYS}`;
-  return `
-    INSERT INTO ${table} (${AGGREGATE_COLUMNS})
-    SELECT ${parentLevel}, ${groups}, ${COMBINED_STATISTICS} FROM ${table}
-    WHERE zoomLevel = ${childLevel} AND ${condition} GROUP BY ${groups}`;
-}
-
-function buildAssignment({ name, combiner }: Statistic): string {
-  const operands = `${name}, excluded.${name}`;
-  // The scalar min and max return null if either argument is null.
-  return combiner === 'sum'
-    ? `${name} = ${name} + excluded.${name}`
-    : `${name} = coalesce(${combiner}(${operands}), ${operands})`;
-}
 
 /** Gives a carrierKey to each carrier of the readings that match `condition`. */
 export async function registerCarriers(
@@ -128,10 +80,7 @@ async function advanceWatermark(
       buildParentInsert('heatIncrements', childLevel, parentLevel)
     );
   }
-  await transaction.execute(
-    `INSERT INTO heatAggregates SELECT * FROM heatIncrements WHERE TRUE
-     ON CONFLICT DO UPDATE SET ${STATISTICS.map(buildAssignment).join(',')}`
-  );
+  await transaction.execute(buildAggregateUpsert('heatIncrements'));
   await transaction.execute('DELETE FROM heatIncrements');
   await transaction.execute(
     'UPDATE storageState SET aggregatedReadingKey = ?',

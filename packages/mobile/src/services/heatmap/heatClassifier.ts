@@ -10,6 +10,7 @@ import {
 } from '@wavetrail/shared';
 import { greatest, sum as sumValues } from 'd3-array';
 
+import { CATEGORY_COLORS } from '../../signals/categoryColors';
 import { getNetworkTypeShares } from '../../signals/classShares';
 import {
   getValueScale,
@@ -39,15 +40,7 @@ export interface HeatClassifier {
   hasPartialOutage(heatCell: HeatCell): boolean;
 }
 
-/** From the colour-blind-safe Okabe-Ito palette. */
-const CARRIER_COLORS = [
-  '#0072B2',
-  '#E69F00',
-  '#009E73',
-  '#CC79A7',
-  '#56B4E9',
-  '#D55E00',
-];
+const CARRIER_COLORS = CATEGORY_COLORS.slice(0, 6);
 
 export const MAX_CARRIER_CLASS_COUNT = CARRIER_COLORS.length;
 

@@ -3,6 +3,7 @@
 import { sum } from 'd3-array';
 
 import { formatCount, formatNumber } from '../../helpers/formatNumber';
+import { formatList } from '../../helpers/formatText';
 import { sanitizeText } from '../../helpers/sanitizeText';
 import type { SkippedRowGroup } from './ImportResult';
 import type { DuplicateCounts } from './ReadingWriter';
@@ -10,23 +11,9 @@ import type { CompletedDraft } from './SurveyDraft';
 
 export const OWN_APP_NAME = 'Wavetrail';
 
-const MAX_LISTED_ITEM_COUNT = 3;
+const MAX_LISTED_REASON_COUNT = 3;
 const MAX_STORED_NOTE_COUNT = 10;
 const MAX_STORED_NOTE_LENGTH = 500;
-
-/** Returns "a", "a and b" or "a, b, c and 4 more". */
-export function formatList(
-  items: string[],
-  maxItemCount: number = MAX_LISTED_ITEM_COUNT
-): string {
-  const listedItems = items.slice(0, maxItemCount);
-  if (items.length > listedItems.length) {
-    listedItems.push(`${formatNumber(items.length - listedItems.length)} more`);
-  }
-  return [listedItems.slice(0, -1).join(', '), listedItems.at(-1)]
-    .filter(Boolean)
-    .join(' and ');
-}
 
 export function describeExistingReadings(
   drafts: CompletedDraft[],
@@ -106,7 +93,7 @@ function describeSkippedRows(groups: SkippedRowGroup[]): string | null {
   }
   const rowCount = sum(groups, group => group.rowCount);
   const reasons = groups
-    .slice(0, MAX_LISTED_ITEM_COUNT)
+    .slice(0, MAX_LISTED_REASON_COUNT)
     .map(group =>
       groups.length === 1
         ? `${group.reason}.`

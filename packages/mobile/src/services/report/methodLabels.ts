@@ -3,6 +3,7 @@ import type { Metric } from '@wavetrail/shared';
 import { format } from 'date-fns/format';
 
 import { joinDetails } from '../../helpers/formatNumber';
+import { joinSentences } from '../../helpers/formatText';
 import { formatDate } from '../../helpers/formatTime';
 import type { Survey } from '../../models/survey';
 import { isSameTarget, type Target } from '../../models/target';
@@ -15,7 +16,6 @@ import {
 } from '../../signals/signalDefinitions';
 import type { Statistic } from '../../signals/statisticLabels';
 import type { UnitFormatter } from '../../signals/unitFormatter';
-import { joinSentences } from './document/layout';
 import { getSignalReport } from './signalReports/signalReports';
 
 export function describeTarget(

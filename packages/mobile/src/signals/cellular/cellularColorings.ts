@@ -2,6 +2,7 @@
 import { least } from 'd3-array';
 
 import type { RoutePoint } from '../../models/series';
+import { CATEGORY_COLORS } from '../categoryColors';
 import type { PathColoring } from '../pathColoring';
 import {
   getNetworkClass,
@@ -15,17 +16,6 @@ import type { CellularSummary, ServingCellSummary } from './CellularSummarizer';
 import { createServingCellKeyGetter } from './servingCellKey';
 import { getServingCellTitle } from './servingCellLabels';
 
-/** The colour-blind-safe Okabe-Ito palette, with a darker yellow and a purple. */
-const CATEGORY_COLORS = [
-  '#0072B2',
-  '#E69F00',
-  '#009E73',
-  '#CC79A7',
-  '#56B4E9',
-  '#D55E00',
-  '#B5A800',
-  '#7A4FC9',
-];
 /** With more serving cells, their names would cover the map. */
 const MAX_LEGEND_CELL_COUNT = 4;
 

@@ -6,6 +6,7 @@ import {
   formatShare,
   joinDetails,
 } from '../../helpers/formatNumber';
+import { uncapitalizeText } from '../../helpers/formatText';
 import {
   formatDuration,
   formatTimeWithSeconds,
@@ -59,7 +60,7 @@ export function describeMixedCauses(
 ): string | null {
   const otherLabels = otherCauses
     .map(cause => getCauseLabel(cause, metric))
-    .map(label => label[0].toLowerCase() + label.slice(1));
+    .map(uncapitalizeText);
   return causeShare < 1
     ? `For ${formatShare(causeShare)} of it, otherwise ${otherLabels.join(', or ')}`
     : null;

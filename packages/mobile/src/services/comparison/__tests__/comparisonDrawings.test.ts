@@ -8,11 +8,8 @@ import {
   ORIGIN,
 } from '../../../../test/factories';
 import { createFloorPlan } from '../../../../test/indoor';
-import {
-  createDifferenceHeatmap,
-  getDifferenceBounds,
-  listDifferenceCells,
-} from '../differenceMap';
+import { getDifferenceBounds, listDifferenceCells } from '../differenceMap';
+import { createDifferenceHeatmap } from '../differencePlan';
 import { buildDistributionGeometry } from '../distributionGeometry';
 
 const RULES = { metric: 'wifi', isLowWorse: true };

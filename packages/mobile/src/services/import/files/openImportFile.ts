@@ -4,6 +4,7 @@ import { sum } from 'd3-array';
 import { strFromU8 } from 'fflate';
 
 import { UserFacingError } from '../../../helpers/errors';
+import { formatList } from '../../../helpers/formatText';
 import type { FileStorage, PickedFile } from '../../../platform/FileStorage';
 import { assertWithinLimit, BYTES_PER_MB } from '../../surveyFile/limits';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../surveyFile/manifest';
 import { assertNotCancelled } from '../../surveyFile/transfer';
 import { IMPORT_FORMATS } from '../formats/importFormats';
-import { formatList } from '../importNotes';
 import { createRangeReader, type ByteSource } from './ByteSource';
 import { detectFormat, type CsvFile } from './detectFormat';
 import { openGzipSource } from './gzipSource';

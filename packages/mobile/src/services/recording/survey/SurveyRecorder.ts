@@ -2,32 +2,27 @@
 // after another, and repeating an action has no further effect.
 import type { SignalType } from '@wavetrail/shared';
 
-import { UserFacingError } from '../../../helpers/errors';
 import { createSerialQueue } from '../../../helpers/serialQueue';
 import type { BlockReason } from '../../../models/blockReasons';
 import type { PlannedPoint } from '../../../models/floorPlan';
 import type { FollowedSource } from '../../../models/followedSource';
 import type { PointMeasurement } from '../../../models/survey';
-import { updateSurvey } from '../../database/surveys';
 import { PointMeasurer, type PlanPlacement } from '../points/PointMeasurer';
 import type { RecordingContext } from '../RecordingContext';
 import { queryScanLevels } from '../recordingQueries';
 import { MeterLoop } from './MeterLoop';
 import { SamplingLoop } from './SamplingLoop';
 import {
-  findLastMeasurementTime,
-  insertSnapshot,
-  markSurveySaved,
-} from './surveyCompletion';
+  saveSession,
+  saveSessionSnapshot,
+  storeSessionStatus,
+} from './sessionWrites';
 import {
   endPause,
   openSession,
   type SurveyOptions,
   type SurveySession,
 } from './SurveySession';
-
-/** A second snapshot within this time is a double tap. */
-const SNAPSHOT_DEBOUNCE_MS = 1000;
 
 export class SurveyRecorder {
   private readonly enqueueTask = createSerialQueue();
@@ -97,32 +92,16 @@ export class SurveyRecorder {
       if (this.session && !this.samplingLoop && !this.meterLoop) {
         endPause(this.session);
         this.startSampling(this.session);
-        await this.storeStatus(this.session, 'recording');
+        await storeSessionStatus(this.context, this.session, 'recording');
       }
     });
   }
 
   /** Resolves to the id of a saved copy. The survey itself carries on. */
   saveSnapshot(): Promise<string> {
-    return this.enqueueTask(async () => {
-      const { session } = this;
-      if (!session || (await this.isEmpty(session))) {
-        throw new UserFacingError(
-          'There’s nothing to save yet. Wait for a reading or mark a spot.'
-        );
-      }
-      const { survey, timeBase, lastSnapshot } = session;
-      const timeMs = timeBase.getTimeMs();
-      if (
-        lastSnapshot &&
-        timeMs - lastSnapshot.savedAt < SNAPSHOT_DEBOUNCE_MS
-      ) {
-        return lastSnapshot.surveyId;
-      }
-      const surveyId = await insertSnapshot(this.context, survey, timeMs);
-      session.lastSnapshot = { surveyId, savedAt: timeBase.getTimeMs() };
-      return surveyId;
-    });
+    return this.enqueueTask(() =>
+      saveSessionSnapshot(this.context, this.session)
+    );
   }
 
   /**
@@ -139,17 +118,7 @@ export class SurveyRecorder {
       const { session, context } = this;
       if (session) {
         await this.stopMeasuring();
-        endPause(session);
-        const { survey, timeBase, pauses } = session;
-        if (await this.isEmpty(session)) {
-          await context.surveyArchive.deleteSurveys([survey.id]);
-        } else {
-          await markSurveySaved(context, survey.id, {
-            endedAt: timeBase.getTimeMs(),
-            pauses,
-          });
-          this.lastSavedSurveyId = survey.id;
-        }
+        this.lastSavedSurveyId = await saveSession(context, session);
         this.closeSession();
       }
       return this.lastSavedSurveyId;
@@ -287,28 +256,11 @@ export class SurveyRecorder {
       status: 'paused',
       blockReason,
     });
-    await this.storeStatus(this.session, 'paused');
+    await storeSessionStatus(this.context, this.session, 'paused');
   }
 
   private async stopMeasuring(): Promise<void> {
     await this.pointMeasurer.cancelMeasurement();
     await this.pauseSampling(null);
-  }
-
-  /** A failure loses nothing, because recovery treats both statuses alike. */
-  private storeStatus(
-    { survey, pauses }: SurveySession,
-    status: 'recording' | 'paused'
-  ): Promise<void> {
-    return this.context.database
-      .runTransaction(transaction =>
-        updateSurvey(transaction, survey.id, { status, pauses })
-      )
-      .catch(() => undefined);
-  }
-
-  private async isEmpty({ survey }: SurveySession): Promise<boolean> {
-    const { database } = this.context;
-    return (await findLastMeasurementTime(database, survey.id)) === null;
   }
 }

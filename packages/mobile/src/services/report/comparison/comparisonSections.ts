@@ -2,6 +2,7 @@
 import { GEOHASH_ZOOM_LEVEL, getGridCellCenter } from '@wavetrail/shared';
 
 import { formatCoordinate } from '../../../helpers/formatNumber';
+import { joinSentences } from '../../../helpers/formatText';
 import type {
   LocationChange,
   PairComparison,
@@ -27,7 +28,7 @@ import {
 import { getDefinitionOfMetric } from '../../../signals/signalDefinitions';
 import { describeDistribution } from '../../comparison/distributionGeometry';
 import { renderDistributionChart } from '../charts/distributionChart';
-import { joinSentences, type ReportSection } from '../document/layout';
+import type { ReportSection } from '../document/layout';
 import { html } from '../document/markup';
 import {
   describeRowLimit,

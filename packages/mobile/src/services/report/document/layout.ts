@@ -96,10 +96,3 @@ export function renderStatistics(statistics: Statistic[]): Markup {
   );
   return html`<dl class="statistics">${items}</dl>`;
 }
-
-/** Joins the sentences that are present. */
-export function joinSentences(
-  ...sentences: (string | false | null | undefined)[]
-): string {
-  return sentences.filter(Boolean).join(' ');
-}

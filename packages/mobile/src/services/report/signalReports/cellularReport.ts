@@ -1,16 +1,9 @@
 // The cellular part of a report: network types, carriers, bands and serving cells.
-import type { Metric } from '@wavetrail/shared';
 import { groups, sort, sum } from 'd3-array';
 
 import { formatNumber, formatShare } from '../../../helpers/formatNumber';
-import { createSignalSample } from '../../../models/series';
-import { getPrimaryMetricOfSurvey } from '../../../models/survey';
 import { describeBand, getBand } from '../../../signals/cellular/band';
-import {
-  CellularSummarizer,
-  type CellularSummary,
-  type ServingCellSummary,
-} from '../../../signals/cellular/CellularSummarizer';
+import type { ServingCellSummary } from '../../../signals/cellular/CellularSummarizer';
 import {
   describePingPongs,
   describeRadio,
@@ -30,57 +23,12 @@ import {
 } from '../document/tables';
 import type { SimReport } from '../survey/SimReport';
 import { summarizeSurveyValues } from '../survey/valueSections';
+import { summarizeNetwork, type NetworkSummary } from './networkSummary';
 import type { SignalReport } from './SignalReport';
 
 const MAX_BAND_ROW_COUNT = 12;
 const MAX_SERVING_CELL_ROW_COUNT = 12;
 const MAX_NAMED_CARRIER_COUNT = 3;
-
-/** Describes the route, or the point measurements if there is no route. */
-interface NetworkSummary extends CellularSummary {
-  /** The metric of the sums in `servingCells`. */
-  metric: Metric;
-  sampleNoun: 'readings' | 'spots';
-  sampleCount: number;
-}
-
-function summarizeNetwork({
-  survey,
-  analysis,
-  points,
-}: SimReport): NetworkSummary {
-  const {
-    metric,
-    readingCount,
-    networkTypeShares = [],
-    servingCells = [],
-    handovers = [],
-  } = analysis;
-  if (readingCount > 0) {
-    return {
-      networkTypeShares,
-      servingCells,
-      handovers,
-      metric,
-      sampleNoun: 'readings',
-      sampleCount: readingCount,
-    };
-  }
-  const summarizer = new CellularSummarizer();
-  for (const { measurement, ratedValue } of points) {
-    summarizer.addPoint({
-      ...createSignalSample(measurement),
-      ...ratedValue,
-      isHandover: false,
-    });
-  }
-  return {
-    ...summarizer.getResult(),
-    metric: getPrimaryMetricOfSurvey(survey),
-    sampleNoun: 'spots',
-    sampleCount: points.length,
-  };
-}
 
 function describeCarriers(report: SimReport): string {
   const { servingCells } = summarizeNetwork(report);

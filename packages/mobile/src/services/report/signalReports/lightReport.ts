@@ -1,4 +1,5 @@
 // The light part of a report: each limit of the target, and the illuminance.
+import { joinSentences } from '../../../helpers/formatText';
 import type {
   IlluminanceSummary,
   LightingCheck,
@@ -13,7 +14,7 @@ import {
 } from '../../../signals/light/illuminanceLabels';
 import { getValueClass } from '../../../signals/valueClasses';
 import type { HistogramBar } from '../charts/histogram';
-import { joinSentences, type ReportSection } from '../document/layout';
+import type { ReportSection } from '../document/layout';
 import { renderTable } from '../document/tables';
 import { renderVerdictCell } from '../document/verdicts';
 import { describeQuantity, formatClassRange } from '../drawings/legend';

@@ -1,12 +1,8 @@
 // The WiFi and Bluetooth parts of a report: networks, channels and devices.
-import { greatest, groups, max, sort } from 'd3-array';
+import { groups, max } from 'd3-array';
 
 import { formatCount, formatNumber } from '../../../helpers/formatNumber';
-import {
-  isScan,
-  type RadioDetail,
-  type ScanType,
-} from '../../../models/reading';
+import type { RadioDetail, ScanType } from '../../../models/reading';
 import {
   ABOVE_RANGE_LABEL,
   getTransmitterName,
@@ -14,6 +10,7 @@ import {
 import type { UnitFormatter } from '../../../signals/unitFormatter';
 import { countAccessPointsByChannel } from '../../../signals/wifi/wifiChannels';
 import { groupByNetwork } from '../../../signals/wifi/wifiNetworks';
+import { listTransmitters } from '../../floorPlan/strongestTransmitters';
 import { renderHistogram } from '../charts/histogram';
 import type { ReportSection } from '../document/layout';
 import { html } from '../document/markup';
@@ -29,28 +26,18 @@ const CHANNEL_BAR_HEIGHT_PX = 36;
 /** `rssi` is the best level. */
 type Transmitter = RadioDetail & { meanRssi?: number | null };
 
-/** A null level is above the valid range. */
-function getSortLevel({ rssi }: RadioDetail): number {
-  return rssi ?? Infinity;
-}
-
 /** Uses the point measurements if the route has no scan. Sorted by descending RSSI. */
-function listTransmitters({ transmitters, points }: SimReport): Transmitter[] {
+function listReportedTransmitters({
+  transmitters,
+  points,
+}: SimReport): Transmitter[] {
   if (transmitters.length > 0) {
     return transmitters.map(summary => ({
       ...summary,
       rssi: summary.bestRssi,
     }));
   }
-  const details = points.flatMap(({ measurement }) =>
-    isScan(measurement) ? measurement.radioDetails : []
-  );
-  return sort(
-    groups(details, detail => detail.transmitterId).flatMap(
-      ([, members]) => greatest(members, getSortLevel) ?? []
-    ),
-    detail => -getSortLevel(detail)
-  );
+  return listTransmitters(points.map(point => point.measurement));
 }
 
 function formatBestLevel(
@@ -165,7 +152,7 @@ export const WIFI_REPORT: SignalReport = {
     'Data speed, roaming and interference were not tested. Another device can read several dB higher or lower.',
   summarizeValues: summarizeSurveyValues,
   listDetailSections(report) {
-    const accessPoints = listTransmitters(report);
+    const accessPoints = listReportedTransmitters(report);
     return accessPoints.length > 0
       ? [
           createNetworkSection(accessPoints, report),
@@ -182,7 +169,7 @@ export const BLE_REPORT: SignalReport = {
     'Only devices that advertise are heard, and one that changes its address is counted again. Another phone can read several dB higher or lower.',
   summarizeValues: summarizeSurveyValues,
   listDetailSections(report) {
-    const devices = listTransmitters(report);
+    const devices = listReportedTransmitters(report);
     return devices.length > 0 ? [createDeviceSection(devices, report)] : [];
   },
 };

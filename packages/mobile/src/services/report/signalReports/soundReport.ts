@@ -1,6 +1,6 @@
 // The sound part of a report: Leq and the exceeded levels.
+import { joinSentences } from '../../../helpers/formatText';
 import { listNoiseStatistics } from '../../../signals/sound/noiseLabels';
-import { joinSentences } from '../document/layout';
 import {
   summarizePointValues,
   summarizeRouteValues,

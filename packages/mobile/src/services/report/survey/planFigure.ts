@@ -1,7 +1,7 @@
 // The floor plan of an indoor survey, with its heatmap and points.
+import { joinSentences } from '../../../helpers/formatText';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
 import { toViewPoint } from '../../floorPlan/planCamera';
-import { joinSentences } from '../document/layout';
 import type { Markup } from '../document/markup';
 import { renderFigure } from '../drawings/drawing';
 import { drawLabels } from '../drawings/labels';

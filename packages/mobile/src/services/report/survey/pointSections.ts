@@ -6,6 +6,7 @@ import {
   formatCount,
   formatNumber,
 } from '../../../helpers/formatNumber';
+import { joinSentences } from '../../../helpers/formatText';
 import { formatTime } from '../../../helpers/formatTime';
 import type { RoomEvaluation } from '../../../models/evaluation';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
@@ -16,7 +17,7 @@ import {
   formatPointValue,
 } from '../../../signals/pointMeasurementLabels';
 import type { UnitFormatter } from '../../../signals/unitFormatter';
-import { joinSentences, type ReportSection } from '../document/layout';
+import type { ReportSection } from '../document/layout';
 import { html } from '../document/markup';
 import {
   describeRowLimit,

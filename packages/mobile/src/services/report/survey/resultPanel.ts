@@ -1,4 +1,5 @@
 // The result that opens a survey's report.
+import { capitalizeText } from '../../../helpers/formatText';
 import { isPartlyMet } from '../../../models/evaluation';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
 import { listEvaluationNotes } from '../../../signals/evaluation/evaluationNotes';
@@ -39,7 +40,7 @@ export function createResultPanel(
   }
   return {
     ...panel,
-    statement: `${statement.charAt(0).toUpperCase()}${statement.slice(1)}.`,
+    statement: `${capitalizeText(statement)}.`,
     targetText: target
       ? describeTarget(target, getPrimaryMetricOfSurvey(survey), formatter)
       : 'Each room has its own',

@@ -3,6 +3,7 @@ import type { Coordinate } from '@wavetrail/shared';
 import { groups, sort } from 'd3-array';
 
 import { flatMapInTasks, yieldToEventLoop } from '../../../helpers/eventLoop';
+import { joinSentences } from '../../../helpers/formatText';
 import {
   createProjection,
   type PixelPosition,
@@ -11,7 +12,6 @@ import type { PathSegment } from '../../../models/evaluation';
 import type { SurveyPoint } from '../../../models/series';
 import { NO_VALUE_CLASS, type ValueClass } from '../../../signals/valueClasses';
 import { findPointIndex } from '../../analysis/replay';
-import { joinSentences } from '../document/layout';
 import type { Content, Markup } from '../document/markup';
 import { renderFigure } from '../drawings/drawing';
 import {

@@ -2,6 +2,7 @@
 import { sort } from 'd3-array';
 
 import { formatCoordinate, formatShare } from '../../../helpers/formatNumber';
+import { joinSentences } from '../../../helpers/formatText';
 import { formatTimeWithSeconds } from '../../../helpers/formatTime';
 import { FAILURE_CAUSES, type PathSegment } from '../../../models/evaluation';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
@@ -13,7 +14,7 @@ import {
   getCauseLabel,
   INTERFERENCE_DESCRIPTION,
 } from '../../../signals/evaluation/segmentLabels';
-import { joinSentences, type ReportSection } from '../document/layout';
+import type { ReportSection } from '../document/layout';
 import { html } from '../document/markup';
 import {
   describeRowLimit,

@@ -2,6 +2,7 @@
 import type { Metric } from '@wavetrail/shared';
 
 import { formatCount } from '../../../helpers/formatNumber';
+import { joinSentences } from '../../../helpers/formatText';
 import { getPrimaryMetricOfSurvey } from '../../../models/survey';
 import { getClassShares, type ClassShare } from '../../../signals/classShares';
 import { getChartTargetValue } from '../../../signals/evaluation/surveyTargets';
@@ -16,11 +17,7 @@ import type { ValueScale } from '../../../signals/valueClasses';
 import { ValueStatistics } from '../../../signals/ValueStatistics';
 import { renderHistogram, type HistogramBar } from '../charts/histogram';
 import { renderTimeChart } from '../charts/timeChart';
-import {
-  joinSentences,
-  renderStatistics,
-  type ReportSection,
-} from '../document/layout';
+import { renderStatistics, type ReportSection } from '../document/layout';
 import { describeQuantity, formatClassRange } from '../drawings/legend';
 import {
   listNumberedSegments,
