@@ -55,7 +55,7 @@ async function createFleetWithUploads(openPhone) {
   return { owner, member };
 }
 
-async function exportSquares(phone) {
+async function exportHeatCells(phone) {
   const download = phone.page.waitForEvent('download');
   await phone.tapButton('Export squares');
   await phone.tapButton('Export');
@@ -101,7 +101,7 @@ test('a lead sees who covered what, and exports it', async ({ openPhone }) => {
 
   await owner.tapButton('Member: Everyone');
   await owner.chooseOption(/^Ben/);
-  const { features } = await exportSquares(owner);
+  const { features } = await exportHeatCells(owner);
   expect(sum(features, ({ properties }) => properties.sample_count)).toBe(15);
   await owner.goBack();
 

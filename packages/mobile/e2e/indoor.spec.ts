@@ -17,7 +17,7 @@ test('a room is surveyed on a grid, and is whole after a restart', async ({
     simulation: { timeRate: 0, daylightPeriod: 'afterDark' },
   });
   const plan = new PlanPage(phone, SAMPLE_PLAN_WIDTH_M);
-  await plan.choosePicture('Office.png', SAMPLE_PLAN);
+  await plan.selectImage('Office.png', SAMPLE_PLAN);
   await plan.setScale([1, 17], [25, 17]);
   await plan.startSurvey('Light');
 
@@ -37,7 +37,7 @@ test('a room is surveyed on a grid, and is whole after a restart', async ({
 
   await expect(phone.getText('Target not met')).toBeVisible();
   await expect(phone.getText('Store · 9 spots')).toBeAttached();
-  await expect(plan.getPicture()).toBeAttached();
+  await expect(plan.getImage()).toBeAttached();
   await expect(phone.page.getByTestId('planBand').first()).toBeVisible();
 });
 
@@ -46,7 +46,7 @@ test('a 48-megapixel photo is upright, takes spots at any zoom and is exported w
 }) => {
   const phone = await openPhone({ simulation: { timeRate: 0 } });
   const plan = new PlanPage(phone, 12);
-  await plan.choosePicture(
+  await plan.selectImage(
     'photo.jpg',
     await createRotatedPhoto(phone.page, 8000, 6000)
   );
@@ -61,8 +61,8 @@ test('a 48-megapixel photo is upright, takes spots at any zoom and is exported w
   const readEntry = (extension: string) =>
     Buffer.from(entries.find(([name]) => name.endsWith(extension))![1]);
 
-  await expect(plan.getPicture()).toHaveJSProperty('naturalWidth', 1920);
-  await expect(plan.getPicture()).toHaveJSProperty('naturalHeight', 2560);
+  await expect(plan.getImage()).toHaveJSProperty('naturalWidth', 1920);
+  await expect(plan.getImage()).toHaveJSProperty('naturalHeight', 2560);
   expect(readEntry('.jpg').includes('Exif')).toBe(false);
   const { data } = Papa.parse(readEntry('.csv').toString(), {
     header: true,
@@ -80,10 +80,7 @@ test('a PDF as the plan gets a message that says what to choose', async ({
 }) => {
   const phone = await openPhone({ simulation: { timeRate: 0 } });
 
-  await new PlanPage(phone, 1).choosePicture(
-    'plan.pdf',
-    Buffer.from('%PDF-1.7')
-  );
+  await new PlanPage(phone, 1).selectImage('plan.pdf', Buffer.from('%PDF-1.7'));
 
   await expect(phone.getText('For a PDF, take a screenshot')).toBeVisible();
 });

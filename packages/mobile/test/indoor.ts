@@ -64,8 +64,8 @@ export async function storeIndoorSurvey(database, rows, overrides = {}) {
   return survey;
 }
 
-/** Picks a picture, and returns a plan that has it. */
-export async function createPicturePlan(platform, overrides = {}) {
+/** Picks an image, and returns a plan that has it. */
+export async function createPlanWithImage(platform, overrides = {}) {
   platform.fileStorage.setPickedFile('plan.jpg', JPEG_BYTES);
   const { imageId } = await pickPlanImage(platform);
   return createFloorPlan({ imageId, ...overrides });

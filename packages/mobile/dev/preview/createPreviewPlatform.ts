@@ -3,13 +3,13 @@ import type { Network } from '../../src/platform/Network';
 import type { Permissions } from '../../src/platform/Permissions';
 import type { Platform } from '../../src/platform/Platform';
 import type { SecureStore, SqlConnection } from '../../src/platform/Storage';
+import { FakeStorageReserve } from '../fakes/FakeStorageReserve';
 import {
   hasFault,
   setPermission,
   type SimulationSettings,
   type SimulationStore,
 } from '../simulation/simulationStore';
-import { FakeStorageReserve } from '../fakes/FakeStorageReserve';
 import { BrowserFileStorage } from './BrowserFileStorage';
 import { BrowserImageStorage } from './BrowserImageStorage';
 import { DatePickerDialog } from './dialogs/DatePickerDialog';

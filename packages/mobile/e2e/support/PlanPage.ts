@@ -1,4 +1,4 @@
-// Drives an indoor survey on a picture, by positions in metres.
+// Drives an indoor survey on an image, by positions in metres.
 import { readFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
@@ -36,15 +36,15 @@ export async function createRotatedPhoto(
 export class PlanPage {
   constructor(
     private readonly phone: Phone,
-    private readonly pictureWidthM: number
+    private readonly imageWidthM: number
   ) {}
 
-  getPicture() {
+  getImage() {
     return this.phone.getLabelled(/^Floor plan:/).locator('img');
   }
 
   /** Starts on Map. */
-  async choosePicture(name: string, buffer: Buffer) {
+  async selectImage(name: string, buffer: Buffer) {
     await this.phone.tapButton('Start Survey');
     await this.phone.chooseOption('Indoors');
     const chooser = this.phone.page.waitForEvent('filechooser');
@@ -55,8 +55,8 @@ export class PlanPage {
   }
 
   async tapAt([xM, yM]: Position) {
-    const { x, y, width } = await this.getPictureBox();
-    const ptPerM = width / this.pictureWidthM;
+    const { x, y, width } = await this.getImageBox();
+    const ptPerM = width / this.imageWidthM;
     await this.phone.page.mouse.click(x + xM * ptPerM, y + yM * ptPerM);
   }
 
@@ -96,10 +96,10 @@ export class PlanPage {
     await expect(this.phone.getControl('Cancel')).toBeHidden();
   }
 
-  /** Spreads two fingers from the picture's centre. */
+  /** Spreads two fingers from the image's centre. */
   async zoomIn() {
     const { page } = this.phone;
-    const { x, y, width, height } = await this.getPictureBox();
+    const { x, y, width, height } = await this.getImageBox();
     const session = await page.context().newCDPSession(page);
     for (let offsetPt = 20; offsetPt <= 100; offsetPt += 10) {
       await session.send('Input.dispatchTouchEvent', {
@@ -114,7 +114,7 @@ export class PlanPage {
       type: 'touchEnd',
       touchPoints: [],
     });
-    expect((await this.getPictureBox()).width).toBeGreaterThan(1.5 * width);
+    expect((await this.getImageBox()).width).toBeGreaterThan(1.5 * width);
   }
 
   /** Starts on Survey Detail. */
@@ -126,9 +126,9 @@ export class PlanPage {
   }
 
   /** Waits for the camera's animation to end. */
-  private async getPictureBox() {
-    const picture = (await this.getPicture().elementHandle())!;
-    await picture.waitForElementState('stable');
-    return (await picture.boundingBox())!;
+  private async getImageBox() {
+    const image = (await this.getImage().elementHandle())!;
+    await image.waitForElementState('stable');
+    return (await image.boundingBox())!;
   }
 }

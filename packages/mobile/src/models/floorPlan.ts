@@ -26,7 +26,7 @@ export interface FloorPlan extends PlanSize {
   /** Every copy of a plan has the same id. */
   id: string;
   name: string;
-  /** The picture in ImageStorage that fills the plan, or null for a blank plan. */
+  /** The image in ImageStorage that fills the plan, or null for a blank plan. */
   imageId: string | null;
   rooms: Room[];
 }
@@ -135,7 +135,7 @@ export function findNearestWithin<
 
 /**
  * True if positions on the two plans can be compared: also for a room that was
- * typed twice, or a picture that was scaled twice.
+ * typed twice, or an image that was scaled twice.
  */
 export function isSamePlan(first: FloorPlan, second: FloorPlan): boolean {
   const hasSameSize = [

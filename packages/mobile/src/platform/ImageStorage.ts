@@ -1,4 +1,4 @@
-// The pictures of floor plans, which are kept out of backups.
+// The images of floor plans, which are kept out of backups.
 import type { PickedFile } from './FileStorage';
 
 export interface ImageSize {

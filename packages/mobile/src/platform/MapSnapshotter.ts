@@ -6,13 +6,13 @@ import type { MapExtent } from '../helpers/mercator';
 export interface MapSnapshot {
   /** In the light style, at any pixel density. */
   jpegBase64: string;
-  /** The credit that must be printed with the picture. */
+  /** The credit that must be printed with the image. */
   attribution: string;
 }
 
 export interface MapSnapshotter {
   /**
-   * Resolves to null if there is no picture of exactly `extent`, as when offline,
+   * Resolves to null if there is no image of exactly `extent`, as when offline,
    * and as soon as `signal` is aborted.
    */
   takeSnapshot(

@@ -4,8 +4,8 @@ import {
   type MapSelectionStore,
 } from '../stores/mapSelectionStore';
 import { runInBackground } from './api/backgroundTask';
-import type { SurveyArchive } from './archive/SurveyArchive';
 import { migrateLegacyTargets } from './archive/legacyTargets';
+import type { SurveyArchive } from './archive/SurveyArchive';
 import type { SharingServices } from './createSharingServices';
 import { deleteAllUnusedImages } from './floorPlan/planImages';
 import type { CarrierTracker } from './heatmap/CarrierTracker';

@@ -1,4 +1,4 @@
-// The preview's MapSnapshotter. It has a picture only of the simulated town.
+// The preview's MapSnapshotter. It has an image only of the simulated town.
 import { getDistanceM } from '../../../src/helpers/geometry';
 import {
   createProjection,

@@ -46,7 +46,7 @@ const TOWERS: Tower[] = [
   { id: 33, plmn: '00103', technology: '3G', position: [6, 9] },
 ];
 
-const DEAD_ZONE = { center: toPoint([9, 5]), radiusM: 260, lossDb: 45 };
+const COVERAGE_HOLE = { center: toPoint([9, 5]), radiusM: 260, lossDb: 45 };
 const MIN_SERVING_STRENGTH_DBM = -124;
 const MIN_NR_ANCHOR_STRENGTH_DBM = -92;
 /** B3, B20 and B28. The last digit of a tower's id selects one. */
@@ -57,13 +57,13 @@ const SECTOR_LOSSES_DB = [7, 13];
 /** Log-distance path loss, with shadowing and fast fading. */
 function getStrengthDbm(tower: Tower, point: Point): number {
   const distanceM = getPlaneDistanceM(toPoint(tower.position), point);
-  const deadZoneRatio =
-    getPlaneDistanceM(DEAD_ZONE.center, point) / DEAD_ZONE.radiusM;
+  const holeDistanceRatio =
+    getPlaneDistanceM(COVERAGE_HOLE.center, point) / COVERAGE_HOLE.radiusM;
   return (
     -62 -
     (point.wallLossDb ?? 0) -
     48 * Math.log10(Math.max(1, distanceM / 60)) -
-    DEAD_ZONE.lossDb * Math.exp(-(deadZoneRatio ** 2)) +
+    COVERAGE_HOLE.lossDb * Math.exp(-(holeDistanceRatio ** 2)) +
     5 * getSmoothNoise(point, 55, Number(tower.plmn)) +
     2 * getSmoothNoise(point, 3, Number(tower.plmn))
   );

@@ -1,8 +1,8 @@
 // What two surveys measured at the tapped point or heat cells.
 import type { ReactElement } from 'react';
 
-import { useFormatter } from '../../hooks/common/useFormatter';
 import { formatCount, joinDetails } from '../../helpers/formatNumber';
+import { useFormatter } from '../../hooks/common/useFormatter';
 import type { LocationChange, SurveyComparison } from '../../models/comparison';
 import {
   getMedianLevel,

@@ -5,12 +5,12 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 
+import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
 import {
   MIN_COMPARED_COUNT,
   type ComparedSeries,
   type SeriesSelector,
 } from '../../models/comparison';
-import type { ToolbarAction } from '../../hooks/common/ToolbarAction';
 import {
   getSelector,
   listUnusedSims,

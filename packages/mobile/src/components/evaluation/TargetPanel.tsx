@@ -7,9 +7,9 @@ import { describeTargetLimits } from '../../signals/evaluation/targetLabels';
 import { getDefinitionOfMetric } from '../../signals/signalDefinitions';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { TargetPicker, type TargetChoice } from './TargetPicker';
+import { TargetPicker, type TargetSelection } from './TargetPicker';
 
-interface TargetPanelProps extends TargetChoice {
+interface TargetPanelProps extends TargetSelection {
   /** Replaces "No target". */
   placeholder?: { title: string; subtitle: string };
 }
@@ -17,9 +17,9 @@ interface TargetPanelProps extends TargetChoice {
 export function TargetPanel({
   placeholder,
   onChange,
-  ...choice
+  ...selection
 }: TargetPanelProps): ReactElement {
-  const { metric, target } = choice;
+  const { metric, target } = selection;
   const formatter = useFormatter();
   const [isPicking, setIsPicking] = useState(false);
 
@@ -41,7 +41,7 @@ export function TargetPanel({
       </ListGroup>
       {isPicking && (
         <TargetPicker
-          {...choice}
+          {...selection}
           onClose={() => setIsPicking(false)}
           onChange={selectedTarget => {
             setIsPicking(false);

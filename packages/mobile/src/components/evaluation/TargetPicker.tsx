@@ -24,7 +24,7 @@ import { FormField } from '../form/FormField';
 import { FormSheet } from '../form/FormSheet';
 import { SubmitButton } from '../form/SubmitButton';
 
-export interface TargetChoice {
+export interface TargetSelection {
   /** The signal type's primary metric. */
   metric: Metric;
   target: Target | null;
@@ -33,7 +33,7 @@ export interface TargetChoice {
   onChange(target: Target | null): void;
 }
 
-interface TargetPickerProps extends TargetChoice {
+interface TargetPickerProps extends TargetSelection {
   onClose(): void;
 }
 

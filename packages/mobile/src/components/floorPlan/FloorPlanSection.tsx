@@ -1,4 +1,4 @@
-// Chooses the plan of an indoor survey: a picture, a room's size or an earlier plan.
+// Chooses the plan of an indoor survey: an image, a room's size or an earlier plan.
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Ruler from 'lucide-react-native/icons/ruler';

@@ -20,13 +20,13 @@ const DENSITIES = [
 interface GridMenuProps {
   /** At least one. The last is the newest. */
   rooms: Room[];
-  onChoose(room: Room, points: PlannedPoint[]): void;
+  onSelect(room: Room, points: PlannedPoint[]): void;
   onClose(): void;
 }
 
 export function GridMenu({
   rooms,
-  onChoose,
+  onSelect,
   onClose,
 }: GridMenuProps): ReactElement {
   const [room, setRoom] = useState(rooms[rooms.length - 1]);
@@ -55,7 +55,7 @@ export function GridMenu({
               title={title}
               subtitle={formatCount(points.length, 'point')}
               hasChevron
-              onPress={() => onChoose(room, points)}
+              onPress={() => onSelect(room, points)}
             />
           );
         })}

@@ -71,7 +71,7 @@ export function LivePlanSurvey({
   const allSimMeasurements = query.data ?? pointMeasurements;
   const editor = usePlanEditor(survey, allSimMeasurements);
   const measuring = usePlanMeasuring(allSimMeasurements);
-  const [isChoosingGrid, setIsChoosingGrid] = useState(false);
+  const [isGridMenuOpen, setIsGridMenuOpen] = useState(false);
   const [gridRoom, setGridRoom] = useState<Room>();
   const lastChange = useStore(floorPlanEditor.historyStore, state =>
     findLastChange(state, survey.id)
@@ -112,7 +112,7 @@ export function LivePlanSurvey({
       label: 'Grid',
       icon: Grip,
       isDisabled: isMeasuring,
-      onPress: () => setIsChoosingGrid(true),
+      onPress: () => setIsGridMenuOpen(true),
     });
   }
 
@@ -174,15 +174,15 @@ export function LivePlanSurvey({
           )
         }
       />
-      {isChoosingGrid && (
+      {isGridMenuOpen && (
         <GridMenu
           rooms={rooms}
-          onChoose={(room, points) => {
-            setIsChoosingGrid(false);
+          onSelect={(room, points) => {
+            setIsGridMenuOpen(false);
             setGridRoom(room);
             surveyRecorder.setPlannedPoints(points);
           }}
-          onClose={() => setIsChoosingGrid(false)}
+          onClose={() => setIsGridMenuOpen(false)}
         />
       )}
     </>

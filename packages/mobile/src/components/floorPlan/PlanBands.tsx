@@ -1,4 +1,4 @@
-// The heatmap on a plan. It is multiplied with the picture, so dark lines stay dark.
+// The heatmap on a plan. It is multiplied with the image, so dark lines stay dark.
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';

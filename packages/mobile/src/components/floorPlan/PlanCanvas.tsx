@@ -69,7 +69,7 @@ interface PlanCanvasProps {
 
 function SizedPlanCanvas({
   floorPlan,
-  focus: chosenFocus,
+  focus: requestedFocus,
   heatmap,
   markers,
   emphasizedMarkerId,
@@ -86,8 +86,8 @@ function SizedPlanCanvas({
 }: PlanCanvasProps & { width: number; height: number }): ReactElement {
   const view = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const focus = useMemo(
-    () => chosenFocus ?? getPlanRectangle(floorPlan),
-    [chosenFocus, floorPlan]
+    () => requestedFocus ?? getPlanRectangle(floorPlan),
+    [requestedFocus, floorPlan]
   );
   const corner = sheetButton ? TWO_BUTTON_CORNER : ONE_BUTTON_CORNER;
   const frame = useMemo(

@@ -7,8 +7,8 @@ import { G, Path, Rect, Text } from 'react-native-svg';
 import {
   DOT_RADIUS_PT,
   LABEL_HEIGHT_PT,
-  placeMarkers,
-  type PlacedMarker,
+  layOutMarkers,
+  type PositionedMarker,
   type PlanMarker,
 } from '../../services/floorPlan/markerLayout';
 import {
@@ -32,7 +32,7 @@ interface PlanMarkersProps {
   view: ViewRectangle;
 }
 
-function renderLabel(marker: PlacedMarker): ReactElement | null {
+function renderLabel(marker: PositionedMarker): ReactElement | null {
   const { id, x, y, text, color, isFailing, labelWidthPt } = marker;
   return labelWidthPt === null ? null : (
     <G key={id} testID={isFailing ? 'failingPlanLabel' : 'planLabel'}>
@@ -66,7 +66,7 @@ function renderLabel(marker: PlacedMarker): ReactElement | null {
   );
 }
 
-function createDotPath(marker: PlacedMarker): string {
+function createDotPath(marker: PositionedMarker): string {
   return marker.isFailing
     ? createTrianglePath(marker)
     : createCirclePath(marker, DOT_RADIUS_PT);
@@ -78,10 +78,10 @@ export const PlanMarkers = memo(function PlanMarkers({
   camera,
   view,
 }: PlanMarkersProps): ReactElement {
-  const placed = placeMarkers(markers, camera, view, emphasizedId);
+  const positioned = layOutMarkers(markers, camera, view, emphasizedId);
   // Each SVG element is a native view, so the dots of a colour share one.
   const dotsByColor = groups(
-    placed.filter(marker => marker.labelWidthPt === null),
+    positioned.filter(marker => marker.labelWidthPt === null),
     marker => (marker.isFailing ? PLAN_COLORS.failure : marker.color)
   );
   return (
@@ -95,7 +95,7 @@ export const PlanMarkers = memo(function PlanMarkers({
           strokeWidth={1.25}
         />
       ))}
-      {placed.map(renderLabel)}
+      {positioned.map(renderLabel)}
     </>
   );
 });

@@ -1,4 +1,4 @@
-// The sheet of a plan, with its picture if it has one.
+// The sheet of a plan, with its image if it has one.
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 

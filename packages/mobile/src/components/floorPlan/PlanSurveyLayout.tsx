@@ -106,7 +106,7 @@ export function PlanSurveyLayout({
       sheetRef.current?.collapseSheet();
     }
   }, [isPlanCovered]);
-  // A picture is added from the expanded sheet too.
+  // An image is added from the expanded sheet too.
   const [initialImageId] = useState(floorPlan.imageId);
   const hasNewImage = floorPlan.imageId !== initialImageId;
   useEffect(() => {

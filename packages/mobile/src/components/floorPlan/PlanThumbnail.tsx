@@ -1,4 +1,4 @@
-// A plan's picture at the start of a row, or an icon for a blank plan.
+// A plan's image at the start of a row, or an icon for a blank plan.
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';

@@ -1,12 +1,12 @@
-// Asks for the real distance between the two points that set a picture's scale.
+// Asks for the real distance between the two points that set an image's scale.
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
+import { UserFacingError } from '../../helpers/errors';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { usePlanUnits } from '../../hooks/floorPlan/usePlanUnits';
 import { hasValidSize, type FloorPlan } from '../../models/floorPlan';
 import { scalePlan } from '../../services/floorPlan/createFloorPlan';
-import { UserFacingError } from '../../helpers/errors';
 import { FormField } from '../form/FormField';
 import { FormSheet } from '../form/FormSheet';
 import { SubmitButton } from '../form/SubmitButton';

@@ -1,4 +1,4 @@
-// The dead zone that is outlined on the map.
+// The coverage hole that is outlined on the map.
 import { getGridCellCenter } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 

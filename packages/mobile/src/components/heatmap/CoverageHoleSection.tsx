@@ -1,4 +1,4 @@
-// The dead zones in view, of the carrier that the map is filtered to.
+// The coverage holes in view, of the carrier that the map is filtered to.
 import { getBoundsCenter } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 

@@ -1,4 +1,4 @@
-// The square that the user tapped: its class and meaning, figures and carriers.
+// The heat cell that the user tapped: its class and meaning, figures and carriers.
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { getGridCellKey, type HeatCell } from '@wavetrail/shared';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-// One row for each carrier in a square, best first: its networks and mean RSRP.
+// One row for each carrier in a heat cell, best first: its networks and mean RSRP.
 import type { HeatCell } from '@wavetrail/shared';
 import { sort } from 'd3-array';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-// Under a square's card: its other metrics, serving cells, surveys and position.
+// Under a heat cell's card: its other metrics, serving cells, surveys and position.
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import {

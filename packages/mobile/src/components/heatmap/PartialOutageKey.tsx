@@ -1,4 +1,4 @@
-// Explains the cut corner, if a square in view has one.
+// Explains the cut corner, if a heat cell in view has one.
 import type { HeatResult } from '@wavetrail/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -72,7 +72,7 @@ export function PathColorControl({
   const label = [...metricOptions, ...CATEGORY_OPTIONS].find(
     ({ value }) => value === selectedValue
   )?.label;
-  const hasChoice = options.length > 1;
+  const hasSeveralOptions = options.length > 1;
 
   function selectOption(value: Metric | PathCategory): void {
     if (isCategory(value)) {
@@ -102,7 +102,7 @@ export function PathColorControl({
       coloring={path.coloring}
       sections={path.sections}
       title={
-        hasChoice && (
+        hasSeveralOptions && (
           <View style={styles.title}>
             <AppText
               variant="secondary"
@@ -117,7 +117,7 @@ export function PathColorControl({
       }
     />
   );
-  if (!hasChoice) {
+  if (!hasSeveralOptions) {
     return <View style={cardStyle}>{legend}</View>;
   }
   return (

@@ -8,9 +8,9 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/formatNumber';
-import type { ToolbarAction, ToolbarMenu } from '../common/ToolbarAction';
 import { describeDeletion } from '../../services/archive/describeDeletion';
 import type { PointFileFormat } from '../../services/export/pointFileFormats';
+import type { ToolbarAction, ToolbarMenu } from '../common/ToolbarAction';
 import { useAction } from '../common/useAction';
 import { useTransfer, type Transfer } from '../common/useTransfer';
 import { useReportAction } from '../report/useReportAction';

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import type { Target } from '../../models/target';
 import {
-  getRememberedTargets,
-  rememberTargets,
+  getSavedDefaultTargets,
+  saveDefaultTargets,
 } from '../../services/archive/targetDefaults';
 
 export function useDefaultTarget(
@@ -16,9 +16,9 @@ export function useDefaultTarget(
   return [
     useStore(
       targetStore,
-      state => getRememberedTargets(state, { signalType }).routeTarget
+      state => getSavedDefaultTargets(state, { signalType }).routeTarget
     ),
     routeTarget =>
-      rememberTargets(targetStore, { signalType }, () => ({ routeTarget })),
+      saveDefaultTargets(targetStore, { signalType }, () => ({ routeTarget })),
   ];
 }

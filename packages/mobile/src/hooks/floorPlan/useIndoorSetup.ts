@@ -8,8 +8,8 @@ import type { FloorPlan } from '../../models/floorPlan';
 import type { Survey } from '../../models/survey';
 import type { Target } from '../../models/target';
 import {
-  getRememberedTargets,
-  rememberTargets,
+  getSavedDefaultTargets,
+  saveDefaultTargets,
 } from '../../services/archive/targetDefaults';
 import { findEarlierRoomTargets } from '../../services/floorPlan/createFloorPlan';
 import { getRepeatOptions } from '../../services/floorPlan/plannedPoints';
@@ -21,7 +21,7 @@ import {
 
 interface IndoorSetup {
   target: Target | null;
-  /** The choice is remembered apart from the target of outdoor surveys. */
+  /** Saves `target` as the default, apart from that of outdoor surveys. */
   setTarget(target: Target | null): void;
   loadOptions(floorPlan: FloorPlan): Promise<SurveyOptions>;
 }
@@ -31,24 +31,24 @@ export function useIndoorSetup(
   repeatedSurvey: Survey | undefined
 ): IndoorSetup {
   const { targetStore, surveyArchive } = useServices();
-  const remembered = getRememberedTargets(useStore(targetStore), {
+  const savedDefaults = getSavedDefaultTargets(useStore(targetStore), {
     signalType,
   });
-  const [hasChosenTarget, setHasChosenTarget] = useState(false);
+  const [hasSelectedTarget, setHasSelectedTarget] = useState(false);
   const target = getRoomTarget(
-    repeatedSurvey?.signalType === signalType && !hasChosenTarget
+    repeatedSurvey?.signalType === signalType && !hasSelectedTarget
       ? repeatedSurvey
-      : { ...remembered, signalType },
+      : { ...savedDefaults, signalType },
     null
   );
   return {
     target,
-    setTarget(chosen) {
-      setHasChosenTarget(true);
-      rememberTargets(targetStore, { signalType }, ({ roomTargets }) => ({
+    setTarget(selectedTarget) {
+      setHasSelectedTarget(true);
+      saveDefaultTargets(targetStore, { signalType }, ({ roomTargets }) => ({
         roomTargets: replaceRoomTarget(roomTargets, {
           roomName: null,
-          target: chosen,
+          target: selectedTarget,
         }),
       }));
     },

@@ -1,4 +1,4 @@
-// Picks the picture of a plan, and opens the screen that sets its scale.
+// Picks the image of a plan, and opens the screen that sets its scale.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -12,7 +12,7 @@ interface PlanImagePicker extends Action {
   errorMessage: string | null;
 }
 
-/** With `surveyId`, the picture goes under that survey's plan. */
+/** With `surveyId`, the image goes under that survey's plan. */
 export function usePlanImagePicker(surveyId?: string): PlanImagePicker {
   const { platform } = useServices();
   const navigation = useNavigation();

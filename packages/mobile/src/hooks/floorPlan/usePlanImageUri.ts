@@ -1,4 +1,4 @@
-// The address of a plan's picture.
+// The address of a plan's image.
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../context/ServicesContext';

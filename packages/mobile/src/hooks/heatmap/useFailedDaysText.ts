@@ -1,4 +1,4 @@
-// Says on how many of the days measured there a dead zone failed.
+// Says on how many of the days measured there a coverage hole failed.
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { GEOHASH_ZOOM_LEVEL } from '@wavetrail/shared';
 

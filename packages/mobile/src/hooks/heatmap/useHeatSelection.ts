@@ -70,12 +70,14 @@ function useDaylightPeriod(
     useServices().liveSurveyStore,
     state => state.survey?.id
   );
-  const [chosenPeriod, setChosenPeriod] = useState<DaylightPeriod | null>(null);
-  useEffect(() => setChosenPeriod(null), [surveyId]);
+  const [selectedPeriod, setSelectedPeriod] = useState<DaylightPeriod | null>(
+    null
+  );
+  useEffect(() => setSelectedPeriod(null), [surveyId]);
   const latestPeriod = latestReading
     ? getDaylightPeriod(latestReading.t, latestReading)
     : 'afterDark';
-  return [chosenPeriod ?? presetPeriod ?? latestPeriod, setChosenPeriod];
+  return [selectedPeriod ?? presetPeriod ?? latestPeriod, setSelectedPeriod];
 }
 
 function useResolvedSelection(

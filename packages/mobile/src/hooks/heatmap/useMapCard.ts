@@ -1,4 +1,4 @@
-// The card that replaces the Map's controls: a tapped square, or a dead zone.
+// The card that replaces the Map's controls: a tapped heat cell, or a coverage hole.
 import {
   getBoundsCenter,
   getGridCell,
@@ -83,8 +83,8 @@ export function useMapCard(
   useBackButton(Boolean(selectedCell ?? selectedHole), closeCard);
   useEffect(closeCard, [closeCard, layer, filter]);
 
-  // The card closes for good when its square leaves the map. It stays when it
-  // merely covers that square itself.
+  // The card closes for good when its heat cell leaves the map. It stays when it
+  // merely covers that heat cell itself.
   const currentCell =
     selectedCell && findHeatCell(heatmap, selectedCell.coordinate);
   const hasLeftMap =

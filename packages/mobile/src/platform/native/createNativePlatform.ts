@@ -22,10 +22,10 @@ import { createNetwork } from './network';
 import { openDatabase } from './openDatabase';
 import { createPdfPrinter } from './pdfPrinter';
 import { secureStore } from './secureStore';
-import { storageReserve } from './storageReserve';
 import { shareSheet } from './shareSheet';
 import { showConfirmation } from './showConfirmation';
 import { createSoundSource } from './soundSource';
+import { storageReserve } from './storageReserve';
 import { createWifiSource } from './wifiSource';
 
 export function createNativePlatform(): Platform {

@@ -255,7 +255,7 @@ describe('periods', () => {
       })
     );
 
-  async function choosePeriod(label) {
+  async function selectPeriod(label) {
     await pressControl(/^Period/);
     await pressControl(label, 'radio');
   }
@@ -263,7 +263,7 @@ describe('periods', () => {
   test('Last 30 days includes today and the 29 days before it', async () => {
     await openMap(createAgedReadings([0, 29, 30]));
 
-    await choosePeriod('Last 30 days');
+    await selectPeriod('Last 30 days');
 
     expect(getMapProps().polygons).toHaveLength(2);
   });
@@ -271,7 +271,7 @@ describe('periods', () => {
   test('a range of dates ends with its last day', async () => {
     const DatePicker = jest.fn(() => null);
     await openMap(createAgedReadings([1, 2, 6, 7]), { DatePicker });
-    await choosePeriod('Range of dates');
+    await selectPeriod('Range of dates');
     await pressControl(/^To /);
 
     act(() => DatePicker.mock.lastCall[0].onSelect(new Date(2026, 5, 13)));
@@ -284,14 +284,14 @@ describe('periods', () => {
     const { database } = await openMap(createAgedReadings([0]));
     lockDatabase(database);
 
-    await choosePeriod('Today');
+    await selectPeriod('Today');
 
     expect(screen.getByText('Loading the map…')).toBeOnTheScreen();
   });
 
   test('Today drops yesterday at midnight', async () => {
     await openMap(createAgedReadings([0]));
-    await choosePeriod('Today');
+    await selectPeriod('Today');
 
     jest.setSystemTime(new Date(2026, 5, 15, 23, 59, 59));
     await act(() => advanceSeconds(2));
@@ -302,7 +302,7 @@ describe('periods', () => {
 
   test('Show all resets a period that matches nothing', async () => {
     await openMap(createAgedReadings([3]));
-    await choosePeriod('Today');
+    await selectPeriod('Today');
 
     await pressControl('Show all');
 

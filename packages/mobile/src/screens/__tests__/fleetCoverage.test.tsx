@@ -334,11 +334,11 @@ describe('leaving', () => {
   test.each([
     [/^Leave and keep/, ['Harbour', 'Ring road']],
     [/^Leave and withdraw/, ['Ring road']],
-  ])('with %s leaves the fleet %j', async (choice, expectedNames) => {
+  ])('with %s leaves the fleet %j', async (buttonLabel, expectedNames) => {
     const app = await renderPopulatedFleet();
 
     await pressControl('Leave');
-    await pressControl(choice);
+    await pressControl(buttonLabel);
 
     expect(app.fleetStore.getState().fleet).toBeNull();
     expect(await listRemainingNames(app)).toEqual(expectedNames);
@@ -356,16 +356,19 @@ describe('leaving', () => {
   test.each([
     ['Withdraw “Harbour”', ['Ring road']],
     ['Withdraw all 2 uploads', []],
-  ])('a removed member can still choose %s', async (choice, expectedNames) => {
-    const app = await renderMemberApp();
-    await uploadSurvey(app, 'Harbour');
-    await uploadSurvey(app, 'Ring road');
-    await app.owner.fleetOwnerService.removeMember(getUserId(app));
-    await pressControl(/Fleet/);
-    await pressControl(/^Uploads in former fleets/);
+  ])(
+    'a removed member can still choose %s',
+    async (buttonLabel, expectedNames) => {
+      const app = await renderMemberApp();
+      await uploadSurvey(app, 'Harbour');
+      await uploadSurvey(app, 'Ring road');
+      await app.owner.fleetOwnerService.removeMember(getUserId(app));
+      await pressControl(/Fleet/);
+      await pressControl(/^Uploads in former fleets/);
 
-    await pressControl(choice);
+      await pressControl(buttonLabel);
 
-    expect(await listRemainingNames(app)).toEqual(expectedNames);
-  });
+      expect(await listRemainingNames(app)).toEqual(expectedNames);
+    }
+  );
 });

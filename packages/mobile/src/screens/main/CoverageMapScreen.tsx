@@ -81,7 +81,7 @@ export function CoverageMapScreen(): ReactElement {
 
   function showHeatCell(coordinate: Coordinate): void {
     if (card.selectHeatCell(coordinate) && sheetPosition === 'lowered') {
-      // The rising sheet could cover the square.
+      // The rising sheet could cover the heat cell.
       camera.moveCamera({ center: coordinate });
       sheetRef.current?.collapseSheet();
     }

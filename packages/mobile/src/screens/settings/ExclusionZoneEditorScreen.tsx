@@ -49,8 +49,8 @@ export function ExclusionZoneEditorScreen({
   const { exclusionZone } = route.params;
   const { exclusionZoneService } = useServices();
   const { formatDistance } = useFormatter();
-  const [chosenCenter, setChosenCenter] = useState<Coordinate | null>(null);
-  const [chosenRadiusM, setChosenRadiusM] = useState<number | null>(null);
+  const [selectedCenter, setSelectedCenter] = useState<Coordinate | null>(null);
+  const [selectedRadiusM, setSelectedRadiusM] = useState<number | null>(null);
   const [isSaved, setIsSaved] = useState(false);
 
   // A new zone starts at the first current fix and does not follow later ones.
@@ -59,8 +59,8 @@ export function ExclusionZoneEditorScreen({
   if (position && !firstPosition) {
     setFirstPosition(position);
   }
-  const center = chosenCenter ?? exclusionZone ?? firstPosition;
-  const radiusM = chosenRadiusM ?? exclusionZone?.radiusM ?? DEFAULT_RADIUS_M;
+  const center = selectedCenter ?? exclusionZone ?? firstPosition;
+  const radiusM = selectedRadiusM ?? exclusionZone?.radiusM ?? DEFAULT_RADIUS_M;
 
   const form = useValidatedForm(
     formSchema,
@@ -83,7 +83,7 @@ export function ExclusionZoneEditorScreen({
 
   useDiscardGuard(
     !isSaved &&
-      (form.isDirty || chosenCenter !== null || chosenRadiusM !== null)
+      (form.isDirty || selectedCenter !== null || selectedRadiusM !== null)
   );
   // goBack must run after the render that disables the discard guard.
   useEffect(() => {
@@ -98,7 +98,7 @@ export function ExclusionZoneEditorScreen({
         center={center}
         radiusM={radiusM}
         position={position}
-        onCenterChange={setChosenCenter}
+        onCenterChange={setSelectedCenter}
       />
       <AppText variant="secondary" color="secondaryText">
         {describePlacement(center, radiusM, position)}
@@ -117,7 +117,7 @@ export function ExclusionZoneEditorScreen({
           step={50}
           value={radiusM}
           formatValue={formatDistance}
-          onChange={setChosenRadiusM}
+          onChange={setSelectedRadiusM}
         />
       </ListGroup>
       <SubmitButton form={form} label="Save" />

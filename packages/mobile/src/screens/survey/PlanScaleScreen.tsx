@@ -1,4 +1,4 @@
-// Set Scale: two taps on the picture of a plan, and the distance between them.
+// Set Scale: two taps on the image of a plan, and the distance between them.
 import { StackActions } from '@react-navigation/native';
 import { least } from 'd3-array';
 import { useState, type ReactElement } from 'react';
@@ -39,7 +39,7 @@ export function PlanScaleScreen({
   const distanceM =
     points.length === 2 ? getPlanDistanceM(points[0], points[1]) : 0;
 
-  function placePoint(position: PlanPosition): void {
+  function addScalePoint(position: PlanPosition): void {
     const replacedPoint =
       points.length === 2 &&
       least(points, point => getPlanDistanceM(point, position));
@@ -51,7 +51,7 @@ export function PlanScaleScreen({
 
   async function submitPlan(floorPlan: FloorPlan): Promise<void> {
     if (surveyId) {
-      await floorPlanEditor.setPicture(surveyId, floorPlan);
+      await floorPlanEditor.setImage(surveyId, floorPlan);
     }
     setIsEnteringDistance(false);
     navigation.dispatch(
@@ -67,7 +67,7 @@ export function PlanScaleScreen({
         <PlanCanvas
           floorPlan={unscaledPlan}
           cursors={points}
-          onTap={placePoint}
+          onTap={addScalePoint}
         />
       </View>
       <BottomBar>
@@ -94,7 +94,7 @@ export function PlanScaleScreen({
 
 const styles = StyleSheet.create({
   plan: { flex: 1 },
-  // Always two lines high, so that the picture stays still between the taps.
+  // Always two lines high, so that the image stays still between the taps.
   instruction: {
     minHeight: 2 * TYPOGRAPHY.paragraph.lineHeight,
     marginVertical: SPACING.s,

@@ -177,9 +177,9 @@ export function StartSurveyScreen({
               repeatedSurvey &&
               `You’ll be led through the spots of “${repeatedSurvey.name}”.`
             }
-            onChange={chosen =>
+            onChange={selectedPlan =>
               navigation.setParams({
-                floorPlan: chosen,
+                floorPlan: selectedPlan,
                 repeatedSurvey: undefined,
               })
             }

@@ -25,7 +25,7 @@ export function SurveyDetailScreen({
   const { surveyId, timeMs, isJustSaved } = route.params;
   const { surveyArchive } = useServices();
   const [metric, setMetric] = useState<Metric | null>(null);
-  const [chosenSimSlot, setChosenSimSlot] = useState<number>();
+  const [selectedSimSlot, setSelectedSimSlot] = useState<number>();
   const following = useAction((followedSource: FollowedSource | null) =>
     surveyArchive.editSurvey(surveyId, { followedSource })
   );
@@ -48,11 +48,11 @@ export function SurveyDetailScreen({
     surveyId,
     survey,
     metric,
-    chosenSimSlot
+    selectedSimSlot
   );
   const { analysis, evaluations = [] } = analysisQuery.data ?? {};
   // Everything switches SIM together, when that SIM's analysis has loaded.
-  const simSlot = analysis?.sims.length ? analysis.simSlot : chosenSimSlot;
+  const simSlot = analysis?.sims.length ? analysis.simSlot : selectedSimSlot;
   const {
     query: pointQuery,
     pointMeasurements,
@@ -85,7 +85,7 @@ export function SurveyDetailScreen({
           evaluation={evaluation}
           pointMeasurements={pointMeasurements}
           allSimMeasurements={pointQuery.data}
-          onSimChange={setChosenSimSlot}
+          onSimChange={setSelectedSimSlot}
           onFollow={following.run}
         />
       );
@@ -97,7 +97,7 @@ export function SurveyDetailScreen({
       markers,
       evaluation,
       onFollow: following.run,
-      onSelectSim: setChosenSimSlot,
+      onSelectSim: setSelectedSimSlot,
     };
     return analysis.bounds ? (
       <SurveyReplayLayout

@@ -68,7 +68,7 @@ function getBucketSize(classes: ValueClass[], maxRunCount: number): number {
   return runCount <= maxRunCount ? 1 : Math.ceil(classes.length / maxRunCount);
 }
 
-function chooseBucketClass(
+function selectBucketClass(
   bucket: ValueClass[],
   { priorityClasses, majorityClass }: PathColoring
 ): ValueClass {
@@ -102,7 +102,7 @@ function mergeBuckets(
   }
   return range(0, classes.length, bucketSize).flatMap(startIndex => {
     const bucket = classes.slice(startIndex, startIndex + bucketSize);
-    return bucket.fill(chooseBucketClass(bucket, coloring));
+    return bucket.fill(selectBucketClass(bucket, coloring));
   });
 }
 

@@ -27,8 +27,8 @@ import type { ServiceContext } from '../ServiceContext';
 import { queryListedSurveys } from './listedSurveys';
 import { unlinkReadings } from './readingWrites';
 import {
-  addRememberedRoomTarget,
-  rememberTargets,
+  addDefaultRoomTarget,
+  saveDefaultTargets,
   type TargetEdit,
 } from './targetDefaults';
 import { detachCutReadings } from './trimming';
@@ -97,9 +97,9 @@ export class SurveyArchive {
       await upsertPointMeasurements(transaction, surveyId, [saved]);
       await relabelPointMeasurement(transaction, surveyId, saved);
       if (existingName === undefined) {
-        const remembered = this.context.targetStore.getState();
+        const savedDefaults = this.context.targetStore.getState();
         await modifySurvey(transaction, surveyId, survey => ({
-          roomTargets: addRememberedRoomTarget(remembered, survey, saved),
+          roomTargets: addDefaultRoomTarget(savedDefaults, survey, saved),
         }));
       }
     });
@@ -176,7 +176,7 @@ export class SurveyArchive {
     await this.commitChange(transaction =>
       modifySurvey(transaction, survey.id, edit)
     );
-    rememberTargets(this.context.targetStore, survey, edit);
+    saveDefaultTargets(this.context.targetStore, survey, edit);
   }
 
   private async purgeSurvey(surveyId: string): Promise<void> {

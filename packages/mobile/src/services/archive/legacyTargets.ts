@@ -8,14 +8,17 @@ import { readLegacyLightTargets } from '../../stores/targetStore';
 import { listPointMeasurements } from '../database/pointMeasurements';
 import { listSurveysWithoutTargets, updateSurvey } from '../database/surveys';
 import type { ServiceContext } from '../ServiceContext';
-import { getRememberedTargets } from './targetDefaults';
+import { getSavedDefaultTargets } from './targetDefaults';
 
 async function getLegacyTargets(
   connection: SqlConnection,
   survey: Survey,
   lightTargets: SurveyTargets
 ): Promise<SurveyTargets> {
-  const { routeTarget } = getRememberedTargets({ light: lightTargets }, survey);
+  const { routeTarget } = getSavedDefaultTargets(
+    { light: lightTargets },
+    survey
+  );
   const pointMeasurements =
     routeTarget?.kind === 'lighting'
       ? await listPointMeasurements(connection, survey.id)

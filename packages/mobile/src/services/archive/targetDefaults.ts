@@ -16,25 +16,25 @@ type TypedSurvey = Pick<Survey, 'signalType'>;
 
 export type TargetEdit = (targets: SurveyTargets) => Partial<SurveyTargets>;
 
-export function getRememberedTargets(
+export function getSavedDefaultTargets(
   state: TargetState,
   survey: TypedSurvey
 ): SurveyTargets {
-  const remembered = state[getRecordedSignalType(survey.signalType)];
+  const savedDefaults = state[getRecordedSignalType(survey.signalType)];
   return {
     routeTarget:
-      remembered?.routeTarget ??
+      savedDefaults?.routeTarget ??
       getDefinitionOfSurvey(survey).targets.defaultTarget,
-    roomTargets: remembered?.roomTargets ?? [],
+    roomTargets: savedDefaults?.roomTargets ?? [],
   };
 }
 
-export function rememberTargets(
+export function saveDefaultTargets(
   targetStore: TargetStore,
   survey: TypedSurvey,
   editTargets: TargetEdit
 ): void {
-  const targets = getRememberedTargets(targetStore.getState(), survey);
+  const targets = getSavedDefaultTargets(targetStore.getState(), survey);
   targetStore.setState({
     [getRecordedSignalType(survey.signalType)]: {
       ...targets,
@@ -47,22 +47,22 @@ export function rememberTargets(
  * Returns the room targets of `survey` once `firstPoint` has started a room.
  * Points without a room keep the route's target wherever that applies to them.
  */
-export function addRememberedRoomTarget(
+export function addDefaultRoomTarget(
   state: TargetState,
   survey: Survey,
   firstPoint: PointMeasurement
 ): Survey['roomTargets'] {
   const { roomName } = firstPoint;
   const { roomTargets, routeTarget } = survey;
-  const remembered = findRoomTarget(
-    getRememberedTargets(state, survey).roomTargets,
+  const roomDefault = findRoomTarget(
+    getSavedDefaultTargets(state, survey).roomTargets,
     roomName
   );
-  const hasChosenTarget =
+  const hasSelectedTarget =
     findRoomTarget(roomTargets, roomName) !== undefined ||
     (roomName === null &&
       getRoomTarget(survey, null, [firstPoint]) === routeTarget);
-  return remembered && !hasChosenTarget
-    ? [...roomTargets, { roomName, target: remembered.target }]
+  return roomDefault && !hasSelectedTarget
+    ? [...roomTargets, { roomName, target: roomDefault.target }]
     : roomTargets;
 }

@@ -34,7 +34,7 @@ export interface Overlap {
   incomparableLocationCount: number;
 }
 
-/** Returns the last copy of the plan that has a picture, or else the last copy. */
+/** Returns the last copy of the plan that has an image, or else the last copy. */
 export function findCommonFloorPlan(
   series: MeasuredSeries[]
 ): FloorPlan | null {

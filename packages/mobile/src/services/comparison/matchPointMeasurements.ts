@@ -16,9 +16,9 @@ const DEFAULT_LABEL_PATTERN = /^Spot \d+$/;
 /** The measurements at one location: at least one for each series. */
 export type PointMatch = PointMeasurement[][];
 
-type PlacedMeasurement = PointMeasurement & { planPosition: PlanPosition };
+type PositionedMeasurement = PointMeasurement & { planPosition: PlanPosition };
 
-function isPlaced(point: PointMeasurement): point is PlacedMeasurement {
+function isPositioned(point: PointMeasurement): point is PositionedMeasurement {
   return point.planPosition !== null;
 }
 
@@ -32,7 +32,7 @@ function getBinKey(
 
 /** Gives each anchor its nearest points. A point belongs to at most one anchor. */
 async function groupByAnchor(
-  points: PlacedMeasurement[],
+  points: PositionedMeasurement[],
   anchorsByBin: Map<string, PlanPosition[]>
 ): Promise<Map<PlanPosition, PointMeasurement[]>> {
   const assignments = await flatMapInTasks(points, point => {
@@ -68,13 +68,15 @@ function intersectGroups<Key>(
 export async function matchByPlanPosition(
   pointsBySeries: PointMeasurement[][]
 ): Promise<PointMatch[]> {
-  const placedBySeries = pointsBySeries.map(points => points.filter(isPlaced));
+  const positionedBySeries = pointsBySeries.map(points =>
+    points.filter(isPositioned)
+  );
   const anchorsByBin = group(
-    placedBySeries[0].map(({ planPosition }) => planPosition),
+    positionedBySeries[0].map(({ planPosition }) => planPosition),
     anchor => getBinKey(anchor)
   );
   const groupsBySeries = [];
-  for (const points of placedBySeries) {
+  for (const points of positionedBySeries) {
     groupsBySeries.push(await groupByAnchor(points, anchorsByBin));
   }
   return intersectGroups(groupsBySeries);

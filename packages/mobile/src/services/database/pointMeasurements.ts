@@ -53,7 +53,7 @@ export function upsertPointMeasurements(
   );
 }
 
-/** Sets the label and room on every SIM's measurement of the spot. */
+/** Sets the label and room on every SIM's measurement of the point. */
 export async function relabelPointMeasurement(
   transaction: Transaction,
   surveyId: string,
@@ -65,7 +65,7 @@ export async function relabelPointMeasurement(
   );
 }
 
-/** Deletes every SIM's measurement of the spot. */
+/** Deletes every SIM's measurement of the point. */
 export async function deletePointMeasurement(
   transaction: Transaction,
   surveyId: string,

@@ -95,7 +95,7 @@ function getCarrierProperties(
   filter: HeatFilter
 ): Properties<(typeof CARRIER_PROPERTY_NAMES)[number]> {
   const count = sum(coverage.entries, entry => entry.count);
-  const canJudgeCoverage =
+  const canClassifyCoverage =
     filter.metric === 'rsrp' && filter.networkType === null;
   return {
     mean: getMean({ sum: sum(coverage.entries, entry => entry.sum), count }),
@@ -103,7 +103,7 @@ function getCarrierProperties(
     sample_count: coverage.sampleCount,
     no_service_count: coverage.noServiceCount,
     legacy_count: coverage.legacyCount,
-    coverage: canJudgeCoverage ? coverage.status : null,
+    coverage: canClassifyCoverage ? coverage.status : null,
   };
 }
 

@@ -1,4 +1,4 @@
-// Adds the pictures of floor plans to a ZIP, each one once.
+// Adds the images of floor plans to a ZIP, each one once.
 import { toByteArray } from 'base64-js';
 
 import type { Survey } from '../../models/survey';

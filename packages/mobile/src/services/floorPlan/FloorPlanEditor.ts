@@ -119,9 +119,9 @@ export class FloorPlanEditor {
     });
   }
 
-  /** Takes the picture, size and name of `picturePlan`. Positions stay as they are. */
-  setPicture(surveyId: string, picturePlan: FloorPlan): Promise<void> {
-    const rectangle = getPlanRectangle(picturePlan);
+  /** Takes the image, size and name of `imagePlan`. Positions stay as they are. */
+  setImage(surveyId: string, imagePlan: FloorPlan): Promise<void> {
+    const rectangle = getPlanRectangle(imagePlan);
     return this.editSurvey(
       surveyId,
       async (transaction, { floorPlan: { id, rooms } }) => {
@@ -137,7 +137,7 @@ export class FloorPlanEditor {
           );
         }
         await updateSurvey(transaction, surveyId, {
-          floorPlan: { ...picturePlan, id, rooms },
+          floorPlan: { ...imagePlan, id, rooms },
         });
       }
     );

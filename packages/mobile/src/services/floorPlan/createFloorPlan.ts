@@ -1,4 +1,4 @@
-// The sources of a floor plan: a picture, a room's size and earlier surveys.
+// The sources of a floor plan: an image, a room's size and earlier surveys.
 import type { SignalType } from '@wavetrail/shared';
 import { groups } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
@@ -24,7 +24,7 @@ export interface EarlierPlan {
   survey: Survey;
 }
 
-/** Its size is arbitrary, but in the picture's proportions. See scalePlan. */
+/** Its size is arbitrary, but in the image's proportions. See scalePlan. */
 export function createUnscaledPlan({
   imageId,
   fileName,
@@ -72,7 +72,7 @@ export function listEarlierPlans(surveys: Survey[]): EarlierPlan[] {
     [id, widthM, heightM].join()
   ).map(
     ([, planUses]) =>
-      // A survey imported from a CSV file has the plan without its picture.
+      // A survey imported from a CSV file has the plan without its image.
       planUses.find(({ floorPlan }) => floorPlan.imageId) ?? planUses[0]
   );
 }

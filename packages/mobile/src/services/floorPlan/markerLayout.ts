@@ -34,7 +34,7 @@ export interface PlanMarker extends PlanPosition {
   isFailing: boolean;
 }
 
-export interface PlacedMarker extends PlanMarker, ViewPoint {
+export interface PositionedMarker extends PlanMarker, ViewPoint {
   /** Null for a marker that is drawn as a dot. */
   labelWidthPt: number | null;
 }
@@ -80,13 +80,16 @@ export function listPlanMarkers(
   );
 }
 
-function getHalfSizePt({ labelWidthPt }: PlacedMarker): ViewPoint {
+function getHalfSizePt({ labelWidthPt }: PositionedMarker): ViewPoint {
   return labelWidthPt === null
     ? { x: DOT_RADIUS_PT, y: DOT_RADIUS_PT }
     : { x: labelWidthPt / 2, y: LABEL_HEIGHT_PT / 2 };
 }
 
-function isOverlapping(first: PlacedMarker, second: PlacedMarker): boolean {
+function isOverlapping(
+  first: PositionedMarker,
+  second: PositionedMarker
+): boolean {
   const [firstSize, secondSize] = [first, second].map(getHalfSizePt);
   return (
     Math.abs(first.x - second.x) < firstSize.x + secondSize.x &&
@@ -98,13 +101,13 @@ function isOverlapping(first: PlacedMarker, second: PlacedMarker): boolean {
  * Returns the markers inside `view`, labelled ones last. The marker with
  * `latestId` always has its label.
  */
-export function placeMarkers(
+export function layOutMarkers(
   markers: PlanMarker[],
   camera: PlanCamera,
   view: ViewRectangle,
   latestId?: string
-): PlacedMarker[] {
-  const markersByCell = new Map<string, PlacedMarker>();
+): PositionedMarker[] {
+  const markersByCell = new Map<string, PositionedMarker>();
   const ascendingPriority = sort(
     markers,
     marker => marker.id === latestId,
@@ -117,19 +120,21 @@ export function placeMarkers(
       markersByCell.set(cell, { ...marker, x, y, labelWidthPt: null });
     }
   }
-  const placed = [...markersByCell.values()].reverse();
-  for (const marker of placed) {
+  const positioned = [...markersByCell.values()].reverse();
+  for (const marker of positioned) {
     const labelWidthPt = Math.max(
       LABEL_HEIGHT_PT,
       marker.text.length * CHARACTER_WIDTH_PT + LABEL_PADDING_PT
     );
     const label = { ...marker, labelWidthPt };
     const isLabelClear =
-      placed.length <= MAX_LABELLED_MARKER_COUNT &&
-      placed.every(other => other === marker || !isOverlapping(label, other));
+      positioned.length <= MAX_LABELLED_MARKER_COUNT &&
+      positioned.every(
+        other => other === marker || !isOverlapping(label, other)
+      );
     if (isLabelClear || marker.id === latestId) {
       marker.labelWidthPt = labelWidthPt;
     }
   }
-  return sort(placed, marker => marker.labelWidthPt !== null);
+  return sort(positioned, marker => marker.labelWidthPt !== null);
 }

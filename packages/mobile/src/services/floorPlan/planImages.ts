@@ -1,4 +1,4 @@
-// The life cycle of a plan's picture, which any number of surveys can share.
+// The life cycle of a plan's image, which any number of surveys can share.
 import { v4 as createUuid } from 'uuid';
 
 import { UserFacingError } from '../../helpers/errors';
@@ -8,7 +8,7 @@ import type { SqlConnection } from '../../platform/Storage';
 import type { ServiceContext } from '../ServiceContext';
 import { discardTemporaryFile } from '../surveyFile/temporaryFiles';
 
-/** A picture then takes at most 26 MB of memory. */
+/** An image then takes at most 26 MB of memory. */
 const MAX_IMAGE_SIDE_PX = 2560;
 
 export interface PlanImage extends ImageSize {
@@ -76,7 +76,7 @@ export async function deleteUnusedImages(
 }
 
 /**
- * Also deletes a picture whose survey has not started yet, so call it only at
+ * Also deletes an image whose survey has not started yet, so call it only at
  * launch and when clearing all data.
  */
 export async function deleteAllUnusedImages(

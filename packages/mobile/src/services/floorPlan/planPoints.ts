@@ -14,8 +14,8 @@ import {
   type Measurement,
 } from '../../models/reading';
 import type { PointMeasurement } from '../../models/survey';
-import { getRatedValue } from '../../signals/measurementLabels';
 import { getIndoorScale } from '../../signals/indoorScale';
+import { getRatedValue } from '../../signals/measurementLabels';
 import {
   getRating,
   LEGACY_ONLY_CLASS,

@@ -24,16 +24,17 @@ function getLocalName(
   code: string,
   directory: CarrierDirectory
 ): string {
-  const namesake = directory.findCarrierByName(remoteName);
-  const hasSameName = namesake?.name.toLowerCase() === remoteName.toLowerCase();
+  const sameNameCarrier = directory.findCarrierByName(remoteName);
+  const hasSameName =
+    sameNameCarrier?.name.toLowerCase() === remoteName.toLowerCase();
   if (code === '') {
-    return hasSameName ? namesake.name : remoteName;
+    return hasSameName ? sameNameCarrier.name : remoteName;
   }
   const carrier = directory.findCarrier({ code, name: remoteName });
   if (carrier) {
     return carrier.name;
   }
-  return hasSameName && namesake.code !== ''
+  return hasSameName && sameNameCarrier.code !== ''
     ? formatNameWithCode({ name: remoteName, code })
     : remoteName;
 }

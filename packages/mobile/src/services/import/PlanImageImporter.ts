@@ -1,4 +1,4 @@
-// Stores the pictures of floor plans from a ZIP, each one once. They are decoded
+// Stores the images of floor plans from a ZIP, each one once. They are decoded
 // and encoded again, as a picked one is.
 import type { Platform } from '../../platform/Platform';
 import { storePlanImage } from '../floorPlan/planImages';

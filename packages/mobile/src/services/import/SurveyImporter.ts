@@ -17,8 +17,8 @@ import {
   type ImportFile,
 } from './files/openImportFile';
 import { assertRowCount } from './files/rowCounting';
-import type { ImportResult } from './ImportResult';
 import { getLastReadingKey } from './importQueries';
+import type { ImportResult } from './ImportResult';
 import { ImportSession } from './ImportSession';
 import { PlanImageImporter } from './PlanImageImporter';
 

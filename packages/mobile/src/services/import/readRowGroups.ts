@@ -1,7 +1,7 @@
 // Streams a log as the groups of rows that its format reads together.
 import { yieldToEventLoop } from '../../helpers/eventLoop';
-import { mergeRowReaders } from './csv/mergeRowReaders';
 import type { CsvRow } from './csv/CsvRow';
+import { mergeRowReaders } from './csv/mergeRowReaders';
 import { createRowReader } from './csv/readCsvRows';
 import { RowGrouper } from './csv/RowGrouper';
 import type { ImportLog } from './files/importLogs';

@@ -76,7 +76,7 @@ function resolveRooms(
     .slice(0, MAX_ROOM_COUNT);
 }
 
-/** A stated plan that is too small for its positions grows, and loses its picture. */
+/** A stated plan that is too small for its positions grows, and loses its image. */
 function resolveFloorPlan(
   stated: FilePlan | null,
   pointMeasurements: PointMeasurement[]

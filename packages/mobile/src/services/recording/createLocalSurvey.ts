@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Survey } from '../../models/survey';
 import { getDefinitionOfSurvey } from '../../signals/signalDefinitions';
 import { getDefaultName } from '../archive/surveyNames';
-import { getRememberedTargets } from '../archive/targetDefaults';
+import { getSavedDefaultTargets } from '../archive/targetDefaults';
 import type { ServiceContext } from '../ServiceContext';
 
 export function createLocalSurvey(
@@ -26,7 +26,7 @@ export function createLocalSurvey(
     soundCalibrationOffsetDb: null,
     ...(calibration && { [calibration.field]: settings[calibration.field] }),
     fleetUploadedAt: null,
-    routeTarget: getRememberedTargets(targetStore.getState(), fields)
+    routeTarget: getSavedDefaultTargets(targetStore.getState(), fields)
       .routeTarget,
     roomTargets: [],
     pauses: [],

@@ -14,7 +14,7 @@ export const filePlanSchema = z.object({
   name: z.string().default(''),
   widthM: sideSchema,
   heightM: sideSchema,
-  /** The entry of the ZIP that holds the picture. */
+  /** The entry of the ZIP that holds the image. */
   imageFileName: z.string().nullable().default(null),
   rooms: z
     .array(

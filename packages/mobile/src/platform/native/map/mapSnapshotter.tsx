@@ -1,4 +1,4 @@
-// Takes a picture of a Google map that is mounted only for that purpose.
+// Takes an image of a Google map that is mounted only for that purpose.
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
@@ -81,7 +81,7 @@ export function createMapSnapshotter(clock: Clock): MapSnapshotter {
   const store = createStore(() => ({ requests: [] as SnapshotRequest[] }));
   let nextRequestId = 0;
 
-  function requestPicture(
+  function requestImage(
     extent: MapExtent,
     signal: AbortSignal
   ): Promise<string | null> {
@@ -106,7 +106,7 @@ export function createMapSnapshotter(clock: Clock): MapSnapshotter {
 
   return {
     async takeSnapshot(extent, signal) {
-      const jpegBase64 = await requestPicture(extent, signal);
+      const jpegBase64 = await requestImage(extent, signal);
       const year = new Date(clock.getTimeMs()).getFullYear();
       return jpegBase64
         ? { jpegBase64, attribution: `Map data ©${year} Google` }

@@ -16,7 +16,10 @@ import { MAX_UNMEASURED_SHARE } from '../../../models/target';
 /** Absorbs floating-point error in a share that is exactly on a limit. */
 const TOLERANCE = 1e-9;
 
-type Findings = Pick<Evaluation, 'target' | 'basis' | 'amounts' | 'lighting'>;
+type EvaluationInputs = Pick<
+  Evaluation,
+  'target' | 'basis' | 'amounts' | 'lighting'
+>;
 type VerdictFields = Pick<Evaluation, 'verdict' | 'verdictReason'>;
 
 export function createOutcomeAmounts(
@@ -55,7 +58,7 @@ export function isInsufficientlyMeasured(amounts: OutcomeAmounts): boolean {
 }
 
 function isTargetMissed(
-  { target, lighting }: Findings,
+  { target, lighting }: EvaluationInputs,
   coverageShare: number
 ): boolean {
   return target?.kind === 'lighting'
@@ -63,7 +66,9 @@ function isTargetMissed(
     : coverageShare < (target?.requiredShare ?? 0) - TOLERANCE;
 }
 
-function findIncompleteCheck({ lighting }: Findings): IncompleteReason | null {
+function findIncompleteCheck({
+  lighting,
+}: EvaluationInputs): IncompleteReason | null {
   if (!lighting?.checks.some(check => check.verdict === 'incomplete')) {
     return null;
   }
@@ -71,29 +76,29 @@ function findIncompleteCheck({ lighting }: Findings): IncompleteReason | null {
 }
 
 function decideVerdict(
-  findings: Findings,
+  inputs: EvaluationInputs,
   coverageShare: number | null,
   incompleteReason: IncompleteReason | null
 ): VerdictFields {
-  if (!findings.target) {
+  if (!inputs.target) {
     return { verdict: null, verdictReason: 'noTarget' };
   }
   if (coverageShare === null) {
     return { verdict: 'incomplete', verdictReason: 'unmeasured' };
   }
-  if (isTargetMissed(findings, coverageShare)) {
+  if (isTargetMissed(inputs, coverageShare)) {
     return { verdict: 'notMet', verdictReason: null };
   }
-  const verdictReason = incompleteReason ?? findIncompleteCheck(findings);
+  const verdictReason = incompleteReason ?? findIncompleteCheck(inputs);
   return { verdict: verdictReason ? 'incomplete' : 'met', verdictReason };
 }
 
 /** `incompleteReason` replaces only `met`: a measured failure stands. */
 export function buildEvaluation(
-  findings: Findings,
+  inputs: EvaluationInputs,
   incompleteReason: IncompleteReason | null
 ): Evaluation {
-  const { target, amounts } = findings;
+  const { target, amounts } = inputs;
   const passingAmount = sumAmounts(amounts, PASSING_OUTCOMES);
   const measuredAmount = passingAmount + sumAmounts(amounts, FAILURE_CAUSES);
   const unmeasuredAmount = sumAmounts(amounts, UNMEASURED_REASONS);
@@ -101,8 +106,8 @@ export function buildEvaluation(
   const coverageShare =
     target && measuredAmount > 0 ? passingAmount / measuredAmount : null;
   return {
-    ...findings,
-    ...decideVerdict(findings, coverageShare, incompleteReason),
+    ...inputs,
+    ...decideVerdict(inputs, coverageShare, incompleteReason),
     measuredAmount,
     unmeasuredAmount,
     coverageShare,

@@ -1,5 +1,5 @@
 // Which markers of a plan are drawn, and which of them show their value.
-import { placeMarkers } from '../markerLayout';
+import { layOutMarkers } from '../markerLayout';
 
 const CAMERA = { x: 0, y: 0, ptPerM: 10 };
 const VIEW = { x: 0, y: 0, width: 300, height: 300 };
@@ -9,7 +9,7 @@ function createMarker(id, xM, isFailing = false) {
 }
 
 function listLabelledIds(markers, latestId = undefined) {
-  return placeMarkers(markers, CAMERA, VIEW, latestId)
+  return layOutMarkers(markers, CAMERA, VIEW, latestId)
     .filter(({ labelWidthPt }) => labelWidthPt !== null)
     .map(({ id }) => id);
 }
@@ -31,11 +31,11 @@ test('the latest marker shows its value in a crowd too', () => {
 test('a marker that falls short is never hidden by one that does not', () => {
   const markers = [createMarker('failing', 1, true), createMarker('met', 1)];
 
-  expect(placeMarkers(markers, CAMERA, VIEW)).toMatchObject([
+  expect(layOutMarkers(markers, CAMERA, VIEW)).toMatchObject([
     { id: 'failing' },
   ]);
 });
 
 test('a marker outside the view is not drawn', () => {
-  expect(placeMarkers([createMarker('a', 31)], CAMERA, VIEW)).toEqual([]);
+  expect(layOutMarkers([createMarker('a', 31)], CAMERA, VIEW)).toEqual([]);
 });

@@ -1,8 +1,8 @@
-// Picking the picture of a plan, and when it is deleted.
+// Picking the image of a plan, and when it is deleted.
 import { createTestPlatform } from '../../../../test/createTestPlatform';
 import {
   createFloorPlan,
-  createPicturePlan,
+  createPlanWithImage,
   HALL,
   storeIndoorSurvey,
 } from '../../../../test/indoor';
@@ -10,9 +10,9 @@ import { createServices } from '../../createServices';
 import { listEarlierPlans } from '../createFloorPlan';
 import { pickPlanImage } from '../planImages';
 
-async function storePictureSurveys(surveyCount) {
+async function storeSurveysWithImage(surveyCount) {
   const services = createServices(createTestPlatform());
-  const floorPlan = await createPicturePlan(services.platform);
+  const floorPlan = await createPlanWithImage(services.platform);
   const surveyIds = [];
   while (surveyIds.length < surveyCount) {
     const survey = await storeIndoorSurvey(services.database, [[1, 1, 500]], {
@@ -39,13 +39,13 @@ test.each([
 test('the picked copy, which has the camera metadata, is deleted', async () => {
   const platform = createTestPlatform();
 
-  await createPicturePlan(platform);
+  await createPlanWithImage(platform);
 
   expect(platform.fileStorage.files.size).toBe(0);
 });
 
 test('a picture stays while another survey uses it', async () => {
-  const app = await storePictureSurveys(2);
+  const app = await storeSurveysWithImage(2);
 
   await app.surveyArchive.deleteSurveys([app.surveyIds[0]]);
 
@@ -53,7 +53,7 @@ test('a picture stays while another survey uses it', async () => {
 });
 
 test('a picture goes with its last survey', async () => {
-  const app = await storePictureSurveys(2);
+  const app = await storeSurveysWithImage(2);
 
   await app.surveyArchive.deleteSurveys(app.surveyIds);
 
@@ -61,8 +61,8 @@ test('a picture goes with its last survey', async () => {
 });
 
 test('a deletion leaves a picture whose survey has not started yet', async () => {
-  const app = await storePictureSurveys(1);
-  const { imageId } = await createPicturePlan(app.platform);
+  const app = await storeSurveysWithImage(1);
+  const { imageId } = await createPlanWithImage(app.platform);
 
   await app.surveyArchive.deleteSurveys(app.surveyIds);
 
@@ -70,8 +70,8 @@ test('a deletion leaves a picture whose survey has not started yet', async () =>
 });
 
 test('Clear local data deletes every picture', async () => {
-  const app = await storePictureSurveys(1);
-  await createPicturePlan(app.platform);
+  const app = await storeSurveysWithImage(1);
+  await createPlanWithImage(app.platform);
 
   await app.clearLocalData();
 
@@ -79,8 +79,8 @@ test('Clear local data deletes every picture', async () => {
 });
 
 test('a launch deletes only the pictures that no survey uses', async () => {
-  const app = await storePictureSurveys(1);
-  await createPicturePlan(app.platform);
+  const app = await storeSurveysWithImage(1);
+  await createPlanWithImage(app.platform);
 
   await createServices(app.platform).startServices();
 
@@ -92,18 +92,18 @@ test('a picture can be put under a blank plan, which keeps its rooms', async () 
   const { id } = await storeIndoorSurvey(app.database, [[1, 1, 500]], {
     floorPlan: createFloorPlan({ rooms: [HALL] }),
   });
-  const picturePlan = await createPicturePlan(app.platform, { widthM: 30 });
+  const imagePlan = await createPlanWithImage(app.platform, { widthM: 30 });
 
-  await app.floorPlanEditor.setPicture(id, picturePlan);
+  await app.floorPlanEditor.setImage(id, imagePlan);
 
   expect((await app.surveyArchive.findSurvey(id)).floorPlan).toEqual({
-    ...picturePlan,
+    ...imagePlan,
     rooms: [HALL],
   });
 });
 
 test('a plan of several surveys is offered once', async () => {
-  const app = await storePictureSurveys(2);
+  const app = await storeSurveysWithImage(2);
 
   const plans = listEarlierPlans(await app.surveyArchive.listSurveys());
 

@@ -30,7 +30,7 @@ const TEXT_FILE_PATTERN = /\.(csv|tsv|txt|log|wiglecsv)(\.gz)?$/i;
 export interface ImportFile {
   csvFiles: CsvFile[];
   manifestSurveys: ManifestSurvey[];
-  /** The pictures of the floor plans in the manifest. */
+  /** The images of the floor plans in the manifest. */
   imageSources: ByteSource[];
   /** The picked file, or the entries of a ZIP, that no format matches. */
   ignoredFileNames: string[];

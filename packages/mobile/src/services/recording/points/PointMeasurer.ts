@@ -25,10 +25,10 @@ function getDefaultLabel(
   const highestNumber = max([...existing, ...plannedPoints], ({ label = '' }) =>
     Number(/^Spot (\d+)$/.exec(label)?.[1])
   );
-  // With two SIMs, a spot is two point measurements that have the same time.
-  const spotCount = new Set(existing.map(({ measurement }) => measurement.t))
+  // The point measurements of two SIMs have the same time, and count once.
+  const pointCount = new Set(existing.map(({ measurement }) => measurement.t))
     .size;
-  return `Spot ${Math.max(spotCount, highestNumber ?? 0) + 1}`;
+  return `Spot ${Math.max(pointCount, highestNumber ?? 0) + 1}`;
 }
 
 function createPointMeasurements(

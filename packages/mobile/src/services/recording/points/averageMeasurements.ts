@@ -45,7 +45,7 @@ function averageSimMeasurements(measurements: Measurement[]): Measurement {
   return { ...last, value, readingStatus, cellDetail };
 }
 
-/** Returns one measurement for each SIM. Their equal time makes them one spot. */
+/** Returns one measurement for each SIM. Their equal time makes them one point. */
 export function averageMeasurements(
   measurements: Measurement[]
 ): Measurement[] {

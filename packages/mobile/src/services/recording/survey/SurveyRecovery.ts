@@ -47,13 +47,13 @@ export class SurveyRecovery {
   /** Applies the first choice made for a survey, and ignores later ones. */
   private resolveSurvey(
     surveyId: string,
-    applyChoice: (survey: Survey) => Promise<void>
+    applyAction: (survey: Survey) => Promise<void>
   ): Promise<void> {
     return this.enqueueTask(async () => {
       const surveys = this.store.getState().interruptedSurveys;
       const survey = surveys.find(({ id }) => id === surveyId);
       if (survey) {
-        await applyChoice(survey);
+        await applyAction(survey);
         this.store.setState({
           interruptedSurveys: surveys.filter(({ id }) => id !== surveyId),
         });

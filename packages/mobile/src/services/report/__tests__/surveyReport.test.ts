@@ -13,7 +13,7 @@ import {
 } from '../../../../test/factories';
 import {
   createFloorPlan,
-  createPicturePlan,
+  createPlanWithImage,
   createScan,
   HALL,
   JPEG_BYTES,
@@ -258,7 +258,7 @@ describe('the report of an indoor survey', () => {
       createScan({ 'Office/a': rssi }),
     ]);
     const { id } = await storeIndoorSurvey(services.database, rows, {
-      floorPlan: await createPicturePlan(services.platform),
+      floorPlan: await createPlanWithImage(services.platform),
     });
     report = await shareStoredReport(services, id);
   });

@@ -51,7 +51,7 @@ export function renderFigure(
 ): Markup {
   const { width, height, content } = drawing;
   const totalHeight = height + SCALE_STRIP_HEIGHT_PX;
-  const picture = svg`<svg class="drawing" width="${width}" height="${totalHeight}"
+  const image = svg`<svg class="drawing" width="${width}" height="${totalHeight}"
     viewBox="0 0 ${width} ${totalHeight}">
     <svg width="${width}" height="${height}">${content}</svg>
     <rect x="0.5" y="0.5" width="${width - 1}" height="${height - 1}" fill="none"
@@ -59,7 +59,7 @@ export function renderFigure(
     ${drawScaleStrip(drawing, formatter)}
   </svg>`;
   return html`<figure>
-    ${picture} ${legend}
+    ${image} ${legend}
     <figcaption class="note">${caption}</figcaption>
   </figure>`;
 }

@@ -1,4 +1,4 @@
-// Loads what lies under a drawing: a picture of the map, or a floor plan.
+// Loads what lies under a drawing: an image of the map, or a floor plan.
 import type { Coordinate } from '@wavetrail/shared';
 
 import { getPaddedBounds } from '../../../helpers/geometry';

@@ -1,4 +1,4 @@
-// Draws the base map, or a grid of coordinates if there is no picture of it.
+// Draws the base map, or a grid of coordinates if there is no image of it.
 import { normalizeLongitude } from '@wavetrail/shared';
 import { ticks } from 'd3-array';
 

@@ -2,7 +2,7 @@
 import { unzipSync, zipSync } from 'fflate';
 
 import {
-  createPicturePlan,
+  createPlanWithImage,
   HALL,
   JPEG_BYTES,
   storeIndoorSurvey,
@@ -25,7 +25,7 @@ const ROWS = [
 async function exportIndoorSurveys(format, surveyCount = 1) {
   const phone = createPhone();
   const { database, platform } = phone.context;
-  const floorPlan = await createPicturePlan(platform, { rooms: [HALL] });
+  const floorPlan = await createPlanWithImage(platform, { rooms: [HALL] });
   const surveys = [];
   while (surveys.length < surveyCount) {
     surveys.push(await storeIndoorSurvey(database, ROWS, { floorPlan }));

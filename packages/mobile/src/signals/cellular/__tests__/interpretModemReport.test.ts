@@ -195,10 +195,10 @@ describe('5G NSA', () => {
   });
 
   it('gives no NR value when 5G is only nearby', () => {
-    const neighbour = { ...nrCell, connectionStatus: 'none' };
+    const neighbor = { ...nrCell, connectionStatus: 'none' };
     const nrSignal = { rsrp: null, rsrq: null, sinr: null };
 
-    expect(interpretCells([{}, neighbour], { nrSignal }).nrRsrp).toBeNull();
+    expect(interpretCells([{}, neighbor], { nrSignal }).nrRsrp).toBeNull();
   });
 });
 

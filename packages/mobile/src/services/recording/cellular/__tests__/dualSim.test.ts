@@ -104,10 +104,10 @@ describe('a second SIM without service', () => {
 });
 
 describe('a spot', () => {
-  async function measureSpots(spotCount) {
+  async function measurePoints(pointCount) {
     const app = await launchSurvey();
     setModemReports(app.platform, FIRST_SIM, SECOND_SIM);
-    for (let index = 0; index < spotCount; index += 1) {
+    for (let index = 0; index < pointCount; index += 1) {
       await Promise.all([
         app.surveyRecorder.measurePoint(),
         simulateTravel(app.platform, 4),
@@ -117,15 +117,18 @@ describe('a spot', () => {
     return {
       archive: app.surveyArchive,
       surveyId,
-      listSpots: () => app.surveyArchive.listPointMeasurements(surveyId),
+      listPoints: () => app.surveyArchive.listPointMeasurements(surveyId),
     };
   }
 
   it('is measured on each SIM under one label', async () => {
-    const { listSpots } = await measureSpots(2);
+    const { listPoints } = await measurePoints(2);
 
     expect(
-      (await listSpots()).map(spot => [spot.label, spot.measurement.value])
+      (await listPoints()).map(pointMeasurement => [
+        pointMeasurement.label,
+        pointMeasurement.measurement.value,
+      ])
     ).toEqual([
       ['Spot 1', -95],
       ['Spot 1', -71],
@@ -135,12 +138,15 @@ describe('a spot', () => {
   });
 
   it('is renamed on both SIMs', async () => {
-    const { archive, surveyId, listSpots } = await measureSpots(2);
-    const [, spot] = await listSpots();
+    const { archive, surveyId, listPoints } = await measurePoints(2);
+    const [, pointMeasurement] = await listPoints();
 
-    await archive.savePointMeasurement(surveyId, { ...spot, label: 'Desk' });
+    await archive.savePointMeasurement(surveyId, {
+      ...pointMeasurement,
+      label: 'Desk',
+    });
 
-    expect((await listSpots()).map(({ label }) => label)).toEqual([
+    expect((await listPoints()).map(({ label }) => label)).toEqual([
       'Desk',
       'Desk',
       'Spot 2',
@@ -149,12 +155,12 @@ describe('a spot', () => {
   });
 
   it('is deleted on both SIMs', async () => {
-    const { archive, surveyId, listSpots } = await measureSpots(2);
-    const [spot] = await listSpots();
+    const { archive, surveyId, listPoints } = await measurePoints(2);
+    const [pointMeasurement] = await listPoints();
 
-    await archive.deletePointMeasurement(surveyId, spot.id);
+    await archive.deletePointMeasurement(surveyId, pointMeasurement.id);
 
-    expect((await listSpots()).map(({ label }) => label)).toEqual([
+    expect((await listPoints()).map(({ label }) => label)).toEqual([
       'Spot 2',
       'Spot 2',
     ]);
