@@ -1,5 +1,6 @@
 // Stores surveys over a row of heat cells, and compares them as the screen does.
 import {
+  DAY_DURATION_MS,
   GEOHASH_ZOOM_LEVEL,
   getGridCell,
   getGridCellCenter,
@@ -12,8 +13,6 @@ import { describeComparison } from '../src/signals/comparison/comparisonSentence
 import { createTestPlatform } from './createTestPlatform';
 import { storeMeasuredSurvey } from './evaluation';
 import { ORIGIN, START_TIME_MS } from './factories';
-
-export const DAY_MS = 86_400_000;
 
 /**
  * Walks north through one heat cell for each entry of `heatCells`. An entry is a
@@ -43,7 +42,7 @@ export async function storeComparedSurveys(database, contents) {
       name: names[index],
       readings: createHeatCellRoute(
         heatCells,
-        startTimeMs ?? START_TIME_MS + index * DAY_MS
+        startTimeMs ?? START_TIME_MS + index * DAY_DURATION_MS
       ),
       ...overrides,
     });

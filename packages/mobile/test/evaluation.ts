@@ -100,3 +100,7 @@ export async function evaluateContent(content, target = undefined) {
   const { id } = await storeMeasuredSurvey(database, content);
   return (await evaluateStoredSurvey(database, id, target))[0];
 }
+
+export function evaluateRoute(parts, overrides = {}) {
+  return evaluateContent({ readings: createRoute(parts), ...overrides });
+}

@@ -8,6 +8,7 @@ import { getBoundsAround } from '../src/helpers/geometry';
 import { createServices } from '../src/services/createServices';
 import { createTestPlatform } from './createTestPlatform';
 import { ORIGIN } from './factories';
+import { storeSurvey } from './storage';
 
 const VIEWPORT = { bounds: getBoundsAround(ORIGIN, 1000), widthPt: 390 };
 const LAYOUT_EVENT = {
@@ -59,6 +60,31 @@ export async function renderApp(services = createTestServices()) {
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await flushUpdates();
+}
+
+/** Renders the app on Map, with one saved survey of `readings`. */
+export async function openMap(readings, platformOverrides = {}) {
+  const services = createTestServices(platformOverrides);
+  await storeSurvey(services.database, readings);
+  await renderApp(services);
+  await flushUpdates();
+  return services;
+}
+
+/** Renders the app, and opens the saved survey `name` from Archive. */
+export async function openSurveyDetail(services, name = /Harbour walk/) {
+  await renderApp(services);
+  await pressControl(/Archive/);
+  await pressControl(name);
+}
+
+export function getMapProps() {
+  return screen.getByTestId('map').props;
+}
+
+export async function pressMap(coordinate = ORIGIN) {
+  act(() => getMapProps().onPress(coordinate));
   await flushUpdates();
 }
 

@@ -11,6 +11,7 @@ import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
   flushUpdates,
+  getMapProps,
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
@@ -51,7 +52,7 @@ test('another target changes both results', async () => {
 test('a tapped heat cell shows its change', async () => {
   await compareAll([-100, -88].map(createCellularContent));
 
-  act(() => screen.getByTestId('map').props.onPress(ORIGIN));
+  act(() => getMapProps().onPress(ORIGIN));
 
   expect(screen.getByText('Much better · +12 dB')).toBeOnTheScreen();
 });
@@ -61,7 +62,7 @@ test('a pair of three surveys opens with its own map', async () => {
 
   await pressControl(/Third is better than After/);
 
-  expect(screen.getByTestId('map').props.polygons).toHaveLength(3);
+  expect(getMapProps().polygons).toHaveLength(3);
 });
 
 test('a deleted survey ends the comparison with a message', async () => {

@@ -5,6 +5,7 @@ import { advanceSeconds } from '../../../test/movement';
 import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
+  getMapProps,
   pressControl,
   renderApp,
   typeText,
@@ -22,7 +23,7 @@ test('Clear local data empties the map', async () => {
   await pressControl('Clear local data');
 
   await pressControl(/Map/);
-  expect(screen.getByTestId('map').props.polygons).toEqual([]);
+  expect(getMapProps().polygons).toEqual([]);
 });
 
 test('after calibration the phone reads the reference value', async () => {

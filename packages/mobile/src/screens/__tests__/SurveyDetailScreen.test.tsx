@@ -13,8 +13,9 @@ import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
   flushUpdates,
+  getMapProps,
+  openSurveyDetail,
   pressControl,
-  renderApp,
   typeText,
 } from '../../../test/renderApp';
 import { storeSurvey } from '../../../test/storage';
@@ -32,24 +33,15 @@ const READINGS = Array.from({ length: 41 }, (_, index) =>
   })
 );
 
-async function openOnlySurvey(services) {
-  await renderApp(services);
-  await pressControl(/Archive/);
-  await pressControl(/Harbour walk/);
-}
-
 describe('a cellular survey', () => {
   beforeEach(async () => {
     const services = createTestServices();
     await storeSurvey(services.database, READINGS);
-    await openOnlySurvey(services);
+    await openSurveyDetail(services);
   });
 
   function getMarkerDistanceM() {
-    return getDistanceM(
-      ORIGIN,
-      screen.getByTestId('map').props.markers[0].coordinate
-    );
+    return getDistanceM(ORIGIN, getMapProps().markers[0].coordinate);
   }
 
   test('replay at 4× covers 4 s of the path in 1 s', async () => {
@@ -106,7 +98,7 @@ test('a tap on a dark segment moves the replay to its start', async () => {
     })
   );
   await storeSurvey(services.database, readings);
-  await openOnlySurvey(services);
+  await openSurveyDetail(services);
 
   await pressControl('Too dark');
 
@@ -124,7 +116,7 @@ async function openLightSurvey(pointValuesLux) {
       createPointMeasurement({ value, label: `Desk ${value}` })
     );
   }
-  await openOnlySurvey(services);
+  await openSurveyDetail(services);
 }
 
 describe('point measurements of 200, 210 and 220 lx', () => {
@@ -166,7 +158,7 @@ test('a failure to load the point measurements is shown', async () => {
     .spyOn(services.surveyArchive, 'listPointMeasurements')
     .mockRejectedValue(new Error('disk I/O error'));
 
-  await openOnlySurvey(services);
+  await openSurveyDetail(services);
 
   expect(screen.getByText(/disk I\/O error/)).toBeOnTheScreen();
 });
@@ -176,7 +168,7 @@ test('a survey that no longer exists says so', async () => {
   await storeSurvey(services.database, READINGS);
   jest.spyOn(services.surveyArchive, 'findSurvey').mockResolvedValue(null);
 
-  await openOnlySurvey(services);
+  await openSurveyDetail(services);
 
   expect(screen.getByText(/has been deleted/)).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { simulateTravel } from '../../../test/movement';
 import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
+  openSurveyDetail,
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
@@ -38,9 +39,7 @@ test('Survey Detail shows one name and one serving cell for a network with two n
     createCellularReading({ t: START_TIME_MS + 2000 }),
   ]);
 
-  await renderApp(services);
-  await pressControl(/Archive/);
-  await pressControl(/Harbour walk/);
+  await openSurveyDetail(services);
 
   expect(screen.getAllByText(/^Northlink LTE/)).toHaveLength(1);
   expect(screen.queryByText(/WiFi Calling/)).toBeNull();

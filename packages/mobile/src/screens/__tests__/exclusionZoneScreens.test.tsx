@@ -10,6 +10,7 @@ import { advanceSeconds, emitFix } from '../../../test/movement';
 import { installFakeTimers } from '../../../test/recording';
 import {
   flushUpdates,
+  getMapProps,
   pressControl,
   renderApp,
   typeText,
@@ -33,7 +34,6 @@ async function openZoneList() {
 }
 
 describe('the editor, 10 minutes after Map had its last fix', () => {
-  const getMapProps = () => screen.getByTestId('map').props;
   let app;
   beforeEach(async () => {
     app = await renderApp();

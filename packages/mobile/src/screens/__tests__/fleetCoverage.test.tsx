@@ -2,83 +2,26 @@ import { act, screen } from '@testing-library/react-native';
 import { DAY_DURATION_MS, formatUtcDate } from '@wavetrail/shared';
 
 import {
-  createCellularReading,
   createLightReading,
   createNoServiceReading,
   createScanReading,
-  ORIGIN,
 } from '../../../test/factories';
-import {
-  flushTasks,
-  getUserId,
-  joinFleetOf,
-  launchPhone,
-  PASSWORD,
-} from '../../../test/fakeApi/testPhone';
+import { flushTasks, getUserId } from '../../../test/fakeApi/testPhone';
 import { installFakeTimers } from '../../../test/recording';
 import { flushUpdates, pressControl } from '../../../test/renderApp';
+import { renderMemberApp } from '../../../test/renderConnectedApp';
+import { listHeatCells } from '../../../test/storage';
 import {
-  renderMemberApp,
-  renderOwnerApp,
-} from '../../../test/renderConnectedApp';
-import { listHeatCells, storeSurvey } from '../../../test/storage';
-import { offsetCoordinate } from '../../helpers/geometry';
+  countHeatPolygons,
+  createReadings,
+  listUploadNames,
+  locateReading,
+  renderPopulatedFleet,
+  selectOption,
+  uploadSurvey,
+} from './fleetFixture';
 
 installFakeTimers();
-
-/** Returns the position and time of a reading in the heat cell `index`. */
-function locateReading(index, ageDays = 0) {
-  return {
-    ...offsetCoordinate(ORIGIN, 0, index * 160),
-    t: Date.now() - ageDays * DAY_DURATION_MS,
-  };
-}
-
-function createReadings(heatCellIndexes, ageDays = 0) {
-  return heatCellIndexes.map(index =>
-    createCellularReading(locateReading(index, ageDays))
-  );
-}
-
-async function uploadSurvey(
-  { database, uploadQueue },
-  name,
-  readings = createReadings([0])
-) {
-  const survey = await storeSurvey(database, readings, {
-    name,
-    startedAt: readings[0].t,
-    signalType: readings[0].type,
-  });
-  await act(() => uploadQueue.enqueueUpload(survey.id));
-  await flushUpdates();
-  return survey;
-}
-
-/** Ada measured two heat cells today, and the owner a third 40 days ago. */
-async function renderPopulatedFleet() {
-  const app = await renderMemberApp();
-  await uploadSurvey(app, 'Harbour', createReadings([0, 1, 1]));
-  await uploadSurvey(app.owner, 'Ring road', createReadings([2], 40));
-  await pressControl(/Fleet/);
-  return app;
-}
-
-function countHeatPolygons() {
-  const { polygons } = screen.getByTestId('map').props;
-  return polygons.filter(({ id }) => id.includes('/')).length;
-}
-
-function listUploadNames() {
-  return screen
-    .queryAllByText(/^(Harbour|Ring road|Lamps)$/)
-    .map(text => text.props.children);
-}
-
-async function selectOption(chipName, optionName) {
-  await pressControl(chipName);
-  await pressControl(optionName, 'radio');
-}
 
 describe('Fleet', () => {
   test('the card says what was measured, and what of it is new', async () => {
@@ -131,40 +74,6 @@ describe('Fleet', () => {
     await pressControl(/Fleet/);
 
     expect(listUploadNames()).toEqual(['Ring road']);
-  });
-});
-
-describe('Members', () => {
-  test("shows each member's activity", async () => {
-    await uploadSurvey(
-      await renderOwnerApp(),
-      'Harbour',
-      createReadings([0, 1])
-    );
-
-    await pressControl(/Fleet/);
-    await pressControl('Members');
-
-    expect(
-      screen.getByText(/^1 upload · 2 readings\sLast upload \d/)
-    ).toBeOnTheScreen();
-  });
-
-  test('tells apart two people with one name', async () => {
-    const app = await renderOwnerApp();
-    const secondAda = await launchPhone(app.api);
-    await secondAda.accountService.signUp({
-      email: 'other@example.com',
-      password: PASSWORD,
-      displayName: 'Ada',
-    });
-    await act(() => joinFleetOf(secondAda, app));
-
-    await pressControl(/Fleet/);
-    await pressControl('Members');
-
-    expect(screen.getByText(/^Ada #\w+ \(you\)$/)).toBeOnTheScreen();
-    expect(screen.getByText(/^Ada #\w+$/)).toBeOnTheScreen();
   });
 });
 
@@ -323,52 +232,4 @@ describe('the Fleet layer', () => {
     const [{ content }] = platform.fileStorage.sharedFiles;
     expect(JSON.parse(content).features).toHaveLength(2);
   });
-});
-
-describe('leaving', () => {
-  async function listRemainingNames({ owner }) {
-    const uploads = await owner.fleetUploadService.listUploads();
-    return uploads.map(({ name }) => name);
-  }
-
-  test.each([
-    [/^Leave and keep/, ['Harbour', 'Ring road']],
-    [/^Leave and withdraw/, ['Ring road']],
-  ])('with %s leaves the fleet %j', async (buttonLabel, expectedNames) => {
-    const app = await renderPopulatedFleet();
-
-    await pressControl('Leave');
-    await pressControl(buttonLabel);
-
-    expect(app.fleetStore.getState().fleet).toBeNull();
-    expect(await listRemainingNames(app)).toEqual(expectedNames);
-  });
-
-  test('without uploads needs only a confirmation', async () => {
-    const { fleetStore } = await renderMemberApp();
-    await pressControl(/Fleet/);
-
-    await pressControl('Leave');
-
-    expect(fleetStore.getState().fleet).toBeNull();
-  });
-
-  test.each([
-    ['Withdraw “Harbour”', ['Ring road']],
-    ['Withdraw all 2 uploads', []],
-  ])(
-    'a removed member can still choose %s',
-    async (buttonLabel, expectedNames) => {
-      const app = await renderMemberApp();
-      await uploadSurvey(app, 'Harbour');
-      await uploadSurvey(app, 'Ring road');
-      await app.owner.fleetOwnerService.removeMember(getUserId(app));
-      await pressControl(/Fleet/);
-      await pressControl(/^Uploads in former fleets/);
-
-      await pressControl(buttonLabel);
-
-      expect(await listRemainingNames(app)).toEqual(expectedNames);
-    }
-  );
 });

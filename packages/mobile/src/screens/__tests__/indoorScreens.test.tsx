@@ -17,6 +17,7 @@ import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
   flushUpdates,
+  openSurveyDetail,
   pressControl,
   renderApp,
   typeText,
@@ -80,11 +81,17 @@ async function openSavedSurvey() {
       routeTarget: createMinimumTarget('Voice', -67),
     }
   );
-  await renderApp(services);
-  await pressControl(/Archive/);
-  await pressControl(/Ground floor WiFi/);
+  await openSurveyDetail(services, /Ground floor WiFi/);
   return services;
 }
+
+test('the sheet over a plan can be lowered with a button', async () => {
+  await openSavedSurvey();
+
+  await pressControl('Show more map');
+
+  expect(screen.getByLabelText('Raise the sheet')).toBeOnTheScreen();
+});
 
 test('a room size in feet is stored in metres', async () => {
   const services = await renderApp();

@@ -1,8 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { encodeGeohash7, getCarrierCode } from '@wavetrail/shared';
+import {
+  DAY_DURATION_MS,
+  encodeGeohash7,
+  getCarrierCode,
+} from '@wavetrail/shared';
 
 import {
-  createCellularReading,
   createLightReading,
   ORIGIN,
   START_TIME_MS,
@@ -10,85 +13,30 @@ import {
 import { advanceSeconds, simulateTravel } from '../../../test/movement';
 import { installFakeTimers } from '../../../test/recording';
 import {
-  createTestServices,
   flushUpdates,
+  getMapProps,
+  openMap,
   pressControl,
-  renderApp,
+  pressMap,
 } from '../../../test/renderApp';
 import { renderOwnerApp } from '../../../test/renderConnectedApp';
 import { storeSurvey } from '../../../test/storage';
+import { getBoundsAround, offsetCoordinate } from '../../helpers/geometry';
 import {
-  getBoundsAround,
-  getDistanceM,
-  offsetCoordinate,
-} from '../../helpers/geometry';
-import { SurveyDetailScreen } from '../survey/SurveyDetailScreen';
+  createOutageRoute,
+  createRoute,
+  createSample,
+  createTwoRoutes,
+} from './carrierRoutes';
 
 installFakeTimers();
 
-/** The width of a geohash-7 cell at ORIGIN. */
-const CELL_WIDTH_M = 93.2;
-const DAY_MS = 86_400_000;
-const MNCS = { Northlink: '01', Skylark: '02' };
-
-/** `sample` is an RSRP on LTE, or another network type. */
-function createSample(carrier, sample, overrides = {}) {
-  const networkType = typeof sample === 'number' ? 'LTE' : sample;
-  const rsrp = networkType === 'LTE' ? sample : null;
-  return createCellularReading({
-    value: networkType === '3G' ? -80 : rsrp,
-    cellDetail: {
-      carrier,
-      mnc: MNCS[carrier],
-      networkType,
-      rsrp,
-      rsrq: rsrp && -12,
-    },
-    ...overrides,
-  });
-}
-
-/** One sample in each heat cell, eastwards from ORIGIN. */
-function createRoute(carrier, samples, startTimeMs = START_TIME_MS) {
-  return samples.map((sample, index) =>
-    createSample(carrier, sample, {
-      t: startTimeMs + index * 1000,
-      ...offsetCoordinate(ORIGIN, index * CELL_WIDTH_M, 0),
-    })
-  );
-}
-
-const createOutageRoute = startTimeMs =>
-  createRoute(
-    'Northlink',
-    [-80, -80, -80, ...Array(5).fill('none')],
-    startTimeMs
-  );
-const createTwoRoutes = () => [
-  ...createOutageRoute(),
-  ...createRoute('Skylark', Array(8).fill(-100)),
-];
-
-async function openMap(readings) {
-  const services = createTestServices();
-  await storeSurvey(services.database, readings);
-  await renderApp(services);
-  await flushUpdates();
-  return services;
-}
-
-const getMapProps = () => screen.getByTestId('map').props;
 const getHeatPolygons = () =>
   getMapProps().polygons.filter(polygon => !polygon.isRaised);
 const getCarrierTiles = () =>
   screen
     .getAllByLabelText(/ covers /)
     .map(tile => tile.props.accessibilityLabel);
-
-async function pressMap(coordinate = ORIGIN) {
-  act(() => getMapProps().onPress(coordinate));
-  await flushUpdates();
-}
 
 describe('carriers in view', () => {
   const EXPECTED_TILES = ['Skylark covers 100%', 'Northlink covers 38%'];
@@ -202,13 +150,17 @@ describe('a dead zone', () => {
   test('says on how many of the measured days it failed', async () => {
     await openMap([
       ...createOutageRoute(),
-      ...createOutageRoute(START_TIME_MS - DAY_MS),
+      ...createOutageRoute(START_TIME_MS - DAY_DURATION_MS),
       ...createRoute(
         'Northlink',
         Array(8).fill(-90),
-        START_TIME_MS - 2 * DAY_MS
+        START_TIME_MS - 2 * DAY_DURATION_MS
       ),
-      ...createRoute('Skylark', Array(8).fill(-90), START_TIME_MS - 3 * DAY_MS),
+      ...createRoute(
+        'Skylark',
+        Array(8).fill(-90),
+        START_TIME_MS - 3 * DAY_DURATION_MS
+      ),
     ]);
 
     await pressControl('Show details');
@@ -243,70 +195,6 @@ describe('a dead zone', () => {
     expect(
       screen.getByRole('heading', { name: '1 dark zone' })
     ).toBeOnTheScreen();
-  });
-});
-
-describe("a square's card", () => {
-  test('says what its class means', async () => {
-    await openMap([createSample('Northlink', -110)]);
-
-    await pressMap();
-
-    expect(
-      screen.getByText('Calls may drop; video will stall')
-    ).toBeOnTheScreen();
-  });
-
-  test('has a row for a carrier on 3G', async () => {
-    await openMap([
-      createSample('Northlink', '3G'),
-      createSample('Skylark', -90),
-    ]);
-
-    await pressMap();
-
-    expect(
-      screen
-        .getAllByText(/^(Northlink|Skylark|3G|LTE)$/)
-        .map(text => text.props.children)
-    ).toEqual(['Skylark', 'LTE', 'Northlink', '3G']);
-  });
-
-  test('names the best of all carriers while the map shows one', async () => {
-    await openMap([
-      createSample('Northlink', -109),
-      createSample('Skylark', -71),
-    ]);
-    await pressControl(/^Northlink covers/);
-
-    await pressMap();
-
-    expect(screen.getByText(/Top carrier Skylark/)).toBeOnTheScreen();
-  });
-
-  test('adds its other metrics and its serving cell with the band', async () => {
-    await openMap([createSample('Northlink', -90)]);
-    await pressMap();
-
-    await pressControl('More about this square');
-
-    expect(screen.getByLabelText('RSRQ, dB: −12')).toBeOnTheScreen();
-    expect(screen.getByText(/^Northlink · LTE · B3/)).toBeOnTheScreen();
-  });
-
-  test('opens a survey at the time when it passed through', async () => {
-    await openMap(createOutageRoute());
-    await pressMap(offsetCoordinate(ORIGIN, 2 * CELL_WIDTH_M, 0));
-    await pressControl('More about this square');
-
-    await pressControl(/^Harbour walk/);
-
-    expect(
-      screen.UNSAFE_getByType(SurveyDetailScreen).props.route.params.timeMs
-    ).toBe(START_TIME_MS + 2000);
-    expect(
-      getDistanceM(ORIGIN, getMapProps().markers[0].coordinate)
-    ).toBeCloseTo(2 * CELL_WIDTH_M, 0);
   });
 });
 

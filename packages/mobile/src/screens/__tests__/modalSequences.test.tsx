@@ -5,8 +5,8 @@ import { createPlanMeasurements, createFloorPlan } from '../../../test/indoor';
 import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
+  openSurveyDetail,
   pressControl,
-  renderApp,
 } from '../../../test/renderApp';
 import { storeSurvey } from '../../../test/storage';
 import { upsertPointMeasurements } from '../../services/database/pointMeasurements';
@@ -30,9 +30,7 @@ async function openSavedSurvey({ floorPlan = null, hasRooms = false }) {
   await services.database.runTransaction(transaction =>
     upsertPointMeasurements(transaction, survey.id, pointMeasurements)
   );
-  await renderApp(services);
-  await pressControl(/Archive/);
-  await pressControl(/Lighting audit/);
+  await openSurveyDetail(services, /Lighting audit/);
 }
 
 test('a spot in the search of spots opens its form', async () => {

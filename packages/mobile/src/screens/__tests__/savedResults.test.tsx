@@ -14,8 +14,8 @@ import {
 import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
+  openSurveyDetail,
   pressControl,
-  renderApp,
   typeText,
 } from '../../../test/renderApp';
 import { RatingPill } from '../../components/signal/RatingPill';
@@ -25,9 +25,7 @@ installFakeTimers();
 async function openSurvey(content) {
   const services = createTestServices();
   await storeMeasuredSurvey(services.database, content);
-  await renderApp(services);
-  await pressControl(/Archive/);
-  await pressControl(/Harbour walk/);
+  await openSurveyDetail(services);
 }
 
 test('another target changes the result of a saved survey', async () => {

@@ -10,6 +10,7 @@ import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
   flushUpdates,
+  openSurveyDetail,
   pressControl,
   renderApp,
   typeText,
@@ -41,9 +42,7 @@ async function openSavedSurvey(readingOverrides = {}) {
       ...readingOverrides,
     }),
   ]);
-  await renderApp(services);
-  await pressControl(/Archive/);
-  await pressControl(/Harbour walk/);
+  await openSurveyDetail(services);
   return services;
 }
 

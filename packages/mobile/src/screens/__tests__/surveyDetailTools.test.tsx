@@ -14,8 +14,9 @@ import { installFakeTimers } from '../../../test/recording';
 import {
   createTestServices,
   flushUpdates,
+  getMapProps,
+  openSurveyDetail,
   pressControl,
-  renderApp,
   typeText,
 } from '../../../test/renderApp';
 import { storeSurvey } from '../../../test/storage';
@@ -36,12 +37,9 @@ const READINGS = Array.from({ length: 41 }, (_, index) =>
 async function openSurvey(readings = READINGS, platformOverrides = {}) {
   const services = createTestServices(platformOverrides);
   await storeSurvey(services.database, readings);
-  await renderApp(services);
-  await pressControl(/Archive/);
-  await pressControl(/Harbour walk/);
+  await openSurveyDetail(services);
 }
 
-const getMapProps = () => screen.getByTestId('map').props;
 const getMarkerDistanceM = () =>
   getDistanceM(ORIGIN, getMapProps().markers[0].coordinate);
 

@@ -1,4 +1,6 @@
-import { compareContents, DAY_MS } from '../../../../test/comparison';
+import { DAY_DURATION_MS } from '@wavetrail/shared';
+
+import { compareContents } from '../../../../test/comparison';
 import { createRoom, NIGHT_TIME_MS } from '../../../../test/evaluation';
 import { createLightReading, START_TIME_MS } from '../../../../test/factories';
 import {
@@ -118,7 +120,7 @@ describe('on a floor plan', () => {
     const { notes } = await compareContents([
       createIndoorContent([[1, 1, 900]]),
       createIndoorContent([[1, 1, 300]], {
-        startedAt: START_TIME_MS + DAY_MS / 2,
+        startedAt: START_TIME_MS + DAY_DURATION_MS / 2,
       }),
     ]);
 
@@ -130,7 +132,7 @@ describe('on a floor plan', () => {
 
   test('two surveys with default names are called Before and After', async () => {
     const contents = [100, 200].map((lux, index) => {
-      const startedAt = START_TIME_MS + index * DAY_MS;
+      const startedAt = START_TIME_MS + index * DAY_DURATION_MS;
       const name = getDefaultName({ signalType: 'light', startedAt });
       return createIndoorContent([[1, 1, lux]], { name, startedAt });
     });

@@ -1,8 +1,9 @@
+import { DAY_DURATION_MS } from '@wavetrail/shared';
+
 import {
   compareContents,
   compareRoutes,
   createHeatCellRoute,
-  DAY_MS,
 } from '../../../../test/comparison';
 import { NIGHT_TIME_MS } from '../../../../test/evaluation';
 import {
@@ -53,14 +54,16 @@ describe('light', () => {
     const createDuskReadings = (dayLux, nightLux, nightTimeMs) => [
       ...createHeatCellRoute(
         createLightReadings([dayLux]),
-        nightTimeMs - DAY_MS / 3
+        nightTimeMs - DAY_DURATION_MS / 3
       ),
       ...createHeatCellRoute(createLightReadings([nightLux]), nightTimeMs),
     ];
 
     const { statement } = await compareContents([
       { readings: createDuskReadings(9000, 4, NIGHT_TIME_MS) },
-      { readings: createDuskReadings(2000, 6, NIGHT_TIME_MS + DAY_MS) },
+      {
+        readings: createDuskReadings(2000, 6, NIGHT_TIME_MS + DAY_DURATION_MS),
+      },
     ]);
 
     expect(statement).toBe(
