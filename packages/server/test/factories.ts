@@ -12,7 +12,7 @@ import {
 export const POSITION = { lat: 51.5, lon: -0.12 };
 export const NEARBY_GEOHASH = encodeGeohash7({ lat: 51.502, lon: -0.122 });
 export const VIEWPORT = '-0.13,51.49,-0.11,51.51';
-export const NOON = '2026-03-20T12:00:00.000Z';
+const READING_TIME = '2026-03-20T12:00:00.000Z';
 
 /** The fields of a community entry for samples without service. */
 export const NO_SERVICE_FIELDS = {
@@ -27,7 +27,7 @@ export function createReading(
   return {
     id: randomUUID(),
     geohash7: encodeGeohash7(POSITION),
-    t: NOON,
+    t: READING_TIME,
     carrier: 'Northlink',
     networkType: 'LTE',
     values: { rsrp: -95 },
@@ -48,7 +48,7 @@ export function createUpload(
       id: randomUUID(),
       name: 'High Street',
       signalType: 'cellular',
-      startedAt: NOON,
+      startedAt: READING_TIME,
       ...overrides,
     },
     readings,

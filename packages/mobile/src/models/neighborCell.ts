@@ -7,7 +7,7 @@ import {
 } from '@wavetrail/shared';
 import { groups, max, sort } from 'd3-array';
 
-export const MAX_NEIGHBOR_CELL_COUNT = 6;
+const MAX_NEIGHBOR_CELL_COUNT = 6;
 
 export const RADIO_NETWORK_TYPES = ['2G', '3G', 'LTE', 'NR'] as const;
 

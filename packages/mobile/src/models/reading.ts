@@ -20,16 +20,8 @@ export type { CellDetail };
 /** Fixes that are less accurate than this are dropped. */
 export const MAX_ACCURACY_M = 50;
 
-export const READING_STATUSES = [
-  'fresh',
-  'stale',
-  'occluded',
-  'saturated',
-  // Measured now, but the main value was outside its valid range and is null.
-  'outOfRange',
-] as const;
-
-export type ReadingStatus = (typeof READING_STATUSES)[number];
+export type ReadingStatus =
+  'fresh' | 'stale' | 'occluded' | 'saturated' | 'outOfRange';
 
 /** Only values with these statuses enter heat cells, statistics and uploads. */
 export const USABLE_READING_STATUSES: readonly ReadingStatus[] = [

@@ -23,7 +23,7 @@ export const OUTER_WALLS: PlanRectangle = {
 export const ENTRANCE: PlanPosition = { xM: 5.5, yM: 15 };
 
 // prettier-ignore
-export const ROOMS: BuildingRoom[] = [
+const ROOMS: BuildingRoom[] = [
   { name: 'Open office', xM: 1, yM: 1, widthM: 14, heightM: 8, wallLossDb: 2, lampSpacingM: 2.2 },
   { name: 'Meeting room', xM: 15, yM: 1, widthM: 6, heightM: 8, wallLossDb: 2, lampSpacingM: 2 },
   { name: 'Kitchen', xM: 21, yM: 1, widthM: 4, heightM: 8, wallLossDb: 4, lampSpacingM: 2.6 },

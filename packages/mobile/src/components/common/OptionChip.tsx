@@ -1,19 +1,14 @@
-// A chip that shows the chosen option and opens the list of the others.
+// A chip that shows the selected option and opens the list of the others.
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
 import { Chip } from './Chip';
 import { OptionPicker, type OptionSelection } from './OptionPicker';
 
-interface OptionChipProps<Value> extends OptionSelection<Value> {
-  isFloating?: boolean;
-}
-
 /** A null `value` means no filter, and the chip then shows `title`. */
-export function OptionChip<Value>({
-  isFloating,
-  ...selection
-}: OptionChipProps<Value>): ReactElement {
+export function OptionChip<Value>(
+  selection: OptionSelection<Value>
+): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { title, options, value } = selection;
   const label = options.find(option => option.value === value)?.label ?? title;
@@ -23,7 +18,6 @@ export function OptionChip<Value>({
         label={value === null ? title : label}
         accessibilityLabel={`${title}: ${label}`}
         icon={ChevronDown}
-        isFloating={isFloating}
         isActive={value !== null}
         onPress={() => setIsOpen(true)}
       />

@@ -27,7 +27,7 @@ import {
   getResultPhrase,
 } from './targetLabels';
 
-export const VERDICT_LABELS: Record<Verdict, string> = {
+const VERDICT_LABELS: Record<Verdict, string> = {
   met: 'Target met',
   notMet: 'Target not met',
   incomplete: 'Incomplete',
