@@ -20,6 +20,7 @@ export type { CellDetail };
 /** Fixes that are less accurate than this are dropped. */
 export const MAX_ACCURACY_M = 50;
 
+/** 'outOfRange': measured now, but the main value was outside its valid range and is null. */
 export type ReadingStatus =
   'fresh' | 'stale' | 'occluded' | 'saturated' | 'outOfRange';
 
