@@ -26,7 +26,7 @@ for (const action of ['Export CSV', 'Share ZIP']) {
       await readFile(await download.path())
     );
     await receiver.tapButton('Done');
-    await receiver.tapButton(/15 readings Imported/);
+    await receiver.tapButton(/Imported .* 15 readings/);
 
     await expect(receiver.getLabelled(expectedMean)).toBeVisible();
   });
