@@ -59,7 +59,7 @@ function createOfflineNetwork() {
 
 export function createTestPlatform(overrides = {}) {
   const device = new FakeDevice();
-  const fileStorage = new MemoryFileStorage();
+  const fileStorage = overrides.fileStorage ?? new MemoryFileStorage();
   let connection;
   return {
     clock,
