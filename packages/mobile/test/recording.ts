@@ -9,9 +9,9 @@ import { listReadings } from './storage';
 /** 09:00 local time, so that names and days are the same in every time zone. */
 export const LAUNCH_TIME_MS = new Date(2026, 5, 15, 9).getTime();
 
+/** Never restores real timers, which unfinished background work would leak. */
 export function installFakeTimers() {
   beforeEach(() => jest.useFakeTimers({ now: LAUNCH_TIME_MS }));
-  afterEach(() => jest.useRealTimers());
 }
 
 export function callTwice(action) {

@@ -16,7 +16,6 @@ export function installFakeTimers() {
       doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
     });
   });
-  afterEach(() => jest.useRealTimers());
 }
 
 /** Runs background work, but not for long enough to reach a retry. */
