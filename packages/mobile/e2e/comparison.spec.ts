@@ -30,6 +30,7 @@ test('two surveys are compared from Archive, in either direction', async ({
     createDriveCsv('After', 17, [-98, -100, -92, -95])
   );
   await phone.tapButton('Done');
+  await expect(phone.getText(/^After$/)).toBeVisible();
 
   await phone.tapButton('Select surveys');
   await phone.tapButton('Select all');

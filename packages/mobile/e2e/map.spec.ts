@@ -6,17 +6,23 @@ async function getMapShare(phone) {
   return handle.y / phone.page.viewportSize().height;
 }
 
+/** The sheet ignores the button until it has processed its own layout. */
+async function lowerSheet(phone) {
+  await expect(phone.getControl('Show details')).toBeInViewport();
+  await phone.tapButton('Show more map');
+}
+
 test('the lowered sheets leave two thirds of the screen to the map', async ({
   openPhone,
 }) => {
   const phone = await openPhone({ simulation: { timeRate: 0 } });
 
-  await phone.tapButton('Show more map');
+  await lowerSheet(phone);
   await expect.poll(() => getMapShare(phone)).toBeGreaterThan(2 / 3);
   await expect(phone.getLabelled('Legend')).toBeInViewport();
 
   await phone.startSurvey('Cellular');
-  await phone.tapButton('Show more map');
+  await lowerSheet(phone);
   await expect.poll(() => getMapShare(phone)).toBeGreaterThan(2 / 3);
   await expect(phone.getLabelled(/^Signal strength/)).toBeInViewport();
 });

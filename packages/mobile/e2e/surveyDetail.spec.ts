@@ -8,7 +8,10 @@ test('dragging the chart trims a survey, and the trim survives a relaunch', asyn
   await phone.tapButton('More');
   await phone.tapButton('Trim start or end');
   await expect(phone.getText('Drag either end')).toBeVisible();
-  const { x, y, width } = await phone.getLabelled(/^Chart of/).boundingBox();
+  const chart = phone.getLabelled(/^Chart of/);
+  // Until onLayout fires, the SVG and the time axis have a width of 0.
+  await expect(chart.locator('svg').first()).toBeVisible();
+  const { x, y, width } = await chart.boundingBox();
 
   await phone.page.mouse.move(x + width - 5, y + 20);
   await phone.page.mouse.down();

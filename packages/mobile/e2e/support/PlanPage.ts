@@ -7,6 +7,12 @@ import type { Phone } from './Phone';
 
 type Position = [xM: number, yM: number];
 
+/**
+ * One check compares two frames, but the camera starts to move several frames
+ * after a layout change.
+ */
+const STABILITY_CHECK_COUNT = 6;
+
 /** A JPEG APP1 segment with one tag: orientation 6, a quarter turn clockwise. */
 const ROTATION_SEGMENT = Buffer.from(
   'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000',
@@ -128,7 +134,9 @@ export class PlanPage {
   /** Waits for the camera's animation to end. */
   private async getImageBox() {
     const image = (await this.getImage().elementHandle())!;
-    await image.waitForElementState('stable');
+    for (let index = 0; index < STABILITY_CHECK_COUNT; index += 1) {
+      await image.waitForElementState('stable');
+    }
     return (await image.boundingBox())!;
   }
 }
