@@ -126,11 +126,15 @@ beforeEach(() => {
   createMMKV().clearAll();
 });
 
-async function startSurveyFromEntryPoint() {
+function registerNativeApp() {
+  registerApplication(createNativePlatform());
+}
+
+async function startSurvey(registerApp = registerNativeApp) {
   createSettingsStore(createKeyValueStore()).setState({
     hasCompletedOnboarding: true,
   });
-  jest.requireActual('../../../../index');
+  registerApp();
   const [, getRoot] = registerComponent.mock.lastCall;
   const Root = getRoot();
   render(<Root />);
@@ -141,14 +145,20 @@ async function startSurveyFromEntryPoint() {
   return Root().props.services;
 }
 
-test('a survey records both SIMs and draws its heat cells on the map view', async () => {
-  const { database, liveSurveyStore } = await startSurveyFromEntryPoint();
+test('a survey started from index.js draws its heat cells on the map view', async () => {
+  await startSurvey(() => jest.requireActual('../../../../index'));
   await act(() => emitPositions(10));
   emitMapReady();
 
   await waitFor(() =>
     expect(screen.UNSAFE_getAllByType('Polygon').length).toBeGreaterThan(1)
   );
+});
+
+test('a survey records both SIMs', async () => {
+  const { database, liveSurveyStore } = await startSurvey();
+  await act(() => emitPositions(10));
+
   const readings = await listReadings(
     database,
     liveSurveyStore.getState().survey.id
@@ -157,6 +167,12 @@ test('a survey records both SIMs and draws its heat cells on the map view', asyn
     { value: -95, cellDetail: { simSlot: 1, carrier: 'Northlink' } },
     { value: -71, cellDetail: { simSlot: 2, carrier: 'Skylark' } },
   ]);
+});
+
+test('Live Survey offers the second SIM', async () => {
+  await startSurvey();
+  await act(() => emitPositions(10));
+
   expect(
     screen.getByRole('button', { name: /SIM 2 · Skylark/ })
   ).toBeOnTheScreen();
