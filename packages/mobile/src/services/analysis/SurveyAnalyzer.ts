@@ -113,7 +113,9 @@ export class SurveyAnalyzer {
   /** Yields between its long steps, so that the screen stays responsive. */
   async completeAnalysis(sims: SimSeries[]): Promise<SurveyAnalysis> {
     const { builder, metric, daylightPeriod } = this;
-    const { simSlot, displayPoints } = this.completeSeries();
+    const { simSlot, displayPoints } =
+      sims.find(sim => sim.simSlot === this.simSlot) ?? this.completeSeries();
+    await yieldToEventLoop();
     const scale = getValueScale(metric, daylightPeriod);
     const idlePeriods = this.idlePeriodFinder.getResult();
     const chartPoints = downsampleChartPoints(displayPoints, idlePeriods);
