@@ -25,9 +25,16 @@ test('snaps a sheet that mounted off screen to its resting index', () => {
   expect(snapToIndex).toHaveBeenCalledWith(index);
 });
 
-test('does not snap a sheet that is on screen', () => {
-  const { animatedIndex, snapToIndex } = renderSheet();
+test('snaps a sheet that a layout left between two snap points', () => {
+  const { animatedIndex, index, snapToIndex } = renderSheet();
   animatedIndex.set(0.4);
+  act(() => jest.advanceTimersByTime(1000));
+  expect(snapToIndex).toHaveBeenCalledWith(index);
+});
+
+test('does not snap a sheet that is at a snap point', () => {
+  const { animatedIndex, snapToIndex } = renderSheet();
+  animatedIndex.set(0);
   act(() => jest.advanceTimersByTime(1000));
   expect(snapToIndex).not.toHaveBeenCalled();
 });
